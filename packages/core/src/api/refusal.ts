@@ -1,0 +1,21 @@
+/** Why the server refuses a request, with the HTTP status. The app puts each into words. */
+export const REFUSAL_STATUS = {
+  'invalid-input': 400,
+  'signed-out': 401,
+  'not-found': 404,
+  'too-large': 413,
+  'too-many-requests': 429,
+  'server-error': 500,
+  'feature-off': 501,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+/** Thrown by a handler, sent as `{ code }`, and thrown again by the app's client. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal';
+
+  constructor(readonly code: RefusalCode) {
+    super(code);
+  }
+}

@@ -1,0 +1,90 @@
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { z } from 'zod';
+import { type Language, perLanguage } from './language';
+
+/** A calendar day, `YYYY-MM-DD`. It has no time zone, so it reads the same everywhere. */
+export const Day = z.iso.date().brand<'Day'>();
+export type Day = z.infer<typeof Day>;
+
+/** Milliseconds since 1970, UTC. */
+export const Instant = z.int().min(0).max(Date.UTC(9999, 0));
+export type Instant = z.infer<typeof Instant>;
+
+/** Both ends are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Days are counted on UTC's calendar, where daylight saving never shortens one.
+const utcDay = (ms: number) => new Date(ms).toISOString().slice(0, 10) as Day;
+const wallClock = (instant: Instant, timeZone: string) =>
+  instant + tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+
+export const yearOf = (day: Day) => Number(day.slice(0, 4));
+
+export const addDays = (day: Day, count: number) => utcDay(Date.parse(day) + count * DAY_MS);
+
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day) => new Date(day).getUTCDay();
+
+export const yearPeriod = (year: number): Period => ({
+  from: utcDay(Date.UTC(year, 0, 1)),
+  to: utcDay(Date.UTC(year, 11, 31)),
+});
+
+/** The month that holds `day`, or the one `offset` months from it. */
+export function monthPeriod(day: Day, offset = 0): Period {
+  const month = Number(day.slice(5, 7)) - 1 + offset;
+  return {
+    from: utcDay(Date.UTC(yearOf(day), month, 1)),
+    to: utcDay(Date.UTC(yearOf(day), month + 1, 0)),
+  };
+}
+
+export const isWithin = (day: Day, { from, to }: Period) => from <= day && day <= to;
+
+export const dayAt = (instant: Instant, timeZone: string) => utcDay(wallClock(instant, timeZone));
+
+/** Minutes after local midnight. */
+export const minuteAt = (instant: Instant, timeZone: string) =>
+  Math.floor((wallClock(instant, timeZone) % DAY_MS) / MINUTE_MS);
+
+/** The moment when clocks in `timeZone` show `minute` after midnight on `day`. */
+export function instantAt(day: Day, minute: number, timeZone: string): Instant {
+  const date = new Date(day);
+  const [year, month, dayOfMonth] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
+  return new TZDate(
+    year,
+    month,
+    dayOfMonth,
+    Math.floor(minute / 60),
+    minute % 60,
+    timeZone,
+  ).getTime();
+}
+
+const utcFormat = (options: Intl.DateTimeFormatOptions) =>
+  perLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));
+
+const DAY_FORMATS = {
+  full: utcFormat({ year: 'numeric', month: 'short', day: 'numeric' }),
+  short: utcFormat({ month: 'short', day: 'numeric' }),
+  weekday: utcFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
+  month: utcFormat({ year: 'numeric', month: 'long' }),
+  shortMonth: utcFormat({ month: 'short' }),
+};
+
+export const formatDay = (day: Day, language: Language, style: keyof typeof DAY_FORMATS = 'full') =>
+  DAY_FORMATS[style](language).format(Date.parse(day));
+
+const timeFormat = utcFormat({ hour: 'numeric', minute: '2-digit' });
+
+export const formatMinute = (minute: number, language: Language) =>
+  timeFormat(language).format(minute * MINUTE_MS);

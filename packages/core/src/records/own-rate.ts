@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { derivedId, type Id } from '../id';
+import { businessRecordFields, Year } from './fields';
+
+/** A mileage rate that the owner entered for a year with no published one. */
+export const OwnRate = z.object({
+  ...businessRecordFields,
+  year: Year,
+  /** For each mile in the US, each kilometre in Canada. */
+  centsPerUnit: z.number().positive().max(1000),
+});
+export type OwnRate = z.infer<typeof OwnRate>;
+
+export const ownRateId = (businessId: Id, year: number) => derivedId('ownRates', businessId, year);

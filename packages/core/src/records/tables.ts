@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+import { Account } from './account';
+import { Business } from './business';
+import { FileImport } from './file-import';
+import { OwnRate } from './own-rate';
+import { Payment } from './payment';
+import { Receipt } from './receipt';
+import { Transaction } from './transaction';
+import { Trip } from './trip';
+import { Vehicle, VehicleYear } from './vehicle';
+
+/** Every synced record. A table stands after the tables that it refers to. */
+export const SCHEMAS = {
+  businesses: Business,
+  vehicles: Vehicle,
+  vehicleYears: VehicleYear,
+  ownRates: OwnRate,
+  accounts: Account,
+  imports: FileImport,
+  trips: Trip,
+  receipts: Receipt,
+  payments: Payment,
+  transactions: Transaction,
+};
+
+export type TableName = keyof typeof SCHEMAS;
+export const TABLE_NAMES = Object.keys(SCHEMAS) as TableName[];
+
+type Rows = { [Table in TableName]: z.output<(typeof SCHEMAS)[Table]> };
+export type Row<Table extends TableName = TableName> = Rows[Table];
+
+/** A field with one of these names points into that table, whichever record holds it. */
+export const REFERENCES = {
+  businessId: 'businesses',
+  vehicleId: 'vehicles',
+  accountId: 'accounts',
+  importId: 'imports',
+  tripId: 'trips',
+  receiptId: 'receipts',
+  paymentId: 'payments',
+} as const satisfies Record<string, TableName>;
+
+/** What only the server may write: a whole table, or some of its fields. */
+export const SERVER_OWNED: { [Table in TableName]?: 'all' | (keyof Row<Table>)[] } = {
+  receipts: ['ocrStatus'],
+  payments: 'all',
+  transactions: ['paymentId', 'bankTxnId'],
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { Instant } from '../day';
+import { DistanceUnit } from '../distance';
+import { derivedId, Id } from '../id';
+import { businessRecordFields, Meters, Name, optional, Year } from './fields';
+
+export const Vehicle = z.object({
+  ...businessRecordFields,
+  name: Name,
+  unit: DistanceUnit,
+  /** When it was last made the default. The latest wins, so no merge can leave two defaults. */
+  defaultSince: Instant.default(0),
+});
+export type Vehicle = z.infer<typeof Vehicle>;
+
+export const defaultVehicle = (vehicles: readonly Vehicle[]): Vehicle | undefined =>
+  [...vehicles].sort((a, b) => b.defaultSince - a.defaultSince || a.createdAt - b.createdAt)[0];
+
+export const VehicleYear = z.object({
+  ...businessRecordFields,
+  vehicleId: Id,
+  year: Year,
+  startOdometerMeters: optional(Meters),
+  endOdometerMeters: optional(Meters),
+  /** US only. Canada always claims actual costs. */
+  method: z.enum(['mileage', 'actual']).default('mileage'),
+});
+export type VehicleYear = z.infer<typeof VehicleYear>;
+
+export const vehicleYearId = (vehicleId: Id, year: number) =>
+  derivedId('vehicleYears', vehicleId, year);
