@@ -1,8 +1,12 @@
 /** Why the server refuses a request, with the HTTP status. The app puts each into words. */
 export const REFUSAL_STATUS = {
   'invalid-input': 400,
+  'wrong-password': 400,
+  'wrong-code': 400,
+  'link-expired': 400,
   'signed-out': 401,
   'not-found': 404,
+  'email-taken': 409,
   'too-large': 413,
   'too-many-requests': 429,
   'server-error': 500,
