@@ -1,0 +1,65 @@
+import type { Id } from '@mileage/core/id';
+import type { Fields } from '@mileage/core/records/apply-change';
+import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { type SqlValue, toSqlValue } from './sql-driver';
+
+export interface Column {
+  name: string;
+  kind: 'string' | 'number' | 'boolean' | 'json';
+  field: z.ZodType;
+}
+
+/** What sync has yet to send. `_status` and `_changed` are WatermelonDB's own marks. */
+export interface SyncMarks {
+  _status: 'created' | 'updated' | 'synced';
+  /** The columns edited on this phone, joined by commas. */
+  _changed: string;
+  /** Why the server would not take the row. */
+  _refusal: string | null;
+}
+
+/** A record as SQLite holds it. */
+export type Raw = SyncMarks & { id: Id } & Record<string, SqlValue>;
+
+export const SYNCED: SyncMarks = { _status: 'synced', _changed: '', _refusal: null };
+
+export const editedColumns = ({ _changed }: SyncMarks) => (_changed ? _changed.split(',') : []);
+
+function kindOf(field: z.core.$ZodType): Column['kind'] {
+  if (field instanceof z.ZodDefault || field instanceof z.ZodNullable)
+    return kindOf(field.unwrap());
+  if (field instanceof z.core.$ZodString || field instanceof z.ZodEnum) return 'string';
+  if (field instanceof z.ZodNumber) return 'number';
+  return field instanceof z.ZodBoolean ? 'boolean' : 'json';
+}
+
+export const columnsOf = ({ shape }: { shape: Record<string, z.ZodType> }): Column[] =>
+  Object.entries(shape)
+    .filter(([name]) => name !== 'id')
+    .map(([name, field]) => ({ name, field, kind: kindOf(field) }));
+
+export const COLUMNS: Record<TableName, Column[]> = mapValues(SCHEMAS, columnsOf);
+
+export const encode = ({ kind }: Column, value: unknown): SqlValue =>
+  kind === 'json' && value !== null ? JSON.stringify(value) : toSqlValue(value as SqlValue);
+
+function decode({ kind }: Column, value: SqlValue = null): unknown {
+  if (value === null) return null;
+  if (kind === 'json') return JSON.parse(String(value));
+  return kind === 'boolean' ? value === 1 : value;
+}
+
+export function toRaw(table: TableName, row: Row, { _status, _changed, _refusal }: SyncMarks): Raw {
+  const raw: Raw = { id: row.id, _status, _changed, _refusal };
+  const fields: Fields = row;
+  for (const column of COLUMNS[table]) raw[column.name] = encode(column, fields[column.name]);
+  return raw;
+}
+
+export function toRow<Table extends TableName>(table: Table, raw: Raw): Row<Table> {
+  const row: Fields = { id: raw.id };
+  for (const column of COLUMNS[table]) row[column.name] = decode(column, raw[column.name]);
+  return row as Row<Table>;
+}

@@ -1,0 +1,31 @@
+import { appSchema, Database, Model, tableSchema } from '@nozbe/watermelondb';
+import type { Column } from './columns';
+import { LAYOUT, versionOf } from './layout';
+import { createSqlAdapter } from './sql-adapter';
+import type { SqlDriver } from './sql-driver';
+
+const columnSchema = ({ name, kind }: Pick<Column, 'name' | 'kind'>) => ({
+  name,
+  type: kind === 'json' ? ('string' as const) : kind,
+  isOptional: true,
+});
+
+const schema = appSchema({
+  version: versionOf(LAYOUT),
+  tables: Object.entries(LAYOUT.tables).map(([name, columns]) =>
+    tableSchema({
+      name,
+      columns: [{ name: '_refusal', kind: 'string' } as const, ...columns].map(columnSchema),
+    }),
+  ),
+});
+
+const modelClasses = Object.keys(LAYOUT.tables).map(
+  (name) =>
+    class extends Model {
+      static override table = name;
+    },
+);
+
+export const createDatabase = (driver: SqlDriver) =>
+  new Database({ adapter: createSqlAdapter(driver, schema), modelClasses });

@@ -1,0 +1,73 @@
+import { type Column, encode } from './columns';
+import { type Layout, versionOf } from './layout';
+import { atomically, type SqlDriver } from './sql-driver';
+
+/** A later version of the app wrote this store. It is left untouched for that version. */
+export class StoreTooNew extends Error {
+  override readonly name = 'StoreTooNew';
+}
+
+/** SQLite uses the partial index only for a query that spells its condition the same way. */
+export const IS_UNSYNCED = `_status <> 'synced'`;
+
+const AFFINITY = { string: 'text', json: 'text', number: 'numeric', boolean: 'integer' };
+
+const PHONE_ONLY_TABLES = [
+  'create table local_storage (key text primary key, value text not null)',
+  'create table queue_items (id integer primary key autoincrement, queue text not null, item text not null, unique (queue, id))',
+];
+
+const definition = ({ name, kind }: Column) => `"${name}" ${AFFINITY[kind]}`;
+
+async function extendTable(driver: SqlDriver, table: string, columns: Column[]) {
+  const present = await driver.all<{ name: string }>('select name from pragma_table_info(?)', [
+    table,
+  ]);
+  if (present.length === 0) {
+    return driver.run(
+      `create table "${table}" (id text primary key not null, _status text not null,
+       _changed text not null, _refusal text, ${columns.map(definition).join(', ')})`,
+    );
+  }
+  for (const column of columns) {
+    if (present.some(({ name }) => name === column.name)) continue;
+    await driver.run(`alter table "${table}" add ${definition(column)}`);
+    const fallback = encode(column, column.field.parse(undefined));
+    if (fallback !== null)
+      await driver.run(`update "${table}" set "${column.name}" = ?`, [fallback]);
+  }
+}
+
+async function matchIndexes(driver: SqlDriver, { tables, indexes }: Layout) {
+  const missing = new Map<string, string>();
+  for (const table of Object.keys(tables)) {
+    missing.set(`${table}_unsynced`, `"${table}" (_refusal) where ${IS_UNSYNCED}`);
+    for (const columns of indexes[table] ?? []) {
+      missing.set([table, ...columns].join('_'), `"${table}" ("${columns.join('", "')}")`);
+    }
+  }
+  const present = await driver.all<{ name: string }>(
+    `select name from sqlite_master where type = 'index' and sql is not null`,
+  );
+  for (const { name } of present) {
+    if (!missing.delete(name)) await driver.run(`drop index "${name}"`);
+  }
+  for (const [name, target] of missing) await driver.run(`create index "${name}" on ${target}`);
+}
+
+/** Brings the file up to `layout`, wholly or not at all. It never drops a table or a column. */
+export const migrate = (driver: SqlDriver, layout: Layout) =>
+  atomically(driver, async () => {
+    const [header] = await driver.all<{ user_version: number }>('pragma user_version');
+    const found = header?.user_version ?? 0;
+    const wanted = versionOf(layout);
+    if (found > wanted) throw new StoreTooNew(`The store is at version ${found}, not ${wanted}`);
+
+    const steps = found === 0 ? PHONE_ONLY_TABLES : layout.migrations.slice(found - 1).flat();
+    for (const step of steps) await driver.run(step);
+    for (const [table, columns] of Object.entries(layout.tables)) {
+      await extendTable(driver, table, columns);
+    }
+    await matchIndexes(driver, layout);
+    if (found < wanted) await driver.run(`pragma user_version = ${wanted}`);
+  });

@@ -1,0 +1,96 @@
+import type { Instant } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
+import { mapValues } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { createDatabase } from './database';
+import { LAYOUT } from './layout';
+import { migrate } from './migrate';
+import { createRawTables } from './raw-tables';
+import { createReader } from './reader';
+import { atomically, type SqlDriver } from './sql-driver';
+import type { Reader, Store, Topic, Writer } from './store';
+import { writeChanges } from './write-changes';
+
+interface StoreParts {
+  driver: SqlDriver;
+  now: () => Instant;
+  newId: () => Id;
+}
+
+type Method = (...args: never[]) => Promise<unknown>;
+
+/** The same methods, each run by `gate`. */
+const through = <Methods extends Record<keyof Methods, Method>>(
+  gate: (call: () => Promise<unknown>) => Promise<unknown>,
+  methods: Methods,
+) =>
+  mapValues(
+    methods,
+    (method: Method): Method =>
+      (...args) =>
+        gate(() => method(...args)),
+  ) as Methods;
+
+export async function openStore({ driver, now, newId }: StoreParts): Promise<Store> {
+  await migrate(driver, LAYOUT);
+
+  const changed = new Set<Topic>();
+  const listeners = new Set<Parameters<Store['subscribe']>[0]>();
+  const database = createDatabase(driver);
+  const tables = createRawTables(database, driver, (table) => changed.add(table));
+  const reads = createReader(database, driver, tables);
+  // There is one connection, so a read must wait its turn or it would see half of a write.
+  const inTurn = pLimit(1);
+
+  const writes: Omit<Writer, keyof Reader> = {
+    async write(changes) {
+      const inverses = await writeChanges(tables, changes, now(), newId);
+      return async () => void (await transaction((writer) => writer.write(inverses)));
+    },
+    async setLocal({ key, topic, schema }, value) {
+      await database.localStorage.set(key, schema.parse(value));
+      changed.add(topic);
+    },
+    async clearLocal({ key, topic }) {
+      await database.localStorage.remove(key);
+      changed.add(topic);
+    },
+    async enqueue({ name, topic, schema }, items) {
+      const texts = items.map((item) => JSON.stringify(schema.parse(item)));
+      await driver.run('insert into queue_items (queue, item) select ?, value from json_each(?)', [
+        name,
+        JSON.stringify(texts),
+      ]);
+      changed.add(topic);
+    },
+    async dequeue({ name, topic }, ids) {
+      await driver.run(
+        'delete from queue_items where queue = ? and id in (select value from json_each(?))',
+        [name, JSON.stringify(ids)],
+      );
+      changed.add(topic);
+    },
+  };
+
+  const transaction: Store['transaction'] = (work) =>
+    inTurn(async () => {
+      changed.clear();
+      const result = await atomically(driver, () => work({ ...reads, ...writes }, tables));
+      const topics = new Set(changed);
+      // Apart from this call, so that a listener's failure can't make a saved write look failed.
+      if (topics.size > 0) listeners.forEach((listener) => queueMicrotask(() => listener(topics)));
+      return result;
+    });
+
+  return {
+    ...through(inTurn, reads),
+    ...through(transaction, writes),
+    newId,
+    transaction,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => inTurn(() => driver.close()),
+  };
+}

@@ -1,0 +1,78 @@
+import type { Instant } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
+import {
+  applyChange,
+  changedFields,
+  type Fields,
+  givenFields,
+} from '@mileage/core/records/apply-change';
+import { type Change, remove } from '@mileage/core/records/changes';
+import type { TableName } from '@mileage/core/records/tables';
+import { chunk, groupBy, pick, union } from 'es-toolkit';
+import { editedColumns, type Raw, type SyncMarks, toRaw, toRow } from './columns';
+import type { RawTables } from './raw-tables';
+
+/** The screen gets a turn between two slices, while SQLite works on its own thread. */
+const CHANGES_PER_SLICE = 500;
+
+function marksOfNew(change: Change): SyncMarks {
+  // Another phone may have made the same id. A `create` then yields to it; an `upsert` doesn't.
+  const insisted =
+    change.action === 'upsert' ? union(Object.keys(givenFields(change)), ['deletedAt']) : [];
+  return { _status: 'created', _changed: insisted.join(), _refusal: null };
+}
+
+const marksOfEdited = (raw: Raw, columns: string[]): SyncMarks => ({
+  _status: raw._status === 'created' ? 'created' : 'updated',
+  _changed: union(editedColumns(raw), columns).join(),
+  _refusal: null,
+});
+
+async function writeToTable(
+  tables: RawTables,
+  table: TableName,
+  changes: (Change & { id: Id })[],
+  now: Instant,
+): Promise<Change[]> {
+  const stored = await tables.byId(
+    table,
+    changes.map(({ id }) => id),
+  );
+  const written = new Map<Id, Raw>();
+  const inverses: Change[] = [];
+  for (const change of changes) {
+    const { id } = change;
+    const raw = written.get(id) ?? stored.get(id);
+    const before = raw && toRow(table, raw);
+    const after = applyChange(change, before, now);
+    if (!after || after === before) continue;
+    if (raw && before) {
+      const columns = changedFields(before, after);
+      if (columns.length === 0) continue;
+      written.set(id, toRaw(table, after, marksOfEdited(raw, columns)));
+      inverses.push({ action: 'update', table, id, fields: pick<Fields, string>(before, columns) });
+    } else {
+      written.set(id, toRaw(table, after, marksOfNew(change)));
+      inverses.push(remove(table, id));
+    }
+  }
+  await tables.put(table, [...written.values()]);
+  return inverses;
+}
+
+/** Applies `changes`, marks them for sync, and returns the changes that would take them back. */
+export async function writeChanges(
+  tables: RawTables,
+  changes: readonly Change[],
+  now: Instant,
+  newId: () => Id,
+): Promise<Change[]> {
+  const inverses: Change[] = [];
+  for (const slice of chunk(changes, CHANGES_PER_SLICE)) {
+    const identified = slice.map((change) => ({ ...change, id: change.id ?? newId() }));
+    for (const [table, alike] of Object.entries(groupBy(identified, (change) => change.table))) {
+      inverses.push(...(await writeToTable(tables, table as TableName, alike, now)));
+    }
+  }
+  return inverses.reverse();
+}
