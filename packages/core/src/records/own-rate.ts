@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { derivedId, type Id } from '../id';
+import { CentsPerUnit } from '../tax/rates-table';
 import { businessRecordFields, Year } from './fields';
 
 /** A mileage rate that the owner entered for a year with no published one. */
 export const OwnRate = z.object({
   ...businessRecordFields,
   year: Year,
-  /** For each mile in the US, each kilometre in Canada. */
-  centsPerUnit: z.number().positive().max(1000),
+  centsPerUnit: CentsPerUnit,
 });
 export type OwnRate = z.infer<typeof OwnRate>;
 

@@ -27,6 +27,8 @@ export const Trip = z.object({
   meters: Meters,
   /** The distance is a guess that the owner has yet to confirm. */
   isEstimate: z.boolean().default(false),
+  /** The owner says that it is a drive of its own, although it overlaps another in time. */
+  isDistinct: z.boolean().default(false),
   class: TripClass.default('unclassified'),
   isCommute: z.boolean().default(false),
   purpose: optional(Name),

@@ -1,0 +1,181 @@
+import { COUNTRIES } from '../country';
+import { type Day, isWithin, yearOf } from '../day';
+import { type DistanceUnit, fromMeters } from '../distance';
+import type { Id } from '../id';
+import { type Cents, sumCents } from '../money';
+import type { Business } from '../records/business';
+import type { Trip } from '../records/trip';
+import type { Vehicle, VehicleYear } from '../records/vehicle';
+import {
+  averageRate,
+  priceOf,
+  rateOn,
+  type RatePeriod,
+  ratePeriods,
+  type RateSources,
+} from '../tax/rates';
+import { findDuplicates } from './duplicates';
+import { type Standing, standingOf } from './standing';
+import { metersOf, type Tally, type VehicleDistances, vehicleDistances } from './vehicle-distances';
+
+export interface PricedPeriod extends RatePeriod {
+  businessMeters: number;
+  /** Null without a rate, and for a vehicle that claims its actual costs. */
+  estimateCents: Cents | null;
+}
+
+export interface VehicleMileage extends VehicleDistances {
+  /** Null gathers the trips that name no vehicle. */
+  vehicle: Vehicle | null;
+  /** Always `actual` in Canada, where the estimate is only a reference value. */
+  method: VehicleYear['method'];
+  periods: PricedPeriod[];
+  estimateCents: Cents | null;
+}
+
+export interface MileageSummary {
+  year: number;
+  /** The unit of the rates. */
+  unit: DistanceUnit;
+  /** In Canada the rate caps an employer's allowance; the self-employed can't deduct it. */
+  estimateKind: 'deduction' | 'reference';
+  periods: RatePeriod[];
+  vehicles: VehicleMileage[];
+  businessMeters: number;
+  businessShare: number | null;
+  /** Null reads "rate unavailable". US vehicles that claim actual costs add nothing. */
+  estimateCents: Cents | null;
+  tripCounts: Record<Standing, number>;
+}
+
+export interface MileageBooks {
+  business: Pick<Business, 'id' | 'country' | 'region'>;
+  year: number;
+  /** With the deleted ones, which still own their past trips. */
+  vehicles: readonly Vehicle[];
+  /** Of any year: one year's closing odometer reading opens the next. */
+  vehicleYears: readonly VehicleYear[];
+  rates: RateSources;
+}
+
+const businessMetersIn = (period: RatePeriod, tallies: readonly Tally[]) =>
+  metersOf(
+    'business',
+    tallies.filter((tally) => isWithin(tally.day, period)),
+  );
+
+/** Canada's tier is used up by all vehicles together, so each earns the same average rate. */
+function averageRates(periods: RatePeriod[], tallies: readonly Tally[], unit: DistanceUnit) {
+  let unitsBefore = 0;
+  return periods.map((period) => {
+    const units = fromMeters(businessMetersIn(period, tallies), unit);
+    const average = period.rate && averageRate(period.rate, unitsBefore, units);
+    unitsBefore += units;
+    return { period, average };
+  });
+}
+
+const sumEstimates = (parts: readonly { estimateCents: Cents | null }[]) =>
+  sumCents(parts.flatMap((part) => part.estimateCents ?? []));
+
+function countTrips(tallies: readonly Tally[]) {
+  const counts = {
+    business: 0,
+    commute: 0,
+    personal: 0,
+    unclassified: 0,
+    estimate: 0,
+    duplicate: 0,
+  };
+  for (const { standing, count } of tallies) counts[standing] += count;
+  return counts;
+}
+
+/** The year's figures from its tallies, whether SQL folded them or `mileageYear` did. */
+export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[]): MileageSummary {
+  const { business, year } = books;
+  const { unit } = COUNTRIES[business.country];
+  const isReference = business.country === 'CA';
+  const periods = ratePeriods(business, year, books.rates);
+  const averages = averageRates(periods, tallies, unit);
+  const isPriced =
+    periods.some((period) => period.rate) &&
+    periods.every((period) => period.rate ?? businessMetersIn(period, tallies) === 0);
+
+  function vehicleMileage(vehicle: Vehicle | null, own: Tally[]): VehicleMileage {
+    const years = books.vehicleYears.filter((each) => each.vehicleId === vehicle?.id);
+    const chosenMethod = years.find((each) => each.year === year)?.method ?? 'mileage';
+    const earnsRate = isReference || chosenMethod === 'mileage';
+    const priced = averages.map(({ period, average }) => {
+      const businessMeters = businessMetersIn(period, own);
+      const estimateCents =
+        average && earnsRate ? priceOf(fromMeters(businessMeters, unit), average) : null;
+      return { ...period, businessMeters, estimateCents };
+    });
+    return {
+      ...vehicleDistances(own, years, year),
+      vehicle,
+      method: isReference ? 'actual' : chosenMethod,
+      periods: priced,
+      estimateCents: isPriced && earnsRate ? sumEstimates(priced) : null,
+    };
+  }
+
+  const fleet = new Map<Id | null, Vehicle>(books.vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const vehicles = [...books.vehicles, null].flatMap((vehicle) => {
+    const own = tallies.filter((tally) => (fleet.get(tally.vehicleId) ?? null) === vehicle);
+    return own.length > 0 || vehicle?.deletedAt === null ? vehicleMileage(vehicle, own) : [];
+  });
+  const businessMeters = metersOf('business', tallies);
+  const totalMeters = vehicles.reduce((total, vehicle) => total + vehicle.totalMeters, 0);
+  return {
+    year,
+    unit,
+    estimateKind: isReference ? 'reference' : 'deduction',
+    periods,
+    vehicles,
+    businessMeters,
+    businessShare: totalMeters > 0 ? businessMeters / totalMeters : null,
+    estimateCents: isPriced ? sumEstimates(vehicles) : null,
+    tripCounts: countTrips(tallies),
+  };
+}
+
+export type LoggedTrip = Trip & { standing: Standing };
+
+export interface MileageYear extends MileageSummary {
+  /** The business's trips of the year, oldest first. */
+  trips: LoggedTrip[];
+}
+
+/** The year with its log. Pass the other businesses' trips too: a duplicate may lie among them. */
+export function mileageYear(books: MileageBooks, allTrips: readonly Trip[]): MileageYear {
+  const duplicates = findDuplicates(allTrips);
+  const trips = allTrips
+    .filter((trip) => trip.businessId === books.business.id && trip.deletedAt === null)
+    .filter((trip) => yearOf(trip.day) === books.year)
+    .sort((a, b) => (a.day === b.day ? a.startAt - b.startAt : a.day < b.day ? -1 : 1))
+    .map((trip) => ({ ...trip, standing: standingOf(trip, duplicates.has(trip.id)) }));
+  const tallies = trips.map(({ vehicleId, day, standing, meters }) => ({
+    vehicleId,
+    day,
+    standing,
+    meters,
+    count: 1,
+  }));
+  return { ...summarizeMileage(books, tallies), trips };
+}
+
+/** What a trip adds to the year's estimate as a business trip, or would add if it became one. */
+export function tripValue(
+  trip: { day: Day; meters: number; vehicleId: Id | null; standing: Standing },
+  summary: MileageSummary,
+): Cents | null {
+  const rate = rateOn(trip.day, summary.periods);
+  const method = summary.vehicles.find(({ vehicle }) => vehicle?.id === trip.vehicleId)?.method;
+  if (!rate || (method === 'actual' && summary.estimateKind === 'deduction')) return null;
+  const units = fromMeters(trip.meters, summary.unit);
+  const others =
+    fromMeters(summary.businessMeters, summary.unit) - (trip.standing === 'business' ? units : 0);
+  return priceOf(units, averageRate(rate, others, units));
+}
