@@ -42,8 +42,13 @@ export const columnsOf = ({ shape }: { shape: Record<string, z.ZodType> }): Colu
 
 export const COLUMNS: Record<TableName, Column[]> = mapValues(SCHEMAS, columnsOf);
 
-export const encode = ({ kind }: Column, value: unknown): SqlValue =>
-  kind === 'json' && value !== null ? JSON.stringify(value) : toSqlValue(value as SqlValue);
+export function encode({ kind }: Column, value: unknown): SqlValue {
+  if (value === null) return null;
+  if (kind === 'json') return JSON.stringify(value);
+  // SQLite's bindings end a text at its first NUL, which would lose the rest.
+  if (typeof value === 'string') return value.replaceAll('\0', '\uFFFD');
+  return toSqlValue(value as number | boolean);
+}
 
 function decode({ kind }: Column, value: SqlValue = null): unknown {
   if (value === null) return null;

@@ -1,16 +1,11 @@
-import type { Row, TableName } from '@mileage/core/records/tables';
-
-/** Every index on the phone. The store adds and drops indexes to match when it opens. */
-export const INDEXES: { [Table in TableName]?: (keyof Row<Table> & string)[][] } = {
-  trips: [
-    ['businessId', 'deletedAt', 'day', 'startAt'],
-    ['businessId', 'deletedAt', 'class', 'day', 'startAt'],
-    ['startAt'],
-  ],
-  transactions: [
-    ['businessId', 'deletedAt', 'date', 'createdAt'],
-    ['businessId', 'deletedAt', 'status', 'date', 'createdAt'],
-    ['tripId'],
-    ['receiptId'],
-  ],
+/**
+ * Every index on the phone: its name, and what follows `on` in `create index`. When the store
+ * opens, it builds, rebuilds and drops indexes to match. Each one slows imports a little.
+ */
+export const INDEXES: Record<string, string> = {
+  trips_by_day: 'trips (businessId, deletedAt, day, startAt)',
+  trips_by_class: 'trips (businessId, deletedAt, class, day, startAt)',
+  trips_by_start: 'trips (startAt)',
+  transactions_by_date: 'transactions (businessId, deletedAt, date, createdAt)',
+  transactions_by_trip: 'transactions (tripId)',
 };

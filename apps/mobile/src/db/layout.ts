@@ -4,7 +4,7 @@ import { INDEXES } from './indexes';
 /** What one version of the app expects of the store's file. */
 export interface Layout {
   tables: Record<string, Column[]>;
-  indexes: Partial<Record<string, string[][]>>;
+  indexes: Record<string, string>;
   /**
    * The statements that lead from each version to the next, starting at version 1. New tables,
    * columns and indexes need none: they are for renaming and rewriting. Only ever append.

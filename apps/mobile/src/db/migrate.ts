@@ -39,20 +39,21 @@ async function extendTable(driver: SqlDriver, table: string, columns: Column[]) 
 }
 
 async function matchIndexes(driver: SqlDriver, { tables, indexes }: Layout) {
-  const missing = new Map<string, string>();
-  for (const table of Object.keys(tables)) {
-    missing.set(`${table}_unsynced`, `"${table}" (_refusal) where ${IS_UNSYNCED}`);
-    for (const columns of indexes[table] ?? []) {
-      missing.set([table, ...columns].join('_'), `"${table}" ("${columns.join('", "')}")`);
-    }
-  }
-  const present = await driver.all<{ name: string }>(
-    `select name from sqlite_master where type = 'index' and sql is not null`,
+  const forSync = Object.keys(tables).map((table) => [
+    `${table}_unsynced`,
+    `"${table}" (_refusal) where ${IS_UNSYNCED}`,
+  ]);
+  // Spelled as SQLite stores it, so that the two compare.
+  const missing = new Set(
+    [...forSync, ...Object.entries(indexes)].map(([name, on]) => `CREATE INDEX ${name} on ${on}`),
   );
-  for (const { name } of present) {
-    if (!missing.delete(name)) await driver.run(`drop index "${name}"`);
+  const present = await driver.all<{ name: string; sql: string }>(
+    `select name, sql from sqlite_master where type = 'index' and sql is not null`,
+  );
+  for (const { name, sql } of present) {
+    if (!missing.delete(sql)) await driver.run(`drop index "${name}"`);
   }
-  for (const [name, target] of missing) await driver.run(`create index "${name}" on ${target}`);
+  for (const sql of missing) await driver.run(sql);
 }
 
 /** Brings the file up to `layout`, wholly or not at all. It never drops a table or a column. */
