@@ -25,6 +25,10 @@ export type Raw = SyncMarks & { id: Id } & Record<string, SqlValue>;
 
 export const SYNCED: SyncMarks = { _status: 'synced', _changed: '', _refusal: null };
 
+/** SQLite uses the partial index only for a query that spells its condition the same way. */
+export const IS_UNSYNCED = `_status <> 'synced'`;
+export const IS_REFUSED = `${IS_UNSYNCED} and _refusal > ''`;
+
 export const editedColumns = ({ _changed }: SyncMarks) => (_changed ? _changed.split(',') : []);
 
 function kindOf(field: z.core.$ZodType): Column['kind'] {

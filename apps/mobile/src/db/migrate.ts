@@ -1,4 +1,4 @@
-import { type Column, encode } from './columns';
+import { type Column, encode, IS_UNSYNCED } from './columns';
 import { type Layout, versionOf } from './layout';
 import { atomically, type SqlDriver } from './sql-driver';
 
@@ -6,9 +6,6 @@ import { atomically, type SqlDriver } from './sql-driver';
 export class StoreTooNew extends Error {
   override readonly name = 'StoreTooNew';
 }
-
-/** SQLite uses the partial index only for a query that spells its condition the same way. */
-export const IS_UNSYNCED = `_status <> 'synced'`;
 
 const AFFINITY = { string: 'text', json: 'text', number: 'numeric', boolean: 'integer' };
 

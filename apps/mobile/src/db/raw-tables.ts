@@ -1,19 +1,27 @@
 import type { Id } from '@mileage/core/id';
 import type { TableName } from '@mileage/core/records/tables';
 import { type Database, Q } from '@nozbe/watermelondb';
-import type { Raw } from './columns';
-import type { SqlDriver, SqlValue } from './sql-driver';
+import { IS_REFUSED, type Raw, type SyncMarks } from './columns';
+import type { SqlDriver } from './sql-driver';
+
+/** Picks the rows in which each of these columns holds one of its ids. */
+type Match = Record<string, Id[]>;
 
 /** Rows with their sync marks, unvalidated. Only the store itself and sync work at this level. */
 export interface RawTables {
   select(table: TableName, ...clauses: Q.Clause[]): Promise<Raw[]>;
   byId(table: TableName, ids: Id[]): Promise<Map<Id, Raw>>;
   put(table: TableName, raws: Raw[]): Promise<void>;
-  /** Runs a statement that changes `table`. */
-  run(table: TableName, sql: string, params?: SqlValue[]): Promise<void>;
-  /** Sets sync marks, which no screen shows, so nobody is told. */
-  mark(table: TableName, assignmentsAndCondition: string, params?: SqlValue[]): Promise<void>;
+  destroy(table: TableName, match: Match): Promise<void>;
+  /** Marks are no part of a record, so subscribers aren't told. */
+  mark(table: TableName, marks: Partial<SyncMarks>, match?: Match): Promise<void>;
+  markRefused: RawTables['mark'];
 }
+
+const conditions = (match: Match) =>
+  Object.keys(match).map((column) => `"${column}" in (select value from json_each(?))`);
+const where = (match: Match, always = 'true') => [always, ...conditions(match)].join(' and ');
+const paramsOf = (match: Match) => Object.values(match).map((ids) => JSON.stringify(ids));
 
 // No Model is ever made: WatermelonDB would keep each in memory for good, and one whose write had
 // failed would go on showing the unsaved values.
@@ -25,11 +33,19 @@ export function createRawTables(
   const select: RawTables['select'] = (table, ...clauses) =>
     database.get(table).query(clauses).unsafeFetchRaw() as Promise<Raw[]>;
 
+  const marker =
+    (always?: string): RawTables['mark'] =>
+    (table, marks, match = {}) => {
+      const assignments = Object.keys(marks).map((name) => `${name} = ?`);
+      const sql = `update "${table}" set ${assignments.join()} where ${where(match, always)}`;
+      return driver.run(sql, [...Object.values(marks), ...paramsOf(match)]);
+    };
+
   return {
     select,
-    async byId(table, ids) {
-      const sql = `select * from "${table}" where id in (select value from json_each(?))`;
-      const raws = await select(table, Q.unsafeSqlQuery(sql, [JSON.stringify(ids)]));
+    async byId(table, id) {
+      const sql = `select * from "${table}" where ${where({ id })}`;
+      const raws = await select(table, Q.unsafeSqlQuery(sql, paramsOf({ id })));
       return new Map(raws.map((raw) => [raw.id, raw]));
     },
     async put(table, raws) {
@@ -37,10 +53,11 @@ export function createRawTables(
       await database.adapter.batch(raws.map((raw) => ['update', table, raw]));
       onChange(table);
     },
-    async run(table, sql, params) {
-      await driver.run(sql, params);
+    async destroy(table, match) {
+      await driver.run(`delete from "${table}" where ${where(match)}`, paramsOf(match));
       onChange(table);
     },
-    mark: (table, rest, params) => driver.run(`update "${table}" set ${rest}`, params),
+    mark: marker(),
+    markRefused: marker(IS_REFUSED),
   };
 }

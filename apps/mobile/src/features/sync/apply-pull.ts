@@ -1,0 +1,73 @@
+import type { Instant } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
+import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
+import type { PulledPage } from '@mileage/core/sync/api';
+import { compact, pick } from 'es-toolkit';
+import { editedColumns, type Raw, SYNCED, toRaw } from '../../db/columns';
+import type { RawTables } from '../../db/raw-tables';
+import type { Store } from '../../db/store';
+import { type Cursor, cursorSetting } from './cursor';
+
+/** Columns edited here and not yet sent keep their values. The rest follow the server. */
+function merge(table: TableName, remote: Row, local: Raw | undefined): Raw {
+  if (!local?._changed) return toRaw(table, remote, SYNCED);
+  return {
+    ...toRaw(table, remote, { ...local, _status: 'updated' }),
+    ...pick(local, editedColumns(local)),
+  };
+}
+
+/** Returns whether it understood every row. Tables and fields that it doesn't know are left out. */
+async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
+  let understoodAll = true;
+  for (const table of TABLE_NAMES) {
+    const sent = pulled.filter((entry) => entry.table === table);
+    if (sent.length === 0) continue;
+    const rows = compact(
+      sent.map(({ row }): Row | undefined => SCHEMAS[table].safeParse(row).data),
+    );
+    const local = await tables.byId(
+      table,
+      rows.map(({ id }) => id),
+    );
+    await tables.put(
+      table,
+      rows.map((row) => merge(table, row, local.get(row.id))),
+    );
+    understoodAll &&= rows.length === sent.length;
+  }
+  return understoodAll;
+}
+
+async function eraseBusinesses(tables: RawTables, ids: Id[]) {
+  if (ids.length === 0) return;
+  for (const table of TABLE_NAMES) {
+    await tables.destroy(table, table === 'businesses' ? { id: ids } : { businessId: ids });
+  }
+}
+
+/** Pulling from the start then clears the mark of each row that the server still has. */
+async function offerEverythingAgain(tables: RawTables) {
+  for (const table of TABLE_NAMES) await tables.mark(table, { _status: 'created' });
+}
+
+/** Saves the page that followed `cursor`, with the new cursor. Returns whether more must be pulled. */
+export const applyPull = (store: Store, cursor: Cursor, page: PulledPage, now: Instant) =>
+  store.transaction(async (writer, tables) => {
+    const wasServerRestored = page.epoch !== cursor.epoch;
+    if (wasServerRestored) {
+      await offerEverythingAgain(tables);
+      await writer.setLocal(cursorSetting, { ...cursor, epoch: page.epoch, revision: 0 });
+      return true;
+    }
+    const understoodAll = await saveRows(tables, page.rows);
+    await eraseBusinesses(tables, page.erasedBusinessIds);
+    const hasMore = page.through < page.latest;
+    await writer.setLocal(cursorSetting, {
+      ...cursor,
+      revision: page.through,
+      hasSkipped: cursor.hasSkipped || !understoodAll,
+      caughtUpAt: hasMore ? cursor.caughtUpAt : now,
+    });
+    return hasMore;
+  });

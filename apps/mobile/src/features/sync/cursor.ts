@@ -1,0 +1,42 @@
+import { Instant } from '@mileage/core/day';
+import { derivedId } from '@mileage/core/id';
+import { SCHEMAS } from '@mileage/core/records/tables';
+import { once } from 'es-toolkit';
+import { z } from 'zod';
+import { localSetting, type Reader } from '../../db/store';
+
+const Cursor = z.object({
+  /** The phone has seen every change of this epoch up to `revision`. */
+  epoch: z.int(),
+  revision: z.int(),
+  /** Stands for the tables, fields and values that the app understood when it saw them. */
+  vocabulary: z.string(),
+  /** Some record held a value that only a later version of the app understands. */
+  hasSkipped: z.boolean(),
+  /** When the phone last had everything. Null until the first download ends. */
+  caughtUpAt: Instant.nullable(),
+});
+export type Cursor = z.infer<typeof Cursor>;
+
+export const cursorSetting = localSetting('sync.cursor', Cursor, {
+  epoch: 0,
+  revision: 0,
+  vocabulary: '',
+  hasSkipped: false,
+  caughtUpAt: null,
+});
+
+const currentVocabulary = once(() =>
+  derivedId(
+    JSON.stringify(z.toJSONSchema(z.object(SCHEMAS), { io: 'input', unrepresentable: 'any' })),
+  ),
+);
+
+/** After an update that changes any record it is back at 0, to fetch what the old version ignored. */
+export async function readCursor(reader: Reader): Promise<Cursor> {
+  const cursor = await reader.local(cursorSetting);
+  const vocabulary = currentVocabulary();
+  return cursor.vocabulary === vocabulary
+    ? cursor
+    : { ...cursor, vocabulary, revision: 0, hasSkipped: false };
+}

@@ -1,0 +1,105 @@
+import { Id } from '@mileage/core/id';
+import { keyText } from '@mileage/core/records/references';
+import { TABLE_NAMES } from '@mileage/core/records/tables';
+import { type PushAnswer, PushedRow } from '@mileage/core/sync/api';
+import { firstPage, PUSH_PAGE } from '@mileage/core/sync/pages';
+import { Q } from '@nozbe/watermelondb';
+import { union } from 'es-toolkit';
+import { z } from 'zod';
+import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
+import type { RawTables } from '../../db/raw-tables';
+import { localSetting, type Store } from '../../db/store';
+import { cursorSetting, readCursor } from './cursor';
+import { releaseDependents } from './refused-rows';
+
+const StagedRow = PushedRow.extend({ table: z.enum(TABLE_NAMES), isNew: z.boolean() });
+type StagedRow = z.infer<typeof StagedRow>;
+
+const StagedPush = z.object({ id: Id, rows: z.array(StagedRow) });
+export type StagedPush = z.infer<typeof StagedPush>;
+
+/**
+ * The push whose answer hasn't come. It is sent again as it is, under the same id, so a retry can
+ * never overwrite what another phone wrote after the first attempt.
+ */
+export const outbox = localSetting('sync.outbox', StagedPush.nullable(), null);
+
+const IS_WAITING = [Q.unsafeSqlExpr(IS_UNSYNCED), Q.where('_refusal', null)];
+
+// A row goes after those it refers to. A deleted business goes last, after rows moved out of it.
+const SENDING_ORDER = [
+  ...TABLE_NAMES.map((table) => ({
+    table,
+    only: table === 'businesses' ? [Q.where('deletedAt', null)] : [],
+  })),
+  { table: 'businesses' as const, only: [Q.where('deletedAt', Q.notEq(null))] },
+];
+
+async function nextPage(tables: RawTables): Promise<StagedRow[]> {
+  const rows: StagedRow[] = [];
+  for (const { table, only } of SENDING_ORDER) {
+    const room = PUSH_PAGE.rows - rows.length;
+    if (room === 0) break;
+    for (const raw of await tables.select(table, ...IS_WAITING, ...only, Q.take(room))) {
+      rows.push({
+        table,
+        row: toRow(table, raw),
+        changed: editedColumns(raw),
+        isNew: raw._status === 'created',
+      });
+    }
+  }
+  return firstPage(rows, PUSH_PAGE, (row) => JSON.stringify(row).length);
+}
+
+/** Moves a page of edits into the outbox. An edit made from now on marks its row afresh. */
+export const stagePush = (store: Store) =>
+  store.transaction(async (writer, tables): Promise<StagedPush | null> => {
+    const rows = await nextPage(tables);
+    if (rows.length === 0) return null;
+    for (const table of new Set(rows.map((staged) => staged.table))) {
+      const ids = rows.filter((staged) => staged.table === table).map(({ row }) => row.id);
+      await tables.mark(table, SYNCED, { id: ids });
+    }
+    const staged = { id: store.newId(), rows };
+    await writer.setLocal(outbox, staged);
+    return staged;
+  });
+
+async function takeBack(
+  tables: RawTables,
+  { table, row, changed, isNew }: StagedRow,
+  reason: string,
+) {
+  const raw = (await tables.byId(table, [row.id])).get(row.id);
+  if (!raw) return;
+  const wasEditedSince = raw._status !== 'synced';
+  await tables.mark(
+    table,
+    {
+      _status: isNew ? 'created' : 'updated',
+      _changed: union(changed, editedColumns(raw)).join(),
+      _refusal: wasEditedSince ? null : reason,
+    },
+    { id: [row.id] },
+  );
+}
+
+/** Empties the outbox. Refused rows get their edits back, with the reason. */
+export const settlePush = (store: Store, { rows }: StagedPush, { refused, echo }: PushAnswer) =>
+  store.transaction(async (writer, tables) => {
+    const reasons = new Map(refused.map(({ table, id, reason }) => [keyText(table, id), reason]));
+    const added = [];
+    for (const staged of rows) {
+      const reason = reasons.get(keyText(staged.table, staged.row.id));
+      if (reason) await takeBack(tables, staged, reason);
+      else if (staged.isNew) added.push({ table: staged.table, id: staged.row.id });
+    }
+    await releaseDependents(tables, added);
+    await writer.clearLocal(outbox);
+
+    const cursor = await readCursor(writer);
+    if (echo?.epoch === cursor.epoch && echo.after === cursor.revision) {
+      await writer.setLocal(cursorSetting, { ...cursor, revision: echo.through });
+    }
+  });

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { defineRoute } from '../api/route';
+import { Id } from '../id';
+import { PUSH_PAGE } from './pages';
+
+/** Why the server would not take one row. The rest of its push is saved all the same. */
+export const RowRefusal = z.enum([
+  'invalid',
+  'unsupported',
+  'missing-reference',
+  'business-deleted',
+  'server-owned',
+  'payment-entry',
+  'country-locked',
+]);
+export type RowRefusal = z.infer<typeof RowRefusal>;
+
+const Revision = z.int().nonnegative();
+const Identifier = z.string().max(64);
+
+// Tables and fields are checked row by row, later: either end may know some that the other doesn't.
+const TableRow = z.object({ table: Identifier, row: z.looseObject({ id: Id }) });
+export type TableRow = z.infer<typeof TableRow>;
+
+/** A whole row, in case the server lacks it, and the fields to set if it doesn't. */
+export const PushedRow = TableRow.extend({ changed: z.array(Identifier).max(200) });
+export type PushedRow = z.infer<typeof PushedRow>;
+
+export const PushAnswer = z.object({
+  refused: z.array(z.object({ table: Identifier, id: Id, reason: Identifier })),
+  /** Set if these revisions hold nothing but the rows as sent, so the phone needn't pull them. */
+  echo: z.object({ epoch: z.int(), after: Revision, through: Revision }).nullable(),
+});
+export type PushAnswer = z.infer<typeof PushAnswer>;
+
+/** Applies once for each `id`. A repeat changes nothing and gets the first answer again. */
+export const push = defineRoute({
+  method: 'POST',
+  path: '/v1/sync/push',
+  input: z.object({ id: Id, rows: z.array(PushedRow).max(PUSH_PAGE.rows) }),
+  output: PushAnswer,
+});
+
+export const PulledPage = z.object({
+  rows: z.array(TableRow),
+  erasedBusinessIds: z.array(Id),
+  /** Changes when the server is restored from a backup, which makes earlier revisions void. */
+  epoch: z.int(),
+  /** Where the next pull starts. There is more while it is below `latest`. */
+  through: Revision,
+  latest: Revision,
+});
+export type PulledPage = z.infer<typeof PulledPage>;
+
+export const pull = defineRoute({
+  method: 'GET',
+  path: '/v1/sync/pull',
+  input: z.object({ after: z.coerce.number<number>().int().nonnegative() }),
+  output: PulledPage,
+});

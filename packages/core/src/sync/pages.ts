@@ -1,0 +1,20 @@
+export interface PageLimits {
+  rows: number;
+  size: number;
+}
+
+/** In characters of JSON. At three bytes each, a push still fits a proxy's usual limit of 1 MB. */
+export const PUSH_PAGE: PageLimits = { rows: 500, size: 320_000 };
+
+/** In stored bytes. */
+export const PULL_PAGE: PageLimits = { rows: 2000, size: 1_500_000 };
+
+/** As many of `items` as fit, and always the first, so that a large one can't stall sync. */
+export function firstPage<Item>(items: Item[], limits: PageLimits, sizeOf: (item: Item) => number) {
+  let size = 0;
+  const end = items.findIndex((item, index) => {
+    size += sizeOf(item);
+    return index === limits.rows || (index > 0 && size > limits.size);
+  });
+  return end === -1 ? items : items.slice(0, end);
+}
