@@ -148,9 +148,12 @@ export interface MileageYear extends MileageSummary {
   trips: LoggedTrip[];
 }
 
-/** The year with its log. Pass the other businesses' trips too: a duplicate may lie among them. */
-export function mileageYear(books: MileageBooks, allTrips: readonly Trip[]): MileageYear {
-  const duplicates = findDuplicates(allTrips);
+/** The year with its log. A trip's other recording may lie in another business or year. */
+export function mileageYear(
+  books: MileageBooks,
+  allTrips: readonly Trip[],
+  duplicates = findDuplicates(allTrips),
+): MileageYear {
   const trips = allTrips
     .filter((trip) => trip.businessId === books.business.id && trip.deletedAt === null)
     .filter((trip) => yearOf(trip.day) === books.year)
