@@ -35,7 +35,7 @@ const SessionFromMail = Session.extend({
   wasPasswordCleared: z.boolean(),
 });
 
-const LinkToken = z.string().min(1).max(1024);
+const LinkToken = z.string().min(1).max(2048);
 const Nothing = z.object({});
 
 /** The query of a mailed link, which opens the app at `/link`. The app redeems the token. */
@@ -92,7 +92,10 @@ export const requestVerification = defineRoute({
   output: Nothing,
 });
 
-/** Needs no session and starts none: ask `currentSession` afterwards. Refuses with `link-expired`. */
+/**
+ * Needs that account's session. Otherwise a stranger could sign up with someone's address, and a
+ * tap on the mail would make the stranger's password permanent. Refuses with `link-expired`.
+ */
 export const confirmVerification = defineRoute({
   method: 'POST',
   path: '/v1/accounts/verification/confirm',

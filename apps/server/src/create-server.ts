@@ -1,0 +1,82 @@
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
+import { connectDatabase, type Database } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { authenticate, createAuth } from './features/accounts/auth';
+import type { FeatureParts } from './features/feature';
+import { FEATURES } from './features/features';
+import { createHttp, type ServedRoute } from './http/create-http';
+import { createLimiter, RATE_LIMITS } from './http/rate-limits';
+import { createRouter } from './http/router';
+import { createWorker, type Worker } from './jobs/worker';
+import { createKeyring } from './keyring';
+import type { ServerOptions, Services } from './services';
+
+// The same path leads there from src and from the build in dist.
+const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
+
+export interface Server {
+  app: FastifyInstance;
+  worker: Worker;
+  services: Services;
+  routes: readonly ServedRoute[];
+  /** Finishes the requests and jobs in hand, then lets go of the database. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database and builds the server. The caller then starts `app` and `worker`. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { db, pool } = connectDatabase(options.databaseUrl, options.log);
+  try {
+    await migrateDatabase(pool, MIGRATIONS_FOLDER);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+
+  const { services, features } = createFeatures(options, db, pool);
+  const { app, routes } = await createHttp({
+    ...services,
+    authenticate: (request) => authenticate(services.auth, request),
+  });
+  const router = createRouter(app);
+  for (const feature of features) await feature.routes?.(router);
+
+  const worker = createWorker(
+    pool,
+    options.log,
+    features.flatMap((feature) => feature.jobs ?? []),
+    features.flatMap((feature) => feature.periodicJobs ?? []),
+  );
+
+  async function close() {
+    await Promise.all([app.close(), worker.stop()]);
+    for (const feature of features) await feature.close?.();
+    await pool.end();
+  }
+
+  return { app, worker, services, routes, close };
+}
+
+function createFeatures(options: ServerOptions, db: Database, pool: Pool) {
+  const { keys, rateLimits } = options;
+  const keyring = createKeyring(keys.encryption);
+  const services: Services = {
+    ...options,
+    db,
+    keyring,
+    limiter: createLimiter(pool, keys.sessionSecret, { ...RATE_LIMITS, ...rateLimits }),
+    auth: createAuth({ ...options, db, keyring }),
+    erasure: {
+      async eraseBusiness(tx, business) {
+        for (const feature of features) await feature.eraseBusiness?.(tx, business);
+      },
+      async eraseUser(tx, userId) {
+        for (const feature of features) await feature.eraseUser?.(tx, userId);
+      },
+    },
+  };
+  const features: FeatureParts[] = FEATURES.map((build) => build(services));
+  return { services, features };
+}

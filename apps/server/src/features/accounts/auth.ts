@@ -1,0 +1,110 @@
+import { CODE_LENGTH, PASSWORD_LENGTH } from '@mileage/core/accounts/api';
+import { Refusal, type RefusalCode } from '@mileage/core/api/refusal';
+import { LANGUAGES } from '@mileage/core/language';
+import { drizzleAdapter } from 'better-auth/adapters/drizzle';
+import { isAPIError } from 'better-auth/api';
+import { betterAuth } from 'better-auth/minimal';
+import { bearer } from 'better-auth/plugins/bearer';
+import { emailOTP } from 'better-auth/plugins/email-otp';
+import { eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../../db/database';
+import { fingerprint } from '../../fingerprint';
+import type { SignedInUser } from '../../http/router';
+import type { Keyring } from '../../keyring';
+import type { ServerOptions } from '../../services';
+import { LIFETIME_MINUTES, type Purpose } from './links';
+import { sendAccountMail } from './mail';
+import { credentials, sessions, users, verifications } from './tables';
+import { findUser } from './users';
+
+const DAY_SECONDS = 24 * 60 * 60;
+const SESSION_DAYS = 90;
+const TRIES_FOR_A_CODE = 5;
+
+/** None of better-auth's own HTTP routes is served: ours call it. */
+export function createAuth(services: ServerOptions & { db: Database; keyring: Keyring }) {
+  const { db, keys, log, publicUrl } = services;
+
+  const mailLink =
+    (purpose: Purpose) =>
+    async ({ user: { email }, token: secret }: { user: { email: string }; token: string }) => {
+      const user = await findUser(db, email);
+      if (user) await sendAccountMail(services, purpose, user.language, { email, secret });
+    };
+
+  return betterAuth({
+    baseURL: publicUrl,
+    secret: keys.sessionSecret,
+    database: drizzleAdapter(db, {
+      provider: 'pg',
+      transaction: true,
+      schema: { user: users, session: sessions, account: credentials, verification: verifications },
+    }),
+    user: { additionalFields: { language: { type: [...LANGUAGES], required: true } } },
+    session: { expiresIn: SESSION_DAYS * DAY_SECONDS, updateAge: DAY_SECONDS },
+    verification: { storeIdentifier: 'hashed' },
+    emailAndPassword: {
+      enabled: true,
+      minPasswordLength: PASSWORD_LENGTH.min,
+      maxPasswordLength: PASSWORD_LENGTH.max,
+      resetPasswordTokenExpiresIn: LIFETIME_MINUTES.reset * 60,
+      revokeSessionsOnPasswordReset: true,
+      sendResetPassword: mailLink('reset'),
+      // A reset proves the address as well as a verification does.
+      async onPasswordReset({ user }) {
+        await db.update(users).set({ emailVerified: true }).where(eq(users.id, user.id));
+      },
+    },
+    emailVerification: {
+      expiresIn: LIFETIME_MINUTES.verify * 60,
+      sendVerificationEmail: mailLink('verify'),
+    },
+    plugins: [
+      bearer({ requireSignature: true }),
+      emailOTP({
+        otpLength: CODE_LENGTH,
+        expiresIn: LIFETIME_MINUTES['sign-in'] * 60,
+        allowedAttempts: TRIES_FOR_A_CODE,
+        storeOTP: { hash: (code) => Promise.resolve(fingerprint(keys.sessionSecret, 'code', code)) },
+        sendVerificationOTP: () => Promise.reject(new Error('Codes are mailed by a job.')),
+      }),
+    ],
+    advanced: { database: { generateId: 'uuid' }, ipAddress: { disableIpTracking: true } },
+    telemetry: { enabled: false },
+    logger: {
+      level: 'error',
+      // Its messages can quote an address.
+      log: (_level, _message, err: unknown) => log.error({ err }, 'better-auth failed'),
+    },
+  });
+}
+
+export type Auth = ReturnType<typeof createAuth>;
+
+/** Only the token is passed on, so that no cookie can stand in for it. */
+export const sessionHeaders = ({ headers }: FastifyRequest) =>
+  new Headers({ authorization: headers.authorization ?? '' });
+
+/** Finds who sent a request, and renews their session. */
+export async function authenticate(
+  auth: Auth,
+  request: FastifyRequest,
+): Promise<SignedInUser | null> {
+  const found = await refusingAs(
+    'signed-out',
+    auth.api.getSession({ headers: sessionHeaders(request) }),
+  );
+  if (!found) return null;
+  const { id, email, language, emailVerified } = found.user;
+  return { id, email, language, isVerified: emailVerified, signedInAt: found.session.createdAt };
+}
+
+/** Turns better-auth's objection to a request into our refusal. Its failures stay failures. */
+export async function refusingAs<Result>(code: RefusalCode, call: Promise<Result>) {
+  try {
+    return await call;
+  } catch (error) {
+    throw isAPIError(error) && error.statusCode < 500 ? new Refusal(code) : error;
+  }
+}

@@ -1,0 +1,50 @@
+import { MailedLink } from '@mileage/core/accounts/api';
+import { Language } from '@mileage/core/language';
+import { z } from 'zod';
+import { defineJob, enqueue, handleJob } from '../../jobs/job';
+import type { Services } from '../../services';
+import type { Purpose } from './links';
+import { sendAccountMail } from './mail';
+
+/**
+ * The job makes the secret as it sends it, so the queue holds none. It also looks the account up,
+ * so a request takes as long for an address that has none.
+ */
+const accountMail = defineJob({
+  name: 'account-mail',
+  payload: z.object({
+    purpose: MailedLink.shape.purpose,
+    sealedEmail: z.base64(),
+    language: Language.default('en'),
+  }),
+  maxAttempts: 6,
+  // Someone is watching their inbox.
+  priority: -10,
+});
+
+/** `language` is for a sign-in mail. The others use the account's. */
+export async function queueAccountMail(
+  { db, keyring, limiter }: Services,
+  purpose: Purpose,
+  { email, language }: { email: string; language?: Language },
+) {
+  await limiter.spend('mailsPerEmail', `${purpose}:${email}`);
+  const sealedEmail = keyring.seal(email, accountMail.name).toString('base64');
+  await enqueue(db, accountMail, { purpose, sealedEmail, language });
+}
+
+export const accountMailHandler = (services: Services) =>
+  handleJob(accountMail, async ({ purpose, sealedEmail, language }) => {
+    const { auth, keyring } = services;
+    const email = keyring.open(Buffer.from(sealedEmail, 'base64'), accountMail.name).toString();
+    switch (purpose) {
+      case 'verify':
+        return auth.api.sendVerificationEmail({ body: { email } });
+      case 'reset':
+        return auth.api.requestPasswordReset({ body: { email } });
+      case 'sign-in': {
+        const secret = await auth.api.createVerificationOTP({ body: { email, type: purpose } });
+        return sendAccountMail(services, purpose, language, { email, secret });
+      }
+    }
+  });

@@ -1,0 +1,45 @@
+import * as api from '@mileage/core/accounts/api';
+import { Refusal } from '@mileage/core/api/refusal';
+import { eq } from 'drizzle-orm';
+import type { Router } from '../../http/router';
+import type { Services } from '../../services';
+import { refusingAs, sessionHeaders } from './auth';
+import { openLinkToken } from './links';
+import { queueAccountMail } from './mail-job';
+import { sessionOf } from './sessions';
+import { users } from './tables';
+
+/** What a signed-in user does with their account. */
+export function sessionRoutes({ serve }: Router, services: Services) {
+  const { auth, db, keyring } = services;
+
+  serve(api.currentSession, ({ request }) => sessionOf(db, request));
+
+  serve(api.requestVerification, async ({ user }) => {
+    await queueAccountMail(services, 'verify', user);
+    return {};
+  });
+
+  serve(api.confirmVerification, async ({ input, user }) => {
+    const { email, secret } = openLinkToken(keyring, 'verify', input.token);
+    if (email !== user.email) throw new Refusal('link-expired');
+    await refusingAs('link-expired', auth.api.verifyEmail({ query: { token: secret } }));
+    return {};
+  });
+
+  serve(api.setPassword, async ({ input, request }) => {
+    const call = { body: { newPassword: input.password }, headers: sessionHeaders(request) };
+    await refusingAs('invalid-input', auth.api.setPassword(call));
+    return sessionOf(db, request);
+  });
+
+  serve(api.setLanguage, async ({ input, user, request }) => {
+    await db.update(users).set(input).where(eq(users.id, user.id));
+    return sessionOf(db, request);
+  });
+
+  serve(api.signOut, async ({ request }) => {
+    await auth.api.signOut({ headers: sessionHeaders(request) });
+    return {};
+  });
+}

@@ -1,0 +1,19 @@
+import type { Session } from '@mileage/core/accounts/api';
+import { Refusal } from '@mileage/core/api/refusal';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../../db/database';
+import { userOf } from '../../http/router';
+import { findUser } from './users';
+
+async function describeSession(db: Database, email: string, token?: string | null): Promise<Session> {
+  const user = await findUser(db, email);
+  if (!user || !token) throw new Refusal('signed-out');
+  return { token, user };
+}
+
+/** The session that better-auth has just begun. Only its headers hold the signed token. */
+export const newSession = (db: Database, email: string, { headers }: { headers: Headers }) =>
+  describeSession(db, email, headers.get('set-auth-token'));
+
+export const sessionOf = (db: Database, request: FastifyRequest) =>
+  describeSession(db, userOf(request).email, request.headers.authorization?.split(' ').at(-1));

@@ -1,0 +1,73 @@
+import * as api from '@mileage/core/accounts/api';
+import type { Language } from '@mileage/core/language';
+import { networkOf } from '../../http/rate-limits';
+import type { Router } from '../../http/router';
+import type { Services } from '../../services';
+import { refusingAs } from './auth';
+import { openLinkToken, type Proof } from './links';
+import { queueAccountMail } from './mail-job';
+import { newSession } from './sessions';
+import { findUser } from './users';
+
+/** The ways in, which anyone can try. */
+export function signInRoutes({ servePublic }: Router, services: Services) {
+  const { auth, db, keyring, limiter } = services;
+
+  const serveLimited: Router['servePublic'] = (route, handle) =>
+    servePublic(route, async (call) => {
+      await limiter.spend('accountRequestsPerIp', networkOf(call.request.ip));
+      return handle(call);
+    });
+
+  async function signInWithPassword(body: { email: string; password: string }) {
+    return newSession(db, body.email, await auth.api.signInEmail({ body, returnHeaders: true }));
+  }
+
+  async function signInByMail({ email, secret }: Proof, language: Language) {
+    const before = await findUser(db, email);
+    const body = { email, otp: secret, language };
+    const answer = await auth.api.signInEmailOTP({ body, returnHeaders: true });
+    const { token, user } = await newSession(db, email, answer);
+    return { token, user, wasPasswordCleared: before?.hasPassword === true && !user.hasPassword };
+  }
+
+  serveLimited(api.signUp, async ({ input }) => {
+    const answer = await refusingAs(
+      'email-taken',
+      auth.api.signUpEmail({ body: { ...input, name: '' }, returnHeaders: true }),
+    );
+    await queueAccountMail(services, 'verify', input);
+    return newSession(db, input.email, answer);
+  });
+
+  serveLimited(api.signIn, async ({ input }) => {
+    await limiter.spend('passwordsPerEmail', input.email);
+    return refusingAs('wrong-password', signInWithPassword(input));
+  });
+
+  serveLimited(api.requestSignInMail, async ({ input }) => {
+    await queueAccountMail(services, 'sign-in', input);
+    return {};
+  });
+
+  serveLimited(api.signInWithLink, ({ input: { token, language } }) =>
+    refusingAs('link-expired', signInByMail(openLinkToken(keyring, 'sign-in', token), language)),
+  );
+
+  serveLimited(api.signInWithCode, async ({ input: { email, code, language } }) => {
+    await limiter.spend('codesPerEmail', email);
+    return refusingAs('wrong-code', signInByMail({ email, secret: code }, language));
+  });
+
+  serveLimited(api.requestPasswordReset, async ({ input }) => {
+    await queueAccountMail(services, 'reset', input);
+    return {};
+  });
+
+  serveLimited(api.confirmPasswordReset, async ({ input: { token, password } }) => {
+    const { email, secret } = openLinkToken(keyring, 'reset', token);
+    const body = { token: secret, newPassword: password };
+    await refusingAs('link-expired', auth.api.resetPassword({ body }));
+    return signInWithPassword({ email, password });
+  });
+}

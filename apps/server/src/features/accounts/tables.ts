@@ -1,0 +1,71 @@
+import { LANGUAGES } from '@mileage/core/language';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns';
+
+// These four tables have the columns that better-auth expects, also those that we leave empty.
+
+const identity = () => ({
+  id: uuid().primaryKey().defaultRandom(),
+  createdAt: instant().notNull().defaultNow(),
+  updatedAt: instant().notNull().defaultNow(),
+});
+
+export const users = pgTable('users', {
+  ...identity(),
+  email: text().notNull().unique(),
+  emailVerified: boolean().notNull().default(false),
+  language: text({ enum: LANGUAGES }).notNull(),
+  name: text().notNull().default(''),
+  image: text(),
+});
+
+/** The column for a row that belongs to a user and is deleted with them. */
+export const ownerId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...identity(),
+    userId: ownerId(),
+    /** Useless without its signature, which only the app holds. */
+    token: text().notNull().unique(),
+    expiresAt: instant().notNull(),
+    ipAddress: text(),
+    userAgent: text(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const credentials = pgTable(
+  'credentials',
+  {
+    ...identity(),
+    userId: ownerId(),
+    accountId: text().notNull(),
+    providerId: text().notNull(),
+    /** A salted scrypt hash. */
+    password: text(),
+    accessToken: text(),
+    accessTokenExpiresAt: instant(),
+    refreshToken: text(),
+    refreshTokenExpiresAt: instant(),
+    idToken: text(),
+    scope: text(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The hashes of sign-in codes and reset tokens. */
+export const verifications = pgTable(
+  'verifications',
+  {
+    ...identity(),
+    identifier: text().notNull(),
+    value: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.identifier)],
+);

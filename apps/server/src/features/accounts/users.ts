@@ -1,0 +1,19 @@
+import type { User } from '@mileage/core/accounts/api';
+import { eq, isNotNull } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { credentials, users } from './tables';
+
+export async function findUser(db: Database, email: string): Promise<User | undefined> {
+  const [user] = await db
+    .select({
+      id: users.id,
+      email: users.email,
+      language: users.language,
+      isVerified: users.emailVerified,
+      hasPassword: isNotNull(credentials.password).mapWith(Boolean),
+    })
+    .from(users)
+    .leftJoin(credentials, eq(credentials.userId, users.id))
+    .where(eq(users.email, email));
+  return user;
+}

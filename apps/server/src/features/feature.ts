@@ -1,0 +1,13 @@
+import type { Router } from '../http/router';
+import type { JobHandler, PeriodicJob } from '../jobs/job';
+import type { Erasure, Services } from '../services';
+
+export interface FeatureParts extends Partial<Erasure> {
+  routes?: (router: Router) => void | Promise<void>;
+  jobs?: JobHandler[];
+  periodicJobs?: PeriodicJob[];
+  /** Called at shutdown, after the last request and job. */
+  close?: () => Promise<void>;
+}
+
+export type Feature = (services: Services) => FeatureParts;

@@ -1,0 +1,57 @@
+import { Refusal } from '@mileage/core/api/refusal';
+import ipaddr from 'ipaddr.js';
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { fingerprint } from '../fingerprint';
+
+/** How often one user, IP address or mail address may do each thing. */
+export const RATE_LIMITS = {
+  requestsPerUser: { times: 1200, minutes: 1 },
+  publicRequestsPerIp: { times: 600, minutes: 1 },
+  accountRequestsPerIp: { times: 60, minutes: 10 },
+  passwordsPerEmail: { times: 10, minutes: 15 },
+  codesPerEmail: { times: 20, minutes: 24 * 60 },
+  mailsPerEmail: { times: 5, minutes: 15 },
+};
+export type RateLimits = typeof RATE_LIMITS;
+
+export interface Limiter {
+  /** Counts one use by `subject`, and refuses with `too-many-requests` past the limit. */
+  spend(limit: keyof RateLimits, subject: string): Promise<void>;
+}
+
+export class TooManyRequests extends Refusal {
+  constructor(readonly retryAfterSeconds: number) {
+    super('too-many-requests');
+  }
+}
+
+/** Counts in PostgreSQL, so that the limits hold across servers. */
+export function createLimiter(pool: Pool, secret: string, limits: RateLimits): Limiter {
+  return {
+    async spend(limit, subject) {
+      const counter = new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: limit,
+        points: limits[limit].times,
+        duration: limits[limit].minutes * 60,
+      });
+      try {
+        await counter.consume(fingerprint(secret, limit, subject));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        throw new TooManyRequests(Math.ceil(error.msBeforeNext / 1000));
+      }
+    },
+  };
+}
+
+/** What an IP address is counted as. One IPv6 customer holds a whole /64. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}

@@ -1,0 +1,51 @@
+import type { Clock } from './clock';
+import type { Database, DatabaseTransaction } from './db/database';
+import type { Auth } from './features/accounts/auth';
+import type { Limiter, RateLimits } from './http/rate-limits';
+import type { Keyring } from './keyring';
+import type { Log } from './log';
+import type { Mailer } from './mail/mailer';
+
+export interface Keys {
+  /** Signs sessions and hashes codes. Changing it signs everyone out. */
+  sessionSecret: string;
+  /** For the keyring, newest first. */
+  encryption: Uint8Array[];
+}
+
+/** Everything that an entry point hands in. */
+export interface ServerOptions {
+  databaseUrl: string;
+  /** Where this server is reached from outside, with no slash at the end. */
+  publicUrl: string;
+  /** Where mailed links lead, with no slash at the end. */
+  appUrl: string;
+  /** The browser origins that may call the API. */
+  allowedOrigins?: string[];
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
+  rateLimits?: Partial<RateLimits>;
+  keys: Keys;
+  clock: Clock;
+  log: Log;
+  mailer: Mailer;
+}
+
+/** Removes what foreign keys can't reach: files, and links at vendors. */
+export interface Erasure {
+  eraseBusiness: (
+    tx: DatabaseTransaction,
+    business: { userId: string; businessId: string },
+  ) => Promise<void>;
+  eraseUser: (tx: DatabaseTransaction, userId: string) => Promise<void>;
+}
+
+/** What a feature is built from. */
+export interface Services extends ServerOptions {
+  db: Database;
+  keyring: Keyring;
+  limiter: Limiter;
+  auth: Auth;
+  /** Tells every feature. Call it in the transaction that deletes the rows, before they go. */
+  erasure: Erasure;
+}
