@@ -48,7 +48,8 @@ export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
 
     open(sealed, context) {
       const key = keysById.get(sealed.readUInt32BE());
-      if (!key) throw new MissingKey('This value was sealed with a key that is not in the keyring.');
+      if (!key)
+        throw new MissingKey('This value was sealed with a key that is not in the keyring.');
       const nonce = sealed.subarray(ID_BYTES, HEADER_BYTES);
       const decipher = createDecipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES })
         .setAAD(Buffer.from(context))

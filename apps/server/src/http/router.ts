@@ -58,7 +58,9 @@ export function createRouter(app: FastifyInstance): Router {
         config: { isPublic },
         schema,
         handler: async (request) => {
-          const parsed = (method === 'GET' ? request.query : request.body) as z.output<typeof input>;
+          const parsed = (method === 'GET' ? request.query : request.body) as z.output<
+            typeof input
+          >;
           return handle({ ...callerOf(request), input: parsed, request });
         },
         ...options,

@@ -15,7 +15,8 @@ export interface Notice {
 
 // Mail clients drop style sheets, so each element carries its own style.
 const STYLE = {
-  sheet: 'margin:0 auto;max-width:440px;padding:40px 24px;background:#fff;color:#0c0d10;font:17px/1.5 system-ui,sans-serif',
+  sheet:
+    'margin:0 auto;max-width:440px;padding:40px 24px;background:#fff;color:#0c0d10;font:17px/1.5 system-ui,sans-serif',
   title: 'margin:24px 0 8px;font-size:26px;line-height:1.2',
   button:
     'display:block;margin:24px 0;padding:14px;border-radius:4px;background:#1238e0;color:#fff;font-weight:600;text-align:center;text-decoration:none',

@@ -66,7 +66,9 @@ export function createAuth(services: ServerOptions & { db: Database; keyring: Ke
         otpLength: CODE_LENGTH,
         expiresIn: LIFETIME_MINUTES['sign-in'] * 60,
         allowedAttempts: TRIES_FOR_A_CODE,
-        storeOTP: { hash: (code) => Promise.resolve(fingerprint(keys.sessionSecret, 'code', code)) },
+        storeOTP: {
+          hash: (code) => Promise.resolve(fingerprint(keys.sessionSecret, 'code', code)),
+        },
         sendVerificationOTP: () => Promise.reject(new Error('Codes are mailed by a job.')),
       }),
     ],

@@ -5,7 +5,11 @@ import type { Database } from '../../db/database';
 import { userOf } from '../../http/router';
 import { findUser } from './users';
 
-async function describeSession(db: Database, email: string, token?: string | null): Promise<Session> {
+async function describeSession(
+  db: Database,
+  email: string,
+  token?: string | null,
+): Promise<Session> {
   const user = await findUser(db, email);
   if (!user || !token) throw new Refusal('signed-out');
   return { token, user };

@@ -64,7 +64,8 @@ export const WORDING: Translated<Wording> = {
       title: 'Continuez dans l’application',
       lead: `Ce lien ouvre ${PRODUCT_NAME} sur votre téléphone.`,
       button: 'Ouvrir l’application',
-      footnote: 'Sur un ordinateur? Ouvrez le courriel sur le téléphone où se trouve l’application.',
+      footnote:
+        'Sur un ordinateur? Ouvrez le courriel sur le téléphone où se trouve l’application.',
     },
   },
   es: {

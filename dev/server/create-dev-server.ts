@@ -1,0 +1,42 @@
+import { createSmtpMailer } from '@mileage/server/adapters/smtp-mailer';
+import { createServer } from '@mileage/server/create-server';
+import { PRODUCT_NAME } from '@mileage/server/mail/notice';
+import type { ServerOptions } from '@mileage/server/services';
+import { pino } from 'pino';
+import { startInbox, type ReceivedMail } from './inbox';
+import { DEV_KEYS } from './keys';
+import { MovableClock } from './movable-clock';
+import { addPanelRoutes } from './panel-routes';
+
+// Every user of a dev server comes from the same address.
+const PLENTY = { times: 1_000_000, minutes: 1 };
+
+export type DevServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' | 'appUrl'> &
+  Partial<ServerOptions> & { onMail?: (mail: ReceivedMail) => void };
+
+/** The real server with the stand-ins handed in. `npm run dev` and the tests both run this. */
+export async function createDevServer({ onMail, ...options }: DevServerOptions) {
+  const inbox = await startInbox(onMail);
+  const standIns = {
+    clock: new MovableClock(),
+  };
+
+  const server = await createServer({
+    keys: DEV_KEYS,
+    // Unlike production's log, this one shows an error's message.
+    log: pino({ level: 'error' }),
+    mailer: createSmtpMailer({ url: inbox.smtpUrl, from: `${PRODUCT_NAME} <dev@mileage.test>` }),
+    allowedOrigins: [new URL(options.appUrl).origin],
+    rateLimits: { publicRequestsPerIp: PLENTY, accountRequestsPerIp: PLENTY },
+    ...standIns,
+    ...options,
+  });
+  addPanelRoutes(server, inbox, standIns.clock);
+
+  async function close() {
+    await server.close();
+    await inbox.close();
+  }
+
+  return { ...server, ...standIns, inbox, close };
+}

@@ -1,0 +1,11 @@
+// The dev server without the app: node --import tsx dev/server/main.ts
+import closeWithGrace from 'close-with-grace';
+import { exitOnSetupProblem } from '../setup-problem';
+import { startDevServer } from './start-dev-server';
+
+const server = await startDevServer().catch(exitOnSetupProblem);
+
+closeWithGrace(async ({ err }) => {
+  if (err) console.error(err);
+  await server.close();
+});

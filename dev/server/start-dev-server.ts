@@ -1,0 +1,24 @@
+import { APP_URL, checkPortIsFree, HOST, PORT, SERVER_URL } from './addresses';
+import { createDevServer } from './create-dev-server';
+import type { ReceivedMail } from './inbox';
+import { createDatabaseIfMissing, DATABASE_URL } from './postgres';
+
+function printMail({ to, subject, text }: ReceivedMail) {
+  console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  ')}\n`);
+}
+
+/** Starts the dev server where the environment says. */
+export async function startDevServer() {
+  await checkPortIsFree(PORT, 'PORT');
+  await createDatabaseIfMissing(DATABASE_URL);
+  const server = await createDevServer({
+    databaseUrl: DATABASE_URL,
+    publicUrl: SERVER_URL,
+    appUrl: APP_URL,
+    onMail: printMail,
+  });
+  await server.worker.start();
+  await server.app.listen({ host: HOST, port: PORT });
+  console.log(`The server is at ${SERVER_URL}`);
+  return server;
+}
