@@ -1,4 +1,4 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
 import { type Language, perLanguage } from './language';
 
@@ -23,7 +23,7 @@ export const DAY_MS = 24 * HOUR_MS;
 // Days are counted on UTC's calendar, where daylight saving never shortens one.
 const utcDay = (ms: number) => new Date(ms).toISOString().slice(0, 10) as Day;
 const wallClock = (instant: Instant, timeZone: string) =>
-  instant + tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  instant + IANAZone.create(timeZone).offset(instant) * MINUTE_MS;
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
@@ -57,18 +57,10 @@ export const minuteAt = (instant: Instant, timeZone: string) =>
   Math.floor((wallClock(instant, timeZone) % DAY_MS) / MINUTE_MS);
 
 /** The moment when clocks in `timeZone` show `minute` after midnight on `day`. */
-export function instantAt(day: Day, minute: number, timeZone: string): Instant {
-  const date = new Date(day);
-  const [year, month, dayOfMonth] = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
-  return new TZDate(
-    year,
-    month,
-    dayOfMonth,
-    Math.floor(minute / 60),
-    minute % 60,
-    timeZone,
-  ).getTime();
-}
+export const instantAt = (day: Day, minute: number, timeZone: string): Instant =>
+  DateTime.fromMillis(Date.parse(day) + minute * MINUTE_MS, { zone: 'utc' })
+    .setZone(timeZone, { keepLocalTime: true })
+    .toMillis();
 
 const utcFormat = (options: Intl.DateTimeFormatOptions) =>
   perLanguage((locale) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }));

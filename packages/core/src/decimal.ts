@@ -2,6 +2,8 @@ import { type Language, perLanguage, type Translated } from './language';
 
 export const DECIMAL_MARKS: Translated = { en: '.', fr: ',', es: '.' };
 
+const SYMBOL = /^\$|[$%]$/g;
+const GROUPING_SPACE = /\s(?=\d{3}(?!\d))/g;
 const WITH_DECIMAL_POINT = /^([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;
 const WITH_DECIMAL_COMMA = /^([1-9]\d{0,2}(?:\.\d{3})+(?=,)|\d*)(?:,(\d*))?$/;
 
@@ -10,7 +12,7 @@ const WITH_DECIMAL_COMMA = /^([1-9]\d{0,2}(?:\.\d{3})+(?=,)|\d*)(?:,(\d*))?$/;
  * are accepted; the language only settles what is ambiguous, such as `1,234`.
  */
 export function typedDigits(text: string, language: Language) {
-  const compact = text.replace(/[\s$%]/g, '');
+  const compact = text.trim().replace(SYMBOL, '').trim().replace(GROUPING_SPACE, '');
   const point = WITH_DECIMAL_POINT.exec(compact);
   const comma = WITH_DECIMAL_COMMA.exec(compact);
   const match = DECIMAL_MARKS[language] === ',' ? (comma ?? point) : (point ?? comma);

@@ -33,21 +33,35 @@ function recoverableTax(entry: LedgerEntry, business: TaxStanding): Cents {
   return cents(Math.sign(entry.amountCents) * Math.min(tax, Math.abs(entry.amountCents)));
 }
 
+/** An entry's parts, each with its share of the amount and of the tax within it. */
+function partsOf(entry: LedgerEntry, tax: Cents) {
+  const { amountCents, categoryKey, isBusiness, splits } = entry;
+  if (!splits) return [{ categoryKey, isBusiness, gross: amountCents, tax }];
+  // The tax follows the shares, not the weights, so rounding never gives a part more tax than money.
+  const shares = allocate(amountCents, splits)
+    .filter(({ share }) => share !== 0)
+    .map((part) => ({ ...part, gross: part.share, weight: Math.abs(part.share) }));
+  return allocate(tax, shares).map((part) => ({ ...part, tax: part.share }));
+}
+
+/** Where money with no category counts. */
+export const CATCH_ALL = { in: 'other-income', out: 'other-expenses' } as const;
+
+export type Direction = keyof typeof CATCH_ALL;
+
+export const directionOf = (amount: number): Direction => (amount > 0 ? 'in' : 'out');
+
 /**
  * What an entry adds to the books: nothing if it is pending, deleted or personal. Every total in
  * the product is a sum of postings, so no two screens or files can disagree.
  */
 export function postingsOf(entry: LedgerEntry, business: TaxStanding): Posting[] {
   if (entry.status !== 'confirmed' || entry.deletedAt !== null) return [];
-  const whole = { weight: 1, categoryKey: entry.categoryKey, isBusiness: entry.isBusiness };
-  const taxedParts = allocate(recoverableTax(entry, business), entry.splits ?? [whole]).map(
-    ({ share, ...part }) => ({ ...part, tax: share }),
-  );
-  return allocate(entry.amountCents, taxedParts)
+  return partsOf(entry, recoverableTax(entry, business))
     .filter((part) => part.isBusiness)
     .map((part) => ({
-      categoryKey: part.categoryKey ?? (entry.amountCents > 0 ? 'other-income' : 'other-expenses'),
-      amountCents: cents(part.share - part.tax),
+      categoryKey: part.categoryKey ?? CATCH_ALL[directionOf(entry.amountCents)],
+      amountCents: cents(part.gross - part.tax),
       recoverableTaxCents: part.tax,
     }));
 }
@@ -68,6 +82,10 @@ export function totalsOf(entries: Iterable<LedgerEntry>, business: TaxStanding):
       byCategory.set(categoryKey, cents((byCategory.get(categoryKey) ?? 0) + amountCents));
     }
   }
+  return totalsOfCategories(byCategory);
+}
+
+export function totalsOfCategories(byCategory: Totals['byCategory']): Totals {
   const totalOfKind = (kind: CategoryKind) =>
     sumCents(
       [...byCategory].filter(([key]) => categoryKind(key) === kind).map(([, total]) => total),

@@ -1,11 +1,17 @@
-import { tzOffset } from '@date-fns/tz';
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { Country } from '../country';
 import { Day } from '../day';
 import { Cents } from '../money';
 import { Name, optional, recordFields } from './fields';
 
-export const TimeZone = Name.refine((zone) => !Number.isNaN(tzOffset(zone, new Date(0))));
+// Every trip names a zone, and checking one builds an `Intl` formatter, which is slow.
+const knownZones = new Set<string>();
+
+export const TimeZone = Name.refine((zone) => {
+  if (!knownZones.has(zone) && IANAZone.isValidZone(zone)) knownZones.add(zone);
+  return knownZones.has(zone);
+});
 
 export const Address = z.object({ street: Name, city: Name, postalCode: Name });
 

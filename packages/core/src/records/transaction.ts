@@ -8,8 +8,8 @@ import { businessRecordFields, Name, Note, optional, UnsignedCents } from './fie
 export const MAX_SPLIT_PARTS = 50;
 
 /**
- * A part holds a weight (its cents when the split was made), not an amount. Whichever way sync
- * merges the parts with the transaction's amount, the shares still sum to it.
+ * A part holds a weight (its cents or its percentage when the split was made), not an amount.
+ * Whichever way sync merges the parts with the transaction's amount, the shares still sum to it.
  */
 export const SplitPart = z.object({
   weight: z.int().positive(),

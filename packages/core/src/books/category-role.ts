@@ -1,0 +1,17 @@
+import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '../tax/categories';
+import type { Direction } from './ledger';
+
+const ROLES = ['income', 'expense', 'outside', 'refund'] as const;
+
+/** What money in a category means, given the way it moved. Against the usual way, it is a refund. */
+export type CategoryRole = (typeof ROLES)[number];
+
+export function roleOf(key: CategoryKey, direction: Direction): CategoryRole {
+  const kind = categoryKind(key);
+  const opposite = direction === 'in' ? 'expense' : 'income';
+  return kind === opposite ? 'refund' : kind;
+}
+
+/** Every category, with those that suit money moving this way first. */
+export const categoriesFor = (direction: Direction) =>
+  ROLES.flatMap((role) => CATEGORY_KEYS.filter((key) => roleOf(key, direction) === role));

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { Day } from '../day';
+import { Id } from '../id';
+import { Name } from '../records/fields';
+import { Transaction } from '../records/transaction';
+import { CATEGORY_KEYS, CategoryKey, categoryKind } from '../tax/categories';
+import { CATCH_ALL, type Totals, totalsOfCategories } from './ledger';
+
+const MAX_IDS = 500;
+
+/** A link can hold anything, so a criterion that makes no sense is left out. */
+const criterion = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
+
+/** Which of a business's entries to show. It is read from, and written as, a link's parameters. */
+export const EntryFilter = z.object({
+  from: criterion(Day),
+  to: criterion(Day),
+  category: criterion(CategoryKey.or(z.literal('none'))),
+  kind: criterion(z.enum(['income', 'expense', 'outside'])),
+  status: criterion(Transaction.shape.status),
+  use: criterion(z.enum(['business', 'personal'])),
+  merchant: criterion(Name),
+  accountId: criterion(Id),
+  ids: criterion(
+    z
+      .string()
+      .transform((list) => list.split(','))
+      .pipe(z.array(Id).max(MAX_IDS)),
+  ),
+  search: criterion(z.string()),
+});
+export type EntryFilter = Partial<z.infer<typeof EntryFilter>>;
+
+/** The categories that the filter is about, or null if it takes them all. */
+export function categoriesOf({ category, kind }: EntryFilter): CategoryKey[] | null {
+  if (!category && !kind) return null;
+  const named = category === 'none' ? Object.values(CATCH_ALL) : category && [category];
+  return (named ?? CATEGORY_KEYS).filter((key) => !kind || categoryKind(key) === kind);
+}
+
+/** A split entry is listed if any part matches, but only the matching parts are totalled. */
+export function matchingTotals({ byCategory }: Totals, filter: EntryFilter): Totals {
+  const wanted = filter.use === 'personal' ? [] : (categoriesOf(filter) ?? CATEGORY_KEYS);
+  return totalsOfCategories(new Map([...byCategory].filter(([key]) => wanted.includes(key))));
+}
