@@ -1,9 +1,25 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, Day, dayAt, daysBetween, formatDay, instantAt, isWithin, minuteAt, monthPeriod } from './day';
+import {
+  addDays,
+  Day,
+  dayAt,
+  daysBetween,
+  formatDay,
+  instantAt,
+  isWithin,
+  minuteAt,
+  monthPeriod,
+} from './day';
 
 const days = fc.nat(20_000).map((count) => addDays('2000-01-01', count));
-const zones = fc.constantFrom('America/St_Johns', 'America/Toronto', 'Pacific/Honolulu', 'Pacific/Guam', 'UTC');
+const zones = fc.constantFrom(
+  'America/St_Johns',
+  'America/Toronto',
+  'Pacific/Honolulu',
+  'Pacific/Guam',
+  'UTC',
+);
 
 test('a day must exist', () => {
   expect(Day.safeParse('2024-02-29').success).toBe(true);

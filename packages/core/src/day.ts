@@ -48,6 +48,16 @@ export function monthPeriod(day: Day, offset = 0): Period {
   };
 }
 
+/** Cuts a period at the ends of months. The first and last pieces may be parts of a month. */
+export function monthsOf(period: Period): Period[] {
+  const months: Period[] = [];
+  for (let { from } = period; daysBetween(from, period.to) >= 0; from = monthPeriod(from, 1).from) {
+    const { to } = monthPeriod(from);
+    months.push({ from, to: to < period.to ? to : period.to });
+  }
+  return months;
+}
+
 export const isWithin = (day: Day, { from, to }: Period) => from <= day && day <= to;
 
 export const dayAt = (instant: Instant, timeZone: string) => utcDay(wallClock(instant, timeZone));

@@ -2,7 +2,17 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DECIMAL_MARKS } from './decimal';
 import { LANGUAGES } from './language';
-import { allocate, cents, formatMoney, MAX_CENTS, negate, parseCents, percentOf, plainAmount, sumCents } from './money';
+import {
+  allocate,
+  cents,
+  formatMoney,
+  MAX_CENTS,
+  negate,
+  parseCents,
+  percentOf,
+  plainAmount,
+  sumCents,
+} from './money';
 
 const amounts = fc.bigInt(BigInt(-MAX_CENTS), BigInt(MAX_CENTS)).map(Number);
 const parts = fc.array(fc.record({ weight: fc.integer({ min: 1 }) }), { minLength: 1 });

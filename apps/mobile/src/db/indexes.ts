@@ -9,5 +9,13 @@ export const INDEXES: Record<string, string> = {
   trips_by_class: 'trips (businessId, deletedAt, class, day, startAt)',
   trips_by_start: 'trips (startAt, endAt, source, isDistinct, deletedAt)',
   transactions_by_date: 'transactions (businessId, deletedAt, date, createdAt)',
+  transactions_pending: `transactions (businessId, date, createdAt)
+    where deletedAt is null and status = 'pending'`,
+  transactions_split: `transactions (businessId, date)
+    where deletedAt is null and splits is not null`,
+  // Holds all that a total needs, already in groups, so summing reads no row and sorts nothing.
+  transactions_booked: `transactions
+    (businessId, ifnull(categoryKey, ''), amountCents > 0, date, amountCents, gstCents, qstCents)
+    where deletedAt is null and splits is null and status = 'confirmed' and isBusiness = 1`,
   transactions_by_trip: 'transactions (tripId)',
 };

@@ -4,9 +4,18 @@ import { editedFields, entryForm, fieldsOf, valuesOf } from './entry-form';
 import { totalsOf } from './ledger';
 
 const form = entryForm(new Proxy({}, { get: (_, problem) => problem }));
-const typed = (values) => ({ ...valuesOf({ date: '2027-01-01' }), amountCents: 9000, categoryKey: 'supplies', ...values });
+const typed = (values) => ({
+  ...valuesOf({ date: '2027-01-01' }),
+  amountCents: 9000,
+  categoryKey: 'supplies',
+  ...values,
+});
 const saved = (values) => fieldsOf(form.parse(typed(values)));
-const part = (amountCents, categoryKey = 'meals', isBusiness = true) => ({ amountCents, categoryKey, isBusiness });
+const part = (amountCents, categoryKey = 'meals', isBusiness = true) => ({
+  amountCents,
+  categoryKey,
+  isBusiness,
+});
 
 function booked(values) {
   const entry = { ...saved(values), status: 'confirmed', deletedAt: null };
@@ -49,7 +58,12 @@ test('opening a saved entry and saving it again changes nothing', () => {
     categoryKey: categories,
     use: fc.constantFrom('business', 'personal', 'mixed'),
     businessPercent: fc.integer({ min: 1, max: 9999 }).map((weight) => weight / 100),
-    parts: fc.array(fc.tuple(fc.integer({ min: 1, max: 3000 }), categories, fc.boolean()).map((args) => part(...args)), { maxLength: 3 }),
+    parts: fc.array(
+      fc
+        .tuple(fc.integer({ min: 1, max: 3000 }), categories, fc.boolean())
+        .map((args) => part(...args)),
+      { maxLength: 3 },
+    ),
     gstCents: fc.option(fc.nat(900)),
     originalCents: fc.option(fc.nat(900)),
     originalCurrency: fc.constant('eur'),

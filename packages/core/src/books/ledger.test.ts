@@ -7,29 +7,52 @@ const US = { country: 'US', isTaxRegistered: false };
 const REGISTRANT = { country: 'CA', isTaxRegistered: true };
 
 const entry = (amountCents, categoryKey, fields = {}) => ({
-  amountCents, categoryKey, isBusiness: true, splits: null, status: 'confirmed', gstCents: 0, qstCents: 0, deletedAt: null, ...fields,
+  amountCents,
+  categoryKey,
+  isBusiness: true,
+  splits: null,
+  status: 'confirmed',
+  gstCents: 0,
+  qstCents: 0,
+  deletedAt: null,
+  ...fields,
 });
 
 test('spending $100 by card and then paying the card is $100 spent', () => {
-  const entries = [entry(-10_000, 'supplies'), entry(-10_000, 'transfer'), entry(10_000, 'transfer')];
+  const entries = [
+    entry(-10_000, 'supplies'),
+    entry(-10_000, 'transfer'),
+    entry(10_000, 'transfer'),
+  ];
   expect(totalsOf(entries, US)).toMatchObject({ incomeCents: 0, expenseCents: 10_000 });
 });
 
 test('draws, contributions, loans, sales tax and equipment stay outside profit', () => {
   const keys = ['owner-draw', 'owner-contribution', 'loan', 'sales-tax', 'equipment'];
-  const totals = totalsOf(keys.map((key) => entry(-5000, key)), US);
+  const totals = totalsOf(
+    keys.map((key) => entry(-5000, key)),
+    US,
+  );
   expect(totals).toMatchObject({ incomeCents: 0, expenseCents: 0, profitCents: 0 });
   expect([...totals.byCategory.keys()]).toEqual(keys);
 });
 
 test('a refund lowers its own category, on either side', () => {
-  const entries = [entry(9000, 'sales'), entry(-1000, 'customer-refunds'), entry(-5000, 'supplies'), entry(2000, 'supplies')];
+  const entries = [
+    entry(9000, 'sales'),
+    entry(-1000, 'customer-refunds'),
+    entry(-5000, 'supplies'),
+    entry(2000, 'supplies'),
+  ];
   expect(totalsOf(entries, US)).toMatchObject({ incomeCents: 8000, expenseCents: 3000 });
 });
 
-test.each([{ status: 'pending' }, { deletedAt: 1 }, { isBusiness: false }])('%o adds nothing', (fields) => {
-  expect(postingsOf(entry(-5000, 'meals', fields), US)).toEqual([]);
-});
+test.each([{ status: 'pending' }, { deletedAt: 1 }, { isBusiness: false }])(
+  '%o adds nothing',
+  (fields) => {
+    expect(postingsOf(entry(-5000, 'meals', fields), US)).toEqual([]);
+  },
+);
 
 test('only a Canadian registrant books an expense net of GST and QST', () => {
   const taxed = [entry(-11_498, 'office', { gstCents: 500, qstCents: 998 })];
@@ -39,15 +62,22 @@ test('only a Canadian registrant books an expense net of GST and QST', () => {
 });
 
 test('a split loses no cent of amount or tax, and turns no part of a cost into a gain', () => {
-  const part = fc.integer({ min: 1, max: 40 }).map((weight) => ({ weight, categoryKey: 'office', isBusiness: true }));
+  const part = fc
+    .integer({ min: 1, max: 40 })
+    .map((weight) => ({ weight, categoryKey: 'office', isBusiness: true }));
   fc.assert(
-    fc.property(fc.nat(60), fc.nat(60), fc.array(part, { minLength: 2 }), (cost, gstCents, splits) => {
-      const postings = postingsOf(entry(0 - cost, null, { gstCents, splits }), REGISTRANT);
-      const tax = Math.min(gstCents, cost);
-      expect(sumCents(postings.map((posting) => posting.recoverableTaxCents))).toBe(0 - tax);
-      expect(sumCents(postings.map((posting) => posting.amountCents))).toBe(tax - cost);
-      expect(postings.filter((posting) => posting.amountCents > 0)).toEqual([]);
-    }),
+    fc.property(
+      fc.nat(60),
+      fc.nat(60),
+      fc.array(part, { minLength: 2 }),
+      (cost, gstCents, splits) => {
+        const postings = postingsOf(entry(0 - cost, null, { gstCents, splits }), REGISTRANT);
+        const tax = Math.min(gstCents, cost);
+        expect(sumCents(postings.map((posting) => posting.recoverableTaxCents))).toBe(0 - tax);
+        expect(sumCents(postings.map((posting) => posting.amountCents))).toBe(tax - cost);
+        expect(postings.filter((posting) => posting.amountCents > 0)).toEqual([]);
+      },
+    ),
     { numRuns: 1000 },
   );
 });

@@ -27,9 +27,11 @@ export interface Posting {
   recoverableTaxCents: Cents;
 }
 
+export const recoversTax = ({ country, isTaxRegistered }: TaxStanding) =>
+  country === 'CA' && isTaxRegistered;
+
 function recoverableTax(entry: LedgerEntry, business: TaxStanding): Cents {
-  const isRegistrant = business.country === 'CA' && business.isTaxRegistered;
-  const tax = isRegistrant ? entry.gstCents + entry.qstCents : 0;
+  const tax = recoversTax(business) ? entry.gstCents + entry.qstCents : 0;
   return cents(Math.sign(entry.amountCents) * Math.min(tax, Math.abs(entry.amountCents)));
 }
 

@@ -1,0 +1,129 @@
+import { categoriesOf, type EntryFilter, matchingTotals } from '@mileage/core/books/filter';
+import {
+  type LedgerEntry,
+  recoversTax,
+  type TaxStanding,
+  type Totals,
+  totalsOf,
+} from '@mileage/core/books/ledger';
+import { monthsOf, type Period } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
+import { ZERO } from '@mileage/core/money';
+import { CATEGORY_KEYS } from '@mileage/core/tax/categories';
+import { Q } from '@nozbe/watermelondb';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { SqlValue } from '../../db/sql-driver';
+import type { Reader } from '../../db/store';
+import { matchesFilter, oneOf } from './filter-sql';
+
+type Books = TaxStanding & { id: Id };
+
+/** Merchants are completed from this many of the latest entries. */
+const RECENT_ENTRIES = 1000;
+
+const select = <Result>(reader: Reader, query: Sql) =>
+  reader.sql<Result>(['transactions'], query.sql, query.values as SqlValue[]);
+
+const selectEntries = (reader: Reader, query: Sql) =>
+  reader.listWithDeleted('transactions', Q.unsafeSqlQuery(query.sql, query.values as SqlValue[]));
+
+/** Without statistics, SQLite would read every query through the index by date. */
+const entriesIn = (index: string, businessId: Id, filter: EntryFilter) =>
+  sql`transactions ${raw(filter.ids ? 'not indexed' : `indexed by transactions_${index}`)}
+    where ${matchesFilter(businessId, filter)}`;
+
+/** The newest entries that pass `filter`. */
+export function listEntries(reader: Reader, businessId: Id, filter: EntryFilter, limit: number) {
+  const index = filter.status === 'pending' ? 'pending' : 'by_date';
+  return selectEntries(
+    reader,
+    sql`select * from ${entriesIn(index, businessId, filter)}
+      order by date desc, createdAt desc, rowid desc limit ${limit}`,
+  );
+}
+
+export const findEntry = (reader: Reader, id: Id) => reader.find('transactions', id);
+
+export async function pendingCount(reader: Reader, businessId: Id) {
+  const pending = entriesIn('pending', businessId, { status: 'pending' });
+  const [row] = await select<{ count: number }>(
+    reader,
+    sql`select count(*) as count from ${pending}`,
+  );
+  return row?.count ?? 0;
+}
+
+/** Unsplit business entries, summed into one for each category and direction. */
+async function foldedEntries(
+  reader: Reader,
+  business: Books,
+  filter: EntryFilter,
+): Promise<LedgerEntry[]> {
+  const tax = recoversTax(business) ? sql`sum(min(gstCents + qstCents, abs(amountCents)))` : 0;
+  const sums = await select<Pick<LedgerEntry, 'categoryKey' | 'amountCents' | 'gstCents'>>(
+    reader,
+    // Naming every group lets SQLite jump straight to the period within each.
+    sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
+        ${tax} as gstCents
+      from ${entriesIn('booked', business.id, filter)}
+        and splits is null and status = 'confirmed' and isBusiness = 1
+        and ifnull(categoryKey, '') ${oneOf(['', ...(categoriesOf(filter) ?? CATEGORY_KEYS)])}
+        and (amountCents > 0) in (0, 1)
+      group by ifnull(categoryKey, ''), amountCents > 0`,
+  );
+  return sums.map((sum) => ({
+    ...sum,
+    qstCents: ZERO,
+    isBusiness: true,
+    splits: null,
+    status: 'confirmed',
+    deletedAt: null,
+  }));
+}
+
+/** What the books hold for a period, or for any other filter. */
+export async function entryTotals(
+  reader: Reader,
+  business: Books,
+  filter: EntryFilter,
+): Promise<Totals> {
+  const [folded, split] = await Promise.all([
+    foldedEntries(reader, business, filter),
+    selectEntries(
+      reader,
+      sql`select * from ${entriesIn('split', business.id, filter)} and splits is not null`,
+    ),
+  ]);
+  return matchingTotals(totalsOf([...folded, ...split], business), filter);
+}
+
+/** The totals of each month of `period`, oldest first, empty months included. */
+export const monthlyTotals = (reader: Reader, business: Books, period: Period) =>
+  Promise.all(
+    monthsOf(period).map(async (month) => ({
+      month,
+      ...(await entryTotals(reader, business, month)),
+    })),
+  );
+
+/** The merchants of recent entries, the most frequent first. */
+export async function recentMerchants(reader: Reader, businessId: Id) {
+  const rows = await select<{ merchant: string }>(
+    reader,
+    sql`select merchant from (
+        select merchant from ${entriesIn('by_date', businessId, {})}
+        order by date desc limit ${RECENT_ENTRIES})
+      where merchant is not null group by merchant order by count(*) desc`,
+  );
+  return rows.map(({ merchant }) => merchant);
+}
+
+/** What an entry can be linked to. */
+export async function accountsAndVehicles(reader: Reader, businessId: Id) {
+  const clauses = [Q.where('businessId', businessId), Q.sortBy('name')];
+  const [accounts, vehicles] = await Promise.all([
+    reader.list('accounts', ...clauses),
+    reader.list('vehicles', ...clauses),
+  ]);
+  return { accounts, vehicles };
+}
