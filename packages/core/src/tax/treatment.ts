@@ -1,5 +1,4 @@
 import type { Country } from '../country';
-import type { VehicleYear } from '../records/vehicle';
 import type { CategoryKey } from './categories';
 
 /** Why the form takes less of a cost than was paid, or why its figure needs a second look. */
@@ -19,8 +18,8 @@ export interface Treatment {
 
 /** How the vehicle that a cost belongs to was used that year. */
 export interface VehicleUse {
-  method: VehicleYear['method'];
-  /** A fraction, or null without both odometer readings. */
+  claimsMileage: boolean;
+  /** A fraction, or null if nothing shows how it was used. */
   businessShare: number | null;
 }
 
@@ -55,7 +54,7 @@ export const categoryTreatment = (key: CategoryKey, country: Country) =>
 
 /** A vehicle has one method a year, so its mileage and its running costs never both count. */
 export function vehicleCostTreatment(key: CategoryKey, use: VehicleUse): Treatment {
-  if (use.method === 'mileage' && RUNNING_COSTS.has(key)) {
+  if (use.claimsMileage && RUNNING_COSTS.has(key)) {
     return { percent: 0, limit: 'coveredByMileage' };
   }
   if (use.businessShare === null) return { percent: 100, limit: 'shareUnknown' };

@@ -1,0 +1,39 @@
+import { DECIMAL_MARKS, formatPercent } from '../../decimal';
+import { formatDistance } from '../../distance';
+import type { Language } from '../../language';
+import { plainAmount } from '../../money';
+import { formatRate } from '../../tax/rates';
+import type { Treatment } from '../../tax/treatment';
+import { formatPeriod } from '../cover';
+import { MILEAGE_WORDS } from '../mileage/words';
+import { joined } from '../pdf/document';
+import type { Entry } from './entry';
+import type { MileageClaim } from './treatments';
+import { YEAR_WORDS } from './words';
+import type { YearRecords } from './year-records';
+
+/** Why the form's figure differs from the books'. */
+export function treatmentRemark({ limit, percent }: Treatment, language: Language) {
+  if (!limit) return '';
+  const reason = YEAR_WORDS[language].limits[limit];
+  return limit === 'businessShare'
+    ? `${reason} (${formatPercent(percent / 100, language)})`
+    : reason;
+}
+
+export const originalRemark = ({ original }: Entry, language: Language) =>
+  original &&
+  YEAR_WORDS[language].original(
+    `${plainAmount(original.amountCents, DECIMAL_MARKS[language])} ${original.currency}`,
+  );
+
+export function claimRemark({ period }: MileageClaim, { mileage, language }: YearRecords) {
+  const words = MILEAGE_WORDS[language];
+  const { rate, businessMeters } = period;
+  return joined(
+    formatPeriod(period, language),
+    formatDistance(businessMeters, mileage.unit, language),
+    rate ? formatRate(rate.centsPerUnit, mileage.unit, language) : words.rateUnavailable,
+    rate?.isOwn && words.ownRate,
+  );
+}

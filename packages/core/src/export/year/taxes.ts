@@ -1,0 +1,32 @@
+import { type Cents, cents, ZERO } from '../../money';
+import type { PostedRow } from './year-records';
+
+/** Signed like the amount. */
+export interface RowTaxes {
+  /** What a registrant collected or can claim back. It lies outside the amount. */
+  gstCents: Cents;
+  qstCents: Cents;
+  /** Tax that is never recovered, and so stays within the amount. */
+  includedCents: Cents;
+}
+
+const UNTAXED: RowTaxes = { gstCents: ZERO, qstCents: ZERO, includedCents: ZERO };
+
+/** How much of its entry a row stands for, from 0 to 1. */
+export const shareOf = ({ entry, amountCents, recoverableTaxCents }: PostedRow) =>
+  entry.amountCents === 0 ? 1 : (amountCents + recoverableTaxCents) / entry.amountCents;
+
+/** The row's share of each tax printed on its entry. */
+export function taxesOf(row: PostedRow): RowTaxes {
+  const { gstCents, qstCents, otherTaxCents, amountCents } = row.entry;
+  const printed = Math.min(gstCents + qstCents + otherTaxCents, Math.abs(amountCents));
+  if (printed === 0) return UNTAXED;
+  const recovered = row.recoverableTaxCents;
+  const gst = recovered && Math.round((recovered * gstCents) / (gstCents + qstCents));
+  const included = Math.round((recovered ? otherTaxCents : printed) * shareOf(row));
+  return {
+    gstCents: cents(gst),
+    qstCents: cents(recovered - gst),
+    includedCents: cents(Math.sign(amountCents) * included),
+  };
+}
