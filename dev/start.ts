@@ -2,10 +2,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { checkPortIsFree, exitOnSetupProblem } from '@mileage/server/setup-problem';
 import closeWithGrace from 'close-with-grace';
-import { APP_PORT, APP_URL, checkPortIsFree, HOST, SERVER_URL } from './server/addresses';
+import { APP_PORT, APP_URL, HOST, SERVER_URL } from './server/addresses';
 import { startDevServer } from './server/start-dev-server';
-import { exitOnSetupProblem } from './setup-problem';
 
 function startApp() {
   const project = new URL('mobile/', import.meta.url);
@@ -26,7 +26,7 @@ function startApp() {
   });
 }
 
-await checkPortIsFree(APP_PORT, 'APP_PORT').catch(exitOnSetupProblem);
+await checkPortIsFree({ host: HOST, port: APP_PORT }, 'APP_PORT').catch(exitOnSetupProblem);
 const server = await startDevServer().catch(exitOnSetupProblem);
 const app = startApp();
 const appEnded = once(app, 'exit');

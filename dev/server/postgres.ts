@@ -1,5 +1,5 @@
+import { reasonFor, SetupProblem } from '@mileage/server/setup-problem';
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
-import { SetupProblem } from '../setup-problem';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/mileage_dev';
@@ -29,8 +29,7 @@ async function execute(databaseUrl: string, statement: string) {
     await client.connect();
     await client.query(statement);
   } catch (cause) {
-    const { message, code } = cause as NodeJS.ErrnoException;
-    const problem = `Can't use PostgreSQL at ${shown.href} (${message || code}).\n${ADVICE}`;
+    const problem = `Can't use PostgreSQL at ${shown.href} (${reasonFor(cause)}).\n${ADVICE}`;
     throw new SetupProblem(problem, { cause });
   } finally {
     await client.end();

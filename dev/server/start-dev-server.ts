@@ -1,4 +1,5 @@
-import { APP_URL, checkPortIsFree, HOST, PORT, SERVER_URL } from './addresses';
+import { checkPortIsFree } from '@mileage/server/setup-problem';
+import { APP_URL, HOST, PORT, SERVER_URL } from './addresses';
 import { createDevServer } from './create-dev-server';
 import type { ReceivedMail } from './inbox';
 import { createDatabaseIfMissing, DATABASE_URL } from './postgres';
@@ -9,7 +10,8 @@ function printMail({ to, subject, text }: ReceivedMail) {
 
 /** Starts the dev server where the environment says. */
 export async function startDevServer() {
-  await checkPortIsFree(PORT, 'PORT');
+  const address = { host: HOST, port: PORT };
+  await checkPortIsFree(address, 'PORT');
   await createDatabaseIfMissing(DATABASE_URL);
   const server = await createDevServer({
     databaseUrl: DATABASE_URL,
@@ -18,7 +20,7 @@ export async function startDevServer() {
     onMail: printMail,
   });
   await server.worker.start();
-  await server.app.listen({ host: HOST, port: PORT });
+  await server.app.listen(address);
   console.log(`The server is at ${SERVER_URL}`);
   return server;
 }

@@ -1,0 +1,41 @@
+import closeWithGrace from 'close-with-grace';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { systemClock } from './clock';
+import { createServer } from './create-server';
+import { createLog } from './log';
+import type { ServerOptions } from './services';
+import { readSettings, type Settings } from './settings';
+import { checkPortIsFree, exitOnSetupProblem } from './setup-problem';
+
+const SHUTDOWN_DEADLINE_MS = 25_000;
+
+const productionOptions = (settings: Settings): ServerOptions => ({
+  databaseUrl: settings.DATABASE_URL,
+  publicUrl: settings.PUBLIC_URL,
+  // The server's own /link page passes a mailed link on to the phone app.
+  appUrl: settings.PUBLIC_URL,
+  trustedProxies: settings.TRUSTED_PROXIES,
+  keys: { sessionSecret: settings.SESSION_SECRET, encryption: settings.ENCRYPTION_KEYS },
+  clock: systemClock,
+  log: createLog(settings.LOG_LEVEL),
+  mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+});
+
+async function main() {
+  const settings = readSettings(process.env);
+  const address = { host: settings.HOST, port: settings.PORT };
+  await checkPortIsFree(address, 'PORT');
+  const server = await createServer(productionOptions(settings));
+  const { log } = server.services;
+
+  closeWithGrace({ delay: SHUTDOWN_DEADLINE_MS, logger: false }, async ({ err, signal }) => {
+    if (err) log.fatal({ err }, 'stopping after an error');
+    else log.info({ signal }, 'stopping');
+    await server.close();
+  });
+
+  await server.worker.start();
+  await server.app.listen(address);
+}
+
+await main().catch(exitOnSetupProblem);

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import {
+  DatabaseUrl,
+  EncryptionKeys,
+  Proxies,
+  PublicUrl,
+  Sender,
+  SessionSecret,
+  SmtpUrl,
+} from './setting-types';
+import { SetupProblem } from './setup-problem';
+
+/** The production server's environment. docs/settings.md describes each line. */
+const Settings = z.object({
+  DATABASE_URL: DatabaseUrl,
+  PUBLIC_URL: PublicUrl,
+  SESSION_SECRET: SessionSecret,
+  ENCRYPTION_KEYS: EncryptionKeys,
+  SMTP_URL: SmtpUrl,
+  MAIL_FROM: Sender,
+  HOST: z.string().default('localhost'),
+  PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
+  TRUSTED_PROXIES: Proxies.default(['loopback']),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
+});
+export type Settings = z.infer<typeof Settings>;
+
+/** Names every problem at once, and never quotes a value. An empty setting counts as unset. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data: settings, error } = Settings.safeParse(given);
+  if (!error) return settings;
+  const problems = error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name} ${name in given ? message : 'is not set'}`;
+  });
+  throw new SetupProblem(
+    ["The server can't start (see docs/settings.md):", ...new Set(problems)].join('\n'),
+  );
+}
