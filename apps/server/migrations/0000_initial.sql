@@ -47,6 +47,33 @@ CREATE TABLE "verifications" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "pushes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"answer" jsonb NOT NULL,
+	CONSTRAINT "pushes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"business_id" uuid NOT NULL,
+	"day" text,
+	"payment_id" uuid,
+	"is_deleted" boolean NOT NULL,
+	"was_moved" boolean DEFAULT false NOT NULL,
+	"sealed" "bytea",
+	CONSTRAINT "records_user_id_id_table_name_pk" PRIMARY KEY("user_id","id","table_name")
+);
+--> statement-breakpoint
+CREATE TABLE "revision_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"epoch" bigint DEFAULT 0 NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -55,6 +82,12 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revision_counters" ADD CONSTRAINT "revision_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");
+CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "records_business_id_table_name_day_index" ON "records" USING btree ("business_id","table_name","day");--> statement-breakpoint
+CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;

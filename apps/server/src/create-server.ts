@@ -6,6 +6,8 @@ import { migrateDatabase } from './db/migrate';
 import { authenticate, createAuth } from './features/accounts/auth';
 import type { FeatureParts } from './features/feature';
 import { FEATURES } from './features/features';
+import { createBooks } from './features/sync/books';
+import type { WriteHooks } from './features/sync/save-records';
 import { createHttp, type ServedRoute } from './http/create-http';
 import { createLimiter, RATE_LIMITS } from './http/rate-limits';
 import { createRouter } from './http/router';
@@ -62,16 +64,24 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 function createFeatures(options: ServerOptions, db: Database, pool: Pool) {
   const { keys, rateLimits } = options;
   const keyring = createKeyring(keys.encryption);
+  const writeHooks: WriteHooks = {
+    async afterWrite(tx, event) {
+      for (const feature of features) await feature.afterWrite?.(tx, event);
+    },
+    async eraseBusiness(tx, business) {
+      for (const feature of features) await feature.eraseBusiness?.(tx, business);
+    },
+  };
   const services: Services = {
     ...options,
     db,
     keyring,
     limiter: createLimiter(pool, keys.sessionSecret, { ...RATE_LIMITS, ...rateLimits }),
     auth: createAuth({ ...options, db, keyring }),
+    books: createBooks({ ...options, db, keyring, writeHooks }),
+    writeHooks,
     erasure: {
-      async eraseBusiness(tx, business) {
-        for (const feature of features) await feature.eraseBusiness?.(tx, business);
-      },
+      eraseBusiness: writeHooks.eraseBusiness,
       async eraseUser(tx, userId) {
         for (const feature of features) await feature.eraseUser?.(tx, userId);
       },

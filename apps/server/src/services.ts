@@ -1,6 +1,8 @@
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { Books } from './features/sync/books';
+import type { WriteHooks } from './features/sync/save-records';
 import type { Limiter, RateLimits } from './http/rate-limits';
 import type { Keyring } from './keyring';
 import type { Log } from './log';
@@ -48,4 +50,7 @@ export interface Services extends ServerOptions {
   auth: Auth;
   /** Tells every feature. Call it in the transaction that deletes the rows, before they go. */
   erasure: Erasure;
+  books: Books;
+  /** For sync, which tells every feature through them. */
+  writeHooks: WriteHooks;
 }

@@ -1,7 +1,8 @@
 import { v5 } from 'uuid';
 import { z } from 'zod';
 
-export const Id = z.uuid();
+/** Lower case only: PostgreSQL would take two spellings for one id, and SQLite for two. */
+export const Id = z.uuid().lowercase();
 export type Id = z.infer<typeof Id>;
 
 // Stored ids derive from this, so it can never change.

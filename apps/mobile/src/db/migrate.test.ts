@@ -6,9 +6,17 @@ import { LAYOUT } from './layout';
 import { migrate, StoreTooNew } from './migrate';
 
 const table = (shape) => columnsOf({ shape });
-const first = { tables: { notes: table({ text: z.string() }) }, indexes: { notes_by_text: 'notes (text)' }, migrations: [] };
+const first = {
+  tables: { notes: table({ text: z.string() }) },
+  indexes: { notes_by_text: 'notes (text)' },
+  migrations: [],
+};
 const rename = 'alter table notes rename text to body';
-const second = { tables: { notes: table({ body: z.string() }) }, indexes: {}, migrations: [[rename]] };
+const second = {
+  tables: { notes: table({ body: z.string() }) },
+  indexes: {},
+  migrations: [[rename]],
+};
 const unsent = { id: 'a', _status: 'updated', _changed: 'text', _refusal: null };
 
 async function firstVersionFile() {
@@ -26,9 +34,13 @@ test('new tables, columns and indexes are added around the rows, which get the d
     indexes: { notes_by_text: 'notes (text) where isPinned' },
     migrations: [],
   });
-  expect(await driver.all('select * from notes')).toEqual([{ ...unsent, text: 'only copy', isPinned: 1, tags: '[]' }]);
+  expect(await driver.all('select * from notes')).toEqual([
+    { ...unsent, text: 'only copy', isPinned: 1, tags: '[]' },
+  ]);
   expect(await driver.all('select * from labels')).toEqual([]);
-  expect(await driver.all(`select partial from pragma_index_list('notes') where name = 'notes_by_text'`)).toEqual([{ partial: 1 }]);
+  expect(
+    await driver.all(`select partial from pragma_index_list('notes') where name = 'notes_by_text'`),
+  ).toEqual([{ partial: 1 }]);
 });
 
 test('a migration runs once, and not on a new file', async () => {
@@ -41,7 +53,9 @@ test('a migration runs once, and not on a new file', async () => {
 
 test('a migration that fails leaves the file as it was', async () => {
   const driver = await firstVersionFile();
-  await expect(migrate(driver, { ...second, migrations: [[rename, 'nonsense']] })).rejects.toThrow();
+  await expect(
+    migrate(driver, { ...second, migrations: [[rename, 'nonsense']] }),
+  ).rejects.toThrow();
   await migrate(driver, first);
   expect(await driver.all('select * from notes')).toEqual([{ ...unsent, text: 'only copy' }]);
 });

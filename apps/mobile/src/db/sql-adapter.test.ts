@@ -11,7 +11,9 @@ async function fleet(size) {
   await migrate(driver, LAYOUT);
   const database = createDatabase(driver);
   const vehicles = Array.from({ length: size }, (_, index) =>
-    database.get('vehicles').prepareCreateFromDirtyRaw({ id: `v${index}`, name: `Van ${index}`, defaultSince: index }),
+    database
+      .get('vehicles')
+      .prepareCreateFromDirtyRaw({ id: `v${index}`, name: `Van ${index}`, defaultSince: index }),
   );
   await database.write(() => database.batch(vehicles));
   return { database, vehicles, reopen: () => createDatabase(driver).get('vehicles') };
@@ -23,7 +25,9 @@ test('finds, filters, sorts, pages and counts a batch of several statements', as
   expect((await vehicles.find('v249'))._raw).toMatchObject({ name: 'Van 249', _status: 'created' });
   await expect(vehicles.find('v250')).rejects.toThrow('not found');
   expect(await vehicles.query(late).fetchCount()).toBe(155);
-  expect(await vehicles.query(late, Q.sortBy('defaultSince'), Q.skip(4), Q.take(2)).fetchIds()).toEqual(['v99', 'v100']);
+  expect(
+    await vehicles.query(late, Q.sortBy('defaultSince'), Q.skip(4), Q.take(2)).fetchIds(),
+  ).toEqual(['v99', 'v100']);
 });
 
 test('text that looks like SQL stays text', async () => {
@@ -36,7 +40,9 @@ test('text that looks like SQL stays text', async () => {
 
 test('marks, lists and destroys deleted records', async () => {
   const { database, vehicles, reopen } = await fleet(3);
-  await database.write(() => database.batch(vehicles[0].prepareMarkAsDeleted(), vehicles[1].prepareDestroyPermanently()));
+  await database.write(() =>
+    database.batch(vehicles[0].prepareMarkAsDeleted(), vehicles[1].prepareDestroyPermanently()),
+  );
   expect(await reopen().query().fetchIds()).toEqual(['v2']);
   expect(await database.adapter.getDeletedRecords('vehicles')).toEqual(['v0']);
   await database.adapter.destroyDeletedRecords('vehicles', ['v0']);

@@ -1,8 +1,9 @@
 import type { Router } from '../http/router';
 import type { JobHandler, PeriodicJob } from '../jobs/job';
 import type { Erasure, Services } from '../services';
+import type { WriteHooks } from './sync/save-records';
 
-export interface FeatureParts extends Partial<Erasure> {
+export interface FeatureParts extends Partial<Erasure & WriteHooks> {
   routes?: (router: Router) => void | Promise<void>;
   jobs?: JobHandler[];
   periodicJobs?: PeriodicJob[];

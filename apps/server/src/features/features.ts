@@ -1,9 +1,11 @@
 import { accounts } from './accounts/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
+import { sync } from './sync/feature';
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accounts,
   health,
+  sync,
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/route';
 import { Id } from '../id';
+import { keyText } from '../records/references';
 import { PUSH_PAGE } from './pages';
 
 /** Why the server would not take one row. The rest of its push is saved all the same. */
@@ -16,7 +17,8 @@ export const RowRefusal = z.enum([
 export type RowRefusal = z.infer<typeof RowRefusal>;
 
 const Revision = z.int().nonnegative();
-const Identifier = z.string().max(64);
+const Identifier = z.string().regex(/^[\w-]{1,64}$/);
+const RowKey = z.object({ table: Identifier, id: Id });
 
 // Tables and fields are checked row by row, later: either end may know some that the other doesn't.
 const TableRow = z.object({ table: Identifier, row: z.looseObject({ id: Id }) });
@@ -27,23 +29,27 @@ export const PushedRow = TableRow.extend({ changed: z.array(Identifier).max(200)
 export type PushedRow = z.infer<typeof PushedRow>;
 
 export const PushAnswer = z.object({
-  refused: z.array(z.object({ table: Identifier, id: Id, reason: Identifier })),
+  refused: z.array(RowKey.extend({ reason: Identifier })),
   /** Set if these revisions hold nothing but the rows as sent, so the phone needn't pull them. */
   echo: z.object({ epoch: z.int(), after: Revision, through: Revision }).nullable(),
 });
 export type PushAnswer = z.infer<typeof PushAnswer>;
 
+const areDistinct = (rows: TableRow[]) =>
+  new Set(rows.map(({ table, row }) => keyText(table, row.id))).size === rows.length;
+
 /** Applies once for each `id`. A repeat changes nothing and gets the first answer again. */
 export const push = defineRoute({
   method: 'POST',
   path: '/v1/sync/push',
-  input: z.object({ id: Id, rows: z.array(PushedRow).max(PUSH_PAGE.rows) }),
+  input: z.object({ id: Id, rows: z.array(PushedRow).max(PUSH_PAGE.rows).refine(areDistinct) }),
   output: PushAnswer,
 });
 
 export const PulledPage = z.object({
   rows: z.array(TableRow),
-  erasedBusinessIds: z.array(Id),
+  /** Gone for good. A business takes all of its records with it. */
+  erased: z.array(RowKey),
   /** Changes when the server is restored from a backup, which makes earlier revisions void. */
   epoch: z.int(),
   /** Where the next pull starts. There is more while it is below `latest`. */

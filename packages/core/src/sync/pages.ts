@@ -3,7 +3,10 @@ export interface PageLimits {
   size: number;
 }
 
-/** In characters of JSON. At three bytes each, a push still fits a proxy's usual limit of 1 MB. */
+/** Proxies commonly allow this much. */
+export const MAX_PUSH_BYTES = 1024 * 1024;
+
+/** In characters of JSON, which take up to three bytes each. */
 export const PUSH_PAGE: PageLimits = { rows: 500, size: 320_000 };
 
 /** In stored bytes. */

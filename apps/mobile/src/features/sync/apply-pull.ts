@@ -1,5 +1,4 @@
 import type { Instant } from '@mileage/core/day';
-import type { Id } from '@mileage/core/id';
 import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
 import { compact, pick } from 'es-toolkit';
@@ -39,10 +38,13 @@ async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
   return understoodAll;
 }
 
-async function eraseBusinesses(tables: RawTables, ids: Id[]) {
-  if (ids.length === 0) return;
+async function eraseRows(tables: RawTables, erased: PulledPage['erased']) {
+  if (erased.length === 0) return;
+  const idsIn = (table: TableName) =>
+    erased.filter((key) => key.table === table).map(({ id }) => id);
   for (const table of TABLE_NAMES) {
-    await tables.destroy(table, table === 'businesses' ? { id: ids } : { businessId: ids });
+    await tables.destroy(table, { id: idsIn(table) });
+    if (table !== 'businesses') await tables.destroy(table, { businessId: idsIn('businesses') });
   }
 }
 
@@ -61,7 +63,7 @@ export const applyPull = (store: Store, cursor: Cursor, page: PulledPage, now: I
       return true;
     }
     const understoodAll = await saveRows(tables, page.rows);
-    await eraseBusinesses(tables, page.erasedBusinessIds);
+    await eraseRows(tables, page.erased);
     const hasMore = page.through < page.latest;
     await writer.setLocal(cursorSetting, {
       ...cursor,

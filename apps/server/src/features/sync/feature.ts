@@ -1,0 +1,17 @@
+import { pull, push } from '@mileage/core/sync/api';
+import { MAX_PUSH_BYTES } from '@mileage/core/sync/pages';
+import type { Feature } from '../feature';
+import { pullPage } from './pull';
+import { applyPush } from './push';
+
+export const sync: Feature = ({ db, keyring, writeHooks }) => ({
+  routes({ serve }) {
+    serve(pull, ({ input, user }) => pullPage({ db, keyring, userId: user.id }, input.after));
+    serve(
+      push,
+      ({ input, user }) =>
+        db.transaction((tx) => applyPush({ db: tx, keyring, userId: user.id }, writeHooks, input)),
+      { bodyLimit: MAX_PUSH_BYTES },
+    );
+  },
+});

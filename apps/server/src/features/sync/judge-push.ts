@@ -1,0 +1,99 @@
+import type { Id } from '@mileage/core/id';
+import { changedFields } from '@mileage/core/records/apply-change';
+import { isTableName, keyText, referencesOf } from '@mileage/core/records/references';
+import type { TableName } from '@mileage/core/records/tables';
+import type { PushAnswer, PushedRow, RowRefusal } from '@mileage/core/sync/api';
+import { mergePushed } from '@mileage/core/sync/merge';
+import { eq, inArray, not } from 'drizzle-orm';
+import type { Write } from './save-records';
+import {
+  businessIdOf,
+  hasIdIn,
+  isErasure,
+  type KnownRecords,
+  loadRecords,
+  selectRecords,
+  type Shelf,
+} from './stored-records';
+import { records } from './tables';
+
+/** These hold amounts or distances that only mean something in their business's country. */
+const LOCKING_TABLES: TableName[] = ['trips', 'transactions', 'payments'];
+
+/** A row that is right in itself, and has yet to be checked against the others. */
+interface Candidate extends Write {
+  changed: string[];
+  isAsSent: boolean;
+}
+
+function merge(pushed: PushedRow, stored: KnownRecords): Candidate | { reason: RowRefusal } {
+  const { table } = pushed;
+  if (!isTableName(table)) return { reason: 'unsupported' };
+  const before = stored.get(keyText(table, pushed.row.id));
+  if (before === null) return { reason: 'business-deleted' };
+  const merged = mergePushed(table, pushed, before);
+  if ('reason' in merged) return merged;
+  const isAsSent =
+    !isErasure(table, merged.row) && changedFields(merged.row, pushed.row).length === 0;
+  return { ...merged, table, before: before ?? null, isAsSent };
+}
+
+const linksOf = ({ table, row, changed }: Candidate) => referencesOf(table, row, changed);
+
+function brokenLink(candidate: Candidate, known: KnownRecords): RowRefusal | null {
+  const targets = linksOf(candidate).map(({ table, id }) => known.get(keyText(table, id)));
+  if (targets.includes(null)) return 'business-deleted';
+  return targets.includes(undefined) ? 'missing-reference' : null;
+}
+
+const changesCountry = ({ table, row, before, changed }: Candidate) =>
+  table === 'businesses' &&
+  before !== null &&
+  row.deletedAt === null &&
+  changed.includes('country');
+
+/** Records that the same push deletes or moves away don't count. */
+async function hasRecords(shelf: Shelf, businessId: Id, candidates: Candidate[]) {
+  const leaving = candidates.filter(
+    ({ row }) => row.deletedAt !== null || businessIdOf(row) !== businessId,
+  );
+  const found = await selectRecords(
+    shelf,
+    eq(records.businessId, businessId),
+    inArray(records.tableName, LOCKING_TABLES),
+    eq(records.isDeleted, false),
+    not(hasIdIn(leaving.map(({ row }) => row.id))),
+  ).limit(1);
+  return found.length > 0;
+}
+
+/** Sorts a push into what to write and what to refuse. It sees only this user's records. */
+export async function judgePush(shelf: Shelf, rows: PushedRow[]) {
+  const refused: PushAnswer['refused'] = [];
+  const stored = await loadRecords(
+    shelf,
+    rows.map(({ row }) => row),
+  );
+  const candidates: Candidate[] = [];
+  for (const pushed of rows) {
+    const merged = merge(pushed, stored);
+    if ('reason' in merged) refused.push({ table: pushed.table, id: pushed.row.id, ...merged });
+    else candidates.push(merged);
+  }
+
+  const known = await loadRecords(shelf, candidates.flatMap(linksOf));
+  const writes: Candidate[] = [];
+  for (const candidate of candidates) {
+    const { table, row } = candidate;
+    const isLocked = changesCountry(candidate) && (await hasRecords(shelf, row.id, candidates));
+    const reason = isLocked ? 'country-locked' : brokenLink(candidate, known);
+    if (reason) {
+      refused.push({ table, id: row.id, reason });
+      continue;
+    }
+    known.set(keyText(table, row.id), row);
+    // An unchanged row is stamped again if the phone's copy differs, so that its pull corrects it.
+    if (candidate.changed.length > 0 || !candidate.isAsSent) writes.push(candidate);
+  }
+  return { writes, refused, isAsSent: writes.every(({ isAsSent }) => isAsSent) };
+}

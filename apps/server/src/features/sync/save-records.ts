@@ -1,0 +1,76 @@
+import type { Id } from '@mileage/core/id';
+import type { Row, TableName } from '@mileage/core/records/tables';
+import { eq, ne } from 'drizzle-orm';
+import type { DatabaseTransaction } from '../../db/database';
+import type { Erasure } from '../../services';
+import { takeRevisions } from './revisions';
+import {
+  businessIdOf,
+  isErasure,
+  ownedBy,
+  type Shelf,
+  type StoredRecord,
+  toStored,
+  upsertRecords,
+} from './stored-records';
+import { records } from './tables';
+
+export interface Write<Table extends TableName = TableName> {
+  table: Table;
+  row: Row<Table>;
+  /** Null for a new record. */
+  before: Row<Table> | null;
+}
+
+/** A write whose `table` tells the type of its rows. */
+export type Written = { [Table in TableName]: Write<Table> }[TableName];
+
+export interface WriteHooks extends Pick<Erasure, 'eraseBusiness'> {
+  /** Runs in the transaction of every push and server write, so it should only enqueue jobs. */
+  afterWrite: (
+    tx: DatabaseTransaction,
+    event: { userId: string; written: Written[] },
+  ) => Promise<void>;
+}
+
+async function stampAndStore(shelf: Shelf<DatabaseTransaction>, stored: StoredRecord[]) {
+  const { revision } = await takeRevisions(shelf, stored.length);
+  await upsertRecords(shelf, stored, revision - stored.length);
+}
+
+async function eraseContents(shelf: Shelf<DatabaseTransaction>, businessId: Id) {
+  const contents = [eq(records.businessId, businessId), ne(records.tableName, 'businesses')];
+  await shelf.db.delete(records).where(ownedBy(shelf, ...contents, eq(records.wasMoved, false)));
+  // A phone may still hold a moved record under its earlier business, so it is told of each.
+  const moved = await shelf.db
+    .select()
+    .from(records)
+    .where(ownedBy(shelf, ...contents));
+  await stampAndStore(
+    shelf,
+    moved.map((record) => ({ ...record, sealed: null, day: null, isDeleted: true })),
+  );
+}
+
+/** The one way into the records table. The caller holds the user's lock; no record comes twice. */
+export async function saveRecords(
+  shelf: Shelf<DatabaseTransaction>,
+  hooks: WriteHooks,
+  writes: Write[],
+) {
+  if (writes.length === 0) return;
+  const { db, userId } = shelf;
+  const erasedIds = writes
+    .filter(({ table, row }) => isErasure(table, row))
+    .map(({ row }) => row.id);
+  for (const businessId of erasedIds) await hooks.eraseBusiness(db, { userId, businessId });
+
+  await stampAndStore(
+    shelf,
+    writes.map(({ table, row }) => toStored(shelf, table, row)),
+  );
+  for (const businessId of erasedIds) await eraseContents(shelf, businessId);
+
+  const written = writes.filter(({ row }) => !erasedIds.includes(businessIdOf(row))) as Written[];
+  if (written.length > 0) await hooks.afterWrite(db, { userId, written });
+}

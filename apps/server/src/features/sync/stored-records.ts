@@ -1,0 +1,91 @@
+import type { Id } from '@mileage/core/id';
+import { keyText, type RecordKey } from '@mileage/core/records/references';
+import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import type { Database } from '../../db/database';
+import type { Keyring } from '../../keyring';
+import { records } from './tables';
+
+/** One user's records, in the database or in a transaction. */
+export interface Shelf<Db extends Database = Database> {
+  db: Db;
+  keyring: Keyring;
+  userId: string;
+}
+
+/** Records by `keyText`. Null stands for one that was erased with its business. */
+export type KnownRecords = Map<string, Row | null>;
+
+export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
+
+const sealContext = (userId: string, { table, id }: RecordKey) => `${table}:${userId}:${id}`;
+
+export const businessIdOf = (row: Row) => ('businessId' in row ? row.businessId : row.id);
+
+export const isErasure = (table: TableName, row: Row) =>
+  table === 'businesses' && row.deletedAt !== null;
+
+export const ownedBy = ({ userId }: Shelf, ...conditions: (SQL | undefined)[]) =>
+  and(eq(records.userId, userId), ...conditions);
+
+export const hasIdIn = (ids: Id[]) => sql`${records.id} = any(${sql.param(ids)})`;
+
+export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) =>
+  shelf.db
+    .select({
+      table: records.tableName,
+      id: records.id,
+      revision: records.revision,
+      sealed: records.sealed,
+    })
+    .from(records)
+    .where(ownedBy(shelf, ...conditions));
+
+/** The record as it was stored. It lacks any field that was added since. */
+export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
+  JSON.parse(keyring.open(sealed, sealContext(userId, key)).toString()) as { id: string };
+
+export function toStored({ keyring, userId }: Shelf, table: TableName, row: Row): StoredRecord {
+  const { id } = row;
+  return {
+    tableName: table,
+    id,
+    businessId: businessIdOf(row),
+    day: 'date' in row ? row.date : 'day' in row ? row.day : null,
+    paymentId: 'paymentId' in row ? row.paymentId : null,
+    isDeleted: row.deletedAt !== null,
+    sealed: isErasure(table, row)
+      ? null
+      : keyring.seal(JSON.stringify(row), sealContext(userId, { table, id })),
+  };
+}
+
+export const toRow = (shelf: Shelf, found: RecordKey & { sealed: Buffer | null }): Row | null =>
+  found.sealed && SCHEMAS[found.table].parse(unseal(shelf, found, found.sealed));
+
+export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<KnownRecords> {
+  if (keys.length === 0) return new Map();
+  const found = await selectRecords(shelf, hasIdIn(uniq(keys.map(({ id }) => id))));
+  return new Map(found.map((record) => [keyText(record.table, record.id), toRow(shelf, record)]));
+}
+
+/** Sends an array for each column: building a statement with a value for each cell is far slower. */
+export async function upsertRecords(
+  { db, userId }: Shelf,
+  stored: StoredRecord[],
+  afterRevision: number,
+) {
+  const column = (name: keyof StoredRecord) =>
+    sql`${sql.param(stored.map((record) => record[name]))}::${sql.raw(records[name].getSQLType())}[]`;
+  await db.execute(sql`
+    insert into ${records}
+      (user_id, table_name, id, business_id, day, payment_id, is_deleted, sealed, revision)
+    select ${userId}, *, ${afterRevision}::bigint + row_number() over () from unnest(
+      ${column('tableName')}, ${column('id')}, ${column('businessId')},
+      ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('sealed')})
+    on conflict (user_id, id, table_name) do update set
+      revision = excluded.revision, business_id = excluded.business_id, day = excluded.day,
+      payment_id = excluded.payment_id, is_deleted = excluded.is_deleted, sealed = excluded.sealed,
+      was_moved = records.was_moved or records.business_id <> excluded.business_id`);
+}
