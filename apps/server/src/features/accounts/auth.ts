@@ -51,9 +51,10 @@ export function createAuth(services: ServerOptions & { db: Database; keyring: Ke
       resetPasswordTokenExpiresIn: LIFETIME_MINUTES.reset * 60,
       revokeSessionsOnPasswordReset: true,
       sendResetPassword: mailLink('reset'),
-      // A reset proves the address as well as a verification does.
+      // A reset proves the address, and ends the account's other reset links.
       async onPasswordReset({ user }) {
         await db.update(users).set({ emailVerified: true }).where(eq(users.id, user.id));
+        await db.delete(verifications).where(eq(verifications.value, user.id));
       },
     },
     emailVerification: {
@@ -107,6 +108,11 @@ export async function refusingAs<Result>(code: RefusalCode, call: Promise<Result
   try {
     return await call;
   } catch (error) {
-    throw isAPIError(error) && error.statusCode < 500 ? new Refusal(code) : error;
+    // It reports a failed insert as the request's fault.
+    const isObjection =
+      isAPIError(error) &&
+      error.statusCode < 500 &&
+      !error.body?.code?.startsWith('FAILED_TO_CREATE');
+    throw isObjection ? new Refusal(code) : error;
   }
 }
