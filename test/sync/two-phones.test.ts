@@ -209,10 +209,21 @@ test('deleting a business erases it everywhere, but not what was moved out first
 test('a record moved into a business and erased with it also leaves a phone that missed the move', async () => {
   const { a, b, edit, entryOn, settle } = await twoPhones();
   const { businessId } = await addBusiness(a.store);
+  await a.syncUp();
   await edit(a, { businessId });
   await a.store.write([remove('businesses', businessId)]);
   await settle();
   expect(await entryOn(b)).toBeNull();
+});
+
+test('a record moved into a business that was erased meanwhile goes back where it was', async () => {
+  const { a, b, businessId, edit, entryOn, settle } = await twoPhones();
+  const doomed = await addBusiness(a.store);
+  await settle();
+  await edit(b, { businessId: doomed.businessId });
+  await a.store.write([remove('businesses', doomed.businessId)]);
+  await settle();
+  expect(await entryOn(b)).toMatchObject({ businessId });
 });
 
 test('an older app skips what it cannot read, and fetches it after an update', async () => {

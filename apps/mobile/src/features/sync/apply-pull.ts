@@ -1,8 +1,9 @@
 import type { Instant } from '@mileage/core/day';
 import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
+import { Q } from '@nozbe/watermelondb';
 import { compact, pick } from 'es-toolkit';
-import { editedColumns, type Raw, SYNCED, toRaw } from '../../db/columns';
+import { editedColumns, IS_UNSYNCED, type Raw, SYNCED, toRaw } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
 import { type Cursor, cursorSetting } from './cursor';
@@ -38,14 +39,30 @@ async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
   return understoodAll;
 }
 
+const HAS_UNSENT_MOVE = [
+  Q.unsafeSqlExpr(IS_UNSYNCED),
+  Q.where('_changed', Q.includes('businessId')),
+];
+
+/**
+ * Returns whether it took a row that was moved into an erased business on this phone alone. The
+ * server still has that one where it was, so it must be pulled again.
+ */
 async function eraseRows(tables: RawTables, erased: PulledPage['erased']) {
-  if (erased.length === 0) return;
+  if (erased.length === 0) return false;
   const idsIn = (table: TableName) =>
     erased.filter((key) => key.table === table).map(({ id }) => id);
+  const businessId = idsIn('businesses');
+  const isInside = Q.where('businessId', Q.oneOf(businessId));
+  let tookMovedRow = false;
   for (const table of TABLE_NAMES) {
     await tables.destroy(table, { id: idsIn(table) });
-    if (table !== 'businesses') await tables.destroy(table, { businessId: idsIn('businesses') });
+    if (table === 'businesses') continue;
+    tookMovedRow ||=
+      (await tables.select(table, isInside, ...HAS_UNSENT_MOVE, Q.take(1))).length > 0;
+    await tables.destroy(table, { businessId });
   }
+  return tookMovedRow;
 }
 
 /** Pulling from the start then clears the mark of each row that the server still has. */
@@ -63,11 +80,11 @@ export const applyPull = (store: Store, cursor: Cursor, page: PulledPage, now: I
       return true;
     }
     const understoodAll = await saveRows(tables, page.rows);
-    await eraseRows(tables, page.erased);
-    const hasMore = page.through < page.latest;
+    const mustStartOver = await eraseRows(tables, page.erased);
+    const hasMore = mustStartOver || page.through < page.latest;
     await writer.setLocal(cursorSetting, {
       ...cursor,
-      revision: page.through,
+      revision: mustStartOver ? 0 : page.through,
       hasSkipped: cursor.hasSkipped || !understoodAll,
       caughtUpAt: hasMore ? cursor.caughtUpAt : now,
     });
