@@ -24,7 +24,7 @@ export default defineConfig(
   tseslint.configs.recommended,
   { languageOptions: { globals: globals.node } },
   {
-    files: ['**/*.cjs', '**/{babel,metro,lingui,jest}.config.js'],
+    files: ['**/*.cjs', '{apps,dev}/mobile/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
@@ -39,6 +39,11 @@ export default defineConfig(
     },
   },
   { files: ['{apps,dev}/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  // Playwright reads a fixture's needs from its pattern, so one with none has an empty pattern.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbidImports('apps/mobile', '^@mileage/server', 'The apps share code only through core.'),
   forbidImports('apps/server', '^@mileage/mobile', 'The apps share code only through core.'),
   forbidImports(

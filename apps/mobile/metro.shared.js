@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+// Lingui looks for its config in the working folder, and the dev entry runs from another one.
+process.env.LINGUI_CONFIG = require.resolve('./lingui.config.js');
+
+/** Metro's settings, the same for the production entry and the dev entry. */
+module.exports = function metroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.resolver.assetExts.push('wasm');
+  config.resolver.sourceExts.push('po');
+  config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+  return config;
+};

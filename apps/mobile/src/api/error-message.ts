@@ -1,0 +1,27 @@
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { Refusal, type RefusalCode } from '@mileage/core/api/refusal';
+import { Unreachable } from './client';
+
+const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
+  'invalid-input': msg`Something you entered isn’t valid. Check it and try again.`,
+  'wrong-password': msg`That email and password don’t match.`,
+  'wrong-code': msg`That code is wrong or has expired.`,
+  'link-expired': msg`This link has expired or was already used. Ask for a new one.`,
+  'email-taken': msg`This address already has an account. Sign in instead.`,
+  'signed-out': msg`Sign in again to do this. Your work is safe on this phone.`,
+  'not-found': msg`That no longer exists.`,
+  'too-large': msg`That is too large to send.`,
+  'too-many-requests': msg`Too many tries. Wait a few minutes, then try again.`,
+  'server-error': msg`The server had a problem. Try again in a moment.`,
+  'feature-off': msg`This feature isn’t set up on your server.`,
+};
+
+/** Any failure, in the owner's language. */
+export function errorMessage(error: unknown): string {
+  if (error instanceof Refusal) return i18n._(REFUSALS[error.code]);
+  if (error instanceof Unreachable) {
+    return i18n._(msg`This needs a connection. Try again when you’re online.`);
+  }
+  return i18n._(msg`That didn’t work. Try again.`);
+}

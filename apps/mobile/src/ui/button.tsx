@@ -1,0 +1,106 @@
+import { ActivityIndicator } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { size, space, themedStyles, type Tone, useColors } from './theme';
+import { Touchable } from './touchable';
+import { useAction } from './use-action';
+
+const TONES = {
+  primary: 'paper',
+  secondary: 'ink',
+  quiet: 'accent',
+  plain: 'ink',
+  danger: 'danger',
+} satisfies Record<string, Tone>;
+
+export interface ButtonProps {
+  label: string;
+  /** May return a promise: the button then shows that it is busy, and reports a failure. */
+  onPress: () => unknown;
+  variant?: keyof typeof TONES;
+  icon?: Glyph;
+  disabled?: boolean;
+  /** For work that was started elsewhere, such as from the keyboard. */
+  busy?: boolean;
+  /** For screen readers, when the label alone doesn't say what the button acts on. */
+  spokenLabel?: string;
+  /** Shares a row's width with its siblings. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  spokenLabel,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  busy = false,
+  grow,
+}: ButtonProps) {
+  const styles = useStyles();
+  const { run, ...action } = useAction(onPress);
+  const isBusy = busy || action.isBusy;
+  const isInline = variant === 'quiet' || variant === 'plain';
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={run}
+      style={[styles.button, !isInline && styles.block, styles[variant], grow && styles.grow]}
+    >
+      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
+      <Text variant={isInline ? 'label' : 'strong'} tone={TONES[variant]} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A square button whose label is only spoken. */
+export function IconButton({
+  label,
+  onPress,
+  variant = 'plain',
+  icon,
+  disabled,
+}: ButtonProps & { icon: Glyph }) {
+  const styles = useStyles();
+  const { run, isBusy } = useAction(onPress);
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={run}
+      style={[styles.button, styles[variant]]}
+    >
+      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
+    </Touchable>
+  );
+}
+
+function ButtonIcon({ icon, tone, isBusy }: { icon?: Glyph; tone: Tone; isBusy: boolean }) {
+  const color = useColors()[tone];
+  if (isBusy) return <ActivityIndicator aria-hidden color={color} />;
+  return icon && <Icon icon={icon} tone={tone} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    maxWidth: '100%',
+  },
+  block: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  primary: { backgroundColor: colors.accent },
+  secondary: { borderWidth: size.rule, borderColor: colors.ink },
+  danger: { borderWidth: size.rule, borderColor: colors.danger },
+  // Pulled out by its padding, so that its words align with the page's edge.
+  quiet: { marginHorizontal: -space.sm },
+  plain: {},
+}));

@@ -1,0 +1,54 @@
+import { useLingui } from '@lingui/react/macro';
+import { create } from 'zustand';
+import { Button } from './button';
+import { SheetFrame } from './sheet-frame';
+import { Text } from './text';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: 'danger' | 'primary';
+}
+
+const useQuestion = create<{ question: (Question & { answer: (yes: boolean) => void }) | null }>(
+  () => ({ question: null }),
+);
+
+/** Asks before something that cannot be undone. Resolves to whether the owner agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  useQuestion.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (yes: boolean) => {
+      useQuestion.setState({ question: null });
+      resolve(yes);
+    };
+    useQuestion.setState({ question: { ...question, answer } });
+  });
+}
+
+export function ConfirmSheet() {
+  const { t } = useLingui();
+  const { question } = useQuestion();
+  if (!question) return null;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t`Cancel`,
+    variant = 'danger',
+    answer,
+  } = question;
+  const footer = (
+    <>
+      <Button variant={variant} label={confirmLabel} onPress={() => answer(true)} />
+      <Button variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
+    </>
+  );
+  return (
+    <SheetFrame title={title} onClose={() => answer(false)} footer={footer}>
+      <Text>{message}</Text>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
+import { size, type Space, space, useColors } from './theme';
+
+interface FlexProps extends ViewProps {
+  gap?: Space;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Column({ gap, align, justify, grow, style, ...props }: FlexProps) {
+  const flex = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
+  return <View {...props} style={[flex, grow && styles.grow, style]} />;
+}
+
+export function Row({ align = 'center', wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
+  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** The page's margins, and its greatest width on a desktop. */
+export function Page({ style, ...props }: FlexProps) {
+  return <Column {...props} style={[styles.page, style]} />;
+}
+
+export function Rule({ heavy }: { heavy?: boolean }) {
+  const { ink, hairline } = useColors();
+  return (
+    <View style={{ height: heavy ? size.rule : 1, backgroundColor: heavy ? ink : hairline }} />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  page: {
+    width: '100%',
+    maxWidth: size.page,
+    alignSelf: 'center',
+    paddingHorizontal: space.margin,
+  },
+});

@@ -1,0 +1,74 @@
+import { type Href, router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type Glyph, Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { space, themedStyles, type Tone } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+import { useAction } from './use-action';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'disabled'
+> {
+  title: string;
+  detail?: ReactNode;
+  icon?: Glyph;
+  tone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Opens another screen, and shows a chevron. */
+  href?: Href;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  href,
+  onPress,
+  ...touchable
+}: ListRowProps) {
+  const styles = useStyles();
+  const { run } = useAction(href ? () => router.navigate(href) : onPress);
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon ? <Icon icon={icon} tone={tone} /> : leading}
+      <Column grow>
+        <Text variant="strong" tone={tone} numberOfLines={3}>
+          {title}
+        </Text>
+        {typeof detail === 'string' ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : (
+          detail
+        )}
+      </Column>
+      {trailing}
+      {href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />}
+    </Row>
+  );
+  if (!href && !onPress) return content;
+  return (
+    <Touchable {...touchable} onPress={run} style={styles.bleed}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    minHeight: 56,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  bleed: { marginHorizontal: -space.sm, paddingHorizontal: space.sm },
+}));

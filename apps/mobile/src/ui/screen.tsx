@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Page, Row } from './layout';
+import { Text } from './text';
+import { space, themedStyles } from './theme';
+
+/** A screen opened by a link has nothing behind it, so back leads home. */
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface ScreenFrameProps {
+  header?: ReactNode;
+  /** Stays in view above the keyboard. It holds the screen's main action. */
+  footer?: ReactNode;
+  /** Turn it off when the child scrolls by itself, as a `VirtualList` does. */
+  scroll?: boolean;
+  /** A tab bar below already keeps clear of the home bar. */
+  isAboveTabs?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenFrame({
+  header,
+  footer,
+  scroll = true,
+  isAboveTabs,
+  children,
+}: ScreenFrameProps) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: isAboveTabs ? 0 : bottom,
+    paddingLeft: left,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View role="main" style={[styles.fill, safeArea]}>
+        <Page>{header}</Page>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
+            <Page gap="xl" style={styles.content}>
+              {children}
+            </Page>
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footer}>
+            <Page gap="sm">{footer}</Page>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export interface ScreenProps extends Omit<ScreenFrameProps, 'header' | 'isAboveTabs'> {
+  title: string;
+  /** Icon buttons at the end of the title's row. */
+  actions?: ReactNode;
+}
+
+/** A screen above the tabs, with a way back. */
+export function Screen({ title, actions, ...frame }: ScreenProps) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const header = (
+    <Row gap="xs" style={styles.header}>
+      <IconButton icon={ArrowLeft} label={t`Back`} onPress={goBack} />
+      <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+        {title}
+      </Text>
+      {actions}
+    </Row>
+  );
+  return <ScreenFrame header={header} {...frame} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  fill: { flex: 1 },
+  header: { minHeight: 60, marginHorizontal: -space.md },
+  content: { paddingTop: space.sm, paddingBottom: 3 * space.xxl },
+  footer: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
+}));

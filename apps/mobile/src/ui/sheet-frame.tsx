@@ -1,0 +1,93 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { space, themedStyles, useIsWide } from './theme';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view above the scrolling part, as a search field should. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function useRise() {
+  const offset = useSharedValue(48);
+  useEffect(() => offset.set(withTiming(0, { duration: 140 })), [offset]);
+  return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+}
+
+/** Rises from the bottom of a phone, and stands in the middle of a wide window. */
+export function SheetFrame({
+  title,
+  onClose,
+  header,
+  footer,
+  children,
+  above,
+}: SheetProps & { above?: ReactNode }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const justifyContent = useIsWide() ? 'center' : 'flex-end';
+  const rise = useRise();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { justifyContent, paddingTop: top + space.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.sheet, { paddingBottom: bottom + space.lg }, rise]}>
+          <Row style={styles.heading}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t`Close`} onPress={onClose} />
+          </Row>
+          {header ? <Column style={styles.part}>{header}</Column> : null}
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Column gap="lg" style={styles.part}>
+              {children}
+            </Column>
+          </ScrollView>
+          {footer ? (
+            <Column gap="sm" style={styles.part}>
+              {footer}
+            </Column>
+          ) : null}
+        </Animated.View>
+        {above}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: 720,
+    borderTopWidth: 6,
+    borderColor: colors.accent,
+    backgroundColor: colors.raised,
+  },
+  heading: { paddingLeft: space.margin, paddingRight: space.sm, paddingTop: space.sm },
+  title: { flex: 1 },
+  part: { paddingHorizontal: space.margin, paddingVertical: space.sm },
+}));

@@ -1,0 +1,86 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+const light = {
+  paper: '#FFFFFF',
+  raised: '#FFFFFF',
+  wash: '#F2F3F5',
+  ink: '#0C0D10',
+  muted: '#5A5F6B',
+  hairline: '#DCDFE5',
+  accent: '#1238E0',
+  accentWash: '#EAEEFF',
+  income: '#067043',
+  incomeWash: '#E4F5EC',
+  warning: '#855200',
+  warningWash: '#FFF3D6',
+  danger: '#BF1D1D',
+  dangerWash: '#FDECEA',
+  scrim: '#0C0D1099',
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  paper: '#0C0D10',
+  raised: '#1A1C22',
+  wash: '#23262E',
+  ink: '#F5F6F8',
+  muted: '#A3A9B7',
+  hairline: '#30343E',
+  accent: '#8CA4FF',
+  accentWash: '#18214A',
+  income: '#55D397',
+  incomeWash: '#0F2C20',
+  warning: '#F5C04E',
+  warningWash: '#30260E',
+  danger: '#FF8F87',
+  dangerWash: '#3A1715',
+  scrim: '#000000B3',
+};
+
+export const PALETTES = { light, dark };
+
+/** The colours of text and icons. `paper` is for use on a filled shape. */
+export type Tone = 'ink' | 'muted' | 'paper' | Signal;
+/** The tones that carry a meaning. Each has a wash to stand on. */
+export type Signal = 'accent' | 'income' | 'warning' | 'danger';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32 } as const;
+export type Space = keyof typeof space;
+
+export const size = { target: 48, radius: 4, rule: 2, page: 760, sidebar: 248, wide: 900 } as const;
+
+export const FONTS = {
+  regular: 'Archivo_400Regular',
+  semibold: 'Archivo_600SemiBold',
+  heavy: 'Archivo_800ExtraBold',
+} as const;
+
+export const typography = StyleSheet.create({
+  figure: { fontFamily: FONTS.heavy, fontSize: 44, lineHeight: 50, letterSpacing: -1.4 },
+  title: { fontFamily: FONTS.heavy, fontSize: 32, lineHeight: 37, letterSpacing: -0.9 },
+  heading: { fontFamily: FONTS.heavy, fontSize: 22, lineHeight: 27, letterSpacing: -0.4 },
+  body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 23 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23 },
+  small: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17 },
+});
+export type TextVariant = keyof typeof typography;
+
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+
+export const useColors = () => PALETTES[use(SchemeContext)];
+
+/** Builds a style sheet for each colour scheme, and returns the hook that picks between them. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+) {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  return function useStyles() {
+    return sheets[use(SchemeContext)];
+  };
+}
+
+export const useIsWide = () => useWindowDimensions().width >= size.wide;

@@ -1,0 +1,54 @@
+import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Page } from './layout';
+import { space } from './theme';
+
+interface VirtualListProps<Item> extends Pick<
+  LegendListProps<Item>,
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'estimatedItemSize'
+  | 'extraData'
+  | 'onEndReached'
+  | 'onViewableItemsChanged'
+> {
+  data: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+}
+
+/** A long list within the page's margins. Only the rows near the viewport are rendered. */
+export function VirtualList<Item>({
+  renderItem,
+  header,
+  footer,
+  empty,
+  ...list
+}: VirtualListProps<Item>) {
+  return (
+    <LegendList
+      {...list}
+      recycleItems={false}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      renderItem={({ item, index }) => <Page>{renderItem(item, index)}</Page>}
+      ListHeaderComponent={<Page gap="lg">{header}</Page>}
+      ListFooterComponent={
+        <Page style={styles.footer}>
+          {list.data.length === 0 && empty}
+          {footer}
+        </Page>
+      }
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  footer: { paddingBottom: 3 * space.xxl },
+});
