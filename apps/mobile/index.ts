@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { z } from 'zod';
+import { createApp } from './src/create-app';
+import type { Device } from './src/device/device';
+import { expoClock } from './src/device/expo-clock';
+import { expoDatabases } from './src/device/expo-databases';
+import { expoNetwork } from './src/device/expo-network';
+import { expoSecrets } from './src/device/expo-secrets';
+
+const serverUrl = z
+  .url({ protocol: /^https$/, error: 'Build with EXPO_PUBLIC_SERVER_URL set to an HTTPS address' })
+  .parse(process.env.EXPO_PUBLIC_SERVER_URL);
+
+const phone: Device = {
+  clock: expoClock,
+  databases: expoDatabases,
+  network: expoNetwork,
+  secrets: expoSecrets,
+};
+
+registerRootComponent(createApp(phone, { serverUrl: new URL(serverUrl).origin }).App);

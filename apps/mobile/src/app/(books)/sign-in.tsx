@@ -1,0 +1,1 @@
+export { ExpiredSessionScreen as default } from '../../features/accounts/sign-in-screen';

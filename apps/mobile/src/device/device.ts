@@ -1,0 +1,12 @@
+import type { Clock } from './clock';
+import type { Databases } from './databases';
+import type { Network } from './network';
+import type { Secrets } from './secrets';
+
+/** Everything that the app needs from the phone. An entry point hands each part in. */
+export interface Device {
+  clock: Clock;
+  databases: Databases;
+  network: Network;
+  secrets: Secrets;
+}

@@ -1,0 +1,49 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useRuntime } from '../../runtime';
+import { confirm, hideToast } from '../../ui';
+import { readBacklog } from '../sync/backlog';
+import type { NewSession } from './account';
+
+/** Signing out, or in as someone else, clears the phone. Both ask first. */
+export function useAccountChange() {
+  const { t } = useLingui();
+  const runtime = useRuntime();
+
+  async function mayClearPhone(title: string) {
+    const { books } = runtime.state.getState();
+    const unsynced = books ? (await readBacklog(books.store)).unsynced : 0;
+    const warning = t`${plural(unsynced, {
+      one: '# change on this phone hasn’t reached the server and will be lost for good.',
+      other: '# changes on this phone haven’t reached the server and will be lost for good.',
+    })}`;
+    const isAgreed = await confirm(
+      unsynced > 0
+        ? { title, message: warning, confirmLabel: t`Sign out and lose changes` }
+        : {
+            title,
+            message: t`Your books are safe on the server. They will be removed from this phone, and it will stop logging drives.`,
+            confirmLabel: t`Sign out`,
+          },
+    );
+    if (isAgreed) hideToast();
+    return isAgreed;
+  }
+
+  return {
+    signIn: async (session: NewSession) => {
+      const { id, email } = session.user;
+      const { books } = runtime.state.getState();
+      const isSomeoneElse = books !== null && books.userId !== id;
+      if (isSomeoneElse && !(await mayClearPhone(t`Sign out and continue as ${email}?`))) return;
+      await runtime.signIn(session);
+    },
+
+    signOut: async () => {
+      if (!(await mayClearPhone(t`Sign out?`))) return;
+      if (router.canDismiss()) router.dismissTo('/');
+      await runtime.signOut();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+import Car from 'lucide-react-native/icons/car';
+import { ListRow, Screen, Section } from '../../ui';
+import {
+  AccountSection,
+  ExpiredSessionNotice,
+  UnverifiedNotice,
+} from '../accounts/account-section';
+import { LanguageChoice } from '../accounts/language-choice';
+
+export function SettingsScreen() {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Settings`}>
+      <ExpiredSessionNotice />
+      <UnverifiedNotice />
+      <Section title={t`Driving`}>
+        <ListRow icon={Car} title={t`Vehicles`} href="/settings/vehicles" />
+      </Section>
+      <Section title={t`Language`}>
+        <LanguageChoice />
+      </Section>
+      <AccountSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useLingui } from '@lingui/react/macro';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import Settings from 'lucide-react-native/icons/settings';
+import { ListRow, Section } from '../../ui';
+import { TabScreen } from './tab-screen';
+
+export function MoreScreen() {
+  const { t } = useLingui();
+  return (
+    <TabScreen title={t`More`}>
+      <Section title={t`Your books`}>
+        <ListRow
+          icon={FileOutput}
+          title={t`Exports`}
+          detail={t`The mileage log and the year’s records`}
+          href="/exports"
+        />
+      </Section>
+      <Section title={t`Your account`}>
+        <ListRow
+          icon={Settings}
+          title={t`Settings`}
+          detail={t`Businesses, vehicles and language`}
+          href="/settings"
+        />
+      </Section>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,152 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, usePathname } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import House from 'lucide-react-native/icons/house';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Route from 'lucide-react-native/icons/route';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  Column,
+  Icon,
+  RouteMark,
+  size,
+  space,
+  Text,
+  themedStyles,
+  Touchable,
+  useIsWide,
+} from '../../ui';
+
+function useDestinations() {
+  const { t } = useLingui();
+  const destinations = [
+    { href: '/', label: t`Home`, icon: House },
+    { href: '/trips', label: t`Trips`, icon: Route },
+    { href: '/transactions', label: t`Transactions`, icon: ReceiptText },
+    { href: '/analyze', label: t`Analyze`, icon: ChartColumn },
+    { href: '/more', label: t`More`, icon: Ellipsis },
+  ];
+  // A tab stays marked while the screens that were opened from it are in view.
+  const pathname = usePathname();
+  const [marked, setMarked] = useState(pathname);
+  if (marked !== pathname && destinations.some(({ href }) => href === pathname))
+    setMarked(pathname);
+
+  return destinations.map(({ href, ...destination }) => ({
+    ...destination,
+    isCurrent: href === marked,
+    open: () => (router.canDismiss() ? router.dismissTo(href) : router.navigate(href)),
+  }));
+}
+
+function TabBar() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
+      {useDestinations().map(({ label, icon, isCurrent, open }) => {
+        const tone = isCurrent ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={label}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={open}
+            style={[styles.tab, isCurrent && styles.current]}
+          >
+            <Icon icon={icon} tone={tone} />
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.tabLabel}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout() {
+  const isWide = useIsWide();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={() => !isWide && <TabBar />}
+    />
+  );
+}
+
+export function Sidebar() {
+  const styles = useStyles();
+  const { top, left } = useSafeAreaInsets();
+  return (
+    <Column gap="xl" style={[styles.sidebar, { paddingTop: top + space.xl, marginLeft: left }]}>
+      <Column gap="md" style={styles.brand}>
+        <RouteMark width={77} />
+        <Text variant="heading">Mileage Bookkeeping</Text>
+      </Column>
+      <View role="tablist">
+        {useDestinations().map(({ label, icon, isCurrent, open }) => {
+          const tone = isCurrent ? 'accent' : 'ink';
+          return (
+            <Touchable
+              key={label}
+              role="tab"
+              aria-selected={isCurrent}
+              onPress={open}
+              style={[styles.link, isCurrent && styles.current]}
+            >
+              <Icon icon={icon} tone={tone} />
+              <Text variant="strong" tone={tone}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tabBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.paper,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 60,
+    marginTop: -1,
+    borderRadius: 0,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  tabLabel: { fontSize: 12 },
+  current: { borderColor: colors.accent },
+  sidebar: { width: size.sidebar, borderRightWidth: 1, borderColor: colors.hairline },
+  brand: { paddingHorizontal: space.xl },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.md,
+    paddingHorizontal: space.margin,
+    borderRadius: 0,
+    borderLeftWidth: 4,
+    borderColor: 'transparent',
+  },
+}));

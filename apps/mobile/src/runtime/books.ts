@@ -1,0 +1,36 @@
+import type { Id } from '@mileage/core/id';
+import type { Api } from '../api/client';
+import { openStore } from '../db/open-store';
+import type { Device } from '../device/device';
+import { createSync } from '../features/sync/create-sync';
+
+export interface BooksParts {
+  device: Device;
+  api: Api;
+  newId: () => Id;
+}
+
+/** One user's store, and the work that goes on beside the screens for as long as it is open. */
+export async function openBooks(userId: Id, { device, api, newId }: BooksParts) {
+  const { now } = device.clock;
+  const store = await openStore({ driver: await device.databases.open(userId), now, newId });
+  const sync = createSync({ store, api, now });
+  sync.start();
+
+  return {
+    userId,
+    store,
+    sync,
+    /** The app has started, come to the front, got its connection back or been signed in again. */
+    wake() {
+      void sync.now();
+    },
+    /** For signing out: the store is erased next. */
+    async close() {
+      await sync.stop();
+      await store.close();
+    },
+  };
+}
+
+export type Books = Awaited<ReturnType<typeof openBooks>>;
