@@ -1,0 +1,23 @@
+import { clockState } from './stand-ins/clock';
+
+/** Browser tests share one build among several servers, so each names its own in local storage. */
+export const serverUrl =
+  localStorage.getItem('dev.serverUrl') ?? String(process.env.EXPO_PUBLIC_SERVER_URL);
+
+/** Calls one of the dev server's own routes, even while the app is offline. A body makes it a POST. */
+export async function callDevServer<Reply>(path: `/dev/${string}`, body?: object): Promise<Reply> {
+  const post = body && {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  };
+  const response = await fetch(serverUrl + path, post);
+  if (!response.ok) throw new Error(`${path} answered ${response.status}`);
+  return (await response.json()) as Reply;
+}
+
+/** Sets the phone's clock and the server's together. */
+export async function setClockOffset(offsetMs: number) {
+  await callDevServer('/dev/clock', { offsetMs });
+  clockState.setState({ offsetMs });
+}

@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+import { createApp } from '@mileage/mobile/src/create-app';
+import type { Device } from '@mileage/mobile/src/device/device';
+import { expoDatabases } from '@mileage/mobile/src/device/expo-databases';
+import { expoSecrets } from '@mileage/mobile/src/device/expo-secrets';
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+import { serverUrl, setClockOffset } from './dev-server';
+import { withDevPanel } from './panel/with-dev-panel';
+import { skipOnboarding } from './skip-onboarding';
+import { movableClock } from './stand-ins/clock';
+import { networkState, switchableNetwork } from './stand-ins/network';
+
+const browser: Device = {
+  clock: movableClock,
+  databases: expoDatabases,
+  network: switchableNetwork,
+  secrets: expoSecrets,
+};
+
+const { App, runtime } = createApp(browser, { serverUrl });
+
+// For the browser's console and the browser tests.
+const dev = {
+  runtime,
+  router,
+  skipOnboarding,
+  setClockOffset,
+  networkState,
+};
+Object.assign(globalThis, { dev });
+
+registerRootComponent(withDevPanel(App, runtime));

@@ -1,0 +1,1 @@
+module.exports = require('@mileage/mobile/metro.shared.js')(__dirname);

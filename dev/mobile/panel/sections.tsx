@@ -1,0 +1,11 @@
+import { InboxSection } from './inbox-section';
+import { WorldSection } from './world-section';
+
+export function PanelSections() {
+  return (
+    <>
+      <WorldSection />
+      <InboxSection />
+    </>
+  );
+}
