@@ -1,4 +1,3 @@
-import type { Instant } from '@mileage/core/day';
 import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
 import { Q } from '@nozbe/watermelondb';
@@ -6,7 +5,7 @@ import { compact, pick } from 'es-toolkit';
 import { editedColumns, IS_UNSYNCED, type Raw, SYNCED, toRaw } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
-import { type Cursor, cursorSetting } from './cursor';
+import { moveCursor, readCursor } from './cursor';
 
 /** Columns edited here and not yet sent keep their values. The rest follow the server. */
 function merge(table: TableName, remote: Row, local: Raw | undefined): Raw {
@@ -70,23 +69,21 @@ async function offerEverythingAgain(tables: RawTables) {
   for (const table of TABLE_NAMES) await tables.mark(table, { _status: 'created' });
 }
 
-/** Saves the page that followed `cursor`, with the new cursor. Returns whether more must be pulled. */
-export const applyPull = (store: Store, cursor: Cursor, page: PulledPage, now: Instant) =>
-  store.transaction(async (writer, tables) => {
+/** Saves the page that follows the cursor, and moves the cursor on or back to the start. */
+export const applyPull = (store: Store, page: PulledPage) =>
+  store.transaction(async (writer, tables): Promise<'saved' | 'start-over'> => {
+    const cursor = await readCursor(writer);
     const wasServerRestored = page.epoch !== cursor.epoch;
     if (wasServerRestored) {
       await offerEverythingAgain(tables);
-      await writer.setLocal(cursorSetting, { ...cursor, epoch: page.epoch, revision: 0 });
-      return true;
+      await moveCursor(writer, { epoch: page.epoch, revision: 0 });
+      return 'start-over';
     }
     const understoodAll = await saveRows(tables, page.rows);
     const mustStartOver = await eraseRows(tables, page.erased);
-    const hasMore = mustStartOver || page.through < page.latest;
-    await writer.setLocal(cursorSetting, {
-      ...cursor,
+    await moveCursor(writer, {
       revision: mustStartOver ? 0 : page.through,
       hasSkipped: cursor.hasSkipped || !understoodAll,
-      caughtUpAt: hasMore ? cursor.caughtUpAt : now,
     });
-    return hasMore;
+    return mustStartOver ? 'start-over' : 'saved';
   });

@@ -3,7 +3,7 @@ import { derivedId } from '@mileage/core/id';
 import { SCHEMAS } from '@mileage/core/records/tables';
 import { once } from 'es-toolkit';
 import { z } from 'zod';
-import { localSetting, type Reader } from '../../db/store';
+import { localSetting, type Reader, type Writer } from '../../db/store';
 
 const Cursor = z.object({
   /** The phone has seen every change of this epoch up to `revision`. */
@@ -16,7 +16,7 @@ const Cursor = z.object({
   /** When the phone last had everything. Null until the first download ends. */
   caughtUpAt: Instant.nullable(),
 });
-export type Cursor = z.infer<typeof Cursor>;
+type Cursor = z.infer<typeof Cursor>;
 
 export const cursorSetting = localSetting('sync.cursor', Cursor, {
   epoch: 0,
@@ -40,3 +40,6 @@ export async function readCursor(reader: Reader): Promise<Cursor> {
     ? cursor
     : { ...cursor, vocabulary, revision: 0, hasSkipped: false };
 }
+
+export const moveCursor = async (writer: Writer, to: Partial<Cursor>) =>
+  writer.setLocal(cursorSetting, { ...(await readCursor(writer)), ...to });

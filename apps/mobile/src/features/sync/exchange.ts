@@ -1,11 +1,12 @@
 import { Refusal } from '@mileage/core/api/refusal';
 import { type Instant, MINUTE_MS } from '@mileage/core/day';
-import { pull, push, type PushAnswer } from '@mileage/core/sync/api';
+import { pull, type PulledPage, push, type PushAnswer } from '@mileage/core/sync/api';
+import { noop } from 'es-toolkit';
 import type { Api } from '../../api/client';
 import type { Store } from '../../db/store';
 import { applyPull } from './apply-pull';
 import { readBacklog } from './backlog';
-import { readCursor } from './cursor';
+import { moveCursor, readCursor } from './cursor';
 import { outbox, settlePush, type StagedPush, stagePush } from './outbox';
 
 /** A full page on a rural connection takes longer than an ordinary call may. */
@@ -37,32 +38,40 @@ async function send({ api, signal }: Exchange, staged: StagedPush): Promise<Push
   }
 }
 
+/** Returns whether the last answer showed that there is nothing to pull. */
 async function pushAll(exchange: Exchange) {
   const { store, onProgress } = exchange;
   const { unsynced, refusedCount } = await readBacklog(store);
   const waiting = unsynced - refusedCount;
+  let isCaughtUp = false;
   // Later edits wait for the next round, or a steady stream of them would keep the pull from running.
   for (let sent = 0; sent < waiting;) {
-    const staged = (await store.local(outbox)) ?? (await stagePush(store));
-    if (!staged) return;
-    await settlePush(store, staged, await send(exchange, staged));
+    const unanswered = await store.local(outbox);
+    const staged = unanswered ?? (await stagePush(store));
+    if (!staged) break;
+    const hasMovedCursor = await settlePush(store, staged, await send(exchange, staged));
+    // A repeated push gets its first answer, which may be old.
+    isCaughtUp = hasMovedCursor && !unanswered;
     sent += staged.rows.length;
     if (sent < waiting) onProgress({ direction: 'up', fraction: sent / waiting });
   }
+  return isCaughtUp;
 }
 
-async function pullAll({ store, api, now, signal, onProgress }: Exchange) {
-  let start = Infinity;
-  for (let hasMore = true; hasMore;) {
-    const cursor = await readCursor(store);
-    start = Math.min(start, cursor.revision);
-    const page = await api.call(
-      pull,
-      { after: cursor.revision },
-      { signal, timeoutMs: PAGE_TIMEOUT_MS },
-    );
-    hasMore = await applyPull(store, cursor, page, now());
-    if (page.through < page.latest) {
+async function pullAll({ store, api, signal, onProgress }: Exchange) {
+  const pageAfter = (after: number) =>
+    api.call(pull, { after }, { signal, timeoutMs: PAGE_TIMEOUT_MS });
+  let start = (await readCursor(store)).revision;
+  let coming: Promise<PulledPage> | null = pageAfter(start);
+  while (coming) {
+    const page: PulledPage = await coming;
+    // The next page travels while this one is saved. If it fails, the `await` above throws.
+    coming = page.through < page.latest ? pageAfter(page.through) : null;
+    coming?.catch(noop);
+    if ((await applyPull(store, page)) === 'start-over') {
+      start = 0;
+      coming = pageAfter(start);
+    } else if (coming) {
       onProgress({ direction: 'down', fraction: (page.through - start) / (page.latest - start) });
     }
   }
@@ -70,6 +79,8 @@ async function pullAll({ store, api, now, signal, onProgress }: Exchange) {
 
 /** One round. The outbox is empty before the pull, which would take its rows for unedited ones. */
 export async function exchangeChanges(exchange: Exchange) {
-  await pushAll(exchange);
-  await pullAll(exchange);
+  const { store, now } = exchange;
+  const isCaughtUp = await pushAll(exchange);
+  if (!isCaughtUp) await pullAll(exchange);
+  await store.transaction((writer) => moveCursor(writer, { caughtUpAt: now() }));
 }

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import { localSetting, type Store } from '../../db/store';
-import { cursorSetting, readCursor } from './cursor';
+import { moveCursor, readCursor } from './cursor';
 import { releaseDependents } from './refused-rows';
 
 const StagedRow = PushedRow.extend({ table: z.enum(TABLE_NAMES), isNew: z.boolean() });
@@ -85,7 +85,10 @@ async function takeBack(
   );
 }
 
-/** Empties the outbox. Refused rows get their edits back, with the reason. */
+/**
+ * Empties the outbox, and gives refused rows their edits back with the reason. Returns whether the
+ * cursor could pass over this push, which it can when nobody else wrote before it.
+ */
 export const settlePush = (store: Store, { rows }: StagedPush, { refused, echo }: PushAnswer) =>
   store.transaction(async (writer, tables) => {
     const reasons = new Map(refused.map(({ table, id, reason }) => [keyText(table, id), reason]));
@@ -99,7 +102,7 @@ export const settlePush = (store: Store, { rows }: StagedPush, { refused, echo }
     await writer.clearLocal(outbox);
 
     const cursor = await readCursor(writer);
-    if (echo?.epoch === cursor.epoch && echo.after === cursor.revision) {
-      await writer.setLocal(cursorSetting, { ...cursor, revision: echo.through });
-    }
+    const followsCursor = echo?.epoch === cursor.epoch && echo.after === cursor.revision;
+    if (followsCursor) await moveCursor(writer, { revision: echo.through });
+    return followsCursor;
   });

@@ -1,8 +1,10 @@
 import type { Id } from '@mileage/core/id';
+import type { Fields } from '@mileage/core/records/apply-change';
 import { keyText, type RecordKey } from '@mileage/core/records/references';
 import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { mapValues, omitBy, uniq } from 'es-toolkit';
+import type { z } from 'zod';
 import type { Database } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { records } from './tables';
@@ -20,6 +22,17 @@ export type KnownRecords = Map<string, Row | null>;
 export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
 
 const sealContext = (userId: string, { table, id }: RecordKey) => `${table}:${userId}:${id}`;
+
+const NULL_BY_DEFAULT = mapValues(SCHEMAS, ({ shape }) => {
+  const fields: [string, z.ZodType][] = Object.entries(shape);
+  return new Set(
+    fields.filter(([, field]) => field.safeParse(undefined).data === null).map(([name]) => name),
+  );
+});
+
+/** Leaves out the nulls that parsing puts back. They are a third of a typical record. */
+const toJson = (table: TableName, row: Fields) =>
+  JSON.stringify(omitBy(row, (value, name) => value === null && NULL_BY_DEFAULT[table].has(name)));
 
 export const businessIdOf = (row: Row) => ('businessId' in row ? row.businessId : row.id);
 
@@ -42,7 +55,7 @@ export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) 
     .from(records)
     .where(ownedBy(shelf, ...conditions));
 
-/** The record as it was stored. It lacks any field that was added since. */
+/** The record as it was stored. Parsing it fills in empty fields, and those added since. */
 export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
   JSON.parse(keyring.open(sealed, sealContext(userId, key)).toString()) as { id: string };
 
@@ -57,7 +70,7 @@ export function toStored({ keyring, userId }: Shelf, table: TableName, row: Row)
     isDeleted: row.deletedAt !== null,
     sealed: isErasure(table, row)
       ? null
-      : keyring.seal(JSON.stringify(row), sealContext(userId, { table, id })),
+      : keyring.seal(toJson(table, row), sealContext(userId, { table, id })),
   };
 }
 
