@@ -1,4 +1,4 @@
-import { DAY_MS } from '@mileage/core/day';
+import { signOut } from '@mileage/core/accounts/api';
 import { newEmail, PASSWORD } from './support/backend';
 import { Phone } from './support/phone';
 import { expect, test } from './support/test';
@@ -80,7 +80,7 @@ test('the app opens offline, and an expired session loses no work', async ({ pho
   await phone.page.reload();
   await expect(phone.text('Offline truck')).toBeVisible();
 
-  await phone.setClockOffset(400 * DAY_MS);
+  await phone.backend.call(signOut.path, {}, session);
   await phone.setOnline(true);
   await phone.go('/settings');
   await phone.tap('Sign in again');

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
+import { memo } from 'react';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Device } from './device/device';
@@ -31,7 +32,8 @@ export function createApp(device: Device, { serverUrl }: { serverUrl: string }) 
   AppState.addEventListener('change', (status) => status === 'active' && runtime.wake());
   runtime.books().then(runtime.wake, console.warn);
 
-  function App() {
+  // Rendering `ExpoRoot` again would remount every screen.
+  const App = memo(function App() {
     return (
       <RuntimeContext value={runtime}>
         <GestureHandlerRootView>
@@ -41,7 +43,7 @@ export function createApp(device: Device, { serverUrl }: { serverUrl: string }) 
         </GestureHandlerRootView>
       </RuntimeContext>
     );
-  }
+  });
 
   return { App, runtime };
 }

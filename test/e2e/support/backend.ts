@@ -26,13 +26,15 @@ export async function startBackend() {
   const ended = once(server, 'exit');
 
   /** A body makes it a POST. */
-  async function call(path: string, body?: object) {
-    const post = body && {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    };
-    const response = await fetch(url + path, post);
+  async function call(path: string, body?: object, session?) {
+    const response = await fetch(url + path, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(session && { authorization: `Bearer ${session.token}` }),
+      },
+      body: body && JSON.stringify(body),
+    });
     if (!response.ok) throw new Error(`${path} answered ${await response.text()}`);
     return response.json();
   }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Button } from './button';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
+import { hideToast } from './toast-store';
 
 interface Question {
   title: string;
@@ -18,6 +19,7 @@ const useQuestion = create<{ question: (Question & { answer: (yes: boolean) => v
 
 /** Asks before something that cannot be undone. Resolves to whether the owner agreed. */
 export function confirm(question: Question): Promise<boolean> {
+  hideToast();
   useQuestion.getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {

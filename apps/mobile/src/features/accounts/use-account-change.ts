@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useRuntime } from '../../runtime';
-import { confirm, hideToast } from '../../ui';
+import { confirm } from '../../ui';
 import { readBacklog } from '../sync/backlog';
 import type { NewSession } from './account';
 
@@ -18,7 +18,7 @@ export function useAccountChange() {
       one: '# change on this phone hasn’t reached the server and will be lost for good.',
       other: '# changes on this phone haven’t reached the server and will be lost for good.',
     })}`;
-    const isAgreed = await confirm(
+    return confirm(
       unsynced > 0
         ? { title, message: warning, confirmLabel: t`Sign out and lose changes` }
         : {
@@ -27,8 +27,6 @@ export function useAccountChange() {
             confirmLabel: t`Sign out`,
           },
     );
-    if (isAgreed) hideToast();
-    return isAgreed;
   }
 
   return {
