@@ -29,8 +29,13 @@ export function createApp(device: Device, { serverUrl }: { serverUrl: string }) 
     if (now.language !== before.language) activateLanguage(now.language);
   });
   runtime.state.subscribe(({ isOnline }) => onlineManager.setOnline(isOnline));
-  AppState.addEventListener('change', (status) => status === 'active' && runtime.wake());
-  runtime.books().then(runtime.wake, console.warn);
+  const tellSync = async () =>
+    (await runtime.books())?.sync.setInView(AppState.currentState !== 'background');
+  AppState.addEventListener('change', (status) => {
+    tellSync().catch(console.warn);
+    if (status === 'active') runtime.wake();
+  });
+  tellSync().then(runtime.wake, console.warn);
 
   // Rendering `ExpoRoot` again would remount every screen.
   const App = memo(function App() {

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Row, ScreenFrame, type ScreenProps, size, space, Text, useIsWide } from '../../ui';
 import { BusinessSwitcher } from '../businesses/business-switcher';
+import { SyncBadge } from '../sync/sync-badge';
 
 /** One of the five tabs. It names the current business above its title. */
 export function TabScreen({ title, actions, ...frame }: ScreenProps) {
@@ -8,6 +9,7 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
     <>
       <Row gap="md" justify="space-between">
         <BusinessSwitcher />
+        <SyncBadge />
       </Row>
       <Row style={styles.titleRow}>
         <Text

@@ -37,6 +37,17 @@ test('syncs at the start, once after a run of writes, and every so often until s
   expect(await callsWithin(10 * WHILE_IDLE_MS)).toEqual([]);
 });
 
+test('out of view it sends writes, and stops looking for news', async () => {
+  const { store, businessId, call, sync } = await setUp();
+  sync.start();
+  sync.setInView(false);
+  await vi.advanceTimersByTimeAsync(1000);
+  call.mockClear();
+  await store.write([expense(businessId)]);
+  await vi.advanceTimersByTimeAsync(10 * WHILE_IDLE_MS);
+  expect(call).toHaveBeenCalledTimes(2);
+});
+
 test('retries ever more slowly, and never gives up', async () => {
   const { call, sync } = await setUp();
   vi.spyOn(Math, 'random').mockReturnValue(0);

@@ -24,6 +24,8 @@ export interface Sync {
    * tells whether the round got through, and `state` tells why not.
    */
   now: () => Promise<boolean>;
+  /** Out of view, only unsent rows are worth the battery: it stops looking for news. */
+  setInView: (isInView: boolean) => void;
   retryRefused: () => Promise<boolean>;
   /** Gives up this phone's version of a refused row. */
   discard: (row: RecordKey) => Promise<boolean>;
@@ -49,6 +51,7 @@ export function createSync(parts: SyncParts): Sync {
   let stopListening: (() => void) | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let wantsNews = true;
 
   const hasWaitingRows = () => state.getState().unsynced > state.getState().refusedCount;
 
@@ -67,7 +70,8 @@ export function createSync(parts: SyncParts): Sync {
 
   function syncIn(delayMs: number) {
     clearTimeout(timer);
-    if (stopListening) timer = setTimeout(() => void now(), delayMs);
+    if (stopListening && (wantsNews || hasWaitingRows()))
+      timer = setTimeout(() => void now(), delayMs);
   }
 
   async function round(signal: AbortSignal) {
@@ -121,6 +125,11 @@ export function createSync(parts: SyncParts): Sync {
   return {
     state,
     now,
+    setInView(isInView) {
+      wantsNews = isInView;
+      // The system may suspend the app before a timer fires.
+      if (isInView || hasWaitingRows()) void now();
+    },
     retryRefused: () => syncAfter(releaseAll),
     discard: (row) => syncAfter((tables) => discardRefused(tables, row)),
     start() {
