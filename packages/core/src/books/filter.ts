@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { Day } from '../day';
+import { Day, type Period } from '../day';
 import { Id } from '../id';
+import { sumCents } from '../money';
 import { Name } from '../records/fields';
 import { Transaction } from '../records/transaction';
 import { CATEGORY_KEYS, CategoryKey, categoryKind } from '../tax/categories';
@@ -43,3 +44,20 @@ export function matchingTotals({ byCategory }: Totals, filter: EntryFilter): Tot
   const wanted = filter.use === 'personal' ? [] : (categoriesOf(filter) ?? CATEGORY_KEYS);
   return totalsOfCategories(new Map([...byCategory].filter(([key]) => wanted.includes(key))));
 }
+
+/** Whether the filter leaves out part of what makes up its period's profit. */
+export const isNarrowed = ({ category, kind, merchant, accountId, ids, search }: EntryFilter) =>
+  [category, kind, merchant, accountId, ids, search].some(Boolean);
+
+/** The profit or, for a filter on what lies outside profit, the money that moved. */
+export function leadingTotal({ profitCents, byCategory }: Totals, filter: EntryFilter) {
+  const isOutside = categoriesOf(filter)?.every((key) => categoryKind(key) === 'outside');
+  return isOutside ? sumCents(byCategory.values()) : profitCents;
+}
+
+/** The filter, limited to the days that it shares with a period. */
+export const within = (filter: EntryFilter, { from, to }: Period): EntryFilter => ({
+  ...filter,
+  from: filter.from && filter.from > from ? filter.from : from,
+  to: filter.to && filter.to < to ? filter.to : to,
+});

@@ -1,0 +1,97 @@
+import { useLingui } from '@lingui/react/macro';
+import { EntryFilter } from '@mileage/core/books/filter';
+import { type Day, monthPeriod } from '@mileage/core/day';
+import type { Transaction } from '@mileage/core/records/transaction';
+import { groupBy, mapValues } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useBusiness, useLive } from '../../runtime';
+import { Column, EmptyState, Loaded, SearchField, VirtualList } from '../../ui';
+import { EntryRow } from './entry-row';
+import { FilterBar } from './filter-bar';
+import { listEntries } from './queries';
+import { MonthHeading, RunningTotals } from './running-totals';
+
+const PAGE_SIZE = 60;
+
+/** An entry, or the first day of the month that it heads. */
+type Item = Transaction | Day;
+
+const underMonths = (entries: Transaction[] = []): Item[] =>
+  Object.entries(groupBy(entries, ({ date }) => monthPeriod(date).from)).flatMap(
+    ([month, group]) => [month as Day, ...group],
+  );
+
+function usePagedEntries(filter: EntryFilter) {
+  const businessId = useBusiness().id;
+  const key = JSON.stringify([businessId, filter]);
+  const [paging, setPaging] = useState({ key, limit: PAGE_SIZE });
+  const limit = paging.key === key ? paging.limit : PAGE_SIZE;
+  const query = useLive(listEntries, businessId, filter, limit);
+  // Each page reads the list from its start, so doubling keeps a long scroll linear.
+  const loadMore = () => query.data?.length === limit && setPaging({ key, limit: 2 * limit });
+  return { query, loadMore };
+}
+
+/** The current business's entries, filtered by the route's parameters. */
+export function EntryList({ notice }: { notice?: ReactNode }) {
+  const { t } = useLingui();
+  const params = EntryFilter.parse(useLocalSearchParams());
+  const [typed, setTyped] = useState(params.search ?? '');
+  const filter = { ...params, search: useDeferredValue(typed.trim()) };
+  const { query, loadMore } = usePagedEntries(filter);
+  const items = useMemo(() => underMonths(query.data), [query.data]);
+
+  function clear() {
+    setTyped('');
+    router.setParams(mapValues(EntryFilter.shape, () => undefined));
+  }
+
+  const header = (
+    <>
+      <RunningTotals filter={filter} />
+      {notice}
+      <Column gap="xs">
+        <SearchField label={t`Search name, note or amount`} value={typed} onChange={setTyped} />
+        <FilterBar filter={filter} onChange={(criteria) => router.setParams(criteria)} />
+      </Column>
+    </>
+  );
+  const empty = Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      icon={SearchX}
+      title={t`No transactions match`}
+      action={{ label: t`Clear filters`, variant: 'secondary', onPress: clear }}
+    />
+  ) : (
+    <EmptyState
+      title={t`No transactions yet`}
+      message={t`What you earn and spend will be listed here.`}
+      action={{
+        label: t`Add your first transaction`,
+        onPress: () => router.push('/transaction/new'),
+      }}
+    />
+  );
+
+  return (
+    <VirtualList
+      data={items}
+      extraData={JSON.stringify(filter)}
+      estimatedItemSize={68}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={(item) =>
+        typeof item === 'string' ? (
+          <MonthHeading day={item} filter={filter} />
+        ) : (
+          <EntryRow entry={item} />
+        )
+      }
+      onEndReached={loadMore}
+      header={header}
+      empty={<Loaded query={query}>{() => empty}</Loaded>}
+    />
+  );
+}

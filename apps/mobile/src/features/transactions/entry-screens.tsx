@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import { Transaction } from '@mileage/core/records/transaction';
+import { useLocalSearchParams } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Route from 'lucide-react-native/icons/route';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useLive } from '../../runtime';
+import { Column, EmptyState, goBack, ListRow, Loaded, Screen } from '../../ui';
+import { EntryEditor } from './entry-editor';
+import { PaymentEntry } from './payment-entry';
+import { findEntry } from './queries';
+
+/** What a link may fill in, as a trip does for its parking. */
+const Preset = Transaction.pick({ date: true, categoryKey: true, tripId: true, vehicleId: true })
+  .partial()
+  .catch({});
+
+export function NewEntryScreen() {
+  const { t } = useLingui();
+  return <EntryEditor title={t`New transaction`} draft={Preset.parse(useLocalSearchParams())} />;
+}
+
+function Origin({ entry: { descriptor, tripId } }: { entry: Transaction }) {
+  const { t } = useLingui();
+  return (
+    <Column>
+      {descriptor ? (
+        <ListRow icon={Landmark} title={t`On your statement`} detail={descriptor} />
+      ) : null}
+      {tripId && <ListRow icon={Route} title={t`Paid on a trip`} href={`/trip/${tripId}`} />}
+    </Column>
+  );
+}
+
+export function EntryScreen() {
+  const { t } = useLingui();
+  const query = useLive(findEntry, useLocalSearchParams<{ id: string }>().id);
+  // The editor stays open, with what was typed, if another phone deletes the entry.
+  const [entry, setEntry] = useState<Transaction>();
+  if (query.data && query.data !== entry) setEntry(query.data);
+
+  if (entry?.paymentId) return <PaymentEntry key={entry.id} entry={entry} />;
+  if (entry) {
+    return (
+      <EntryEditor key={entry.id} title={t`Transaction`} entry={entry}>
+        <Origin entry={entry} />
+      </EntryEditor>
+    );
+  }
+  return (
+    <Screen title={t`Transaction`}>
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            icon={SearchX}
+            title={t`This transaction is no longer in your books.`}
+            action={{ label: t`Go back`, onPress: goBack }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
