@@ -57,8 +57,10 @@ export function parseCents(text: string, language: Language): Cents | null {
 }
 
 /** `-1234.50`: no symbol or grouping, for files and for fields. */
-export const plainAmount = (amount: Cents, decimalMark = '.') =>
-  (amount / 100).toFixed(2).replace('.', decimalMark);
+export function plainAmount(amount: Cents, decimalMark = '.') {
+  const digits = String(Math.abs(amount)).padStart(3, '0');
+  return (amount < 0 ? '-' : '') + digits.slice(0, -2) + decimalMark + digits.slice(-2);
+}
 
 // A business's books hold one currency, and both are written "$" at home.
 const moneyFormat = perLanguage(

@@ -1,4 +1,5 @@
 import { dsvFormat } from 'd3-dsv';
+import { memoize, round } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 import { type Cents, plainAmount } from '../money';
 import type { Output } from './output';
@@ -21,12 +22,15 @@ const FORMULA_START = /^(?:[\t\r\n]|\s*[=+\-@])/;
 function cellFormats(dialect: CsvDialect) {
   const { delimiter, decimalMark } = DIALECTS[dialect];
   const csv = dsvFormat(delimiter);
+  const text = (value?: string | null) =>
+    value ? csv.formatValue(FORMULA_START.test(value) ? `'${value}` : value) : '';
   return {
-    text: (text?: string | null) =>
-      text ? csv.formatValue(FORMULA_START.test(text) ? `'${text}` : text) : '',
+    text,
+    /** For text that many rows repeat. */
+    label: memoize(text),
     amount: (amount?: Cents | null) => (amount == null ? '' : plainAmount(amount, decimalMark)),
     number: (value: number | null | undefined, decimals: number) =>
-      value == null ? '' : value.toFixed(decimals).replace('.', decimalMark),
+      value == null ? '' : String(round(value, decimals)).replace('.', decimalMark),
   };
 }
 export type CellFormats = ReturnType<typeof cellFormats>;

@@ -33,9 +33,9 @@ test('each trip has its date, ends, purpose, vehicle, distance and the rate of i
       End: 'Harper Residence',
       Purpose: 'Service call',
       Vehicle: 'Van',
-      Distance: '100.00',
+      Distance: '100',
       Unit: 'mi',
-      Rate: '0.7250',
+      Rate: '0.725',
       'Estimated deduction': '72.50',
     },
     { Date: '2026-07-01', End: '30.2600, -97.7400', 'Estimated deduction': '76.00' },
@@ -58,11 +58,11 @@ test('trips that wait for the owner are listed apart and add nothing', async () 
   const { rows, pdf } = await logOf(books);
 
   expect(rows.map((row) => [row.Section, row.Distance, row['Distance to review']])).toEqual([
-    ['Business', '10.00', ''],
-    ['Commuting', '3.00', ''],
-    ['Needs review', '', '9.00'],
-    ['Needs review', '', '5.00'],
-    ['Needs review', '', '7.00'],
+    ['Business', '10', ''],
+    ['Commuting', '3', ''],
+    ['Needs review', '', '9'],
+    ['Needs review', '', '5'],
+    ['Needs review', '', '7'],
   ]);
   expect(pdf).toContain('Business distance 10.0 mi');
 });

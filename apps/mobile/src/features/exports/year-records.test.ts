@@ -159,7 +159,7 @@ test('a registrant’s split is net of the tax that it recovers, in French', asy
       'TPS/TVH': '-6,00',
       TVQ: '-11,97',
       'Total de l’écriture': '-229,95',
-      'Part d’affaires (%)': '60,0',
+      'Part d’affaires (%)': '60',
     },
   ]);
 });

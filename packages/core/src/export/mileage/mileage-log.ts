@@ -88,3 +88,6 @@ export function placeOf(trip: LoggedTrip, end: 'start' | 'end') {
 /** Minutes after local midnight, or null for a trip that was entered without its times. */
 export const minuteOf = (trip: LoggedTrip, end: 'start' | 'end') =>
   trip.startAt === trip.endAt ? null : minuteAt(trip[`${end}At`], trip.timeZone);
+
+export const countTripsToReview = ({ tripCounts }: MileageSummary) =>
+  tripCounts.unclassified + tripCounts.estimate + tripCounts.duplicate;

@@ -2,6 +2,7 @@ import { formatDecimal } from '../../decimal';
 import type { Language } from '../../language';
 import { formatMoney, magnitude } from '../../money';
 import { categoryName } from '../../tax/categories';
+import { countTripsToReview } from '../mileage/mileage-log';
 import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import {
@@ -134,8 +135,7 @@ export function reviewSection({ pending, mileage, language }: YearRecords): Sect
       table(entryColumns(language, words.pendingAmount), [{ rows }]),
     );
   }
-  const { unclassified, estimate, duplicate } = mileage.tripCounts;
-  const tripCount = unclassified + estimate + duplicate;
+  const tripCount = countTripsToReview(mileage);
   if (tripCount > 0) blocks.push(note(words.tripsToReview(formatDecimal(tripCount, language))));
   return {
     title: words.needsReview,

@@ -7,7 +7,7 @@ export type Entry = LedgerEntry &
     Transaction,
     | 'id'
     | 'date'
-    | 'source'
+    | 'paymentId'
     | 'merchant'
     | 'descriptor'
     | 'note'

@@ -79,7 +79,7 @@ function* csvRows(records: YearRecords): Generator<CsvRow> {
 
 function csvColumns(
   records: YearRecords,
-  { text, amount, number }: CellFormats,
+  { text, label, amount, number }: CellFormats,
 ): CsvColumn<CsvRow>[] {
   const { language, business, accountNames } = records;
   const words = YEAR_WORDS[language];
@@ -89,10 +89,10 @@ function csvColumns(
     ({ posted }) => amount((posted && taxesOf(posted)[tax]) || null),
   ];
   return [
-    [words.section, (row) => text(row.section)],
+    [words.section, (row) => label(row.section)],
     [words.formLine(taxForm), ({ line }) => line?.code ?? ''],
-    [words.lineName, ({ line }) => text(line?.name[language])],
-    [words.category, (row) => text(row.category)],
+    [words.lineName, ({ line }) => label(line?.name[language])],
+    [words.category, (row) => label(row.category)],
     [words.date, (row) => row.date],
     [words.payee, (row) => text(row.payee)],
     [words.amount, (row) => amount(row.profitCents)],
