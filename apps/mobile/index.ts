@@ -4,6 +4,7 @@ import { createApp } from './src/create-app';
 import type { Device } from './src/device/device';
 import { expoClock } from './src/device/expo-clock';
 import { expoDatabases } from './src/device/expo-databases';
+import { expoFileSharer } from './src/device/expo-file-sharer';
 import { expoNetwork } from './src/device/expo-network';
 import { expoSecrets } from './src/device/expo-secrets';
 
@@ -14,6 +15,7 @@ const serverUrl = z
 const phone: Device = {
   clock: expoClock,
   databases: expoDatabases,
+  files: expoFileSharer(),
   network: expoNetwork,
   secrets: expoSecrets,
 };

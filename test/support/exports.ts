@@ -1,9 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { MINUTE_MS } from '@mileage/core/day';
 import type { LoadFont } from '@mileage/core/export/pdf/fonts';
 import { pdfWriter } from '@mileage/core/export/pdf/write-pdf';
-import { create, type Draft } from '@mileage/core/records/changes';
 import type { Reader } from '../../apps/mobile/src/db/store';
 import type { SharedFile } from '../../apps/mobile/src/device/file-sharer';
 import { reportFile, type ReportRequest } from '../../apps/mobile/src/features/exports/report-file';
@@ -48,30 +46,3 @@ export const reportRequest = (request: Request): ReportRequest => ({
 
 export const exportReport = (reader: Reader, request: Request) =>
   bytesOf(reportFile(reportRequest(request), reportTools(reader)));
-
-export const MILE = 1609.344;
-
-/** The change that logs a half-hour business trip at 16:00 UTC. */
-export function businessTrip(
-  { businessId, vehicleId }: { businessId: string; vehicleId: string },
-  day: string,
-  meters: number,
-  fields: Partial<Draft<'trips'>> = {},
-) {
-  const startAt = Date.parse(`${day}T16:00Z`);
-  return create('trips', {
-    businessId,
-    vehicleId,
-    day,
-    meters,
-    startAt,
-    endAt: startAt + 30 * MINUTE_MS,
-    timeZone: 'America/New_York',
-    startLabel: 'Shop',
-    endLabel: 'Harper Residence',
-    purpose: 'Service call',
-    class: 'business',
-    source: 'manual',
-    ...fields,
-  });
-}

@@ -38,13 +38,4 @@ export async function testStore(business: Partial<Draft<'businesses'>> = {}, now
   };
 }
 
-/** The change that makes a confirmed $12.50 expense, with `fields` laid over it. */
-export const expense = (businessId: string, fields: Partial<Draft<'transactions'>> = {}) =>
-  create('transactions', {
-    businessId,
-    date: '2026-03-14',
-    amountCents: -1250,
-    status: 'confirmed',
-    source: 'manual',
-    ...fields,
-  });
+export { expense } from './records';

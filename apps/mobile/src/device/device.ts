@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Databases } from './databases';
+import type { FileSharer } from './file-sharer';
 import type { Network } from './network';
 import type { Secrets } from './secrets';
 
@@ -7,6 +8,7 @@ import type { Secrets } from './secrets';
 export interface Device {
   clock: Clock;
   databases: Databases;
+  files: FileSharer;
   network: Network;
   secrets: Secrets;
 }

@@ -26,8 +26,8 @@ export const REPORT_WORDS: Translated<typeof en> = {
     total: 'Total',
     id: 'Identifiant',
     summary: 'Sommaire',
-    needsReview: 'À vérifier',
-    nothingToReview: 'Rien n’est à vérifier.',
+    needsReview: 'À réviser',
+    nothingToReview: 'Rien n’est à réviser.',
     noTax:
       'Ces registres sont classés pour un comptable. Ils ne calculent aucun impôt et ne sont pas une déclaration.',
     period: (from, to) => `Du ${from} au ${to}`,

@@ -2,7 +2,8 @@ import { create } from '@mileage/core/records/changes';
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { csvRows, pdfPages } from '../../../../../test/support/export-files';
-import { businessTrip, exportReport, MILE } from '../../../../../test/support/exports';
+import { exportReport } from '../../../../../test/support/exports';
+import { businessTrip, MILE } from '../../../../../test/support/records';
 import { testStore } from '../../../../../test/support/store';
 
 async function logOf({ store, business }, request = {}) {

@@ -23,7 +23,13 @@ export async function getYearBooks(
     ...head,
     accountNames: new Map(accounts.map(({ id, name }) => [id, name])),
     mileage: await getMileageSummary(reader, head.business, head.year),
-    entries: await readInBulk(reader, PACKED_ENTRIES, head.business.id, yearPeriod(head.year), progress),
+    entries: await readInBulk(
+      reader,
+      PACKED_ENTRIES,
+      head.business.id,
+      yearPeriod(head.year),
+      progress,
+    ),
   };
 }
 

@@ -42,10 +42,15 @@ async function writeYearRecords(request: ReportRequest, tools: ReportTools, outp
 }
 
 async function writeMileageLog(request: ReportRequest, tools: ReportTools, output: Output) {
-  const log = mileageLog(
-    request,
-    await getMileageYear(tools.reader, request.business, request.year),
+  const { reader, progress } = tools;
+  const trips = await getMileageYear(
+    reader,
+    request.business,
+    request.year,
+    stage(progress, 0, 0.8),
   );
+  await progress(0.9);
+  const log = mileageLog(request, trips);
   if (request.format === 'csv') await writeCsv(mileageCsv(log), request.dialect, output);
   else await tools.writePdf(mileageDocument(log), output);
 }

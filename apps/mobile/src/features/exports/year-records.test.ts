@@ -1,13 +1,8 @@
 import { create } from '@mileage/core/records/changes';
 import { describe, expect, test } from 'vitest';
 import { csvRows, pdfPages } from '../../../../../test/support/export-files';
-import {
-  businessTrip,
-  exportReport,
-  MILE,
-  reportRequest,
-  reportTools,
-} from '../../../../../test/support/exports';
+import { exportReport, reportRequest, reportTools } from '../../../../../test/support/exports';
+import { businessTrip, MILE } from '../../../../../test/support/records';
 import { addBusiness, expense, testStore } from '../../../../../test/support/store';
 import { reportFile } from './report-file';
 
@@ -158,7 +153,7 @@ test('a registrant’s split is net of the tax that it recovers, in French', asy
       Montant: '-120,00',
       'TPS/TVH': '-6,00',
       TVQ: '-11,97',
-      'Total de l’écriture': '-229,95',
+      'Total de l’opération': '-229,95',
       'Part d’affaires (%)': '60',
     },
   ]);

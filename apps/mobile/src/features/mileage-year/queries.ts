@@ -1,4 +1,5 @@
 import { DAY_MS, type Instant, type Period, yearPeriod } from '@mileage/core/day';
+import type { Progress } from '@mileage/core/export/progress';
 import type { Id } from '@mileage/core/id';
 import type { Trip } from '@mileage/core/records/trip';
 import { ratePeriods } from '@mileage/core/tax/rates';
@@ -7,6 +8,7 @@ import { type MileageBooks, mileageYear, summarizeMileage } from '@mileage/core/
 import { standingOf } from '@mileage/core/trips/standing';
 import type { Tally } from '@mileage/core/trips/vehicle-distances';
 import { Q } from '@nozbe/watermelondb';
+import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import { getRates } from './rates';
 
@@ -83,17 +85,22 @@ export async function getMileageSummary(reader: Reader, business: Business, year
   return summarizeMileage(books, tallies.flat());
 }
 
+const TRIPS_WITHOUT_ROUTES: BulkRead<Trip, Trip> = {
+  table: 'trips',
+  pack: jsonRow('trips', 'route'),
+  unpack: (trip) => trip,
+};
+
 /** The same figures with every trip of the year, for a file. */
-export async function getMileageYear(reader: Reader, business: Business, year: number) {
-  const { from, to } = yearPeriod(year);
+export async function getMileageYear(
+  reader: Reader,
+  business: Business,
+  year: number,
+  progress?: Progress,
+) {
   return mileageYear(
     await getBooks(reader, business, year),
-    await reader.list(
-      'trips',
-      Q.where('businessId', business.id),
-      Q.where('day', Q.gte(from)),
-      Q.where('day', Q.lte(to)),
-    ),
+    await readInBulk(reader, TRIPS_WITHOUT_ROUTES, business.id, yearPeriod(year), progress),
     await getYearDuplicates(reader, year),
   );
 }

@@ -88,7 +88,7 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
     unit: 'Unité',
     rate: 'Taux',
     value: 'Valeur',
-    distanceToReview: 'Distance à vérifier',
+    distanceToReview: 'Distance à réviser',
     businessDistance: 'Distance d’affaires',
     businessShare: 'Usage d’affaires',
     other: 'Autre',

@@ -84,7 +84,7 @@ export const YEAR_WORDS: Translated<typeof en> = {
     inBooks: 'Aux livres',
     forForm: 'Au formulaire',
     pendingAmount: 'Montant en attente',
-    entryTotal: 'Total de l’écriture',
+    entryTotal: 'Total de l’opération',
     sharePercent: 'Part d’affaires (%)',
     gst: 'TPS/TVH',
     qst: 'TVQ',
@@ -94,22 +94,22 @@ export const YEAR_WORDS: Translated<typeof en> = {
     account: 'Compte',
     receipt: 'Reçu',
     reference: 'Référence',
-    entries: 'Écritures',
+    entries: 'Opérations',
     profit: 'Bénéfice',
     net: 'Net, avant amortissement',
     partOf: (total) => `Partie de ${total}`,
     original: (amount) => `À l’origine ${amount}`,
     columnsNote:
       '«\u00a0Aux livres\u00a0» est la part de l’entreprise dans ce qui a été reçu ou payé. «\u00a0Au formulaire\u00a0» applique la limite habituelle sur les repas et la méthode de chaque véhicule. L’amortissement, les stocks et le bureau à domicile sont laissés au comptable.',
-    detail: 'Écritures par ligne',
-    noEntries: 'Il n’y a aucune écriture d’affaires confirmée cette année-là.',
+    detail: 'Opérations par ligne',
+    noEntries: 'Il n’y a aucune opération d’affaires confirmée cette année-là.',
     outsideProfit: 'Hors bénéfice',
     outsideNote:
       'Sommes qui ont circulé sans être gagnées ni dépensées. Les entrées d’argent sont positives.',
     pendingNote:
-      'Ces écritures attendent la confirmation du propriétaire et n’entrent dans aucun total.',
+      'Ces opérations attendent la confirmation du propriétaire et n’entrent dans aucun total.',
     tripsToReview: (count) =>
-      `Trajets à vérifier, énumérés dans le registre de kilométrage\u00a0: ${count}.`,
+      `Trajets à réviser, énumérés dans le registre de kilométrage\u00a0: ${count}.`,
   },
   es: {
     ...REPORT_WORDS.es,

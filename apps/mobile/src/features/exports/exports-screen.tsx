@@ -1,0 +1,121 @@
+import { useLingui } from '@lingui/react/macro';
+import { yearOf } from '@mileage/core/day';
+import type { Business } from '@mileage/core/records/business';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useBusinesses, useToday } from '../../runtime';
+import {
+  Column,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  Segmented,
+  SelectField,
+  SwitchField,
+  Text,
+  YearSwitch,
+} from '../../ui';
+import { ExportButton } from './export-button';
+import { MileagePreview, YearPreview } from './export-preview';
+import { useBooksYear } from './use-books-year';
+import type { ExportChoice } from './use-export';
+
+type FileOptions = Omit<ExportChoice, 'business' | 'year'>;
+
+function BooksFields({ business, year }: { business: Business; year: number }) {
+  const { t } = useLingui();
+  const businesses = useBusinesses();
+  const thisYear = yearOf(useToday());
+  return (
+    <Column gap="sm">
+      <SelectField
+        label={t({ message: 'Business', context: 'company' })}
+        options={businesses.map(({ id, name }) => ({ value: id, label: name }))}
+        value={business.id}
+        onChange={(businessId) => router.setParams({ businessId })}
+      />
+      <Row justify="space-between" wrap>
+        <Text variant="label">{t`Tax year`}</Text>
+        <YearSwitch
+          year={year}
+          latest={thisYear}
+          onChange={(chosen) => router.setParams({ year: chosen })}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+function FormatSection({
+  options,
+  onChange,
+}: {
+  options: FileOptions;
+  onChange: (options: FileOptions) => void;
+}) {
+  const { t } = useLingui();
+  return (
+    <Section title={t`Format`}>
+      <Segmented
+        label={t`Format`}
+        options={[
+          { value: 'pdf', label: 'PDF' },
+          { value: 'csv', label: 'CSV' },
+        ]}
+        value={options.format}
+        onChange={(format) => onChange({ ...options, format })}
+      />
+      {options.format === 'csv' && (
+        <SwitchField
+          label={t`For a spreadsheet set to French`}
+          hint={t`Semicolons and decimal commas`}
+          value={options.dialect === 'french'}
+          onChange={(isOn) => onChange({ ...options, dialect: isOn ? 'french' : 'standard' })}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function ExportsScreen() {
+  const { t } = useLingui();
+  const { business, year } = useBooksYear();
+  const { kind } = useLocalSearchParams<{ kind?: string }>();
+  const [options, setOptions] = useState<FileOptions>({
+    kind: kind === 'mileage' ? kind : 'year',
+    format: 'pdf',
+    dialect: 'standard',
+  });
+  const Preview = options.kind === 'mileage' ? MileagePreview : YearPreview;
+  const footer = year.data && <ExportButton choice={{ ...options, business, year: year.data }} />;
+
+  return (
+    <Screen title={t`Exports`} footer={footer}>
+      <Loaded query={year}>
+        {(year) => (
+          <>
+            <Column gap="lg">
+              <BooksFields business={business} year={year} />
+              <Segmented
+                label={t`What to export`}
+                options={[
+                  { value: 'year', label: t`Year records` },
+                  { value: 'mileage', label: t`Mileage log` },
+                ]}
+                value={options.kind}
+                onChange={(chosen) => setOptions({ ...options, kind: chosen })}
+              />
+              <Preview business={business} year={year} />
+            </Column>
+            <FormatSection options={options} onChange={setOptions} />
+            <Text
+              variant="small"
+              tone="muted"
+            >{t`The app organizes your records. It calculates no tax and files no return.`}</Text>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
