@@ -15,6 +15,7 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   // The server's own /link page passes a mailed link on to the phone app.
   appUrl: settings.PUBLIC_URL,
   trustedProxies: settings.TRUSTED_PROXIES,
+  rateUpdates: settings.MILEAGE_RATES,
   keys: { sessionSecret: settings.SESSION_SECRET, encryption: settings.ENCRYPTION_KEYS },
   clock: systemClock,
   log: createLog(settings.LOG_LEVEL),

@@ -1,3 +1,4 @@
+import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
@@ -27,6 +28,8 @@ export interface ServerOptions {
   /** The proxies whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
   rateLimits?: Partial<RateLimits>;
+  /** Mileage rates that the operator lays over the built-in table. */
+  rateUpdates?: PublishedRate[];
   keys: Keys;
   clock: Clock;
   log: Log;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { RateUpdates } from './features/rates/setting';
 import {
   DatabaseUrl,
   EncryptionKeys,
@@ -21,6 +22,7 @@ const Settings = z.object({
   HOST: z.string().default('localhost'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: Proxies.default(['loopback']),
+  MILEAGE_RATES: RateUpdates.default([]),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 export type Settings = z.infer<typeof Settings>;

@@ -79,6 +79,7 @@ const DAY_FORMATS = {
   full: utcFormat({ year: 'numeric', month: 'short', day: 'numeric' }),
   short: utcFormat({ month: 'short', day: 'numeric' }),
   weekday: utcFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
+  weekdayAndYear: utcFormat({ weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' }),
   month: utcFormat({ year: 'numeric', month: 'long' }),
   shortMonth: utcFormat({ month: 'short' }),
 };

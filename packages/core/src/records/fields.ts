@@ -9,6 +9,8 @@ export const MAX_NOTE_LENGTH = 4000;
 export const Name = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const Note = z.string().max(MAX_NOTE_LENGTH);
 export const Year = z.int().min(1970).max(9999);
+/** Minutes after midnight. */
+export const Minute = z.int().min(0).max(1439);
 export const Meters = z.number().min(0).max(1e10);
 export const Latitude = z.number().min(-90).max(90);
 export const Longitude = z.number().min(-180).max(180);

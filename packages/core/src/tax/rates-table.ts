@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { Country } from '../country';
 import { Day } from '../day';
 
-/** For each mile in the US, each kilometre in Canada. */
-export const CentsPerUnit = z.number().positive().max(1000);
+/** For each mile in the US, each kilometre in Canada. The floor catches one typed in dollars. */
+export const CentsPerUnit = z.number().min(5).max(1000);
 
 /** An official rate. It holds from its day until the next one, and never past 31 December. */
 export const PublishedRate = z.object({
@@ -18,10 +18,10 @@ export const PublishedRate = z.object({
 export type PublishedRate = z.infer<typeof PublishedRate>;
 
 export const usRate = (from: string, centsPerUnit: number) =>
-  PublishedRate.parse({ country: 'US', from, centsPerUnit, tier: null, territoryCents: 0 });
+  ({ country: 'US', from, centsPerUnit, tier: null, territoryCents: 0 });
 
 export const canadianRate = (from: string, centsPerUnit: number, centsAfterTier: number) =>
-  PublishedRate.parse({
+  ({
     country: 'CA',
     from,
     centsPerUnit,
@@ -30,7 +30,7 @@ export const canadianRate = (from: string, centsPerUnit: number, centsAfterTier:
   });
 
 /** The IRS's standard mileage rates, and Canada's under Income Tax Regulation 7306. */
-export const BUILT_IN_RATES: readonly PublishedRate[] = [
+export const BUILT_IN_RATES: readonly PublishedRate[] = z.array(PublishedRate).parse([
   usRate('2018-01-01', 54.5),
   usRate('2019-01-01', 58),
   usRate('2020-01-01', 57.5),
@@ -51,7 +51,7 @@ export const BUILT_IN_RATES: readonly PublishedRate[] = [
   canadianRate('2024-01-01', 70, 64),
   canadianRate('2025-01-01', 72, 66),
   canadianRate('2026-01-01', 73, 67),
-];
+]);
 
 /** The built-in table with newer rates laid over it. One for the same country and day replaces. */
 export function withUpdates(updates: readonly PublishedRate[]): PublishedRate[] {

@@ -174,6 +174,7 @@ export function tripValue(
   trip: { day: Day; meters: number; vehicleId: Id | null; standing: Standing },
   summary: MileageSummary,
 ): Cents | null {
+  if (trip.standing === 'duplicate' || trip.standing === 'estimate') return null;
   const rate = rateOn(trip.day, summary.periods);
   const method = summary.vehicles.find(({ vehicle }) => vehicle?.id === trip.vehicleId)?.method;
   if (!rate || (method === 'actual' && summary.estimateKind === 'deduction')) return null;

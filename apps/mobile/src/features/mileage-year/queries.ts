@@ -12,6 +12,9 @@ import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import { getRates } from './rates';
 
+export const daysWithin = ({ from, to }: Period) =>
+  Q.and(Q.where('day', Q.gte(from)), Q.where('day', Q.lte(to)));
+
 /** More than any time zone's offset plus the longest drive. */
 const OVERLAP_MARGIN_MS = 3 * DAY_MS;
 
@@ -76,13 +79,13 @@ async function getBooks(reader: Reader, business: Business, year: number): Promi
 /** The year's figures for a screen. The trips are summed in SQL and never loaded. */
 export async function getMileageSummary(reader: Reader, business: Business, year: number) {
   const books = await getBooks(reader, business, year);
-  const duplicates = [...(await getYearDuplicates(reader, year)).keys()];
+  const duplicates = await getYearDuplicates(reader, year);
   const tallies = await Promise.all(
     ratePeriods(business, year, books.rates).map((period) =>
-      tallyPeriod(reader, business.id, period, duplicates),
+      tallyPeriod(reader, business.id, period, [...duplicates.keys()]),
     ),
   );
-  return summarizeMileage(books, tallies.flat());
+  return { ...summarizeMileage(books, tallies.flat()), duplicates };
 }
 
 const TRIPS_WITHOUT_ROUTES: BulkRead<Trip, Trip> = {

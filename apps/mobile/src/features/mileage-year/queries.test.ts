@@ -1,0 +1,44 @@
+import { create } from '@mileage/core/records/changes';
+import { BUILT_IN_RATES } from '@mileage/core/tax/rates-table';
+import { mileageYear } from '@mileage/core/trips/mileage-year';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { addBusiness, testStore } from '../../../../../test/support/store';
+import { aTrip } from '../../../../../test/support/trips';
+import { getMileageSummary, getMileageYear } from './queries';
+
+const sketches = fc.array(
+  fc.record({
+    day: fc.constantFrom('2025-12-31', '2026-01-01', '2026-06-30', '2026-07-01'),
+    at: fc.constantFrom('00:05', '00:30', '09:00', '23:40'),
+    minutes: fc.integer({ min: 0, max: 60 }),
+    meters: fc.nat(3_000_000),
+    class: fc.constantFrom('business', 'personal', 'unclassified'),
+    source: fc.constantFrom('auto', 'auto', 'manual'),
+    mark: fc.constantFrom({}, {}, { isCommute: true }, { isEstimate: true }, { isDistinct: true }, { deletedAt: 1 }, { vehicleId: null }),
+    isElsewhere: fc.boolean(),
+  }),
+  { maxLength: 40, size: 'max' },
+);
+
+const standingsOf = (trips) => new Map(trips.map((trip) => [trip.id, trip.standing]));
+
+test('the year that SQL folds for a screen is the year that core makes from every trip', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom('US', 'CA'), sketches, async (country, drawn) => {
+      const { store, business, vehicle, businessId, vehicleId } = await testStore({ country });
+      const elsewhere = await addBusiness(store);
+      const all = drawn.map(({ mark, isElsewhere, ...sketch }) => aTrip({ ...sketch, ...(isElsewhere ? elsewhere : { businessId, vehicleId }), ...mark }));
+      await store.write(all.map((trip) => create('trips', trip)));
+
+      const rates = { published: BUILT_IN_RATES, own: [] };
+      const { trips, ...figures } = mileageYear({ business, year: 2026, vehicles: [vehicle], vehicleYears: [], rates }, all);
+      expect(await getMileageSummary(store, business, 2026)).toMatchObject(figures);
+      const year = await getMileageYear(store, business, 2026);
+expect(year).toMatchObject(figures);
+expect(standingsOf(year.trips)).toEqual(standingsOf(trips));
+      await store.close();
+    }),
+    { numRuns: 40 },
+  );
+});
