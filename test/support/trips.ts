@@ -7,7 +7,10 @@ import { Trip } from '@mileage/core/records/trip';
 export const miles = (distance: number) => toMeters(distance, 'mi');
 
 /** A point this many kilometres north and east of downtown Columbus. */
-export const spot = (north: number, east = 0) => ({ lat: 39.96 + north / 111.2, lng: -83 + east / 85.2 });
+export const spot = (north: number, east = 0) => ({
+  lat: 39.96 + north / 111.2,
+  lng: -83 + east / 85.2,
+});
 
 type Point = ReturnType<typeof spot>;
 

@@ -2,6 +2,7 @@ import type { Id } from '@mileage/core/id';
 import type { Api } from '../api/client';
 import { openStore } from '../db/open-store';
 import type { Device } from '../device/device';
+import { downloadRates } from '../features/mileage-year/rates';
 import { createSync } from '../features/sync/create-sync';
 
 export interface BooksParts {
@@ -24,6 +25,7 @@ export async function openBooks(userId: Id, { device, api, newId }: BooksParts) 
     /** The app has started, come to the front, got its connection back or been signed in again. */
     wake() {
       void sync.now();
+      void downloadRates(api, store);
     },
     /** For signing out: the store is erased next. */
     async close() {

@@ -4,7 +4,8 @@ import { BUILT_IN_RATES, usRate, withUpdates } from './rates-table';
 
 const US = { country: 'US', region: 'OH' };
 const official = { published: BUILT_IN_RATES, own: [] };
-const rateFor = (day, business = US, sources = official) => rateOn(day, ratePeriods(business, Number(day.slice(0, 4)), sources));
+const rateFor = (day, business = US, sources = official) =>
+  rateOn(day, ratePeriods(business, Number(day.slice(0, 4)), sources));
 
 test.each([
   ['2022-06-30', 58.5],
@@ -19,13 +20,21 @@ test.each([
 });
 
 test('no rate is carried into a year that has none', () => {
-  expect(ratePeriods(US, 2040, official)).toEqual([{ from: '2040-01-01', to: '2040-12-31', rate: null }]);
+  expect(ratePeriods(US, 2040, official)).toEqual([
+    { from: '2040-01-01', to: '2040-12-31', rate: null },
+  ]);
   expect(rateFor('2017-12-31')).toBeNull();
 });
 
 test('the territories add 4¢ to both of Canada’s rates', () => {
-  expect(rateFor('2026-05-01', { country: 'CA', region: 'ON' })).toMatchObject({ centsPerUnit: 73, tier: { centsPerUnit: 67 } });
-  expect(rateFor('2026-05-01', { country: 'CA', region: 'NU' })).toMatchObject({ centsPerUnit: 77, tier: { centsPerUnit: 71 } });
+  expect(rateFor('2026-05-01', { country: 'CA', region: 'ON' })).toMatchObject({
+    centsPerUnit: 73,
+    tier: { centsPerUnit: 67 },
+  });
+  expect(rateFor('2026-05-01', { country: 'CA', region: 'NU' })).toMatchObject({
+    centsPerUnit: 77,
+    tier: { centsPerUnit: 71 },
+  });
 });
 
 test('the owner’s rate fills only the days without a published one, and is marked as theirs', () => {
@@ -38,7 +47,9 @@ test('the owner’s rate fills only the days without a published one, and is mar
 
 test('an update corrects the built-in rate of the same day', () => {
   const published = withUpdates([usRate('2025-01-01', 71)]);
-  expect(ratePeriods(US, 2025, { published, own: [] })).toMatchObject([{ rate: { centsPerUnit: 71 } }]);
+  expect(ratePeriods(US, 2025, { published, own: [] })).toMatchObject([
+    { rate: { centsPerUnit: 71 } },
+  ]);
 });
 
 test('half a cent rounds up, whatever noise the distance carries', () => {

@@ -41,7 +41,9 @@ test('in any order, the same trips count, none overlap, and each duplicate overl
       const counted = trips.filter((trip) => !duplicates.has(trip.id));
       expect(findDuplicates([...trips].reverse())).toEqual(duplicates);
       for (const trip of trips) {
-        expect(counted.some((other) => other !== trip && overlaps(other, trip))).toBe(duplicates.has(trip.id));
+        expect(counted.some((other) => other !== trip && overlaps(other, trip))).toBe(
+          duplicates.has(trip.id),
+        );
       }
     }),
   );

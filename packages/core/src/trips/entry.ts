@@ -14,7 +14,13 @@ const NOON = 720;
 /** A trip that was entered without times starts and ends at the same moment. */
 export const isTimed = (trip: Pick<Trip, 'startAt' | 'endAt'>) => trip.startAt !== trip.endAt;
 
-const Fields = Trip.pick({ vehicleId: true, startLabel: true, endLabel: true, purpose: true, isEstimate: true }).extend({
+const Fields = Trip.pick({
+  vehicleId: true,
+  startLabel: true,
+  endLabel: true,
+  purpose: true,
+  isEstimate: true,
+}).extend({
   use: z.enum(Object.keys(USES) as Use[]),
   day: Day,
   startMinute: Minute.nullable(),
@@ -27,9 +33,12 @@ const Fields = Trip.pick({ vehicleId: true, startLabel: true, endLabel: true, pu
 export type TripEntry = z.output<typeof Fields>;
 
 const metersOf = (entry: TripEntry) =>
-  entry.measure === 'distance' ? (entry.meters ?? 0) : (entry.endOdometerMeters ?? 0) - (entry.startOdometerMeters ?? 0);
+  entry.measure === 'distance'
+    ? (entry.meters ?? 0)
+    : (entry.endOdometerMeters ?? 0) - (entry.startOdometerMeters ?? 0);
 
-export type EntryProblem = 'missing' | 'future' | 'too-old' | 'no-distance' | 'odometer-backwards' | 'too-far';
+export type EntryProblem =
+  'missing' | 'future' | 'too-old' | 'no-distance' | 'odometer-backwards' | 'too-far';
 
 function* problemsOf(entry: TripEntry, latestDay: Day): Generator<[keyof TripEntry, EntryProblem]> {
   if (entry.day > latestDay) yield ['day', 'future'];
@@ -73,7 +82,10 @@ export function entryOf(trip: Trip): TripEntry {
   const { purpose, startLabel, endLabel, meters, isEstimate, timeZone } = trip;
   return {
     ...blankEntry(trip.day, trip.vehicleId),
-    ...(isTimed(trip) && { startMinute: minuteAt(trip.startAt, timeZone), endMinute: minuteAt(trip.endAt, timeZone) }),
+    ...(isTimed(trip) && {
+      startMinute: minuteAt(trip.startAt, timeZone),
+      endMinute: minuteAt(trip.endAt, timeZone),
+    }),
     use: tripUse(trip),
     purpose,
     startLabel,
@@ -85,7 +97,8 @@ export function entryOf(trip: Trip): TripEntry {
 
 type Times = Pick<TripEntry, 'startMinute' | 'endMinute'>;
 
-export const endsNextDay = ({ startMinute, endMinute }: Times) => startMinute !== null && endMinute !== null && endMinute < startMinute;
+export const endsNextDay = ({ startMinute, endMinute }: Times) =>
+  startMinute !== null && endMinute !== null && endMinute < startMinute;
 
 function fieldsOf(entry: TripEntry, timeZone: string) {
   const { day, vehicleId, purpose, startLabel, endLabel, isEstimate } = entry;

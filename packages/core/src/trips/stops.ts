@@ -14,11 +14,18 @@ const SAME_SPOT_METERS = 200;
 /** A little more than that in degrees of latitude, which spares most pairs the trigonometry. */
 const SAME_SPOT_DEGREES = SAME_SPOT_METERS / 110_000;
 
-const pointAt = (lat: number | null, lng: number | null) => (lat === null || lng === null ? null : { lat, lng });
+const pointAt = (lat: number | null, lng: number | null) =>
+  lat === null || lng === null ? null : { lat, lng };
 
-export const startOf = (trip: Ends): Stop => ({ label: trip.startLabel, point: pointAt(trip.startLat, trip.startLng) });
+export const startOf = (trip: Ends): Stop => ({
+  label: trip.startLabel,
+  point: pointAt(trip.startLat, trip.startLng),
+});
 
-export const endOf = (trip: Ends): Stop => ({ label: trip.endLabel, point: pointAt(trip.endLat, trip.endLng) });
+export const endOf = (trip: Ends): Stop => ({
+  label: trip.endLabel,
+  point: pointAt(trip.endLat, trip.endLng),
+});
 
 export const between = (start: Stop, end: Stop): Ends => ({
   startLabel: start.label,
@@ -30,10 +37,16 @@ export const between = (start: Stop, end: Stop): Ends => ({
 });
 
 export const isSameSpot = (a: Point | null, b: Point | null) =>
-  a !== null && b !== null && Math.abs(a.lat - b.lat) < SAME_SPOT_DEGREES && metersBetween(a, b) <= SAME_SPOT_METERS;
+  a !== null &&
+  b !== null &&
+  Math.abs(a.lat - b.lat) < SAME_SPOT_DEGREES &&
+  metersBetween(a, b) <= SAME_SPOT_METERS;
 
 /** The nearest of the places that lie at this stop. */
-export function placeAt<Place extends Point>({ point }: Stop, places: readonly Place[]): Place | undefined {
+export function placeAt<Place extends Point>(
+  { point }: Stop,
+  places: readonly Place[],
+): Place | undefined {
   if (!point) return undefined;
   return places
     .filter((place) => isSameSpot(place, point))

@@ -15,7 +15,15 @@ const sketches = fc.array(
     meters: fc.nat(3_000_000),
     class: fc.constantFrom('business', 'personal', 'unclassified'),
     source: fc.constantFrom('auto', 'auto', 'manual'),
-    mark: fc.constantFrom({}, {}, { isCommute: true }, { isEstimate: true }, { isDistinct: true }, { deletedAt: 1 }, { vehicleId: null }),
+    mark: fc.constantFrom(
+      {},
+      {},
+      { isCommute: true },
+      { isEstimate: true },
+      { isDistinct: true },
+      { deletedAt: 1 },
+      { vehicleId: null },
+    ),
     isElsewhere: fc.boolean(),
   }),
   { maxLength: 40, size: 'max' },
@@ -28,15 +36,20 @@ test('the year that SQL folds for a screen is the year that core makes from ever
     fc.asyncProperty(fc.constantFrom('US', 'CA'), sketches, async (country, drawn) => {
       const { store, business, vehicle, businessId, vehicleId } = await testStore({ country });
       const elsewhere = await addBusiness(store);
-      const all = drawn.map(({ mark, isElsewhere, ...sketch }) => aTrip({ ...sketch, ...(isElsewhere ? elsewhere : { businessId, vehicleId }), ...mark }));
+      const all = drawn.map(({ mark, isElsewhere, ...sketch }) =>
+        aTrip({ ...sketch, ...(isElsewhere ? elsewhere : { businessId, vehicleId }), ...mark }),
+      );
       await store.write(all.map((trip) => create('trips', trip)));
 
       const rates = { published: BUILT_IN_RATES, own: [] };
-      const { trips, ...figures } = mileageYear({ business, year: 2026, vehicles: [vehicle], vehicleYears: [], rates }, all);
+      const { trips, ...figures } = mileageYear(
+        { business, year: 2026, vehicles: [vehicle], vehicleYears: [], rates },
+        all,
+      );
       expect(await getMileageSummary(store, business, 2026)).toMatchObject(figures);
       const year = await getMileageYear(store, business, 2026);
-expect(year).toMatchObject(figures);
-expect(standingsOf(year.trips)).toEqual(standingsOf(trips));
+      expect(year).toMatchObject(figures);
+      expect(standingsOf(year.trips)).toEqual(standingsOf(trips));
       await store.close();
     }),
     { numRuns: 40 },

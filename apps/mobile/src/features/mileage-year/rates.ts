@@ -11,9 +11,12 @@ const RATE_UPDATES = localSetting('rateUpdates', z.array(PublishedRate), []);
 
 /** Keeps the server's rates on the phone, so that they hold offline too. */
 export async function downloadRates(api: Api, store: Store) {
-  const { rates } = await api.call(listRates, {});
-  await store.setLocal(RATE_UPDATES, rates);
-  return rates;
+  try {
+    const { rates } = await api.call(listRates, {});
+    await store.setLocal(RATE_UPDATES, rates);
+  } catch {
+    // The rates on the phone stay in force, and the app asks again when it next wakes.
+  }
 }
 
 export const getRates = async (reader: Reader, businessId: Id): Promise<RateSources> => ({

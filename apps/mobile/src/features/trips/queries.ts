@@ -27,7 +27,12 @@ export interface TripsFilter {
   wantsAll: boolean;
 }
 
-export async function getTripsPage(reader: Reader, business: Business, { year, wantsAll }: TripsFilter, limit: number) {
+export async function getTripsPage(
+  reader: Reader,
+  business: Business,
+  { year, wantsAll }: TripsFilter,
+  limit: number,
+) {
   const waitingCount = await countUnclassifiedTrips(reader, business.id);
   const isQueue = waitingCount > 0 && !wantsAll;
   const trips = await reader.list(

@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import { yearOf } from '@mileage/core/day';
+import type { MileageSummary } from '@mileage/core/trips/mileage-year';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../runtime';
+import { Button, Column, Row, size, space, Text, useFormat, YearSwitch } from '../../ui';
+import { OwnRateSheet } from './own-rate-sheet';
+import { estimateName, yearRateWords } from './rate-words';
+
+interface YearEstimateProps {
+  summary: MileageSummary;
+  onYearChange: (year: number) => void;
+}
+
+/** The year's leading figure, with the distance and the rate behind it. */
+export function YearEstimate({ summary, onYearChange }: YearEstimateProps) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const thisYear = yearOf(useToday());
+  const [isEnteringRate, setIsEnteringRate] = useState(false);
+  const { year, estimateCents, businessShare } = summary;
+  const unpublished = summary.periods.find(({ rate }) => !rate || rate.isOwn);
+  const distance = format.distance(summary.businessMeters, summary.unit);
+  const share = format.percent(businessShare ?? 0);
+  const [name, figure] =
+    estimateCents === null
+      ? [t`Business distance`, distance]
+      : [estimateName(summary), format.money(estimateCents)];
+
+  return (
+    <Column>
+      <Row justify="space-between" wrap style={styles.top}>
+        <Text aria-hidden variant="label" tone="muted">
+          {name}
+        </Text>
+        <YearSwitch year={year} latest={thisYear} onChange={onYearChange} />
+      </Row>
+      <Column accessible role="figure" aria-label={`${name}: ${figure}`}>
+        <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+          {figure}
+        </Text>
+      </Column>
+      <Row gap="lg" style={styles.basis}>
+        <Column grow>
+          <Text variant="small" tabular>
+            {estimateCents === null
+              ? t`${share} business use`
+              : t`${distance} · ${share} business use`}
+          </Text>
+          <Text variant="small" tone={estimateCents === null ? 'warning' : 'muted'}>
+            {yearRateWords(summary, format)}
+          </Text>
+        </Column>
+        {unpublished && (
+          <Button
+            variant="quiet"
+            label={unpublished.rate ? t`Change rate` : t`Enter a rate`}
+            onPress={() => setIsEnteringRate(true)}
+          />
+        )}
+      </Row>
+      {isEnteringRate && (
+        <OwnRateSheet
+          year={year}
+          unit={summary.unit}
+          current={unpublished?.rate?.centsPerUnit ?? null}
+          onClose={() => setIsEnteringRate(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The year's arrows keep their full targets while their tips align with the page's edge.
+  top: { marginRight: -space.lg, marginBottom: -space.sm, zIndex: 1 },
+  basis: { minHeight: size.target },
+});

@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
+import { YearEstimate } from '../mileage-year/year-estimate';
+import { setTripsFilter } from './filter';
+import type { TripsPage } from './queries';
+
+function QueueSwitch({ page: { waitingCount, isQueue, summary } }: { page: TripsPage }) {
+  const { t } = useLingui();
+  const count = useFormat().decimal(waitingCount);
+  const { year } = summary;
+  if (waitingCount === 0) {
+    return (
+      <Row gap="sm" style={styles.finished}>
+        <Icon icon={CircleCheck} tone="income" />
+        <Text variant="label">{t`Every trip is classified.`}</Text>
+      </Row>
+    );
+  }
+  const options = [
+    { value: false, label: t`To classify (${count})` },
+    { value: true, label: t`All of ${year}` },
+  ];
+  return (
+    <Segmented
+      label={t`Trips to show`}
+      options={options}
+      value={!isQueue}
+      onChange={(wantsAll) => setTripsFilter({ wantsAll })}
+    />
+  );
+}
+
+export function TripsHeader({ page }: { page: TripsPage }) {
+  return (
+    <Column gap="md" style={styles.header}>
+      <YearEstimate summary={page.summary} onYearChange={(year) => setTripsFilter({ year })} />
+      {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.lg },
+  finished: { minHeight: size.target },
+});
