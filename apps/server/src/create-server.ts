@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { connectDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
-import { authenticate, createAuth } from './features/accounts/auth';
+import { createAuth } from './features/accounts/auth';
+import { createAuthenticator } from './features/accounts/authenticate';
 import type { FeatureParts } from './features/feature';
 import { FEATURES } from './features/features';
 import { createBooks } from './features/sync/books';
@@ -40,7 +41,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const { services, features } = createFeatures(options, db, pool);
   const { app, routes } = await createHttp({
     ...services,
-    authenticate: (request) => authenticate(services.auth, request),
+    authenticate: createAuthenticator(services),
   });
   const router = createRouter(app);
   for (const feature of features) await feature.routes?.(router);

@@ -54,6 +54,14 @@ describe('requests', () => {
     }
   });
 
+  test('signing out on one server holds on another at once', async () => {
+    const owner = await server.signUp();
+    const askTwin = () => twin.client(owner.token).call(accounts.currentSession, {});
+    await askTwin();
+    await owner.call(accounts.signOut, {});
+    await expect(askTwin()).rejects.toThrow('signed-out');
+  });
+
   test('only the app’s origin may call from a browser', async () => {
     const allowed = async (origin) => {
       const headers = { origin, 'access-control-request-method': 'POST' };

@@ -10,7 +10,6 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../db/database';
 import { fingerprint } from '../../fingerprint';
-import type { SignedInUser } from '../../http/router';
 import type { Keyring } from '../../keyring';
 import type { ServerOptions } from '../../services';
 import { LIFETIME_MINUTES, type Purpose } from './links';
@@ -19,7 +18,7 @@ import { credentials, sessions, users, verifications } from './tables';
 import { findUser } from './users';
 
 const DAY_SECONDS = 24 * 60 * 60;
-const SESSION_DAYS = 90;
+export const SESSION_SECONDS = { expiresIn: 90 * DAY_SECONDS, updateAge: DAY_SECONDS };
 const TRIES_FOR_A_CODE = 5;
 
 /** None of better-auth's own HTTP routes is served: ours call it. */
@@ -42,7 +41,7 @@ export function createAuth(services: ServerOptions & { db: Database; keyring: Ke
       schema: { user: users, session: sessions, account: credentials, verification: verifications },
     }),
     user: { additionalFields: { language: { type: [...LANGUAGES], required: true } } },
-    session: { expiresIn: SESSION_DAYS * DAY_SECONDS, updateAge: DAY_SECONDS },
+    session: SESSION_SECONDS,
     verification: { storeIdentifier: 'hashed' },
     emailAndPassword: {
       enabled: true,
@@ -88,20 +87,6 @@ export type Auth = ReturnType<typeof createAuth>;
 /** Only the token is passed on, so that no cookie can stand in for it. */
 export const sessionHeaders = ({ headers }: FastifyRequest) =>
   new Headers({ authorization: headers.authorization ?? '' });
-
-/** Finds who sent a request, and renews their session. */
-export async function authenticate(
-  auth: Auth,
-  request: FastifyRequest,
-): Promise<SignedInUser | null> {
-  const found = await refusingAs(
-    'signed-out',
-    auth.api.getSession({ headers: sessionHeaders(request) }),
-  );
-  if (!found) return null;
-  const { id, email, language, emailVerified } = found.user;
-  return { id, email, language, isVerified: emailVerified, signedInAt: found.session.createdAt };
-}
 
 /** Turns better-auth's objection to a request into our refusal. Its failures stay failures. */
 export async function refusingAs<Result>(code: RefusalCode, call: Promise<Result>) {
