@@ -10,7 +10,8 @@ import { USER_COLUMNS } from './users';
 const REMEMBERED_TOKENS = 50_000;
 
 const isDueForRenewal = (expiresAt: Date) =>
-  expiresAt.getTime() - Date.now() <= (SESSION_SECONDS.expiresIn - SESSION_SECONDS.updateAge) * 1000;
+  expiresAt.getTime() - Date.now() <=
+  (SESSION_SECONDS.expiresIn - SESSION_SECONDS.updateAge) * 1000;
 
 /**
  * Finds who sent a request. better-auth checks a token when it is first seen and when it is due

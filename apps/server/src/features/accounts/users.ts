@@ -4,10 +4,10 @@ import type { Database } from '../../db/database';
 import { credentials, users } from './tables';
 
 export const USER_COLUMNS = {
-      id: users.id,
-      email: users.email,
-      language: users.language,
-      isVerified: users.emailVerified,
+  id: users.id,
+  email: users.email,
+  language: users.language,
+  isVerified: users.emailVerified,
 };
 
 export async function findUser(db: Database, email: string): Promise<User | undefined> {
