@@ -21,3 +21,17 @@ export async function setClockOffset(offsetMs: number) {
   await callDevServer('/dev/clock', { offsetMs });
   clockState.setState({ offsetMs });
 }
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  at: number;
+  link?: string;
+}
+
+/** Newest first. */
+export async function readInbox(): Promise<Mail[]> {
+  const mails = await callDevServer<Mail[]>('/dev/inbox');
+  return mails.map((mail) => ({ ...mail, link: /https?:\/\/\S+/.exec(mail.text)?.[0] }));
+}

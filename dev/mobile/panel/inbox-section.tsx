@@ -1,19 +1,10 @@
 import { Button, Column, Rule, Section, Text } from '@mileage/mobile/src/ui';
 import { useQuery } from '@tanstack/react-query';
-import { callDevServer } from '../dev-server';
+import { type Mail, readInbox } from '../dev-server';
 
 const MAILS_SHOWN = 5;
-const LINK = /https?:\/\/\S+/;
 
-interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-  at: number;
-}
-
-function MailPreview({ to, subject, text }: Mail) {
-  const link = LINK.exec(text)?.[0];
+function MailPreview({ to, subject, text, link }: Mail) {
   return (
     <Column gap="xs">
       <Text variant="caption" tone="muted">
@@ -21,7 +12,7 @@ function MailPreview({ to, subject, text }: Mail) {
       </Text>
       <Text variant="label">{subject}</Text>
       <Text variant="small" selectable>
-        {text.replace(LINK, '').replace(/\s+/g, ' ')}
+        {text.replace(link ?? '', '').replace(/\s+/g, ' ')}
       </Text>
       {link !== undefined && (
         <Button variant="secondary" label="Open its link" onPress={() => location.assign(link)} />
@@ -34,7 +25,7 @@ function MailPreview({ to, subject, text }: Mail) {
 export function InboxSection() {
   const { data: mails = [] } = useQuery({
     queryKey: ['inbox'],
-    queryFn: () => callDevServer<Mail[]>('/dev/inbox'),
+    queryFn: readInbox,
     refetchInterval: 2000,
   });
   return (

@@ -5,6 +5,7 @@ import { Appearance } from '@mileage/mobile/src/ui/appearance';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ComponentType, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { DemoButton } from './demo-section';
 import { PanelSections } from './sections';
 
 const PANEL_WIDTH = 320;
@@ -46,6 +47,7 @@ function Frame({ App }: { App: ComponentType }) {
       </View>
       <Column grow style={!isBeside && styles.belowStrip}>
         <App />
+        {!isBeside && !isUnfolded && <DemoButton />}
       </Column>
     </View>
   );
@@ -65,7 +67,7 @@ export const withDevPanel = (App: ComponentType, runtime: Runtime) =>
   };
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1 },
+  frame: { flex: 1, backgroundColor: colors.wash },
   sideBySide: { flexDirection: 'row-reverse' },
   beside: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: colors.muted },
   above: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
