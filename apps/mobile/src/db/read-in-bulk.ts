@@ -1,5 +1,5 @@
 import type { Day, Period } from '@mileage/core/day';
-import type { Progress } from '@mileage/core/export/progress';
+import type { Progress } from '@mileage/core/progress';
 import type { Id } from '@mileage/core/id';
 import type { Row } from '@mileage/core/records/tables';
 import { type Column, COLUMNS } from './columns';

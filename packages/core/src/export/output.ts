@@ -1,4 +1,4 @@
-import type { Progress } from './progress';
+import type { Progress } from '../progress';
 
 /** Takes the next piece of a file, so that a large one is never held whole. */
 export type Write = (chunk: Uint8Array) => void;

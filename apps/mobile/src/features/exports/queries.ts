@@ -1,5 +1,5 @@
 import { yearPeriod } from '@mileage/core/day';
-import type { Progress } from '@mileage/core/export/progress';
+import type { Progress } from '@mileage/core/progress';
 import type { ReportHead } from '@mileage/core/export/report';
 import type { YearBooks } from '@mileage/core/export/year/year-records';
 import type { Business } from '@mileage/core/records/business';

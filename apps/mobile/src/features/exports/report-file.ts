@@ -5,7 +5,7 @@ import { mileageLog } from '@mileage/core/export/mileage/mileage-log';
 import { MILEAGE_WORDS } from '@mileage/core/export/mileage/words';
 import type { Output } from '@mileage/core/export/output';
 import type { WritePdf } from '@mileage/core/export/pdf/document';
-import { type Progress, stage } from '@mileage/core/export/progress';
+import { type Progress, stage } from '@mileage/core/progress';
 import { reportFileName, type ReportHead } from '@mileage/core/export/report';
 import { YEAR_WORDS } from '@mileage/core/export/year/words';
 import { yearCsv } from '@mileage/core/export/year/year-csv';

@@ -2,7 +2,7 @@ import type { WritePdf } from '@mileage/core/export/pdf/document';
 import { useEffect, useRef, useState } from 'react';
 import { useDevice, useStore } from '../../runtime';
 import { useFormat } from '../../ui';
-import { paced } from './pace';
+import { paced } from '../../runtime/paced';
 import { reportFile, type ReportRequest } from './report-file';
 
 export type ExportChoice = Omit<ReportRequest, 'language' | 'createdAt'>;

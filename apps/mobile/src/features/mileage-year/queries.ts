@@ -1,5 +1,5 @@
 import { DAY_MS, type Instant, type Period, yearPeriod } from '@mileage/core/day';
-import type { Progress } from '@mileage/core/export/progress';
+import type { Progress } from '@mileage/core/progress';
 import type { Id } from '@mileage/core/id';
 import type { Trip } from '@mileage/core/records/trip';
 import { ratePeriods } from '@mileage/core/tax/rates';

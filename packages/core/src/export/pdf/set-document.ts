@@ -1,4 +1,4 @@
-import type { Progress } from '../progress';
+import type { Progress } from '../../progress';
 import type { Document, Figures, Section } from './document';
 import type { Fonts } from './fonts';
 import { heightOf, type Page, Pages } from './pages';

@@ -1,7 +1,7 @@
 import PDFDocument from 'pdfkit';
 import { LOCALES } from '../../language';
 import type { Output } from '../output';
-import { stage } from '../progress';
+import { stage } from '../../progress';
 import { type Document, joined, type WritePdf } from './document';
 import { Fonts, type LoadFont } from './fonts';
 import type { Page } from './pages';

@@ -6,7 +6,7 @@ import { FORM_PARTS, type FormLine, type FormPart } from '../../tax/form';
 import { formLines } from '../../tax/form-lines';
 import type { Treatment } from '../../tax/treatment';
 import type { MileageSummary } from '../../trips/mileage-year';
-import { inBatches, type Progress } from '../progress';
+import { inBatches, type Progress } from '../../progress';
 import type { ReportHead } from '../report';
 import type { Entry } from './entry';
 import { type MileageClaim, mileageClaims, treatmentsFor } from './treatments';

@@ -4,6 +4,8 @@
  */
 export type Progress = (done: number) => Promise<void>;
 
+export const noProgress: Progress = () => Promise.resolve();
+
 /** The progress of a step that takes the whole from `from` to `to`. */
 export const stage =
   (progress: Progress, from: number, to: number): Progress =>

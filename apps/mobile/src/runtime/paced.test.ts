@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { paced } from './pace';
+import { paced } from './paced';
 
 afterEach(() => vi.useRealTimers());
 
