@@ -5,6 +5,7 @@ import type { Device } from './src/device/device';
 import { expoClock } from './src/device/expo-clock';
 import { expoDatabases } from './src/device/expo-databases';
 import { expoFileSharer } from './src/device/expo-file-sharer';
+import { expoLocation } from './src/device/expo-location';
 import { expoNetwork } from './src/device/expo-network';
 import { expoSecrets } from './src/device/expo-secrets';
 
@@ -16,6 +17,7 @@ const phone: Device = {
   clock: expoClock,
   databases: expoDatabases,
   files: expoFileSharer(),
+  location: expoLocation(),
   network: expoNetwork,
   secrets: expoSecrets,
 };

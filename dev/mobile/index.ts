@@ -7,6 +7,7 @@ import { expoSecrets } from '@mileage/mobile/src/device/expo-secrets';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { serverUrl, setClockOffset } from './dev-server';
+import { location, locationState, takeDrive } from './drive';
 import { withDevPanel } from './panel/with-dev-panel';
 import { skipOnboarding } from './skip-onboarding';
 import { movableClock } from './stand-ins/clock';
@@ -16,6 +17,7 @@ const browser: Device = {
   clock: movableClock,
   databases: expoDatabases,
   files: expoFileSharer(),
+  location,
   network: switchableNetwork,
   secrets: expoSecrets,
 };
@@ -29,6 +31,8 @@ const dev = {
   skipOnboarding,
   setClockOffset,
   networkState,
+  locationState,
+  takeDrive,
 };
 Object.assign(globalThis, { dev });
 

@@ -1,7 +1,10 @@
 import { werePermissionsAsked } from '@mileage/mobile/src/features/onboarding/progress';
 import type { Books } from '@mileage/mobile/src/runtime/books';
+import { locationState } from './drive';
 
 /** Leaves this phone as if its owner had gone through onboarding and agreed to everything. */
-export async function skipOnboarding({ store }: Books) {
+export async function skipOnboarding({ store, tracking }: Books) {
+  locationState.setState({ permission: 'always', canAsk: false });
+  await tracking.wake();
   await store.setLocal(werePermissionsAsked, true);
 }

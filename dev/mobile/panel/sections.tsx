@@ -1,4 +1,5 @@
 import { DemoSection } from './demo-section';
+import { DriveSection } from './drive-section';
 import { InboxSection } from './inbox-section';
 import { WorldSection } from './world-section';
 
@@ -6,6 +7,7 @@ export function PanelSections() {
   return (
     <>
       <DemoSection />
+      <DriveSection />
       <WorldSection />
       <InboxSection />
     </>

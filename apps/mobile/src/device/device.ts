@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { FileSharer } from './file-sharer';
+import type { PhoneLocation } from './location';
 import type { Network } from './network';
 import type { Secrets } from './secrets';
 
@@ -9,6 +10,7 @@ export interface Device {
   clock: Clock;
   databases: Databases;
   files: FileSharer;
+  location: PhoneLocation;
   network: Network;
   secrets: Secrets;
 }

@@ -1,34 +1,41 @@
 import type { Id } from '@mileage/core/id';
+import type { Language } from '@mileage/core/language';
 import type { Api } from '../api/client';
 import { openStore } from '../db/open-store';
 import type { Device } from '../device/device';
 import { downloadRates } from '../features/mileage-year/rates';
 import { createSync } from '../features/sync/create-sync';
+import { createTracking } from '../features/tracking/create-tracking';
 
 export interface BooksParts {
   device: Device;
   api: Api;
+  language: () => Language;
   newId: () => Id;
 }
 
 /** One user's store, and the work that goes on beside the screens for as long as it is open. */
-export async function openBooks(userId: Id, { device, api, newId }: BooksParts) {
+export async function openBooks(userId: Id, { device, api, language, newId }: BooksParts) {
   const { now } = device.clock;
   const store = await openStore({ driver: await device.databases.open(userId), now, newId });
   const sync = createSync({ store, api, now });
   sync.start();
+  const tracking = createTracking({ userId, store, device, language });
 
   return {
     userId,
     store,
     sync,
+    tracking,
     /** The app has started, come to the front, got its connection back or been signed in again. */
     wake() {
       void sync.now();
       void downloadRates(api, store);
+      void tracking.wake();
     },
     /** For signing out: the store is erased next. */
     async close() {
+      await tracking.close();
       await sync.stop();
       await store.close();
     },

@@ -22,9 +22,10 @@ interface RuntimeState {
 
 /** The app without its screens. A background task runs on this alone. */
 export function createRuntime({ device, serverUrl, language, newId }: RuntimeParts) {
-  const { secrets, network, databases } = device;
+  const { secrets, network, databases, location } = device;
   const account = createAccount({ secrets, serverUrl, fetch: network.fetch, language });
   const { api } = account;
+  const parts = { device, api, newId, language: () => account.state.getState().language };
   const state = createStore<RuntimeState>(() => ({
     status: 'starting',
     books: null,
@@ -38,7 +39,7 @@ export function createRuntime({ device, serverUrl, language, newId }: RuntimePar
       const session = account.state.getState().session ?? (await account.restore());
       const books =
         state.getState().books ??
-        (session && (await openBooks(session.user.id, { device, api, newId })));
+        (session && (await openBooks(session.user.id, parts)));
       state.setState({ status: 'ready', books });
       return books;
     } catch (error) {
@@ -64,6 +65,10 @@ export function createRuntime({ device, serverUrl, language, newId }: RuntimePar
   }
 
   databases.onTakenOver(() => state.setState({ status: 'elsewhere' }));
+  location.onFixes(async (fixes) => {
+    const books = await inTurn(open);
+    await (books ? books.tracking.receive(fixes) : location.stop());
+  });
   network.watch((isOnline) => {
     const isBack = isOnline && !state.getState().isOnline;
     state.setState({ isOnline });

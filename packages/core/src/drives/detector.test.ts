@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { moved, Outing } from '../../../../dev/drives/outing';
 import { anyOuting, inBatches } from '../../../../test/support/outings';
 import { MINUTE_MS } from '../day';
-import { metersBetween } from '../geo';
+import { metersBetween, pathMeters } from '../geo';
 import { detect, DetectorState, findDrives, finish, INITIAL_STATE, startShift } from './detector';
 
 const START = Date.UTC(2026, 4, 4, 14);
@@ -140,7 +140,7 @@ describe.each([
 });
 
 describe('a shift', () => {
-  const onShift = ({ fixes }) => detect(startShift(INITIAL_STATE, START), fixes);
+  const onShift = ({ fixes }) => detect(startShift(INITIAL_STATE, START).state, fixes);
 
   test('holds short, slow and long legs together through long waits', () => {
     const { state, drives } = onShift(
@@ -169,6 +169,18 @@ test('any batching, with restarts and repeated batches, gives the same drives', 
         });
       expect([...drives, ...finish(restart()).drives]).toEqual(findDrives(fixes));
     }),
+  );
+});
+
+test('drives never overlap, nor add up to more than the phone travelled', () => {
+  fc.assert(
+    fc.property(anyOuting(START), ({ fixes }) => {
+      const drives = findDrives(fixes);
+      const times = drives.flatMap(({ startAt, endAt }) => [startAt, endAt]);
+      expect(times).toEqual(times.toSorted((a, b) => a - b));
+      expect(drives.reduce((sum, { meters }) => sum + meters, 0)).toBeLessThan(pathMeters(fixes) + 1);
+    }),
+    { numRuns: 500 },
   );
 });
 

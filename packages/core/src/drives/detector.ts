@@ -45,7 +45,7 @@ function endJourney({ state, drives, doubtful }: Detection) {
   const [drive, means] = [driveOf(state.journey), madeBy(state.journey)];
   state.journey = null;
   if (means === 'none') return;
-  if (state.shift && drive.endAt > state.shift.since - PARKED_MS) {
+  if (state.shift && drive.endAt > state.shift.since) {
     state.shift = addLeg(state.shift, drive);
   } else if (drive.meters >= MIN_DRIVE_METERS) {
     (means === 'car' ? drives : doubtful).push(drive);
@@ -109,6 +109,9 @@ function finishJourney(state: DetectorState): Detection {
 export function finish(state: DetectorState): Detection {
   const detection = finishJourney(state);
   endShift(detection);
+  // If the car is still moving, the next drive must not reach back into this one.
+  const here = latestFix(state);
+  detection.state.trail = here ? [stepTo([], here)] : [];
   return detection;
 }
 
@@ -131,10 +134,11 @@ export function settle(state: DetectorState, now: Instant): Detection {
 }
 
 /** From now until `finish`, every leg joins one drive, however long the waits between them. */
-export const startShift = (state: DetectorState, now: Instant): DetectorState => ({
-  ...state,
-  shift: state.shift ?? { since: now, drive: null },
-});
+export function startShift(state: DetectorState, now: Instant): Detection {
+  const detection = state.shift ? resume(state) : finish(state);
+  detection.state.shift ??= { since: now, drive: null };
+  return detection;
+}
 
 /** The drives in a whole recording. */
 export function findDrives(fixes: readonly Fix[]): Drive[] {

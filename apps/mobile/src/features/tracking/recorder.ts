@@ -1,0 +1,84 @@
+import { detect, type Detection, DetectorState, finish, INITIAL_STATE, latestFix, openSince, settle, startShift } from '@mileage/core/drives/detector';
+import { Fix, oldestFirst } from '@mileage/core/drives/fix';
+import { PARKED_MS } from '@mileage/core/drives/limits';
+import type { Id } from '@mileage/core/id';
+import { TimeZone } from '@mileage/core/records/business';
+import { localQueue, localSetting, type Store, type Writer } from '../../db/store';
+import type { Clock } from '../../device/clock';
+import { currentBusiness } from '../businesses/current';
+import { saveDrives } from './save-drives';
+
+export const waitingFixes = localQueue('tracking.fixes', Fix);
+export const detectorState = localSetting('tracking.detector', DetectorState, INITIAL_STATE);
+/** Where the open drive began. The phone may be in another zone, and another year, when it ends. */
+const startZone = localSetting('tracking.start-zone', TimeZone.nullable(), null);
+
+/** Keeps each turn short, so that a heap of late fixes doesn't hold up the screens. */
+const FIXES_PER_TURN = 500;
+
+type Advance = (state: DetectorState, writer: Writer) => Detection | Promise<Detection>;
+
+const cutOff = (state: DetectorState): Detection => ({ ...finish(state), state: INITIAL_STATE });
+
+interface RecorderParts {
+  userId: Id;
+  store: Store;
+  clock: Clock;
+}
+
+/** Turns fixes into trips. It keeps nothing in memory, so the app can be killed at any moment. */
+export function createRecorder({ userId, store, clock }: RecorderParts) {
+  /** Moves the detector on and saves what it found, all or nothing. False without a business. */
+  const turn = (advance: Advance) =>
+    store.transaction(async (writer) => {
+      const business = await currentBusiness(writer);
+      if (!business) return false;
+      const [before, zone] = [await writer.local(detectorState), await writer.local(startZone)];
+      const detection = await advance(before, writer);
+      await saveDrives(writer, detection, {
+        userId,
+        businessId: business.id,
+        timeZoneOf: ({ startAt }) => (startAt === openSince(before) && zone) || clock.timeZone(),
+      });
+      const { state } = detection;
+      if (state !== before) await writer.setLocal(detectorState, state);
+      if (openSince(state) !== openSince(before)) await writer.setLocal(startZone, clock.timeZone());
+      return true;
+    });
+
+  const takeWaitingFixes: Advance = async (state, writer) => {
+    const waiting = await writer.queued(waitingFixes, FIXES_PER_TURN);
+    const fixes = waiting.map(({ item }) => item);
+    // After the clock is set back, every new fix would be skipped as already seen.
+    const isAhead = (fix: Fix | null) => !!fix && fix.t > clock.now() + PARKED_MS;
+    if (isAhead(latestFix(state)) && !fixes.some(isAhead)) return cutOff(state);
+
+    await writer.dequeue(waitingFixes, waiting.map(({ id }) => id));
+    return detect(state, fixes);
+  };
+
+  async function afterWaitingFixes(advance: Advance) {
+    while ((await store.queued(waitingFixes, 1)).length > 0) {
+      if (!(await turn(takeWaitingFixes))) return;
+    }
+    await turn(advance);
+  }
+
+  /**
+   * Saves a drive that no fix has come to end. The detector's state stays as it was: the fixes may
+   * only be late, and then they carry the same trip on.
+   */
+  const catchUp = () => afterWaitingFixes((state) => ({ ...settle(state, clock.now()), state }));
+
+  return {
+    catchUp,
+    async record(fixes: readonly Fix[]) {
+      await store.enqueue(waitingFixes, oldestFirst(fixes));
+      await catchUp();
+    },
+    /** Saves what is open and forgets where the phone was, so that no trip spans what follows. */
+    cutOff: () => afterWaitingFixes(cutOff),
+    startShift: () => afterWaitingFixes((state) => startShift(state, clock.now())),
+    endShift: () => afterWaitingFixes(finish),
+  };
+}
