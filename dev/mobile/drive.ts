@@ -27,7 +27,12 @@ export async function replay({ tracking }: Books, fixes: readonly Fix[]) {
 export async function takeDrive() {
   const { isAway, parkedUntil } = car.getState();
   const out = new Outing(0).go(600, 35).wait(0.5).go(1400, 55, 'east').go(1000, 45).wait(6);
-  const back = new Outing(0, 5, out.latest).go(1000, 45, 'south').go(1400, 55, 'west').wait(0.5).go(600, 35, 'south').wait(6);
+  const back = new Outing(0, 5, out.latest)
+    .go(1000, 45, 'south')
+    .go(1400, 55, 'west')
+    .wait(0.5)
+    .go(600, 35, 'south')
+    .wait(6);
   const { fixes, latest } = isAway ? back : out;
 
   // One car can't make two drives at once, so the clock moves on as far as it must.

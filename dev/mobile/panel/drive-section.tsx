@@ -25,12 +25,31 @@ export function DriveSection() {
     if (file) mutate(async (books) => replay(books, await readRecording(file)));
   }
 
-  const note = isSuccess ? 'Played. Any drives in it are under Trips.' : 'Each goes through the app’s recorder, shifted to end now.';
+  const note = isSuccess
+    ? 'Played. Any drives in it are under Trips.'
+    : 'Each goes through the app’s recorder, shifted to end now.';
   return (
     <Section title="Drive" gap="sm">
-      <Button variant="secondary" label="Drive 3 km and park" disabled={isPending} onPress={() => mutate(takeDrive)} />
-      <Button variant="secondary" label="Replay a GPX or JSON file" disabled={isPending} onPress={() => picker.current?.click()} />
-      <input ref={picker} type="file" hidden aria-label="Recording" accept=".gpx,.json" onChange={({ currentTarget }) => replayPicked(currentTarget)} />
+      <Button
+        variant="secondary"
+        label="Drive 3 km and park"
+        disabled={isPending}
+        onPress={() => mutate(takeDrive)}
+      />
+      <Button
+        variant="secondary"
+        label="Replay a GPX or JSON file"
+        disabled={isPending}
+        onPress={() => picker.current?.click()}
+      />
+      <input
+        ref={picker}
+        type="file"
+        hidden
+        aria-label="Recording"
+        accept=".gpx,.json"
+        onChange={({ currentTarget }) => replayPicked(currentTarget)}
+      />
       <Text aria-live="polite" variant="small" tone={error ? 'danger' : 'muted'}>
         {error?.message ?? note}
       </Text>

@@ -22,7 +22,15 @@ export const NEW_PHONE_LOCATION: LocationState = {
   isFollowing: false,
 };
 
-const STREETS = ['Alder St', 'Birch Ave', 'Cedar Rd', 'Juniper Ln', 'Maple Dr', 'Willow Way', 'Aspen Blvd'];
+const STREETS = [
+  'Alder St',
+  'Birch Ave',
+  'Cedar Rd',
+  'Juniper Ln',
+  'Maple Dr',
+  'Willow Way',
+  'Aspen Blvd',
+];
 
 function madeUpAddress({ lat, lng }: Point) {
   const block = Math.round(Math.abs(lat * 1000)) + 31 * Math.round(Math.abs(lng * 1000));
@@ -30,7 +38,10 @@ function madeUpAddress({ lat, lng }: Point) {
 }
 
 /** A location service whose fixes are handed to it, and whose owner does as `state` says. */
-export function replayedLocation(state: Pick<StoreApi<LocationState>, 'getState' | 'setState'>, isOnline: () => boolean) {
+export function replayedLocation(
+  state: Pick<StoreApi<LocationState>, 'getState' | 'setState'>,
+  isOnline: () => boolean,
+) {
   let receive: Parameters<PhoneLocation['onFixes']>[0] | undefined;
   const set = (change: Partial<LocationState>) => Promise.resolve(void state.setState(change));
 
@@ -42,13 +53,16 @@ export function replayedLocation(state: Pick<StoreApi<LocationState>, 'getState'
       return set(canAsk ? { permission: answer, canAsk: false } : {});
     },
     // As if the owner had put everything right there.
-    openSettings: () => set({ permission: 'always', isPrecise: true, isEnabled: true, isBlocked: false }),
+    openSettings: () =>
+      set({ permission: 'always', isPrecise: true, isEnabled: true, isBlocked: false }),
     watch: () => set({ isWatching: !state.getState().isBlocked }),
     follow: () => set({ isFollowing: true }),
     rest: () => set({ isFollowing: false }),
     stop: () => set({ isWatching: false, isFollowing: false }),
     addressAt: (place) =>
-      isOnline() ? Promise.resolve(madeUpAddress(place)) : Promise.reject(new Error('The geocoder is offline')),
+      isOnline()
+        ? Promise.resolve(madeUpAddress(place))
+        : Promise.reject(new Error('The geocoder is offline')),
   };
 
   return {

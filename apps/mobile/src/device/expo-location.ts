@@ -82,11 +82,14 @@ export function expoLocation(): PhoneLocation {
           return receive(data.locations.flatMap(toFixes));
         });
       }
-      defineTask<{ eventType: Location.GeofencingEventType }>(FENCE_TASK, async ({ data, error }) => {
-        if (error || data.eventType !== Location.GeofencingEventType.Exit) return;
-        leftFenceAt = Date.now();
-        await follow();
-      });
+      defineTask<{ eventType: Location.GeofencingEventType }>(
+        FENCE_TASK,
+        async ({ data, error }) => {
+          if (error || data.eventType !== Location.GeofencingEventType.Exit) return;
+          leftFenceAt = Date.now();
+          await follow();
+        },
+      );
     },
 
     async status() {
@@ -100,7 +103,8 @@ export function expoLocation(): PhoneLocation {
       return {
         permission: foreground.granted ? granted : 'never',
         canAsk: (foreground.granted ? background : foreground).canAskAgain,
-        isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
+        isPrecise:
+          foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
         isEnabled,
         isWatching,
       };
@@ -119,7 +123,11 @@ export function expoLocation(): PhoneLocation {
       if (Platform.OS === 'android' && AppState.currentState !== 'active') return;
       await Location.startLocationUpdatesAsync(WATCH_TASK, {
         ...LOW_POWER,
-        foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
+        foregroundService: {
+          notificationTitle: title,
+          notificationBody: body,
+          killServiceOnDestroy: false,
+        },
       });
     },
 

@@ -38,8 +38,7 @@ export function createRuntime({ device, serverUrl, language, newId }: RuntimePar
     try {
       const session = account.state.getState().session ?? (await account.restore());
       const books =
-        state.getState().books ??
-        (session && (await openBooks(session.user.id, parts)));
+        state.getState().books ?? (session && (await openBooks(session.user.id, parts)));
       state.setState({ status: 'ready', books });
       return books;
     } catch (error) {

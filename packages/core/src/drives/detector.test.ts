@@ -178,7 +178,9 @@ test('drives never overlap, nor add up to more than the phone travelled', () => 
       const drives = findDrives(fixes);
       const times = drives.flatMap(({ startAt, endAt }) => [startAt, endAt]);
       expect(times).toEqual(times.toSorted((a, b) => a - b));
-      expect(drives.reduce((sum, { meters }) => sum + meters, 0)).toBeLessThan(pathMeters(fixes) + 1);
+      expect(drives.reduce((sum, { meters }) => sum + meters, 0)).toBeLessThan(
+        pathMeters(fixes) + 1,
+      );
     }),
     { numRuns: 500 },
   );

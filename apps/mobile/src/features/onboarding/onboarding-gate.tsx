@@ -22,8 +22,10 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
       {({ businesses, hasAsked }) => {
         if (!businesses) return <FirstBusinessScreen />;
         if (!hasAsked) {
- return <TrackingPermissionStep onDone={() => store.setLocal(werePermissionsAsked, true)} />;
-}
+          return (
+            <TrackingPermissionStep onDone={() => store.setLocal(werePermissionsAsked, true)} />
+          );
+        }
         return <BusinessContext value={businesses}>{children}</BusinessContext>;
       }}
     </Loaded>

@@ -30,11 +30,26 @@ export function TrackingPermissionStep({ onDone }: { onDone: () => unknown }) {
   }
 
   return (
-    <StepScreen title={t`Log every drive`} message={t`Just drive. Each trip appears a few minutes after you park, ready to swipe.`}>
+    <StepScreen
+      title={t`Log every drive`}
+      message={t`Just drive. Each trip appears a few minutes after you park, ready to swipe.`}
+    >
       <Column>
-        <ListRow icon={MapPin} title={t`Location: choose “Always”`} detail={t`Drives begin while the app is closed. The GPS runs only when you are on the move.`} />
-        <ListRow icon={Activity} title={t`Motion`} detail={t`Your phone’s sense of whether you are driving or walking. Trips are logged without it too.`} />
-        <ListRow icon={Lock} title={t`Only drives are kept`} detail={t`Their routes are encrypted, on this phone and in your account.`} />
+        <ListRow
+          icon={MapPin}
+          title={t`Location: choose “Always”`}
+          detail={t`Drives begin while the app is closed. The GPS runs only when you are on the move.`}
+        />
+        <ListRow
+          icon={Activity}
+          title={t`Motion`}
+          detail={t`Your phone’s sense of whether you are driving or walking. Trips are logged without it too.`}
+        />
+        <ListRow
+          icon={Lock}
+          title={t`Only drives are kept`}
+          detail={t`Their routes are encrypted, on this phone and in your account.`}
+        />
       </Column>
       <Button label={t`Turn on automatic trips`} onPress={ask} />
       <Button variant="quiet" label={t`Not now`} onPress={onDone} />

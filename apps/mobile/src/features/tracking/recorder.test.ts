@@ -13,7 +13,8 @@ import { waitingFixes } from './recorder';
 
 const START = Date.UTC(2026, 4, 4, 14);
 const errand = (startAt = START) => new Outing(startAt).go(2000).go(1000, 50, 'east').wait(6);
-const extents = (trips) => trips.map(({ startAt, endAt, meters }) => [startAt, endAt, Math.round(meters)]);
+const extents = (trips) =>
+  trips.map(({ startAt, endAt, meters }) => [startAt, endAt, Math.round(meters)]);
 
 /** A store whose app is killed just before the transaction after the first `spared` commits. */
 const doomed = (store, spared = 0) => ({
@@ -30,12 +31,23 @@ test('a drive becomes an unclassified trip of the chosen business’s default ve
   const phone = await trackedPhone(START);
   const { businessId } = await addBusiness(phone.store, { name: 'Second' });
   const vehicleId = phone.store.newId();
-  await phone.store.write([create('vehicles', { id: vehicleId, businessId, name: 'Car', unit: 'mi', defaultSince: START })]);
+  await phone.store.write([
+    create('vehicles', { id: vehicleId, businessId, name: 'Car', unit: 'mi', defaultSince: START }),
+  ]);
   await phone.store.setLocal(chosenBusiness, businessId);
   await phone.deliver(errand().fixes);
 
   const trips = await phone.trips();
-  expect(trips).toMatchObject([{ businessId, vehicleId, class: 'unclassified', source: 'auto', day: '2026-05-04', meters: 3000 }]);
+  expect(trips).toMatchObject([
+    {
+      businessId,
+      vehicleId,
+      class: 'unclassified',
+      source: 'auto',
+      day: '2026-05-04',
+      meters: 3000,
+    },
+  ]);
   expect(pathMeters(decodeRoute(trips[0].route))).toBeCloseTo(3000, -1);
   expect(await phone.store.queued(waitingFixes)).toEqual([]);
 });
@@ -95,7 +107,10 @@ test('the app is killed: its fixes were stored first, and tracking resumes at th
 test('any batching and delay, with a kill at any point, gives the same trips, each once', () => {
   vi.spyOn(console, 'warn').mockReturnValue();
   onTestFinished(() => vi.restoreAllMocks());
-  const mishap = fc.record({ lateMinutes: fc.constantFrom(0, 10), spared: fc.constantFrom(1, 2, 9) });
+  const mishap = fc.record({
+    lateMinutes: fc.constantFrom(0, 10),
+    spared: fc.constantFrom(1, 2, 9),
+  });
   const mishaps = fc.array(mishap, { minLength: 9, maxLength: 9 });
   const cuts = fc.array(fc.nat(), { maxLength: 8 });
   return fc.assert(

@@ -1,4 +1,14 @@
-import { detect, type Detection, DetectorState, finish, INITIAL_STATE, latestFix, openSince, settle, startShift } from '@mileage/core/drives/detector';
+import {
+  detect,
+  type Detection,
+  DetectorState,
+  finish,
+  INITIAL_STATE,
+  latestFix,
+  openSince,
+  settle,
+  startShift,
+} from '@mileage/core/drives/detector';
 import { Fix, oldestFirst } from '@mileage/core/drives/fix';
 import { PARKED_MS } from '@mileage/core/drives/limits';
 import type { Id } from '@mileage/core/id';
@@ -42,7 +52,8 @@ export function createRecorder({ userId, store, clock }: RecorderParts) {
       });
       const { state } = detection;
       if (state !== before) await writer.setLocal(detectorState, state);
-      if (openSince(state) !== openSince(before)) await writer.setLocal(startZone, clock.timeZone());
+      if (openSince(state) !== openSince(before))
+        await writer.setLocal(startZone, clock.timeZone());
       return true;
     });
 
@@ -53,7 +64,10 @@ export function createRecorder({ userId, store, clock }: RecorderParts) {
     const isAhead = (fix: Fix | null) => !!fix && fix.t > clock.now() + PARKED_MS;
     if (isAhead(latestFix(state)) && !fixes.some(isAhead)) return cutOff(state);
 
-    await writer.dequeue(waitingFixes, waiting.map(({ id }) => id));
+    await writer.dequeue(
+      waitingFixes,
+      waiting.map(({ id }) => id),
+    );
     return detect(state, fixes);
   };
 

@@ -35,7 +35,11 @@ const endOf = ({ endAt, meters, path }: Drive) => ({
 
 const isSameExtent = (a: Extent, b: Extent) => a.endAt === b.endAt && a.meters === b.meters;
 
-async function addTrip(writer: Writer, businessId: Id, { id, drive, timeZone }: { id: Id; drive: Drive; timeZone: string }) {
+async function addTrip(
+  writer: Writer,
+  businessId: Id,
+  { id, drive, timeZone }: { id: Id; drive: Drive; timeZone: string },
+) {
   const vehicle = defaultVehicle(await listVehicles(writer, businessId));
   await writer.write([
     create('trips', {

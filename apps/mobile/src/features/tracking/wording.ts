@@ -6,6 +6,9 @@ type Message = Translated<{ title: string; body: string }>;
 
 export const WATCHING: Message = {
   en: { title: 'Automatic trips are on', body: 'Your drives are logged as you go.' },
-  fr: { title: 'Trajets automatiques activés', body: 'Vos trajets sont enregistrés au fur et à mesure.' },
+  fr: {
+    title: 'Trajets automatiques activés',
+    body: 'Vos trajets sont enregistrés au fur et à mesure.',
+  },
   es: { title: 'Viajes automáticos activados', body: 'Tus viajes se registran sobre la marcha.' },
 };
