@@ -1,20 +1,37 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { EmptyState } from '../../ui';
+import Plus from 'lucide-react-native/icons/plus';
+import { useBusiness, useLive, useToday } from '../../runtime';
+import { Button, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
 import { TabScreen } from '../shell/tab-screen';
 import { TrackingHealth } from '../tracking/tracking-health';
+import { MonthSummary } from './month-summary';
+import { yearsOnHome } from './queries';
+import { WaitingSection } from './waiting-section';
+import { YearSection } from './year-section';
 
 export function HomeScreen() {
   const { t } = useLingui();
+  const query = useLive(yearsOnHome, useBusiness().id, useToday());
   return (
     <TabScreen title={t`Home`}>
       <ExpiredSessionNotice />
       <TrackingHealth />
-      <EmptyState
-        title={t`Add your first transaction or take a drive.`}
-        action={{ label: t`Add a transaction`, onPress: () => router.navigate('/transaction/new') }}
-      />
+      <Loaded query={query}>
+        {(years) => (
+          <>
+            {years.length === 0 ? <EmptyState title={t`Add your first transaction or take a drive.`} /> : <MonthSummary />}
+            <Row gap="sm" wrap>
+              <Button grow icon={Plus} label={t`Transaction`} spokenLabel={t`Add a transaction`} onPress={() => router.navigate('/transaction/new')} />
+            </Row>
+            <WaitingSection />
+            {years.map((year) => (
+              <YearSection key={year} year={year} />
+            ))}
+          </>
+        )}
+      </Loaded>
     </TabScreen>
   );
 }
