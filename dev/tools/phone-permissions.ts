@@ -1,0 +1,21 @@
+// Everything that the native projects may ask for. Plugins add permissions unasked, so the check
+// fails on one too many as well as one too few.
+
+export const IOS_USAGE_DESCRIPTIONS = [
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+];
+
+export const IOS_BACKGROUND_MODES = ['fetch', 'location'];
+
+export const ANDROID_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACTIVITY_RECOGNITION',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'INTERNET',
+  'VIBRATE',
+];
