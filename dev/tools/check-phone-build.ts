@@ -7,7 +7,11 @@ import { XMLParser } from 'fast-xml-parser';
 import plist from 'plist';
 import { z } from 'zod';
 import { PHONE_PROJECT, runExpo } from '../expo';
-import { ANDROID_PERMISSIONS, IOS_BACKGROUND_MODES, IOS_USAGE_DESCRIPTIONS } from './phone-permissions';
+import {
+  ANDROID_PERMISSIONS,
+  IOS_BACKGROUND_MODES,
+  IOS_USAGE_DESCRIPTIONS,
+} from './phone-permissions';
 
 // Inside the app's folder, so that the copy made for prebuild finds the same packages.
 const SCRATCH = new URL('.expo/check/', PHONE_PROJECT);
@@ -23,17 +27,25 @@ async function readBuilt(pattern: RegExp) {
 async function checkBundle(platform: string) {
   const map = await readBuilt(new RegExp(`/js/${platform}/.*\\.map$`));
   const { sources } = z.object({ sources: z.array(z.string()) }).parse(JSON.parse(map));
-  assert(sources.includes('/apps/mobile/src/create-app.tsx'), 'Source paths have changed their form');
+  assert(
+    sources.includes('/apps/mobile/src/create-app.tsx'),
+    'Source paths have changed their form',
+  );
   const strays = sources.filter((source) => NOT_FOR_RELEASE.test(source));
   assert.deepEqual(strays, []);
-  console.log(`The ${platform} bundle has ${sources.length} modules, and none is dev or test code.`);
+  console.log(
+    `The ${platform} bundle has ${sources.length} modules, and none is dev or test code.`,
+  );
 }
 
 async function checkIosProject() {
   const info = plist.parse(await readBuilt(/^ios\/[^/]+\/Info\.plist$/)) as Record<string, unknown>;
   const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(asked.toSorted(), IOS_USAGE_DESCRIPTIONS.toSorted());
-  assert.deepEqual((info.UIBackgroundModes as string[]).toSorted(), IOS_BACKGROUND_MODES.toSorted());
+  assert.deepEqual(
+    (info.UIBackgroundModes as string[]).toSorted(),
+    IOS_BACKGROUND_MODES.toSorted(),
+  );
   assert.match(await readBuilt(/^ios\/Podfile\.properties\.json$/), /useSQLCipher": "true"/);
   console.log('The iOS project has the expected permissions and background modes, and SQLCipher.');
 }
@@ -46,8 +58,14 @@ const AndroidManifest = z.object({
 });
 
 async function checkAndroidProject() {
-  const parser = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true });
-  const { manifest } = AndroidManifest.parse(parser.parse(await readBuilt(/^android\/app\/src\/main\/AndroidManifest\.xml$/)));
+  const parser = new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    removeNSPrefix: true,
+  });
+  const { manifest } = AndroidManifest.parse(
+    parser.parse(await readBuilt(/^android\/app\/src\/main\/AndroidManifest\.xml$/)),
+  );
   const asked = manifest['uses-permission']
     .filter(({ node }) => node !== 'remove')
     .map(({ name }) => name.replace('android.permission.', ''));
@@ -68,9 +86,13 @@ await checkIosProject();
 await checkAndroidProject();
 
 const bundles = fileURLToPath(new URL('bundles', SCRATCH));
-await runExpo(PHONE_PROJECT, ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', bundles], {
-  EXPO_PUBLIC_SERVER_URL: 'https://server.example',
-});
+await runExpo(
+  PHONE_PROJECT,
+  ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', bundles],
+  {
+    EXPO_PUBLIC_SERVER_URL: 'https://server.example',
+  },
+);
 await checkBundle('ios');
 await checkBundle('android');
 await rm(SCRATCH, { recursive: true });

@@ -1,7 +1,9 @@
 import { newEmail, PASSWORD } from './support/backend';
 import { expect, test } from './support/test';
 
-test('acceptance 01: a new US business shows empty states and a zero review count', async ({ phone }) => {
+test('acceptance 01: a new US business shows empty states and a zero review count', async ({
+  phone,
+}) => {
   await phone.page.goto('/');
   await phone.tap('Create an account');
   await phone.field('Email').fill(newEmail());

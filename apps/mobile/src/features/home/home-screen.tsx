@@ -21,9 +21,19 @@ export function HomeScreen() {
       <Loaded query={query}>
         {(years) => (
           <>
-            {years.length === 0 ? <EmptyState title={t`Add your first transaction or take a drive.`} /> : <MonthSummary />}
+            {years.length === 0 ? (
+              <EmptyState title={t`Add your first transaction or take a drive.`} />
+            ) : (
+              <MonthSummary />
+            )}
             <Row gap="sm" wrap>
-              <Button grow icon={Plus} label={t`Transaction`} spokenLabel={t`Add a transaction`} onPress={() => router.navigate('/transaction/new')} />
+              <Button
+                grow
+                icon={Plus}
+                label={t`Transaction`}
+                spokenLabel={t`Add a transaction`}
+                onPress={() => router.navigate('/transaction/new')}
+              />
             </Row>
             <WaitingSection />
             {years.map((year) => (

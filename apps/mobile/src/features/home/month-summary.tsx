@@ -8,12 +8,29 @@ import { Amount, Column, Figure, Loaded, Row, space, Touchable, useFormat } from
 import { entriesHref } from '../transactions/links';
 import { monthTotals } from './queries';
 
-function Subtotal({ label, kind, cents }: { label: string; kind: 'income' | 'expense'; cents: Cents }) {
-  const link = entriesHref({ ...monthPeriod(useToday()), kind, status: 'confirmed', use: 'business' });
+function Subtotal({
+  label,
+  kind,
+  cents,
+}: {
+  label: string;
+  kind: 'income' | 'expense';
+  cents: Cents;
+}) {
+  const link = entriesHref({
+    ...monthPeriod(useToday()),
+    kind,
+    status: 'confirmed',
+    use: 'business',
+  });
   return (
     <Touchable onPress={() => router.navigate(link)} style={styles.subtotal}>
       <Figure label={label}>
-        <Amount variant="heading" tone={kind === 'income' && cents > 0 ? 'income' : 'ink'} cents={cents} />
+        <Amount
+          variant="heading"
+          tone={kind === 'income' && cents > 0 ? 'income' : 'ink'}
+          cents={cents}
+        />
       </Figure>
     </Touchable>
   );

@@ -25,7 +25,12 @@ export function WaitingSection() {
   return (
     <Section title={trips === 0 && entries === 0 ? t`All caught up` : t`Waiting for you`}>
       <CountRow icon={Route} title={t`Trips to classify`} count={trips} href="/trips" />
-      <CountRow icon={Inbox} title={t`Items to review`} count={entries} href={entriesHref({ status: 'pending' })} />
+      <CountRow
+        icon={Inbox}
+        title={t`Items to review`}
+        count={entries}
+        href={entriesHref({ status: 'pending' })}
+      />
     </Section>
   );
 }

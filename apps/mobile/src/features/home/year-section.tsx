@@ -11,17 +11,37 @@ export function YearSection({ year }: { year: number }) {
   const format = useFormat();
   const isOver = year < yearOf(useToday());
   const figures = useLive(yearFigures, useBusiness(), year);
-  const toExports = { label: t`Export`, spokenLabel: t`Export ${year}`, onPress: () => router.navigate(`/exports?year=${year}`) };
+  const toExports = {
+    label: t`Export`,
+    spokenLabel: t`Export ${year}`,
+    onPress: () => router.navigate(`/exports?year=${year}`),
+  };
   return (
     <Section title={isOver ? t`Tax year ${year}` : t`${year} so far`} action={toExports}>
       <Loaded query={figures}>
         {({ totals, mileage }) => (
           <>
-            <ListRow title={t`Income less expenses`} trailing={<Amount cents={totals.profitCents} />} />
-            <ListRow title={t`Business distance`} trailing={<Text variant="strong" tabular>{format.distance(mileage.businessMeters, mileage.unit)}</Text>} />
+            <ListRow
+              title={t`Income less expenses`}
+              trailing={<Amount cents={totals.profitCents} />}
+            />
+            <ListRow
+              title={t`Business distance`}
+              trailing={
+                <Text variant="strong" tabular>
+                  {format.distance(mileage.businessMeters, mileage.unit)}
+                </Text>
+              }
+            />
             <ListRow
               title={estimateName(mileage)}
-              trailing={mileage.estimateCents === null ? <Text tone="muted">{t`Rate unavailable`}</Text> : <Amount cents={mileage.estimateCents} />}
+              trailing={
+                mileage.estimateCents === null ? (
+                  <Text tone="muted">{t`Rate unavailable`}</Text>
+                ) : (
+                  <Amount cents={mileage.estimateCents} />
+                )
+              }
             />
           </>
         )}
