@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { Account } from './account';
 import { Business } from './business';
+import { CategoryRule } from './category-rule';
 import { FileImport } from './file-import';
+import { MatchDismissal } from './match-dismissal';
 import { OwnRate } from './own-rate';
 import { Payment } from './payment';
 import { Receipt } from './receipt';
@@ -21,6 +23,8 @@ export const SCHEMAS = {
   receipts: Receipt,
   payments: Payment,
   transactions: Transaction,
+  categoryRules: CategoryRule,
+  matchDismissals: MatchDismissal,
 };
 
 export type TableName = keyof typeof SCHEMAS;

@@ -1,0 +1,100 @@
+import { MAX_NAME_LENGTH } from '../records/fields';
+import { listed, wordsOf } from '../words';
+import { chainOf, tradeIn } from './knowledge';
+
+const either = (list: string) => `(?:${listed(list).join('|')})`;
+
+/** How the money moved, which banks and processors write before the name. */
+const LEADS = [
+  /^\[[A-Z]{2}\]\s*/,
+  /^.*?ORIG CO NAME:\s*/i,
+  /^(?:SQ|SQU|TST|SP|PP|PY|PAYPAL|IN|INT|FS|WPY|CKE|CLV|ZTL|IZ|SUMUP|LS|DD|BT|EB|GOOGLE PAY)\s?\*\s*/i,
+  /^(?:achat|paiement|d[ée]p[ôo]t|retrait|virement|remboursement)[^/]{0,40}\s\/\s*/i,
+  /^(?:purchase|recurring payment|purchase return|money transfer) authorized on [\d/]+\s+/i,
+  /^(?:zelle|venmo|(?:interac )?e-?transfer|virement interac|wire|transfer)(?: payment| transfer| sent| received| re[çc]u| envoy[ée])? (?:to|from|de|[àa])\s+/i,
+  new RegExp(
+    `^${either(`check ?card(?: purchase)?, (?:visa |pos )?debit(?: card)?(?: retail)?(?: purchase| payment)?,
+      dbt crd, pos(?: purchase| withdrawal)?, point of sale, (?:recurring )?card purchase(?: with pin)?,
+      (?:contactless )?(?:interac |idp |retail )?purchase, interac, recurring(?: payment)?, aplpay,
+      apple pay, gpay, sp, ach(?: credit| debit| deposit| withdrawal| payment)?, direct dep(?:osit)?,
+      (?:electronic|external) (?:deposit|withdrawal), pre-?auth(?:orized)?(?: debit| payment| credit)?,
+      (?:online |misc |bill )+payment(?: to)?, e-?transfer (?:received|sent), refund, return, achat`)}[\\s:-]+(?:[\\d/]{4,}[\\s-]+)*`,
+    'i',
+  ),
+  /^www\./i,
+];
+
+/** Where the name ends: at a reference, store number, phone number, date, web address or gap. */
+const TAIL = new RegExp(
+  either(String.raw`\s(?:DES|ID|INDN|SEC|ORIG ID|CO ENTRY DESCR|(?:PPD|CCD|WEB) ID):, \s?#, ;, \s\s,
+    \s-\s, \sfor\s", \s(?:CONF|REF|INV|INVOICE|STORE|NO)\b[\s.#:]*(?:\d|#), \s\d\d?/\d\d,
+    [\s*]+[A-Z-]*\d[A-Z-]*\d[A-Z-]*\d, \*\s?\w*\d, \s?\*\*, \d\d\d\d\d, \s\S+\.(?:COM|CA|NET)\b,
+    \s(?:MSP|BPY)\b`),
+  'i',
+);
+
+const REGION = either(`A[BKLRZ], BC, C[AOT], D[CE], FL, GA, HI, I[ADLN], K[SY], LA, M[ABDEINOST],
+  N[BCDEHJLMSTUVY], O[HKNR], P[AER], QC, RI, S[CDK], T[NX], UT, V[AT], W[AIVY], YT`);
+const TOWN_LEAD =
+  either(`SAN, SANTA, LOS, LAS, EL, NEW, FORT, FT, ST, STE, SAINT, PORT, MOUNT, NORTH,
+  SOUTH, EAST, WEST, GRAND, SALT LAKE, DES, BATON, PALO, ANN, THUNDER, RED, CORPUS, LITTLE`);
+const TOWN_TAIL = either('CITY, BEACH, SPRINGS, FALLS, HEIGHTS, HILLS?, VIEW, CREEK, RAPIDS');
+const PLACE = new RegExp(
+  String.raw`^(.+?)((?: ${TOWN_LEAD})? \S+(?: ${TOWN_TAIL})?),? ${REGION}(?: USA?| CAN?)?$`,
+);
+
+const LEGAL_FORM = /[\s,]+(?:INC|LLC|LLP|LTD|LT[ÉE]E|CORP|ENR)\b.*$/i;
+
+function withoutLeads(text: string): string {
+  for (const lead of LEADS) {
+    const rest = text.replace(lead, '');
+    if (rest !== text && /\p{L}/u.test(rest)) return withoutLeads(rest);
+  }
+  return text;
+}
+
+function withoutTail(text: string) {
+  const end = text.slice(1).search(TAIL);
+  return end < 0 ? text : text.slice(0, end + 1);
+}
+
+function withoutPlace(text: string) {
+  const [, name, town] = PLACE.exec(text) ?? [];
+  if (!name || !town) return text;
+  // In "ELM LUMBER CO" and "ELM & CO", no town stands before what looks like Colorado.
+  const townWords = wordsOf(town);
+  return townWords.length === 0 || tradeIn(townWords) ? text : name;
+}
+
+const capitalized = (word: string) =>
+  /[AEIOUYÀ-Ý]|^(?:ST|MR|DR)$/.test(word) ? word.charAt(0) + word.slice(1).toLowerCase() : word;
+
+/** Only names in capitals are recased. A word without a vowel is taken for initials. */
+const recased = (name: string) =>
+  name === name.toUpperCase() ? name.replace(/\p{L}[\p{L}'’]*/gu, capitalized) : name;
+
+/** A name fit to show, from a bank's wording: `SQ *MOSS CAFE #12 AUSTIN TX` gives `Moss Cafe`. */
+export function cleanMerchant(descriptor: string): string | null {
+  const text = descriptor.trim().slice(0, MAX_NAME_LENGTH);
+  const name = withoutPlace(withoutTail(withoutLeads(text)))
+    .replace(LEGAL_FORM, '')
+    .replace(/[\s*_]+/g, ' ')
+    .replace(/[ ,:/-]+$/, '')
+    .trim();
+  return chainOf(wordsOf(name))?.name ?? (recased(name) || null);
+}
+
+/** Equal for two spellings of one merchant's name. */
+export const merchantKey = (name: string) =>
+  wordsOf(name.replace(LEGAL_FORM, '').replace(/^the\s/i, '')).join('');
+
+const SHORTEST_CUT_NAME = 5;
+
+/** Banks cut names short, so a key also equals a longer one that begins with it. */
+export function isSameMerchantKey(a: string, b: string) {
+  const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
+  return shorter.length >= SHORTEST_CUT_NAME ? longer.startsWith(shorter) : a === b && a !== '';
+}
+
+export const isSameMerchant = (a: string | null, b: string | null) =>
+  isSameMerchantKey(merchantKey(a ?? ''), merchantKey(b ?? ''));

@@ -1,0 +1,31 @@
+import { derivedId } from '../id';
+import { type Cents, cents, negate } from '../money';
+import { type Change, update, upsert } from '../records/changes';
+import type { Transaction } from '../records/transaction';
+import type { CategoryKey } from '../tax/categories';
+
+/**
+ * Books the gross sales and the fee behind a processor's payout, as tax forms want them. The bank's
+ * line keeps its amount and becomes a transfer.
+ */
+export function grossUpPayout(payout: Transaction, feeCents: Cents): Change[] {
+  const { id, businessId, date, merchant, amountCents, importId } = payout;
+  const behind = (categoryKey: CategoryKey, amount: Cents) =>
+    upsert('transactions', {
+      id: derivedId('transactions', id, categoryKey),
+      businessId,
+      date,
+      merchant,
+      categoryKey,
+      amountCents: amount,
+      status: 'confirmed',
+      source: 'manual',
+      // Undoing the payout's import takes these with it.
+      importId,
+    });
+  return [
+    update('transactions', id, { categoryKey: 'transfer', splits: null, status: 'confirmed' }),
+    behind('sales', cents(amountCents + feeCents)),
+    behind('processing-fees', negate(feeCents)),
+  ];
+}

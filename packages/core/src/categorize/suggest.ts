@@ -1,0 +1,112 @@
+import { derivedId, type Id } from '../id';
+import type { CategoryRule } from '../records/category-rule';
+import { type Change, upsert } from '../records/changes';
+import type { Transaction } from '../records/transaction';
+import { categoryKind } from '../tax/categories';
+import { fold } from '../words';
+import { builtInSuggestion, type Circumstances } from './built-in';
+import { merchantKey } from './merchant';
+import type { Choice, Describable, Suggestion } from './suggestion';
+import { isPlatform, processorIn } from './wording';
+
+export type Confirmation = Pick<
+  Transaction,
+  'merchant' | 'amountCents' | 'categoryKey' | 'isBusiness'
+>;
+
+export interface Experience extends Circumstances {
+  rules: readonly Pick<CategoryRule, 'pattern' | 'categoryKey' | 'isBusiness'>[];
+  /** Newest first. */
+  confirmed: readonly Confirmation[];
+}
+
+export type Suggester = (entry: Describable) => Suggestion | null;
+
+/** A pattern matches whole words, and the longest pattern wins. */
+function fromRules(rules: Experience['rules']): Suggester {
+  if (rules.length === 0) return () => null;
+  const longestFirst = rules
+    .map((rule) => ({ ...rule, words: ` ${fold(rule.pattern)} ` }))
+    .filter(({ words }) => words.trim())
+    .sort((a, b) => b.words.length - a.words.length);
+  return ({ merchant, descriptor }) => {
+    const text = ` ${fold(merchant ?? '')} | ${fold(descriptor ?? '')} `;
+    const rule = longestFirst.find(({ words }) => text.includes(words));
+    if (!rule) return null;
+    const { categoryKey, isBusiness, pattern } = rule;
+    return { categoryKey, isBusiness, reason: { kind: 'rule', pattern } };
+  };
+}
+
+/** These name a way to pay, not who was paid, so one says nothing about the next. */
+const NO_PAYEE = /^(?:CHECK|CHEQUE|(?:INTERAC|SEND)?ETRANSFER|VIREMENTINTERAC|ZELLE)?\d*$/;
+
+function habitKey(merchant: string | null, isMoneyIn: boolean) {
+  const key = merchantKey(merchant ?? '');
+  return NO_PAYEE.test(key) ? null : `${isMoneyIn ? '+' : '-'}${key}`;
+}
+
+/** The latest confirmation decides, so that one correction teaches the next. */
+function fromHistory(confirmed: Experience['confirmed']): Suggester {
+  const habits = new Map<string | null, Choice & { merchant: string; count: number }>();
+  for (const { merchant, amountCents, categoryKey, isBusiness } of confirmed) {
+    const key = habitKey(merchant, amountCents > 0);
+    const chosen = categoryKey ?? (isBusiness ? null : 'owner-draw');
+    if (!key || !merchant || !chosen) continue;
+    const habit = habits.get(key);
+    if (!habit) habits.set(key, { categoryKey: chosen, isBusiness, merchant, count: 1 });
+    else if (habit.categoryKey === chosen && habit.isBusiness === isBusiness) habit.count++;
+  }
+  if (habits.size === 0) return () => null;
+
+  function refundedHabit(merchant: string | null) {
+    const habit = habits.get(habitKey(merchant, false));
+    if (!habit || categoryKind(habit.categoryKey) !== 'expense') return undefined;
+    const name = fold(habit.merchant);
+    return isPlatform(name) || processorIn(name) ? undefined : habit;
+  }
+
+  return ({ merchant, amountCents }) => {
+    const isMoneyIn = amountCents > 0;
+    const habit =
+      habits.get(habitKey(merchant, isMoneyIn)) ?? (isMoneyIn && refundedHabit(merchant));
+    if (!habit) return null;
+    const { categoryKey, isBusiness, ...evidence } = habit;
+    return { categoryKey, isBusiness, reason: { kind: 'history', ...evidence } };
+  };
+}
+
+/** Suggests from the owner's rules, then their confirmations, then built-in knowledge. */
+export function createSuggester({ rules, confirmed, ...circumstances }: Experience): Suggester {
+  const byRule = fromRules(rules);
+  const byHistory = fromHistory(confirmed);
+  const byKnowledge: Suggester = (entry) => {
+    const known = builtInSuggestion(entry, circumstances);
+    const { categoryKey } = entry;
+    // A receipt's lines or a bank's merchant code tell more than a name does.
+    return categoryKey && categoryKey !== known?.categoryKey && known?.categoryKey !== 'transfer'
+      ? { categoryKey, isBusiness: true, reason: { kind: 'prefilled' } }
+      : known;
+  };
+  return (entry) => byRule(entry) ?? byHistory(entry) ?? byKnowledge(entry);
+}
+
+/** The other entries with this one's merchant, in which money moves the same way. */
+export function similarEntries<Entry extends Describable & { id: Id }>(
+  entry: Describable & { id: Id },
+  others: readonly Entry[],
+): Entry[] {
+  const keyOf = ({ merchant, amountCents }: Describable) => habitKey(merchant, amountCents > 0);
+  const key = keyOf(entry);
+  return key ? others.filter((other) => other.id !== entry.id && keyOf(other) === key) : [];
+}
+
+/** Saves a rule, in place of any other with the same words. */
+export const ruleFor = (businessId: Id, pattern: string, choice: Choice): Change =>
+  upsert('categoryRules', {
+    id: derivedId('categoryRules', businessId, fold(pattern)),
+    businessId,
+    pattern,
+    categoryKey: choice.categoryKey,
+    isBusiness: choice.isBusiness,
+  });

@@ -1,0 +1,31 @@
+import type { Transaction } from '../records/transaction';
+import type { CategoryKey } from '../tax/categories';
+
+/** What a suggestion is made from. */
+export type Describable = Pick<Transaction, 'merchant' | 'amountCents'> &
+  Partial<Pick<Transaction, 'descriptor' | 'categoryKey' | 'accountId'>>;
+
+export interface Choice {
+  categoryKey: CategoryKey;
+  isBusiness: boolean;
+}
+
+/** Why a category is suggested. The app puts it into words. */
+export type Reason =
+  | { kind: 'rule'; pattern: string }
+  | { kind: 'history'; merchant: string; count: number }
+  | { kind: 'merchant'; name: string }
+  | { kind: 'word'; word: string }
+  /** The sales behind it are in the books already. */
+  | { kind: 'payout'; processor: string }
+  /** The sales behind it are not, so it stands for them, less the processor's fee. */
+  | { kind: 'net-payout'; processor: string }
+  | { kind: 'card-payment' }
+  | { kind: 'transfer' }
+  | { kind: 'deposit' }
+  /** The entry came with this category, from its receipt or its bank. */
+  | { kind: 'prefilled' };
+
+export interface Suggestion extends Choice {
+  reason: Reason;
+}

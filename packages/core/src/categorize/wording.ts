@@ -1,0 +1,63 @@
+import { anyOf, fold, listed } from '../words';
+
+// Every function here takes folded text.
+
+const PAYMENT = anyOf(
+  'E?PAYMENTS?, E?PAY, PMT, PYMT, PYT, AUTOPAY, CRCARDPMT, PAIEMENT, TFR, TRANSFER, VIREMENT',
+);
+const THANKS = anyOf('THANK YOU, THANK, MERCI');
+const CARD =
+  anyOf(`CREDIT CA?RD, CRD, CRCARDPMT, CARD ENDING, CARDMEMBER, CARD SERVICES, AMEX, VISA,
+  AMERICAN EXPRESS, MASTERCARD, M C, DISCOVER, CAPITAL ONE, CHASE CARD, CITI, CITICARD, BARCLAYCARD,
+  APPLECARD, SYNCHRONY, MBNA, CARTE DE CREDIT`);
+const NOT_A_CARD_BILL =
+  anyOf(`VISA DEBIT, VISA DIRECT, DEBIT VISA, DEBIT CARD, DEBIT MASTERCARD, DBT,
+  CHECKCARD, PURCHASE, POS, ACHAT, FEE, FRAIS, INTEREST, LOAN, AUTO FINANCE, CARPAY`);
+
+export const isCardPayment = (text: string) =>
+  PAYMENT.test(text) && (THANKS.test(text) || CARD.test(text)) && !NOT_A_CARD_BILL.test(text);
+
+export const mentionsPayment = (text: string) => PAYMENT.test(text);
+
+const TRANSFER = anyOf('TRANSFER, TRANSFERT, XFER, TRNSFR, TFR, TF, VIREMENT');
+const OWN_ACCOUNT =
+  anyOf(`SAVINGS?, SAV, CHECKING, CHEQUING, CHK, CHQ, SHARE, MONEY MARKET, ACCOUNTS?,
+  ACCT, INTERNAL, (?:ONLINE|MOBILE) BANKING, INTERNET TRANSFER, TO BANK, TFR (?:TO|FR), EPARGNE, COMPTES?,
+  FOLIOS?, EOP`);
+const NOT_BETWEEN_OWN = anyOf('E TRANSFER, E TFR, INTERAC, ZELLE, WIRE, FEE, FRAIS');
+const BARE_TRANSFER =
+  /^(?:(?:ONLINE|FUNDS|BANK) )?(?:TRANSFER|VIREMENT)(?: TO| FROM| IN| OUT)?[ X\d]*$/;
+const PROCESSOR_MOVE = anyOf(
+  '(?:GENERAL|USER INITIATED) WITHDRAWAL, WITHDRAW(?:AL)? TO BANK, BANK DEPOSIT TO',
+);
+
+/** "Transfer from Elm Studio" is a customer paying, so an account must be named, or nobody. */
+export const isOwnTransfer = (text: string) =>
+  BARE_TRANSFER.test(text) ||
+  PROCESSOR_MOVE.test(text) ||
+  (TRANSFER.test(text) && OWN_ACCOUNT.test(text) && !NOT_BETWEEN_OWN.test(text));
+
+/** Enough to pair it with an opposite amount in another of the owner's accounts. */
+export const mayBeTransfer = (text: string) =>
+  TRANSFER.test(text) || PROCESSOR_MOVE.test(text) || isCardPayment(text) || /\bPAYOUT/.test(text);
+
+const REFUND = anyOf(
+  'REFUND, RETURN, REVERSAL, CREDIT VOUCHER, CHECKCARD, REMBOURSEMENT, RETOUR, ANNULATION',
+);
+export const isRefund = (text: string) => REFUND.test(text);
+
+const PLATFORM = anyOf(`UBER, LYFT, DOORDASH, GRUBHUB, INSTACART, SKIPTHEDISHES, SHIPT, AMAZON FLEX,
+  AIRBNB, VRBO, TURO, ETSY, EBAY, UPWORK, FIVERR, TASKRABBIT, THUMBTACK, ROVER, ADSENSE`);
+
+/** Platforms that owners both buy from and earn through. */
+export const isPlatform = (text: string) => PLATFORM.test(text);
+
+const EARNINGS = anyOf('INTEREST, INTERETS?, DIVIDEND, RISTOURNE');
+export const earningsWordIn = (text: string) => EARNINGS.exec(text)?.[0].toLowerCase();
+
+const PROCESSORS = listed(
+  'Stripe, Square, PayPal, Venmo, Cash App, Shopify, Clover, Moneris, Helcim, SumUp, Zettle',
+).map((name) => ({ name, pattern: anyOf(fold(name)) }));
+
+export const processorIn = (text: string) =>
+  PROCESSORS.find(({ pattern }) => pattern.test(text))?.name;

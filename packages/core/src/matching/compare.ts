@@ -1,0 +1,136 @@
+import { tradeIn } from '../categorize/knowledge';
+import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
+import { mayBeTransfer } from '../categorize/wording';
+import { DAY_MS } from '../day';
+import type { Transaction } from '../records/transaction';
+import { categoryKind } from '../tax/categories';
+import { fold, wordsOf } from '../words';
+import { isStatementLine, type Match } from './match';
+
+const POSTING_DAYS = 4;
+const TRANSFER_DAYS = 5;
+const EARLY_LINE_DAYS = 3;
+const LARGEST_TIP = 0.3;
+const WIDEST_EXCHANGE_RATE = 1.6;
+
+/** An entry, with what comparing needs worked out once, and only if it is asked for. */
+export class Candidate {
+  readonly day: number;
+  private cachedKey?: string;
+  private cachedWords?: string[];
+
+  constructor(readonly entry: Transaction) {
+    this.day = Date.parse(entry.date) / DAY_MS;
+  }
+
+  get key() {
+    return (this.cachedKey ??= merchantKey(this.entry.merchant ?? ''));
+  }
+
+  /** The words that tell this merchant from others of its trade. */
+  get ownWords() {
+    return (this.cachedWords ??= wordsOf(this.entry.merchant ?? '').filter(
+      (word) => word.length > 3 && !tradeIn([word]),
+    ));
+  }
+}
+
+export interface Pairing extends Omit<Match, 'id'> {
+  /** Lower is likelier. A day apart counts as one. */
+  doubt: number;
+}
+
+const daysApart = (a: Candidate, b: Candidate) => Math.abs(a.day - b.day);
+
+const namesResemble = (a: Candidate, b: Candidate) =>
+  isSameMerchantKey(a.key, b.key) || a.ownWords.some((word) => b.ownWords.includes(word));
+
+const NAMELESS = /^(?:CHECK|CHEQUE|(?:MOBILE|ATM)?DEPOSIT|DEPOT|ETRANSFER)?\d*$/;
+
+/** A bank may charge another amount than a receipt says: a tip was added, or it was converted. */
+function mayBeChargedAs(own: Transaction, line: Transaction) {
+  const ratio = line.amountCents / own.amountCents;
+  if (own.original) return ratio >= 1 / WIDEST_EXCHANGE_RATE && ratio <= WIDEST_EXCHANGE_RATE;
+  const takesTips = own.categoryKey === 'meals' || own.categoryKey === 'travel';
+  return own.receiptId !== null && takesTips && ratio > 1 && ratio <= 1 + LARGEST_TIP;
+}
+
+function asJoin(own: Candidate, line: Candidate): Pairing | null {
+  const isJoinedAlready = own.entry.descriptor !== null;
+  const hasTwoReceipts = own.entry.receiptId !== null && line.entry.receiptId !== null;
+  if (isJoinedAlready || hasTwoReceipts || own.day - line.day > EARLY_LINE_DAYS) return null;
+
+  const days = daysApart(own, line);
+  const join = (doubt: number): Pairing => ({
+    kind: 'join',
+    entries: [own.entry, line.entry],
+    doubt,
+  });
+  if (own.entry.amountCents !== line.entry.amountCents) {
+    const isLikely = days <= POSTING_DAYS && mayBeChargedAs(own.entry, line.entry);
+    return isLikely && namesResemble(own, line) ? join(20 + days) : null;
+  }
+  if (namesResemble(own, line)) return join(days);
+  // A shop's legal name on a statement may share nothing with the name over its door.
+  const isSameTrade = own.entry.categoryKey && own.entry.categoryKey === line.entry.categoryKey;
+  const mayBeSame = isSameTrade || NAMELESS.test(own.key) || NAMELESS.test(line.key);
+  return mayBeSame && days <= POSTING_DAYS ? join(10 + days) : null;
+}
+
+/** Equal lines within one file or one bank feed are real repeats, such as two tolls. */
+function areSameLine(a: Candidate, b: Candidate) {
+  const [first, second] = [a.entry, b.entry];
+  if (first.source === second.source && first.importId === second.importId) return false;
+  if (first.accountId !== second.accountId)
+    return a.day === b.day && isSameMerchantKey(a.key, b.key);
+  if (a.day === b.day) return true;
+  // Statements that word a line alike also date it alike.
+  return (
+    first.descriptor !== second.descriptor && daysApart(a, b) <= POSTING_DAYS && namesResemble(a, b)
+  );
+}
+
+const areEnteredTwice = (a: Candidate, b: Candidate) =>
+  a.day === b.day &&
+  (a.entry.tripId === b.entry.tripId || !a.entry.tripId || !b.entry.tripId) &&
+  (a.key && b.key ? namesResemble(a, b) : a.entry.categoryKey === b.entry.categoryKey);
+
+/** The owner's work outranks a receipt, which outranks a line that the bank keeps up to date. */
+const worth = ({ status, receiptId, source }: Transaction) =>
+  (status === 'confirmed' ? 4 : 0) + (receiptId ? 2 : 0) + (source === 'bank' ? 1 : 0);
+
+function asDuplicate(a: Candidate, b: Candidate): Pairing | null {
+  if (!(isStatementLine(a.entry) ? areSameLine(a, b) : areEnteredTwice(a, b))) return null;
+  const entries: Match['entries'] = [a.entry, b.entry];
+  entries.sort(
+    (x, y) => worth(y) - worth(x) || x.createdAt - y.createdAt || (x.id < y.id ? -1 : 1),
+  );
+  return { kind: 'duplicate', entries, doubt: daysApart(a, b) + (namesResemble(a, b) ? 8 : 15) };
+}
+
+const looksMoved = ({ categoryKey, descriptor, merchant }: Transaction) =>
+  categoryKey === 'transfer' || mayBeTransfer(fold(descriptor ?? merchant ?? ''));
+
+const looksSpent = ({ categoryKey }: Transaction) =>
+  categoryKey !== null && categoryKind(categoryKey) === 'expense';
+
+function asTransfer(out: Candidate, into: Candidate): Pairing | null {
+  const entries: Match['entries'] = [out.entry, into.entry];
+  const days = daysApart(out, into);
+  if (out.entry.accountId === into.entry.accountId || days > TRANSFER_DAYS) return null;
+  const doubtful = entries.filter((entry) => !looksMoved(entry));
+  if (doubtful.length === 2 || doubtful.some((entry) => looksSpent(entry) || !entry.accountId)) {
+    return null;
+  }
+  return { kind: 'transfer', entries, doubt: days + 15 * doubtful.length };
+}
+
+/** How two entries a few days apart may be one movement of money, if they may. */
+export function compare(a: Candidate, b: Candidate): Pairing | null {
+  const [first, second] = [a.entry.amountCents, b.entry.amountCents];
+  if (first + second === 0) return first < 0 ? asTransfer(a, b) : asTransfer(b, a);
+  if (isStatementLine(a.entry) !== isStatementLine(b.entry)) {
+    return isStatementLine(b.entry) ? asJoin(a, b) : asJoin(b, a);
+  }
+  return first === second ? asDuplicate(a, b) : null;
+}

@@ -1,0 +1,78 @@
+import { groupBy } from 'es-toolkit/array';
+import type { Id } from '../id';
+import type { Transaction } from '../records/transaction';
+import { Candidate, compare, type Pairing } from './compare';
+import { isStatementLine, type Match, matchId } from './match';
+
+/** Entries further apart than this are never matched. */
+export const MATCH_WINDOW_DAYS = 7;
+
+/** Keeps the work linear when hundreds of entries in a week share an amount. */
+const MAX_NEIGHBOURS = 40;
+const NAME_START_LENGTH = 4;
+
+/** `group` is in date order. */
+function pairingsWithin(group: Candidate[]): Pairing[] {
+  const pairings: Pairing[] = [];
+  group.forEach((earlier, index) => {
+    for (const later of group.slice(index + 1, index + 1 + MAX_NEIGHBOURS)) {
+      if (later.day - earlier.day > MATCH_WINDOW_DAYS) break;
+      const pairing = compare(earlier, later);
+      if (pairing) pairings.push(pairing);
+    }
+  });
+  return pairings;
+}
+
+/** Receipts and bank lines whose amounts differ can only be found by name. */
+function pairingsByName(candidates: Candidate[]): Pairing[] {
+  const isReceipt = ({ entry }: Candidate) =>
+    !isStatementLine(entry) && !entry.descriptor && (entry.receiptId ?? entry.original) !== null;
+  if (!candidates.some(isReceipt)) return [];
+  return Object.values(groupBy(candidates, ({ key }) => key.slice(0, NAME_START_LENGTH)))
+    .filter((group) => group.some(isReceipt))
+    .flatMap(pairingsWithin)
+    .filter(({ kind, entries: [a, b] }) => kind === 'join' && a.amountCents !== b.amountCents);
+}
+
+const isSettled = ({ kind, entries }: Pairing) =>
+  kind === 'transfer' &&
+  entries.every(({ status, categoryKey }) => status === 'confirmed' && categoryKey === 'transfer');
+
+/**
+ * Proposes duplicates, joins and transfers among one business's entries, likeliest first. An entry
+ * is in one match at most.
+ */
+export function findMatches(
+  entries: readonly Transaction[],
+  dismissedIds: ReadonlySet<Id>,
+): Match[] {
+  const candidates = entries
+    .filter((entry) => entry.deletedAt === null && entry.source !== 'payment' && entry.amountCents)
+    .map((entry) => new Candidate(entry))
+    .sort((a, b) => a.day - b.day);
+  const byAmount = groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents));
+  const pairings = Object.values(byAmount)
+    .flatMap(pairingsWithin)
+    .concat(pairingsByName(candidates))
+    .sort((a, b) => Number(isSettled(b)) - Number(isSettled(a)) || a.doubt - b.doubt);
+
+  const matches: Match[] = [];
+  const matched = new Set<Transaction>();
+  // A settled side can't be half of another transfer, though it may still have a copy.
+  const transferred = new Set<Transaction>();
+  for (const pairing of pairings) {
+    const { kind, entries: pair } = pairing;
+    if (pair.some((entry) => matched.has(entry))) continue;
+    if (kind === 'transfer' && pair.some((entry) => transferred.has(entry))) continue;
+    if (isSettled(pairing)) {
+      pair.forEach((entry) => transferred.add(entry));
+      continue;
+    }
+    const id = matchId(pair[0].id, pair[1].id);
+    if (dismissedIds.has(id)) continue;
+    pair.forEach((entry) => matched.add(entry));
+    matches.push({ id, kind, entries: pair });
+  }
+  return matches;
+}

@@ -1,0 +1,60 @@
+import { type Change, type Patch, remove, update, upsert } from '../records/changes';
+import { MAX_NOTE_LENGTH } from '../records/fields';
+import type { Transaction } from '../records/transaction';
+import type { Match } from './match';
+
+const DETAILS = [
+  'merchant',
+  'descriptor',
+  'categoryKey',
+  'original',
+  'accountId',
+  'vehicleId',
+  'tripId',
+  'receiptId',
+] as const;
+
+const hasTax = (entry: Transaction) => entry.gstCents + entry.qstCents + entry.otherTaxCents > 0;
+
+/** What only the dropped entry knows. Other fields stay out, so edits on another phone survive. */
+function inherited(kept: Transaction, dropped: Transaction): Patch<'transactions'> {
+  const { status, categoryKey, isBusiness, splits, note, gstCents, qstCents, otherTaxCents } =
+    dropped;
+  const missing = DETAILS.filter((field) => kept[field] === null && dropped[field] !== null);
+  const isOnlyDecision = kept.status === 'pending' && status === 'confirmed';
+  return {
+    ...Object.fromEntries(missing.map((field) => [field, dropped[field]])),
+    ...(isOnlyDecision && { status, categoryKey, isBusiness, splits }),
+    ...(hasTax(dropped) && !hasTax(kept) && { gstCents, qstCents, otherTaxCents }),
+    ...(note && note !== kept.note && { note: joinedNotes(kept.note, note) }),
+  };
+}
+
+const joinedNotes = (first: string | null, second: string) =>
+  (first ? `${first}\n${second}` : second).slice(0, MAX_NOTE_LENGTH);
+
+/**
+ * A dropped bank line stays in the books as a deleted record. That is what keeps its file or its
+ * bank from bringing it back.
+ */
+export function acceptMatch({ kind, entries }: Match): Change[] {
+  if (kind === 'transfer') {
+    return entries.map(({ id }) =>
+      update('transactions', id, { categoryKey: 'transfer', splits: null, status: 'confirmed' }),
+    );
+  }
+  const [kept, dropped] = entries;
+  // The owner's date stands, and the bank's amount. A descriptor marks the entry as joined.
+  const charged = { amountCents: dropped.amountCents, descriptor: dropped.descriptor ?? '' };
+  return [
+    update('transactions', kept.id, {
+      ...inherited(kept, dropped),
+      ...(kind === 'join' && charged),
+    }),
+    remove('transactions', dropped.id),
+  ];
+}
+
+export const dismissMatch = ({ id, entries: [{ businessId }] }: Match): Change[] => [
+  upsert('matchDismissals', { id, businessId }),
+];
