@@ -1,39 +1,16 @@
-import { groupBy } from 'es-toolkit/array';
-import { isSameMerchant } from '../categorize/merchant';
-import { addDays, type Day, isWithin } from '../day';
+import { memoize } from 'es-toolkit';
+import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
+import { type Day, DAY_MS, isWithin } from '../day';
+import { inSlices, partOf, unpaced } from '../pace';
 import type { Transaction } from '../records/transaction';
 
 export type Line = Pick<Transaction, 'date' | 'amountCents' | 'merchant' | 'descriptor'>;
 
 /** One source gives the day of a purchase, another the day it was posted. Nearest first. */
-const DAY_SHIFTS = [1, -1, 2, -2, 3, -3, 4, -4];
+const DAY_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
 
 /** Keeps the work linear when thousands of lines share a day and an amount. */
-const MAX_COMPARISONS = 100;
-
-interface Leftovers<Incoming> {
-  incoming: readonly Incoming[];
-  known: readonly Line[];
-}
-
-/** Cancels each incoming line against one known line at most, and returns what is left of both. */
-function cancel<Incoming extends Line>(
-  { incoming, known }: Leftovers<Incoming>,
-  keyOf: (line: Line, isKnown: boolean) => string,
-  isSame: (a: Line, b: Line) => boolean = () => true,
-): Leftovers<Incoming> {
-  if (incoming.length === 0 || known.length === 0) return { incoming, known };
-  const groups = groupBy(known, (line) => keyOf(line, true));
-  const unmatched = incoming.filter((line) => {
-    const group = groups[keyOf(line, false)] ?? [];
-    const twin = group.slice(-MAX_COMPARISONS).find((other) => isSame(line, other));
-    if (twin) group.splice(group.lastIndexOf(twin), 1);
-    return !twin;
-  });
-  return { incoming: unmatched, known: Object.values(groups).flat() };
-}
-
-const haveSameMerchant = (a: Line, b: Line) => isSameMerchant(a.merchant, b.merchant);
+const MAX_COMPARISONS = 200;
 
 /** The first and last day of some lines. */
 export function periodOf(lines: readonly { date: Day }[]) {
@@ -47,6 +24,12 @@ export function periodOf(lines: readonly { date: Day }[]) {
   return period;
 }
 
+const slotOf = ({ date, amountCents }: Line, shift = 0) =>
+  `${Date.parse(date) / DAY_MS + shift} ${amountCents}`;
+
+const areWordedAlike = (a: Line, b: Line) =>
+  (a.descriptor ?? a.merchant) === (b.descriptor ?? b.merchant);
+
 /**
  * The incoming lines of one account that the books don't hold yet. Repeats are counted: three equal
  * tolls against two known ones leave one. Whatever is less than sure is let in, for `findMatches` to
@@ -54,27 +37,49 @@ export function periodOf(lines: readonly { date: Day }[]) {
  *
  * @param known The account's imported and synced lines over the same days, deleted ones included.
  * Bank sync leaves out those that it can tell apart by the bank's own id.
+ * @param options.covered The days that the source reports in full, if they run beyond `incoming`.
  */
-export function newLines<Incoming extends Line>(
+export async function newLines<Incoming extends Line>(
   incoming: readonly Incoming[],
   known: readonly Line[],
-  covered = periodOf(incoming),
-): Incoming[] {
-  if (!covered) return [];
-  // Yesterday's toll, in last month's file, is not the one that opens this month's.
-  let left: Leftovers<Incoming> = {
-    incoming,
-    known: known.filter(({ date }) => isWithin(date, covered)),
-  };
-  left = cancel(
-    left,
-    (line) => `${line.date} ${line.amountCents} ${line.descriptor ?? line.merchant}`,
-  );
-  left = cancel(left, (line) => `${line.date} ${line.amountCents}`, haveSameMerchant);
-  for (const shift of DAY_SHIFTS) {
-    const keyOf = ({ date, amountCents }: Line, isKnown: boolean) =>
-      `${isKnown ? addDays(date, shift) : date} ${amountCents}`;
-    left = cancel(left, keyOf, haveSameMerchant);
+  { covered = periodOf(incoming), pace = unpaced } = {},
+): Promise<Incoming[]> {
+  const unclaimed = new Map<string, Line[]>();
+  await inSlices(known, partOf(pace, 0, 0), (slice) => {
+    // Yesterday's toll, in last month's file, is not the one that opens this month's.
+    for (const line of slice.filter(({ date }) => covered && isWithin(date, covered))) {
+      const alike = unclaimed.get(slotOf(line));
+      if (alike) alike.push(line);
+      else unclaimed.set(slotOf(line), [line]);
+    }
+  });
+
+  function claim(line: Line, shift: number, isSame: typeof areWordedAlike) {
+    const slot = slotOf(line, shift);
+    const alike = unclaimed.get(slot) ?? [];
+    const twin = alike.slice(0, MAX_COMPARISONS).findIndex((other) => isSame(line, other));
+    if (twin >= 0) alike.splice(twin, 1);
+    if (alike.length === 0) unclaimed.delete(slot);
+    return twin >= 0;
   }
-  return [...left.incoming];
+
+  const keyOf = memoize(merchantKey);
+  const haveOneMerchant = (a: Line, b: Line) =>
+    isSameMerchantKey(keyOf(a.merchant ?? ''), keyOf(b.merchant ?? ''));
+  const passes = [
+    { shift: 0, isSame: areWordedAlike },
+    ...DAY_SHIFTS.map((shift) => ({ shift, isSame: haveOneMerchant })),
+  ];
+
+  let left = [...incoming];
+  for (const [index, { shift, isSame }] of passes.entries()) {
+    if (unclaimed.size === 0) break;
+    const stillLeft: Incoming[] = [];
+    const step = partOf(pace, index / passes.length, (index + 1) / passes.length);
+    await inSlices(left, step, (slice) => {
+      stillLeft.push(...slice.filter((line) => !claim(line, shift, isSame)));
+    });
+    left = stillLeft;
+  }
+  return left;
 }

@@ -1,0 +1,127 @@
+import type { Id } from '@mileage/core/id';
+import {
+  type LineDraft,
+  lineDrafter,
+  type TripDraft,
+  tripDrafter,
+} from '@mileage/core/import/drafts';
+import { type KnownTrip, newTrips } from '@mileage/core/import/new-trips';
+import { inSlices, type Pace, partOf } from '@mileage/core/pace';
+import type { LogRow } from '@mileage/core/import/read-log';
+import type { StatementRow } from '@mileage/core/import/read-statement';
+import { type Line, newLines, periodOf } from '@mileage/core/matching/new-lines';
+import type { Account } from '@mileage/core/records/account';
+import type { Business } from '@mileage/core/records/business';
+import type { Vehicle } from '@mileage/core/records/vehicle';
+import type { Reader } from '../../db/store';
+
+type Table = 'transactions' | 'trips';
+
+/** The mark that `takeBack` leaves. */
+const IS_UNDONE = `(deletedAt is not null and importId is null and source != 'bank')`;
+
+/** A file's rows and where they go. An account or a vehicle that doesn't exist yet is created. */
+export type Delivery =
+  | { kind: 'transactions'; rows: StatementRow[]; account: Pick<Account, 'id' | 'name' | 'kind'> }
+  | {
+      kind: 'trips';
+      rows: LogRow[];
+      /** By the name that the log gives each. */
+      vehicles: ReadonlyMap<string | null, Pick<Vehicle, 'id' | 'name' | 'unit'>>;
+    };
+
+export interface NewRecords {
+  lines: LineDraft[];
+  trips: TripDraft[];
+  /** Those that an undone import left behind as deleted records. */
+  undoneIds: Set<Id>;
+}
+
+/** Drafts a file's records, and sorts out those whose ids the books already hold. */
+async function unseen<Row, Drafted>(
+  reader: Reader,
+  table: Table,
+  { rows, draft, idOf }: { rows: Row[]; draft: (row: Row) => Drafted[]; idOf: (drafted: Drafted) => Id },
+  pace: Pace,
+) {
+  const found = { drafts: [] as Drafted[], seenIds: new Set<Id>(), undoneIds: new Set<Id>() };
+  await inSlices(rows, pace, async (slice) => {
+    const drafts = slice.flatMap(draft);
+    const stored = await reader.sql<{ id: Id; isUndone: number }>(
+      [table],
+      `select id, ${IS_UNDONE} as isUndone from ${table} where id in (select value from json_each(?))`,
+      [JSON.stringify(drafts.map(idOf))],
+    );
+    for (const { id, isUndone } of stored) (isUndone ? found.undoneIds : found.seenIds).add(id);
+    found.drafts.push(...drafts.filter((drafted) => !found.seenIds.has(idOf(drafted))));
+  });
+  return found;
+}
+
+async function newOfStatement(
+  reader: Reader,
+  business: Business,
+  { rows, account }: Delivery & { kind: 'transactions' },
+  pace: Pace,
+): Promise<NewRecords> {
+  const draft = lineDrafter(business.id, account.id);
+  const { drafts, seenIds, undoneIds } = await unseen(
+    reader,
+    'transactions',
+    { rows, draft, idOf: ({ id }) => id },
+    partOf(pace, 0, 0.8),
+  );
+  const period = periodOf(rows);
+  if (!period || drafts.length === 0) return { lines: [], trips: [], undoneIds };
+  const known = await reader.sql<Line & { id: Id }>(
+    ['transactions'],
+    `select id, date, amountCents, merchant, descriptor from transactions
+     where accountId = ? and date between ? and ? and source in ('import', 'bank') and not ${IS_UNDONE}`,
+    [account.id, period.from, period.to],
+  );
+  const unclaimed = known.filter(({ id }) => !seenIds.has(id));
+  const lines = await newLines(drafts, unclaimed, { covered: period, pace: partOf(pace, 0.8, 1) });
+  return { lines, trips: [], undoneIds };
+}
+
+async function newOfLog(
+  reader: Reader,
+  business: Business,
+  { rows, vehicles }: Delivery & { kind: 'trips' },
+  pace: Pace,
+): Promise<NewRecords> {
+  const draftTrip = tripDrafter(business.id, business.timeZone);
+  const draft = (row: LogRow) => [draftTrip(row, vehicles.get(row.vehicleName)?.id ?? null)];
+  const { drafts, seenIds, undoneIds } = await unseen(
+    reader,
+    'trips',
+    { rows, draft, idOf: ({ trip }) => trip.id },
+    pace,
+  );
+  const period = periodOf(rows);
+  if (!period || drafts.length === 0) return { lines: [], trips: [], undoneIds };
+  const known = await reader.sql<KnownTrip & { id: Id }>(
+    ['trips'],
+    `select id, day, startAt, endAt, meters from trips
+     where businessId = ? and deletedAt is null and day between ? and ?`,
+    [business.id, period.from, period.to],
+  );
+  const logged = newTrips(drafts, known.filter(({ id }) => !seenIds.has(id)));
+  const costs = await unseen(
+    reader,
+    'transactions',
+    { rows: logged, draft: (trip) => trip.costs, idOf: ({ id }) => id },
+    partOf(pace, 1, 1),
+  );
+  return {
+    trips: logged.map(({ trip }) => trip),
+    lines: costs.drafts,
+    undoneIds: new Set([...undoneIds, ...costs.undoneIds]),
+  };
+}
+
+/** What a file would add to the books. */
+export const findNew = (reader: Reader, business: Business, delivery: Delivery, pace: Pace) =>
+  delivery.kind === 'trips'
+    ? newOfLog(reader, business, delivery, pace)
+    : newOfStatement(reader, business, delivery, pace);

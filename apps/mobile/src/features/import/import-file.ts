@@ -1,0 +1,96 @@
+import type { Instant } from '@mileage/core/day';
+import { derivedId, type Id } from '@mileage/core/id';
+import { takeBack, withSuggestion } from '@mileage/core/import/drafts';
+import { inSlices, type Pace, partOf, unpaced } from '@mileage/core/pace';
+import type { Business } from '@mileage/core/records/business';
+import { type Change, create, remove, upsert } from '@mileage/core/records/changes';
+import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
+import type { FileImport } from '@mileage/core/records/file-import';
+import type { Undo, Writer } from '../../db/store';
+import { type Delivery, findNew } from './find-new';
+import { loadSuggester } from './load-suggester';
+
+export interface ImportResult {
+  /** Null when the file held nothing new. */
+  importId: Id | null;
+  transactionCount: number;
+  tripCount: number;
+}
+
+/** How much of an import's time goes to finding what is new. */
+const FINDING_SHARE = 0.3;
+
+const destinationsOf = (businessId: Id, delivery: Delivery): Change[] =>
+  delivery.kind === 'trips'
+    ? [...delivery.vehicles.values()].map(({ id, name, unit }) =>
+        upsert('vehicles', { id, businessId, name, unit }),
+      )
+    : [delivery.account].map(({ id, name, kind }) => upsert('accounts', { id, businessId, name, kind }));
+
+/**
+ * Adds what is new in a file. It is saved a slice at a time, so that the rest of the app keeps
+ * working. An import that was cut short can be undone, or finished by importing the file again.
+ */
+export async function importFile(
+  store: Writer,
+  business: Business,
+  fileName: string,
+  delivery: Delivery,
+  pace: Pace = unpaced,
+): Promise<ImportResult> {
+  const { lines, trips, undoneIds } = await findNew(store, business, delivery, partOf(pace, 0, FINDING_SHARE));
+  const records = [...trips, ...lines];
+  const counts = { transactionCount: lines.length, tripCount: trips.length };
+  if (!records[0]) return { importId: null, ...counts };
+
+  const importId = derivedId('imports', records[0].id, records.length);
+  const fileImport = {
+    id: importId,
+    businessId: business.id,
+    fileName: fileName.slice(0, MAX_NAME_LENGTH),
+    kind: delivery.kind,
+    accountId: delivery.kind === 'transactions' ? delivery.account.id : null,
+  };
+  await store.write(destinationsOf(business.id, delivery));
+  const suggest = await loadSuggester(store, business.id);
+
+  let saved = 0;
+  await inSlices(records, partOf(pace, FINDING_SHARE, 1), (slice) => {
+    const changes = slice.map((record) => {
+      const save = undoneIds.has(record.id) ? upsert : create;
+      return 'meters' in record
+        ? save('trips', { ...record, importId })
+        : save('transactions', { ...withSuggestion(record, suggest), importId });
+    });
+    saved += slice.length;
+    const rowCount = Math.min(saved, trips.length || lines.length);
+    return store.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
+  });
+  return { importId, ...counts };
+}
+
+/** Takes back everything that an import added. The result puts it all back again. */
+export async function undoImport(
+  store: Writer,
+  { id, businessId }: Pick<FileImport, 'id' | 'businessId'>,
+  now: Instant,
+  pace: Pace = unpaced,
+): Promise<Undo> {
+  // A log's toll that has been joined with a bank line now stands for that line too, so it stays.
+  const records = await store.sql<{ name: 'trips' | 'transactions'; id: Id }>(
+    ['trips', 'transactions'],
+    `select 'trips' as name, id from trips where businessId = ? and deletedAt is null and importId = ?
+     union all
+     select 'transactions', id from transactions where businessId = ? and deletedAt is null
+       and importId = ? and (source = 'import' or descriptor is null)`,
+    [businessId, id, businessId, id],
+  );
+  const undos: Undo[] = [];
+  await inSlices(records, pace, async (slice) => {
+    undos.push(await store.write(slice.map((record) => takeBack(record.name, record.id, now))));
+  });
+  undos.unshift(await store.write([remove('imports', id)]));
+  return async () => {
+    for (const undo of undos) await undo();
+  };
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { addDays, Day } from '../day';
+import { fold, listed } from '../words';
+
+export const DATE_ORDERS = ['mdy', 'dmy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** How each month begins in English, French and Spanish. */
+const MONTHS = listed(`JAN|ENE, FEB|FEV, MAR, APR|AVR|ABR, MAY|MAI, JUN|JUIN, JUL|JUIL, AUG|AOU|AGO,
+  SEP, OCT, NOV, DEC|DIC`).map((starts) => new RegExp(`^(?:${starts})`));
+
+const LONGEST_DATE = 60;
+const TIME = /(?:^|[\sT,])(\d\d?)(?::|\s?h\s?)(\d\d)(?::\d\d(?:\.\d+)?)?\s?(?:([AP])\.?\s?M)?/i;
+const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:T?\d{4,6}(?:\.\d+)?)?\s?(?:\[.*|Z)?$/;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d?)$/u;
+const MONTH_FIRST = /^(?:[A-Z]+ )?([A-Z]{3,10}) (\d\d?)(?:ST|ND|RD|TH)? (\d{4}|\d\d)(?: AT)?$/;
+const DAY_FIRST =
+  /^(?:[A-Z]+ )?(\d\d?|\d{4})(?:ER|ST|ND|RD|TH)? ?(?:DE )?([A-Z]{3,10}) ?(?:DE )?(\d{4}|\d\d)(?: AT?)?$/;
+
+function dayFrom(year: string, month: string | number, day: string): Day | null {
+  const fullYear = year.length === 2 ? `20${year}` : year;
+  if (!/^(?:19[7-9]|20\d)\d$/.test(fullYear)) return null;
+  const text = `${fullYear}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return z.regexes.date.test(text) ? (text as Day) : null;
+}
+
+function namedMonthDay(text: string): Day | null {
+  const monthOf = (name: string) => MONTHS.findIndex((month) => month.test(name)) + 1;
+  const [, month, day = '', year = ''] = MONTH_FIRST.exec(text) ?? [];
+  if (month) return dayFrom(year, monthOf(month), day);
+  const [, first = '', name, last = ''] = DAY_FIRST.exec(text) ?? [];
+  if (!name) return null;
+  return first.length === 4 ? dayFrom(first, monthOf(name), last) : dayFrom(last, monthOf(name), first);
+}
+
+/** The day as it is written. A time and a zone after it never move it. */
+export function readDay(cell: string, order: DateOrder): Day | null {
+  if (cell.length > LONGEST_DATE) return null;
+  const timeAt = cell.search(TIME);
+  const text = timeAt < 0 ? cell : cell.slice(0, timeAt).replace(/[\s,-]+$/, '');
+  const [, a, b = '', c = ''] = NUMERIC.exec(text) ?? COMPACT.exec(text) ?? [];
+  if (!a) return /\d/.test(text) ? namedMonthDay(fold(text)) : null;
+  if (a.length === 4 || order === 'ymd') return dayFrom(a, b, c);
+  return order === 'mdy' ? dayFrom(c, a, b) : dayFrom(c, b, a);
+}
+
+export const isDate = (cell: string) => DATE_ORDERS.some((order) => readDay(cell, order));
+
+const SPREADSHEET_EPOCH = Day.parse('1899-12-30');
+
+/** A spreadsheet's count of days. It could be any number, so only a date column is read this way. */
+export const readSerialDay = (cell: string) =>
+  /^[345]\d{4}(?:[.,]\d+)?$/.test(cell) ? addDays(SPREADSHEET_EPOCH, parseInt(cell, 10)) : null;
+
+/** Minutes after midnight, from a time that stands alone or after a date. */
+export function readMinute(cell: string): number | null {
+  const [, hours, minutes, half] = TIME.exec(cell) ?? [];
+  if (!hours || Number(hours) > 23 || Number(minutes) > 59) return null;
+  const hour = half ? (Number(hours) % 12) + (half.toUpperCase() === 'P' ? 12 : 0) : Number(hours);
+  return hour * 60 + Number(minutes);
+}

@@ -1,0 +1,36 @@
+import { categoryOfMerchant } from '../categorize/built-in';
+import { isPlatform, processorIn } from '../categorize/wording';
+import { categoryKind } from '../tax/categories';
+import { anyOf, fold } from '../words';
+import type { Direction } from './number-cell';
+
+const TYPE_IN = anyOf(`CREDIT(?! CARD), CRDT, CR, ^C$, DEPOSIT, DEP, DIRECTDEP, DEPOT, REFUND, RETURN,
+  INCOME, ^IN$, MONEY IN, RECEIVED, REVENU, REMBOURSEMENT, ABONO`);
+const TYPE_OUT = anyOf(`DEBIT, DBIT, DR, DB, ^D$, WITHDRAWAL, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
+  FRAIS, CHECK, CHEQUE, POS, ATM, EXPENSE, ^OUT$, MONEY OUT, SENT, DEPENSE, CARGO`);
+
+/** What a cell such as `Debit` or `CR` says. */
+export function directionOfType(cell: string): Direction | null {
+  const type = fold(cell);
+  if (TYPE_IN.test(type)) return 1;
+  return TYPE_OUT.test(type) ? -1 : null;
+}
+
+/** A payment leaves a bank account, and arrives on a card. */
+export const isPaymentType = (cell: string) => /\b(?:PAYMENT|PAIEMENT)\b/.test(fold(cell));
+
+export const CARD_BILL_RECEIVED = anyOf('THANK YOU, MERCI, ^PAYMENT RECEIVED$, ^PAIEMENT RECU$');
+const WORDED_IN = anyOf(`DEPOSIT, DEPOT, REFUND, REMBOURSEMENT, PAYOUT, ACH CREDIT, RECEIVED, RECU,
+  (?:PAYMENT|TRANSFER) FROM, CASH ?BACK, STATEMENT CREDIT, (?:INTEREST|DIVIDEND) EARNED`);
+const WORDED_OUT = anyOf(`PURCHASE, ACHAT, WITHDRAWAL, RETRAIT, CHECKCARD, POS, DEBIT, FEE, FRAIS,
+  BILL PAYMENT, PAIEMENT FACTURE, (?:PAYMENT|TRANSFER) TO`);
+
+/** Which way a line's wording points, and how surely: up to 2 for money in, down to -2 for out. */
+export function leaningOf(description: string): number {
+  const text = fold(description);
+  if (CARD_BILL_RECEIVED.test(text) || WORDED_IN.test(text)) return 2;
+  if (WORDED_OUT.test(text)) return -2;
+  if (isPlatform(text) || processorIn(text)) return 0;
+  const category = categoryOfMerchant(description);
+  return category && categoryKind(category) === 'expense' ? -1 : 0;
+}

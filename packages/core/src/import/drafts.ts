@@ -1,0 +1,133 @@
+import { memoize } from 'es-toolkit';
+import { cleanMerchant } from '../categorize/merchant';
+import type { Suggester } from '../categorize/suggest';
+import { type Day, type Instant, instantAt, MINUTE_MS } from '../day';
+import { derivedId, type Id } from '../id';
+import { negate } from '../money';
+import { type Change, type Draft, update } from '../records/changes';
+import type { Transaction } from '../records/transaction';
+import { fold } from '../words';
+import type { LogRow } from './read-log';
+import type { StatementRow } from './read-statement';
+
+export type LineDraft = Pick<
+  Transaction,
+  'id' | 'businessId' | 'date' | 'amountCents' | 'merchant' | 'descriptor' | 'status' | 'source'
+> &
+  Partial<Transaction>;
+
+export type TripDraft = Draft<'trips'> & { id: Id; day: Day };
+
+/**
+ * Ids come from a row's content and its count among equal rows. So the same file on two phones gives
+ * one set of records, and two equal tolls stay two.
+ */
+function idMaker(...scope: string[]) {
+  const counts = new Map<string, number>();
+  return (content: string) => {
+    const count = (counts.get(content) ?? 0) + 1;
+    counts.set(content, count);
+    return derivedId(...scope, content, count);
+  };
+}
+
+/** Turns the rows of one statement, taken in order, into pending entries. */
+export function lineDrafter(businessId: Id, accountId: Id) {
+  const idOf = idMaker('transactions', businessId, accountId);
+  const wordingOf = memoize((text: string) => ({ merchant: cleanMerchant(text), folded: fold(text) }));
+  return ({ date, amountCents, description, feeCents, original }: StatementRow): LineDraft[] => {
+    const { merchant, folded } = wordingOf(description);
+    const line: LineDraft = {
+      id: idOf(`${date} ${original ? original.amountCents * Math.sign(amountCents) : amountCents} ${folded}`),
+      businessId,
+      accountId,
+      date,
+      amountCents,
+      merchant,
+      descriptor: description || null,
+      original,
+      status: 'pending',
+      source: 'import',
+    };
+    if (feeCents === 0) return [line];
+    const fee: LineDraft = {
+      ...line,
+      id: derivedId(line.id, 'fee'),
+      amountCents: feeCents,
+      original: null,
+      merchant: null,
+      categoryKey: 'processing-fees',
+    };
+    return amountCents === 0 ? [fee] : [line, fee];
+  };
+}
+
+export function withSuggestion(line: LineDraft, suggest: Suggester): LineDraft {
+  const suggestion = line.categoryKey ? null : suggest(line);
+  if (!suggestion) return line;
+  return { ...line, categoryKey: suggestion.categoryKey, isBusiness: suggestion.isBusiness };
+}
+
+const NOON = 12 * 60;
+const DAY_MINUTES = 24 * 60;
+
+export interface LoggedTrip {
+  trip: TripDraft;
+  /** Its parking and tolls. */
+  costs: LineDraft[];
+}
+
+/** Turns the rows of one mileage log, taken in order, into trips. */
+export function tripDrafter(businessId: Id, timeZone: string) {
+  const idOf = idMaker('trips', businessId);
+  return (row: LogRow, vehicleId: Id | null): LoggedTrip => {
+    const { date, meters, startMinute, endMinute, startLabel, endLabel } = row;
+    // Places can be renamed between two exports of a log, so times identify a trip where it has them.
+    const mark = startMinute ?? fold(`${startLabel ?? ''} ${endLabel ?? ''}`);
+    const id = idOf(`${date} ${Math.round(meters)} ${mark}`);
+    const startAt = instantAt(date, startMinute ?? NOON, timeZone);
+    const isTimed = startMinute !== null && endMinute !== null;
+    const minutes = isTimed ? (endMinute - startMinute + DAY_MINUTES) % DAY_MINUTES : 0;
+    const costs = (['parkingCents', 'tollsCents'] as const)
+      .filter((cost) => row[cost] > 0)
+      .map((cost): LineDraft => ({
+        id: derivedId(id, cost),
+        businessId,
+        date,
+        amountCents: negate(row[cost]),
+        categoryKey: 'parking-tolls',
+        isBusiness: row.class !== 'personal',
+        merchant: null,
+        descriptor: null,
+        tripId: id,
+        vehicleId,
+        status: 'pending',
+        // The owner typed it into the other app, and the bank's line for it is yet to be joined.
+        source: 'manual',
+      }));
+    const trip: TripDraft = {
+      id,
+      businessId,
+      vehicleId,
+      day: date,
+      startAt,
+      endAt: startAt + minutes * MINUTE_MS,
+      timeZone,
+      startLabel,
+      endLabel,
+      meters,
+      class: row.class,
+      isCommute: row.isCommute,
+      purpose: row.purpose,
+      source: 'import',
+    };
+    return { trip, costs };
+  };
+}
+
+/**
+ * A record that the owner deletes keeps its `importId`, and stays deleted when its file comes again.
+ * One taken back with its import loses it, and can come again.
+ */
+export const takeBack = (table: 'transactions' | 'trips', id: Id, now: Instant): Change =>
+  update(table, id, { importId: null, deletedAt: now });

@@ -1,0 +1,88 @@
+import { maxBy, without } from 'es-toolkit';
+import { type DecimalMark, readAmount } from './number-cell';
+import { type Column, holding, named, shareOf } from './profile';
+
+/** Either one signed column, or one for each direction. */
+export type AmountColumns = Partial<
+  Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance' | 'fee', Column>
+>;
+
+export const centsIn = (column: Column | undefined, mark: DecimalMark) =>
+  column?.cells.map((cell) => readAmount(cell, mark)?.cents ?? null) ?? [];
+
+/** Each sampled row's amount, signed as the columns have it. */
+export function writtenAmounts({ amount, moneyOut, moneyIn }: AmountColumns, mark: DecimalMark) {
+  if (amount) return centsIn(amount, mark).map((value) => value ?? 0);
+  const [spent, received] = [centsIn(moneyOut, mark), centsIn(moneyIn, mark)];
+  return (moneyOut ? spent : received).map(
+    (_, row) => Math.abs(received[row] ?? 0) - Math.abs(spent[row] ?? 0),
+  );
+}
+
+/** The share of rows whose amount is the step in a running balance, read down or up the file. */
+export function balanceFit(amounts: number[], balances: (number | null)[], isSigned = true) {
+  const steps = balances.flatMap((balance, row) => {
+    const before = balances[row - 1];
+    return balance === null || before == null ? [] : [{ row, step: balance - before }];
+  });
+  const fits = (amount = 0, step: number) =>
+    step !== 0 && (amount === step || (!isSigned && amount === -step));
+  return Math.max(
+    shareOf(steps, ({ row, step }) => fits(amounts[row], step)),
+    shareOf(steps, ({ row, step }) => fits(amounts[row - 1], -step)),
+  );
+}
+
+export const GOOD_FIT = 0.7;
+
+function byHeaders(columns: Column[], currency: string): AmountColumns | null {
+  const numeric = holding(columns, 'numbers', 'nothing');
+  const balance = named('balance', holding(columns, 'numbers'));
+  const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
+  // "Payments" is whichever direction the other column is not.
+  const payments = without(numeric, out, into).find((c) => /^(?:PAYMENT|PAIEMENT)S?\b/.test(c?.header ?? ''));
+  const [moneyOut, moneyIn] = [out ?? (into && payments), into ?? (out && payments)];
+  const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');
+  if (moneyOut && moneyIn && isPairFilled) return { moneyOut, moneyIn, balance };
+
+  const filled = holding(columns, 'numbers');
+  const atHome = filled.filter(({ header }) => header.includes(currency));
+  const amount = named('amount', atHome) ?? named('amount', filled);
+  if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
+  // Only beside a net amount is it certain that the fee is not within the amount already.
+  const hasNet = filled.some((column) => column !== amount && /\bNET\b/.test(column.header));
+  return { amount, balance, fee: hasNet ? named('fee', filled) : undefined };
+}
+
+const isReference = ({ filled }: Column) => shareOf(filled, (cell) => /^(?:0\d+|\d{8,})$/.test(cell)) > 0.5;
+const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
+const MAX_MONEY_COLUMNS = 8;
+
+function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
+  const numeric = holding(columns, 'numbers').filter((column) => !isReference(column));
+  const all = numeric.slice(0, MAX_MONEY_COLUMNS).map((column) => ({ column, values: centsIn(column, mark) }));
+  const pairs: AmountColumns[] = all.flatMap((left, at) =>
+    all
+      .slice(at + 1)
+      .filter((right) => shareOf([...left.values.entries()], ([row, value]) => !value !== !right.values[row]) > 0.75)
+      .filter((right) => left.values.every((value, row) => !value || !right.values[row]))
+      .map((right) => ({ moneyOut: left.column, moneyIn: right.column })),
+  );
+  const singles = [...numeric.filter(isWrittenAsMoney), ...numeric].map((amount) => ({ amount }));
+  const layouts: AmountColumns[] = [...pairs, ...singles.slice(0, MAX_MONEY_COLUMNS)];
+
+  const balanced = layouts.flatMap((layout) => {
+    const amounts = writtenAmounts(layout, mark);
+    return all
+      .filter(({ column }) => !Object.values(layout).includes(column))
+      .map(({ column, values }) => ({
+        layout: { ...layout, balance: column },
+        fit: balanceFit(amounts, values, false),
+      }));
+  });
+  const best = maxBy(balanced, ({ fit }) => fit);
+  return best && best.fit >= GOOD_FIT ? best.layout : (layouts[0] ?? {});
+}
+
+export const guessAmounts = (columns: Column[], mark: DecimalMark, currency: string) =>
+  byHeaders(columns, currency) ?? byContent(columns, mark);

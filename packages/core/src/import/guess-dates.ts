@@ -1,0 +1,75 @@
+import { minBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { type Day, daysBetween } from '../day';
+import { DATE_ORDERS, type DateOrder, readDay, readSerialDay } from './date-cell';
+import type { Question, Setting } from './mapping';
+import { type Column, holding, named, shareOf } from './profile';
+
+/** Of two unnamed date columns, the earlier is the day of the purchase, not of its posting. */
+export function dateColumnOf(columns: Column[]): Column | undefined {
+  const dated = holding(columns, 'dates');
+  const fullest = Math.max(...dated.map(({ filled }) => filled.length));
+  const full = dated.filter(({ filled }) => filled.length >= fullest * 0.8);
+  const serial = holding(columns, 'numbers').filter(({ filled }) => shareOf(filled, readSerialDay) > 0.5);
+  const lateness = (column: Column) =>
+    shareOf([...column.cells.entries()], ([row, cell]) =>
+      full.some(({ cells }) => (readDay(cells[row] ?? '', 'mdy') ?? '9') < (readDay(cell, 'mdy') ?? '')),
+    );
+  return named('date', full) ?? minBy(full, lateness) ?? named('date', serial);
+}
+
+/** Files are sorted one way or the other, so a wrong reading shows as steps against the flow. */
+function disorderOf(days: Day[]) {
+  const steps = days.slice(1).map((day, index) => Math.sign(daysBetween(days[index] ?? day, day)));
+  return Math.min(...[1, -1].map((way) => steps.filter((step) => step === way).length));
+}
+
+function spanOf(days: Day[]) {
+  const sorted = [...days].sort();
+  const [first, last] = [sorted[0], sorted.at(-1)];
+  return first && last ? daysBetween(first, last) : 0;
+}
+
+/** Asks whenever two orders read every date, and read them differently. */
+export function guessDateOrder(
+  column: Column | undefined,
+  columns: Column[],
+  { country, today }: Setting,
+): { dateOrder: DateOrder; questions: Question[] } {
+  const cells = uniq(column?.filled ?? []);
+  const allCells = uniq(holding(columns, 'dates').flatMap(({ filled }) => filled));
+  const readings = DATE_ORDERS.map((order) => ({
+    order,
+    readable: allCells.filter((cell) => readDay(cell, order)).length,
+    days: cells.flatMap((cell) => readDay(cell, order) ?? []),
+  }));
+  const mostReadable = Math.max(...readings.map(({ readable }) => readable));
+  const complete = readings.filter(({ readable }) => readable === mostReadable);
+  const likeliestFirst = sortBy(
+    uniqBy(complete, ({ days }) => days.join()),
+    [
+      ({ days }) => days.some((day) => daysBetween(today, day) > 31),
+      ({ days }) => disorderOf(days) > 0,
+      // Canadian banks use every order, so there the shortest period decides.
+      ({ order }) => country === 'US' && order !== 'mdy',
+      ({ days }) => spanOf(days),
+    ],
+  );
+
+  const orders = likeliestFirst.map(({ order }) => order);
+  const choicesFor = (cell: string) =>
+    orders.flatMap((order) => {
+      const day = readDay(cell, order);
+      return day ? [{ order, day }] : [];
+    });
+  const [example] = sortBy(
+    cells.map((cell) => ({ cell, ways: uniqBy(choicesFor(cell), ({ day }) => day).length })),
+    [({ ways }) => -ways],
+  );
+  return {
+    dateOrder: orders[0] ?? 'mdy',
+    questions:
+      example && example.ways > 1
+        ? [{ topic: 'date-order', example: example.cell, choices: choicesFor(example.cell) }]
+        : [],
+  };
+}

@@ -1,0 +1,81 @@
+import { maxBy } from 'es-toolkit';
+import type { DistanceUnit } from '../distance';
+import type { TripClass } from '../records/trip';
+import { anyOf, fold } from '../words';
+import { readMinute } from './date-cell';
+import type { Question } from './mapping';
+import { type Column, holding, named, shareOf } from './profile';
+import type { Sheet } from './sheet';
+
+const CLASS_WORDS: [TripClass, RegExp][] = [
+  ['business', /^(?:BUSINESS|WORK|AFFAIRES?|TRAVAIL|PROFESSIONNEL|NEGOCIOS?|TRABAJO|B|YES|Y|OUI|TRUE)$/],
+  ['personal', /^(?:PERSON\w+|PRIV\w+|COMMUT\w+|MEDICAL|CHARITY|MOVING)(?: OTHER)?$|^(?:P|NO|N|NON|FALSE)$/],
+  ['unclassified', /^(?:UNCLASSIFIED|UNCATEGORIZED|UNREVIEWED|NON CLASSE)$/],
+];
+
+export function tripClassOf(cell: string): TripClass | null {
+  const word = fold(cell);
+  return CLASS_WORDS.find(([, pattern]) => pattern.test(word))?.[0] ?? null;
+}
+
+function classColumnOf(text: Column[]) {
+  // A yes or a no tells the class only under a header that asks about business.
+  const candidates = text.filter(
+    ({ header, filled }) =>
+      /BUSINESS|AFFAIRES/.test(header) || !/^(?:YES|NON?|Y|N|OUI|TRUE|FALSE)$/i.test(filled[0] ?? ''),
+  );
+  const best = maxBy(candidates, ({ filled }) => filled.filter(tripClassOf).length);
+  return best && shareOf(best.filled, tripClassOf) >= 0.6 ? best : undefined;
+}
+
+const KILOMETRES = anyOf('\\d*KMS?, KILOMET\\w+');
+const MILES = anyOf('\\d*MI, MILES?, MILLES, MILLAS');
+
+/** The first of these texts that names just one unit decides. */
+function unitIn(texts: string[]): DistanceUnit | undefined {
+  const telling = texts.map(fold).find((text) => KILOMETRES.test(text) !== MILES.test(text));
+  return telling === undefined ? undefined : KILOMETRES.test(telling) ? 'km' : 'mi';
+}
+
+/** The columns and unit of a mileage log, or null if no column holds distances. */
+export function guessLog(sheet: Sheet, columns: Column[]) {
+  const numbers = holding(columns, 'numbers');
+  const distances = {
+    distance: named('distance', numbers),
+    personalDistance: named('personalDistance', numbers),
+    startOdometer: named('startOdometer', numbers),
+    endOdometer: named('endOdometer', numbers),
+  };
+  if (!distances.distance && !(distances.startOdometer && distances.endOdometer)) return null;
+
+  const tripClass = classColumnOf(holding(columns, 'text'));
+  const text = holding(columns, 'text').filter((column) => column !== tripClass);
+  const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>
+    filled.some((cell) => readMinute(cell) !== null),
+  );
+  const unit = unitIn([
+    distances.distance?.filled[0] ?? '',
+    text.find(({ header }) => /\bUNITE?S?\b/.test(header))?.filled[0] ?? '',
+    ...Object.values(distances).map((column) => column?.header ?? ''),
+    sheet.headers.join(' '),
+    sheet.preamble.flatMap(({ cells }) => cells).join(' '),
+  ]);
+  const questions: Question[] = unit ? [] : [{ topic: 'unit' }];
+  return {
+    columns: {
+      ...distances,
+      class: tripClass,
+      from: named('from', text),
+      to: named('to', text),
+      purpose: named('purpose', text),
+      detail: named('detail', text),
+      vehicle: named('vehicle', text),
+      startTime: named('startTime', timed),
+      endTime: named('endTime', timed),
+      parking: named('parking', numbers),
+      tolls: named('tolls', numbers.filter((column) => column !== named('parking', numbers))),
+    },
+    settings: unit && { unit },
+    questions,
+  };
+}

@@ -1,0 +1,55 @@
+import { mapValues } from 'es-toolkit';
+import { COUNTRIES } from '../country';
+import { dateColumnOf, guessDateOrder } from './guess-dates';
+import { guessLog } from './guess-log';
+import { guessStatement } from './guess-statement';
+import type { Mapping, Question, Role, Setting } from './mapping';
+import { type DecimalMark, decimalMarkOf } from './number-cell';
+import { type Column, holding, profileOf } from './profile';
+import type { Sheet } from './sheet';
+
+export interface Guess {
+  mapping: Mapping;
+  questions: Question[];
+}
+
+const AMBIGUOUS_NUMBER = /^\D*\d{1,3}[.,]\d{3}\D*$/;
+
+/** Works out how to read a sheet from what it holds. No bank or app is known by name. */
+export function guessMapping(sheet: Sheet, setting: Setting): Guess {
+  const { currency, unit } = COUNTRIES[setting.country];
+  const profile = profileOf(sheet);
+  const date = dateColumnOf(profile);
+  const dates = guessDateOrder(date, profile, setting);
+  const others = profile.filter((column) => column !== date);
+
+  const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
+  const log = guessLog(sheet, others);
+  const guess = log ?? guessStatement(sheet, others, shownMark ?? '.', currency);
+  const columns: Partial<Record<Role, Column>> = { date, ...guess.columns };
+
+  const figures = [columns.amount, columns.moneyOut, columns.moneyIn, columns.distance];
+  const example = shownMark
+    ? undefined
+    : figures.flatMap((column) => column?.filled ?? []).find((cell) => AMBIGUOUS_NUMBER.test(cell));
+  // Three digits after the only mark are likelier thousands of dollars, or thousandths of a mile.
+  const likelyMark: DecimalMark = example?.includes(log ? ',' : '.') ? ',' : '.';
+  const markQuestions: Question[] = example ? [{ topic: 'decimal-mark', example }] : [];
+
+  return {
+    mapping: {
+      kind: log ? 'trips' : 'transactions',
+      columns: mapValues(columns, (column) => column?.index),
+      dateOrder: dates.dateOrder,
+      decimalMark: shownMark ?? likelyMark,
+      isSignReversed: false,
+      signsFollowBalance: false,
+      isCard: false,
+      unit,
+      onlyAccount: null,
+      rates: {},
+      ...guess.settings,
+    },
+    questions: [...dates.questions, ...markQuestions, ...guess.questions],
+  };
+}

@@ -1,0 +1,98 @@
+import { anyOf, fold } from '../words';
+import type { Role } from './mapping';
+
+interface Heading {
+  /** Best first. */
+  names: RegExp[];
+  not?: RegExp;
+}
+
+const heading = (names: string[], not?: string): Heading => ({
+  names: names.map(anyOf),
+  not: not ? anyOf(not) : undefined,
+});
+
+const START = 'START|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|OUT';
+const END = 'END|ENDING|STOP|FINISH|ARRIVAL|ARRIVEE|FIN|FINAL|IN';
+const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
+const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
+const TIME = 'TIME|HEURE|HORA|DATE|AT';
+const both = (a: string, b: string) => `(?:${a})\\b.*\\b(?:${b}), (?:${b})\\b.*\\b(?:${a})`;
+
+const NOT_DISTANCE = `${START.replace('|OUT', '')}, ${END.replace(/\|IN$/, '')}, ODO\\w*, RATE, TAUX,
+  VALUE, VALEUR, PER, AMOUNT, DEDUCTION, UNIT, CUMUL\\w*, YTD, EARNED, REWARDS?, AIR MILES`;
+const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
+const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
+  PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, DR`;
+const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
+  ABONOS?, DEPOSITOS?, CR`;
+const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
+  TAX, TIP, FEES?, TYPE`;
+
+/** What banks and mileage apps call each column, in English, French and Spanish. */
+const HEADINGS: Record<Role, Heading> = {
+  date: heading(
+    [
+      '(?:TRANS\\w*|PURCHASE|TRIP|START\\w*) DATE, DATE D\\w* (?:LA )?(?:TRANSACTION|LOPERATION)',
+      '^DATE$',
+      'DATE, FECHA, DATETIME, TIMESTAMP, POSTED, CREATED, STARTED, DAY, JOUR, WHEN',
+    ],
+    'DUE, END, STATEMENT',
+  ),
+  description: heading(
+    [
+      'ORIGINAL (?:DESCRIPTION|STATEMENT), PAYEE, MERCHANT, VENDOR, COUNTERPARTY, MARCHAND, COMMERCANT',
+      '^NAME$, ^NOM$, BENEFICIAIRE, FOURNISSEUR',
+      '^DESCRIPTION, LIBELLE, DESCRIPCION, CONCEPTO, NARRATIVE, PARTICULARS',
+      'DESCRIPTION, DESC, DETAILS?, ^TRANSACTION$',
+    ],
+    'CATEGORY, CITY, STATE, PROVINCE, COUNTRY, ZIP, POSTAL, ADDRESS, CODE, ID, TYPE',
+  ),
+  detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?'], 'CATEGORY'),
+  amount: heading(
+    ['GROSS, BRUT', 'AMOUNT, AMT, MONTANT, IMPORTE, MONTO', '^(?:CAD|USD)$', 'TOTAL, NET, VALUE, SUM'],
+    NOT_AMOUNT,
+  ),
+  moneyOut: heading([MONEY_OUT], `${NOT_AMOUNT}, ${MONEY_IN}`),
+  moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
+  direction: heading(['TYPE, INDICATOR, DIRECTION, IMPACT, SENS']),
+  balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
+  fee: heading(['^(?:FEES?|FRAIS)$']),
+  status: heading(['STATUS, STATUT, ETAT, ESTADO, ^STATE$'], 'ADDRESS, RECEIPT, APPROVAL, REVIEW'),
+  currency: heading(['CURRENCY, DEVISE, MONEDA, CCY'], 'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL'),
+  account: heading(['ACCOUNT (?:NUMBER|NAME|NO), NUMERO DE COMPTE', '^(?:ACCOUNT|COMPTE)$'], 'PAYEE'),
+
+  distance: heading(
+    [both('BUSINESS|WORK|AFFAIRES|DAFFAIRES', DISTANCE), 'DISTANCE', DISTANCE],
+    `${NOT_DISTANCE}, PERSON\\w+`,
+  ),
+  personalDistance: heading([both('PERSON\\w+', DISTANCE)], NOT_DISTANCE),
+  startOdometer: heading([both(START, ODOMETER)]),
+  endOdometer: heading([both(END, ODOMETER)], 'DISTANCE'),
+  from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICKUP, ${START}`], NOT_PLACE),
+  to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, DARRIVEE, ${END}`], NOT_PLACE),
+  class: heading(['CATEGORY, CATEGORIE, CLASS\\w*, TYPE']),
+  purpose: heading(['PURPOSE, REASON, MOTIF, BUT, OBJET, RAISON, MOTIVO, PROPOSITO']),
+  startTime: heading([both(START, 'TIME|HEURE|HORA'), '^(?:TIME|HEURE|HORA|START|STARTED)$']),
+  endTime: heading([both(`${END}|DARRIVEE`, TIME), '^(?:END|ENDED|STOP)']),
+  vehicle: heading(['VEHICLE, VEHICULE, VEHICULO, CAR'], 'TYPE'),
+  parking: heading(['PARKING, STATIONNEMENT']),
+  tolls: heading(['TOLLS?, PEAGES?']),
+};
+
+/** `postedDate` and `POSTED_DATE*` both read `POSTED DATE`. */
+export const foldHeader = (header: string) => fold(header.replace(/([a-z])([A-Z])/g, '$1 $2'));
+
+/** How well a folded header names a role: 0 is best, and -1 is not at all. */
+export function rankAs(role: Role, header: string) {
+  const { names, not } = HEADINGS[role];
+  return not?.test(header) ? -1 : names.findIndex((name) => name.test(header));
+}
+
+const LONGEST_HEADING = 60;
+
+export function isHeading(cell: string) {
+  if (cell.length > LONGEST_HEADING) return false;
+  const header = foldHeader(cell);
+  return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
+}

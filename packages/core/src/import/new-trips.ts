@@ -1,0 +1,33 @@
+import { groupBy } from 'es-toolkit';
+import type { Trip } from '../records/trip';
+import { overlaps } from '../trips/duplicates';
+import type { LoggedTrip } from './drafts';
+
+export type KnownTrip = Pick<Trip, 'day' | 'startAt' | 'endAt' | 'meters'>;
+
+/** Two apps never measure a drive quite alike. */
+const MEASURING_TOLERANCE = 0.25;
+/** Logs round to a tenth of a mile. */
+const ROUNDING_METERS = 81;
+
+function isSameDrive(a: KnownTrip, b: KnownTrip) {
+  const gap = Math.abs(a.meters - b.meters);
+  const areTimed = a.endAt > a.startAt && b.endAt > b.startAt;
+  return areTimed
+    ? overlaps(a, b) && gap <= MEASURING_TOLERANCE * Math.max(a.meters, b.meters)
+    : gap <= ROUNDING_METERS;
+}
+
+/**
+ * The logged trips that the books don't hold yet, counting repeats. Someone who switches apps often
+ * runs both for a while.
+ */
+export function newTrips(incoming: readonly LoggedTrip[], known: readonly KnownTrip[]) {
+  const byDay = groupBy(known, ({ day }) => day);
+  return incoming.filter(({ trip }) => {
+    const sameDay = byDay[trip.day] ?? [];
+    const twin = sameDay.findIndex((other) => isSameDrive(trip, other));
+    if (twin >= 0) sameDay.splice(twin, 1);
+    return twin < 0;
+  });
+}

@@ -1,0 +1,32 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { analyse } from 'chardet';
+import { csvRows } from './csv';
+import { checkRowCount, checkSize, UnusableFile } from './limits';
+import { isOfx, ofxSheet } from './ofx';
+import { type Pace, unpaced } from '../pace';
+import { type Sheet, sheetOf } from './sheet';
+
+const SAMPLE_BYTES = 2000;
+
+/** Without a byte-order mark, North American files are UTF-8 or Windows-1252. */
+function textOf(bytes: Uint8Array) {
+  const firstAccent = Math.max(bytes.findIndex((byte) => byte > 127), 0);
+  const guesses = analyse(bytes.subarray(firstAccent, firstAccent + SAMPLE_BYTES));
+  return legacyHookDecode(bytes, guesses.find(({ name }) => name === 'UTF-8')?.name ?? 'windows-1252');
+}
+
+/** Reads a CSV, OFX, QFX or QBO file, whatever its name. Throws `UnusableFile`. */
+export async function openSheet(bytes: Uint8Array, pace: Pace = unpaced): Promise<Sheet> {
+  checkSize(bytes.length);
+  const text = textOf(bytes);
+  if (text.startsWith('%PDF') || text.slice(0, SAMPLE_BYTES).includes('\0')) {
+    throw new UnusableFile('not-text');
+  }
+  if (isOfx(text) && !text.includes('</OFX>')) throw new UnusableFile('damaged');
+
+  const printable = text.replaceAll('\0', '');
+  const sheet = isOfx(text) ? await ofxSheet(printable, pace) : sheetOf(await csvRows(printable, pace));
+  checkRowCount(sheet.rows.length);
+  if (sheet.rows.length === 0 || sheet.headers.length < 2) throw new UnusableFile('no-entries');
+  return sheet;
+}

@@ -1,0 +1,61 @@
+import { sumBy } from 'es-toolkit';
+import { COUNTRIES, type Country } from '../country';
+import type { Period } from '../day';
+import { periodOf } from '../matching/new-lines';
+import { type Cents, cents } from '../money';
+import type { Mapping } from './mapping';
+import { type Pace, unpaced } from '../pace';
+import { type LogRow, readLog } from './read-log';
+import type { Reading } from './read-rows';
+import { readStatement, type StatementRow } from './read-statement';
+import type { Sheet } from './sheet';
+
+export interface StatementPreview extends Reading<StatementRow> {
+  kind: 'transactions';
+  period: Period | null;
+  /** The file's own totals, to hold against the statement. They are not the books'. */
+  inCents: Cents;
+  outCents: Cents;
+}
+
+export interface LogPreview extends Reading<LogRow> {
+  kind: 'trips';
+  period: Period | null;
+  meters: number;
+  businessMeters: number;
+  /** As the log names them. Null stands for trips with no vehicle. */
+  vehicleNames: (string | null)[];
+}
+
+export type Preview = StatementPreview | LogPreview;
+
+/** What a sheet holds when it is read as `mapping` says, in the file's order. */
+export async function previewOf(
+  sheet: Sheet,
+  mapping: Mapping,
+  country: Country,
+  pace: Pace = unpaced,
+): Promise<Preview> {
+  if (mapping.kind === 'trips') {
+    const reading = await readLog(sheet, mapping, pace);
+    const { rows } = reading;
+    return {
+      ...reading,
+      kind: 'trips',
+      period: periodOf(rows),
+      meters: sumBy(rows, ({ meters }) => meters),
+      businessMeters: sumBy(rows, (row) => (row.class === 'business' ? row.meters : 0)),
+      vehicleNames: [...new Set(rows.map(({ vehicleName }) => vehicleName))],
+    };
+  }
+  const reading = await readStatement(sheet, mapping, COUNTRIES[country].currency, pace);
+  const total = (side: (a: number, b: number) => number) =>
+    cents(sumBy(reading.rows, (row) => side(row.amountCents, 0) + side(row.feeCents, 0)));
+  return {
+    ...reading,
+    kind: 'transactions',
+    period: periodOf(reading.rows),
+    inCents: total(Math.max),
+    outCents: total(Math.min),
+  };
+}

@@ -1,0 +1,63 @@
+import { range, sortBy } from 'es-toolkit';
+import { isDate, readMinute } from './date-cell';
+import { foldHeader, rankAs } from './headings';
+import type { Role } from './mapping';
+import { isNumber } from './number-cell';
+import { cellAt, type Sheet, type SheetRow } from './sheet';
+
+/** A column as a sample of rows shows it. */
+export interface Column {
+  index: number;
+  /** Folded. */
+  header: string;
+  /** One for each sampled row. */
+  cells: string[];
+  filled: string[];
+  holds: 'dates' | 'times' | 'numbers' | 'text' | 'nothing';
+}
+
+const RUNS = 8;
+const ROWS_PER_RUN = 30;
+const LONGEST_SAMPLED_CELL = 200;
+
+/** Runs of neighbours, which a running balance needs, from the first row to the last. */
+function sampleOf(rows: SheetRow[]): SheetRow[] {
+  if (rows.length <= RUNS * ROWS_PER_RUN) return rows;
+  return range(RUNS).flatMap((run) => {
+    const start = Math.floor((run * (rows.length - ROWS_PER_RUN)) / (RUNS - 1));
+    return rows.slice(start, start + ROWS_PER_RUN);
+  });
+}
+
+export const isBlank = (cell: string) => /^(?:[-–—$\s]*|N\/?A|NULL)$/i.test(cell);
+
+export const shareOf = <Item>(items: readonly Item[], test: (item: Item) => unknown) =>
+  items.length === 0 ? 0 : items.filter(test).length / items.length;
+
+function contentOf(filled: string[]): Column['holds'] {
+  if (filled.length === 0) return 'nothing';
+  if (shareOf(filled, isDate) >= 0.5) return 'dates';
+  if (shareOf(filled, isNumber) >= 0.5) return 'numbers';
+  const isTime = (cell: string) => /^\d\d?\D/.test(cell) && readMinute(cell.slice(0, 11)) !== null;
+  return shareOf(filled, isTime) >= 0.5 ? 'times' : 'text';
+}
+
+export function profileOf({ headers, rows }: Sheet): Column[] {
+  const sample = sampleOf(rows).filter(({ cells }) => cells.join() !== headers.join());
+  return headers.map((header, index) => {
+    const cells = sample.map((row) => cellAt(row, index).slice(0, LONGEST_SAMPLED_CELL));
+    const filled = cells.filter((cell) => !isBlank(cell));
+    const folded = foldHeader(header.slice(0, LONGEST_SAMPLED_CELL));
+    return { index, header: folded, cells, filled, holds: contentOf(filled) };
+  });
+}
+
+export const holding = (columns: Column[], ...contents: Column['holds'][]) =>
+  columns.filter(({ holds }) => contents.includes(holds));
+
+/** The column whose header best names a role. One with something in it beats an empty one. */
+export const named = (role: Role, columns: Column[]): Column | undefined =>
+  sortBy(
+    columns.filter(({ header }) => rankAs(role, header) >= 0),
+    [({ holds }) => holds === 'nothing', ({ header }) => rankAs(role, header)],
+  )[0];

@@ -1,0 +1,63 @@
+import type { Day } from '../day';
+import { type Cents, cents, MAX_CENTS } from '../money';
+import { MAX_NOTE_LENGTH } from '../records/fields';
+import type { Transaction } from '../records/transaction';
+import { anyOf, fold } from '../words';
+import type { Columns, Mapping } from './mapping';
+import type { Pace } from '../pace';
+import { isBlank } from './profile';
+import { readRows } from './read-rows';
+import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { amountReader, oneWayReader } from './signed-amount';
+
+export interface StatementRow extends Pick<Transaction, 'original'> {
+  line: number;
+  date: Day;
+  /** Money in is positive. */
+  amountCents: Cents;
+  description: string;
+  /** What a processor took from the amount. It is booked as an entry of its own. */
+  feeCents: Cents;
+}
+
+// A pending line comes again, perhaps with another amount, once it is posted.
+const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
+  REVERTED, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
+const BALANCE_LINE =
+  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|(?:sub)?totals?$)/iu;
+
+function descriptionOf(row: SheetRow, columns: Columns) {
+  const [first = '', second = ''] = [columns.description, columns.detail]
+    .map((column) => cellAt(row, column))
+    .filter((cell) => !isBlank(cell));
+  // A memo often repeats the name, or gives in full one that was cut short.
+  const parts = second.startsWith(first) ? [second] : first.includes(second) ? [first] : [first, second];
+  return parts.join(' - ').replace(/\s/g, ' ').slice(0, MAX_NOTE_LENGTH);
+}
+
+export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, pace: Pace) {
+  const { columns, onlyAccount, rates } = mapping;
+  const amountOf = amountReader(sheet, mapping);
+  const feeOf = oneWayReader(sheet, columns.fee, mapping);
+
+  return readRows<StatementRow>(sheet, mapping, pace, (row, date) => {
+    if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount) return 'other-account';
+    if (NOT_POSTED.test(fold(cellAt(row, columns.status)))) return 'not-posted';
+    const description = descriptionOf(row, columns);
+    if (BALANCE_LINE.test(description)) return 'no-entry';
+
+    const [amount, fee] = [amountOf(row), feeOf(row)];
+    if (typeof amount === 'string') return amount;
+    if (amount === 0 && fee === 0) return 'no-entry';
+
+    const currency = cellAt(row, columns.currency).toUpperCase();
+    const isForeign = /^[A-Z]{3}$/.test(currency) && currency !== homeCurrency;
+    const rate = isForeign ? rates[currency] : 1;
+    if (!rate) return 'currency';
+    if (!(Math.max(Math.abs(amount), Math.abs(fee)) * rate <= MAX_CENTS)) return 'amount';
+    const converted = (value: number) => cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
+    const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
+    const [amountCents, feeCents] = [converted(amount), converted(-fee)];
+    return [{ line: row.line, date, amountCents, description, feeCents, original }];
+  });
+}

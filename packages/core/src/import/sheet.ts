@@ -1,0 +1,74 @@
+import { countBy, maxBy, range } from 'es-toolkit';
+import { isDate } from './date-cell';
+import { isHeading } from './headings';
+import { isNumber } from './number-cell';
+
+export interface SheetRow {
+  /** Where it begins in a CSV file, or its place among an OFX file's transactions. */
+  line: number;
+  cells: string[];
+}
+
+/** A file as a table of text, before anything is known of its columns. */
+export interface Sheet {
+  /** One for each column, empty where the file names none. */
+  headers: string[];
+  rows: SheetRow[];
+  /** Titles and summaries above the table. */
+  preamble: SheetRow[];
+  /** Present when the format itself fixes the signs and the kind of account. */
+  declared?: { accountKind: 'bank' | 'card' };
+}
+
+/** The table is looked for among this many rows. */
+export const HEAD_ROWS = 100;
+const MAX_COLUMNS = 200;
+
+export const cellAt = ({ cells }: SheetRow, column: number | undefined) =>
+  (column === undefined ? undefined : cells[column]) ?? '';
+
+export function looksLikeEntry(cells: string[]) {
+  const first = cells.slice(0, MAX_COLUMNS);
+  return first.some(isDate) && first.some((cell) => isNumber(cell) && !isDate(cell));
+}
+
+const isAllWords = ({ cells }: SheetRow) =>
+  cells.filter(Boolean).length > 1 &&
+  cells.length <= MAX_COLUMNS &&
+  !cells.some((cell) => isDate(cell) || isNumber(cell));
+
+/** A summary may have headings too. The table's are those with the most entries under them. */
+function headerIndexOf(head: SheetRow[]): number {
+  const namesColumns = (row: SheetRow) => isAllWords(row) && row.cells.filter(isHeading).length > 1;
+  const isEntry = head.map(({ cells }) => looksLikeEntry(cells));
+  const named = head.flatMap((row, index) => (namesColumns(row) ? [index] : []));
+  const tables = named.map((index, at) => ({
+    text: head[index]?.cells.join(),
+    index,
+    entries: isEntry.slice(index, named[at + 1]).filter(Boolean).length,
+  }));
+  const best = maxBy(tables, ({ entries }) => entries);
+  const firstEntry = isEntry.indexOf(true);
+  // Pages of one report repeat its header.
+  const first = tables.find(({ text }) => text === best?.text);
+  if (first && best && isEntry.slice(0, first.index).filter(Boolean).length <= best.entries) {
+    return first.index;
+  }
+  const above = head[firstEntry - 1];
+  return above && isAllWords(above) ? firstEntry - 1 : -1;
+}
+
+/** Finds the table among a file's rows. */
+export function sheetOf(allRows: SheetRow[]): Sheet {
+  const headerIndex = headerIndexOf(allRows.slice(0, HEAD_ROWS));
+  const named = allRows[headerIndex]?.cells ?? [];
+  const rows = allRows.slice(headerIndex + 1);
+  const widths = Object.entries(countBy(rows.slice(0, HEAD_ROWS), ({ cells }) => cells.length));
+  const usualWidth = Number(maxBy(widths, ([, count]) => count)?.[0] ?? 0);
+  const width = Math.min(Math.max(named.length, usualWidth), MAX_COLUMNS);
+  return {
+    headers: range(width).map((column) => named[column] ?? ''),
+    rows,
+    preamble: allRows.slice(0, Math.max(headerIndex, 0)),
+  };
+}

@@ -1,0 +1,81 @@
+import { memoize, sumBy } from 'es-toolkit';
+import { directionOfType, isPaymentType, leaningOf } from './direction';
+import type { Mapping } from './mapping';
+import { readAmount } from './number-cell';
+import { isBlank } from './profile';
+import { cellAt, type Sheet, type SheetRow } from './sheet';
+
+const SAMPLED_ROWS = 500;
+
+/** A row's amount in cents, money in positive, or which part of it can't be read. */
+type AmountReader = (row: SheetRow) => number | 'amount' | 'sign';
+
+/**
+ * Reads a column that runs one way, as positive. Some banks write its figures with a minus and some
+ * without; either way, the odd one out is a reversal.
+ */
+export function oneWayReader({ rows }: Sheet, column: number | undefined, mapping: Mapping) {
+  const written = (row: SheetRow) => {
+    const cell = cellAt(row, column);
+    return isBlank(cell) ? 0 : (readAmount(cell, mapping.decimalMark)?.cents ?? NaN);
+  };
+  const leaning = sumBy(rows.slice(0, SAMPLED_ROWS), (row) => Math.sign(written(row)) || 0);
+  return (row: SheetRow) => (leaning < 0 ? -1 : 1) * written(row);
+}
+
+/** Which way the balance moved at each row, whether the file runs oldest or newest first. */
+function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Mapping) {
+  const at = (index: number, column: number | undefined) => {
+    const row = rows[index];
+    return (row && readAmount(cellAt(row, column), decimalMark)?.cents) ?? NaN;
+  };
+  const directionFrom = (index: number, earlier: number) => {
+    const step = at(index, columns.balance) - at(index + earlier, columns.balance);
+    return Math.abs(step) === at(index, columns.amount) ? Math.sign(step) : 0;
+  };
+  const fit = (earlier: number) =>
+    rows.slice(0, SAMPLED_ROWS).filter((_, index) => directionFrom(index, earlier)).length;
+  const earlier = fit(-1) >= fit(1) ? -1 : 1;
+  const indexes = new Map(rows.map(({ line }, index) => [line, index]));
+  // The oldest row has no balance before it, so only its wording can tell.
+  return (row: SheetRow) =>
+    directionFrom(indexes.get(row.line) ?? 0, earlier) ||
+    (isCard ? -1 : 1) * Math.sign(leaningOf(cellAt(row, columns.description)));
+}
+
+/** What signs an unsigned amount, if anything does. It gives 0 for a row that it can't tell. */
+function directionReader(sheet: Sheet, mapping: Mapping) {
+  const { columns, isCard, signsFollowBalance } = mapping;
+  if (columns.direction === undefined) {
+    return signsFollowBalance && columns.balance !== undefined ? balanceDirections(sheet, mapping) : null;
+  }
+  const paymentDirection = isCard ? 1 : -1;
+  const ofType = memoize(
+    (cell: string) => directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
+  );
+  return (row: SheetRow) =>
+    ofType(cellAt(row, columns.direction)) || Math.sign(leaningOf(cellAt(row, columns.description)));
+}
+
+export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
+  const { columns, decimalMark } = mapping;
+  const way = mapping.isSignReversed ? -1 : 1;
+  if (columns.amount === undefined) {
+    const spent = oneWayReader(sheet, columns.moneyOut, mapping);
+    const received = oneWayReader(sheet, columns.moneyIn, mapping);
+    return (row) => {
+      const amount = received(row) - spent(row);
+      const isMissing = isBlank(cellAt(row, columns.moneyOut) + cellAt(row, columns.moneyIn));
+      return isMissing || Number.isNaN(amount) ? 'amount' : way * amount;
+    };
+  }
+
+  const directionOf = directionReader(sheet, mapping);
+  return (row) => {
+    const written = readAmount(cellAt(row, columns.amount), decimalMark);
+    if (!written) return 'amount';
+    if (written.direction) return written.direction * Math.abs(written.cents);
+    if (!directionOf || written.cents === 0) return way * written.cents;
+    return way * directionOf(row) * Math.abs(written.cents) || 'sign';
+  };
+}
