@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { CATEGORY_KEYS, type CategoryKey } from '../tax/categories';
 import { listed, wordsOf } from '../words';
 import { CHAINS } from './chains';
@@ -21,13 +22,18 @@ const FILLER = new Set(
 
 const withoutArticle = (words: string[]) => (words[0] === 'THE' ? words.slice(1) : words);
 
+function withCuts(spelling: string) {
+  const [kept = '', cuttable = ''] = spelling.split('~');
+  return range(cuttable.length + 1).map((length) => kept + cuttable.slice(0, length));
+}
+
 // Banks add and drop spaces freely, so phrases are looked up without them.
 function indexOf(vocabulary: Partial<Record<CategoryKey, string>>): Index {
   const index: Index = new Map();
   for (const categoryKey of CATEGORY_KEYS) {
     for (const item of listed(vocabulary[categoryKey] ?? '').filter(Boolean)) {
-      const name = item.replace(/[?|].*/, '');
-      for (const spelling of item.split('|')) {
+      const name = item.replace(/[?|].*|~/, '');
+      for (const spelling of item.split('|').flatMap(withCuts)) {
         const key = withoutArticle(wordsOf(spelling)).join('');
         index.set(key, { name, categoryKey, isShared: spelling.endsWith('?') });
       }

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import { listed, wordsOf } from '../words';
 import { chainOf, tradeIn } from './knowledge';
@@ -73,15 +74,25 @@ const capitalized = (word: string) =>
 const recased = (name: string) =>
   name === name.toUpperCase() ? name.replace(/\p{L}[\p{L}'’]*/gu, capitalized) : name;
 
-/** A name fit to show, from a bank's wording: `SQ *MOSS CAFE #12 AUSTIN TX` gives `Moss Cafe`. */
-export function cleanMerchant(descriptor: string): string | null {
-  const text = descriptor.trim().slice(0, MAX_NAME_LENGTH);
-  const name = withoutPlace(withoutTail(withoutLeads(text)))
+const stemOf = (descriptor: string) =>
+  withoutTail(withoutLeads(descriptor.trim().slice(0, MAX_NAME_LENGTH)));
+
+function nameFrom(stem: string): string | null {
+  const name = withoutPlace(stem)
     .replace(LEGAL_FORM, '')
     .replace(/[\s*_]+/g, ' ')
     .replace(/[ ,:/-]+$/, '')
     .trim();
-  return chainOf(wordsOf(name))?.name ?? (recased(name) || null);
+  return chainOf(wordsOf(name))?.name ?? (recased(name).slice(0, MAX_NAME_LENGTH) || null);
+}
+
+/** A name fit to show, from a bank's wording: `SQ *MOSS CAFE #12 AUSTIN TX` gives `Moss Cafe`. */
+export const cleanMerchant = (descriptor: string) => nameFrom(stemOf(descriptor));
+
+/** `cleanMerchant` for a whole statement, where the same merchants come again and again. */
+export function merchantCleaner() {
+  const remembered = memoize(nameFrom);
+  return (descriptor: string) => remembered(stemOf(descriptor));
 }
 
 /** Equal for two spellings of one merchant's name. */

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { derivedId, type Id } from '../id';
 import type { CategoryRule } from '../records/category-rule';
 import { type Change, upsert } from '../records/changes';
@@ -80,8 +81,13 @@ function fromHistory(confirmed: Experience['confirmed']): Suggester {
 export function createSuggester({ rules, confirmed, ...circumstances }: Experience): Suggester {
   const byRule = fromRules(rules);
   const byHistory = fromHistory(confirmed);
+  const builtIn = memoize((entry: Describable) => builtInSuggestion(entry, circumstances), {
+    // Lines that differ only in their reference numbers get the same answer.
+    getCacheKey: ({ amountCents, accountId, merchant, descriptor }) =>
+      `${amountCents > 0} ${accountId} ${merchant}|${descriptor?.replace(/\d{4,}/g, '')}`,
+  });
   const byKnowledge: Suggester = (entry) => {
-    const known = builtInSuggestion(entry, circumstances);
+    const known = builtIn(entry);
     const { categoryKey } = entry;
     // A receipt's lines or a bank's merchant code tell more than a name does.
     return categoryKey && categoryKey !== known?.categoryKey && known?.categoryKey !== 'transfer'

@@ -14,8 +14,7 @@ const delimiterOf = (text: string) =>
     DELIMITERS,
     (delimiter) =>
       Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), { delimiter, preview: HEAD_ROWS })
-        .data.map((cells) => cells.map(tidy))
-        .filter(looksLikeEntry).length,
+        .data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy))).length,
   );
 
 /** Spreadsheets guard text as `="0012"` or `'0012`. */

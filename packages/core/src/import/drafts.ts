@@ -1,5 +1,4 @@
-import { memoize } from 'es-toolkit';
-import { cleanMerchant } from '../categorize/merchant';
+import { merchantCleaner } from '../categorize/merchant';
 import type { Suggester } from '../categorize/suggest';
 import { type Day, type Instant, instantAt, MINUTE_MS } from '../day';
 import { derivedId, type Id } from '../id';
@@ -34,18 +33,21 @@ function idMaker(...scope: string[]) {
 /** Turns the rows of one statement, taken in order, into pending entries. */
 export function lineDrafter(businessId: Id, accountId: Id) {
   const idOf = idMaker('transactions', businessId, accountId);
-  const wordingOf = memoize((text: string) => ({ merchant: cleanMerchant(text), folded: fold(text) }));
+  const merchantOf = merchantCleaner();
   return ({ date, amountCents, description, feeCents, original }: StatementRow): LineDraft[] => {
-    const { merchant, folded } = wordingOf(description);
+    const written = original ? original.amountCents * Math.sign(amountCents) : amountCents;
     const line: LineDraft = {
-      id: idOf(`${date} ${original ? original.amountCents * Math.sign(amountCents) : amountCents} ${folded}`),
+      id: idOf(`${date} ${written} ${description}`),
       businessId,
       accountId,
       date,
       amountCents,
-      merchant,
+      merchant: merchantOf(description),
       descriptor: description || null,
       original,
+      categoryKey: null,
+      isBusiness: true,
+      importId: null,
       status: 'pending',
       source: 'import',
     };

@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 import { csvRows } from './csv';
 import { checkRowCount, checkSize, UnusableFile } from './limits';
@@ -10,7 +10,8 @@ const SAMPLE_BYTES = 2000;
 
 /** Without a byte-order mark, North American files are UTF-8 or Windows-1252. */
 function textOf(bytes: Uint8Array) {
-  const firstAccent = Math.max(bytes.findIndex((byte) => byte > 127), 0);
+  // Detection is slow, and only the bytes from the first accent on tell anything.
+  const firstAccent = Math.max(isomorphicDecode(bytes).search(/[\x80-\xff]/), 0);
   const guesses = analyse(bytes.subarray(firstAccent, firstAccent + SAMPLE_BYTES));
   return legacyHookDecode(bytes, guesses.find(({ name }) => name === 'UTF-8')?.name ?? 'windows-1252');
 }

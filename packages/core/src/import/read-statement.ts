@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
@@ -32,17 +33,18 @@ function descriptionOf(row: SheetRow, columns: Columns) {
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
   const parts = second.startsWith(first) ? [second] : first.includes(second) ? [first] : [first, second];
-  return parts.join(' - ').replace(/\s/g, ' ').slice(0, MAX_NOTE_LENGTH);
+  return parts.join(' - ').replace(/[^\S ]/g, ' ').slice(0, MAX_NOTE_LENGTH);
 }
 
 export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, pace: Pace) {
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
+  const isNotPosted = memoize((status: string) => NOT_POSTED.test(fold(status)));
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
 
   return readRows<StatementRow>(sheet, mapping, pace, (row, date) => {
     if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount) return 'other-account';
-    if (NOT_POSTED.test(fold(cellAt(row, columns.status)))) return 'not-posted';
+    if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
     const description = descriptionOf(row, columns);
     if (BALANCE_LINE.test(description)) return 'no-entry';
 
