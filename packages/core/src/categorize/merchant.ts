@@ -27,9 +27,9 @@ const LEADS = [
 
 /** Where the name ends: at a reference, store number, phone number, date, web address or gap. */
 const TAIL = new RegExp(
-  either(String.raw`\s(?:DES|ID|INDN|SEC|ORIG ID|CO ENTRY DESCR|(?:PPD|CCD|WEB) ID):, \s?#, ;, \s\s,
-    \s-\s, \sfor\s", \s(?:CONF|REF|INV|INVOICE|STORE|NO)\b[\s.#:]*(?:\d|#), \s\d\d?/\d\d,
-    [\s*]+[A-Z-]*\d[A-Z-]*\d[A-Z-]*\d, \*\s?\w*\d, \s?\*\*, \d\d\d\d\d, \s\S+\.(?:COM|CA|NET)\b,
+  either(String.raw`\s(?:DES|ID|INDN|SEC|ORIG ID|CO ENTRY DESCR|(?:PPD|CCD|WEB) ID):, \s?#, ;, \s\s(?!\s*\*),
+    \s-\s, \sfor\s", \s(?:CONF|REF|INV|INVOICE|NO)\b[\s.#:]*(?:\d|#), \s\d\d?/\d\d,
+    \s(?![A-Z]{3}[A-Z]*\d+\b)(?:[A-Z-]*\d){3}, \*\s?(?![A-Z]{3}[A-Z]*\d+\b)\w*\d, \s?\*\*, \d{4}, \s\S+\.(?:COM|CA|NET)\b,
     \s(?:MSP|BPY)\b`),
   'i',
 );

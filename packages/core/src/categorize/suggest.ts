@@ -8,7 +8,7 @@ import { fold } from '../words';
 import { builtInSuggestion, type Circumstances } from './built-in';
 import { merchantKey } from './merchant';
 import type { Choice, Describable, Suggestion } from './suggestion';
-import { isPlatform, processorIn } from './wording';
+import { isDeposit, isPlatform, processorIn } from './wording';
 
 export type Confirmation = Pick<
   Transaction,
@@ -60,17 +60,18 @@ function fromHistory(confirmed: Experience['confirmed']): Suggester {
   }
   if (habits.size === 0) return () => null;
 
-  function refundedHabit(merchant: string | null) {
+  function refundedHabit({ merchant, descriptor }: Describable) {
     const habit = habits.get(habitKey(merchant, false));
     if (!habit || categoryKind(habit.categoryKey) !== 'expense') return undefined;
     const name = fold(habit.merchant);
-    return isPlatform(name) || processorIn(name) ? undefined : habit;
+    const isEarned = isPlatform(name) || processorIn(name) || isDeposit(fold(descriptor ?? ''));
+    return isEarned ? undefined : habit;
   }
 
-  return ({ merchant, amountCents }) => {
-    const isMoneyIn = amountCents > 0;
+  return (entry) => {
+    const isMoneyIn = entry.amountCents > 0;
     const habit =
-      habits.get(habitKey(merchant, isMoneyIn)) ?? (isMoneyIn && refundedHabit(merchant));
+      habits.get(habitKey(entry.merchant, isMoneyIn)) ?? (isMoneyIn && refundedHabit(entry));
     if (!habit) return null;
     const { categoryKey, isBusiness, ...evidence } = habit;
     return { categoryKey, isBusiness, reason: { kind: 'history', ...evidence } };

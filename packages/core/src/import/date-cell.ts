@@ -39,7 +39,7 @@ export function readDay(cell: string, order: DateOrder): Day | null {
   const timeAt = cell.search(TIME);
   const text = timeAt < 0 ? cell : cell.slice(0, timeAt).replace(/[\s,-]+$/, '');
   const [, a, b = '', c = ''] = NUMERIC.exec(text) ?? COMPACT.exec(text) ?? [];
-  if (!a) return /\d/.test(text) ? namedMonthDay(fold(text)) : null;
+  if (!a) return /\d/.test(text) && /[a-z]/i.test(text) ? namedMonthDay(fold(text)) : null;
   if (a.length === 4 || order === 'ymd') return dayFrom(a, b, c);
   return order === 'mdy' ? dayFrom(c, a, b) : dayFrom(c, b, a);
 }

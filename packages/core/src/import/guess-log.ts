@@ -37,6 +37,13 @@ function unitIn(texts: string[]): DistanceUnit | undefined {
   return telling === undefined ? undefined : KILOMETRES.test(telling) ? 'km' : 'mi';
 }
 
+/** A travel card's statement has whole miles too, beside amounts that go both ways or a balance. */
+const isRewardMiles = (miles: Column | undefined, numbers: Column[]) =>
+  miles?.filled.every((cell) => /^-?[\d,]+$/.test(cell)) &&
+  (named('balance', numbers) ??
+    named('moneyOut', numbers) ??
+    named('amount', numbers)?.filled.some((cell) => /[-(]/.test(cell)));
+
 /** The columns and unit of a mileage log, or null if no column holds distances. */
 export function guessLog(sheet: Sheet, columns: Column[]) {
   const numbers = holding(columns, 'numbers');
@@ -50,6 +57,15 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
 
   const tripClass = classColumnOf(holding(columns, 'text'));
   const text = holding(columns, 'text').filter((column) => column !== tripClass);
+  const journey = {
+    class: tripClass,
+    from: named('from', text),
+    to: named('to', text),
+    purpose: named('purpose', text),
+    vehicle: named('vehicle', text),
+  };
+  if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers)) return null;
+
   const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>
     filled.some((cell) => readMinute(cell) !== null),
   );
@@ -64,12 +80,8 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
   return {
     columns: {
       ...distances,
-      class: tripClass,
-      from: named('from', text),
-      to: named('to', text),
-      purpose: named('purpose', text),
+      ...journey,
       detail: named('detail', text),
-      vehicle: named('vehicle', text),
       startTime: named('startTime', timed),
       endTime: named('endTime', timed),
       parking: named('parking', numbers),

@@ -26,7 +26,12 @@ const surely = (isSignReversed: boolean): SignGuess => ({ isSignReversed, isSure
 function stated({ amount, moneyOut, moneyIn, direction, mark }: Evidence): SignGuess | null {
   const isNamed =
     rankAs('moneyOut', moneyOut?.header ?? '') >= 0 || rankAs('moneyIn', moneyIn?.header ?? '') >= 0;
-  if (direction || isNamed) return surely(false);
+  if (isNamed) return surely(false);
+  if (direction) {
+    // A column that only ever says Credit or Sale may name the card, or the owner's own sales.
+    const isSure = direction.filled.some((cell) => !/^(?:credit|sale|payment)$/i.test(cell));
+    return { isSignReversed: false, isSure: isSure || new Set(direction.filled).size > 1 };
+  }
   const marks = amount?.filled.map((cell) => readAmount(cell, mark)?.direction) ?? [];
   if (marks.includes(-1)) return surely(false);
   // Where only credits are marked, the rest are charges.

@@ -1,36 +1,50 @@
-import { maxBy, sumBy, uniq } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessSign } from './guess-sign';
+import { currencyInHeader } from './headings';
 import type { Question } from './mapping';
 import type { DecimalMark } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
 const CARD_HEADER = anyOf('^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE');
+const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
+const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
 
 const letterCount = (cell: string) => cell.replace(/\P{L}/gu, '').length;
 
+/** Without headers to go by, the wording is in the one or two columns with the most to say. */
+function wordiestOf(text: Column[]): Column[] {
+  const [first, second] = sortBy(text, [({ filled }) => -sumBy(uniq(filled), letterCount)]);
+  const adds = second && new Set(second.filled).size > 1 && shareOf(second.filled, (cell) => /\p{L} +\p{L}/u.test(cell)) > 0.5;
+  return text.filter((column) => column === first || (adds && column === second));
+}
+
 function wordingColumns(text: Column[]) {
-  // Without a header to go by, the description is the column with the most to say.
-  const wordiest = maxBy(text, ({ filled }) => sumBy(uniq(filled), letterCount));
-  const description = named('description', text) ?? wordiest;
+  const headed = named('description', text);
+  const [description, second] = headed ? [headed] : wordiestOf(text);
   const others = text.filter((column) => column !== description);
   const hasGaps = description && description.filled.length < description.cells.length;
-  return { description, detail: named('detail', others) ?? (hasGaps ? named('direction', others) : undefined) };
+  const detail = second ?? named('detail', others) ?? (hasGaps ? named('direction', others) : undefined);
+  return { description, detail, payer: named('payer', others) };
 }
 
 const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
   amount !== undefined && shareOf(centsIn(amount, mark), (value) => value !== null && value < 0) === 0;
 
-/** A column of words such as Debit and Credit. */
-function typeColumnOf(text: Column[]) {
-  const clarity = ({ filled }: Column) =>
-    shareOf(filled, (cell) => cell.length <= 24 && (directionOfType(cell) ?? isPaymentType(cell)));
-  const clearest = maxBy(text, (column) => clarity(column) - uniq(column.filled).length / 1000);
-  return clearest && clarity(clearest) >= 0.7 ? clearest : undefined;
+/** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
+function typeColumnOf(text: Column[]): Column | undefined {
+  const tells = (cell: string) => cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
+  return sortBy(
+    text.filter(({ filled }) => shareOf(filled, tells) >= 0.7),
+    [
+      ({ filled }) => -new Set(filled.map(directionOfType).filter(Boolean)).size,
+      ({ filled }) => -shareOf(filled, (cell) => DEBIT_OR_CREDIT.test(cell)),
+    ],
+  )[0];
 }
 
 /** Unsigned amounts beside a balance that rises and falls by them. */
@@ -58,7 +72,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const amounts = guessAmounts(rest, mark, home);
   const wording = wordingColumns(holding(rest, 'text'));
   const type = typeColumnOf(holding(rest, 'text').filter((column) => column !== wording.description));
-  const direction = isUnsigned(amounts.amount, mark) ? type : undefined;
+  const direction = isUnsigned(amounts.amount, mark) && !amounts.fee ? type : undefined;
   const descriptions = (wording.description?.cells ?? []).map(
     (cell, row) => `${cell} ${wording.detail?.cells[row] ?? ''}`,
   );
@@ -73,8 +87,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
       : guessSign({ ...amounts, direction, type, descriptions, isCard, mark });
 
+  const headed = currencyInHeader(amounts.amount?.header);
   const accounts = uniq(account?.filled ?? []);
-  const questions = currencyGuess(currency?.filled ?? [], home);
+  const questions = currencyGuess(headed ? [headed] : (currency?.filled ?? []), home);
   if (!isSure) questions.push({ topic: 'sign' });
   if (accounts.length > 1 && accounts.length <= MAX_ACCOUNTS) {
     questions.push({ topic: 'account', choices: accounts });

@@ -12,8 +12,8 @@ const heading = (names: string[], not?: string): Heading => ({
   not: not ? anyOf(not) : undefined,
 });
 
-const START = 'START|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|OUT';
-const END = 'END|ENDING|STOP|FINISH|ARRIVAL|ARRIVEE|FIN|FINAL|IN';
+const START = 'START|STARTED|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|OUT';
+const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|ARRIVEE|FIN|FINAL|IN';
 const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
 const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
 const TIME = 'TIME|HEURE|HORA|DATE|AT';
@@ -42,12 +42,13 @@ const HEADINGS: Record<Role, Heading> = {
   description: heading(
     [
       'ORIGINAL (?:DESCRIPTION|STATEMENT), PAYEE, MERCHANT, VENDOR, COUNTERPARTY, MARCHAND, COMMERCANT',
-      '^NAME$, ^NOM$, BENEFICIAIRE, FOURNISSEUR',
+      '^NAME$, ^NAME OF, ^NOM$, ^TO$, BENEFICIAIRE, FOURNISSEUR',
       '^DESCRIPTION, LIBELLE, DESCRIPCION, CONCEPTO, NARRATIVE, PARTICULARS',
       'DESCRIPTION, DESC, DETAILS?, ^TRANSACTION$',
     ],
     'CATEGORY, CITY, STATE, PROVINCE, COUNTRY, ZIP, POSTAL, ADDRESS, CODE, ID, TYPE',
   ),
+  payer: heading(['^(?:FROM|PAYER|SENDER)$']),
   detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?'], 'CATEGORY'),
   amount: heading(
     ['GROSS, BRUT', 'AMOUNT, AMT, MONTANT, IMPORTE, MONTO', '^(?:CAD|USD)$', 'TOTAL, NET, VALUE, SUM'],
@@ -55,10 +56,10 @@ const HEADINGS: Record<Role, Heading> = {
   ),
   moneyOut: heading([MONEY_OUT], `${NOT_AMOUNT}, ${MONEY_IN}`),
   moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
-  direction: heading(['TYPE, INDICATOR, DIRECTION, IMPACT, SENS']),
+  direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
   fee: heading(['^(?:FEES?|FRAIS)$']),
-  status: heading(['STATUS, STATUT, ETAT, ESTADO, ^STATE$'], 'ADDRESS, RECEIPT, APPROVAL, REVIEW'),
+  status: heading(['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'], 'ADDRESS, RECEIPT, APPROVAL, REVIEW'),
   currency: heading(['CURRENCY, DEVISE, MONEDA, CCY'], 'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL'),
   account: heading(['ACCOUNT (?:NUMBER|NAME|NO), NUMERO DE COMPTE', '^(?:ACCOUNT|COMPTE)$'], 'PAYEE'),
 
@@ -96,3 +97,6 @@ export function isHeading(cell: string) {
   const header = foldHeader(cell);
   return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
 }
+
+/** `Amount (CAD)` is in that currency, whatever another column says the purchase was made in. */
+export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];

@@ -7,6 +7,7 @@ import type { DecimalMark } from './number-cell';
 export const STATEMENT_ROLES = [
   'date',
   'description',
+  'payer',
   'detail',
   'amount',
   'moneyOut',
@@ -73,4 +74,12 @@ export type Question =
 export interface Setting {
   country: Country;
   today: Day;
+}
+
+/** A statement has either one amount column or a pair, so choosing one kind clears the other. */
+export function withColumn(columns: Columns, role: Role, column: number | undefined): Columns {
+  const changed = { ...columns, [role]: column };
+  if (column === undefined) return changed;
+  if (role === 'amount') return { ...changed, moneyOut: undefined, moneyIn: undefined };
+  return role === 'moneyOut' || role === 'moneyIn' ? { ...changed, amount: undefined } : changed;
 }

@@ -42,8 +42,7 @@ function contentOf(filled: string[]): Column['holds'] {
   return shareOf(filled, isTime) >= 0.5 ? 'times' : 'text';
 }
 
-export function profileOf({ headers, rows }: Sheet): Column[] {
-  const sample = sampleOf(rows).filter(({ cells }) => cells.join() !== headers.join());
+function columnsOf(headers: string[], sample: SheetRow[]): Column[] {
   return headers.map((header, index) => {
     const cells = sample.map((row) => cellAt(row, index).slice(0, LONGEST_SAMPLED_CELL));
     const filled = cells.filter((cell) => !isBlank(cell));
@@ -54,6 +53,16 @@ export function profileOf({ headers, rows }: Sheet): Column[] {
 
 export const holding = (columns: Column[], ...contents: Column['holds'][]) =>
   columns.filter(({ holds }) => contents.includes(holds));
+
+/** Describes each column, going by the entries alone: totals and summaries would mislead. */
+export function profileOf({ headers, rows }: Sheet): Column[] {
+  const sample = sampleOf(rows);
+  const rough = columnsOf(headers, sample);
+  const hasDateAmong = (content: Column['holds'], row: SheetRow) =>
+    holding(rough, content).some(({ index }) => isDate(cellAt(row, index)));
+  const entries = sample.filter((row) => hasDateAmong('dates', row) && !hasDateAmong('numbers', row));
+  return entries.length === 0 || entries.length === sample.length ? rough : columnsOf(headers, entries);
+}
 
 /** The column whose header best names a role. One with something in it beats an empty one. */
 export const named = (role: Role, columns: Column[]): Column | undefined =>

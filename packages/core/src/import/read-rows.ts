@@ -40,7 +40,7 @@ function aligned(row: SheetRow, width: number, description: number | undefined):
   if (description === undefined) return null;
   const cells = [...row.cells];
   const pieces = cells.splice(description + 1, cells.length - width);
-  if (pieces.some(isNumber)) return null;
+  if (pieces.some((piece) => piece === '' || isNumber(piece))) return null;
   cells[description] = [cells[description], ...pieces].join(', ');
   return { ...row, cells };
 }

@@ -4,6 +4,7 @@ import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
+import { currencyInHeader } from './headings';
 import type { Columns, Mapping } from './mapping';
 import type { Pace } from '../pace';
 import { isBlank } from './profile';
@@ -23,12 +24,13 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
 
 // A pending line comes again, perhaps with another amount, once it is posted.
 const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
-  REVERTED, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
+  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
 const BALANCE_LINE =
   /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|(?:sub)?totals?$)/iu;
 
-function descriptionOf(row: SheetRow, columns: Columns) {
-  const [first = '', second = ''] = [columns.description, columns.detail]
+function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
+  const party = isMoneyIn && cellAt(row, columns.payer) ? columns.payer : columns.description;
+  const [first = '', second = ''] = [party, columns.detail]
     .map((column) => cellAt(row, column))
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
@@ -39,20 +41,20 @@ function descriptionOf(row: SheetRow, columns: Columns) {
 export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, pace: Pace) {
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
+  const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
   const isNotPosted = memoize((status: string) => NOT_POSTED.test(fold(status)));
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
 
   return readRows<StatementRow>(sheet, mapping, pace, (row, date) => {
     if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount) return 'other-account';
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
-    const description = descriptionOf(row, columns);
-    if (BALANCE_LINE.test(description)) return 'no-entry';
-
     const [amount, fee] = [amountOf(row), feeOf(row)];
+    const description = descriptionOf(row, columns, Number(amount) > 0);
+    if (BALANCE_LINE.test(description)) return 'no-entry';
     if (typeof amount === 'string') return amount;
     if (amount === 0 && fee === 0) return 'no-entry';
 
-    const currency = cellAt(row, columns.currency).toUpperCase();
+    const currency = headedCurrency ?? cellAt(row, columns.currency).toUpperCase();
     const isForeign = /^[A-Z]{3}$/.test(currency) && currency !== homeCurrency;
     const rate = isForeign ? rates[currency] : 1;
     if (!rate) return 'currency';

@@ -58,14 +58,20 @@ function headerIndexOf(head: SheetRow[]): number {
   return above && isAllWords(above) ? firstEntry - 1 : -1;
 }
 
+/** Some files leave off a row's empty last cells. A longer row with a gap shows the full width. */
+function widthOf(head: SheetRow[]) {
+  const widths = Object.entries(countBy(head, ({ cells }) => cells.length));
+  const usual = Number(maxBy(widths, ([, count]) => count)?.[0] ?? 0);
+  const gapped = head.filter(({ cells }) => cells[usual - 1] === '');
+  return Math.max(usual, ...gapped.map(({ cells }) => cells.length));
+}
+
 /** Finds the table among a file's rows. */
 export function sheetOf(allRows: SheetRow[]): Sheet {
   const headerIndex = headerIndexOf(allRows.slice(0, HEAD_ROWS));
   const named = allRows[headerIndex]?.cells ?? [];
   const rows = allRows.slice(headerIndex + 1);
-  const widths = Object.entries(countBy(rows.slice(0, HEAD_ROWS), ({ cells }) => cells.length));
-  const usualWidth = Number(maxBy(widths, ([, count]) => count)?.[0] ?? 0);
-  const width = Math.min(Math.max(named.length, usualWidth), MAX_COLUMNS);
+  const width = Math.min(Math.max(named.length, widthOf(rows.slice(0, HEAD_ROWS))), MAX_COLUMNS);
   return {
     headers: range(width).map((column) => named[column] ?? ''),
     rows,

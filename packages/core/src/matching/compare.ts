@@ -5,7 +5,7 @@ import { DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold, wordsOf } from '../words';
-import { isStatementLine, type Match } from './match';
+import { isConfirmedTransfer, isStatementLine, type Match } from './match';
 
 const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
@@ -59,6 +59,7 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
   const isJoinedAlready = own.entry.descriptor !== null;
   const hasTwoReceipts = own.entry.receiptId !== null && line.entry.receiptId !== null;
   if (isJoinedAlready || hasTwoReceipts || own.day - line.day > EARLY_LINE_DAYS) return null;
+  if (isConfirmedTransfer(line.entry) && own.entry.categoryKey !== 'transfer') return null;
 
   const days = daysApart(own, line);
   const join = (doubt: number): Pairing => ({

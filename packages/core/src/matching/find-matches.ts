@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
 import { Candidate, compare, type Pairing } from './compare';
-import { isStatementLine, type Match, matchId } from './match';
+import { isConfirmedTransfer, isStatementLine, type Match, matchId } from './match';
 
 /** Entries further apart than this are never matched. */
 export const MATCH_WINDOW_DAYS = 7;
@@ -37,7 +37,7 @@ function pairingsByName(candidates: Candidate[]): Pairing[] {
 
 const isSettled = ({ kind, entries }: Pairing) =>
   kind === 'transfer' &&
-  entries.every(({ status, categoryKey }) => status === 'confirmed' && categoryKey === 'transfer');
+  entries.every(isConfirmedTransfer);
 
 /**
  * Proposes duplicates, joins and transfers among one business's entries, likeliest first. An entry

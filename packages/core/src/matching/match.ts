@@ -18,3 +18,6 @@ export const matchId = (a: Id, b: Id) => derivedId('matchDismissals', ...[a, b].
 
 export const isStatementLine = ({ source }: Pick<Transaction, 'source'>) =>
   source === 'import' || source === 'bank';
+
+export const isConfirmedTransfer = ({ status, categoryKey }: Transaction) =>
+  status === 'confirmed' && categoryKey === 'transfer';

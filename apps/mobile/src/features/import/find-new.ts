@@ -33,6 +33,8 @@ export type Delivery =
 export interface NewRecords {
   lines: LineDraft[];
   trips: TripDraft[];
+  /** How many of the file's transactions or trips are not new. */
+  knownCount: number;
   /** Those that an undone import left behind as deleted records. */
   undoneIds: Set<Id>;
 }
@@ -72,7 +74,7 @@ async function newOfStatement(
     partOf(pace, 0, 0.8),
   );
   const period = periodOf(rows);
-  if (!period || drafts.length === 0) return { lines: [], trips: [], undoneIds };
+  if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
   const known = await reader.sql<Line & { id: Id }>(
     ['transactions'],
     `select id, date, amountCents, merchant, descriptor from transactions
@@ -81,7 +83,7 @@ async function newOfStatement(
   );
   const unclaimed = known.filter(({ id }) => !seenIds.has(id));
   const lines = await newLines(drafts, unclaimed, { covered: period, pace: partOf(pace, 0.8, 1) });
-  return { lines, trips: [], undoneIds };
+  return { lines, trips: [], knownCount: seenIds.size + drafts.length - lines.length, undoneIds };
 }
 
 async function newOfLog(
@@ -99,7 +101,7 @@ async function newOfLog(
     pace,
   );
   const period = periodOf(rows);
-  if (!period || drafts.length === 0) return { lines: [], trips: [], undoneIds };
+  if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
   const known = await reader.sql<KnownTrip & { id: Id }>(
     ['trips'],
     `select id, day, startAt, endAt, meters from trips
@@ -116,6 +118,7 @@ async function newOfLog(
   return {
     trips: logged.map(({ trip }) => trip),
     lines: costs.drafts,
+    knownCount: seenIds.size + drafts.length - logged.length,
     undoneIds: new Set([...undoneIds, ...costs.undoneIds]),
   };
 }

@@ -1,0 +1,186 @@
+import { ruleFor } from '@mileage/core/categorize/suggest';
+import { findMatches } from '@mileage/core/matching/find-matches';
+import { acceptMatch } from '@mileage/core/matching/resolve';
+import { create, remove, update } from '@mileage/core/records/changes';
+import { Q } from '@nozbe/watermelondb';
+import { describe, expect, it } from 'vitest';
+import { fileOf } from '../../../../../test/support/files';
+import { expense, testStore } from '../../../../../test/support/store';
+import { importFile, undoImport } from './import-file';
+import { openFile } from './open-file';
+import { idForName } from './queries';
+
+const STATEMENT = `
+  Date,Description,Amount
+  2026-11-03,SQ *MOSS CAFE AUSTIN TX,-25.00
+  2026-11-05,ELM BRIDGE TOLL,-2.75
+  2026-11-05,ELM BRIDGE TOLL,-2.75
+  2026-11-10,ORR HARDWARE,-25.00`;
+
+const LOG = `
+  Start Date,End Date,Category,Start,Stop,Miles,Parking,Purpose
+  11/16/2026 08:05,11/16/2026 08:30,Business,Shop,Orr Dental,12.5,4.00,Repair
+  12/31/2026 23:40,01/01/2027 00:12,Personal,Moss Cafe,Home,3,0,`;
+
+async function phone(businessFields = {}) {
+  const { store, business, vehicle } = await testStore(businessFields);
+  const open = (text, name = 'file.csv') =>
+    openFile(store, business, { name, size: text.length, read: async () => fileOf(text) }, '2027-01-07');
+  async function bring(text, { name = 'Checking', pace } = {}) {
+    const account = { id: idForName('accounts', business.id, name, []), name, kind: 'bank' };
+    const delivery = { ...(await open(text)).preview, account, vehicles: new Map([[null, vehicle]]) };
+    return importFile(store, business, 'file.csv', delivery, pace);
+  }
+  const entries = () => store.list('transactions', Q.sortBy('date'), Q.sortBy('id'));
+  const undo = ({ importId }) => undoImport(store, { id: importId, businessId: business.id }, Date.now());
+  const acceptAll = async () => store.write(findMatches(await entries(), new Set()).flatMap(acceptMatch));
+  return { store, business, open, bring, entries, undo, acceptAll };
+}
+
+describe('a statement', () => {
+  it('arrives pending, with clean names and suggestions', async () => {
+    const { store, business, bring, entries } = await phone();
+    await store.write([ruleFor(business.id, 'orr', { categoryKey: 'materials', isBusiness: true })]);
+    const { importId } = await bring(STATEMENT);
+    expect(await entries()).toMatchObject([
+      { merchant: 'Moss Cafe', categoryKey: 'meals', status: 'pending', source: 'import', importId },
+      { categoryKey: 'parking-tolls' },
+      { categoryKey: 'parking-tolls' },
+      { merchant: 'Orr Hardware', categoryKey: 'materials' },
+    ]);
+    expect(await store.list('imports')).toMatchObject([{ id: importId, rowCount: 4 }]);
+  });
+
+  it('keeps two equal tolls, and adds none when it comes again, even after an edit', async () => {
+    const { store, bring, entries } = await phone();
+    await bring(STATEMENT);
+    await store.write([update('transactions', (await entries())[1].id, { date: '2025-01-01', amountCents: -1 })]);
+    expect(await bring(STATEMENT)).toMatchObject({ importId: null, transactionCount: 0 });
+    expect(await entries()).toHaveLength(4);
+  });
+
+  it('keeps another merchant’s equal charge of a week later', async () => {
+    const { bring, entries } = await phone();
+    await bring('Date,Description,Amount\n2026-11-03,MOSS CAFE,-25.00');
+    await bring('Date,Description,Amount\n2026-11-01,RENT,-900.00\n2026-11-10,ORR HARDWARE,-25.00');
+    expect(await entries()).toHaveLength(3);
+    expect(findMatches(await entries(), new Set())).toEqual([]);
+  });
+
+  it('adds only what is new from another format of overlapping weeks', async () => {
+    const { bring } = await phone();
+    await bring(STATEMENT);
+    const result = await bring(`
+      Posted,Payee,Debit,Credit
+      11/05/2026,Elm Bridge Toll,2.75,
+      11/06/2026,Elm Bridge Toll,2.75,
+      11/06/2026,Elm Bridge Toll,2.75,
+      11/13/2026,Orr Hardware #12,25.00,`);
+    expect(result.transactionCount).toBe(1);
+  });
+
+  it('gives the same records on two offline phones', async () => {
+    const first = await phone();
+    const second = await phone({ id: first.business.id });
+    await Promise.all([first.bring(STATEMENT), second.bring(STATEMENT, { name: 'checking' })]);
+    for (const table of ['transactions', 'accounts', 'imports']) {
+      const ids = async ({ store }) => (await store.list(table, Q.sortBy('id'))).map(({ id }) => id);
+      expect(await ids(second)).toEqual(await ids(first));
+    }
+  });
+
+  it('leaves a deleted row deleted, also after the import is undone and made again', async () => {
+    const { store, bring, entries, undo } = await phone();
+    const result = await bring(STATEMENT);
+    await store.write([remove('transactions', (await entries())[0].id)]);
+    expect((await bring(STATEMENT)).transactionCount).toBe(0);
+
+    await undo(result);
+    expect([await entries(), await store.list('imports')]).toEqual([[], []]);
+    await bring(STATEMENT);
+    expect((await entries()).map(({ amountCents }) => amountCents)).toEqual([-275, -275, -2500]);
+  });
+
+  it('comes back as it was when its undoing is undone', async () => {
+    const { store, bring, entries, undo } = await phone();
+    const result = await bring(STATEMENT);
+    await store.write([update('transactions', (await entries())[0].id, { status: 'confirmed' })]);
+    const before = await entries();
+    const redo = await undo(result);
+    await redo();
+    expect(await entries()).toEqual(before);
+    expect(await store.count('imports')).toBe(1);
+  });
+
+  it('doesn’t bring back a line that was joined with a receipt', async () => {
+    const { store, business, bring, entries, acceptAll } = await phone();
+    const meal = { date: '2026-11-02', amountCents: -2500, merchant: 'Moss Café', source: 'receipt' };
+    await store.write([expense(business.id, meal)]);
+    await bring(STATEMENT);
+    await acceptAll();
+    await bring(STATEMENT);
+    await bring(STATEMENT.replace('SQ *MOSS CAFE AUSTIN TX', 'Moss Cafe'));
+    expect(await entries()).toMatchObject([meal, {}, {}, {}]);
+  });
+
+  it('can be finished after it was cut short', async () => {
+    const { store, bring } = await phone();
+    const text = `Date,Description,Amount\n${'2026-11-05,TOLL,-2.75\n'.repeat(1500)}`;
+    const pace = async (done) => done > 0.5 && Promise.reject(new Error('killed'));
+    await expect(bring(text, { pace })).rejects.toThrow('killed');
+    expect(await store.list('imports')).toMatchObject([{ rowCount: 1000 }]);
+    await bring(text);
+    expect(await store.count('transactions')).toBe(1500);
+  });
+
+  it('is recognised as an account’s by its rows', async () => {
+    const { store, open, bring } = await phone();
+    await bring(STATEMENT);
+    const [account] = await store.list('accounts');
+    expect((await open(STATEMENT, 'renamed.csv')).accountId).toBe(account.id);
+    expect((await open('Date,Payee,Amount\n2026-01-01,A,-1', 'other.csv')).accountId).toBeNull();
+  });
+});
+
+describe('a mileage log', () => {
+  it('arrives as trips, with parking as a pending entry, once', async () => {
+    const { store, bring, entries } = await phone();
+    await bring(LOG);
+    await bring(LOG.replace('Shop', 'Workshop'));
+    const trips = await store.list('trips', Q.sortBy('day'));
+    expect(trips).toMatchObject([
+      { day: '2026-11-16', class: 'business', purpose: 'Repair', startAt: Date.parse('2026-11-16T13:05Z') },
+      { day: '2026-12-31', class: 'personal', endAt: Date.parse('2027-01-01T05:12Z') },
+    ]);
+    expect(await entries()).toMatchObject([
+      { amountCents: -400, categoryKey: 'parking-tolls', status: 'pending', tripId: trips[0].id },
+    ]);
+  });
+
+  it('leaves out a drive that this app recorded too', async () => {
+    const { store, business, bring } = await phone();
+    await store.write([
+      create('trips', {
+        businessId: business.id,
+        day: '2026-11-16',
+        startAt: Date.parse('2026-11-16T13:03Z'),
+        endAt: Date.parse('2026-11-16T13:31Z'),
+        timeZone: business.timeZone,
+        meters: 20_900,
+        source: 'auto',
+      }),
+    ]);
+    expect((await bring(LOG)).tripCount).toBe(1);
+  });
+
+  it('can be undone without losing a bank line that was joined with its parking', async () => {
+    const { store, bring, entries, undo, acceptAll } = await phone();
+    const result = await bring(LOG);
+    await bring('Date,Description,Amount\n2026-11-17,CITY PARKING,-4.00');
+    await acceptAll();
+    await undo(result);
+    expect(await store.count('trips')).toBe(0);
+    expect(await entries()).toMatchObject([{ amountCents: -400, descriptor: 'CITY PARKING' }]);
+    expect(await bring(LOG)).toMatchObject({ tripCount: 2, transactionCount: 0 });
+  });
+});

@@ -1,0 +1,108 @@
+import { useLingui } from '@lingui/react/macro';
+import { DistanceUnit } from '@mileage/core/distance';
+import { LOG_ROLES, type Mapping, STATEMENT_ROLES, withColumn } from '@mileage/core/import/mapping';
+import { cellAt, type Sheet as FileSheet, HEAD_ROWS } from '@mileage/core/import/sheet';
+import { Button, Column, SegmentedField, SelectField, Sheet, SwitchField } from '../../ui';
+import { useUnitNames } from '../vehicles/use-unit-names';
+import { useRoleNames } from './words';
+
+export interface MappingProps {
+  mapping: Mapping;
+  onChange: (change: Partial<Mapping>) => void;
+}
+
+const NO_COLUMN = -1;
+const EXAMPLE_LENGTH = 60;
+
+const DECIMAL_MARKS = [
+  { value: '.', label: '1,234.56' },
+  { value: ',', label: '1.234,56' },
+] as const;
+
+export const DecimalMarkField = ({ label, mapping, onChange }: MappingProps & { label: string }) => (
+  <SegmentedField
+    label={label}
+    options={DECIMAL_MARKS}
+    value={mapping.decimalMark}
+    onChange={(decimalMark) => decimalMark && onChange({ decimalMark })}
+  />
+);
+
+export function UnitField({ label, mapping, onChange }: MappingProps & { label: string }) {
+  const unitNames = useUnitNames();
+  return (
+    <SegmentedField
+      label={label}
+      options={DistanceUnit.options.map((value) => ({ value, label: unitNames[value] }))}
+      value={mapping.unit}
+      onChange={(unit) => unit && onChange({ unit })}
+    />
+  );
+}
+
+function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: FileSheet }) {
+  const { t } = useLingui();
+  const roleNames = useRoleNames();
+  const head = sheet.rows.slice(0, HEAD_ROWS);
+  const columns = sheet.headers.map((header, value) => {
+    const number = value + 1;
+    const example = head.map((row) => cellAt(row, value)).find(Boolean);
+    return { value, label: header || t`Column ${number}`, detail: example?.slice(0, EXAMPLE_LENGTH) };
+  });
+  return (mapping.kind === 'trips' ? LOG_ROLES : STATEMENT_ROLES).map((role) => {
+    const chosen = mapping.columns[role] ?? NO_COLUMN;
+    return (
+      <SelectField
+        key={role}
+        label={roleNames[role]}
+        hint={columns[chosen]?.detail}
+        options={[{ value: NO_COLUMN, label: t`Not in the file` }, ...columns]}
+        value={chosen}
+        onChange={(value) => onChange({ columns: withColumn(mapping.columns, role, columns[value ?? NO_COLUMN]?.value) })}
+      />
+    );
+  });
+}
+
+/** Every part of the mapping. The preview behind it follows each change. */
+export function MappingSheet({ sheet, onClose, ...editing }: MappingProps & { sheet: FileSheet; onClose: () => void }) {
+  const { t } = useLingui();
+  const { mapping, onChange } = editing;
+  return (
+    <Sheet title={t`How to read the file`} onClose={onClose} footer={<Button label={t`Done`} onPress={onClose} />}>
+      <Column gap="lg">
+        <SegmentedField
+          label={t`The file holds`}
+          options={[
+            { value: 'transactions', label: t`Transactions` },
+            { value: 'trips', label: t`Trips` },
+          ]}
+          value={mapping.kind}
+          onChange={(kind) => kind && onChange({ kind })}
+        />
+        {mapping.kind === 'trips' ? (
+          <UnitField label={t`Distances are in`} {...editing} />
+        ) : (
+          <SwitchField
+            label={t`Swap money in and money out`}
+            hint={t`Card statements often list charges as positive.`}
+            value={mapping.isSignReversed}
+            onChange={(isOn) => onChange({ isSignReversed: isOn === true })}
+          />
+        )}
+        <SelectField
+          label={t`Order of dates`}
+          options={[
+            { value: 'mdy', label: t`Month, day, year` },
+            { value: 'dmy', label: t`Day, month, year` },
+            { value: 'ymd', label: t`Year, month, day` },
+          ]}
+          value={mapping.dateOrder}
+          onChange={(dateOrder) => dateOrder && onChange({ dateOrder })}
+        />
+        <DecimalMarkField label={t`Numbers are written as`} {...editing} />
+        <ColumnFields sheet={sheet} {...editing} />
+      </Column>
+    </Sheet>
+  );
+}

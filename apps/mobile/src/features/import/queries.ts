@@ -1,0 +1,67 @@
+import { derivedId, type Id } from '@mileage/core/id';
+import { lineDrafter } from '@mileage/core/import/drafts';
+import type { StatementRow } from '@mileage/core/import/read-statement';
+import type { Account } from '@mileage/core/records/account';
+import type { FileImport } from '@mileage/core/records/file-import';
+import { fold } from '@mileage/core/words';
+import { Q } from '@nozbe/watermelondb';
+import type { Reader } from '../../db/store';
+
+export const listAccounts = (reader: Reader, businessId: Id) =>
+  reader.list('accounts', Q.where('businessId', businessId), Q.sortBy('createdAt'));
+
+export const listImports = (reader: Reader, businessId: Id, limit: number) =>
+  reader.list('imports', Q.where('businessId', businessId), Q.sortBy('createdAt', Q.desc), Q.take(limit));
+
+export const isAccountInUse = async (reader: Reader, accountId: Id) =>
+  (await reader.list('transactions', Q.where('accountId', accountId), Q.take(1))).length > 0;
+
+/**
+ * The id of the account or vehicle with this name. A new one's derives from the name, so that two
+ * phones which import one file agree on it.
+ */
+export function idForName(
+  table: 'accounts' | 'vehicles',
+  businessId: Id,
+  name: string,
+  existing: readonly { id: Id; name: string }[],
+): Id {
+  const namesake = existing.find((record) => fold(record.name) === fold(name));
+  if (namesake) return namesake.id;
+  const taken = new Set(existing.map(({ id }) => id));
+  let id = derivedId(table, businessId, fold(name));
+  // One that has been renamed still holds the id of its first name.
+  while (taken.has(id)) id = derivedId(id);
+  return id;
+}
+
+const PROBED_ROWS = 10;
+const RECALLED_IMPORTS = 50;
+
+/** Banks name each download alike, but for its dates. Four digits are likelier the account's. */
+const stemOf = (fileName: string) => fold(fileName.replace(/\(\d+\)|\d{6,}|\d{4}(?:-\d\d)+/g, ''));
+
+/** The account that holds some of these rows already, or that took a file named like this one. */
+export async function likelyAccountId(
+  reader: Reader,
+  businessId: Id,
+  fileName: string,
+  rows: readonly StatementRow[],
+): Promise<Id | null> {
+  const ends = [...rows.slice(0, PROBED_ROWS), ...rows.slice(-PROBED_ROWS)];
+  const ids = (await listAccounts(reader, businessId)).flatMap((account) =>
+    ends.flatMap(lineDrafter(businessId, account.id)).map(({ id }) => id),
+  );
+  const [held] = await reader.list('transactions', Q.where('id', Q.oneOf(ids)), Q.take(1));
+  if (held) return held.accountId;
+  const imports = await listImports(reader, businessId, RECALLED_IMPORTS);
+  return imports.find((earlier) => stemOf(earlier.fileName) === stemOf(fileName))?.accountId ?? null;
+}
+
+export const countConfirmed = (reader: Reader, { id, businessId }: FileImport) =>
+  reader.count(
+    'transactions',
+    Q.where('businessId', businessId),
+    Q.where('status', 'confirmed'),
+    Q.where('importId', id),
+  );

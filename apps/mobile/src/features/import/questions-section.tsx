@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import { cleanMerchant } from '@mileage/core/categorize/merchant';
+import { COUNTRIES } from '@mileage/core/country';
+import type { Question } from '@mileage/core/import/mapping';
+import type { Preview } from '@mileage/core/import/preview';
+import { magnitude } from '@mileage/core/money';
+import { useBusiness } from '../../runtime';
+import { NumberField, Section, SegmentedField, SelectField, Text, useFormat } from '../../ui';
+import { DecimalMarkField, type MappingProps, UnitField } from './mapping-sheet';
+
+const ALL_ACCOUNTS = '';
+
+function SignQuestion({ preview, mapping, onChange }: MappingProps & { preview: Preview }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const [row] = preview.kind === 'transactions' ? preview.rows : [];
+  if (!row) return null;
+  const name = cleanMerchant(row.description) ?? format.day(row.date);
+  const amount = format.money(magnitude(row.amountCents));
+  const isMoneyIn = row.amountCents > 0;
+  return (
+    <SegmentedField
+      label={t`Which way did ${amount} go for “${name}”?`}
+      options={[
+        { value: false, label: t`Money out` },
+        { value: true, label: t`Money in` },
+      ]}
+      value={isMoneyIn}
+      onChange={(answer) => answer !== isMoneyIn && onChange({ isSignReversed: !mapping.isSignReversed })}
+    />
+  );
+}
+
+function QuestionField({ question, preview, ...editing }: MappingProps & { question: Question; preview: Preview }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const home = COUNTRIES[useBusiness().country].currency;
+  const { mapping, onChange } = editing;
+  const example = 'example' in question ? question.example : '';
+
+  switch (question.topic) {
+    case 'date-order':
+      return (
+        <SegmentedField
+          label={t`Which day is “${example}”?`}
+          options={question.choices.map(({ order, day }) => ({ value: order, label: format.day(day) }))}
+          value={mapping.dateOrder}
+          onChange={(dateOrder) => dateOrder && onChange({ dateOrder })}
+        />
+      );
+    case 'decimal-mark':
+      return <DecimalMarkField label={t`How are numbers such as “${example}” written?`} {...editing} />;
+    case 'sign':
+      return <SignQuestion preview={preview} {...editing} />;
+    case 'unit':
+      return <UnitField label={t`Are the distances in miles or kilometres?`} {...editing} />;
+    case 'account':
+      return (
+        <SelectField
+          label={t`The file holds several accounts. Which do you want?`}
+          options={[
+            { value: ALL_ACCOUNTS, label: t`All of them, as one` },
+            ...question.choices.map((value) => ({ value, label: value })),
+          ]}
+          value={mapping.onlyAccount ?? ALL_ACCOUNTS}
+          onChange={(account) => onChange({ onlyAccount: account === ALL_ACCOUNTS ? null : account })}
+        />
+      );
+    case 'currency': {
+      const { currency } = question;
+      return (
+        <NumberField
+          label={t`What is 1 ${currency} worth?`}
+          hint={t`Without a rate, the rows in ${currency} are not imported. Leave it empty if the file lists their conversion too.`}
+          unit={home}
+          value={mapping.rates[currency] ?? null}
+          onChange={(rate) => onChange({ rates: { ...mapping.rates, [currency]: rate ?? undefined } })}
+        />
+      );
+    }
+  }
+}
+
+export function QuestionsSection({ questions, ...shared }: MappingProps & { questions: Question[]; preview: Preview }) {
+  const { t } = useLingui();
+  if (questions.length === 0) return null;
+  return (
+    <Section title={t`Please check`} gap="lg">
+      <Text tone="muted">{t`The file can be read in more than one way. The likeliest is chosen.`}</Text>
+      {questions.map((question, index) => (
+        <QuestionField key={index} question={question} {...shared} />
+      ))}
+    </Section>
+  );
+}
