@@ -4,6 +4,7 @@ import { createApp } from './src/create-app';
 import type { Device } from './src/device/device';
 import { expoClock } from './src/device/expo-clock';
 import { expoDatabases } from './src/device/expo-databases';
+import { expoFilePicker } from './src/device/expo-file-picker';
 import { expoFileSharer } from './src/device/expo-file-sharer';
 import { expoLocation } from './src/device/expo-location';
 import { expoNetwork } from './src/device/expo-network';
@@ -16,6 +17,7 @@ const serverUrl = z
 const phone: Device = {
   clock: expoClock,
   databases: expoDatabases,
+  filePicker: expoFilePicker,
   files: expoFileSharer(),
   location: expoLocation(),
   network: expoNetwork,

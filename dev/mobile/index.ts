@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { createApp } from '@mileage/mobile/src/create-app';
 import type { Device } from '@mileage/mobile/src/device/device';
 import { expoDatabases } from '@mileage/mobile/src/device/expo-databases';
+import { expoFilePicker } from '@mileage/mobile/src/device/expo-file-picker';
 import { expoFileSharer } from '@mileage/mobile/src/device/expo-file-sharer';
 import { expoSecrets } from '@mileage/mobile/src/device/expo-secrets';
 import { registerRootComponent } from 'expo';
@@ -16,6 +17,7 @@ import { networkState, switchableNetwork } from './stand-ins/network';
 const browser: Device = {
   clock: movableClock,
   databases: expoDatabases,
+  filePicker: expoFilePicker,
   files: expoFileSharer(),
   location,
   network: switchableNetwork,

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Databases } from './databases';
+import type { FilePicker } from './file-picker';
 import type { FileSharer } from './file-sharer';
 import type { PhoneLocation } from './location';
 import type { Network } from './network';
@@ -9,6 +10,7 @@ import type { Secrets } from './secrets';
 export interface Device {
   clock: Clock;
   databases: Databases;
+  filePicker: FilePicker;
   files: FileSharer;
   location: PhoneLocation;
   network: Network;

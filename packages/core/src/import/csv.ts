@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
-import { checkRowCount } from './limits';
-import type { Pace } from '../pace';
+import { checkRowCount, MAX_FILE_ROWS } from './limits';
+import type { Progress } from '../progress';
 import { HEAD_ROWS, looksLikeEntry, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
@@ -58,15 +58,23 @@ function recordsOf(slice: string, delimiter: string): CsvRecord[] {
   return records;
 }
 
+/** Refuses an overlong file before any parsing. Line breaks within quotes start no row. */
+function checkLength(text: string) {
+  if (text.split('\n', MAX_FILE_ROWS).length < MAX_FILE_ROWS) return;
+  const rowCount = text.replace(/"[^"]*"/g, 'q').match(/\w.*/g)?.length ?? 0;
+  checkRowCount(rowCount - HEAD_ROWS);
+}
+
 /** Every row that isn't blank, with the line on which it begins. */
-export async function csvRows(fileText: string, pace: Pace): Promise<SheetRow[]> {
+export async function csvRows(fileText: string, progress: Progress): Promise<SheetRow[]> {
   const text = fileText.replace(/\r\n?/g, '\n');
+  checkLength(text);
   const delimiter = delimiterOf(text);
   const rows: SheetRow[] = [];
   let line = 1;
   let start = 0;
   while (start < text.length) {
-    if (start > 0) await pace(start / text.length);
+    if (start > 0) await progress(start / text.length);
     const end = text.indexOf('\n', start + SLICE_LENGTH) + 1 || text.length;
     const records = recordsOf(text.slice(start, end), delimiter);
     // The slice may have cut its last record short.

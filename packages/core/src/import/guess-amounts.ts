@@ -59,7 +59,9 @@ const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/
 const MAX_MONEY_COLUMNS = 8;
 
 function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
-  const numeric = holding(columns, 'numbers').filter((column) => !isReference(column));
+  const numeric = holding(columns, 'numbers').filter(
+    (column) => !isReference(column) && !named('balance', [column]),
+  );
   const all = numeric.slice(0, MAX_MONEY_COLUMNS).map((column) => ({ column, values: centsIn(column, mark) }));
   const pairs: AmountColumns[] = all.flatMap((left, at) =>
     all

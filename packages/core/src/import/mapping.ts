@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import type { Country } from '../country';
 import type { Day } from '../day';
-import type { DistanceUnit } from '../distance';
-import type { DateOrder } from './date-cell';
-import type { DecimalMark } from './number-cell';
+import { DistanceUnit } from '../distance';
+import { Name } from '../records/fields';
+import { DATE_ORDERS, type DateOrder } from './date-cell';
 
 export const STATEMENT_ROLES = [
   'date',
@@ -38,28 +39,29 @@ export const LOG_ROLES = [
   'tolls',
 ] as const;
 
-export type Role = (typeof STATEMENT_ROLES)[number] | (typeof LOG_ROLES)[number];
-
-/** The column that plays each role, counted from 0. */
-export type Columns = Partial<Record<Role, number>>;
+export const Role = z.enum([...STATEMENT_ROLES, ...LOG_ROLES]);
+export type Role = z.infer<typeof Role>;
 
 /** How to read a sheet. It is guessed from the content, and the owner can correct all of it. */
-export interface Mapping {
-  kind: 'transactions' | 'trips';
-  columns: Columns;
-  dateOrder: DateOrder;
-  decimalMark: DecimalMark;
+export const Mapping = z.object({
+  kind: z.enum(['transactions', 'trips']),
+  /** The column that plays each role, counted from 0. */
+  columns: z.partialRecord(Role, z.int().nonnegative().optional()),
+  dateOrder: z.enum(DATE_ORDERS),
+  decimalMark: z.enum(['.', ',']),
   /** Card statements often list charges as positive. */
-  isSignReversed: boolean;
+  isSignReversed: z.boolean(),
   /** The amounts have no sign, and only the running balance tells which way each went. */
-  signsFollowBalance: boolean;
-  isCard: boolean;
-  unit: DistanceUnit;
+  signsFollowBalance: z.boolean(),
+  isCard: z.boolean(),
+  unit: DistanceUnit,
   /** Of a file with several accounts, the one to import. Null imports them all. */
-  onlyAccount: string | null;
+  onlyAccount: Name.nullable(),
   /** What one unit of a foreign currency is worth. Rows in a currency with no rate are left out. */
-  rates: Partial<Record<string, number>>;
-}
+  rates: z.record(z.string().regex(/^[A-Z]{3}$/), z.number().positive().optional().catch(undefined)),
+});
+export type Mapping = z.infer<typeof Mapping>;
+export type Columns = Mapping['columns'];
 
 /** What the file itself doesn't settle. The mapping holds the best guess. */
 export type Question =
@@ -83,3 +85,22 @@ export function withColumn(columns: Columns, role: Role, column: number | undefi
   if (role === 'amount') return { ...changed, moneyOut: undefined, moneyIn: undefined };
   return role === 'moneyOut' || role === 'moneyIn' ? { ...changed, amount: undefined } : changed;
 }
+
+function earlierAnswer(question: Question, { dateOrder, decimalMark, isSignReversed, unit }: Mapping) {
+  switch (question.topic) {
+    case 'date-order':
+      return question.choices.some(({ order }) => order === dateOrder) ? { dateOrder } : {};
+    case 'decimal-mark':
+      return { decimalMark };
+    case 'sign':
+      return { isSignReversed };
+    case 'unit':
+      return { unit };
+    default:
+      return {};
+  }
+}
+
+/** Last month's file from the same source is the best guess at what this one leaves open. */
+export const answeredAs = (earlier: Mapping, guessed: Mapping, questions: Question[]) =>
+  questions.reduce<Mapping>((mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier) }), guessed);

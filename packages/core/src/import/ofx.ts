@@ -1,7 +1,7 @@
 import { parseSync } from 'ofx-js';
 import { z } from 'zod';
-import { checkRowCount } from './limits';
-import { inSlices, type Pace } from '../pace';
+import { checkRowCount, ROWS_PER_BATCH } from './limits';
+import { inBatches, type Progress } from '../progress';
 import type { Sheet, SheetRow } from './sheet';
 
 const HEADERS = ['Date', 'Payee', 'Memo', 'Amount', 'Account', 'Currency'];
@@ -42,7 +42,7 @@ function cellsOf(block: string): string[] {
  * OFX, QFX and QBO files as a sheet like any other. Transactions are parsed one at a time, so that a
  * long file doesn't hold up the screen and one bad transaction doesn't spoil the rest.
  */
-export async function ofxSheet(text: string, pace: Pace): Promise<Sheet> {
+export async function ofxSheet(text: string, progress: Progress): Promise<Sheet> {
   const blocks = text.split(/<(?:CC|INV)?STMTRS>/).flatMap((statement) => {
     const [head = '', ...entries] = statement.split('<STMTTRN>');
     const field = (tag: string) => new RegExp(`<${tag}>([^<]*)`).exec(head)?.[1]?.trim() ?? '';
@@ -52,7 +52,7 @@ export async function ofxSheet(text: string, pace: Pace): Promise<Sheet> {
   checkRowCount(blocks.length);
 
   const rows: SheetRow[] = [];
-  await inSlices(blocks, pace, (slice) => {
+  await inBatches(blocks, ROWS_PER_BATCH, progress, (slice) => {
     for (const { entry, shared } of slice) {
       const [block = ''] = entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/, 1);
       rows.push({ line: rows.length + 1, cells: [...cellsOf(block), ...shared] });

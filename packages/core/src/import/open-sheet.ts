@@ -3,10 +3,13 @@ import { analyse } from 'chardet';
 import { csvRows } from './csv';
 import { checkRowCount, checkSize, UnusableFile } from './limits';
 import { isOfx, ofxSheet } from './ofx';
-import { type Pace, unpaced } from '../pace';
+import { type Progress, noProgress } from '../progress';
 import { type Sheet, sheetOf } from './sheet';
 
 const SAMPLE_BYTES = 2000;
+
+/** A PDF, or a run of control characters, as in a workbook or a picture. */
+const BINARY = /^%PDF|[^\P{Cc}\s]{2}/u;
 
 /** Without a byte-order mark, North American files are UTF-8 or Windows-1252. */
 function textOf(bytes: Uint8Array) {
@@ -17,16 +20,14 @@ function textOf(bytes: Uint8Array) {
 }
 
 /** Reads a CSV, OFX, QFX or QBO file, whatever its name. Throws `UnusableFile`. */
-export async function openSheet(bytes: Uint8Array, pace: Pace = unpaced): Promise<Sheet> {
+export async function openSheet(bytes: Uint8Array, progress: Progress = noProgress): Promise<Sheet> {
   checkSize(bytes.length);
-  const text = textOf(bytes);
-  if (text.startsWith('%PDF') || text.slice(0, SAMPLE_BYTES).includes('\0')) {
-    throw new UnusableFile('not-text');
-  }
+  // Fixed-width exports pad their text with NUL.
+  const text = textOf(bytes).replaceAll('\0', '');
+  if (BINARY.test(text.slice(0, SAMPLE_BYTES))) throw new UnusableFile('not-text');
   if (isOfx(text) && !text.includes('</OFX>')) throw new UnusableFile('damaged');
 
-  const printable = text.replaceAll('\0', '');
-  const sheet = isOfx(text) ? await ofxSheet(printable, pace) : sheetOf(await csvRows(printable, pace));
+  const sheet = isOfx(text) ? await ofxSheet(text, progress) : sheetOf(await csvRows(text, progress));
   checkRowCount(sheet.rows.length);
   if (sheet.rows.length === 0 || sheet.headers.length < 2) throw new UnusableFile('no-entries');
   return sheet;

@@ -4,7 +4,7 @@ import type { Period } from '../day';
 import { periodOf } from '../matching/new-lines';
 import { type Cents, cents } from '../money';
 import type { Mapping } from './mapping';
-import { type Pace, unpaced } from '../pace';
+import { type Progress, noProgress } from '../progress';
 import { type LogRow, readLog } from './read-log';
 import type { Reading } from './read-rows';
 import { readStatement, type StatementRow } from './read-statement';
@@ -34,10 +34,10 @@ export async function previewOf(
   sheet: Sheet,
   mapping: Mapping,
   country: Country,
-  pace: Pace = unpaced,
+  progress: Progress = noProgress,
 ): Promise<Preview> {
   if (mapping.kind === 'trips') {
-    const reading = await readLog(sheet, mapping, pace);
+    const reading = await readLog(sheet, mapping, progress);
     const { rows } = reading;
     return {
       ...reading,
@@ -48,7 +48,7 @@ export async function previewOf(
       vehicleNames: [...new Set(rows.map(({ vehicleName }) => vehicleName))],
     };
   }
-  const reading = await readStatement(sheet, mapping, COUNTRIES[country].currency, pace);
+  const reading = await readStatement(sheet, mapping, COUNTRIES[country].currency, progress);
   const total = (side: (a: number, b: number) => number) =>
     cents(sumBy(reading.rows, (row) => side(row.amountCents, 0) + side(row.feeCents, 0)));
   return {

@@ -7,7 +7,7 @@ import { readMinute } from './date-cell';
 import { tripClassOf } from './guess-log';
 import type { Mapping, Role } from './mapping';
 import { readAmount, readDistance } from './number-cell';
-import type { Pace } from '../pace';
+import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
@@ -44,11 +44,11 @@ function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping) {
   };
 }
 
-export function readLog(sheet: Sheet, mapping: Mapping, pace: Pace) {
+export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const distanceHeader = sheet.headers[mapping.columns.distance ?? -1] ?? '';
   const usualClass: TripClass = /business|work|affaires/i.test(distanceHeader) ? 'business' : 'unclassified';
 
-  return readRows<LogRow>(sheet, mapping, pace, (row, date) => {
+  return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
     const read = rowReader(row, mapping);
     const personal = read.meters('personalDistance');
     const byOdometer = (read.meters('endOdometer') ?? NaN) - (read.meters('startOdometer') ?? NaN);

@@ -2,9 +2,10 @@ import { memoize } from 'es-toolkit';
 import type { Day } from '../day';
 import { fold } from '../words';
 import { readDay, readSerialDay } from './date-cell';
+import { ROWS_PER_BATCH } from './limits';
 import type { Mapping } from './mapping';
 import { isNumber } from './number-cell';
-import { inSlices, type Pace } from '../pace';
+import { inBatches, type Progress } from '../progress';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 
 /** The row may be an entry, but this part of it can't be read. */
@@ -49,7 +50,7 @@ function aligned(row: SheetRow, width: number, description: number | undefined):
 export async function readRows<Entry extends object>(
   sheet: Sheet,
   { columns, dateOrder }: Mapping,
-  pace: Pace,
+  progress: Progress,
   read: (row: SheetRow, date: Day) => Entry[] | Unreadable | LeftOut,
 ): Promise<Reading<Entry>> {
   const dayOf = memoize((cell: string) => readDay(cell, dateOrder) ?? readSerialDay(cell));
@@ -62,7 +63,7 @@ export async function readRows<Entry extends object>(
 
   const leftOut = sheet.preamble.map((row): SkippedRow => ({ ...row, why: 'no-entry' }));
   const reading: Reading<Entry> = { rows: [], unreadable: [], leftOut };
-  await inSlices(sheet.rows, pace, (slice) => {
+  await inBatches(sheet.rows, ROWS_PER_BATCH, progress, (slice) => {
     for (const row of slice) {
       const outcome = outcomeOf(row);
       if (typeof outcome !== 'string') reading.rows.push(...outcome);

@@ -6,7 +6,7 @@ import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
 import { currencyInHeader } from './headings';
 import type { Columns, Mapping } from './mapping';
-import type { Pace } from '../pace';
+import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
@@ -38,14 +38,14 @@ function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
   return parts.join(' - ').replace(/[^\S ]/g, ' ').slice(0, MAX_NOTE_LENGTH);
 }
 
-export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, pace: Pace) {
+export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, progress: Progress) {
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
   const isNotPosted = memoize((status: string) => NOT_POSTED.test(fold(status)));
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
 
-  return readRows<StatementRow>(sheet, mapping, pace, (row, date) => {
+  return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
     if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount) return 'other-account';
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
     const [amount, fee] = [amountOf(row), feeOf(row)];
@@ -57,7 +57,7 @@ export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: stri
     const currency = headedCurrency ?? cellAt(row, columns.currency).toUpperCase();
     const isForeign = /^[A-Z]{3}$/.test(currency) && currency !== homeCurrency;
     const rate = isForeign ? rates[currency] : 1;
-    if (!rate) return 'currency';
+    if (!rate || rate < 0) return 'currency';
     if (!(Math.max(Math.abs(amount), Math.abs(fee)) * rate <= MAX_CENTS)) return 'amount';
     const converted = (value: number) => cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;

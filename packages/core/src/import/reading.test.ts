@@ -82,6 +82,11 @@ describe('CSV', () => {
     expect(leftOut).toMatchObject([{ line: 2, why: 'no-entry' }]);
   });
 
+  it('never takes the balance for an amount that it can’t read', async () => {
+    const preview = await readFile('Date,Description,Amount,Balance\n2026-11-03,A,#REF!,900.00');
+    expect(preview).toMatchObject({ rows: [], unreadable: [{ why: 'amount' }] });
+  });
+
   it('loses nothing where a long file is sliced, even inside a cell of several lines', async () => {
     const memo = `${'WORD '.repeat(8)}\n`.repeat(6);
     const data = Array.from({ length: 1500 }, (_, row) => ['2026-11-03', memo, -(row + 1)]);

@@ -1,4 +1,5 @@
 import { countBy, maxBy, range } from 'es-toolkit';
+import { derivedId } from '../id';
 import { isDate } from './date-cell';
 import { isHeading } from './headings';
 import { isNumber } from './number-cell';
@@ -78,3 +79,11 @@ export function sheetOf(allRows: SheetRow[]): Sheet {
     preamble: allRows.slice(0, Math.max(headerIndex, 0)),
   };
 }
+
+const FINGERPRINTED_ROWS = 5;
+
+/** The rows at both ends are enough to tell one file from another. */
+export const fingerprintOf = ({ rows }: Sheet) =>
+  derivedId(
+    ...[...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)].map(({ cells }) => cells.join()),
+  );

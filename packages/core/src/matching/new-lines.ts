@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
 import { type Day, DAY_MS, isWithin } from '../day';
-import { inSlices, partOf, unpaced } from '../pace';
+import { inBatches, stage, noProgress } from '../progress';
 import type { Transaction } from '../records/transaction';
 
 export type Line = Pick<Transaction, 'date' | 'amountCents' | 'merchant' | 'descriptor'>;
@@ -11,6 +11,8 @@ const DAY_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
 
 /** Keeps the work linear when thousands of lines share a day and an amount. */
 const MAX_COMPARISONS = 200;
+
+const LINES_PER_BATCH = 1000;
 
 /** The first and last day of some lines. */
 export function periodOf(lines: readonly { date: Day }[]) {
@@ -42,10 +44,10 @@ const areWordedAlike = (a: Line, b: Line) =>
 export async function newLines<Incoming extends Line>(
   incoming: readonly Incoming[],
   known: readonly Line[],
-  { covered = periodOf(incoming), pace = unpaced } = {},
+  { covered = periodOf(incoming), progress = noProgress } = {},
 ): Promise<Incoming[]> {
   const unclaimed = new Map<string, Line[]>();
-  await inSlices(known, partOf(pace, 0, 0), (slice) => {
+  await inBatches(known, LINES_PER_BATCH, stage(progress, 0, 0), (slice) => {
     // Yesterday's toll, in last month's file, is not the one that opens this month's.
     for (const line of slice.filter(({ date }) => covered && isWithin(date, covered))) {
       const alike = unclaimed.get(slotOf(line));
@@ -75,8 +77,8 @@ export async function newLines<Incoming extends Line>(
   for (const [index, { shift, isSame }] of passes.entries()) {
     if (unclaimed.size === 0) break;
     const stillLeft: Incoming[] = [];
-    const step = partOf(pace, index / passes.length, (index + 1) / passes.length);
-    await inSlices(left, step, (slice) => {
+    const step = stage(progress, index / passes.length, (index + 1) / passes.length);
+    await inBatches(left, LINES_PER_BATCH, step, (slice) => {
       stillLeft.push(...slice.filter((line) => !claim(line, shift, isSame)));
     });
     left = stillLeft;

@@ -66,7 +66,7 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
     if (!picked) return;
     setNews({});
     try {
-      onOpen(await track(t`Reading the file`, (pace) => openFile(store, business, picked, today, pace)));
+      onOpen(await track(t`Reading the file`, (progress) => openFile(store, business, picked, today, progress)));
     } catch (error) {
       if (!(error instanceof UnusableFile)) throw error;
       setNews({ problem: error.problem });
@@ -75,7 +75,7 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
 
   async function takeBack(fileImport: FileImport) {
     setNews({});
-    const undo = await track(t`Undoing the import`, (pace) => undoImport(store, fileImport, clock.now(), pace));
+    const undo = await track(t`Undoing the import`, (progress) => undoImport(store, fileImport, clock.now(), progress));
     showToast({ message: t`Import removed from your books`, undo });
   }
 

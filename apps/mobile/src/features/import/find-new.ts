@@ -6,7 +6,8 @@ import {
   tripDrafter,
 } from '@mileage/core/import/drafts';
 import { type KnownTrip, newTrips } from '@mileage/core/import/new-trips';
-import { inSlices, type Pace, partOf } from '@mileage/core/pace';
+import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
+import { inBatches, type Progress, stage } from '@mileage/core/progress';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import { type Line, newLines, periodOf } from '@mileage/core/matching/new-lines';
@@ -44,10 +45,10 @@ async function unseen<Row, Drafted>(
   reader: Reader,
   table: Table,
   { rows, draft, idOf }: { rows: Row[]; draft: (row: Row) => Drafted[]; idOf: (drafted: Drafted) => Id },
-  pace: Pace,
+  progress: Progress,
 ) {
   const found = { drafts: [] as Drafted[], seenIds: new Set<Id>(), undoneIds: new Set<Id>() };
-  await inSlices(rows, pace, async (slice) => {
+  await inBatches(rows, ROWS_PER_BATCH, progress, async (slice) => {
     const drafts = slice.flatMap(draft);
     const stored = await reader.sql<{ id: Id; isUndone: number }>(
       [table],
@@ -64,14 +65,14 @@ async function newOfStatement(
   reader: Reader,
   business: Business,
   { rows, account }: Delivery & { kind: 'transactions' },
-  pace: Pace,
+  progress: Progress,
 ): Promise<NewRecords> {
   const draft = lineDrafter(business.id, account.id);
   const { drafts, seenIds, undoneIds } = await unseen(
     reader,
     'transactions',
     { rows, draft, idOf: ({ id }) => id },
-    partOf(pace, 0, 0.8),
+    stage(progress, 0, 0.8),
   );
   const period = periodOf(rows);
   if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
@@ -82,7 +83,7 @@ async function newOfStatement(
     [account.id, period.from, period.to],
   );
   const unclaimed = known.filter(({ id }) => !seenIds.has(id));
-  const lines = await newLines(drafts, unclaimed, { covered: period, pace: partOf(pace, 0.8, 1) });
+  const lines = await newLines(drafts, unclaimed, { covered: period, progress: stage(progress, 0.8, 1) });
   return { lines, trips: [], knownCount: seenIds.size + drafts.length - lines.length, undoneIds };
 }
 
@@ -90,7 +91,7 @@ async function newOfLog(
   reader: Reader,
   business: Business,
   { rows, vehicles }: Delivery & { kind: 'trips' },
-  pace: Pace,
+  progress: Progress,
 ): Promise<NewRecords> {
   const draftTrip = tripDrafter(business.id, business.timeZone);
   const draft = (row: LogRow) => [draftTrip(row, vehicles.get(row.vehicleName)?.id ?? null)];
@@ -98,7 +99,7 @@ async function newOfLog(
     reader,
     'trips',
     { rows, draft, idOf: ({ trip }) => trip.id },
-    pace,
+    progress,
   );
   const period = periodOf(rows);
   if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
@@ -113,7 +114,7 @@ async function newOfLog(
     reader,
     'transactions',
     { rows: logged, draft: (trip) => trip.costs, idOf: ({ id }) => id },
-    partOf(pace, 1, 1),
+    stage(progress, 1, 1),
   );
   return {
     trips: logged.map(({ trip }) => trip),
@@ -124,7 +125,7 @@ async function newOfLog(
 }
 
 /** What a file would add to the books. */
-export const findNew = (reader: Reader, business: Business, delivery: Delivery, pace: Pace) =>
+export const findNew = (reader: Reader, business: Business, delivery: Delivery, progress: Progress) =>
   delivery.kind === 'trips'
-    ? newOfLog(reader, business, delivery, pace)
-    : newOfStatement(reader, business, delivery, pace);
+    ? newOfLog(reader, business, delivery, progress)
+    : newOfStatement(reader, business, delivery, progress);

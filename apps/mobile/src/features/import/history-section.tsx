@@ -25,9 +25,9 @@ export function HistorySection({ accounts, isBusy, onUndo }: HistorySectionProps
   const imports = useLive(listImports, useBusiness().id, limit + 1).data ?? [];
   if (imports.length === 0) return null;
 
-  const detailOf = ({ kind, rowCount, accountId, createdAt }: FileImport) =>
+  const detailOf = ({ mapping, rowCount, accountId, createdAt }: FileImport) =>
     [
-      kind === 'trips'
+      mapping.kind === 'trips'
         ? t`${plural(rowCount, { one: '# trip', other: '# trips' })}`
         : t`${plural(rowCount, { one: '# transaction', other: '# transactions' })}`,
       accounts.find(({ id }) => id === accountId)?.name,

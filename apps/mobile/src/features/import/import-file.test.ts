@@ -26,10 +26,11 @@ async function phone(businessFields = {}) {
   const { store, business, vehicle } = await testStore(businessFields);
   const open = (text, name = 'file.csv') =>
     openFile(store, business, { name, size: text.length, read: async () => fileOf(text) }, '2027-01-07');
-  async function bring(text, { name = 'Checking', pace } = {}) {
+  async function bring(text, { name = 'Checking', progress } = {}) {
     const account = { id: idForName('accounts', business.id, name, []), name, kind: 'bank' };
-    const delivery = { ...(await open(text)).preview, account, vehicles: new Map([[null, vehicle]]) };
-    return importFile(store, business, 'file.csv', delivery, pace);
+    const file = await open(text);
+    const delivery = { ...file.preview, account, vehicles: new Map([[null, vehicle]]) };
+    return importFile(store, business, file, delivery, progress);
   }
   const entries = () => store.list('transactions', Q.sortBy('date'), Q.sortBy('id'));
   const undo = ({ importId }) => undoImport(store, { id: importId, businessId: business.id }, Date.now());
@@ -126,11 +127,18 @@ describe('a statement', () => {
   it('can be finished after it was cut short', async () => {
     const { store, bring } = await phone();
     const text = `Date,Description,Amount\n${'2026-11-05,TOLL,-2.75\n'.repeat(1500)}`;
-    const pace = async (done) => done > 0.5 && Promise.reject(new Error('killed'));
-    await expect(bring(text, { pace })).rejects.toThrow('killed');
+    const progress = async (done) => done > 0.5 && Promise.reject(new Error('killed'));
+    await expect(bring(text, { progress })).rejects.toThrow('killed');
     expect(await store.list('imports')).toMatchObject([{ rowCount: 1000 }]);
     await bring(text);
     expect(await store.count('transactions')).toBe(1500);
+  });
+
+  it('is read like last month’s where it leaves the order of dates open', async () => {
+    const { open, bring } = await phone();
+    await bring('Date,Description,Amount\n25/10/2026,TOLL,-2.75');
+    const { preview } = await open('Date,Description,Amount\n03/11/2026,TOLL,-2.75', 'file (1).csv');
+    expect(preview.rows).toMatchObject([{ date: '2026-11-03' }]);
   });
 
   it('is recognised as an account’s by its rows', async () => {

@@ -1,7 +1,8 @@
 import type { Instant } from '@mileage/core/day';
 import { derivedId, type Id } from '@mileage/core/id';
 import { takeBack, withSuggestion } from '@mileage/core/import/drafts';
-import { inSlices, type Pace, partOf, unpaced } from '@mileage/core/pace';
+import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
+import { inBatches, type Progress, stage, noProgress } from '@mileage/core/progress';
 import type { Business } from '@mileage/core/records/business';
 import { type Change, create, remove, upsert } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
@@ -9,6 +10,7 @@ import type { FileImport } from '@mileage/core/records/file-import';
 import type { Undo, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
 import { loadSuggester } from './load-suggester';
+import type { OpenedFile } from './open-file';
 
 export interface ImportResult {
   /** Null when the file held nothing new. */
@@ -34,11 +36,11 @@ const destinationsOf = (businessId: Id, delivery: Delivery): Change[] =>
 export async function importFile(
   store: Writer,
   business: Business,
-  fileName: string,
+  { name, fingerprint, mapping }: Pick<OpenedFile, 'name' | 'fingerprint' | 'mapping'>,
   delivery: Delivery,
-  pace: Pace = unpaced,
+  progress: Progress = noProgress,
 ): Promise<ImportResult> {
-  const { lines, trips, undoneIds } = await findNew(store, business, delivery, partOf(pace, 0, FINDING_SHARE));
+  const { lines, trips, undoneIds } = await findNew(store, business, delivery, stage(progress, 0, FINDING_SHARE));
   const records = [...trips, ...lines];
   const counts = { transactionCount: lines.length, tripCount: trips.length };
   if (!records[0]) return { importId: null, ...counts };
@@ -47,15 +49,16 @@ export async function importFile(
   const fileImport = {
     id: importId,
     businessId: business.id,
-    fileName: fileName.slice(0, MAX_NAME_LENGTH),
-    kind: delivery.kind,
+    fileName: name.slice(0, MAX_NAME_LENGTH),
+    fingerprint,
+    mapping,
     accountId: delivery.kind === 'transactions' ? delivery.account.id : null,
   };
   await store.write(destinationsOf(business.id, delivery));
   const suggest = await loadSuggester(store, business.id);
 
   let saved = 0;
-  await inSlices(records, partOf(pace, FINDING_SHARE, 1), (slice) => {
+  await inBatches(records, ROWS_PER_BATCH, stage(progress, FINDING_SHARE, 1), async (slice) => {
     const changes = slice.map((record) => {
       const save = undoneIds.has(record.id) ? upsert : create;
       return 'meters' in record
@@ -64,7 +67,7 @@ export async function importFile(
     });
     saved += slice.length;
     const rowCount = Math.min(saved, trips.length || lines.length);
-    return store.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
+    await store.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
   });
   return { importId, ...counts };
 }
@@ -74,7 +77,7 @@ export async function undoImport(
   store: Writer,
   { id, businessId }: Pick<FileImport, 'id' | 'businessId'>,
   now: Instant,
-  pace: Pace = unpaced,
+  progress: Progress = noProgress,
 ): Promise<Undo> {
   // A log's toll that has been joined with a bank line now stands for that line too, so it stays.
   const records = await store.sql<{ name: 'trips' | 'transactions'; id: Id }>(
@@ -86,7 +89,7 @@ export async function undoImport(
     [businessId, id, businessId, id],
   );
   const undos: Undo[] = [];
-  await inSlices(records, pace, async (slice) => {
+  await inBatches(records, ROWS_PER_BATCH, progress, async (slice) => {
     undos.push(await store.write(slice.map((record) => takeBack(record.name, record.id, now))));
   });
   undos.unshift(await store.write([remove('imports', id)]));

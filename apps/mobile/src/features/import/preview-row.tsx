@@ -21,7 +21,11 @@ function LineRow({ date, description, amountCents, feeCents }: StatementRow) {
 function TripRow({ row, unit }: { row: LogRow; unit: DistanceUnit }) {
   const { t } = useLingui();
   const format = useFormat();
-  const classNames = useClassNames();
+  const classNames = {
+    business: t({ message: 'Business', context: 'kind of trip' }),
+    personal: t({ message: 'Personal', context: 'kind of trip' }),
+    unclassified: t({ message: 'Unclassified', context: 'kind of trip' }),
+  };
   return (
     <ListRow
       title={[row.startLabel, row.endLabel].filter(Boolean).join(' → ') || t`Trip`}

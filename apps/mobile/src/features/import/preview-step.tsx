@@ -63,7 +63,7 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
 
   async function run() {
     if (!delivery) return;
-    onClose(await track(t`Importing`, (pace) => importFile(store, business, file.name, delivery, pace)));
+    onClose(await track(t`Importing`, (progress) => importFile(store, business, { ...file, mapping }, delivery, progress)));
   }
 
   if (bar) {

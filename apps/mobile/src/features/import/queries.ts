@@ -36,26 +36,28 @@ export function idForName(
 }
 
 const PROBED_ROWS = 10;
-const RECALLED_IMPORTS = 50;
+const RECALLED_IMPORTS = 200;
 
 /** Banks name each download alike, but for its dates. Four digits are likelier the account's. */
 const stemOf = (fileName: string) => fold(fileName.replace(/\(\d+\)|\d{6,}|\d{4}(?:-\d\d)+/g, ''));
 
-/** The account that holds some of these rows already, or that took a file named like this one. */
-export async function likelyAccountId(
-  reader: Reader,
-  businessId: Id,
-  fileName: string,
-  rows: readonly StatementRow[],
-): Promise<Id | null> {
+/** The account that holds some of these rows already. */
+export async function accountHolding(reader: Reader, businessId: Id, rows: readonly StatementRow[]) {
   const ends = [...rows.slice(0, PROBED_ROWS), ...rows.slice(-PROBED_ROWS)];
   const ids = (await listAccounts(reader, businessId)).flatMap((account) =>
     ends.flatMap(lineDrafter(businessId, account.id)).map(({ id }) => id),
   );
   const [held] = await reader.list('transactions', Q.where('id', Q.oneOf(ids)), Q.take(1));
-  if (held) return held.accountId;
+  return held?.accountId;
+}
+
+/** The latest import of this very file, or else of one named like it. */
+export async function earlierImport(reader: Reader, businessId: Id, fileName: string, fingerprint: Id) {
   const imports = await listImports(reader, businessId, RECALLED_IMPORTS);
-  return imports.find((earlier) => stemOf(earlier.fileName) === stemOf(fileName))?.accountId ?? null;
+  return (
+    imports.find((earlier) => earlier.fingerprint === fingerprint) ??
+    imports.find((earlier) => stemOf(earlier.fileName) === stemOf(fileName))
+  );
 }
 
 export const countConfirmed = (reader: Reader, { id, businessId }: FileImport) =>

@@ -1,11 +1,12 @@
 import type { Mapping } from '@mileage/core/import/mapping';
 import { previewOf } from '@mileage/core/import/preview';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useId } from 'react';
 import { useBusiness, useStore } from '../../runtime';
 import { type Delivery, findNew } from './find-new';
 import type { OpenedFile } from './open-file';
-import { screenPace } from './screen-pace';
+import { paced } from '../../runtime/paced';
 
 /** Work done on the phone: it needs no network, never goes stale, and is too big to keep or compare. */
 const LOCAL_WORK = {
@@ -22,7 +23,7 @@ export function usePreview(file: OpenedFile, mapping: Mapping) {
   const { data, isFetching, isError } = useQuery({
     ...LOCAL_WORK,
     queryKey: ['import-preview', useId(), mapping],
-    queryFn: ({ signal }) => previewOf(file.sheet, mapping, country, screenPace({ signal })),
+    queryFn: ({ signal }) => previewOf(file.sheet, mapping, country, paced(noop, signal)),
     initialData: mapping === file.mapping ? file.preview : undefined,
     placeholderData: keepPreviousData,
   });
@@ -39,7 +40,7 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
     queryKey: ['import-count', useId(), mapping, accountId],
     queryFn: delivery
       ? async ({ signal }) => {
-          const { trips, lines, knownCount } = await findNew(store, business, delivery, screenPace({ signal }));
+          const { trips, lines, knownCount } = await findNew(store, business, delivery, paced(noop, signal));
           return { newCount: (delivery.kind === 'trips' ? trips : lines).length, knownCount };
         }
       : skipToken,

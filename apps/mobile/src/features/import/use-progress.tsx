@@ -1,14 +1,14 @@
-import type { Pace } from '@mileage/core/pace';
+import type { Progress } from '@mileage/core/progress';
 import { useState } from 'react';
 import { Column, ProgressBar, Row, Text, useFormat } from '../../ui';
-import { screenPace } from './screen-pace';
+import { paced } from '../../runtime/paced';
 
 /** Runs long work at a pace that the screen can follow. `bar` is null when nothing runs. */
 export function useProgress() {
   const format = useFormat();
   const [progress, setProgress] = useState<{ label: string; done: number } | null>(null);
 
-  async function track<Result>(label: string, work: (pace: Pace) => Promise<Result>) {
+  async function track<Result>(label: string, work: (progress: Progress) => Promise<Result>) {
     setProgress({ label, done: 0 });
     // Drawing only at each whole percent leaves the time to the work.
     const onProgress = (share: number) => {
@@ -16,7 +16,7 @@ export function useProgress() {
       setProgress((shown) => (shown?.done === done ? shown : { label, done }));
     };
     try {
-      return await work(screenPace({ onProgress }));
+      return await work(paced(onProgress));
     } finally {
       setProgress(null);
     }

@@ -1,0 +1,69 @@
+import { expect, test } from './support/test';
+
+async function chooseFile(phone, name, content) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a file');
+  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+const STATEMENT = `Date,Description,Amount,Billed
+03/11/2025,SQ *MOSS CAFE AUSTIN TX,8.00,8.99
+05/11/2025,ELM BRIDGE TOLL,2.75,2.75
+05/11/2025,ELM BRIDGE TOLL,2.75,2.75
+sometime,ORR HARDWARE,25.00,25.00`;
+
+const LOG = `Date,From,To,Miles,Category,Purpose
+2025-11-16,Shop,Orr Dental,12.5,Business,Repair
+2025-11-17,Home,Gym,3,Personal,`;
+
+test('a statement is checked, imported once and undone, and a mileage log follows', async ({
+  phone,
+}) => {
+  const { vehicleId } = await phone.start();
+  await phone.go('/import');
+
+  await chooseFile(phone, 'statement.pdf', '%PDF-1.7');
+  await expect(phone.text(/It isn’t a CSV, OFX, QFX or QBO file/)).toBeVisible();
+
+  await chooseFile(phone, 'card.csv', STATEMENT);
+  await expect(phone.text('−$13.50')).toBeVisible();
+  await phone.tap('See which');
+  await expect(phone.text('Row 5: no readable date')).toBeVisible();
+  await phone.page.keyboard.press('Escape');
+
+  await expect(phone.text('Which day is “03/11/2025”?')).toBeVisible();
+  await phone.choose('Nov 3, 2025');
+  await phone.button('Change columns').first().click();
+  await phone.select('Amount', /Billed/);
+  await phone.tap('Done');
+  await expect(phone.text('−$14.49')).toBeVisible();
+  await phone.field('Account name').fill('Visa');
+  await phone.tap('Import 3 transactions');
+
+  await expect(phone.text('3 transactions imported')).toBeVisible();
+  expect(await phone.list('transactions')).toContainEqual(
+    expect.objectContaining({
+      date: '2025-11-03',
+      amountCents: -899,
+      merchant: 'Moss Cafe',
+      categoryKey: 'meals',
+      status: 'pending',
+    }),
+  );
+
+  // The corrections are remembered, so the same file reads the same way.
+  await chooseFile(phone, 'card (1).csv', STATEMENT);
+  await expect(phone.button('Nothing new to import')).toBeDisabled();
+  await phone.tap('Choose another file');
+
+  await phone.tap('Undo import of card.csv');
+  await expect(phone.text('Import removed from your books')).toBeVisible();
+  expect(await phone.list('transactions')).toEqual([]);
+
+  await chooseFile(phone, 'log.csv', LOG);
+  await expect(phone.text('Shop → Orr Dental')).toBeVisible();
+  await phone.tap('Import 2 trips');
+  await expect(phone.text('2 trips imported')).toBeVisible();
+  expect(await phone.list('trips')).toMatchObject([{ vehicleId }, { vehicleId }]);
+  await phone.sync();
+});
