@@ -44,7 +44,10 @@ async function read(file: string, country: Country) {
   try {
     checkSize((await stat(file)).size);
     const sheet = await openSheet(await readFile(file));
-    const { mapping, questions } = guessMapping(sheet, { country, today: dayAt(Date.now(), 'UTC') });
+    const { mapping, questions } = guessMapping(sheet, {
+      country,
+      today: dayAt(Date.now(), 'UTC'),
+    });
     const preview = await previewOf(sheet, mapping, country);
     return { rows: rowsOf(preview), questions, unreadable: preview.unreadable };
   } catch (error) {

@@ -8,6 +8,11 @@ export const expoFilePicker: FilePicker = {
     const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
     if (!asset) return null;
     const copy = new File(asset.uri);
-    return { name: asset.name, size: copy.size, read: () => copy.bytes(), release: () => copy.delete() };
+    return {
+      name: asset.name,
+      size: copy.size,
+      read: () => copy.bytes(),
+      release: () => copy.delete(),
+    };
   },
 };

@@ -164,7 +164,12 @@ describe('a suggester', () => {
   });
 
   it('finds the pending entries that one correction could fix', () => {
-    const pending = [line('MOSS CAFE #1'), line('SQ *MOSS CAFE'), line('MOSS CAFE', 5), line('ELM')];
+    const pending = [
+      line('MOSS CAFE #1'),
+      line('SQ *MOSS CAFE'),
+      line('MOSS CAFE', 5),
+      line('ELM'),
+    ];
     expect(similarEntries(pending[0], pending)).toEqual([pending[1]]);
   });
 });

@@ -13,8 +13,10 @@ const delimiterOf = (text: string) =>
   maxBy(
     DELIMITERS,
     (delimiter) =>
-      Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), { delimiter, preview: HEAD_ROWS })
-        .data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy))).length,
+      Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), {
+        delimiter,
+        preview: HEAD_ROWS,
+      }).data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy))).length,
   );
 
 /** Spreadsheets guard text as `="0012"` or `'0012`. */

@@ -30,7 +30,9 @@ function namedMonthDay(text: string): Day | null {
   if (month) return dayFrom(year, monthOf(month), day);
   const [, first = '', name, last = ''] = DAY_FIRST.exec(text) ?? [];
   if (!name) return null;
-  return first.length === 4 ? dayFrom(first, monthOf(name), last) : dayFrom(last, monthOf(name), first);
+  return first.length === 4
+    ? dayFrom(first, monthOf(name), last)
+    : dayFrom(last, monthOf(name), first);
 }
 
 /** The day as it is written. A time and a zone after it never move it. */

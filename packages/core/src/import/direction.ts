@@ -4,9 +4,11 @@ import { categoryKind } from '../tax/categories';
 import { anyOf, fold } from '../words';
 import type { Direction } from './number-cell';
 
-const TYPE_IN = anyOf(`CREDIT(?! CARD), CRDT, CR, ^C$, DEPOSIT, DEP, DIRECTDEP, DEPOT, REFUND, RETURN,
+const TYPE_IN =
+  anyOf(`CREDIT(?! CARD), CRDT, CR, ^C$, DEPOSIT, DEP, DIRECTDEP, DEPOT, REFUND, RETURN,
   INCOME, ^IN$, MONEY IN, RECEIVED, REVENU, REMBOURSEMENT, ABONO`);
-const TYPE_OUT = anyOf(`DEBIT, DBIT, DR, DB, ^D$, WITHDRAWAL, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
+const TYPE_OUT =
+  anyOf(`DEBIT, DBIT, DR, DB, ^D$, WITHDRAWAL, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
   FRAIS, CHECK, CHEQUE, POS, ATM, EXPENSE, ^OUT$, MONEY OUT, SENT, DEPENSE, CARGO`);
 
 /** What a cell such as `Debit` or `CR` says. */

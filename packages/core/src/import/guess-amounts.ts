@@ -40,7 +40,9 @@ function byHeaders(columns: Column[], currency: string): AmountColumns | null {
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
   // "Payments" is whichever direction the other column is not.
-  const payments = without(numeric, out, into).find((c) => /^(?:PAYMENT|PAIEMENT)S?\b/.test(c?.header ?? ''));
+  const payments = without(numeric, out, into).find((c) =>
+    /^(?:PAYMENT|PAIEMENT)S?\b/.test(c?.header ?? ''),
+  );
   const [moneyOut, moneyIn] = [out ?? (into && payments), into ?? (out && payments)];
   const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');
   if (moneyOut && moneyIn && isPairFilled) return { moneyOut, moneyIn, balance };
@@ -54,7 +56,8 @@ function byHeaders(columns: Column[], currency: string): AmountColumns | null {
   return { amount, balance, fee: hasNet ? named('fee', filled) : undefined };
 }
 
-const isReference = ({ filled }: Column) => shareOf(filled, (cell) => /^(?:0\d+|\d{8,})$/.test(cell)) > 0.5;
+const isReference = ({ filled }: Column) =>
+  shareOf(filled, (cell) => /^(?:0\d+|\d{8,})$/.test(cell)) > 0.5;
 const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 const MAX_MONEY_COLUMNS = 8;
 
@@ -62,11 +65,17 @@ function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
   const numeric = holding(columns, 'numbers').filter(
     (column) => !isReference(column) && !named('balance', [column]),
   );
-  const all = numeric.slice(0, MAX_MONEY_COLUMNS).map((column) => ({ column, values: centsIn(column, mark) }));
+  const all = numeric
+    .slice(0, MAX_MONEY_COLUMNS)
+    .map((column) => ({ column, values: centsIn(column, mark) }));
   const pairs: AmountColumns[] = all.flatMap((left, at) =>
     all
       .slice(at + 1)
-      .filter((right) => shareOf([...left.values.entries()], ([row, value]) => !value !== !right.values[row]) > 0.75)
+      .filter(
+        (right) =>
+          shareOf([...left.values.entries()], ([row, value]) => !value !== !right.values[row]) >
+          0.75,
+      )
       .filter((right) => left.values.every((value, row) => !value || !right.values[row]))
       .map((right) => ({ moneyOut: left.column, moneyIn: right.column })),
   );

@@ -9,10 +9,14 @@ export function dateColumnOf(columns: Column[]): Column | undefined {
   const dated = holding(columns, 'dates');
   const fullest = Math.max(...dated.map(({ filled }) => filled.length));
   const full = dated.filter(({ filled }) => filled.length >= fullest * 0.8);
-  const serial = holding(columns, 'numbers').filter(({ filled }) => shareOf(filled, readSerialDay) > 0.5);
+  const serial = holding(columns, 'numbers').filter(
+    ({ filled }) => shareOf(filled, readSerialDay) > 0.5,
+  );
   const lateness = (column: Column) =>
     shareOf([...column.cells.entries()], ([row, cell]) =>
-      full.some(({ cells }) => (readDay(cells[row] ?? '', 'mdy') ?? '9') < (readDay(cell, 'mdy') ?? '')),
+      full.some(
+        ({ cells }) => (readDay(cells[row] ?? '', 'mdy') ?? '9') < (readDay(cell, 'mdy') ?? ''),
+      ),
     );
   return named('date', full) ?? minBy(full, lateness) ?? named('date', serial);
 }

@@ -8,8 +8,14 @@ import { type Column, holding, named, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
 const CLASS_WORDS: [TripClass, RegExp][] = [
-  ['business', /^(?:BUSINESS|WORK|AFFAIRES?|TRAVAIL|PROFESSIONNEL|NEGOCIOS?|TRABAJO|B|YES|Y|OUI|TRUE)$/],
-  ['personal', /^(?:PERSON\w+|PRIV\w+|COMMUT\w+|MEDICAL|CHARITY|MOVING)(?: OTHER)?$|^(?:P|NO|N|NON|FALSE)$/],
+  [
+    'business',
+    /^(?:BUSINESS|WORK|AFFAIRES?|TRAVAIL|PROFESSIONNEL|NEGOCIOS?|TRABAJO|B|YES|Y|OUI|TRUE)$/,
+  ],
+  [
+    'personal',
+    /^(?:PERSON\w+|PRIV\w+|COMMUT\w+|MEDICAL|CHARITY|MOVING)(?: OTHER)?$|^(?:P|NO|N|NON|FALSE)$/,
+  ],
   ['unclassified', /^(?:UNCLASSIFIED|UNCATEGORIZED|UNREVIEWED|NON CLASSE)$/],
 ];
 
@@ -22,7 +28,8 @@ function classColumnOf(text: Column[]) {
   // A yes or a no tells the class only under a header that asks about business.
   const candidates = text.filter(
     ({ header, filled }) =>
-      /BUSINESS|AFFAIRES/.test(header) || !/^(?:YES|NON?|Y|N|OUI|TRUE|FALSE)$/i.test(filled[0] ?? ''),
+      /BUSINESS|AFFAIRES/.test(header) ||
+      !/^(?:YES|NON?|Y|N|OUI|TRUE|FALSE)$/i.test(filled[0] ?? ''),
   );
   const best = maxBy(candidates, ({ filled }) => filled.filter(tripClassOf).length);
   return best && shareOf(best.filled, tripClassOf) >= 0.6 ? best : undefined;
@@ -64,7 +71,8 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     purpose: named('purpose', text),
     vehicle: named('vehicle', text),
   };
-  if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers)) return null;
+  if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers))
+    return null;
 
   const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>
     filled.some((cell) => readMinute(cell) !== null),
@@ -85,7 +93,10 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
       startTime: named('startTime', timed),
       endTime: named('endTime', timed),
       parking: named('parking', numbers),
-      tolls: named('tolls', numbers.filter((column) => column !== named('parking', numbers))),
+      tolls: named(
+        'tolls',
+        numbers.filter((column) => column !== named('parking', numbers)),
+      ),
     },
     settings: unit && { unit },
     questions,

@@ -25,7 +25,8 @@ const surely = (isSignReversed: boolean): SignGuess => ({ isSignReversed, isSure
 /** Headers, a type column or marks in the cells may say outright which way money went. */
 function stated({ amount, moneyOut, moneyIn, direction, mark }: Evidence): SignGuess | null {
   const isNamed =
-    rankAs('moneyOut', moneyOut?.header ?? '') >= 0 || rankAs('moneyIn', moneyIn?.header ?? '') >= 0;
+    rankAs('moneyOut', moneyOut?.header ?? '') >= 0 ||
+    rankAs('moneyIn', moneyIn?.header ?? '') >= 0;
   if (isNamed) return surely(false);
   if (direction) {
     // A column that only ever says Credit or Sale may name the card, or the owner's own sales.
@@ -55,7 +56,8 @@ export function guessSign(evidence: Evidence): SignGuess {
   const agreement = sum(votes);
   const isClear = Math.abs(agreement) >= Math.max(2, sum(votes.map(Math.abs)) / 2);
   // With no minus anywhere, a list of cafés could as well be a list of customers.
-  if (isClear) return { isSignReversed: agreement < 0, isSure: positiveShare < 1 || isCard || agreement > 0 };
+  if (isClear)
+    return { isSignReversed: agreement < 0, isSure: positiveShare < 1 || isCard || agreement > 0 };
 
   if (!isCard && balanceFit(amounts, balances) >= GOOD_FIT) {
     return { isSignReversed: false, isSure: agreement >= 0 };
@@ -63,6 +65,10 @@ export function guessSign(evidence: Evidence): SignGuess {
   if (!amount) return { isSignReversed: false, isSure: positiveShare < 0.5 };
   // Most lines of any account are purchases.
   if (positiveShare < 0.5) return { isSignReversed: false, isSure: agreement >= 0 };
-  if (isCard) return { isSignReversed: agreement <= 0, isSure: agreement <= 0 && positiveShare > 0.5 };
-  return { isSignReversed: agreement < 0 || (agreement === 0 && positiveShare >= 0.75), isSure: false };
+  if (isCard)
+    return { isSignReversed: agreement <= 0, isSure: agreement <= 0 && positiveShare > 0.5 };
+  return {
+    isSignReversed: agreement < 0 || (agreement === 0 && positiveShare >= 0.75),
+    isSure: false,
+  };
 }

@@ -9,7 +9,9 @@ import type { DecimalMark } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
-const CARD_HEADER = anyOf('^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE');
+const CARD_HEADER = anyOf(
+  '^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE',
+);
 const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
 const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
@@ -19,7 +21,10 @@ const letterCount = (cell: string) => cell.replace(/\P{L}/gu, '').length;
 /** Without headers to go by, the wording is in the one or two columns with the most to say. */
 function wordiestOf(text: Column[]): Column[] {
   const [first, second] = sortBy(text, [({ filled }) => -sumBy(uniq(filled), letterCount)]);
-  const adds = second && new Set(second.filled).size > 1 && shareOf(second.filled, (cell) => /\p{L} +\p{L}/u.test(cell)) > 0.5;
+  const adds =
+    second &&
+    new Set(second.filled).size > 1 &&
+    shareOf(second.filled, (cell) => /\p{L} +\p{L}/u.test(cell)) > 0.5;
   return text.filter((column) => column === first || (adds && column === second));
 }
 
@@ -28,16 +33,19 @@ function wordingColumns(text: Column[]) {
   const [description, second] = headed ? [headed] : wordiestOf(text);
   const others = text.filter((column) => column !== description);
   const hasGaps = description && description.filled.length < description.cells.length;
-  const detail = second ?? named('detail', others) ?? (hasGaps ? named('direction', others) : undefined);
+  const detail =
+    second ?? named('detail', others) ?? (hasGaps ? named('direction', others) : undefined);
   return { description, detail, payer: named('payer', others) };
 }
 
 const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
-  amount !== undefined && shareOf(centsIn(amount, mark), (value) => value !== null && value < 0) === 0;
+  amount !== undefined &&
+  shareOf(centsIn(amount, mark), (value) => value !== null && value < 0) === 0;
 
 /** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
 function typeColumnOf(text: Column[]): Column | undefined {
-  const tells = (cell: string) => cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
+  const tells = (cell: string) =>
+    cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
   return sortBy(
     text.filter(({ filled }) => shareOf(filled, tells) >= 0.7),
     [
@@ -51,7 +59,9 @@ function typeColumnOf(text: Column[]): Column | undefined {
 function isSignedByBalance({ amount, balance }: AmountColumns, mark: DecimalMark) {
   const sizes = centsIn(amount, mark).map((value) => value ?? 0);
   const balances = centsIn(balance, mark);
-  const oneWay = [sizes, sizes.map((size) => -size)].map((amounts) => balanceFit(amounts, balances));
+  const oneWay = [sizes, sizes.map((size) => -size)].map((amounts) =>
+    balanceFit(amounts, balances),
+  );
   const eitherWay = balanceFit(sizes, balances, false);
   return isUnsigned(amount, mark) && eitherWay >= GOOD_FIT && Math.max(...oneWay) < eitherWay;
 }
@@ -71,7 +81,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
 
   const amounts = guessAmounts(rest, mark, home);
   const wording = wordingColumns(holding(rest, 'text'));
-  const type = typeColumnOf(holding(rest, 'text').filter((column) => column !== wording.description));
+  const type = typeColumnOf(
+    holding(rest, 'text').filter((column) => column !== wording.description),
+  );
   const direction = isUnsigned(amounts.amount, mark) && !amounts.fee ? type : undefined;
   const descriptions = (wording.description?.cells ?? []).map(
     (cell, row) => `${cell} ${wording.detail?.cells[row] ?? ''}`,

@@ -51,7 +51,12 @@ const HEADINGS: Record<Role, Heading> = {
   payer: heading(['^(?:FROM|PAYER|SENDER)$']),
   detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?'], 'CATEGORY'),
   amount: heading(
-    ['GROSS, BRUT', 'AMOUNT, AMT, MONTANT, IMPORTE, MONTO', '^(?:CAD|USD)$', 'TOTAL, NET, VALUE, SUM'],
+    [
+      'GROSS, BRUT',
+      'AMOUNT, AMT, MONTANT, IMPORTE, MONTO',
+      '^(?:CAD|USD)$',
+      'TOTAL, NET, VALUE, SUM',
+    ],
     NOT_AMOUNT,
   ),
   moneyOut: heading([MONEY_OUT], `${NOT_AMOUNT}, ${MONEY_IN}`),
@@ -59,9 +64,18 @@ const HEADINGS: Record<Role, Heading> = {
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
   fee: heading(['^(?:FEES?|FRAIS)$']),
-  status: heading(['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'], 'ADDRESS, RECEIPT, APPROVAL, REVIEW'),
-  currency: heading(['CURRENCY, DEVISE, MONEDA, CCY'], 'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL'),
-  account: heading(['ACCOUNT (?:NUMBER|NAME|NO), NUMERO DE COMPTE', '^(?:ACCOUNT|COMPTE)$'], 'PAYEE'),
+  status: heading(
+    ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
+    'ADDRESS, RECEIPT, APPROVAL, REVIEW',
+  ),
+  currency: heading(
+    ['CURRENCY, DEVISE, MONEDA, CCY'],
+    'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL',
+  ),
+  account: heading(
+    ['ACCOUNT (?:NUMBER|NAME|NO), NUMERO DE COMPTE', '^(?:ACCOUNT|COMPTE)$'],
+    'PAYEE',
+  ),
 
   distance: heading(
     [both('BUSINESS|WORK|AFFAIRES|DAFFAIRES', DISTANCE), 'DISTANCE', DISTANCE],

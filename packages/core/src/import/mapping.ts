@@ -58,7 +58,10 @@ export const Mapping = z.object({
   /** Of a file with several accounts, the one to import. Null imports them all. */
   onlyAccount: Name.nullable(),
   /** What one unit of a foreign currency is worth. Rows in a currency with no rate are left out. */
-  rates: z.record(z.string().regex(/^[A-Z]{3}$/), z.number().positive().optional().catch(undefined)),
+  rates: z.record(
+    z.string().regex(/^[A-Z]{3}$/),
+    z.number().positive().optional().catch(undefined),
+  ),
 });
 export type Mapping = z.infer<typeof Mapping>;
 export type Columns = Mapping['columns'];
@@ -86,7 +89,10 @@ export function withColumn(columns: Columns, role: Role, column: number | undefi
   return role === 'moneyOut' || role === 'moneyIn' ? { ...changed, amount: undefined } : changed;
 }
 
-function earlierAnswer(question: Question, { dateOrder, decimalMark, isSignReversed, unit }: Mapping) {
+function earlierAnswer(
+  question: Question,
+  { dateOrder, decimalMark, isSignReversed, unit }: Mapping,
+) {
   switch (question.topic) {
     case 'date-order':
       return question.choices.some(({ order }) => order === dateOrder) ? { dateOrder } : {};
@@ -103,4 +109,7 @@ function earlierAnswer(question: Question, { dateOrder, decimalMark, isSignRever
 
 /** Last month's file from the same source is the best guess at what this one leaves open. */
 export const answeredAs = (earlier: Mapping, guessed: Mapping, questions: Question[]) =>
-  questions.reduce<Mapping>((mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier) }), guessed);
+  questions.reduce<Mapping>(
+    (mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier) }),
+    guessed,
+  );

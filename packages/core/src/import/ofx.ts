@@ -31,7 +31,8 @@ const withCharacters = (text: string) =>
 function cellsOf(block: string): string[] {
   try {
     const entry = Entry.parse(parseSync(`<OFX>${block.replace(EMPTY_FIELD, '')}</OFX>`).OFX);
-    const name = entry.NAME || entry.PAYEE?.NAME || entry.MEMO || `${entry.TRNTYPE} ${entry.CHECKNUM}`;
+    const name =
+      entry.NAME || entry.PAYEE?.NAME || entry.MEMO || `${entry.TRNTYPE} ${entry.CHECKNUM}`;
     return [entry.DTPOSTED, withCharacters(name.trim()), withCharacters(entry.MEMO), entry.TRNAMT];
   } catch {
     return ['', block.trim(), '', ''];

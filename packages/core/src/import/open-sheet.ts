@@ -16,18 +16,26 @@ function textOf(bytes: Uint8Array) {
   // Detection is slow, and only the bytes from the first accent on tell anything.
   const firstAccent = Math.max(isomorphicDecode(bytes).search(/[\x80-\xff]/), 0);
   const guesses = analyse(bytes.subarray(firstAccent, firstAccent + SAMPLE_BYTES));
-  return legacyHookDecode(bytes, guesses.find(({ name }) => name === 'UTF-8')?.name ?? 'windows-1252');
+  return legacyHookDecode(
+    bytes,
+    guesses.find(({ name }) => name === 'UTF-8')?.name ?? 'windows-1252',
+  );
 }
 
 /** Reads a CSV, OFX, QFX or QBO file, whatever its name. Throws `UnusableFile`. */
-export async function openSheet(bytes: Uint8Array, progress: Progress = noProgress): Promise<Sheet> {
+export async function openSheet(
+  bytes: Uint8Array,
+  progress: Progress = noProgress,
+): Promise<Sheet> {
   checkSize(bytes.length);
   // Fixed-width exports pad their text with NUL.
   const text = textOf(bytes).replaceAll('\0', '');
   if (BINARY.test(text.slice(0, SAMPLE_BYTES))) throw new UnusableFile('not-text');
   if (isOfx(text) && !text.includes('</OFX>')) throw new UnusableFile('damaged');
 
-  const sheet = isOfx(text) ? await ofxSheet(text, progress) : sheetOf(await csvRows(text, progress));
+  const sheet = isOfx(text)
+    ? await ofxSheet(text, progress)
+    : sheetOf(await csvRows(text, progress));
   checkRowCount(sheet.rows.length);
   if (sheet.rows.length === 0 || sheet.headers.length < 2) throw new UnusableFile('no-entries');
   return sheet;

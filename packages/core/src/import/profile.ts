@@ -60,8 +60,12 @@ export function profileOf({ headers, rows }: Sheet): Column[] {
   const rough = columnsOf(headers, sample);
   const hasDateAmong = (content: Column['holds'], row: SheetRow) =>
     holding(rough, content).some(({ index }) => isDate(cellAt(row, index)));
-  const entries = sample.filter((row) => hasDateAmong('dates', row) && !hasDateAmong('numbers', row));
-  return entries.length === 0 || entries.length === sample.length ? rough : columnsOf(headers, entries);
+  const entries = sample.filter(
+    (row) => hasDateAmong('dates', row) && !hasDateAmong('numbers', row),
+  );
+  return entries.length === 0 || entries.length === sample.length
+    ? rough
+    : columnsOf(headers, entries);
 }
 
 /** The column whose header best names a role. One with something in it beats an empty one. */

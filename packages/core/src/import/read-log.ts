@@ -12,8 +12,10 @@ import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 
-export interface LogRow
-  extends Pick<Trip, 'meters' | 'startLabel' | 'endLabel' | 'class' | 'isCommute' | 'purpose'> {
+export interface LogRow extends Pick<
+  Trip,
+  'meters' | 'startLabel' | 'endLabel' | 'class' | 'isCommute' | 'purpose'
+> {
   line: number;
   date: Day;
   /** Minutes after midnight, if the log has times. */
@@ -46,7 +48,9 @@ function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping) {
 
 export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const distanceHeader = sheet.headers[mapping.columns.distance ?? -1] ?? '';
-  const usualClass: TripClass = /business|work|affaires/i.test(distanceHeader) ? 'business' : 'unclassified';
+  const usualClass: TripClass = /business|work|affaires/i.test(distanceHeader)
+    ? 'business'
+    : 'unclassified';
 
   return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
     const read = rowReader(row, mapping);
@@ -74,9 +78,12 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
       parkingCents: read.paid('parking'),
       tollsCents: read.paid('tolls'),
     };
-    trip.isCommute = trip.class === 'personal' && /commut/i.test(read.cell('class') + read.cell('purpose'));
+    trip.isCommute =
+      trip.class === 'personal' && /commut/i.test(read.cell('class') + read.cell('purpose'));
     if (!personal) return main > 0 ? [trip] : 'no-entry';
     const personalPart: LogRow = { ...trip, meters: personal, class: 'personal' };
-    return main > 0 ? [trip, { ...personalPart, parkingCents: ZERO, tollsCents: ZERO }] : [personalPart];
+    return main > 0
+      ? [trip, { ...personalPart, parkingCents: ZERO, tollsCents: ZERO }]
+      : [personalPart];
   });
 }

@@ -34,11 +34,23 @@ function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
     .map((column) => cellAt(row, column))
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
-  const parts = second.startsWith(first) ? [second] : first.includes(second) ? [first] : [first, second];
-  return parts.join(' - ').replace(/[^\S ]/g, ' ').slice(0, MAX_NOTE_LENGTH);
+  const parts = second.startsWith(first)
+    ? [second]
+    : first.includes(second)
+      ? [first]
+      : [first, second];
+  return parts
+    .join(' - ')
+    .replace(/[^\S ]/g, ' ')
+    .slice(0, MAX_NOTE_LENGTH);
 }
 
-export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: string, progress: Progress) {
+export function readStatement(
+  sheet: Sheet,
+  mapping: Mapping,
+  homeCurrency: string,
+  progress: Progress,
+) {
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
@@ -46,7 +58,8 @@ export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: stri
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
 
   return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
-    if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount) return 'other-account';
+    if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount)
+      return 'other-account';
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
     const [amount, fee] = [amountOf(row), feeOf(row)];
     const description = descriptionOf(row, columns, Number(amount) > 0);
@@ -59,7 +72,8 @@ export function readStatement(sheet: Sheet, mapping: Mapping, homeCurrency: stri
     const rate = isForeign ? rates[currency] : 1;
     if (!rate || rate < 0) return 'currency';
     if (!(Math.max(Math.abs(amount), Math.abs(fee)) * rate <= MAX_CENTS)) return 'amount';
-    const converted = (value: number) => cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
+    const converted = (value: number) =>
+      cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
     const [amountCents, feeCents] = [converted(amount), converted(-fee)];
     return [{ line: row.line, date, amountCents, description, feeCents, original }];

@@ -14,13 +14,15 @@ const ofx = (...entries) => `OFXHEADER:100
   </STMTRS></STMTTRNRS></BANKMSGSRSV1></OFX>`;
 
 describe('OFX', () => {
-  it.each(['20270101', '20270101000000.000[+14:LINT]', '20270101235959[-12]', '20270101000000[0:GMT]'])(
-    'keeps a line of 1 January on 1 January: %s',
-    async (posted) => {
-      const preview = await readFile(ofx(`<DTPOSTED>${posted}<TRNAMT>-5.00<NAME>TOLL`));
-      expect(datesOf(preview)).toEqual(['2027-01-01']);
-    },
-  );
+  it.each([
+    '20270101',
+    '20270101000000.000[+14:LINT]',
+    '20270101235959[-12]',
+    '20270101000000[0:GMT]',
+  ])('keeps a line of 1 January on 1 January: %s', async (posted) => {
+    const preview = await readFile(ofx(`<DTPOSTED>${posted}<TRNAMT>-5.00<NAME>TOLL`));
+    expect(datesOf(preview)).toEqual(['2027-01-01']);
+  });
 
   it('reads empty fields, entities and nameless checks, and lists a broken transaction', async () => {
     const { rows, unreadable } = await readFile(
@@ -174,7 +176,8 @@ describe('what a file leaves open', () => {
   });
 
   it('never takes another currency’s dollars for its own', async () => {
-    const text = 'Date,Description,Amount,Currency\n2026-11-03,A,-10.00,CAD\n2026-11-04,B,-10.00,USD';
+    const text =
+      'Date,Description,Amount,Currency\n2026-11-03,A,-10.00,CAD\n2026-11-04,B,-10.00,USD';
     expect(await readFile(text, 'CA')).toMatchObject({
       outCents: -1000,
       unreadable: [{ why: 'currency' }],
@@ -187,7 +190,8 @@ describe('what a file leaves open', () => {
   });
 
   it('offers each account of a file that holds several', async () => {
-    const text = 'Account,Date,Description,Amount\nVisa,2026-11-03,A,-1.00\nSavings,2026-11-04,B,-2.00';
+    const text =
+      'Account,Date,Description,Amount\nVisa,2026-11-03,A,-1.00\nSavings,2026-11-04,B,-2.00';
     const preview = await readFile(text, 'US', { onlyAccount: 'Savings' });
     expect(preview.questions).toEqual([{ topic: 'account', choices: ['Visa', 'Savings'] }]);
     expect(amountsOf(preview)).toEqual([-200]);

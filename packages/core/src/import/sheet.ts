@@ -85,5 +85,7 @@ const FINGERPRINTED_ROWS = 5;
 /** The rows at both ends are enough to tell one file from another. */
 export const fingerprintOf = ({ rows }: Sheet) =>
   derivedId(
-    ...[...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)].map(({ cells }) => cells.join()),
+    ...[...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)].map(({ cells }) =>
+      cells.join(),
+    ),
   );

@@ -47,14 +47,17 @@ function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Ma
 function directionReader(sheet: Sheet, mapping: Mapping) {
   const { columns, isCard, signsFollowBalance } = mapping;
   if (columns.direction === undefined) {
-    return signsFollowBalance && columns.balance !== undefined ? balanceDirections(sheet, mapping) : null;
+    return signsFollowBalance && columns.balance !== undefined
+      ? balanceDirections(sheet, mapping)
+      : null;
   }
   const paymentDirection = isCard ? 1 : -1;
   const ofType = memoize(
     (cell: string) => directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
   );
   return (row: SheetRow) =>
-    ofType(cellAt(row, columns.direction)) || Math.sign(leaningOf(cellAt(row, columns.description)));
+    ofType(cellAt(row, columns.direction)) ||
+    Math.sign(leaningOf(cellAt(row, columns.description)));
 }
 
 export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {

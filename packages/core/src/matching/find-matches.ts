@@ -36,8 +36,7 @@ function pairingsByName(candidates: Candidate[]): Pairing[] {
 }
 
 const isSettled = ({ kind, entries }: Pairing) =>
-  kind === 'transfer' &&
-  entries.every(isConfirmedTransfer);
+  kind === 'transfer' && entries.every(isConfirmedTransfer);
 
 /**
  * Proposes duplicates, joins and transfers among one business's entries, likeliest first. An entry

@@ -31,7 +31,11 @@ const line = (day, cents, merchant, { account = 'bank', file = account, ...field
     ...fields,
   });
 const receipt = (day, cents, merchant, fields) =>
-  entry(day, cents, merchant, { source: 'receipt', receiptId: derivedId(count, 'photo'), ...fields });
+  entry(day, cents, merchant, {
+    source: 'receipt',
+    receiptId: derivedId(count, 'photo'),
+    ...fields,
+  });
 
 const matchesOf = (...entries) => findMatches(entries, new Set());
 const kindsOf = (...entries) => matchesOf(...entries).map(({ kind }) => kind);
@@ -56,30 +60,50 @@ describe('a receipt and its bank line', () => {
   it('keep the decision that the owner made on the bank line, and both notes', () => {
     const decided = { status: 'confirmed', categoryKey: 'materials', note: 'Deck' };
     expect(
-      accepted(receipt(10, -900, 'Elm Hardware', { note: 'Screws' }), line(11, -900, 'Elm Hardware', decided)),
+      accepted(
+        receipt(10, -900, 'Elm Hardware', { note: 'Screws' }),
+        line(11, -900, 'Elm Hardware', decided),
+      ),
     ).toMatchObject([{ ...decided, source: 'receipt', note: 'Screws\nDeck' }]);
   });
 
   it('are joined once, with the nearest of several equal lines', () => {
-    const books = accepted(receipt(10, -450, 'Moss Cafe'), line(11, -450, 'Moss Cafe'), line(13, -450, 'Moss Cafe'));
+    const books = accepted(
+      receipt(10, -450, 'Moss Cafe'),
+      line(11, -450, 'Moss Cafe'),
+      line(13, -450, 'Moss Cafe'),
+    );
     expect(books.map(({ date }) => date)).toEqual(['2026-11-10', '2026-11-13']);
     expect(matchesOf(...books)).toEqual([]);
   });
 
   it('are found when the receipt is foreign, or the line is a check', () => {
     const original = { amountCents: 10000, currency: 'USD' };
-    expect(kindsOf(receipt(10, -10000, 'Elm Motel', { original }), line(12, -13850, 'Elm Motel'))).toEqual(['join']);
-    expect(kindsOf(entry(10, -80000, 'Orr Properties'), line(13, -80000, 'Check'))).toEqual(['join']);
+    expect(
+      kindsOf(receipt(10, -10000, 'Elm Motel', { original }), line(12, -13850, 'Elm Motel')),
+    ).toEqual(['join']);
+    expect(kindsOf(entry(10, -80000, 'Orr Properties'), line(13, -80000, 'Check'))).toEqual([
+      'join',
+    ]);
   });
 });
 
 describe('duplicates', () => {
   it.each([
-    ['another merchant’s equal charge a week later', [receipt(10, -2500, 'Elm Fuel'), line(17, -2500, 'Orr Fuel')]],
+    [
+      'another merchant’s equal charge a week later',
+      [receipt(10, -2500, 'Elm Fuel'), line(17, -2500, 'Orr Fuel')],
+    ],
     ['two equal tolls in one file', [line(10, -275, 'Toll'), line(10, -275, 'Toll')]],
-    ['a daily toll across two files', [line(10, -275, 'Elm Toll'), line(11, -275, 'Elm Toll', { file: 'next' })]],
+    [
+      'a daily toll across two files',
+      [line(10, -275, 'Elm Toll'), line(11, -275, 'Elm Toll', { file: 'next' })],
+    ],
     ['a purchase and its refund', [line(10, -900, 'Elm Tools'), line(11, 900, 'Elm Tools')]],
-    ['the app’s own payments', [entry(10, 900, 'Sam', { source: 'payment' }), entry(10, 900, 'Sam')]],
+    [
+      'the app’s own payments',
+      [entry(10, 900, 'Sam', { source: 'payment' }), entry(10, 900, 'Sam')],
+    ],
   ])('do not include %s', (_, entries) => expect(matchesOf(...entries)).toEqual([]));
 
   it('keep the confirmed entry, and give it the other’s receipt', () => {
@@ -91,7 +115,9 @@ describe('duplicates', () => {
   it('include a line that two sources word differently, or that went into two accounts', () => {
     const synced = line(10, -900, 'JDL Holdings', { source: 'bank', importId: null });
     expect(kindsOf(line(10, -900, 'Moss Cafe'), synced)).toEqual(['duplicate']);
-    expect(kindsOf(line(10, -900, 'Moss Cafe'), line(10, -900, 'Moss Cafe', { account: 'other' }))).toEqual(['duplicate']);
+    expect(
+      kindsOf(line(10, -900, 'Moss Cafe'), line(10, -900, 'Moss Cafe', { account: 'other' })),
+    ).toEqual(['duplicate']);
   });
 
   it('stay dismissed, in whichever order they come', () => {
@@ -104,7 +130,11 @@ describe('duplicates', () => {
 describe('transfers', () => {
   it('leave $100 spent after $100 by card and the card’s payment', () => {
     const books = accepted(
-      line(10, -10000, 'Elm Tools', { account: 'card', status: 'confirmed', categoryKey: 'supplies' }),
+      line(10, -10000, 'Elm Tools', {
+        account: 'card',
+        status: 'confirmed',
+        categoryKey: 'supplies',
+      }),
       line(12, -10000, 'Big Bank Online'),
       line(11, 10000, 'Payment Thank You', { account: 'card' }),
     );
@@ -114,7 +144,9 @@ describe('transfers', () => {
   });
 
   it('need more than equal amounts', () => {
-    expect(kindsOf(line(10, -10000, 'Zorble'), line(10, 10000, 'Sam Lee', { account: 'other' }))).toEqual([]);
+    expect(
+      kindsOf(line(10, -10000, 'Zorble'), line(10, 10000, 'Sam Lee', { account: 'other' })),
+    ).toEqual([]);
   });
 
   it('include a payout, once its gross sales and fee are booked', () => {
@@ -126,7 +158,9 @@ describe('transfers', () => {
 });
 
 it('puts an entry in one match at most, even among thousands alike', () => {
-  const entries = Array.from({ length: 2000 }, (_, index) => (index % 2 ? line : receipt)(10, -275, 'Elm Toll'));
+  const entries = Array.from({ length: 2000 }, (_, index) =>
+    (index % 2 ? line : receipt)(10, -275, 'Elm Toll'),
+  );
   const ids = matchesOf(...entries).flatMap((match) => match.entries.map(({ id }) => id));
   expect(new Set(ids).size).toBe(2000);
   expect(ids).toHaveLength(2000);
@@ -137,17 +171,28 @@ describe('new lines', () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(6), fc.nat(6), async (incoming, known) => {
         const tolls = (length) => Array.from({ length }, () => line(10, -275, 'Toll'));
-        expect(await newLines(tolls(incoming), tolls(known))).toHaveLength(Math.max(0, incoming - known));
+        expect(await newLines(tolls(incoming), tolls(known))).toHaveLength(
+          Math.max(0, incoming - known),
+        );
       }),
     );
   });
 
   it('leave out a line that another source cut short and dated by its posting', async () => {
-    const incoming = [line(10, -100, 'First'), line(14, -900, 'Brambleton Hardware'), line(14, -900, 'Orr Fuel')];
-    expect(await newLines(incoming, [line(12, -900, 'Brambleton Hardwa')])).toEqual([incoming[0], incoming[2]]);
+    const incoming = [
+      line(10, -100, 'First'),
+      line(14, -900, 'Brambleton Hardware'),
+      line(14, -900, 'Orr Fuel'),
+    ];
+    expect(await newLines(incoming, [line(12, -900, 'Brambleton Hardwa')])).toEqual([
+      incoming[0],
+      incoming[2],
+    ]);
   });
 
   it('keep the toll that follows the last file’s last toll', async () => {
-    expect(await newLines([line(11, -275, 'Elm Toll')], [line(10, -275, 'Elm Toll')])).toHaveLength(1);
+    expect(await newLines([line(11, -275, 'Elm Toll')], [line(10, -275, 'Elm Toll')])).toHaveLength(
+      1,
+    );
   });
 });

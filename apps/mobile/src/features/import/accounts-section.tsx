@@ -7,7 +7,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useEdit, useLive } from '../../runtime';
-import { Button, Column, type Form, Icon, ListRow, Section, SegmentedField, Sheet, TextField, useForm } from '../../ui';
+import {
+  Button,
+  Column,
+  type Form,
+  Icon,
+  ListRow,
+  Section,
+  SegmentedField,
+  Sheet,
+  TextField,
+  useForm,
+} from '../../ui';
 import { isAccountInUse } from './queries';
 import { useAccountKindNames } from './words';
 
@@ -26,7 +37,13 @@ export function AccountFields({ form }: { form: Form<AccountInput, AccountInput>
   );
 }
 
-function AccountSheet({ account: { id, name, kind }, onClose }: { account: Account; onClose: () => void }) {
+function AccountSheet({
+  account: { id, name, kind },
+  onClose,
+}: {
+  account: Account;
+  onClose: () => void;
+}) {
   const { t } = useLingui();
   const edit = useEdit();
   const form = useForm(AccountInput, { name, kind });

@@ -66,7 +66,11 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
     if (!picked) return;
     setNews({});
     try {
-      onOpen(await track(t`Reading the file`, (progress) => openFile(store, business, picked, today, progress)));
+      onOpen(
+        await track(t`Reading the file`, (progress) =>
+          openFile(store, business, picked, today, progress),
+        ),
+      );
     } catch (error) {
       if (!(error instanceof UnusableFile)) throw error;
       setNews({ problem: error.problem });
@@ -75,7 +79,9 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
 
   async function takeBack(fileImport: FileImport) {
     setNews({});
-    const undo = await track(t`Undoing the import`, (progress) => undoImport(store, fileImport, clock.now(), progress));
+    const undo = await track(t`Undoing the import`, (progress) =>
+      undoImport(store, fileImport, clock.now(), progress),
+    );
     showToast({ message: t`Import removed from your books`, undo });
   }
 
@@ -86,7 +92,11 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
     >
       {news.result && <ResultNotice {...news.result} />}
       {news.problem && (
-        <Notice tone="danger" title={t`This file can’t be imported`} message={words.problems[news.problem]} />
+        <Notice
+          tone="danger"
+          title={t`This file can’t be imported`}
+          message={words.problems[news.problem]}
+        />
       )}
       <Column gap="md">
         <Column>

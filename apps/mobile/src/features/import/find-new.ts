@@ -44,7 +44,11 @@ export interface NewRecords {
 async function unseen<Row, Drafted>(
   reader: Reader,
   table: Table,
-  { rows, draft, idOf }: { rows: Row[]; draft: (row: Row) => Drafted[]; idOf: (drafted: Drafted) => Id },
+  {
+    rows,
+    draft,
+    idOf,
+  }: { rows: Row[]; draft: (row: Row) => Drafted[]; idOf: (drafted: Drafted) => Id },
   progress: Progress,
 ) {
   const found = { drafts: [] as Drafted[], seenIds: new Set<Id>(), undoneIds: new Set<Id>() };
@@ -75,7 +79,8 @@ async function newOfStatement(
     stage(progress, 0, 0.8),
   );
   const period = periodOf(rows);
-  if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
+  if (!period || drafts.length === 0)
+    return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
   const known = await reader.sql<Line & { id: Id }>(
     ['transactions'],
     `select id, date, amountCents, merchant, descriptor from transactions
@@ -83,7 +88,10 @@ async function newOfStatement(
     [account.id, period.from, period.to],
   );
   const unclaimed = known.filter(({ id }) => !seenIds.has(id));
-  const lines = await newLines(drafts, unclaimed, { covered: period, progress: stage(progress, 0.8, 1) });
+  const lines = await newLines(drafts, unclaimed, {
+    covered: period,
+    progress: stage(progress, 0.8, 1),
+  });
   return { lines, trips: [], knownCount: seenIds.size + drafts.length - lines.length, undoneIds };
 }
 
@@ -102,14 +110,18 @@ async function newOfLog(
     progress,
   );
   const period = periodOf(rows);
-  if (!period || drafts.length === 0) return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
+  if (!period || drafts.length === 0)
+    return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
   const known = await reader.sql<KnownTrip & { id: Id }>(
     ['trips'],
     `select id, day, startAt, endAt, meters from trips
      where businessId = ? and deletedAt is null and day between ? and ?`,
     [business.id, period.from, period.to],
   );
-  const logged = newTrips(drafts, known.filter(({ id }) => !seenIds.has(id)));
+  const logged = newTrips(
+    drafts,
+    known.filter(({ id }) => !seenIds.has(id)),
+  );
   const costs = await unseen(
     reader,
     'transactions',
@@ -125,7 +137,12 @@ async function newOfLog(
 }
 
 /** What a file would add to the books. */
-export const findNew = (reader: Reader, business: Business, delivery: Delivery, progress: Progress) =>
+export const findNew = (
+  reader: Reader,
+  business: Business,
+  delivery: Delivery,
+  progress: Progress,
+) =>
   delivery.kind === 'trips'
     ? newOfLog(reader, business, delivery, progress)
     : newOfStatement(reader, business, delivery, progress);

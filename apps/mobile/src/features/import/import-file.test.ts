@@ -25,7 +25,12 @@ const LOG = `
 async function phone(businessFields = {}) {
   const { store, business, vehicle } = await testStore(businessFields);
   const open = (text, name = 'file.csv') =>
-    openFile(store, business, { name, size: text.length, read: async () => fileOf(text) }, '2027-01-07');
+    openFile(
+      store,
+      business,
+      { name, size: text.length, read: async () => fileOf(text) },
+      '2027-01-07',
+    );
   async function bring(text, { name = 'Checking', progress } = {}) {
     const account = { id: idForName('accounts', business.id, name, []), name, kind: 'bank' };
     const file = await open(text);
@@ -33,18 +38,28 @@ async function phone(businessFields = {}) {
     return importFile(store, business, file, delivery, progress);
   }
   const entries = () => store.list('transactions', Q.sortBy('date'), Q.sortBy('id'));
-  const undo = ({ importId }) => undoImport(store, { id: importId, businessId: business.id }, Date.now());
-  const acceptAll = async () => store.write(findMatches(await entries(), new Set()).flatMap(acceptMatch));
+  const undo = ({ importId }) =>
+    undoImport(store, { id: importId, businessId: business.id }, Date.now());
+  const acceptAll = async () =>
+    store.write(findMatches(await entries(), new Set()).flatMap(acceptMatch));
   return { store, business, open, bring, entries, undo, acceptAll };
 }
 
 describe('a statement', () => {
   it('arrives pending, with clean names and suggestions', async () => {
     const { store, business, bring, entries } = await phone();
-    await store.write([ruleFor(business.id, 'orr', { categoryKey: 'materials', isBusiness: true })]);
+    await store.write([
+      ruleFor(business.id, 'orr', { categoryKey: 'materials', isBusiness: true }),
+    ]);
     const { importId } = await bring(STATEMENT);
     expect(await entries()).toMatchObject([
-      { merchant: 'Moss Cafe', categoryKey: 'meals', status: 'pending', source: 'import', importId },
+      {
+        merchant: 'Moss Cafe',
+        categoryKey: 'meals',
+        status: 'pending',
+        source: 'import',
+        importId,
+      },
       { categoryKey: 'parking-tolls' },
       { categoryKey: 'parking-tolls' },
       { merchant: 'Orr Hardware', categoryKey: 'materials' },
@@ -55,7 +70,9 @@ describe('a statement', () => {
   it('keeps two equal tolls, and adds none when it comes again, even after an edit', async () => {
     const { store, bring, entries } = await phone();
     await bring(STATEMENT);
-    await store.write([update('transactions', (await entries())[1].id, { date: '2025-01-01', amountCents: -1 })]);
+    await store.write([
+      update('transactions', (await entries())[1].id, { date: '2025-01-01', amountCents: -1 }),
+    ]);
     expect(await bring(STATEMENT)).toMatchObject({ importId: null, transactionCount: 0 });
     expect(await entries()).toHaveLength(4);
   });
@@ -85,7 +102,8 @@ describe('a statement', () => {
     const second = await phone({ id: first.business.id });
     await Promise.all([first.bring(STATEMENT), second.bring(STATEMENT, { name: 'checking' })]);
     for (const table of ['transactions', 'accounts', 'imports']) {
-      const ids = async ({ store }) => (await store.list(table, Q.sortBy('id'))).map(({ id }) => id);
+      const ids = async ({ store }) =>
+        (await store.list(table, Q.sortBy('id'))).map(({ id }) => id);
       expect(await ids(second)).toEqual(await ids(first));
     }
   });
@@ -115,7 +133,12 @@ describe('a statement', () => {
 
   it('doesn’t bring back a line that was joined with a receipt', async () => {
     const { store, business, bring, entries, acceptAll } = await phone();
-    const meal = { date: '2026-11-02', amountCents: -2500, merchant: 'Moss Café', source: 'receipt' };
+    const meal = {
+      date: '2026-11-02',
+      amountCents: -2500,
+      merchant: 'Moss Café',
+      source: 'receipt',
+    };
     await store.write([expense(business.id, meal)]);
     await bring(STATEMENT);
     await acceptAll();
@@ -137,7 +160,10 @@ describe('a statement', () => {
   it('is read like last month’s where it leaves the order of dates open', async () => {
     const { open, bring } = await phone();
     await bring('Date,Description,Amount\n25/10/2026,TOLL,-2.75');
-    const { preview } = await open('Date,Description,Amount\n03/11/2026,TOLL,-2.75', 'file (1).csv');
+    const { preview } = await open(
+      'Date,Description,Amount\n03/11/2026,TOLL,-2.75',
+      'file (1).csv',
+    );
     expect(preview.rows).toMatchObject([{ date: '2026-11-03' }]);
   });
 
@@ -157,7 +183,12 @@ describe('a mileage log', () => {
     await bring(LOG.replace('Shop', 'Workshop'));
     const trips = await store.list('trips', Q.sortBy('day'));
     expect(trips).toMatchObject([
-      { day: '2026-11-16', class: 'business', purpose: 'Repair', startAt: Date.parse('2026-11-16T13:05Z') },
+      {
+        day: '2026-11-16',
+        class: 'business',
+        purpose: 'Repair',
+        startAt: Date.parse('2026-11-16T13:05Z'),
+      },
       { day: '2026-12-31', class: 'personal', endAt: Date.parse('2027-01-01T05:12Z') },
     ]);
     expect(await entries()).toMatchObject([

@@ -27,7 +27,9 @@ const destinationsOf = (businessId: Id, delivery: Delivery): Change[] =>
     ? [...delivery.vehicles.values()].map(({ id, name, unit }) =>
         upsert('vehicles', { id, businessId, name, unit }),
       )
-    : [delivery.account].map(({ id, name, kind }) => upsert('accounts', { id, businessId, name, kind }));
+    : [delivery.account].map(({ id, name, kind }) =>
+        upsert('accounts', { id, businessId, name, kind }),
+      );
 
 /**
  * Adds what is new in a file. It is saved a slice at a time, so that the rest of the app keeps
@@ -40,7 +42,12 @@ export async function importFile(
   delivery: Delivery,
   progress: Progress = noProgress,
 ): Promise<ImportResult> {
-  const { lines, trips, undoneIds } = await findNew(store, business, delivery, stage(progress, 0, FINDING_SHARE));
+  const { lines, trips, undoneIds } = await findNew(
+    store,
+    business,
+    delivery,
+    stage(progress, 0, FINDING_SHARE),
+  );
   const records = [...trips, ...lines];
   const counts = { transactionCount: lines.length, tripCount: trips.length };
   if (!records[0]) return { importId: null, ...counts };

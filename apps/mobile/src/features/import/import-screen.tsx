@@ -28,7 +28,11 @@ export function ImportScreen() {
             onClose={(imported) => setStep({ result: imported })}
           />
         ) : (
-          <ChooseFileStep accounts={accounts} result={result} onOpen={(opened) => setStep({ file: opened })} />
+          <ChooseFileStep
+            accounts={accounts}
+            result={result}
+            onOpen={(opened) => setStep({ file: opened })}
+          />
         )
       }
     </Loaded>

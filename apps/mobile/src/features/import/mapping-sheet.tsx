@@ -19,7 +19,11 @@ const DECIMAL_MARKS = [
   { value: ',', label: '1.234,56' },
 ] as const;
 
-export const DecimalMarkField = ({ label, mapping, onChange }: MappingProps & { label: string }) => (
+export const DecimalMarkField = ({
+  label,
+  mapping,
+  onChange,
+}: MappingProps & { label: string }) => (
   <SegmentedField
     label={label}
     options={DECIMAL_MARKS}
@@ -47,7 +51,11 @@ function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: File
   const columns = sheet.headers.map((header, value) => {
     const number = value + 1;
     const example = head.map((row) => cellAt(row, value)).find(Boolean);
-    return { value, label: header || t`Column ${number}`, detail: example?.slice(0, EXAMPLE_LENGTH) };
+    return {
+      value,
+      label: header || t`Column ${number}`,
+      detail: example?.slice(0, EXAMPLE_LENGTH),
+    };
   });
   return (mapping.kind === 'trips' ? LOG_ROLES : STATEMENT_ROLES).map((role) => {
     const chosen = mapping.columns[role] ?? NO_COLUMN;
@@ -58,18 +66,30 @@ function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: File
         hint={columns[chosen]?.detail}
         options={[{ value: NO_COLUMN, label: t`Not in the file` }, ...columns]}
         value={chosen}
-        onChange={(value) => onChange({ columns: withColumn(mapping.columns, role, columns[value ?? NO_COLUMN]?.value) })}
+        onChange={(value) =>
+          onChange({
+            columns: withColumn(mapping.columns, role, columns[value ?? NO_COLUMN]?.value),
+          })
+        }
       />
     );
   });
 }
 
 /** Every part of the mapping. The preview behind it follows each change. */
-export function MappingSheet({ sheet, onClose, ...editing }: MappingProps & { sheet: FileSheet; onClose: () => void }) {
+export function MappingSheet({
+  sheet,
+  onClose,
+  ...editing
+}: MappingProps & { sheet: FileSheet; onClose: () => void }) {
   const { t } = useLingui();
   const { mapping, onChange } = editing;
   return (
-    <Sheet title={t`How to read the file`} onClose={onClose} footer={<Button label={t`Done`} onPress={onClose} />}>
+    <Sheet
+      title={t`How to read the file`}
+      onClose={onClose}
+      footer={<Button label={t`Done`} onPress={onClose} />}
+    >
       <Column gap="lg">
         <SegmentedField
           label={t`The file holds`}

@@ -29,7 +29,9 @@ function TripRow({ row, unit }: { row: LogRow; unit: DistanceUnit }) {
   return (
     <ListRow
       title={[row.startLabel, row.endLabel].filter(Boolean).join(' → ') || t`Trip`}
-      detail={[format.day(row.date), classNames[row.class], row.purpose].filter(Boolean).join(' · ')}
+      detail={[format.day(row.date), classNames[row.class], row.purpose]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={
         <Text variant="strong" tabular>
           {format.distance(row.meters, unit)}

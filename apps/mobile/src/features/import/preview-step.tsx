@@ -63,7 +63,11 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
 
   async function run() {
     if (!delivery) return;
-    onClose(await track(t`Importing`, (progress) => importFile(store, business, { ...file, mapping }, delivery, progress)));
+    onClose(
+      await track(t`Importing`, (progress) =>
+        importFile(store, business, { ...file, mapping }, delivery, progress),
+      ),
+    );
   }
 
   if (bar) {
@@ -77,11 +81,19 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
     );
   }
 
-  const editing = { mapping, onChange: (change: Partial<Mapping>) => setMapping({ ...mapping, ...change }) };
+  const editing = {
+    mapping,
+    onChange: (change: Partial<Mapping>) => setMapping({ ...mapping, ...change }),
+  };
   const correct = { label: t`Change columns`, onPress: () => setIsCorrecting(true) };
   const header = (
     <Column gap="xl">
-      <PreviewSummary fileName={file.name} preview={preview} unit={mapping.unit} knownCount={counts?.knownCount} />
+      <PreviewSummary
+        fileName={file.name}
+        preview={preview}
+        unit={mapping.unit}
+        knownCount={counts?.knownCount}
+      />
       <UnreadableRows preview={preview} remedy={correct} />
       <QuestionsSection questions={file.questions} preview={preview} {...editing} />
       {preview.rows.length > 0 && (preview.kind === 'trips' ? toVehicles : toAccount).section}
@@ -113,7 +125,9 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
         renderItem={(row) => <PreviewRow row={row} unit={mapping.unit} />}
         header={header}
       />
-      {isCorrecting && <MappingSheet sheet={file.sheet} {...editing} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && (
+        <MappingSheet sheet={file.sheet} {...editing} onClose={() => setIsCorrecting(false)} />
+      )}
     </Screen>
   );
 }

@@ -33,7 +33,9 @@ export function PreviewSummary({ fileName, preview, unit, knownCount = 0 }: Prev
             ? t`${plural(rowCount, { one: '# trip', other: '# trips' })}`
             : t`${plural(rowCount, { one: '# transaction', other: '# transactions' })}`}
         </Text>
-        {period && <Text tone="muted">{`${format.day(period.from)} – ${format.day(period.to)}`}</Text>}
+        {period && (
+          <Text tone="muted">{`${format.day(period.from)} – ${format.day(period.to)}`}</Text>
+        )}
       </Column>
       {preview.kind === 'trips' ? (
         <Row gap="xl" wrap>

@@ -11,7 +11,12 @@ export const listAccounts = (reader: Reader, businessId: Id) =>
   reader.list('accounts', Q.where('businessId', businessId), Q.sortBy('createdAt'));
 
 export const listImports = (reader: Reader, businessId: Id, limit: number) =>
-  reader.list('imports', Q.where('businessId', businessId), Q.sortBy('createdAt', Q.desc), Q.take(limit));
+  reader.list(
+    'imports',
+    Q.where('businessId', businessId),
+    Q.sortBy('createdAt', Q.desc),
+    Q.take(limit),
+  );
 
 export const isAccountInUse = async (reader: Reader, accountId: Id) =>
   (await reader.list('transactions', Q.where('accountId', accountId), Q.take(1))).length > 0;
@@ -42,7 +47,11 @@ const RECALLED_IMPORTS = 200;
 const stemOf = (fileName: string) => fold(fileName.replace(/\(\d+\)|\d{6,}|\d{4}(?:-\d\d)+/g, ''));
 
 /** The account that holds some of these rows already. */
-export async function accountHolding(reader: Reader, businessId: Id, rows: readonly StatementRow[]) {
+export async function accountHolding(
+  reader: Reader,
+  businessId: Id,
+  rows: readonly StatementRow[],
+) {
   const ends = [...rows.slice(0, PROBED_ROWS), ...rows.slice(-PROBED_ROWS)];
   const ids = (await listAccounts(reader, businessId)).flatMap((account) =>
     ends.flatMap(lineDrafter(businessId, account.id)).map(({ id }) => id),
@@ -52,7 +61,12 @@ export async function accountHolding(reader: Reader, businessId: Id, rows: reado
 }
 
 /** The latest import of this very file, or else of one named like it. */
-export async function earlierImport(reader: Reader, businessId: Id, fileName: string, fingerprint: Id) {
+export async function earlierImport(
+  reader: Reader,
+  businessId: Id,
+  fileName: string,
+  fingerprint: Id,
+) {
   const imports = await listImports(reader, businessId, RECALLED_IMPORTS);
   return (
     imports.find((earlier) => earlier.fingerprint === fingerprint) ??

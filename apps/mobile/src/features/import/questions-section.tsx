@@ -26,12 +26,18 @@ function SignQuestion({ preview, mapping, onChange }: MappingProps & { preview: 
         { value: true, label: t`Money in` },
       ]}
       value={isMoneyIn}
-      onChange={(answer) => answer !== isMoneyIn && onChange({ isSignReversed: !mapping.isSignReversed })}
+      onChange={(answer) =>
+        answer !== isMoneyIn && onChange({ isSignReversed: !mapping.isSignReversed })
+      }
     />
   );
 }
 
-function QuestionField({ question, preview, ...editing }: MappingProps & { question: Question; preview: Preview }) {
+function QuestionField({
+  question,
+  preview,
+  ...editing
+}: MappingProps & { question: Question; preview: Preview }) {
   const { t } = useLingui();
   const format = useFormat();
   const home = COUNTRIES[useBusiness().country].currency;
@@ -43,13 +49,18 @@ function QuestionField({ question, preview, ...editing }: MappingProps & { quest
       return (
         <SegmentedField
           label={t`Which day is “${example}”?`}
-          options={question.choices.map(({ order, day }) => ({ value: order, label: format.day(day) }))}
+          options={question.choices.map(({ order, day }) => ({
+            value: order,
+            label: format.day(day),
+          }))}
           value={mapping.dateOrder}
           onChange={(dateOrder) => dateOrder && onChange({ dateOrder })}
         />
       );
     case 'decimal-mark':
-      return <DecimalMarkField label={t`How are numbers such as “${example}” written?`} {...editing} />;
+      return (
+        <DecimalMarkField label={t`How are numbers such as “${example}” written?`} {...editing} />
+      );
     case 'sign':
       return <SignQuestion preview={preview} {...editing} />;
     case 'unit':
@@ -63,7 +74,9 @@ function QuestionField({ question, preview, ...editing }: MappingProps & { quest
             ...question.choices.map((value) => ({ value, label: value })),
           ]}
           value={mapping.onlyAccount ?? ALL_ACCOUNTS}
-          onChange={(account) => onChange({ onlyAccount: account === ALL_ACCOUNTS ? null : account })}
+          onChange={(account) =>
+            onChange({ onlyAccount: account === ALL_ACCOUNTS ? null : account })
+          }
         />
       );
     case 'currency': {
@@ -74,14 +87,19 @@ function QuestionField({ question, preview, ...editing }: MappingProps & { quest
           hint={t`Without a rate, the rows in ${currency} are not imported. Leave it empty if the file lists their conversion too.`}
           unit={home}
           value={mapping.rates[currency] ?? null}
-          onChange={(rate) => onChange({ rates: { ...mapping.rates, [currency]: rate ?? undefined } })}
+          onChange={(rate) =>
+            onChange({ rates: { ...mapping.rates, [currency]: rate ?? undefined } })
+          }
         />
       );
     }
   }
 }
 
-export function QuestionsSection({ questions, ...shared }: MappingProps & { questions: Question[]; preview: Preview }) {
+export function QuestionsSection({
+  questions,
+  ...shared
+}: MappingProps & { questions: Question[]; preview: Preview }) {
   const { t } = useLingui();
   if (questions.length === 0) return null;
   return (

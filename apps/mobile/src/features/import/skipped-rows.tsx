@@ -10,7 +10,15 @@ import { useSkipReasons } from './words';
 const PAGE_SIZE = 50;
 const SHOWN_CHARACTERS = 300;
 
-function SkippedSheet({ title, rows, onClose }: { title: string; rows: SkippedRow[]; onClose: () => void }) {
+function SkippedSheet({
+  title,
+  rows,
+  onClose,
+}: {
+  title: string;
+  rows: SkippedRow[];
+  onClose: () => void;
+}) {
   const { t } = useLingui();
   const reasons = useSkipReasons();
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -37,7 +45,9 @@ export function UnreadableRows({ preview, remedy }: { preview: Preview; remedy: 
   const count = preview.unreadable.length;
   if (count === 0) {
     const message = t`No row has a date and an amount or a distance. If the file does hold some, say which columns they are in.`;
-    return preview.rows.length === 0 && <Notice tone="warning" message={message} actions={[remedy]} />;
+    return (
+      preview.rows.length === 0 && <Notice tone="warning" message={message} actions={[remedy]} />
+    );
   }
   const title = t`${plural(count, { one: '# row can’t be read', other: '# rows can’t be read' })}`;
   return (
@@ -48,7 +58,9 @@ export function UnreadableRows({ preview, remedy }: { preview: Preview; remedy: 
         message={t`Change the columns, or import the rest now and the corrected file later.`}
         actions={[{ label: t`See which`, onPress: () => setIsOpen(true) }, remedy]}
       />
-      {isOpen && <SkippedSheet title={title} rows={preview.unreadable} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <SkippedSheet title={title} rows={preview.unreadable} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

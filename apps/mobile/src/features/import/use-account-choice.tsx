@@ -16,7 +16,8 @@ export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
   const { t } = useLingui();
   const business = useBusiness();
   const kind = file.mapping.isCard ? 'card' : 'bank';
-  const usualName = processorIn(fold(file.name)) ?? (kind === 'card' ? t`Main card` : t`Main account`);
+  const usualName =
+    processorIn(fold(file.name)) ?? (kind === 'card' ? t`Main card` : t`Main account`);
   const isNameFree = accounts.every((other) => other.name !== usualName);
   const form = useForm(AccountInput, { name: isNameFree ? usualName : null, kind });
   // Without evidence the owner chooses: a statement in the wrong account would be counted again.
@@ -26,7 +27,11 @@ export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
   const name = form.values.name ?? '';
   const account =
     choice === NEW_ACCOUNT
-      ? { id: idForName('accounts', business.id, name, accounts), name, kind: form.values.kind ?? kind }
+      ? {
+          id: idForName('accounts', business.id, name, accounts),
+          name,
+          kind: form.values.kind ?? kind,
+        }
       : accounts.find(({ id }) => id === choice);
 
   const options = [

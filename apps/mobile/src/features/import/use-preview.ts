@@ -40,7 +40,12 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
     queryKey: ['import-count', useId(), mapping, accountId],
     queryFn: delivery
       ? async ({ signal }) => {
-          const { trips, lines, knownCount } = await findNew(store, business, delivery, paced(noop, signal));
+          const { trips, lines, knownCount } = await findNew(
+            store,
+            business,
+            delivery,
+            paced(noop, signal),
+          );
           return { newCount: (delivery.kind === 'trips' ? trips : lines).length, knownCount };
         }
       : skipToken,

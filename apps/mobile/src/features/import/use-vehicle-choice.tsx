@@ -24,9 +24,15 @@ export function useVehicleChoice(file: OpenedFile, preview: Preview, existing: V
     const id = isAsked && name ? idForName('vehicles', business.id, name, existing) : null;
     const namesake = existing.find((vehicle) => vehicle.id === id);
     const added = id && name && !namesake ? { id, name, unit: file.mapping.unit } : undefined;
-    const likeliest = namesake ?? (areSeveral ? added : undefined) ?? defaultVehicle(existing) ?? added;
+    const likeliest =
+      namesake ?? (areSeveral ? added : undefined) ?? defaultVehicle(existing) ?? added;
     const options = added ? [...existing, added] : existing;
-    return { name, options, added, vehicle: options.find((option) => option.id === chosen.get(name)) ?? likeliest };
+    return {
+      name,
+      options,
+      added,
+      vehicle: options.find((option) => option.id === chosen.get(name)) ?? likeliest,
+    };
   });
 
   const section = isAsked && choices.length > 0 && (
@@ -45,6 +51,8 @@ export function useVehicleChoice(file: OpenedFile, preview: Preview, existing: V
       ))}
     </Section>
   );
-  const vehicles = new Map(choices.flatMap(({ name, vehicle }) => (vehicle ? [[name, vehicle] as const] : [])));
+  const vehicles = new Map(
+    choices.flatMap(({ name, vehicle }) => (vehicle ? [[name, vehicle] as const] : [])),
+  );
   return { vehicles, section };
 }
