@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
 import { YearEstimate } from '../mileage-year/year-estimate';
+import { TrackingHealth } from '../tracking/tracking-health';
 import { setTripsFilter } from './filter';
 import type { TripsPage } from './queries';
 
@@ -35,6 +36,7 @@ function QueueSwitch({ page: { waitingCount, isQueue, summary } }: { page: Trips
 export function TripsHeader({ page }: { page: TripsPage }) {
   return (
     <Column gap="md" style={styles.header}>
+      <TrackingHealth />
       <YearEstimate summary={page.summary} onYearChange={(year) => setTripsFilter({ year })} />
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
     </Column>
