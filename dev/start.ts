@@ -1,28 +1,15 @@
 // npm run dev: the server with its stand-ins, and the app in a browser.
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { checkPortIsFree, exitOnSetupProblem } from '@mileage/server/setup-problem';
 import closeWithGrace from 'close-with-grace';
+import { DEV_PROJECT, spawnExpo } from './expo';
 import { APP_PORT, APP_URL, HOST, SERVER_URL } from './server/addresses';
 import { startDevServer } from './server/start-dev-server';
 
 function startApp() {
-  const project = new URL('mobile/', import.meta.url);
-  // Run directly, because a signal doesn't get through npx and its shell.
-  const expo = createRequire(project).resolve('expo/bin/cli');
   const reach = HOST === 'localhost' ? '--localhost' : '--lan';
-  return spawn(process.execPath, [expo, 'start', '--web', reach, '--port', String(APP_PORT)], {
-    cwd: project,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: {
-      ...process.env,
-      BROWSER: 'none',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_PUBLIC_SERVER_URL: SERVER_URL,
-    },
+  return spawnExpo(DEV_PROJECT, ['start', '--web', reach, '--port', String(APP_PORT)], {
+    EXPO_PUBLIC_SERVER_URL: SERVER_URL,
   });
 }
 
