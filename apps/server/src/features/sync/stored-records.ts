@@ -24,7 +24,7 @@ export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revisio
 const sealContext = (userId: string, { table, id }: RecordKey) => `${table}:${userId}:${id}`;
 
 const NULL_BY_DEFAULT = mapValues(SCHEMAS, ({ shape }) => {
-  const fields: [string, z.ZodType][] = Object.entries(shape);
+  const fields = Object.entries<z.ZodType>(shape);
   return new Set(
     fields.filter(([, field]) => field.safeParse(undefined).data === null).map(([name]) => name),
   );
