@@ -5,6 +5,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.device.test.{ts,tsx}'],
     // These are published as ES modules or TypeScript, which Jest can't run as they are.
-    transformIgnorePatterns: ['/node_modules/(?!((jest-)?react-native|@react-native|@?expo|uuid))'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!((jest-)?react-native|@react-native|@?expo|@exodus|uuid))',
+    ],
   })),
 };

@@ -17,6 +17,12 @@ interface StoreParts {
   newId: () => Id;
 }
 
+/**
+ * Ids are random, so a large import touches index pages all over the file. With the default cache
+ * of 2 MB it would write and read each many times. This one grows to 64 MB only if it is used.
+ */
+const PRAGMAS = ['cache_size = -65536', 'temp_store = memory'];
+
 type Method = (...args: never[]) => Promise<unknown>;
 
 /** The same methods, each run by `gate`. */
@@ -32,6 +38,7 @@ const through = <Methods extends Record<keyof Methods, Method>>(
   ) as Methods;
 
 export async function openStore({ driver, now, newId }: StoreParts): Promise<Store> {
+  for (const pragma of PRAGMAS) await driver.run(`pragma ${pragma}`);
   await migrate(driver, LAYOUT);
 
   const changed = new Set<Topic>();

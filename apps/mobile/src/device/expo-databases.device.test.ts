@@ -31,7 +31,9 @@ test('each user keeps a file and a key of their own, which a locked phone can re
   expect(ben.unlock).not.toBe(ana.unlock);
   expect(ben.name).not.toBe(ana.name);
   expect(await open('ana')).toEqual(ana);
-  expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({ keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK });
+  expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+  });
 });
 
 test('a key that cannot be read just now is not replaced', async () => {

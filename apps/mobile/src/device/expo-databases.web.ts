@@ -41,10 +41,7 @@ const fileOf = (userId: string) => `${userId}.db`;
 export const expoDatabases: Databases = {
   async open(userId) {
     await claimFiles();
-    const database = await openDatabaseAsync(fileOf(userId));
-    // The worker has only a few file handles, and each read through one is slow.
-    await database.execAsync('pragma temp_store = memory; pragma cache_size = -65536');
-    return expoSqlDriver(database);
+    return expoSqlDriver(await openDatabaseAsync(fileOf(userId)));
   },
   async erase(userId) {
     await claimFiles();
