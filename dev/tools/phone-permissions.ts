@@ -18,4 +18,5 @@ export const ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'VIBRATE',
+  'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
 ];
