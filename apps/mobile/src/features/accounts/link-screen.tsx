@@ -76,8 +76,13 @@ function ResetPassword({ token }: MailedLink) {
 
 /** Where every mailed link opens the app. */
 export function LinkScreen() {
+  const { t } = useLingui();
+  const { session } = useRuntime().account.state.getState();
   const link = MailedLink.safeParse(useLocalSearchParams()).data;
   if (!link) return <BrokenLink message={errorMessage(new Refusal('link-expired'))} />;
+  if (link.purpose === 'verify' && !session) {
+    return <BrokenLink message={t`Sign in first, then open the link again.`} />;
+  }
   const Step = link.purpose === 'reset' ? ResetPassword : Redeem;
   return <Step key={link.token} {...link} />;
 }
