@@ -16,6 +16,8 @@ const WIDEST_EXCHANGE_RATE = 1.6;
 /** An entry, with what comparing needs worked out once, and only if it is asked for. */
 export class Candidate {
   readonly day: number;
+  /** The same charge comes again and again, like a toll, so one on another day is no copy. */
+  isHabit = false;
   private cachedKey?: string;
   private cachedWords?: string[];
 
@@ -85,10 +87,7 @@ function areSameLine(a: Candidate, b: Candidate) {
   if (first.accountId !== second.accountId)
     return a.day === b.day && isSameMerchantKey(a.key, b.key);
   if (a.day === b.day) return true;
-  // Statements that word a line alike also date it alike.
-  return (
-    first.descriptor !== second.descriptor && daysApart(a, b) <= POSTING_DAYS && namesResemble(a, b)
-  );
+  return !a.isHabit && !b.isHabit && daysApart(a, b) <= POSTING_DAYS && namesResemble(a, b);
 }
 
 const areEnteredTwice = (a: Candidate, b: Candidate) =>

@@ -24,6 +24,19 @@ function pairingsWithin(group: Candidate[]): Pairing[] {
   return pairings;
 }
 
+/** A charge that one source lists twice within the window is a habit. `group` is in date order. */
+function markHabits(group: Candidate[]) {
+  if (group.length < 2) return;
+  const latest = new Map<string, Candidate>();
+  for (const candidate of group.filter(({ entry }) => isStatementLine(entry))) {
+    const { importId, accountId, amountCents } = candidate.entry;
+    const charge = `${importId ?? accountId} ${amountCents} ${candidate.key}`;
+    const before = latest.get(charge);
+    if (before && candidate.day - before.day <= MATCH_WINDOW_DAYS) before.isHabit = candidate.isHabit = true;
+    latest.set(charge, candidate);
+  }
+}
+
 /** Receipts and bank lines whose amounts differ can only be found by name. */
 function pairingsByName(candidates: Candidate[]): Pairing[] {
   const isReceipt = ({ entry }: Candidate) =>
@@ -50,8 +63,9 @@ export function findMatches(
     .filter((entry) => entry.deletedAt === null && entry.source !== 'payment' && entry.amountCents)
     .map((entry) => new Candidate(entry))
     .sort((a, b) => a.day - b.day);
-  const byAmount = groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents));
-  const pairings = Object.values(byAmount)
+  const byAmount = Object.values(groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents)));
+  byAmount.forEach(markHabits);
+  const pairings = byAmount
     .flatMap(pairingsWithin)
     .concat(pairingsByName(candidates))
     .sort((a, b) => Number(isSettled(b)) - Number(isSettled(a)) || a.doubt - b.doubt);

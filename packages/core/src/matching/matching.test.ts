@@ -97,7 +97,7 @@ describe('duplicates', () => {
     ['two equal tolls in one file', [line(10, -275, 'Toll'), line(10, -275, 'Toll')]],
     [
       'a daily toll across two files',
-      [line(10, -275, 'Elm Toll'), line(11, -275, 'Elm Toll', { file: 'next' })],
+      [line(10, -275, 'Elm Toll'), line(11, -275, 'Elm Toll'), line(12, -275, 'Elm Toll', { file: 'next' })],
     ],
     ['a purchase and its refund', [line(10, -900, 'Elm Tools'), line(11, 900, 'Elm Tools')]],
     [
@@ -118,6 +118,11 @@ describe('duplicates', () => {
     expect(
       kindsOf(line(10, -900, 'Moss Cafe'), line(10, -900, 'Moss Cafe', { account: 'other' })),
     ).toEqual(['duplicate']);
+  });
+
+  it('include a one-off line that two files date apart', () => {
+    const posted = line(12, -900, 'Elm Tools', { file: 'other format' });
+    expect(kindsOf(line(10, -900, 'Elm Tools'), posted)).toEqual(['duplicate']);
   });
 
   it('stay dismissed, in whichever order they come', () => {
@@ -178,21 +183,16 @@ describe('new lines', () => {
     );
   });
 
-  it('leave out a line that another source cut short and dated by its posting', async () => {
-    const incoming = [
-      line(10, -100, 'First'),
-      line(14, -900, 'Brambleton Hardware'),
-      line(14, -900, 'Orr Fuel'),
-    ];
-    expect(await newLines(incoming, [line(12, -900, 'Brambleton Hardwa')])).toEqual([
-      incoming[0],
-      incoming[2],
-    ]);
+  it('leave out the lines that another source cut short and dated by their posting', async () => {
+    const purchases = (name, lag) => [10, 12, 14].map((day) => line(day + lag, -day * 100, name));
+    const fresh = [line(14, -1400, 'Orr Fuel'), line(20, -100, 'Moss Cafe')];
+    const incoming = [...fresh, ...purchases('Brambleton Hardware', 0)];
+    expect(await newLines(incoming, purchases('Brambleton Hardwa', 2))).toEqual(fresh);
   });
 
-  it('keep the toll that follows the last file’s last toll', async () => {
-    expect(await newLines([line(11, -275, 'Elm Toll')], [line(10, -275, 'Elm Toll')])).toHaveLength(
-      1,
-    );
+  it('keep the tolls that open a statement, though a late purchase reaches back into the last', async () => {
+    const tolls = (...days) => days.map((day) => line(day, -275, 'Elm Toll'));
+    const incoming = [line(10, -4200, 'Moss Grill'), ...tolls(13, 14)];
+    expect(await newLines(incoming, tolls(11, 12))).toEqual(incoming);
   });
 });

@@ -7,10 +7,13 @@ import type { Transaction } from '../records/transaction';
 export type Line = Pick<Transaction, 'date' | 'amountCents' | 'merchant' | 'descriptor'>;
 
 /** One source gives the day of a purchase, another the day it was posted. Nearest first. */
-const DAY_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
+const DAY_SHIFTS = [1, -1, 2, -2, 3, -3, 4, -4];
 
 /** Keeps the work linear when thousands of lines share a day and an amount. */
 const MAX_COMPARISONS = 200;
+
+/** How much two sources must share before it is believed that they date the same lines apart. */
+const LEAST_SHARED = { share: 0.7, amounts: 3 };
 
 const LINES_PER_BATCH = 1000;
 
@@ -32,6 +35,45 @@ const slotOf = ({ date, amountCents }: Line, shift = 0) =>
 const areWordedAlike = (a: Line, b: Line) =>
   (a.descriptor ?? a.merchant) === (b.descriptor ?? b.merchant);
 
+type IsSame = typeof areWordedAlike;
+
+/** Known lines, each of which can stand for one incoming line. */
+class Twins {
+  private readonly free = new Map<string, Line[]>();
+  private readonly claimedAmounts = new Set<number>();
+  private count = 0;
+  private claimedCount = 0;
+
+  add(line: Line) {
+    const slot = slotOf(line);
+    const alike = this.free.get(slot);
+    if (alike) alike.push(line);
+    else this.free.set(slot, [line]);
+    this.count++;
+  }
+
+  claim(line: Line, shift: number, isSame: IsSame): boolean {
+    const alike = this.free.get(slotOf(line, shift)) ?? [];
+    const twin = alike.slice(0, MAX_COMPARISONS).findIndex((other) => isSame(line, other));
+    if (twin < 0) return false;
+    alike.splice(twin, 1);
+    this.claimedAmounts.add(line.amountCents);
+    this.claimedCount++;
+    return true;
+  }
+
+  get areAllClaimed() {
+    return this.claimedCount === this.count;
+  }
+
+  get areMostlyClaimed() {
+    return (
+      this.claimedCount >= LEAST_SHARED.share * this.count &&
+      this.claimedAmounts.size >= LEAST_SHARED.amounts
+    );
+  }
+}
+
 /**
  * The incoming lines of one account that the books don't hold yet. Repeats are counted: three equal
  * tolls against two known ones leave one. Whatever is less than sure is let in, for `findMatches` to
@@ -46,42 +88,29 @@ export async function newLines<Incoming extends Line>(
   known: readonly Line[],
   { covered = periodOf(incoming), progress = noProgress } = {},
 ): Promise<Incoming[]> {
-  const unclaimed = new Map<string, Line[]>();
-  await inBatches(known, LINES_PER_BATCH, stage(progress, 0, 0), (slice) => {
-    // Yesterday's toll, in last month's file, is not the one that opens this month's.
-    for (const line of slice.filter(({ date }) => covered && isWithin(date, covered))) {
-      const alike = unclaimed.get(slotOf(line));
-      if (alike) alike.push(line);
-      else unclaimed.set(slotOf(line), [line]);
-    }
+  // The number of passes isn't known ahead, so they give the screen its turns but no share done.
+  const pause = stage(progress, 0, 0);
+  const twins = new Twins();
+  await inBatches(known, LINES_PER_BATCH, pause, (batch) => {
+    for (const line of batch) if (covered && isWithin(line.date, covered)) twins.add(line);
   });
 
-  function claim(line: Line, shift: number, isSame: typeof areWordedAlike) {
-    const slot = slotOf(line, shift);
-    const alike = unclaimed.get(slot) ?? [];
-    const twin = alike.slice(0, MAX_COMPARISONS).findIndex((other) => isSame(line, other));
-    if (twin >= 0) alike.splice(twin, 1);
-    if (alike.length === 0) unclaimed.delete(slot);
-    return twin >= 0;
+  async function withoutTwins(lines: Incoming[], shift: number, isSame: IsSame) {
+    if (twins.areAllClaimed) return lines;
+    const left: Incoming[] = [];
+    await inBatches(lines, LINES_PER_BATCH, pause, (batch) => {
+      left.push(...batch.filter((line) => !twins.claim(line, shift, isSame)));
+    });
+    return left;
   }
 
   const keyOf = memoize(merchantKey);
-  const haveOneMerchant = (a: Line, b: Line) =>
+  const haveOneMerchant: IsSame = (a, b) =>
     isSameMerchantKey(keyOf(a.merchant ?? ''), keyOf(b.merchant ?? ''));
-  const passes = [
-    { shift: 0, isSame: areWordedAlike },
-    ...DAY_SHIFTS.map((shift) => ({ shift, isSame: haveOneMerchant })),
-  ];
-
-  let left = [...incoming];
-  for (const [index, { shift, isSame }] of passes.entries()) {
-    if (unclaimed.size === 0) break;
-    const stillLeft: Incoming[] = [];
-    const step = stage(progress, index / passes.length, (index + 1) / passes.length);
-    await inBatches(left, LINES_PER_BATCH, step, (slice) => {
-      stillLeft.push(...slice.filter((line) => !claim(line, shift, isSame)));
-    });
-    left = stillLeft;
-  }
-  return left;
+  const reworded = await withoutTwins([...incoming], 0, areWordedAlike);
+  const newOnTheirDay = await withoutTwins(reworded, 0, haveOneMerchant);
+  let left = newOnTheirDay;
+  for (const shift of DAY_SHIFTS) left = await withoutTwins(left, shift, haveOneMerchant);
+  // Where two statements merely meet, yesterday's toll in one is not today's toll in the other.
+  return twins.areMostlyClaimed ? left : newOnTheirDay;
 }

@@ -87,9 +87,11 @@ describe('a statement', () => {
 
   it('adds only what is new from another format of overlapping weeks', async () => {
     const { bring } = await phone();
-    await bring(STATEMENT);
+    await bring(`${STATEMENT}\n2026-11-03,ELM FUEL 0042,-40.00`);
     const result = await bring(`
       Posted,Payee,Debit,Credit
+      11/03/2026,Moss Cafe,25.00,
+      11/04/2026,Elm Fuel,40.00,
       11/05/2026,Elm Bridge Toll,2.75,
       11/06/2026,Elm Bridge Toll,2.75,
       11/06/2026,Elm Bridge Toll,2.75,
