@@ -3,6 +3,7 @@ import type { Suggester } from '../categorize/suggest';
 import { type Day, type Instant, instantAt, MINUTE_MS } from '../day';
 import { derivedId, type Id } from '../id';
 import { negate } from '../money';
+import type { Account } from '../records/account';
 import { type Change, type Draft, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 import { fold } from '../words';
@@ -31,15 +32,15 @@ function idMaker(...scope: string[]) {
 }
 
 /** Turns the rows of one statement, taken in order, into pending entries. */
-export function lineDrafter(businessId: Id, accountId: Id) {
-  const idOf = idMaker('transactions', businessId, accountId);
+export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'>) {
+  const idOf = idMaker('transactions', businessId, account.id);
   const merchantOf = merchantCleaner();
   return ({ date, amountCents, description, feeCents, original }: StatementRow): LineDraft[] => {
     const written = original ? original.amountCents * Math.sign(amountCents) : amountCents;
     const line: LineDraft = {
       id: idOf(`${date} ${written} ${description}`),
       businessId,
-      accountId,
+      accountId: account.id,
       date,
       amountCents,
       merchant: merchantOf(description),
@@ -57,7 +58,9 @@ export function lineDrafter(businessId: Id, accountId: Id) {
       id: derivedId(line.id, 'fee'),
       amountCents: feeCents,
       original: null,
-      merchant: null,
+      merchant: account.name,
+      descriptor: null,
+      note: line.merchant,
       categoryKey: 'processing-fees',
     };
     return amountCents === 0 ? [fee] : [line, fee];

@@ -1,3 +1,4 @@
+import { monthsOf, type Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import {
   type LineDraft,
@@ -65,13 +66,28 @@ async function unseen<Row, Drafted>(
   return found;
 }
 
+/** An account's statement lines, a month at a time so that no one answer holds up the screen. */
+async function knownLines(reader: Reader, businessId: Id, accountId: Id, period: Period) {
+  const select = (condition: string, { from, to }: Period) =>
+    reader.sql<Line & { id: Id }>(
+      ['transactions'],
+      `select id, date, amountCents, merchant, descriptor from transactions
+       where businessId = ? and ${condition} and date between ? and ?
+         and accountId = ? and source in ('import', 'bank')`,
+      [businessId, from, to, accountId],
+    );
+  const pages = [await select(`deletedAt >= 0 and not ${IS_UNDONE}`, period)];
+  for (const month of monthsOf(period)) pages.push(await select('deletedAt is null', month));
+  return pages.flat();
+}
+
 async function newOfStatement(
   reader: Reader,
   business: Business,
   { rows, account }: Delivery & { kind: 'transactions' },
   progress: Progress,
 ): Promise<NewRecords> {
-  const draft = lineDrafter(business.id, account.id);
+  const draft = lineDrafter(business.id, account);
   const { drafts, seenIds, undoneIds } = await unseen(
     reader,
     'transactions',
@@ -81,13 +97,7 @@ async function newOfStatement(
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
-  const known = await reader.sql<Line & { id: Id }>(
-    ['transactions'],
-    `select id, date, amountCents, merchant, descriptor from transactions
-     where accountId = ? and date between ? and ? and source in ('import', 'bank') and not ${IS_UNDONE}`,
-    [account.id, period.from, period.to],
-  );
-  const unclaimed = known.filter(({ id }) => !seenIds.has(id));
+  const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(({ id }) => !seenIds.has(id));
   const lines = await newLines(drafts, unclaimed, {
     covered: period,
     progress: stage(progress, 0.8, 1),

@@ -4,6 +4,7 @@ import type { DistanceUnit } from '@mileage/core/distance';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import { Amount, ListRow, Text, useFormat } from '../../ui';
+import { USE_NAMES } from '../trips/names';
 
 function LineRow({ date, description, amountCents, feeCents }: StatementRow) {
   const { t } = useLingui();
@@ -21,15 +22,10 @@ function LineRow({ date, description, amountCents, feeCents }: StatementRow) {
 function TripRow({ row, unit }: { row: LogRow; unit: DistanceUnit }) {
   const { t } = useLingui();
   const format = useFormat();
-  const classNames = {
-    business: t({ message: 'Business', context: 'kind of trip' }),
-    personal: t({ message: 'Personal', context: 'kind of trip' }),
-    unclassified: t({ message: 'Unclassified', context: 'kind of trip' }),
-  };
   return (
     <ListRow
       title={[row.startLabel, row.endLabel].filter(Boolean).join(' → ') || t`Trip`}
-      detail={[format.day(row.date), classNames[row.class], row.purpose]
+      detail={[format.day(row.date), t(USE_NAMES[row.isCommute ? 'commute' : row.class]), row.purpose]
         .filter(Boolean)
         .join(' · ')}
       trailing={

@@ -105,7 +105,7 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
 
   return (
     <Screen
-      title={t`Check the import`}
+      title={t`Preview`}
       scroll={false}
       actions={<IconButton icon={X} label={t`Choose another file`} onPress={() => onClose()} />}
       footer={

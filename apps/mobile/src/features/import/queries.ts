@@ -54,7 +54,7 @@ export async function accountHolding(
 ) {
   const ends = [...rows.slice(0, PROBED_ROWS), ...rows.slice(-PROBED_ROWS)];
   const ids = (await listAccounts(reader, businessId)).flatMap((account) =>
-    ends.flatMap(lineDrafter(businessId, account.id)).map(({ id }) => id),
+    ends.flatMap(lineDrafter(businessId, account)).map(({ id }) => id),
   );
   const [held] = await reader.list('transactions', Q.where('id', Q.oneOf(ids)), Q.take(1));
   return held?.accountId;

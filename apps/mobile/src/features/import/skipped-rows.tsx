@@ -77,7 +77,7 @@ export function LeftOutRows({ rows }: { rows: SkippedRow[] }) {
         icon={EyeOff}
         tone="muted"
         title={title}
-        detail={t`Titles, totals and lines that the bank hasn’t posted`}
+        detail={t`Such as titles, totals and pending lines`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SkippedSheet title={title} rows={rows} onClose={() => setIsOpen(false)} />}

@@ -15,7 +15,7 @@ const NEW_ACCOUNT = 'new';
 export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
   const { t } = useLingui();
   const business = useBusiness();
-  const kind = file.mapping.isCard ? 'card' : 'bank';
+  const kind = file.mapping.isCard || file.mapping.isSignReversed ? 'card' : 'bank';
   const usualName =
     processorIn(fold(file.name)) ?? (kind === 'card' ? t`Main card` : t`Main account`);
   const isNameFree = accounts.every((other) => other.name !== usualName);
@@ -39,7 +39,7 @@ export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
     { value: NEW_ACCOUNT, label: t`A new account` },
   ];
   const section = (
-    <Section title={t`Which account is it from?`} gap="lg">
+    <Section title={t`Which account?`} gap="lg">
       {accounts.length > 0 && (
         <SelectField label={t`Account`} options={options} value={choice} onChange={setChoice} />
       )}

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Settings from 'lucide-react-native/icons/settings';
 import { ListRow, Section } from '../../ui';
 import { TabScreen } from './tab-screen';
@@ -15,6 +16,7 @@ export function MoreScreen() {
           detail={t`The mileage log and the year’s records`}
           href="/exports"
         />
+        <ListRow icon={FileUp} title={t`Import a file`} detail={t`Bank statements and mileage logs`} href="/import" />
       </Section>
       <Section title={t`Your account`}>
         <ListRow
