@@ -25,7 +25,11 @@ interface Banking {
 const BANKING: Record<Country, Banking> = {
   US: {
     rule: { pattern: 'Hill Country Hauling', categoryKey: 'contract-labor', isBusiness: true },
-    typed: { merchant: 'Barton Tool Rental', amountCents: -12_990, categoryKey: 'equipment-rental' },
+    typed: {
+      merchant: 'Barton Tool Rental',
+      amountCents: -12_990,
+      categoryKey: 'equipment-rental',
+    },
     statements: [
       {
         name: 'Business checking',
@@ -52,7 +56,11 @@ const BANKING: Record<Country, Banking> = {
   },
   CA: {
     rule: { pattern: 'Labo Lumen', categoryKey: 'materials', isBusiness: true },
-    typed: { merchant: 'Location Ciné-Nord', amountCents: -17_246, categoryKey: 'equipment-rental' },
+    typed: {
+      merchant: 'Location Ciné-Nord',
+      amountCents: -17_246,
+      categoryKey: 'equipment-rental',
+    },
     statements: [
       {
         name: 'Compte d’entreprise',
@@ -77,7 +85,10 @@ const BANKING: Record<Country, Banking> = {
   },
 };
 
-function imported({ lines, ...named }: Statement, { trade, businessId, today }: DemoSetting): Change[] {
+function imported(
+  { lines, ...named }: Statement,
+  { trade, businessId, today }: DemoSetting,
+): Change[] {
   const { country } = trade.business;
   const account = { ...named, id: derivedId('accounts', businessId, named.name), businessId };
   const importId = derivedId('imports', account.id);
@@ -90,7 +101,10 @@ function imported({ lines, ...named }: Statement, { trade, businessId, today }: 
     original: null,
   }));
   const sheet = sheetOf(
-    rows.map(({ line, date, description, amountCents }) => ({ line, cells: [date, description, plainAmount(amountCents)] })),
+    rows.map(({ line, date, description, amountCents }) => ({
+      line,
+      cells: [date, description, plainAmount(amountCents)],
+    })),
   );
   const suggest = createSuggester({ rules: [BANKING[country].rule], confirmed: [] });
   return [
@@ -116,7 +130,13 @@ export function demoStatements(setting: DemoSetting): Change[] {
   const { statements, rule, typed } = BANKING[trade.business.country];
   return [
     ruleFor(businessId, rule.pattern, rule),
-    create('transactions', { ...typed, businessId, date: addDays(today, -6), status: 'confirmed', source: 'manual' }),
+    create('transactions', {
+      ...typed,
+      businessId,
+      date: addDays(today, -6),
+      status: 'confirmed',
+      source: 'manual',
+    }),
     ...statements.flatMap((statement) => imported(statement, setting)),
   ];
 }

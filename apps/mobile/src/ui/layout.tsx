@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
   page: {
     width: '100%',
     maxWidth: size.page,
-    alignSelf: 'center',
+    // A list's header lies in no flex box on the web, where `alignSelf` would do nothing.
+    marginHorizontal: 'auto',
     paddingHorizontal: space.margin,
   },
 });

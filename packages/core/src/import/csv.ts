@@ -2,11 +2,12 @@ import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { checkRowCount, MAX_FILE_ROWS } from './limits';
 import type { Progress } from '../progress';
-import { HEAD_ROWS, looksLikeEntry, type SheetRow } from './sheet';
+import { HEAD_ROWS, looksLikeEntry, MAX_COLUMNS, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
 const SLICE_LENGTH = 100_000;
 const HEAD_LENGTH = 20_000;
+const MAX_LINES_PER_ROW = 6;
 
 /** Papa Parse's own guess goes by the first rows, which in statements are often a title. */
 const delimiterOf = (text: string) =>
@@ -62,7 +63,9 @@ function recordsOf(slice: string, delimiter: string): CsvRecord[] {
 
 /** Refuses an overlong file before any parsing. Line breaks within quotes start no row. */
 function checkLength(text: string) {
-  if (text.split('\n', MAX_FILE_ROWS).length < MAX_FILE_ROWS) return;
+  const lineCount = text.split('\n', MAX_LINES_PER_ROW * MAX_FILE_ROWS + 1).length;
+  if (lineCount < MAX_FILE_ROWS) return;
+  checkRowCount(lineCount / MAX_LINES_PER_ROW);
   const rowCount = text.replace(/"[^"]*"/g, 'q').match(/\w.*/g)?.length ?? 0;
   checkRowCount(rowCount - HEAD_ROWS);
 }
@@ -89,7 +92,7 @@ export async function csvRows(fileText: string, progress: Progress): Promise<She
         ? [record.cells]
         : lines.map((lineText) => splitBadlyQuoted(lineText, delimiter));
       found.forEach((untidy, offset) => {
-        const cells = untidy.map(tidy);
+        const cells = untidy.slice(0, MAX_COLUMNS).map(tidy);
         if (cells.some(Boolean)) rows.push({ line: line + offset, cells });
       });
       line += lines.length;

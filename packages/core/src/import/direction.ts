@@ -21,9 +21,12 @@ export function directionOfType(cell: string): Direction | null {
 /** A payment leaves a bank account, and arrives on a card. */
 export const isPaymentType = (cell: string) => /\b(?:PAYMENT|PAIEMENT)\b/.test(fold(cell));
 
-export const CARD_BILL_RECEIVED = anyOf('THANK YOU, MERCI, ^PAYMENT RECEIVED$, ^PAIEMENT RECU$');
+/** A payment that thanks the owner, or that names no payee, is one that a card received. */
+export const CARD_BILL_RECEIVED = anyOf(`(?:PAY\\w*|PAIEMENT)\\b.* (?:THANK YOU|MERCI),
+  ^(?:ONLINE |INTERNET |AUTOMATIC |MOBILE )?(?:PAYMENT|PAIEMENT|AUTOPAY)(?: RECEIVED| RECU| PAYMENT)?$`);
 const WORDED_IN = anyOf(`DEPOSIT, DEPOT, REFUND, REMBOURSEMENT, PAYOUT, ACH CREDIT, RECEIVED, RECU,
-  (?:PAYMENT|TRANSFER) FROM, CASH ?BACK, STATEMENT CREDIT, (?:INTEREST|DIVIDEND) EARNED`);
+  (?:PAYMENT|TRANSFER) FROM, CASH ?BACK, STATEMENT CREDIT, (?:INTEREST|DIVIDEND) (?:EARNED|PAID),
+  INCOME(?! TAX), PAYMENTS? (?:AND )?CREDITS?$`);
 const WORDED_OUT = anyOf(`PURCHASE, ACHAT, WITHDRAWAL, RETRAIT, CHECKCARD, POS, DEBIT, FEE, FRAIS,
   BILL PAYMENT, PAIEMENT FACTURE, (?:PAYMENT|TRANSFER) TO`);
 

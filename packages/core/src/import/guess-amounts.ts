@@ -1,4 +1,4 @@
-import { maxBy, without } from 'es-toolkit';
+import { maxBy, without, zip } from 'es-toolkit';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -35,7 +35,24 @@ export function balanceFit(amounts: number[], balances: (number | null)[], isSig
 
 export const GOOD_FIT = 0.7;
 
-function byHeaders(columns: Column[], currency: string): AmountColumns | null {
+/** Only where a net amount proves it is it certain that the fee is not within the amount already. */
+function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
+  const fee = named('fee', columns);
+  if (!fee) return {};
+  const fees = centsIn(fee, mark);
+  const nets = columns.filter(({ header }) => /\bNET\b/.test(header));
+  const differsByFee = (gross: Column, net: Column) =>
+    shareOf(
+      zip(centsIn(gross, mark), centsIn(net, mark), fees),
+      ([before, after, taken]) => Math.abs((before ?? 0) - (after ?? 0)) === Math.abs(taken ?? 0),
+    ) >= GOOD_FIT;
+  const amount = without(columns, fee, ...nets).find((gross) =>
+    nets.some((net) => differsByFee(gross, net)),
+  );
+  return amount ? { amount, fee } : {};
+}
+
+function byHeaders(columns: Column[], mark: DecimalMark, currency: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
@@ -51,9 +68,7 @@ function byHeaders(columns: Column[], currency: string): AmountColumns | null {
   const atHome = filled.filter(({ header }) => header.includes(currency));
   const amount = named('amount', atHome) ?? named('amount', filled);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
-  // Only beside a net amount is it certain that the fee is not within the amount already.
-  const hasNet = filled.some((column) => column !== amount && /\bNET\b/.test(column.header));
-  return { amount, balance, fee: hasNet ? named('fee', filled) : undefined };
+  return { amount, balance, ...grossAndFee(filled, mark) };
 }
 
 const isReference = ({ filled }: Column) =>
@@ -96,4 +111,4 @@ function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
 }
 
 export const guessAmounts = (columns: Column[], mark: DecimalMark, currency: string) =>
-  byHeaders(columns, currency) ?? byContent(columns, mark);
+  byHeaders(columns, mark, currency) ?? byContent(columns, mark);

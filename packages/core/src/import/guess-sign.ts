@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { median, sum } from 'es-toolkit';
 import { directionOfType, leaningOf } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, writtenAmounts } from './guess-amounts';
 import { rankAs } from './headings';
@@ -9,6 +9,7 @@ interface Evidence extends AmountColumns {
   /** The type column, if it is what signs the amounts. */
   direction?: Column;
   type?: Column;
+  category?: Column;
   /** Each sampled row's wording. */
   descriptions: string[];
   isCard: boolean;
@@ -39,36 +40,48 @@ function stated({ amount, moneyOut, moneyIn, direction, mark }: Evidence): SignG
   return marks.includes(1) ? surely(true) : null;
 }
 
+/** For each row, how far its words agree with its written sign. Below zero, they contradict it. */
+const votesOf = (amounts: number[], { type, descriptions, category }: Evidence) =>
+  amounts.map((value, row) => {
+    const byType = 2 * (directionOfType(type?.cells[row] ?? '') ?? 0);
+    const leaning =
+      byType || leaningOf(descriptions[row] ?? '') || leaningOf(category?.cells[row] ?? '');
+    return Math.sign(value) * leaning;
+  });
+
+/** Among mostly positive amounts, whether the others look like a card's payments and refunds. */
+function othersAreCredits(amounts: number[], descriptions: string[]) {
+  const charged = new Set(descriptions.filter((_, row) => (amounts[row] ?? 0) > 0));
+  const others = amounts.filter((value, row) => value < 0 && !charged.has(descriptions[row] ?? ''));
+  return others.length === 0 || -median(others) > median(amounts.filter((value) => value > 0));
+}
+
 /** Whether positive amounts are money out, from the lines' wording, the balance and the majority. */
 export function guessSign(evidence: Evidence): SignGuess {
   const outright = stated(evidence);
   if (outright) return outright;
-  const { descriptions, isCard, mark, fee, amount, type } = evidence;
+  const { descriptions, isCard, mark, fee, amount, balance } = evidence;
   // A processor lists sales as positive, whatever trade its customers are in.
   if (fee) return surely(false);
 
   const amounts = writtenAmounts(evidence, mark);
-  const balances = centsIn(evidence.balance, mark);
   const positiveShare = shareOf(amounts.filter(Boolean), (value) => value > 0);
-  const leaningAt = (row: number) =>
-    2 * (directionOfType(type?.cells[row] ?? '') ?? 0) || leaningOf(descriptions[row] ?? '');
-  const votes = amounts.map((value, row) => Math.sign(value) * leaningAt(row));
+  const votes = votesOf(amounts, evidence);
   const agreement = sum(votes);
   const isClear = Math.abs(agreement) >= Math.max(2, sum(votes.map(Math.abs)) / 2);
-  // With no minus anywhere, a list of cafés could as well be a list of customers.
-  if (isClear)
-    return { isSignReversed: agreement < 0, isSure: positiveShare < 1 || isCard || agreement > 0 };
+  const isBalanced = !isCard && balanceFit(amounts, centsIn(balance, mark)) >= GOOD_FIT;
+  const looksLikeCard = isCard || (!isBalanced && othersAreCredits(amounts, descriptions));
 
-  if (!isCard && balanceFit(amounts, balances) >= GOOD_FIT) {
-    return { isSignReversed: false, isSure: agreement >= 0 };
+  if (isClear && agreement > 0) return surely(false);
+  // Cafés could as well be customers, so trades alone reverse only what looks like a card.
+  if (
+    isClear &&
+    (looksLikeCard || votes.includes(-2) || shareOf(votes, (vote) => vote < 0) >= 0.7)
+  ) {
+    return { isSignReversed: true, isSure: isCard || (looksLikeCard && positiveShare < 1) };
   }
-  if (!amount) return { isSignReversed: false, isSure: positiveShare < 0.5 };
   // Most lines of any account are purchases.
-  if (positiveShare < 0.5) return { isSignReversed: false, isSure: agreement >= 0 };
-  if (isCard)
-    return { isSignReversed: agreement <= 0, isSure: agreement <= 0 && positiveShare > 0.5 };
-  return {
-    isSignReversed: agreement < 0 || (agreement === 0 && positiveShare >= 0.75),
-    isSure: false,
-  };
+  if (isBalanced || positiveShare < 0.5) return { isSignReversed: false, isSure: agreement >= 0 };
+  const isSignReversed = amount !== undefined && looksLikeCard && agreement <= 0;
+  return { isSignReversed, isSure: isSignReversed && isCard && positiveShare > 0.5 };
 }

@@ -93,11 +93,12 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
     : columns.some(({ header }) => CARD_HEADER.test(header)) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
+  const category = text.find(({ header }) => /^CATEGOR/.test(header));
   const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
   const { isSignReversed, isSure } =
     sheet.declared || signsFollowBalance
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
-      : guessSign({ ...amounts, direction, type, descriptions, isCard, mark });
+      : guessSign({ ...amounts, direction, type, category, descriptions, isCard, mark });
 
   const headed = currencyInHeader(amounts.amount?.header);
   const accounts = uniq(account?.filled ?? []);

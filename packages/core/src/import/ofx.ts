@@ -1,64 +1,53 @@
-import { parseSync } from 'ofx-js';
-import { z } from 'zod';
-import { checkRowCount, ROWS_PER_BATCH } from './limits';
+import { unescape } from 'es-toolkit';
 import { inBatches, type Progress } from '../progress';
+import { checkRowCount, ROWS_PER_BATCH } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 
 const HEADERS = ['Date', 'Payee', 'Memo', 'Amount', 'Account', 'Currency'];
 
-const Text = z.string().trim().catch('');
-const Entry = z.object({
-  DTPOSTED: Text,
-  TRNAMT: Text,
-  TRNTYPE: Text,
-  CHECKNUM: Text,
-  NAME: Text,
-  MEMO: Text,
-  PAYEE: z.object({ NAME: Text }).optional().catch(undefined),
-});
+export const isOfx = (text: string) => /<OFX[\s>]/i.test(text.slice(0, 5000));
 
-export const isOfx = (text: string) => /<OFX[\s>]/.test(text.slice(0, 5000));
-
-const EMPTY_FIELD = /<(NAME|MEMO|CHECKNUM|REFNUM|FITID|SIC)>\s*(?:<\/\1>|(?=<|$))/g;
+export const isWholeOfx = (text: string) => /<\/OFX>/i.test(text);
 
 const withCharacters = (text: string) =>
-  text
-    .replaceAll('&apos;', "'")
-    .replaceAll('&quot;', '"')
-    .replace(/&#(\d{2,4});/g, (_, code: string) => String.fromCharCode(Number(code)));
+  unescape(
+    text
+      .replaceAll('&apos;', "'")
+      .replace(/&#([1-9]\d{1,3});/g, (_, code: string) => String.fromCharCode(Number(code))),
+  );
 
-/** One that can't be parsed becomes a row with no date, which the preview lists as unreadable. */
-function cellsOf(block: string): string[] {
-  try {
-    const entry = Entry.parse(parseSync(`<OFX>${block.replace(EMPTY_FIELD, '')}</OFX>`).OFX);
-    const name =
-      entry.NAME || entry.PAYEE?.NAME || entry.MEMO || `${entry.TRNTYPE} ${entry.CHECKNUM}`;
-    return [entry.DTPOSTED, withCharacters(name.trim()), withCharacters(entry.MEMO), entry.TRNAMT];
-  } catch {
-    return ['', block.trim(), '', ''];
+// In both of OFX's forms, a value runs from its tag to the next. Reading just that takes the unclosed
+// and empty tags that banks write, on which parsers that build the whole tree fail or stall.
+function fieldReader(text: string) {
+  const fields = new Map<string, string>();
+  for (const [, tag = '', value = ''] of text.matchAll(/<(\w+)>([^<]*)/g)) {
+    if (!fields.has(tag.toUpperCase())) fields.set(tag.toUpperCase(), value);
   }
+  return (tag: string) => withCharacters(fields.get(tag)?.trim() ?? '');
 }
 
-/**
- * OFX, QFX and QBO files as a sheet like any other. Transactions are parsed one at a time, so that a
- * long file doesn't hold up the screen and one bad transaction doesn't spoil the rest.
- */
+function cellsOf(entry: string): string[] {
+  const field = fieldReader(entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i, 1).join());
+  const memo = field('MEMO');
+  const name = field('NAME') || memo || `${field('TRNTYPE')} ${field('CHECKNUM')}`.trim();
+  return [field('DTPOSTED'), name, memo, field('TRNAMT')];
+}
+
+/** OFX, QFX and QBO files as a sheet like any other. */
 export async function ofxSheet(text: string, progress: Progress): Promise<Sheet> {
-  const blocks = text.split(/<(?:CC|INV)?STMTRS>/).flatMap((statement) => {
-    const [head = '', ...entries] = statement.split('<STMTTRN>');
-    const field = (tag: string) => new RegExp(`<${tag}>([^<]*)`).exec(head)?.[1]?.trim() ?? '';
-    const shared = [field('ACCTID'), field('CURDEF')];
-    return entries.map((entry) => ({ entry, shared }));
+  const entries = text.split(/<(?:CC|INV)?STMTRS>/i).flatMap((statement) => {
+    const [head = '', ...texts] = statement.split(/<STMTTRN>/i);
+    const shared = ['ACCTID', 'CURDEF'].map(fieldReader(head));
+    return texts.map((entry) => ({ entry, shared }));
   });
-  checkRowCount(blocks.length);
+  checkRowCount(entries.length);
 
   const rows: SheetRow[] = [];
-  await inBatches(blocks, ROWS_PER_BATCH, progress, (slice) => {
-    for (const { entry, shared } of slice) {
-      const [block = ''] = entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/, 1);
-      rows.push({ line: rows.length + 1, cells: [...cellsOf(block), ...shared] });
+  await inBatches(entries, ROWS_PER_BATCH, progress, (batch) => {
+    for (const { entry, shared } of batch) {
+      rows.push({ line: rows.length + 1, cells: [...cellsOf(entry), ...shared] });
     }
   });
-  const accountKind = text.includes('<CCSTMTRS>') ? 'card' : 'bank';
+  const accountKind = /<CCSTMTRS>/i.test(text) ? 'card' : 'bank';
   return { headers: HEADERS, rows, preamble: [], declared: { accountKind } };
 }

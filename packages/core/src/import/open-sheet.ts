@@ -2,7 +2,7 @@ import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.
 import { analyse } from 'chardet';
 import { csvRows } from './csv';
 import { checkRowCount, checkSize, UnusableFile } from './limits';
-import { isOfx, ofxSheet } from './ofx';
+import { isOfx, isWholeOfx, ofxSheet } from './ofx';
 import { type Progress, noProgress } from '../progress';
 import { type Sheet, sheetOf } from './sheet';
 
@@ -31,7 +31,7 @@ export async function openSheet(
   // Fixed-width exports pad their text with NUL.
   const text = textOf(bytes).replaceAll('\0', '');
   if (BINARY.test(text.slice(0, SAMPLE_BYTES))) throw new UnusableFile('not-text');
-  if (isOfx(text) && !text.includes('</OFX>')) throw new UnusableFile('damaged');
+  if (isOfx(text) && !isWholeOfx(text)) throw new UnusableFile('damaged');
 
   const sheet = isOfx(text)
     ? await ofxSheet(text, progress)

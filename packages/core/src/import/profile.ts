@@ -29,7 +29,7 @@ function sampleOf(rows: SheetRow[]): SheetRow[] {
   });
 }
 
-export const isBlank = (cell: string) => /^(?:[-–—$\s]*|N\/?A|NULL)$/i.test(cell);
+export const isBlank = (cell: string) => /^(?:[-–—$\s]*|N\/?A|NULL|NO DESCRIPTION)$/i.test(cell);
 
 export const shareOf = <Item>(items: readonly Item[], test: (item: Item) => unknown) =>
   items.length === 0 ? 0 : items.filter(test).length / items.length;

@@ -28,17 +28,15 @@ const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL
 const BALANCE_LINE =
   /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|(?:sub)?totals?$)/iu;
 
+const holds = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
+
 function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
   const party = isMoneyIn && cellAt(row, columns.payer) ? columns.payer : columns.description;
   const [first = '', second = ''] = [party, columns.detail]
     .map((column) => cellAt(row, column))
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
-  const parts = second.startsWith(first)
-    ? [second]
-    : first.includes(second)
-      ? [first]
-      : [first, second];
+  const parts = holds(first, second) ? [first] : holds(second, first) ? [second] : [first, second];
   return parts
     .join(' - ')
     .replace(/[^\S ]/g, ' ')

@@ -29,7 +29,7 @@ describe('OFX', () => {
       ofx(
         '<DTPOSTED>20261103<TRNAMT>-1,50<NAME>B&amp;B JOE&apos;S<MEMO>',
         '<TRNTYPE>CHECK<DTPOSTED>20261104<TRNAMT>-20<CHECKNUM>104',
-        '<DTPOSTED>20261105<TRNAMT>-3.00<PAYEE><NAME>A',
+        '<DTPOSTED>20261105<TRNAMT><PAYEE><NAME>A',
       ),
     );
     expect(rows).toMatchObject([
@@ -168,6 +168,14 @@ describe('what a file leaves open', () => {
       2026-11-05,ORR DENTAL,90.00
       2026-11-06,MONTHLY FEE,-5.00`);
     expect(amountsOf(preview)).toEqual([40000, 25000, 9000, -500]);
+  });
+
+  it('doesn’t take a list of customers for a card’s charges', async () => {
+    const preview = await readFile(`${HEADER}2026-11-03,MOSS CAFE,1200.00
+      2026-11-04,ELM BAKERY,300.00
+      2026-11-05,ORR DENTAL,300.00
+      2026-11-06,ZORBLE,-42.50`);
+    expect([amountsOf(preview)[0], preview.topics]).toEqual([120000, ['sign']]);
   });
 
   it('asks what 1,234 means when no other number tells', async () => {

@@ -23,7 +23,7 @@ export interface Sheet {
 
 /** The table is looked for among this many rows. */
 export const HEAD_ROWS = 100;
-const MAX_COLUMNS = 200;
+export const MAX_COLUMNS = 200;
 
 export const cellAt = ({ cells }: SheetRow, column: number | undefined) =>
   (column === undefined ? undefined : cells[column]) ?? '';
@@ -34,9 +34,7 @@ export function looksLikeEntry(cells: string[]) {
 }
 
 const isAllWords = ({ cells }: SheetRow) =>
-  cells.filter(Boolean).length > 1 &&
-  cells.length <= MAX_COLUMNS &&
-  !cells.some((cell) => isDate(cell) || isNumber(cell));
+  cells.filter(Boolean).length > 1 && !cells.some((cell) => isDate(cell) || isNumber(cell));
 
 /** A summary may have headings too. The table's are those with the most entries under them. */
 function headerIndexOf(head: SheetRow[]): number {
@@ -72,7 +70,7 @@ export function sheetOf(allRows: SheetRow[]): Sheet {
   const headerIndex = headerIndexOf(allRows.slice(0, HEAD_ROWS));
   const named = allRows[headerIndex]?.cells ?? [];
   const rows = allRows.slice(headerIndex + 1);
-  const width = Math.min(Math.max(named.length, widthOf(rows.slice(0, HEAD_ROWS))), MAX_COLUMNS);
+  const width = Math.max(named.length, widthOf(rows.slice(0, HEAD_ROWS)));
   return {
     headers: range(width).map((column) => named[column] ?? ''),
     rows,

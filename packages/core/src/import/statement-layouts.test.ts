@@ -29,6 +29,10 @@ const US = {
     11/03/2026,11/03/2026,ELM FUEL,42.50,Gasoline
     11/16/2026,11/16/2026,INTERNET PAYMENT - THANK YOU,-1200.00,Payments and Credits
     11/27/2026,11/28/2026,MOSS CAFE,8.99,Restaurants`,
+  'no header, and charges as positive': `
+    11/03/2026,ELM FUEL,42.50
+    11/16/2026,ONLINE PAYMENT,-1200.00
+    11/27/2026,MOSS,8.99`,
   'a merchant beside the description': `
     Transaction Date,Clearing Date,Description,Merchant,Category,Type,Amount (USD),Purchased By
     11/27/2026,11/28/2026,MOSS CAFE 1 MAIN ST,Moss Cafe,Restaurants,Purchase,8.99,Ana
@@ -200,4 +204,11 @@ it('books a processor’s gross amount and its fee apart, and skips its memo lin
   ]);
   expect([inCents, outCents]).toEqual([10000, -10000]);
   expect(leftOut).toMatchObject([{ line: 3, why: 'not-posted' }]);
+});
+
+it('takes for the gross amount the column that the fee and the net add up to', async () => {
+  const { rows } = await readFile(`
+    Date,Gross Sales,Discounts,Net Sales,Tip,Total Collected,Fees,Net Total,Description
+    2026-11-03,$100.00,-$10.00,$90.00,$12.00,$102.00,-$2.80,$99.20,Repair`);
+  expect(rows).toMatchObject([{ amountCents: 10200, feeCents: -280 }]);
 });

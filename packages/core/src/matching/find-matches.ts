@@ -32,7 +32,8 @@ function markHabits(group: Candidate[]) {
     const { importId, accountId, amountCents } = candidate.entry;
     const charge = `${importId ?? accountId} ${amountCents} ${candidate.key}`;
     const before = latest.get(charge);
-    if (before && candidate.day - before.day <= MATCH_WINDOW_DAYS) before.isHabit = candidate.isHabit = true;
+    if (before && candidate.day - before.day <= MATCH_WINDOW_DAYS)
+      before.isHabit = candidate.isHabit = true;
     latest.set(charge, candidate);
   }
 }

@@ -97,7 +97,11 @@ describe('duplicates', () => {
     ['two equal tolls in one file', [line(10, -275, 'Toll'), line(10, -275, 'Toll')]],
     [
       'a daily toll across two files',
-      [line(10, -275, 'Elm Toll'), line(11, -275, 'Elm Toll'), line(12, -275, 'Elm Toll', { file: 'next' })],
+      [
+        line(10, -275, 'Elm Toll'),
+        line(11, -275, 'Elm Toll'),
+        line(12, -275, 'Elm Toll', { file: 'next' }),
+      ],
     ],
     ['a purchase and its refund', [line(10, -900, 'Elm Tools'), line(11, 900, 'Elm Tools')]],
     [

@@ -97,7 +97,9 @@ async function newOfStatement(
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
-  const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(({ id }) => !seenIds.has(id));
+  const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(
+    ({ id }) => !seenIds.has(id),
+  );
   const lines = await newLines(drafts, unclaimed, {
     covered: period,
     progress: stage(progress, 0.8, 1),

@@ -25,7 +25,11 @@ function TripRow({ row, unit }: { row: LogRow; unit: DistanceUnit }) {
   return (
     <ListRow
       title={[row.startLabel, row.endLabel].filter(Boolean).join(' → ') || t`Trip`}
-      detail={[format.day(row.date), t(USE_NAMES[row.isCommute ? 'commute' : row.class]), row.purpose]
+      detail={[
+        format.day(row.date),
+        t(USE_NAMES[row.isCommute ? 'commute' : row.class]),
+        row.purpose,
+      ]
         .filter(Boolean)
         .join(' · ')}
       trailing={

@@ -16,7 +16,12 @@ export function MoreScreen() {
           detail={t`The mileage log and the year’s records`}
           href="/exports"
         />
-        <ListRow icon={FileUp} title={t`Import a file`} detail={t`Bank statements and mileage logs`} href="/import" />
+        <ListRow
+          icon={FileUp}
+          title={t`Import a file`}
+          detail={t`Bank statements and mileage logs`}
+          href="/import"
+        />
       </Section>
       <Section title={t`Your account`}>
         <ListRow
