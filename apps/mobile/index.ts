@@ -8,6 +8,7 @@ import { expoFilePicker } from './src/device/expo-file-picker';
 import { expoFileSharer } from './src/device/expo-file-sharer';
 import { expoLocation } from './src/device/expo-location';
 import { expoNetwork } from './src/device/expo-network';
+import { expoScreenGuard } from './src/device/expo-screen-guard';
 import { expoSecrets } from './src/device/expo-secrets';
 
 const serverUrl = z
@@ -21,6 +22,7 @@ const phone: Device = {
   files: expoFileSharer(),
   location: expoLocation(),
   network: expoNetwork,
+  screenGuard: expoScreenGuard,
   secrets: expoSecrets,
 };
 

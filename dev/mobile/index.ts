@@ -13,6 +13,7 @@ import { withDevPanel } from './panel/with-dev-panel';
 import { skipOnboarding } from './skip-onboarding';
 import { movableClock } from './stand-ins/clock';
 import { networkState, switchableNetwork } from './stand-ins/network';
+import { notedScreenGuard, screenGuardState } from './stand-ins/screen-guard';
 
 const browser: Device = {
   clock: movableClock,
@@ -21,6 +22,7 @@ const browser: Device = {
   files: expoFileSharer(),
   location,
   network: switchableNetwork,
+  screenGuard: notedScreenGuard,
   secrets: expoSecrets,
 };
 
@@ -30,6 +32,7 @@ const { App, runtime } = createApp(browser, { serverUrl });
 const dev = {
   runtime,
   router,
+  screenGuardState,
   skipOnboarding,
   setClockOffset,
   networkState,

@@ -1,6 +1,7 @@
 import { DemoSection } from './demo-section';
 import { DriveSection } from './drive-section';
 import { InboxSection } from './inbox-section';
+import { ScreenshotSection } from './screenshot-section';
 import { WorldSection } from './world-section';
 
 export function PanelSections() {
@@ -10,6 +11,7 @@ export function PanelSections() {
       <DriveSection />
       <WorldSection />
       <InboxSection />
+      <ScreenshotSection />
     </>
   );
 }

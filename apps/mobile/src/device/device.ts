@@ -4,6 +4,7 @@ import type { FilePicker } from './file-picker';
 import type { FileSharer } from './file-sharer';
 import type { PhoneLocation } from './location';
 import type { Network } from './network';
+import type { ScreenGuard } from './screen-guard';
 import type { Secrets } from './secrets';
 
 /** Everything that the app needs from the phone. An entry point hands each part in. */
@@ -14,5 +15,6 @@ export interface Device {
   files: FileSharer;
   location: PhoneLocation;
   network: Network;
+  screenGuard: ScreenGuard;
   secrets: Secrets;
 }

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime';
 import { Button, Loading, SchemeContext, ScreenFrame, StepScreen, useColors } from '../../ui';
 import { Overlays } from '../../ui/overlays';
+import { FocusedScreenGuard } from '../screen-guard/focused-screen-guard';
 
 function Routes() {
   const { t } = useLingui();
@@ -47,6 +48,7 @@ export function RootLayout() {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background } }}>
       <StatusBar />
+      <FocusedScreenGuard />
       <Routes />
       <Overlays />
     </ThemeProvider>

@@ -1,0 +1,4 @@
+/** The parts of the app that may be captured. Any other, a new one included, is guarded. */
+const OPEN_SECTIONS = new Set(['', 'sign-in', 'link', 'trips', 'trip', 'more', 'settings', 'card']);
+
+export const isGuarded = (pathname: string) => !OPEN_SECTIONS.has(pathname.split('/')[1] ?? '');
