@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Car from 'lucide-react-native/icons/car';
+import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
 import { ListRow, Screen, Section } from '../../ui';
 import {
   AccountSection,
@@ -14,6 +16,10 @@ export function SettingsScreen() {
     <Screen title={t`Settings`}>
       <ExpiredSessionNotice />
       <UnverifiedNotice />
+      <Section title={t`Your books`}>
+        <ListRow icon={Store} title={t`Businesses`} href="/settings/businesses" />
+        <ListRow icon={Tags} title={t`Category rules`} href="/review/rules" />
+      </Section>
       <Section title={t`Driving`}>
         <ListRow icon={Car} title={t`Vehicles`} href="/settings/vehicles" />
       </Section>

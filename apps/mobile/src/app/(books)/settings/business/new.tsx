@@ -1,0 +1,1 @@
+export { NewBusinessScreen as default } from '../../../../features/businesses/business-screen';

@@ -1,0 +1,14 @@
+import type { Id } from '@mileage/core/id';
+import { Q } from '@nozbe/watermelondb';
+import type { Reader } from '../../db/store';
+
+/** What a business holds. Once it holds anything, its country and currency are fixed. */
+export async function recordCounts(reader: Reader, businessId: Id) {
+  const ofBusiness = Q.where('businessId', businessId);
+  const [transactions, trips, payments] = await Promise.all([
+    reader.count('transactions', ofBusiness),
+    reader.count('trips', ofBusiness),
+    reader.count('payments', ofBusiness),
+  ]);
+  return { transactions, trips, isEmpty: transactions + trips + payments === 0 };
+}
