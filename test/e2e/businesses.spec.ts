@@ -1,6 +1,8 @@
 import { expect, test } from './support/test';
 
-test('a second business keeps its own books, and is deleted only by its name', async ({ phone }) => {
+test('a second business keeps its own books, and is deleted only by its name', async ({
+  phone,
+}) => {
   await phone.start();
   await phone.go('/settings/businesses');
   await phone.tap('Add a business');

@@ -1,8 +1,12 @@
 import { expect, test } from './support/test';
 
-test('acceptance 12: screenshots are blocked while a financial screen has focus', async ({ phone }) => {
+test('acceptance 12: screenshots are blocked while a financial screen has focus', async ({
+  phone,
+}) => {
   const expectBlocked = (isBlocked) =>
-    expect.poll(() => phone.page.evaluate('dev.screenGuardState.getState().isBlocked')).toBe(isBlocked);
+    expect
+      .poll(() => phone.page.evaluate('dev.screenGuardState.getState().isBlocked'))
+      .toBe(isBlocked);
   await phone.start();
   await expectBlocked(false);
   await phone.openTab('Transactions');

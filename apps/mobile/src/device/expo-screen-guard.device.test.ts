@@ -6,7 +6,9 @@ const isIos = Platform.OS === 'ios';
 function guardOn(nativeModule) {
   const core = jest.requireMock('expo-modules-core');
   const original = core.requireNativeModule;
-  jest.spyOn(core, 'requireNativeModule').mockImplementation((name) => (name === 'ExpoScreenCapture' ? nativeModule : original(name)));
+  jest
+    .spyOn(core, 'requireNativeModule')
+    .mockImplementation((name) => (name === 'ExpoScreenCapture' ? nativeModule : original(name)));
   return jest.requireActual('./expo-screen-guard').expoScreenGuard;
 }
 

@@ -4,7 +4,10 @@ import type { ScreenGuard } from './screen-guard';
 
 const FULL_BLUR = 1;
 
-const setPreviewHidden = (isHidden: boolean) => isHidden ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR) : ScreenCapture.disableAppSwitcherProtectionAsync();
+const setPreviewHidden = (isHidden: boolean) =>
+  isHidden
+    ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
+    : ScreenCapture.disableAppSwitcherProtectionAsync();
 
 export const expoScreenGuard: ScreenGuard = {
   async setBlocked(isBlocked) {
@@ -12,7 +15,9 @@ export const expoScreenGuard: ScreenGuard = {
     const isIos = Platform.OS === 'ios';
     // Both calls start at once, so a later request can't slip in between them.
     await Promise.all([
-      isBlocked ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync(),
+      isBlocked
+        ? ScreenCapture.preventScreenCaptureAsync()
+        : ScreenCapture.allowScreenCaptureAsync(),
       ...(isIos ? [setPreviewHidden(isBlocked)] : []),
     ]);
   },

@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import { BusinessForm, businessValuesOf, isNameOf } from './business-form';
 
-const quebec = { name: 'L’Atelier', country: 'CA', region: 'QC', timeZone: 'America/Toronto', isTaxRegistered: true, salesTaxPercent: 14.975, address: { street: '1 rue Peel', city: 'Montréal', postalCode: 'H3C 2G7' } };
+const quebec = {
+  name: 'L’Atelier',
+  country: 'CA',
+  region: 'QC',
+  timeZone: 'America/Toronto',
+  isTaxRegistered: true,
+  salesTaxPercent: 14.975,
+  address: { street: '1 rue Peel', city: 'Montréal', postalCode: 'H3C 2G7' },
+};
 
 test('a business comes back from its form unchanged', () => {
   expect(BusinessForm.parse(businessValuesOf(quebec))).toEqual(quebec);

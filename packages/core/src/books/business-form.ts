@@ -6,7 +6,13 @@ import { REGIONS } from '../regions';
 const ADDRESS_LINES = Address.keyof().options;
 
 /** The business's settings, with the address as three fields that are filled in or left out together. */
-export const BusinessForm = Business.pick({ name: true, country: true, region: true, timeZone: true, isTaxRegistered: true })
+export const BusinessForm = Business.pick({
+  name: true,
+  country: true,
+  region: true,
+  timeZone: true,
+  isTaxRegistered: true,
+})
   .extend({
     street: Name.nullable(),
     city: Name.nullable(),
@@ -30,7 +36,9 @@ export const BusinessForm = Business.pick({ name: true, country: true, region: t
 export type BusinessInput = z.input<typeof BusinessForm>;
 export type BusinessFields = z.output<typeof BusinessForm>;
 
-export const businessValuesOf = (business: Partial<Business> & Pick<Business, 'country' | 'timeZone'>) => ({
+export const businessValuesOf = (
+  business: Partial<Business> & Pick<Business, 'country' | 'timeZone'>,
+) => ({
   name: business.name ?? null,
   country: business.country,
   region: business.region ?? null,
@@ -43,4 +51,5 @@ export const businessValuesOf = (business: Partial<Business> & Pick<Business, 'c
 // Phone keyboards swap one apostrophe for the other, and capitalise on their own.
 const asTyped = (name: string) => name.trim().normalize().replaceAll('’', "'").toLowerCase();
 
-export const isNameOf = (business: Pick<Business, 'name'>, typed: string) => asTyped(typed) === asTyped(business.name);
+export const isNameOf = (business: Pick<Business, 'name'>, typed: string) =>
+  asTyped(typed) === asTyped(business.name);

@@ -1,17 +1,24 @@
 import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '../tax/categories';
-import type { Direction } from './ledger';
+import type { Direction, LedgerEntry } from './ledger';
 
 const ROLES = ['income', 'expense', 'outside', 'refund'] as const;
 
 /** What money in a category means, given the way it moved. Against the usual way, it is a refund. */
 export type CategoryRole = (typeof ROLES)[number];
 
-export function roleOf(key: CategoryKey, direction: Direction): CategoryRole {
+export function roleOf(key: CategoryKey, direction?: Direction): CategoryRole {
   const kind = categoryKind(key);
   const opposite = direction === 'in' ? 'expense' : 'income';
-  return kind === opposite ? 'refund' : kind;
+  return direction && kind === opposite ? 'refund' : kind;
 }
 
 /** Every category, with those that suit money moving this way first. */
-export const categoriesFor = (direction: Direction) =>
+export const categoriesFor = (direction?: Direction) =>
   ROLES.flatMap((role) => CATEGORY_KEYS.filter((key) => roleOf(key, direction) === role));
+
+/** Whether all of an entry is personal, or only moves money. */
+export const isOutsideProfit = (entry: LedgerEntry) =>
+  (entry.splits ?? [entry]).every(
+    ({ isBusiness, categoryKey }) =>
+      !isBusiness || (categoryKey && categoryKind(categoryKey) === 'outside'),
+  );

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { editedFields, entryForm, fieldsOf, valuesOf } from './entry-form';
+import { derivedId } from '../id';
+import { editedFields } from './edited-fields';
+import { entryForm, fieldsOf, valuesOf } from './entry-form';
 import { totalsOf } from './ledger';
 
 const form = entryForm(new Proxy({}, { get: (_, problem) => problem }));
 const typed = (values) => ({
-  ...valuesOf({ date: '2027-01-01' }),
+  ...valuesOf({ businessId: derivedId('shop'), date: '2027-01-01' }),
   amountCents: 9000,
   categoryKey: 'supplies',
   ...values,

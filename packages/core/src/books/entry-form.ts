@@ -1,4 +1,3 @@
-import { isEqual, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { Day, yearOf } from '../day';
 import { Id } from '../id';
@@ -11,6 +10,7 @@ import { Sharing, sharingOf, sharingProblem, splitFieldsOf } from './sharing';
 /** The fields of a transaction that the owner fills in. */
 export type EntryFields = Pick<
   Transaction,
+  | 'businessId'
   | 'date'
   | 'amountCents'
   | 'categoryKey'
@@ -28,6 +28,7 @@ export type EntryFields = Pick<
 
 const EntryValues = z.object({
   ...Sharing.shape,
+  businessId: Id,
   direction: z.enum(['out', 'in']),
   amountCents: UnsignedCents.check(z.positive()),
   date: Day.refine((day) => Year.safeParse(yearOf(day)).success),
@@ -76,10 +77,11 @@ export const entryForm = (wording: Record<EntryProblem, string>) =>
 const blankIfZero = (amount: Cents = ZERO) => (amount === 0 ? null : magnitude(amount));
 
 /** How the editor shows an entry. Amounts have no sign there, and a zero is a blank. */
-export function valuesOf(entry: Partial<EntryFields> & Pick<EntryFields, 'date'>) {
+export function valuesOf(entry: Partial<EntryFields> & Pick<EntryFields, 'businessId' | 'date'>) {
   const { amountCents = ZERO, categoryKey = null, isBusiness = true, splits = null } = entry;
   return {
     ...sharingOf({ amountCents, categoryKey, isBusiness, splits }),
+    businessId: entry.businessId,
     direction: directionOf(amountCents),
     amountCents: blankIfZero(amountCents),
     date: entry.date,
@@ -100,6 +102,7 @@ export function fieldsOf(values: EntryValues): EntryFields {
   const isForeign = originalCents !== null && originalCurrency !== null;
   return {
     ...splitFieldsOf(values, amountCents),
+    businessId: values.businessId,
     date: values.date,
     amountCents: cents(direction === 'in' ? amountCents : 0 - amountCents),
     merchant: values.merchant,
@@ -113,6 +116,12 @@ export function fieldsOf(values: EntryValues): EntryFields {
   };
 }
 
-/** Only what the owner changed, so that a save keeps what another phone changed meanwhile. */
-export const editedFields = (opened: EntryFields, saved: EntryFields): Partial<EntryFields> =>
-  pickBy(saved, (value, name) => !isEqual(value, opened[name]));
+/** A statement, a receipt or a trip ties an entry to its business. One that was only typed can move. */
+export const isMovable = ({
+  source,
+  descriptor,
+  receiptId,
+  tripId,
+  importId,
+}: Partial<Transaction>) =>
+  source === 'manual' && (descriptor ?? receiptId ?? tripId ?? importId) == null;

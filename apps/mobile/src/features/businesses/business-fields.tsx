@@ -4,11 +4,27 @@ import { COUNTRIES, Country } from '@mileage/core/country';
 import { REGIONS } from '@mileage/core/regions';
 import Lock from 'lucide-react-native/icons/lock';
 import { useDevice } from '../../runtime';
-import { type Form, ListRow, NumberField, Section, SegmentedField, SelectField, SwitchField, TextField, useFormat } from '../../ui';
+import {
+  type Form,
+  ListRow,
+  NumberField,
+  Section,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  TextField,
+  useFormat,
+} from '../../ui';
 import { useCountryNames } from './use-country-names';
 import { useTimeZones } from './use-time-zones';
 
-export function BusinessFields({ form, isCountryLocked }: { form: Form<BusinessInput, Fields>; isCountryLocked: boolean }) {
+export function BusinessFields({
+  form,
+  isCountryLocked,
+}: {
+  form: Form<BusinessInput, Fields>;
+  isCountryLocked: boolean;
+}) {
   const { t } = useLingui();
   const { language } = useFormat();
   const countryNames = useCountryNames();
@@ -24,21 +40,47 @@ export function BusinessFields({ form, isCountryLocked }: { form: Form<BusinessI
     <>
       <TextField label={t`Business name`} autoCapitalize="words" {...form.field('name')} />
       {isCountryLocked ? (
-        <ListRow icon={Lock} title={nameOf(country)} detail={t`The country and currency are fixed once a business has records.`} />
+        <ListRow
+          icon={Lock}
+          title={nameOf(country)}
+          detail={t`The country and currency are fixed once a business has records.`}
+        />
       ) : (
-        <SegmentedField label={t`Country and currency`} options={Country.options.map((value) => ({ value, label: nameOf(value) }))} {...form.field('country')} />
+        <SegmentedField
+          label={t`Country and currency`}
+          options={Country.options.map((value) => ({ value, label: nameOf(value) }))}
+          {...form.field('country')}
+        />
       )}
       <Section title={t`Sales tax`} gap="lg">
         {isCanadian && (
-          <SwitchField label={t`Registered for GST/HST`} hint={t`The GST, HST and QST that you enter then stay out of your profit, in every year.`} {...form.field('isTaxRegistered')} />
+          <SwitchField
+            label={t`Registered for GST/HST`}
+            hint={t`The GST, HST and QST that you enter then stay out of your profit, in every year.`}
+            {...form.field('isTaxRegistered')}
+          />
         )}
-        <NumberField label={t`Rate that you charge`} unit="%" placeholder="0" {...form.field('salesTaxPercent')} />
+        <NumberField
+          label={t`Rate that you charge`}
+          unit="%"
+          placeholder="0"
+          {...form.field('salesTaxPercent')}
+        />
       </Section>
       <Section title={t`Address`} gap="lg">
         <TextField label={t`Street`} autoComplete="street-address" {...form.field('street')} />
         <TextField label={t`City`} autoCapitalize="words" {...form.field('city')} />
-        <SelectField label={isCanadian ? t`Province or territory` : t`State`} options={regions} {...form.field('region')} />
-        <TextField label={isCanadian ? t`Postal code` : t`ZIP code`} autoComplete="postal-code" autoCapitalize="characters" {...form.field('postalCode')} />
+        <SelectField
+          label={isCanadian ? t`Province or territory` : t`State`}
+          options={regions}
+          {...form.field('region')}
+        />
+        <TextField
+          label={isCanadian ? t`Postal code` : t`ZIP code`}
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+          {...form.field('postalCode')}
+        />
         <SelectField label={t`Time zone`} options={timeZones} {...form.field('timeZone')} />
       </Section>
     </>

@@ -45,7 +45,10 @@ function BusinessEditor({ business }: { business: Business }) {
 
   const save = () =>
     form.submit(async (fields) => {
-      await edit([update('businesses', business.id, editedFields(business, fields))], t`Business saved`);
+      await edit(
+        [update('businesses', business.id, editedFields(business, fields))],
+        t`Business saved`,
+      );
       leave();
     });
 
@@ -58,8 +61,19 @@ function BusinessEditor({ business }: { business: Business }) {
   return (
     <Screen title={business.name} footer={<Button label={t`Save`} onPress={save} />}>
       <BusinessFields form={form} isCountryLocked={!counts?.isEmpty} />
-      <Button variant="danger" label={t`Delete this business`} onPress={() => setIsDeleting(true)} />
-      {isDeleting && counts && <DeleteBusinessSheet business={business} counts={counts} onDelete={erase} onClose={() => setIsDeleting(false)} />}
+      <Button
+        variant="danger"
+        label={t`Delete this business`}
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && counts && (
+        <DeleteBusinessSheet
+          business={business}
+          counts={counts}
+          onDelete={erase}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,12 +11,27 @@ export function BusinessesScreen() {
   const businesses = useBusinesses();
   const countryNames = useCountryNames();
   return (
-    <Screen title={t`Businesses`} footer={<Button label={t`Add a business`} onPress={() => router.navigate('/settings/business/new')} />}>
+    <Screen
+      title={t`Businesses`}
+      footer={
+        <Button
+          label={t`Add a business`}
+          onPress={() => router.navigate('/settings/business/new')}
+        />
+      }
+    >
       <Text tone="muted">{t`Each business has its own transactions, trips, vehicles and exports.`}</Text>
       <Column>
         <Rule heavy />
         {businesses.map(({ id, name, country }) => (
-          <ListRow key={id} icon={Store} title={name} detail={countryNames[country]} trailing={id === current.id && <Tag tone="accent" label={t`In use`} />} href={`/settings/business/${id}`} />
+          <ListRow
+            key={id}
+            icon={Store}
+            title={name}
+            detail={countryNames[country]}
+            trailing={id === current.id && <Tag tone="accent" label={t`In use`} />}
+            href={`/settings/business/${id}`}
+          />
         ))}
       </Column>
     </Screen>

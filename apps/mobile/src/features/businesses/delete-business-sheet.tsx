@@ -13,7 +13,12 @@ interface DeleteBusinessSheetProps {
   onClose: () => void;
 }
 
-export function DeleteBusinessSheet({ business, counts: { transactions, trips }, onDelete, onClose }: DeleteBusinessSheetProps) {
+export function DeleteBusinessSheet({
+  business,
+  counts: { transactions, trips },
+  onDelete,
+  onClose,
+}: DeleteBusinessSheetProps) {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const { name } = business;
@@ -24,13 +29,34 @@ export function DeleteBusinessSheet({ business, counts: { transactions, trips },
   }
 
   return (
-    <Sheet title={t`Delete ${name}?`} onClose={onClose} footer={<Button variant="danger" label={t`Delete for good`} disabled={!isNameOf(business, typed)} onPress={onDelete} />}>
+    <Sheet
+      title={t`Delete ${name}?`}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label={t`Delete for good`}
+          disabled={!isNameOf(business, typed)}
+          onPress={onDelete}
+        />
+      }
+    >
       <Column gap="lg">
         <Text>
           {t`This erases ${plural(transactions, { one: '# transaction', other: '# transactions' })}, ${plural(trips, { one: '# trip', other: '# trips' })} and everything else in its books, on every device. It can’t be undone.`}
         </Text>
-        <Notice tone="warning" message={t`Tax authorities can ask for these records years from now.`} actions={[{ label: t`Export first`, onPress: exportFirst }]} />
-        <TextField label={t`Type the business’s name to confirm`} hint={name} autoCorrect={false} value={typed} onChange={setTyped} />
+        <Notice
+          tone="warning"
+          message={t`Tax authorities can ask for these records years from now.`}
+          actions={[{ label: t`Export first`, onPress: exportFirst }]}
+        />
+        <TextField
+          label={t`Type the business’s name to confirm`}
+          hint={name}
+          autoCorrect={false}
+          value={typed}
+          onChange={setTyped}
+        />
       </Column>
     </Sheet>
   );

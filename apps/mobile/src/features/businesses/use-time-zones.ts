@@ -6,7 +6,12 @@ import type { Option } from '../../ui';
 /** The country's main zones, and any `others` that are in use. */
 export function useTimeZones(country: Country, ...others: (string | null)[]): Option<string>[] {
   const { t } = useLingui();
-  const [eastern, central, mountain, pacific] = [t`Eastern Time`, t`Central Time`, t`Mountain Time`, t`Pacific Time`];
+  const [eastern, central, mountain, pacific] = [
+    t`Eastern Time`,
+    t`Central Time`,
+    t`Mountain Time`,
+    t`Pacific Time`,
+  ];
   const byCountry: Record<Country, Record<string, string>> = {
     US: {
       'America/Puerto_Rico': t`Atlantic Time`,

@@ -3,7 +3,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Route from 'lucide-react-native/icons/route';
 import { useBusiness, useLive } from '../../runtime';
 import { ListRow, type ListRowProps, Section, Text, useFormat } from '../../ui';
-import { entriesHref } from '../transactions/links';
 import { pendingCount } from '../transactions/queries';
 import { countUnclassifiedTrips } from '../trips/queries';
 
@@ -25,12 +24,7 @@ export function WaitingSection() {
   return (
     <Section title={trips === 0 && entries === 0 ? t`All caught up` : t`Waiting for you`}>
       <CountRow icon={Route} title={t`Trips to classify`} count={trips} href="/trips" />
-      <CountRow
-        icon={Inbox}
-        title={t`Items to review`}
-        count={entries}
-        href={entriesHref({ status: 'pending' })}
-      />
+      <CountRow icon={Inbox} title={t`Items to review`} count={entries} href="/review" />
     </Section>
   );
 }

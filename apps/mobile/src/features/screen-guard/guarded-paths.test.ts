@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 import { isGuarded } from './guarded-paths';
 
-test.each(['/transactions', '/transaction/new', '/analyze', '/payments/invoice/1', '/exports', '/tripsy'])('%s is guarded', (path) => {
+test.each([
+  '/transactions',
+  '/transaction/new',
+  '/analyze',
+  '/payments/invoice/1',
+  '/exports',
+  '/tripsy',
+])('%s is guarded', (path) => {
   expect(isGuarded(path)).toBe(true);
 });
 

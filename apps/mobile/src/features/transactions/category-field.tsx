@@ -17,7 +17,7 @@ function useCategoryNotes(): Partial<Record<CategoryKey, string>> {
   };
 }
 
-export function useCategoryOptions(direction: Direction): Option<CategoryKey>[] {
+export function useCategoryOptions(direction?: Direction): Option<CategoryKey>[] {
   const { t } = useLingui();
   const format = useFormat();
   const notes = useCategoryNotes();

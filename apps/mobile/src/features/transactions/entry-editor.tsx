@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { editedFields, type EntryFields as Fields, fieldsOf } from '@mileage/core/books/entry-form';
+import { editedFields } from '@mileage/core/books/edited-fields';
+import { type EntryFields as Fields, fieldsOf, isMovable } from '@mileage/core/books/entry-form';
+import { isSameDecision } from '@mileage/core/books/review';
 import { remove, update, upsert } from '@mileage/core/records/changes';
 import type { Transaction } from '@mileage/core/records/transaction';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useBusiness, useBusinesses, useEdit, useStore, useToday } from '../../runtime';
-import { Button, Column, IconButton, Row, Screen, useIsWide, useLeave } from '../../ui';
+import { Button, Column, IconButton, Row, Screen, showToast, useIsWide, useLeave } from '../../ui';
+import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
 import { useEntryForm } from './use-entry-form';
 
@@ -39,31 +42,32 @@ export function EntryEditor({
   const { t } = useLingui();
   const store = useStore();
   const edit = useEdit();
-  const start = { date: useToday(), ...(entry ?? draft) };
-  const current = useBusiness();
-  const business = useBusinesses().find(({ id }) => id === start.businessId) ?? current;
+  const settle = useSettle();
+  const defaults = { businessId: useBusiness().id, date: useToday(), source: 'manual' } as const;
   const [opened] = useState(entry);
-  const [id] = useState(() => start.id ?? store.newId());
-  const form = useEntryForm(start, reading);
+  const [id] = useState(() => (entry ?? draft)?.id ?? store.newId());
+  const start = opened ?? { ...defaults, ...draft };
+  const { form, proposal } = useEntryForm(start, reading);
   const leave = useLeave(form.isDirty);
   const isBeside = useIsWide() && picture !== undefined;
 
+  async function write(fields: Fields, status: Transaction['status']) {
+    const change = opened
+      ? update('transactions', id, { ...editedFields(opened, fields), status, deletedAt: null })
+      : upsert('transactions', { ...defaults, ...draft, ...fields, id, status });
+    if (status === 'pending') return edit([change], t`Saved for review`);
+    const message = t`Transaction saved`;
+    if (opened?.status === 'confirmed') return edit([change], message);
+    const isCorrection = opened !== undefined && !isSameDecision(fields, proposal);
+    return settle({ id, change, message, isCorrection });
+  }
+
   const save = (status: Transaction['status']) =>
-    form.submit(async (values) => {
-      const fields = fieldsOf(values);
-      const change = opened
-        ? update('transactions', id, { ...editedFields(opened, fields), status, deletedAt: null })
-        : upsert('transactions', {
-            source: 'manual',
-            ...draft,
-            ...fields,
-            id,
-            businessId: business.id,
-            status,
-          });
-      await edit([change], status === 'pending' ? t`Saved for review` : t`Transaction saved`);
-      leave(onSaved);
-    });
+    form.submit(
+      (values) => write(fieldsOf(values), status).then(() => leave(onSaved)),
+      // The form is longer than a phone, so the error itself may be out of view.
+      () => showToast({ isError: true, message: t`Not saved yet. Fix what is marked in red.` }),
+    );
 
   async function discard() {
     await edit([remove('transactions', id)], t`Transaction deleted`);
@@ -71,9 +75,9 @@ export function EntryEditor({
   }
 
   const footer = (
-    <Row gap="sm" align="stretch" wrap>
+    <Row gap="sm" align="stretch">
       {opened?.status !== 'confirmed' && (
-        <Button variant="secondary" label={t`Review later`} onPress={() => save('pending')} />
+        <Button grow variant="secondary" label={t`Review later`} onPress={() => save('pending')} />
       )}
       <Button
         grow
@@ -94,8 +98,9 @@ export function EntryEditor({
         <Column gap="lg" grow={isBeside}>
           <EntryFields
             form={form}
-            business={business}
+
             doubtful={doubtful}
+            isMovable={isMovable(entry ?? start)}
             opensOnAmount={!opened && !picture}
           />
           {children}

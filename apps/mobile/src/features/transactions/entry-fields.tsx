@@ -1,14 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Id } from '@mileage/core/id';
-import type { Business } from '@mileage/core/records/business';
-import { isVehicleCost } from '@mileage/core/tax/treatment';
-import { useLive, useToday } from '../../runtime';
-import { AmountField, Column, DateField, Segmented, SelectField, TextField } from '../../ui';
 import { roleOf } from '@mileage/core/books/category-role';
+import type { Id } from '@mileage/core/id';
+import { isVehicleCost } from '@mileage/core/tax/treatment';
+import { useBusiness, useBusinesses, useLive, useToday } from '../../runtime';
+import { AmountField, Column, DateField, Segmented, SelectField, TextField } from '../../ui';
+import { listAccounts } from '../import/queries';
+import { listVehicles } from '../vehicles/queries';
 import { CategoryField } from './category-field';
 import { ForeignFields, TaxFields } from './detail-fields';
 import { MerchantField } from './merchant-field';
-import { accountsAndVehicles } from './queries';
 import { SharingFields } from './sharing-fields';
 import type { EntryForm } from './use-entry-form';
 
@@ -16,10 +16,11 @@ export type Doubt = 'merchant' | 'amount' | 'date' | 'category' | 'taxes';
 
 interface EntryFieldsProps {
   form: EntryForm;
-  business: Business;
   /** The fields that were read from a receipt without certainty. */
   doubtful?: readonly Doubt[];
   opensOnAmount?: boolean;
+  /** Whether the entry may go into another business's books. */
+  isMovable: boolean;
 }
 
 function TypeChoice({ form }: { form: EntryForm }) {
@@ -34,27 +35,52 @@ function TypeChoice({ form }: { form: EntryForm }) {
   return <Segmented label={t`Type`} options={options} {...form.field('direction')} />;
 }
 
+const byName = (records: readonly { id: Id; name: string }[]) =>
+  records.map(({ id, name }) => ({ value: id, label: name }));
+
+function BusinessField({ form }: { form: EntryForm }) {
+  const { t } = useLingui();
+  const businesses = useBusinesses();
+  const { value, onChange } = form.field('businessId');
+
+  function move(businessId: Id) {
+    if (businessId === value) return;
+    onChange(businessId);
+    form.field('accountId').onChange(null);
+    form.field('vehicleId').onChange(null);
+  }
+
+  return (
+    businesses.length > 1 && (
+      <SelectField
+        label={t`In the books of`}
+        options={byName(businesses)}
+        value={value}
+        onChange={move}
+      />
+    )
+  );
+}
+
 function LinkFields({ form, businessId }: { form: EntryForm; businessId: Id }) {
   const { t } = useLingui();
-  const { accounts = [], vehicles = [] } = useLive(accountsAndVehicles, businessId).data ?? {};
+  const { data: accounts = [] } = useLive(listAccounts, businessId);
+  const { data: vehicles = [] } = useLive(listVehicles, businessId);
   const { categoryKey } = form.values;
-  const optionsOf = (records: { id: Id; name: string }[]) => [
-    { value: null, label: t`Not specified` },
-    ...records.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const none = { value: null, label: t`Not specified` };
   return (
     <>
       {categoryKey && isVehicleCost(categoryKey) && vehicles.length > 1 && (
         <SelectField
           label={t`Vehicle`}
-          options={optionsOf(vehicles)}
+          options={[none, ...byName(vehicles)]}
           {...form.field('vehicleId')}
         />
       )}
       {accounts.length > 0 && (
         <SelectField
           label={t`Bank account or card`}
-          options={optionsOf(accounts)}
+          options={[none, ...byName(accounts)]}
           {...form.field('accountId')}
         />
       )}
@@ -62,9 +88,11 @@ function LinkFields({ form, businessId }: { form: EntryForm; businessId: Id }) {
   );
 }
 
-export function EntryFields({ form, business, doubtful = [], opensOnAmount }: EntryFieldsProps) {
+export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: EntryFieldsProps) {
   const { t } = useLingui();
   const today = useToday();
+  const current = useBusiness();
+  const business = useBusinesses().find(({ id }) => id === form.values.businessId) ?? current;
   const direction = form.values.direction ?? 'out';
   const doubtOn = (field: Doubt) =>
     doubtful.includes(field) ? t`Check this against the receipt.` : undefined;
@@ -96,6 +124,7 @@ export function EntryFields({ form, business, doubtful = [], opensOnAmount }: En
         warning={isFuture ? t`This date is in the future.` : doubtOn('date')}
         {...form.field('date')}
       />
+      {isMovable && <BusinessField form={form} />}
       <LinkFields form={form} businessId={business.id} />
       <SharingFields form={form} direction={direction} />
       <TextField label={t`Note`} multiline {...form.field('note')} />

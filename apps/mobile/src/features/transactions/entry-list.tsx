@@ -35,7 +35,7 @@ function usePagedEntries(filter: EntryFilter) {
 }
 
 /** The current business's entries, filtered by the route's parameters. */
-export function EntryList({ notice }: { notice?: ReactNode }) {
+export function EntryList({ action, notice }: { action?: ReactNode; notice?: ReactNode }) {
   const { t } = useLingui();
   const params = EntryFilter.parse(useLocalSearchParams());
   const [typed, setTyped] = useState(params.search ?? '');
@@ -50,7 +50,7 @@ export function EntryList({ notice }: { notice?: ReactNode }) {
 
   const header = (
     <>
-      <RunningTotals filter={filter} />
+      <RunningTotals filter={filter} action={action} />
       {notice}
       <Column gap="xs">
         <SearchField label={t`Search name, note or amount`} value={typed} onChange={setTyped} />

@@ -7,8 +7,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBusiness, useLive } from '../../runtime';
 import { Chip, type Option, OptionSheet, space, useFormat } from '../../ui';
+import { listAccounts } from '../import/queries';
 import { PeriodFilter } from './period-filter';
-import { accountsAndVehicles } from './queries';
 
 interface ChoiceFilterProps<Value> {
   title: string;
@@ -74,7 +74,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   const { t } = useLingui();
   const categories = useCategoryFilters();
-  const accounts = useLive(accountsAndVehicles, useBusiness().id).data?.accounts ?? [];
+  const { data: accounts = [] } = useLive(listAccounts, useBusiness().id);
   const statuses = [
     { value: 'pending', label: t`To review` },
     { value: 'confirmed', label: t`Confirmed` },

@@ -1,13 +1,13 @@
 import type { Id } from '@mileage/core/id';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
+import { fold } from '@mileage/core/words';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLive } from '../../runtime';
-import { Chip, Column, type FieldProps, Row, TextField } from '../../ui';
+import { Chip, Column, type FieldProps, Row, space, TextField } from '../../ui';
 import { recentMerchants } from './queries';
 
 const MAX_COMPLETIONS = 3;
-
-const fold = (text: string) => text.toLowerCase();
 
 /** Completes a name from the business's recent entries. */
 export function MerchantField({ businessId, ...field }: FieldProps<string> & { businessId: Id }) {
@@ -36,7 +36,7 @@ export function MerchantField({ businessId, ...field }: FieldProps<string> & { b
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Row wrap gap="sm">
+      <Row wrap style={styles.completions}>
         {completions.map(({ name }) => (
           <Chip key={name} label={name} onPress={() => change(name, '')} />
         ))}
@@ -44,3 +44,5 @@ export function MerchantField({ businessId, ...field }: FieldProps<string> & { b
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ completions: { columnGap: space.sm } });

@@ -24,7 +24,7 @@ const RECENT_ENTRIES = 1000;
 const select = <Result>(reader: Reader, query: Sql) =>
   reader.sql<Result>(['transactions'], query.sql, query.values as SqlValue[]);
 
-const selectEntries = (reader: Reader, query: Sql) =>
+export const selectEntries = (reader: Reader, query: Sql) =>
   reader.listWithDeleted('transactions', Q.unsafeSqlQuery(query.sql, query.values as SqlValue[]));
 
 /** Without statistics, SQLite would read every query through the index by date. */
@@ -116,14 +116,4 @@ export async function recentMerchants(reader: Reader, businessId: Id) {
       where merchant is not null group by merchant order by count(*) desc`,
   );
   return rows.map(({ merchant }) => merchant);
-}
-
-/** What an entry can be linked to. */
-export async function accountsAndVehicles(reader: Reader, businessId: Id) {
-  const clauses = [Q.where('businessId', businessId), Q.sortBy('name')];
-  const [accounts, vehicles] = await Promise.all([
-    reader.list('accounts', ...clauses),
-    reader.list('vehicles', ...clauses),
-  ]);
-  return { accounts, vehicles };
 }

@@ -2,13 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import { type EntryFilter, isNarrowed, leadingTotal, within } from '@mileage/core/books/filter';
 import { type Day, monthPeriod } from '@mileage/core/day';
 import { upperFirst } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness, useLive } from '../../runtime';
 import { Amount, Column, Figure, Loaded, Row, Rule, size, space, Text, useFormat } from '../../ui';
 import { entryTotals } from './queries';
 
 /** What the listed entries add to the books. */
-export function RunningTotals({ filter }: { filter: EntryFilter }) {
+export function RunningTotals({ filter, action }: { filter: EntryFilter; action?: ReactNode }) {
   const { t } = useLingui();
   const query = useLive(entryTotals, useBusiness(), filter);
   if (filter.use === 'personal')
@@ -36,6 +37,7 @@ export function RunningTotals({ filter }: { filter: EntryFilter }) {
               <Figure label={t`Expenses`}>
                 <Amount cents={totals.expenseCents} />
               </Figure>
+              <Column style={styles.action}>{action}</Column>
             </Row>
           </>
         )}
@@ -64,7 +66,8 @@ export function MonthHeading({ day, filter }: { day: Day; filter: EntryFilter })
 const styles = StyleSheet.create({
   // The list below doesn't jump when the figures arrive.
   totals: { minHeight: 121 },
-  sides: { columnGap: space.xxl },
+  sides: { columnGap: space.xl },
+  action: { marginLeft: 'auto' },
   month: { paddingTop: space.lg },
   monthLine: { minHeight: size.target, alignContent: 'center', columnGap: space.lg },
 });

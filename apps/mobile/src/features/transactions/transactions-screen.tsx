@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { IconButton, Screen } from '../../ui';
+import { Button, IconButton, Screen } from '../../ui';
+import { ReviewLink } from '../review/review-link';
 import { TabScreen } from '../shell/tab-screen';
 import { EntryList } from './entry-list';
 
@@ -19,7 +21,17 @@ export function TransactionsScreen() {
   );
   return (
     <TabScreen title={t`Transactions`} actions={actions} scroll={false}>
-      <EntryList />
+      <EntryList
+        action={
+          <Button
+            variant="quiet"
+            icon={FileUp}
+            label={t`Import`}
+            onPress={() => router.push('/import')}
+          />
+        }
+        notice={<ReviewLink />}
+      />
     </TabScreen>
   );
 }

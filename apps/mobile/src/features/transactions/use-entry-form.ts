@@ -6,15 +6,23 @@ import {
   type EntryValues,
   valuesOf,
 } from '@mileage/core/books/entry-form';
+import { proposalFor } from '@mileage/core/books/review';
+import { cents } from '@mileage/core/money';
+import type { Transaction } from '@mileage/core/records/transaction';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useLive } from '../../runtime';
 import { type Form, useForm } from '../../ui';
+import { loadSuggester } from '../import/load-suggester';
 
 export type EntryForm = Form<EntryInput, EntryValues>;
 
-type Start = Parameters<typeof valuesOf>[0];
+type Start = Partial<Transaction> & Pick<Transaction, 'businessId' | 'date'>;
 
-/** The form opens on `start` and never resets. A `reading` may come later, and fills what is untouched. */
-export function useEntryForm(start: Start, reading?: Partial<EntryFields>): EntryForm {
+/**
+ * The editor's form. A receipt's `reading` and the suggested category may come late, and fill only
+ * the fields that the owner hasn't touched.
+ */
+export function useEntryForm(start: Start, reading?: Partial<EntryFields>) {
   const { t } = useLingui();
   const [schema] = useState(() =>
     entryForm({
@@ -27,9 +35,17 @@ export function useEntryForm(start: Start, reading?: Partial<EntryFields>): Entr
   );
   const form = useForm(schema, valuesOf(start));
 
-  const prefill = useEffectEvent(() => reading && form.prefill(valuesOf({ ...start, ...reading })));
-  const readingKey = JSON.stringify(reading);
-  useEffect(() => prefill(), [readingKey]);
+  const known = { ...start, ...reading };
+  const { businessId, merchant, direction } = form.values;
+  const suggest = useLive(loadSuggester, businessId ?? start.businessId).data;
+  // A suggestion depends on which way the money moved, not on how much.
+  const typed = { ...known, merchant, amountCents: cents(direction === 'in' ? 1 : -1) };
+  const proposal = suggest && start.status !== 'confirmed' ? proposalFor(typed, suggest) : null;
 
-  return form;
+  const prefilled = valuesOf({ ...known, ...proposal });
+  const prefill = useEffectEvent(() => form.prefill(prefilled));
+  const prefilledKey = JSON.stringify(prefilled);
+  useEffect(() => prefill(), [prefilledKey]);
+
+  return { form, proposal };
 }

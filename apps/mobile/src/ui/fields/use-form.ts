@@ -39,7 +39,7 @@ export interface Form<Input, Output> {
   prefill: (values: Partial<FormValues<Input>>) => void;
   setError: (name: keyof Input & string, message: string) => void;
   /** Calls `save` with the parsed values, or shows each error beside its field. */
-  submit: (save: (values: Output) => unknown) => Promise<void>;
+  submit: (save: (values: Output) => unknown, onInvalid?: () => void) => Promise<void>;
 }
 
 export function useForm<Input extends FieldValues, Output>(
@@ -74,6 +74,7 @@ export function useForm<Input extends FieldValues, Output>(
       }
     },
     setError: (name, message) => form.setError(name, { message }),
-    submit: async (save) => void (await form.handleSubmit((parsed) => save(parsed))()),
+    submit: async (save, onInvalid) =>
+      void (await form.handleSubmit((parsed) => save(parsed), onInvalid)()),
   };
 }

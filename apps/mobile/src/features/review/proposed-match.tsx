@@ -1,0 +1,78 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Match } from '@mileage/core/matching/match';
+import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
+import type { Transaction } from '@mileage/core/records/transaction';
+import { StyleSheet } from 'react-native';
+import { useEdit, useLive } from '../../runtime';
+import { Button, Row, Section, space, Text, useFormat } from '../../ui';
+import { listAccounts } from '../import/queries';
+import { EntryRow } from '../transactions/entry-row';
+
+function useMatchWords(kind: Match['kind']) {
+  const { t } = useLingui();
+  return {
+    duplicate: {
+      question: t`Entered twice?`,
+      effect: t`The first stays, and takes over the other’s note and receipt.`,
+      accept: t`Keep one`,
+      done: t`Duplicate removed`,
+    },
+    join: {
+      question: t`Already on your statement?`,
+      effect: t`Joined, it counts once, with your date and the bank’s amount.`,
+      accept: t`Join them`,
+      done: t`Joined into one entry`,
+    },
+    transfer: {
+      question: t`Between your own accounts?`,
+      effect: t`A transfer is neither income nor an expense.`,
+      accept: t`It’s a transfer`,
+      done: t`Confirmed as a transfer`,
+    },
+  }[kind];
+}
+
+/** Two entries that may be one movement of money. Nothing changes until the owner answers. */
+export function ProposedMatch({ match }: { match: Match }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const edit = useEdit();
+  const { question, effect, accept, done } = useMatchWords(match.kind);
+  const accounts = useLive(listAccounts, match.entries[0].businessId).data;
+
+  const originOf = ({ accountId, source }: Transaction) =>
+    accounts?.find(({ id }) => id === accountId)?.name ??
+    (source === 'receipt'
+      ? t`Receipt`
+      : source === 'manual'
+        ? t`Entered by you`
+        : t`On your statement`);
+
+  return (
+    <Section title={question}>
+      {match.entries.map((entry) => (
+        <EntryRow
+          key={entry.id}
+          entry={entry}
+          detail={`${format.day(entry.date)} · ${originOf(entry)}`}
+        />
+      ))}
+      <Text variant="small" tone="muted" style={styles.effect}>
+        {effect}
+      </Text>
+      <Row gap="sm" wrap>
+        <Button
+          grow
+          variant="secondary"
+          label={t`They’re separate`}
+          onPress={() => edit(dismissMatch(match), t`Kept separate`)}
+        />
+        <Button grow label={accept} onPress={() => edit(acceptMatch(match), done)} />
+      </Row>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  effect: { paddingVertical: space.md },
+});

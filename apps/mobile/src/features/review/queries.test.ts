@@ -1,0 +1,138 @@
+import { confirmAs, confirmProposals } from '@mileage/core/books/review';
+import { ruleFor } from '@mileage/core/categorize/suggest';
+import { derivedId } from '@mileage/core/id';
+import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
+import { create } from '@mileage/core/records/changes';
+import { expect, test } from 'vitest';
+import { expense, testStore } from '../../../../../test/support/store';
+import { entryTotals, pendingCount } from '../transactions/queries';
+import { listRules, reviewPage, similarPending } from './queries';
+import { saveCorrection } from './save-correction';
+
+const [BANK, CARD] = [derivedId('bank'), derivedId('card')];
+const idOf = (index) => derivedId('entry', index);
+const line = (merchant, amountCents, fields = {}) => ({
+  merchant,
+  descriptor: merchant.toUpperCase(),
+  amountCents,
+  status: 'pending',
+  source: 'import',
+  accountId: CARD,
+  ...fields,
+});
+
+async function queueOf(entries) {
+  const { store, business, businessId } = await testStore();
+  await store.write([
+    create('accounts', { id: BANK, businessId, name: 'Checking', kind: 'bank' }),
+    create('accounts', { id: CARD, businessId, name: 'Visa', kind: 'card' }),
+    ...entries.map((fields, index) => expense(businessId, { id: idOf(index), ...fields })),
+  ]);
+  const items = async (limit = 20, ids = undefined) =>
+    (await reviewPage(store, businessId, limit, ids)).items;
+  const spent = async () => (await entryTotals(store, business, {})).expenseCents;
+  const correct = (index, categoryKey) =>
+    saveCorrection(store, idOf(index), confirmAs(idOf(index), { categoryKey, isBusiness: true }));
+  return { store, business, businessId, items, spent, correct };
+}
+
+test('$100 spent by card, then the card paid, is $100 spent', async () => {
+  const { store, business, items } = await queueOf([
+    line('Staples', -10_000, { date: '2026-02-20' }),
+    line('Payment to Visa card', -10_000, { accountId: BANK }),
+    line('Payment thank you', 10_000, { date: '2026-03-16' }),
+  ]);
+  const [transfer, ...others] = await items();
+  expect(transfer.kind).toBe('transfer');
+  await store.write([...acceptMatch(transfer), ...confirmProposals(others)]);
+  expect(await entryTotals(store, business, {})).toMatchObject({
+    incomeCents: 0,
+    expenseCents: 10_000,
+  });
+  expect(await items()).toEqual([]);
+});
+
+test('confirm all leaves pairs, unread receipts and unknown names waiting, and can be undone', async () => {
+  const { store, businessId, items, spent } = await queueOf([
+    line('Shell', -4000),
+    line('Home Depot', -2500),
+    { merchant: 'Home Depot', amountCents: -2500, source: 'receipt', status: 'pending' },
+    { merchant: 'Staples', amountCents: 0, source: 'receipt', status: 'pending' },
+    line('Xqzv', -900),
+  ]);
+  const undo = await store.write(confirmProposals(await items()));
+  expect([await spent(), await pendingCount(store, businessId)]).toEqual([4000, 4]);
+  await undo();
+  expect([await spent(), await pendingCount(store, businessId)]).toEqual([0, 5]);
+});
+
+test.each([
+  ['confirmed', 'pending'],
+  ['pending', 'confirmed'],
+])(
+  'a %s receipt finds its %s bank line, tip and all, until dismissed',
+  async (status, lineStatus) => {
+    const { store, items } = await queueOf([
+      {
+        merchant: 'Olive Bistro',
+        amountCents: -5000,
+        categoryKey: 'meals',
+        source: 'receipt',
+        receiptId: derivedId('receipt'),
+        status,
+      },
+      line('Olive Bistro', -6000, { date: '2026-03-16', status: lineStatus }),
+    ]);
+    const [join] = await items(1);
+    expect(join.kind).toBe('join');
+    await store.write(dismissMatch(join));
+    expect(await items()).toMatchObject([{ kind: 'entry' }]);
+  },
+);
+
+test('a link can ask about two entries that are both confirmed', async () => {
+  const { items } = await queueOf([
+    { merchant: 'Staples' },
+    line('Staples', -1250, { status: 'confirmed' }),
+  ]);
+  expect(await items(20, [idOf(0)])).toMatchObject([{ kind: 'join' }]);
+});
+
+test('what the owner typed and set aside outranks a rule', async () => {
+  const { store, businessId, items } = await queueOf([
+    { merchant: 'Shell', categoryKey: 'meals', status: 'pending' },
+  ]);
+  await store.write([
+    ruleFor(businessId, 'Shell', { categoryKey: 'vehicle-fuel', isBusiness: true }),
+  ]);
+  expect(await items()).toMatchObject([
+    { proposal: { categoryKey: 'meals', reason: { kind: 'own' } } },
+  ]);
+});
+
+test('a correction teaches the next suggestion, even against a later habit', async () => {
+  const { store, businessId, items, correct } = await queueOf([
+    line('Shell', -1100, { date: '2026-01-05' }),
+    line('Shell', -1200, { date: '2026-02-05' }),
+    line('Shell', -1300, { status: 'confirmed', categoryKey: 'vehicle-fuel' }),
+  ]);
+  const undo = await correct(0, 'equipment-fuel');
+  expect(await items()).toMatchObject([{ proposal: { categoryKey: 'equipment-fuel' } }]);
+  await undo();
+  expect(await listRules(store, businessId)).toEqual([]);
+  expect(await items()).toHaveLength(2);
+});
+
+test('similar entries leave out refunds, other names and possible duplicates', async () => {
+  const { store, correct } = await queueOf([
+    line('Moss & Fern', -1100),
+    line('MOSS & FERN', -1200, { date: '2025-01-02' }),
+    line('Moss & Fern', 1300),
+    line('Moss Landing', -1400),
+    line('Moss & Fern', -1500),
+    { merchant: 'Moss & Fern', amountCents: -1500 },
+  ]);
+  await correct(0, 'materials');
+  const similar = await similarPending(store, await store.find('transactions', idOf(0)));
+  expect(similar).toMatchObject([{ amountCents: -1200 }]);
+});

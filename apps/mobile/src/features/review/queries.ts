@@ -1,0 +1,88 @@
+import { reviewItems } from '@mileage/core/books/review';
+import { similarEntries } from '@mileage/core/categorize/suggest';
+import { addDays } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
+import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import type { Transaction } from '@mileage/core/records/transaction';
+import { Q } from '@nozbe/watermelondb';
+import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
+import sql, { join } from 'sql-template-tag';
+import type { Reader } from '../../db/store';
+import { loadSuggester } from '../import/load-suggester';
+import { matchesFilter, oneOf } from '../transactions/filter-sql';
+import { listEntries, selectEntries } from '../transactions/queries';
+import { matchesSearch } from '../transactions/search-sql';
+
+// These bound the work for one screenful, however long the queue is.
+const MAX_NEIGHBOURS = 2000;
+const MAX_RECEIPT_NAMES = 50;
+const MAX_SIMILAR = 500;
+
+const WINDOW = range(-MATCH_WINDOW_DAYS, MATCH_WINDOW_DAYS + 1);
+
+/** Enough of a name to find its other spellings in SQL. Core then decides which are the same. */
+const nameHint = ({ merchant }: Transaction) =>
+  maxBy(merchant?.match(/\p{L}+/gu) ?? [], (word) => word.length);
+
+/** Entries close in date that share an amount, or where a receipt's total may differ by a tip or a rate. */
+function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
+  const days = uniq(entries.map(({ date }) => date)).flatMap((date) =>
+    WINDOW.map((offset) => addDays(date, offset)),
+  );
+  const receiptNames = entries.flatMap(({ receiptId, original, merchant }) =>
+    (receiptId ?? original) && merchant ? merchant.slice(0, 3) : [],
+  );
+  const likenesses = [
+    sql`abs(amountCents) ${oneOf(entries.map(({ amountCents }) => Math.abs(amountCents)))}`,
+    sql`descriptor is null and ifnull(receiptId, original) is not null`,
+    ...uniq(receiptNames).slice(0, MAX_RECEIPT_NAMES).map(matchesSearch),
+  ];
+  return selectEntries(
+    reader,
+    sql`select * from transactions where ${matchesFilter(businessId, {})}
+      and date ${oneOf(uniq(days))} and (${join(likenesses, ' or ')}) limit ${MAX_NEIGHBOURS}`,
+  );
+}
+
+/** The duplicates, joins and transfers that any of `entries` may be half of. */
+export async function matchesOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
+  const [neighbours, dismissals] = await Promise.all([
+    neighboursOf(reader, businessId, entries),
+    reader.list('matchDismissals', Q.where('businessId', businessId)),
+  ]);
+  const asked = new Set(entries);
+  const candidates = uniqBy([...entries, ...neighbours], ({ id }) => id);
+  return findMatches(candidates, new Set(dismissals.map(({ id }) => id))).filter((match) =>
+    match.entries.some((entry) => asked.has(entry)),
+  );
+}
+
+/** The newest pending entries or, given `ids`, whatever there is to ask about those. */
+export async function reviewPage(reader: Reader, businessId: Id, limit: number, ids?: Id[]) {
+  // An item can hold two entries, and one item more tells whether there are more.
+  const enough = 2 * limit + 1;
+  const [entries, suggest] = await Promise.all([
+    ids
+      ? listEntries(reader, businessId, { ids }, ids.length)
+      : listEntries(reader, businessId, { status: 'pending' }, enough),
+    loadSuggester(reader, businessId),
+  ]);
+  const items = reviewItems(entries, await matchesOf(reader, businessId, entries), suggest);
+  return { items: items.slice(0, limit), hasMore: items.length > limit };
+}
+
+/** Pending entries from the same merchant that raise no other question. */
+export async function similarPending(reader: Reader, entry: Transaction) {
+  const { businessId } = entry;
+  const search = nameHint(entry);
+  if (!search) return [];
+  const named = await listEntries(reader, businessId, { status: 'pending', search }, MAX_SIMILAR);
+  const similar = similarEntries(entry, named);
+  return reviewItems(similar, await matchesOf(reader, businessId, similar), () => null).flatMap(
+    (item) =>
+      item.kind === 'entry' && !item.proposal && item.entry.amountCents !== 0 ? item.entry : [],
+  );
+}
+
+export const listRules = (reader: Reader, businessId: Id) =>
+  reader.list('categoryRules', Q.where('businessId', businessId), Q.sortBy('pattern'));

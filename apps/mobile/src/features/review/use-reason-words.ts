@@ -1,0 +1,35 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Proposal } from '@mileage/core/books/review';
+
+export function useReasonWords() {
+  const { t } = useLingui();
+  return (reason: Proposal['reason']): string => {
+    switch (reason.kind) {
+      case 'own':
+        return t`As you entered it.`;
+      case 'rule':
+        return t`Your rule for “${{ pattern: reason.pattern }}”.`;
+      case 'history': {
+        const { count } = reason;
+        return t`${plural(count, { one: 'You chose this last time.', other: 'You chose this # times before.' })}`;
+      }
+      case 'merchant':
+        return t`The usual category for ${{ name: reason.name }}.`;
+      case 'word':
+        return t`Its name says “${{ word: reason.word }}”.`;
+      case 'payout':
+        return t`A payout from ${{ processor: reason.processor }}, whose sales are in your books already.`;
+      case 'net-payout':
+        return t`A payout from ${{ processor: reason.processor }}, after its fee.`;
+      case 'card-payment':
+        return t`A card payment. The purchases are the expenses.`;
+      case 'transfer':
+        return t`It reads like a move between your own accounts.`;
+      case 'deposit':
+        return t`Most money in is a sale.`;
+      case 'prefilled':
+        return t`From its receipt or statement.`;
+    }
+  };
+}

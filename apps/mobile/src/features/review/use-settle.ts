@@ -1,0 +1,92 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { confirmAs } from '@mileage/core/books/review';
+import type { Id } from '@mileage/core/id';
+import type { Match } from '@mileage/core/matching/match';
+import { acceptMatch } from '@mileage/core/matching/resolve';
+import type { Change } from '@mileage/core/records/changes';
+import type { Transaction } from '@mileage/core/records/transaction';
+import { useEdit, useStore } from '../../runtime';
+import { confirm, showError, showToast, useFormat } from '../../ui';
+import { useEntryWords } from '../transactions/use-entry-words';
+import { matchesOf, similarPending } from './queries';
+import { saveCorrection } from './save-correction';
+import { useConfirm } from './use-confirm';
+
+interface Settlement {
+  id: Id;
+  /** Confirms the entry. */
+  change: Change;
+  message: string;
+  /** The owner chose something other than what was suggested. */
+  isCorrection: boolean;
+}
+
+/** Finds the one thing worth offering after an entry is confirmed, if there is one. */
+function useOffers() {
+  const { t } = useLingui();
+  const store = useStore();
+  const edit = useEdit();
+  const format = useFormat();
+  const words = useEntryWords();
+  const confirmEntries = useConfirm();
+
+  function toJoin(match: Match) {
+    const line = match.entries[1];
+    const merchant = words.title(line);
+    const [amount, day] = [format.money(line.amountCents), format.day(line.date)];
+    return {
+      title: t`Already on your statement?`,
+      message: t`Your bank shows ${merchant}, ${amount}, on ${day}. If that is the same one, join them so that it counts once.`,
+      confirmLabel: t`Join them`,
+      accept: () => edit(acceptMatch(match), t`Joined into one entry`),
+    };
+  }
+
+  function toFix(similar: Transaction[], entry: Transaction) {
+    const [count, merchant, category] = [similar.length, words.title(entry), words.decision(entry)];
+    return {
+      title: t`Fix the others too?`,
+      message: t`${plural(count, {
+        one: `# more entry from ${merchant} is waiting. Confirm it as “${category}”?`,
+        other: `# more entries from ${merchant} are waiting. Confirm them as “${category}”?`,
+      })}`,
+      confirmLabel: t`Confirm ${count} more`,
+      accept: () => confirmEntries(similar.map(({ id }) => confirmAs(id, entry))),
+    };
+  }
+
+  return async ({ id, isCorrection }: Settlement) => {
+    const entry = await store.find('transactions', id);
+    if (!entry) return null;
+    // If its other half is confirmed too, the queue would never bring the two together.
+    const [match] = await matchesOf(store, entry.businessId, [entry]);
+    if (match?.kind === 'join') return toJoin(match);
+    const similar = isCorrection && !entry.splits ? await similarPending(store, entry) : [];
+    return similar.length > 0 ? toFix(similar, entry) : null;
+  };
+}
+
+/** Confirms one entry, then offers to join it to its bank line or to fix similar entries. */
+export function useSettle() {
+  const { t } = useLingui();
+  const store = useStore();
+  const offerAfter = useOffers();
+
+  async function followUp(settlement: Settlement, onDeclined: () => void) {
+    const offer = await offerAfter(settlement);
+    if (!offer) return;
+    if (await confirm({ ...offer, cancelLabel: t`Not now`, variant: 'primary' }))
+      await offer.accept();
+    else onDeclined();
+  }
+
+  return async (settlement: Settlement) => {
+    const { id, change, message, isCorrection } = settlement;
+    const undo = await (isCorrection ? saveCorrection(store, id, change) : store.write([change]));
+    // The question covers the offer to undo, so that is shown again afterwards.
+    const announce = () => showToast({ message, undo });
+    announce();
+    followUp(settlement, announce).catch(showError);
+  };
+}
