@@ -7,6 +7,9 @@ import { startInbox, type ReceivedMail } from './inbox';
 import { DEV_KEYS } from './keys';
 import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
+import { createBillingStandIn } from './stand-ins/billing';
+import { createStandInTable } from './stand-ins/state';
+import type { Surroundings } from './stand-ins/surroundings';
 
 // Every user of a dev server comes from the same address.
 const PLENTY = { times: 1_000_000, minutes: 1 };
@@ -17,8 +20,17 @@ export type DevServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' |
 /** The real server with the stand-ins handed in. `npm run dev` and the tests both run this. */
 export async function createDevServer({ onMail, ...options }: DevServerOptions) {
   const inbox = await startInbox(onMail);
+  const clock = new MovableClock();
+  const surroundings: Surroundings = {
+    clock,
+    db: () => server.services.db,
+    async deliverWebhook(source, { body, headers }) {
+      await server.app.inject({ method: 'POST', url: `/webhooks/${source}`, body, headers });
+    },
+  };
   const standIns = {
-    clock: new MovableClock(),
+    clock,
+    billing: createBillingStandIn(surroundings),
   };
 
   const server = await createServer({
@@ -31,6 +43,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     ...standIns,
     ...options,
   });
+  await createStandInTable(server.services.db);
   addPanelRoutes(server, inbox, standIns.clock);
 
   async function close() {

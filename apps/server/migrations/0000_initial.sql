@@ -47,6 +47,15 @@ CREATE TABLE "verifications" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"expires_at" bigint,
+	"will_renew" boolean NOT NULL,
+	"has_billing_issue" boolean NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"checked_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pushes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -74,6 +83,14 @@ CREATE TABLE "revision_counters" (
 	"revision" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "webhook_events" (
+	"source" text NOT NULL,
+	"id" text NOT NULL,
+	"sealed_event" "bytea",
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "webhook_events_source_id_pk" PRIMARY KEY("source","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -82,6 +99,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revision_counters" ADD CONSTRAINT "revision_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -90,4 +108,5 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "records_business_id_table_name_day_index" ON "records" USING btree ("business_id","table_name","day");--> statement-breakpoint
-CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;
+CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;--> statement-breakpoint
+CREATE INDEX "webhook_events_age" ON "webhook_events" USING btree ("received_at");

@@ -2,6 +2,7 @@ import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { Billing } from './features/premium/billing';
 import type { Books } from './features/sync/books';
 import type { WriteHooks } from './features/sync/save-records';
 import type { Limiter, RateLimits } from './http/rate-limits';
@@ -34,6 +35,8 @@ export interface ServerOptions {
   clock: Clock;
   log: Log;
   mailer: Mailer;
+  /** Without a vendor, its feature is off. */
+  billing?: Billing;
 }
 
 /** Removes what foreign keys can't reach: files, and links at vendors. */

@@ -23,19 +23,32 @@ const Settings = z.object({
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: Proxies.default(['loopback']),
   MILEAGE_RATES: RateUpdates.default([]),
+  REVENUECAT_SECRET_KEY: z.string().optional(),
+  REVENUECAT_WEBHOOK_AUTHORIZATION: SessionSecret.optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 export type Settings = z.infer<typeof Settings>;
+
+/** Each vendor's settings are given together, or not at all. */
+const VENDOR_SETTINGS: (keyof Settings)[][] = [
+  ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
+];
 
 /** Names every problem at once, and never quotes a value. An empty setting counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
   const { data: settings, error } = Settings.safeParse(given);
-  if (!error) return settings;
-  const problems = error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return `  ${name} ${name in given ? message : 'is not set'}`;
-  });
+  const lacking = VENDOR_SETTINGS.filter((names) => names.some((name) => name in given))
+    .flat()
+    .filter((name) => !(name in given));
+  if (!error && lacking.length === 0) return settings;
+  const problems = [
+    ...(error?.issues ?? []).map(({ path, message }) => {
+      const name = String(path[0]);
+      return `  ${name} ${name in given ? message : 'is not set'}`;
+    }),
+    ...lacking.map((name) => `  ${name} is not set, though its vendor's other settings are`),
+  ];
   throw new SetupProblem(
     ["The server can't start (see docs/settings.md):", ...new Set(problems)].join('\n'),
   );

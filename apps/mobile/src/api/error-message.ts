@@ -10,11 +10,13 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   'link-expired': msg`This link has expired or was already used. Ask for a new one.`,
   'email-taken': msg`This address already has an account. Sign in instead.`,
   'signed-out': msg`Sign in again to do this. Your work is safe on this phone.`,
+  'premium-required': msg`This needs Premium. You can subscribe under More.`,
   'not-found': msg`That no longer exists.`,
   'too-large': msg`That is too large to send.`,
   'too-many-requests': msg`Too many tries. Wait a few minutes, then try again.`,
   'server-error': msg`The server had a problem. Try again in a moment.`,
   'feature-off': msg`This feature isn’t set up on your server.`,
+  'vendor-down': msg`A service that this needs isn’t answering. Try again in a few minutes.`,
 };
 
 /** Any failure, in the owner's language. */

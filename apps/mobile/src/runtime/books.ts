@@ -1,9 +1,11 @@
 import type { Id } from '@mileage/core/id';
 import type { Language } from '@mileage/core/language';
+import { noop } from 'es-toolkit';
 import type { Api } from '../api/client';
 import { openStore } from '../db/open-store';
 import type { Device } from '../device/device';
 import { downloadRates } from '../features/mileage-year/rates';
+import { checkEntitlement } from '../features/premium/entitlement';
 import { createSync } from '../features/sync/create-sync';
 import { createTracking } from '../features/tracking/create-tracking';
 
@@ -31,6 +33,8 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
     wake() {
       void sync.now();
       void downloadRates(api, store);
+      // Without an answer, the cached one stands.
+      checkEntitlement(api, store).catch(noop);
       void tracking.wake();
     },
     /** For signing out: the store is erased next. */

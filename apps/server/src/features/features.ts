@@ -1,6 +1,8 @@
 import { accounts } from './accounts/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
+import { premium } from './premium/feature';
+import { webhooks } from './webhooks/feature';
 import { sync } from './sync/feature';
 import { rates } from './rates/feature';
 
@@ -10,4 +12,6 @@ export const FEATURES: Feature[] = [
   health,
   sync,
   rates,
+  webhooks,
+  premium,
 ];

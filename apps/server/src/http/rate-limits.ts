@@ -12,6 +12,8 @@ export const RATE_LIMITS = {
   passwordsPerEmail: { times: 10, minutes: 15 },
   codesPerEmail: { times: 20, minutes: 24 * 60 },
   mailsPerEmail: { times: 5, minutes: 15 },
+  billingChecksPerUser: { times: 20, minutes: 10 },
+  bankCallsPerUser: { times: 60, minutes: 10 },
 };
 export type RateLimits = typeof RATE_LIMITS;
 

@@ -5,12 +5,14 @@ export const REFUSAL_STATUS = {
   'wrong-code': 400,
   'link-expired': 400,
   'signed-out': 401,
+  'premium-required': 402,
   'not-found': 404,
   'email-taken': 409,
   'too-large': 413,
   'too-many-requests': 429,
   'server-error': 500,
   'feature-off': 501,
+  'vendor-down': 503,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -1,0 +1,52 @@
+import { DAY_MS } from '@mileage/core/day';
+import { and, between, eq, gt, isNull, lt, or } from 'drizzle-orm';
+import { z } from 'zod';
+import { defineJob, enqueue } from '../../jobs/job';
+import type { Services } from '../../services';
+import { required } from '../../vendor';
+import { users } from '../accounts/tables';
+import { subscriptions } from './tables';
+
+/** The stores retry a failed renewal for up to 60 days. */
+const RENEWAL_RETRY_MS = 60 * DAY_MS;
+
+export const refreshJob = defineJob({
+  name: 'refresh-subscription',
+  payload: z.object({ userId: z.uuid() }),
+});
+
+/** Stores what the billing service says now. */
+export async function refreshSubscription({ db, clock, billing }: Services, userId: string) {
+  // Asking about an unknown id would create a customer at the vendor.
+  if ((await db.$count(users, eq(users.id, userId))) === 0) return;
+  const checkedAt = clock.now();
+  const subscription = await required(billing).subscriptionOf(userId);
+  // Of two questions that overlap, the answer to the later one stands.
+  const isOutdated = or(
+    lt(subscriptions.checkedAt, checkedAt + 1),
+    gt(subscriptions.checkedAt, clock.now()),
+  );
+  if (!subscription) {
+    await db.delete(subscriptions).where(and(eq(subscriptions.userId, userId), isOutdated));
+    return;
+  }
+  const row = { ...subscription, checkedAt };
+  await db
+    .insert(subscriptions)
+    .values({ userId, ...row })
+    .onConflictDoUpdate({ target: subscriptions.userId, set: row, setWhere: isOutdated });
+}
+
+/** For lost webhooks: asks hourly on the days around a renewal, and otherwise daily. */
+export async function sweepSubscriptions({ db, clock, billing }: Services) {
+  if (!billing) return;
+  const now = clock.now();
+  const { userId, expiresAt, willRenew, checkedAt } = subscriptions;
+  const isRenewing = and(eq(willRenew, true), between(expiresAt, now - DAY_MS, now + DAY_MS));
+  const mayStillChange = or(isNull(expiresAt), gt(expiresAt, now - RENEWAL_RETRY_MS));
+  const due = await db
+    .select({ userId })
+    .from(subscriptions)
+    .where(or(isRenewing, and(mayStillChange, lt(checkedAt, now - DAY_MS))));
+  for (const payload of due) await enqueue(db, refreshJob, payload, { key: payload.userId });
+}
