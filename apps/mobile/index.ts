@@ -9,6 +9,7 @@ import { expoFileSharer } from './src/device/expo-file-sharer';
 import { expoLocation } from './src/device/expo-location';
 import { expoNetwork } from './src/device/expo-network';
 import { expoScreenGuard } from './src/device/expo-screen-guard';
+import { expoNotifications } from './src/device/expo-notifications';
 import { expoSecrets } from './src/device/expo-secrets';
 
 const serverUrl = z
@@ -23,6 +24,7 @@ const phone: Device = {
   location: expoLocation(),
   network: expoNetwork,
   screenGuard: expoScreenGuard,
+  notifications: expoNotifications(),
   secrets: expoSecrets,
 };
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@mileage/core/day';
 import type { Fix } from '@mileage/core/drives/fix';
-import type { Books } from '@mileage/mobile/src/runtime/books';
+import { detectorState } from '@mileage/mobile/src/features/tracking/recorder';
+import type { Runtime } from '@mileage/mobile/src/runtime/runtime';
 import { Outing } from '../drives/outing';
 import { shiftedToEnd } from '../drives/recording';
 import { setClockOffset } from './dev-server';
@@ -14,31 +15,47 @@ export const location = replayedLocation(locationState, () => networkState.getSt
 
 const car = remembered('car', { isAway: false, parkedUntil: 0 });
 
-/** Plays `fixes` as if they had just happened. False if tracking is off. */
-export async function replay({ tracking }: Books, fixes: readonly Fix[]) {
-  // A recording reaches back before the fixes that came earlier, and may end in mid-drive.
-  await tracking.recorder.cutOff();
-  const wasHeard = await location.deliver(shiftedToEnd(fixes, movableClock.now()));
-  await tracking.recorder.cutOff();
-  return wasHeard;
+async function recording(runtime: Runtime) {
+  const books = await runtime.books();
+  if (!books) throw new Error('Sign in first.');
+  return { tracking: books.tracking, shift: (await books.store.local(detectorState)).shift };
 }
 
-/** Drives 3 km, out or back by turns, and stops for 6 minutes. False if tracking is off. */
-export async function takeDrive() {
-  const { isAway, parkedUntil } = car.getState();
-  const out = new Outing(0).go(600, 35).wait(0.5).go(1400, 55, 'east').go(1000, 45).wait(6);
-  const back = new Outing(0, 5, out.latest)
-    .go(1000, 45, 'south')
-    .go(1400, 55, 'west')
-    .wait(0.5)
-    .go(600, 35, 'south')
-    .wait(6);
-  const { fixes, latest } = isAway ? back : out;
-
-  // One car can't make two drives at once, so the clock moves on as far as it must.
-  const overlap = parkedUntil + MINUTE_MS + latest.t - movableClock.now();
+/** One car can't make two drives at once, so the clock moves on until `fixes` fit in. */
+async function makeTimeFor(fixes: readonly Fix[], notBefore = 0) {
+  const now = movableClock.now();
+  const freeFrom = Math.min(now, Math.max(notBefore, car.getState().parkedUntil)) + MINUTE_MS;
+  const overlap = freeFrom - (shiftedToEnd(fixes, now)[0]?.t ?? now);
   if (overlap > 0) await setClockOffset(clockState.getState().offsetMs + overlap);
+}
 
-  car.setState({ isAway: !isAway, parkedUntil: movableClock.now() });
-  return location.deliver(shiftedToEnd(fixes, movableClock.now()));
+async function play(fixes: readonly Fix[]) {
+  car.setState({ parkedUntil: movableClock.now() });
+  const wasHeard = await location.deliver(shiftedToEnd(fixes, movableClock.now()));
+  if (!wasHeard) throw new Error('Tracking is off, so the app missed that drive.');
+}
+
+/** Plays a recording as if it had just happened. During a shift, it becomes part of the shift. */
+export async function replay(runtime: Runtime, fixes: readonly Fix[]) {
+  const { tracking, shift } = await recording(runtime);
+  if (shift) {
+    await makeTimeFor(fixes, shift.since);
+    return play(fixes);
+  }
+  // It may reach back before the fixes that came earlier, and may end in mid-drive.
+  await tracking.cutOff();
+  await play(fixes);
+  await tracking.cutOff();
+}
+
+/** Drives 3 km, out or back by turns, and stops for 6 minutes. */
+export async function takeDrive(runtime: Runtime) {
+  const { shift } = await recording(runtime);
+  const out = new Outing(0).go(600, 35).wait(0.5).go(1400, 55, 'east').go(1000, 45);
+  const back = new Outing(0, 5, out.latest).go(1000, 45, 'south').go(1400, 55, 'west').go(600, 35, 'south');
+  const { isAway } = car.getState();
+  const { fixes } = (isAway ? back : out).wait(6);
+  car.setState({ isAway: !isAway });
+  await makeTimeFor(fixes, shift?.since);
+  await play(fixes);
 }

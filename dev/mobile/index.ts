@@ -9,6 +9,7 @@ import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
 import { serverUrl, setClockOffset } from './dev-server';
 import { location, locationState, takeDrive } from './drive';
+import { notifications } from './notify';
 import { withDevPanel } from './panel/with-dev-panel';
 import { skipOnboarding } from './skip-onboarding';
 import { movableClock } from './stand-ins/clock';
@@ -23,6 +24,7 @@ const browser: Device = {
   location,
   network: switchableNetwork,
   screenGuard: notedScreenGuard,
+  notifications,
   secrets: expoSecrets,
 };
 
@@ -37,7 +39,7 @@ const dev = {
   setClockOffset,
   networkState,
   locationState,
-  takeDrive,
+  takeDrive: () => takeDrive(runtime),
 };
 Object.assign(globalThis, { dev });
 

@@ -3,6 +3,7 @@ import { onTestFinished } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createTracking } from '../../apps/mobile/src/features/tracking/create-tracking';
 import { NEW_PHONE_LOCATION, replayedLocation } from '../../dev/mobile/stand-ins/location';
+import { listedNotifications, NEW_PHONE_NOTIFICATIONS } from '../../dev/mobile/stand-ins/notifications';
 import { testStore } from './store';
 
 /** Tracking on a real store, with "Always" granted and a clock that the test sets in `time`. */
@@ -11,9 +12,11 @@ export async function trackedPhone(startAt: number) {
   const network = { isOnline: true };
   const books = await testStore({}, () => time.now);
   const system = createStore(() => ({ ...NEW_PHONE_LOCATION, permission: 'always' }));
+  const tray = createStore(() => ({ ...NEW_PHONE_NOTIFICATIONS, permission: 'granted' }));
   const device = {
     clock: { now: () => time.now, timeZone: () => time.zone },
     location: replayedLocation(system, () => network.isOnline),
+    notifications: listedNotifications(tray),
   };
   const userId = randomUUID();
 
@@ -23,6 +26,7 @@ export async function trackedPhone(startAt: number) {
     time,
     network,
     system,
+    tray,
     tracking: null,
     /** Starts the app afresh, with nothing but what is in its store. */
     async launch(store = books.store) {

@@ -1,5 +1,4 @@
 import { useRuntime } from '@mileage/mobile/src/runtime';
-import type { Books } from '@mileage/mobile/src/runtime/books';
 import { Button, Section, Text } from '@mileage/mobile/src/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
@@ -11,18 +10,15 @@ export function DriveSection() {
   const picker = useRef<HTMLInputElement>(null);
   const { mutate, error, isPending, isSuccess } = useMutation({
     networkMode: 'always',
-    async mutationFn(play: (books: Books) => Promise<boolean>) {
-      const books = await runtime.books();
-      if (!books) throw new Error('Sign in first.');
-      if (!(await play(books))) throw new Error('Tracking is off, so the app missed that drive.');
-    },
+    mutationFn: async (file: File | null) =>
+ file ? replay(runtime, await readRecording(file)) : takeDrive(runtime),
   });
 
   function replayPicked(input: HTMLInputElement) {
     const file = input.files?.[0];
     // So that the same file can be picked again.
     input.value = '';
-    if (file) mutate(async (books) => replay(books, await readRecording(file)));
+    if (file) mutate(file);
   }
 
   const note = isSuccess
@@ -34,7 +30,7 @@ export function DriveSection() {
         variant="secondary"
         label="Drive 3 km and park"
         disabled={isPending}
-        onPress={() => mutate(takeDrive)}
+        onPress={() => mutate(null)}
       />
       <Button
         variant="secondary"

@@ -2,6 +2,8 @@ import { DemoSection } from './demo-section';
 import { DriveSection } from './drive-section';
 import { InboxSection } from './inbox-section';
 import { ScreenshotSection } from './screenshot-section';
+import { LocationSection } from './location-section';
+import { NotificationsSection } from './notifications-section';
 import { WorldSection } from './world-section';
 
 export function PanelSections() {
@@ -12,6 +14,8 @@ export function PanelSections() {
       <WorldSection />
       <InboxSection />
       <ScreenshotSection />
+      <NotificationsSection />
+      <LocationSection />
     </>
   );
 }

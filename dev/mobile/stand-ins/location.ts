@@ -1,7 +1,7 @@
 import type { Fix } from '@mileage/core/drives/fix';
 import type { Point } from '@mileage/core/geo';
 import type { LocationStatus, PhoneLocation } from '@mileage/mobile/src/device/location';
-import type { StoreApi } from 'zustand/vanilla';
+import type { StandInState } from './remembered';
 
 export interface LocationState extends LocationStatus {
   /** What the owner answers when the system asks. */
@@ -39,7 +39,7 @@ function madeUpAddress({ lat, lng }: Point) {
 
 /** A location service whose fixes are handed to it, and whose owner does as `state` says. */
 export function replayedLocation(
-  state: Pick<StoreApi<LocationState>, 'getState' | 'setState'>,
+  state: StandInState<LocationState>,
   isOnline: () => boolean,
 ) {
   let receive: Parameters<PhoneLocation['onFixes']>[0] | undefined;

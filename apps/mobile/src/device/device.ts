@@ -5,6 +5,7 @@ import type { FileSharer } from './file-sharer';
 import type { PhoneLocation } from './location';
 import type { Network } from './network';
 import type { ScreenGuard } from './screen-guard';
+import type { Notifications } from './notifications';
 import type { Secrets } from './secrets';
 
 /** Everything that the app needs from the phone. An entry point hands each part in. */
@@ -16,5 +17,6 @@ export interface Device {
   location: PhoneLocation;
   network: Network;
   screenGuard: ScreenGuard;
+  notifications: Notifications;
   secrets: Secrets;
 }

@@ -125,13 +125,18 @@ export const openSince = ({ shift, journey }: DetectorState) =>
 export const isMoving = ({ journey }: DetectorState, now: Instant) =>
   !!journey && now - journey.stay.t < PARKED_MS;
 
-/** What has ended by `now`, supposing that no fix is still on its way. */
+/**
+ * The drives that look over by `now`, though no fix has come to end them. The fixes may only be
+ * late, so the state stays as it was: they would then carry the same drive on, from the same start.
+ */
 export function settle(state: DetectorState, now: Instant): Detection {
-  if (isMoving(state, now)) return resume(state);
+  if (isMoving(state, now)) return { ...resume(state), state };
   const detection = finishJourney(state);
-  if (isForgotten(detection.state.shift, now)) endShift(detection);
-  return detection;
+  return isForgotten(detection.state.shift, now) ? finish(state) : { ...detection, state };
 }
+
+export const shiftMeters = (state: DetectorState) =>
+  finishJourney(state).state.shift?.drive?.meters ?? 0;
 
 /** From now until `finish`, every leg joins one drive, however long the waits between them. */
 export function startShift(state: DetectorState, now: Instant): Detection {

@@ -5,6 +5,7 @@ import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
 import { TabScreen } from '../shell/tab-screen';
+import { RunningShift, StartShift } from '../tracking/shift-control';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { MonthSummary } from './month-summary';
 import { yearsOnHome } from './queries';
@@ -18,6 +19,7 @@ export function HomeScreen() {
     <TabScreen title={t`Home`}>
       <ExpiredSessionNotice />
       <TrackingHealth />
+      <RunningShift />
       <Loaded query={query}>
         {(years) => (
           <>
@@ -42,6 +44,7 @@ export function HomeScreen() {
           </>
         )}
       </Loaded>
+      <StartShift />
     </TabScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Car from 'lucide-react-native/icons/car';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { ListRow, Screen, Section } from '../../ui';
 import {
   AccountSection,
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t`Driving`}>
         <ListRow icon={Car} title={t`Vehicles`} href="/settings/vehicles" />
+        <ListRow icon={LocateFixed} title={t`Automatic trips`} href="/settings/tracking" />
       </Section>
       <Section title={t`Language`}>
         <LanguageChoice />

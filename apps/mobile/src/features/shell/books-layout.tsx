@@ -8,6 +8,7 @@ import { ClearedPasswordScreen } from '../accounts/cleared-password-screen';
 import { SignInScreen } from '../accounts/sign-in-screen';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
 import { Sidebar } from './navigation';
+import { NotificationTaps } from './notification-taps';
 
 function OpenBooks() {
   // Made anew for each user, so that nothing cached from the server outlives a sign-out.
@@ -22,6 +23,7 @@ function OpenBooks() {
             <Stack screenOptions={{ headerShown: false }} />
           </Column>
         </Row>
+        <NotificationTaps />
       </OnboardingGate>
     </QueryClientProvider>
   );

@@ -4,83 +4,143 @@ import type { Fix } from '@mileage/core/drives/fix';
 import type { Id } from '@mileage/core/id';
 import type { Language } from '@mileage/core/language';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { Store } from '../../db/store';
+import { localSetting, type Store } from '../../db/store';
 import type { Device } from '../../device/device';
-import type { LocationStatus } from '../../device/location';
+import { createAddressFinder } from './addresses';
+import { problemOf, type TrackingProblem } from './health';
 import { createRecorder, detectorState } from './recorder';
+import { createWatchdog } from './watchdog';
 import { WATCHING } from './wording';
+
+const paused = localSetting('tracking.paused', z.boolean(), false);
 
 interface TrackingParts {
   userId: Id;
   store: Store;
-  device: Pick<Device, 'clock' | 'location'>;
+  device: Pick<Device, 'clock' | 'location' | 'notifications'>;
   language: () => Language;
+}
+
+interface Health {
+  problem: TrackingProblem | null;
+  /** Whether a notification could tell the owner that tracking has stopped. */
+  canWarn: boolean;
 }
 
 /** Runs the phone's location service and the recorder. It needs no screen, session or network. */
 export function createTracking({ userId, store, device, language }: TrackingParts) {
-  const { clock, location } = device;
+  const { clock, location, notifications } = device;
+  const closing = new AbortController();
   const recorder = createRecorder({ userId, store, clock });
-  /** Null until it is first read. */
-  const status = createStore<LocationStatus | null>(() => null);
+  const addresses = createAddressFinder(store, device, closing.signal);
+  const watchdog = createWatchdog(store, device, language);
+  const health = createStore<Health>(() => ({ problem: null, canWarn: true }));
   const oneAtATime = pLimit(1);
-  let isClosed = false;
+  let isRunning = false;
 
-  const inTurn = (work: () => Promise<void>) => oneAtATime(() => (isClosed ? undefined : work()));
+  const inTurn = (work: () => Promise<void>) => oneAtATime(() => (closing.signal.aborted ? undefined : work()));
   const inBackground = (work: () => Promise<void>) => inTurn(work).catch(console.warn);
 
-  async function setPower() {
+  /** Runs a step of the recorder, and then what follows from it. */
+  async function advance(step: () => Promise<void>) {
+    await step();
+    addresses.tryIfDue();
+    if (!isRunning) return;
     const state = await store.local(detectorState);
     await (isMoving(state, clock.now()) ? location.follow() : location.rest(latestFix(state)));
   }
 
-  async function catchUp() {
-    await recorder.catchUp();
-    if (status.getState()?.isWatching) await setPower();
+  /** Also when it seems to be watching: a task stays registered after its service is killed. */
+  async function startWatching() {
+    try {
+      await location.watch(WATCHING[language()]);
+      return (await location.status()).isWatching;
+    } catch (error) {
+      console.warn(error);
+      return false;
+    }
   }
 
   async function resume() {
-    const { permission, isEnabled } = await location.status();
-    let hasFailed = false;
-    // Also when it seems to be watching: a task stays registered after its service is killed.
-    if (permission === 'always' && isEnabled) {
-      await location.watch(WATCHING[language()]).catch((error: unknown) => {
-        console.warn(error);
-        hasFailed = true;
-      });
-    }
-    const now = await location.status();
-    status.setState({ ...now, isWatching: now.isWatching && !hasFailed });
-    await catchUp();
+    const [status, isPaused] = [await location.status(), await store.local(paused)];
+    const mayWatch = !isPaused && status.isEnabled && status.permission === 'always';
+    isRunning = mayWatch && (await startWatching());
+    health.setState({
+      problem: problemOf({ ...status, isWatching: isRunning }, isPaused),
+      canWarn: (await notifications.permission()) === 'granted',
+    });
+    await advance(recorder.catchUp);
+    addresses.tryNow();
+    if (mayWatch) await watchdog.arm();
   }
 
-  const timer = setInterval(() => void inBackground(catchUp), MINUTE_MS);
+  async function stop() {
+    await location.stop();
+    await watchdog.disarm();
+  }
+
+  /** Shows the system's prompts. True if the owner agrees to "Always", which starts tracking. */
+  async function requestPermission() {
+    await location.requestPermission();
+    const isAllowed = (await location.status()).permission === 'always';
+    if (isAllowed) await notifications.requestPermission();
+    await inBackground(resume);
+    return isAllowed;
+  }
+
+  const setPaused = (isPaused: boolean) =>
+    inTurn(async () => {
+      await store.setLocal(paused, isPaused);
+      await recorder.cutOff();
+      if (isPaused) await stop();
+      await resume();
+    });
+
+  const timer = setInterval(() => void inBackground(() => advance(recorder.catchUp)), MINUTE_MS);
 
   return {
-    status,
-    recorder,
+    health,
 
     /** Never rejects. */
     wake: () => inBackground(resume),
 
     receive: (fixes: readonly Fix[]) =>
       inTurn(async () => {
-        await recorder.record(fixes);
-        await setPower();
+        if (await store.local(paused)) return stop();
+        isRunning = true;
+        await advance(() => recorder.record(fixes));
+        if (fixes.length > 0) await watchdog.feed();
       }),
 
-    /** Shows the system's prompt, and starts if the owner agrees. */
-    async requestPermission() {
-      await location.requestPermission();
-      await inTurn(resume);
+    requestPermission,
+    setPaused,
+
+    /** Puts `problem` right, or opens the system's settings, where the owner can. */
+    async remedy(problem: TrackingProblem) {
+      if (problem === 'paused') return setPaused(false);
+      const { permission, canAsk, isEnabled } = await location.status();
+      const wouldPrompt = isEnabled && canAsk && permission !== 'always';
+      await (wouldPrompt ? requestPermission() : location.openSettings());
     },
+
+    async allowWarnings() {
+      const isBlocked = (await notifications.permission()) === 'blocked';
+      await (isBlocked ? location.openSettings() : notifications.requestPermission());
+      await inBackground(resume);
+    },
+
+    findAddresses: addresses.tryNow,
+    cutOff: () => inTurn(() => advance(recorder.cutOff)),
+    startShift: () => inTurn(() => advance(recorder.startShift)),
+    endShift: () => inTurn(() => advance(recorder.endShift)),
 
     close: () =>
       inBackground(async () => {
-        isClosed = true;
+        closing.abort();
         clearInterval(timer);
-        await location.stop();
+        await stop();
       }),
   };
 }

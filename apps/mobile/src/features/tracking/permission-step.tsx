@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Activity from 'lucide-react-native/icons/activity';
+import Bell from 'lucide-react-native/icons/bell';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
@@ -13,8 +14,7 @@ export function TrackingPermissionStep({ onDone }: { onDone: () => unknown }) {
   const [isDeclined, setIsDeclined] = useState(false);
 
   async function ask() {
-    await tracking.requestPermission();
-    if (tracking.status.getState()?.permission === 'always') await onDone();
+    if (await tracking.requestPermission()) await onDone();
     else setIsDeclined(true);
   }
 
@@ -45,9 +45,10 @@ export function TrackingPermissionStep({ onDone }: { onDone: () => unknown }) {
           title={t`Motion`}
           detail={t`Your phone’s sense of whether you are driving or walking. Trips are logged without it too.`}
         />
+        <ListRow icon={Bell} title={t`Notifications`} detail={t`You’ll be told if tracking goes quiet for days.`} />
         <ListRow
           icon={Lock}
-          title={t`Only drives are kept`}
+          title={t`Only drives are logged`}
           detail={t`Their routes are encrypted, on this phone and in your account.`}
         />
       </Column>

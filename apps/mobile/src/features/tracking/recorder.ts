@@ -78,11 +78,7 @@ export function createRecorder({ userId, store, clock }: RecorderParts) {
     await turn(advance);
   }
 
-  /**
-   * Saves a drive that no fix has come to end. The detector's state stays as it was: the fixes may
-   * only be late, and then they carry the same trip on.
-   */
-  const catchUp = () => afterWaitingFixes((state) => ({ ...settle(state, clock.now()), state }));
+  const catchUp = () => afterWaitingFixes((state) => settle(state, clock.now()));
 
   return {
     catchUp,
