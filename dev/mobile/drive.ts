@@ -52,7 +52,10 @@ export async function replay(runtime: Runtime, fixes: readonly Fix[]) {
 export async function takeDrive(runtime: Runtime) {
   const { shift } = await recording(runtime);
   const out = new Outing(0).go(600, 35).wait(0.5).go(1400, 55, 'east').go(1000, 45);
-  const back = new Outing(0, 5, out.latest).go(1000, 45, 'south').go(1400, 55, 'west').go(600, 35, 'south');
+  const back = new Outing(0, 5, out.latest)
+    .go(1000, 45, 'south')
+    .go(1400, 55, 'west')
+    .go(600, 35, 'south');
   const { isAway } = car.getState();
   const { fixes } = (isAway ? back : out).wait(6);
   car.setState({ isAway: !isAway });

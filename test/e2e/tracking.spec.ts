@@ -91,7 +91,9 @@ test('a shift is one trip, and a slow journey is the owner’s to judge', async 
   await phone.tap('Log it');
   await expect(phone.text('To classify (1)')).toBeVisible();
 
-  await phone.tap('Start a shift');
+  await phone.openTab('Home');
+  await phone.tap(/^Start a shift/);
+  await phone.openTab(/^Trips/);
   await drive(phone);
   await drive(phone);
   await expect(phone.text(/^6\.0\skm so far/)).toBeVisible();

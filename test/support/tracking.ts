@@ -3,7 +3,10 @@ import { onTestFinished } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { createTracking } from '../../apps/mobile/src/features/tracking/create-tracking';
 import { NEW_PHONE_LOCATION, replayedLocation } from '../../dev/mobile/stand-ins/location';
-import { listedNotifications, NEW_PHONE_NOTIFICATIONS } from '../../dev/mobile/stand-ins/notifications';
+import {
+  listedNotifications,
+  NEW_PHONE_NOTIFICATIONS,
+} from '../../dev/mobile/stand-ins/notifications';
 import { testStore } from './store';
 
 /** Tracking on a real store, with "Always" granted and a clock that the test sets in `time`. */

@@ -11,7 +11,7 @@ export function DriveSection() {
   const { mutate, error, isPending, isSuccess } = useMutation({
     networkMode: 'always',
     mutationFn: async (file: File | null) =>
- file ? replay(runtime, await readRecording(file)) : takeDrive(runtime),
+      file ? replay(runtime, await readRecording(file)) : takeDrive(runtime),
   });
 
   function replayPicked(input: HTMLInputElement) {

@@ -28,9 +28,21 @@ export function LocationSection() {
         value={canAsk ? answer : permission}
         onChange={(chosen) => change(canAsk ? { answer: chosen } : { permission: chosen })}
       />
-      <SwitchField label="Location services" value={isEnabled} onChange={(isOn) => change({ isEnabled: isOn })} />
-      <SwitchField label="Precise location" value={isPrecise} onChange={(isOn) => change({ isPrecise: isOn })} />
-      <SwitchField label="Background activity" value={!isBlocked} onChange={(isOn) => change({ isBlocked: !isOn })} />
+      <SwitchField
+        label="Location services"
+        value={isEnabled}
+        onChange={(isOn) => change({ isEnabled: isOn })}
+      />
+      <SwitchField
+        label="Precise location"
+        value={isPrecise}
+        onChange={(isOn) => change({ isPrecise: isOn })}
+      />
+      <SwitchField
+        label="Background activity"
+        value={!isBlocked}
+        onChange={(isOn) => change({ isBlocked: !isOn })}
+      />
     </Section>
   );
 }

@@ -6,9 +6,20 @@ export function NotificationsSection() {
   const { permission, shown } = useStore(notificationsState);
   return (
     <Section title="Notifications" gap="sm">
-      <SwitchField label="Allow notifications" value={permission === 'granted'} onChange={(isOn) => notificationsState.setState({ permission: isOn ? 'granted' : 'askable' })} />
+      <SwitchField
+        label="Allow notifications"
+        value={permission === 'granted'}
+        onChange={(isOn) =>
+          notificationsState.setState({ permission: isOn ? 'granted' : 'askable' })
+        }
+      />
       {shown.map((notification) => (
-        <ListRow key={notification.id} title={notification.title} detail={notification.body} onPress={() => notifications.tap(notification)} />
+        <ListRow
+          key={notification.id}
+          title={notification.title}
+          detail={notification.body}
+          onPress={() => notifications.tap(notification)}
+        />
       ))}
       {shown.length === 0 && (
         <Text variant="small" tone="muted">

@@ -38,10 +38,7 @@ function madeUpAddress({ lat, lng }: Point) {
 }
 
 /** A location service whose fixes are handed to it, and whose owner does as `state` says. */
-export function replayedLocation(
-  state: StandInState<LocationState>,
-  isOnline: () => boolean,
-) {
+export function replayedLocation(state: StandInState<LocationState>, isOnline: () => boolean) {
   let receive: Parameters<PhoneLocation['onFixes']>[0] | undefined;
   const set = (change: Partial<LocationState>) => Promise.resolve(void state.setState(change));
 

@@ -8,14 +8,19 @@ export interface NotificationsState {
   shown: LocalNotification[];
 }
 
-export const NEW_PHONE_NOTIFICATIONS: NotificationsState = { permission: 'askable', scheduled: [], shown: [] };
+export const NEW_PHONE_NOTIFICATIONS: NotificationsState = {
+  permission: 'askable',
+  scheduled: [],
+  shown: [],
+};
 
 /** Keeps notifications in `state`, where the dev panel and tests can read and tap them. */
 export function listedNotifications(state: StandInState<NotificationsState>) {
   const listeners = new Set<(route: string) => void>();
   const set = (change: Partial<NotificationsState>) => Promise.resolve(void state.setState(change));
   const allBut = (id: string) => state.getState().scheduled.filter((other) => other.id !== id);
-  const is = (permission: NotificationsState['permission']) => state.getState().permission === permission;
+  const is = (permission: NotificationsState['permission']) =>
+    state.getState().permission === permission;
 
   const notifications: Notifications = {
     permission: () => Promise.resolve(state.getState().permission),

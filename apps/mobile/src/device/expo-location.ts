@@ -116,7 +116,13 @@ export function expoLocation(): PhoneLocation {
       await Location.requestMotionActivityPermissionsAsync();
     },
 
-    openSettings: () => Linking.openSettings(),
+    async openSettings() {
+      // iOS lets an app open only its own page.
+      if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+        return Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+      }
+      return Linking.openSettings();
+    },
 
     async watch({ title, body }) {
       // Android lets a foreground service start only while the app is in front.

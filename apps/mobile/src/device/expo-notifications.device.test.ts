@@ -24,8 +24,16 @@ const tapOn = (route) => ({ notification: { request: { content: { data: { route 
 beforeEach(() => jest.resetAllMocks());
 
 test('schedules under its id, on a channel where Android needs one', async () => {
-  await notifications.schedule({ id: 'quiet', title: 'Title', body: 'Body', at: 5000, route: '/trips' });
-  expect(System.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  await notifications.schedule({
+    id: 'quiet',
+    title: 'Title',
+    body: 'Body',
+    at: 5000,
+    route: '/trips',
+  });
+  expect(System.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
   expect(System.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'quiet',
     content: { title: 'Title', body: 'Body', data: { route: '/trips' } },
@@ -40,7 +48,8 @@ test('opens the tap that launched the app and later ones, but only within the ap
   const stop = notifications.onTap(open);
 
   const [[report]] = System.addNotificationResponseReceivedListener.mock.calls;
-  for (const route of ['https://example.com', '//example.com', undefined, '/trips']) report(tapOn(route));
+  for (const route of ['https://example.com', '//example.com', undefined, '/trips'])
+    report(tapOn(route));
   stop();
   expect(open.mock.calls.flat()).toEqual(['/settings/tracking', '/trips']);
   expect(System.clearLastNotificationResponse).toHaveBeenCalledTimes(2);
@@ -48,7 +57,9 @@ test('opens the tap that launched the app and later ones, but only within the ap
 });
 
 test('has a push token only with a project and permission', async () => {
-  System.getExpoPushTokenAsync.mockImplementation(async ({ projectId }) => ({ data: `token for ${projectId}` }));
+  System.getExpoPushTokenAsync.mockImplementation(async ({ projectId }) => ({
+    data: `token for ${projectId}`,
+  }));
   System.getPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await notifications.pushToken()).toBeNull();
 
@@ -56,5 +67,8 @@ test('has a push token only with a project and permission', async () => {
   expect(await notifications.pushToken()).toBe('token for ours');
 
   System.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
-  expect([await notifications.permission(), await notifications.pushToken()]).toEqual(['blocked', null]);
+  expect([await notifications.permission(), await notifications.pushToken()]).toEqual([
+    'blocked',
+    null,
+  ]);
 });

@@ -29,7 +29,12 @@ export function expoNotifications(): Notifications {
   // Without this, one that arrives while the app is open is dropped.
   System.setNotificationHandler({
     handleNotification: () =>
-      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
 
   return {
@@ -45,7 +50,11 @@ export function expoNotifications(): Notifications {
       await System.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: { route } },
-        trigger: { type: System.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_ID },
+        trigger: {
+          type: System.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: CHANNEL_ID,
+        },
       });
     },
 

@@ -17,7 +17,7 @@ export interface PhoneLocation {
   status: () => Promise<LocationStatus>;
   /** Asks for location "Always", and for motion. */
   requestPermission: () => Promise<void>;
-  /** Opens the app's page in the system's settings. */
+  /** Opens the system's settings: the app's page, or the location switch if that is off. */
   openSettings: () => Promise<void>;
   /** Starts watching at low power, also in the background. Android shows `notice` all the while. */
   watch: (notice: { title: string; body: string }) => Promise<void>;

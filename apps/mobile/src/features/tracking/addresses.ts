@@ -14,7 +14,11 @@ type TripEnd = z.infer<typeof TripEnd>;
 export const unnamedEnds = localQueue('tracking.unnamed-ends', TripEnd);
 
 /** The most recently used first. */
-const knownAddresses = localSetting('tracking.addresses', z.array(Point.extend({ label: Name })), []);
+const knownAddresses = localSetting(
+  'tracking.addresses',
+  z.array(Point.extend({ label: Name })),
+  [],
+);
 const ADDRESSES_KEPT = 200;
 const SAME_ADDRESS_METERS = 25;
 
@@ -31,17 +35,25 @@ function unnamedPoint(trip: Trip | null, side: TripEnd['side']) {
 }
 
 /** Names the ends of trips after they are saved, so that no trip waits for an address. */
-export function createAddressFinder(store: Store, { clock, location }: Pick<Device, 'clock' | 'location'>, closed: AbortSignal) {
+export function createAddressFinder(
+  store: Store,
+  { clock, location }: Pick<Device, 'clock' | 'location'>,
+  closed: AbortSignal,
+) {
   let round: Promise<void> | null = null;
   let retryAt = 0;
 
   async function lookUp(point: Point) {
     const known = await store.local(knownAddresses);
     const near = known.find((address) => metersBetween(address, point) < SAME_ADDRESS_METERS);
-    const label = near?.label ?? (await location.addressAt(point))?.trim().slice(0, MAX_NAME_LENGTH);
+    const label =
+      near?.label ?? (await location.addressAt(point))?.trim().slice(0, MAX_NAME_LENGTH);
     if (!label || closed.aborted) return null;
     const others = known.filter((address) => address !== near);
-    await store.setLocal(knownAddresses, [near ?? { ...point, label }, ...others].slice(0, ADDRESSES_KEPT));
+    await store.setLocal(
+      knownAddresses,
+      [near ?? { ...point, label }, ...others].slice(0, ADDRESSES_KEPT),
+    );
     return label;
   }
 

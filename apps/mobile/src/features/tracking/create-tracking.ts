@@ -40,7 +40,8 @@ export function createTracking({ userId, store, device, language }: TrackingPart
   const oneAtATime = pLimit(1);
   let isRunning = false;
 
-  const inTurn = (work: () => Promise<void>) => oneAtATime(() => (closing.signal.aborted ? undefined : work()));
+  const inTurn = (work: () => Promise<void>) =>
+    oneAtATime(() => (closing.signal.aborted ? undefined : work()));
   const inBackground = (work: () => Promise<void>) => inTurn(work).catch(console.warn);
 
   /** Runs a step of the recorder, and then what follows from it. */
@@ -123,6 +124,7 @@ export function createTracking({ userId, store, device, language }: TrackingPart
       const { permission, canAsk, isEnabled } = await location.status();
       const wouldPrompt = isEnabled && canAsk && permission !== 'always';
       await (wouldPrompt ? requestPermission() : location.openSettings());
+      await inBackground(resume);
     },
 
     async allowWarnings() {

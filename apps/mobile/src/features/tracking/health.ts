@@ -1,6 +1,7 @@
 import type { LocationStatus } from '../../device/location';
 
-export type TrackingProblem = 'paused' | 'location-off' | 'not-allowed' | 'only-while-using' | 'imprecise' | 'not-running';
+export type TrackingProblem =
+  'paused' | 'location-off' | 'not-allowed' | 'only-while-using' | 'imprecise' | 'not-running';
 
 /** What keeps drives from being logged: the first thing to put right, or null if all is well. */
 export function problemOf(status: LocationStatus, isPaused: boolean): TrackingProblem | null {

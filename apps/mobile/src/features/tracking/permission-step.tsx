@@ -45,7 +45,11 @@ export function TrackingPermissionStep({ onDone }: { onDone: () => unknown }) {
           title={t`Motion`}
           detail={t`Your phone’s sense of whether you are driving or walking. Trips are logged without it too.`}
         />
-        <ListRow icon={Bell} title={t`Notifications`} detail={t`You’ll be told if tracking goes quiet for days.`} />
+        <ListRow
+          icon={Bell}
+          title={t`Notifications`}
+          detail={t`You’ll be told if tracking goes quiet for days.`}
+        />
         <ListRow
           icon={Lock}
           title={t`Only drives are logged`}

@@ -15,7 +15,11 @@ const unitOf = async (reader: Reader, { id, country }: Business) =>
 export async function getShift(reader: Reader, business: Business) {
   const state = await reader.local(detectorState);
   if (!state.shift) return null;
-  return { since: state.shift.since, meters: shiftMeters(state), unit: await unitOf(reader, business) };
+  return {
+    since: state.shift.since,
+    meters: shiftMeters(state),
+    unit: await unitOf(reader, business),
+  };
 }
 
 export async function getSlowJourney(reader: Reader, business: Business) {

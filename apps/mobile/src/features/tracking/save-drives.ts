@@ -17,7 +17,14 @@ type Extent = z.infer<typeof Extent>;
 const Ending = Trip.pick({ endAt: true, endLat: true, endLng: true, route: true, meters: true });
 
 /** The part of a trip that the phone measured. */
-const Measured = Trip.pick({ id: true, day: true, timeZone: true, startAt: true, startLat: true, startLng: true }).extend(Ending.shape);
+const Measured = Trip.pick({
+  id: true,
+  day: true,
+  timeZone: true,
+  startAt: true,
+  startLat: true,
+  startLng: true,
+}).extend(Ending.shape);
 export type Measured = z.infer<typeof Measured>;
 
 /** The latest drives as they were saved. Late fixes may yet show that one of them went on. */
@@ -103,7 +110,8 @@ export async function saveDrives(writer: Writer, { drives, doubtful }: Detection
     if (saved) await extendTrip(writer, saved, measured);
     const isUnanswered = !saved || (await stopAsking(writer, measured.id));
     if (drives.includes(drive)) await addTrip(writer, to.businessId, measured);
-    else if (isUnanswered && (await writer.local(asksAboutSlowJourneys))) await askAbout(writer, measured);
+    else if (isUnanswered && (await writer.local(asksAboutSlowJourneys)))
+      await askAbout(writer, measured);
   }
 }
 

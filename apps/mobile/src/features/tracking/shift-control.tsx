@@ -3,21 +3,30 @@ import { minuteAt } from '@mileage/core/day';
 import { MIN_DRIVE_METERS } from '@mileage/core/drives/limits';
 import Timer from 'lucide-react-native/icons/timer';
 import { useBusiness, useDevice, useLive } from '../../runtime';
-import { IconButton, ListRow, Notice, showToast, useFormat } from '../../ui';
+import { ListRow, Notice, showToast, useFormat } from '../../ui';
 import { getShift } from './queries';
 import { useTracking } from './use-tracking';
 
 /** Shown only while a shift could start: tracking works, and none is running. */
-export function StartShift({ compact }: { compact?: boolean }) {
+export function StartShift() {
   const { t } = useLingui();
   const { tracking, problem } = useTracking();
   const shift = useLive(getShift, useBusiness()).data;
   if (shift !== null || problem) return null;
 
-  const label = t`Start a shift`;
-  if (compact) return <IconButton icon={Timer} label={label} onPress={tracking.startShift} />;
-  const detail = t`For deliveries and rides: one trip, however long you wait.`;
-  return <ListRow icon={Timer} title={label} detail={detail} onPress={tracking.startShift} />;
+  async function start() {
+    await tracking.startShift();
+    showToast({ message: t`Shift started` });
+  }
+
+  return (
+    <ListRow
+      icon={Timer}
+      title={t`Start a shift`}
+      detail={t`For deliveries and rides: one trip, however long you wait.`}
+      onPress={start}
+    />
+  );
 }
 
 export function RunningShift() {
@@ -30,7 +39,10 @@ export function RunningShift() {
 
   const time = format.minute(minuteAt(shift.since, clock.timeZone()));
   const distance = format.distance(shift.meters, shift.unit);
-  const outcome = shift.meters < MIN_DRIVE_METERS ? t`Shift ended, with too little driving to log` : t`Shift saved as one trip`;
+  const outcome =
+    shift.meters < MIN_DRIVE_METERS
+      ? t`Shift ended, with too little driving to log`
+      : t`Shift saved as one trip`;
 
   async function end() {
     await tracking.endShift();

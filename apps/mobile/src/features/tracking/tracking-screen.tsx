@@ -18,7 +18,12 @@ function RecordingSection() {
   const { tracking, problem } = useTracking();
   return (
     <Section title={t`What is logged`}>
-      <SwitchField label={t`Pause automatic trips`} hint={t`For days off, or when someone else drives.`} value={problem === 'paused'} onChange={tracking.setPaused} />
+      <SwitchField
+        label={t`Pause automatic trips`}
+        hint={t`For days off, or when someone else drives.`}
+        value={problem === 'paused'}
+        onChange={tracking.setPaused}
+      />
       <SwitchField
         label={t`Ask about slow journeys`}
         hint={t`A bicycle ride and a crawl through town look alike.`}
@@ -26,7 +31,12 @@ function RecordingSection() {
         onChange={(asks) => store.setLocal(asksAboutSlowJourneys, asks)}
       />
       <StartShift />
-      <ListRow icon={Car} title={t`Vehicles`} detail={t`New trips go to the default vehicle of ${name}.`} href="/settings/vehicles" />
+      <ListRow
+        icon={Car}
+        title={t`Vehicles`}
+        detail={t`New trips go to the default vehicle of ${name}.`}
+        href="/settings/vehicles"
+      />
     </Section>
   );
 }
@@ -38,11 +48,26 @@ function ReliabilitySection() {
   return (
     <Section title={t`So that nothing is missed`}>
       {canWarn ? (
-        <ListRow icon={Bell} title={t`Notifications are on`} detail={t`You’ll be told if tracking goes quiet for days.`} />
+        <ListRow
+          icon={Bell}
+          title={t`Notifications are on`}
+          detail={t`You’ll be told if tracking goes quiet for days.`}
+        />
       ) : (
-        <ListRow icon={BellOff} tone="warning" title={t`Turn on notifications`} detail={t`You’ll be told if tracking goes quiet for days.`} onPress={tracking.allowWarnings} />
+        <ListRow
+          icon={BellOff}
+          tone="warning"
+          title={t`Turn on notifications`}
+          detail={t`You’ll be told if tracking goes quiet for days.`}
+          onPress={tracking.allowWarnings}
+        />
       )}
-      <ListRow icon={BatteryMedium} title={t`Open the phone’s settings`} detail={t`Battery savers can stop tracking. Let this app run in the background.`} onPress={location.openSettings} />
+      <ListRow
+        icon={BatteryMedium}
+        title={t`Open the phone’s settings`}
+        detail={t`Battery savers can stop tracking. Let this app run in the background.`}
+        onPress={location.openSettings}
+      />
     </Section>
   );
 }
@@ -52,7 +77,13 @@ export function TrackingScreen() {
   const { problem } = useTracking();
   return (
     <Screen title={t`Automatic trips`}>
-      {!problem && <Notice tone="income" title={t`Tracking is on`} message={t`Each drive appears about five minutes after you park.`} />}
+      {!problem && (
+        <Notice
+          tone="income"
+          title={t`Tracking is on`}
+          message={t`Each drive appears about five minutes after you park.`}
+        />
+      )}
       <TrackingHealth />
       <RunningShift />
       <RecordingSection />

@@ -105,9 +105,12 @@ describe('the app is killed and tracking stays dead', () => {
 });
 
 describe('addresses', () => {
-  const labels = async (phone) => (await phone.trips()).flatMap(({ startLabel, endLabel }) => [startLabel, endLabel]);
+  const labels = async (phone) =>
+    (await phone.trips()).flatMap(({ startLabel, endLabel }) => [startLabel, endLabel]);
   const allTried = (phone) =>
-    expect.poll(() => phone.tracking.wake().then(() => phone.store.queued(unnamedEnds))).toEqual([]);
+    expect
+      .poll(() => phone.tracking.wake().then(() => phone.store.queued(unnamedEnds)))
+      .toEqual([]);
 
   test('never hold a trip up', async () => {
     const phone = await carriedPhone();

@@ -13,17 +13,30 @@ const ALARM_ID = 'recorder-silent';
 const heardAt = localSetting('tracking.heard-at', Instant.nullable(), null);
 
 /** Days in which drives may have been missed. It stays until the owner has seen to it. */
-export const silentDays = localSetting('tracking.silent-days', z.object({ from: Instant, to: Instant }).nullable(), null);
+export const silentDays = localSetting(
+  'tracking.silent-days',
+  z.object({ from: Instant, to: Instant }).nullable(),
+  null,
+);
 
 /**
  * An app that the system has killed can't say so. Instead it keeps a notification scheduled days
  * ahead, and puts it off for as long as fixes arrive.
  */
-export function createWatchdog(store: Store, { clock, notifications }: Pick<Device, 'clock' | 'notifications'>, language: () => Language) {
+export function createWatchdog(
+  store: Store,
+  { clock, notifications }: Pick<Device, 'clock' | 'notifications'>,
+  language: () => Language,
+) {
   async function setAlarm(from: Instant) {
     await store.setLocal(heardAt, from);
     if ((await notifications.permission()) !== 'granted') return;
-    await notifications.schedule({ id: ALARM_ID, ...SILENT[language()], at: from + SILENCE_MS, route: '/settings/tracking' });
+    await notifications.schedule({
+      id: ALARM_ID,
+      ...SILENT[language()],
+      at: from + SILENCE_MS,
+      route: '/settings/tracking',
+    });
   }
 
   /** Notes a silence that has lasted too long. Returns when the next one would count from. */

@@ -14,7 +14,16 @@ export const WATCHING: Message = {
 };
 
 export const SILENT: Message = {
-  en: { title: 'Are your drives being logged?', body: 'Your phone has sent no location for days. Open the app to start tracking again.' },
-  fr: { title: 'Vos trajets sont-ils enregistrés?', body: 'Votre téléphone n’a transmis aucune position depuis des jours. Ouvrez l’app pour relancer le suivi.' },
-  es: { title: '¿Se están registrando tus viajes?', body: 'Tu teléfono lleva días sin enviar su ubicación. Abre la app para reanudar el registro.' },
+  en: {
+    title: 'Are your drives being logged?',
+    body: 'Your phone has sent no location for days. Open the app to start tracking again.',
+  },
+  fr: {
+    title: 'Vos trajets sont-ils enregistrés?',
+    body: 'Votre téléphone n’a transmis aucune position depuis des jours. Ouvrez l’app pour relancer le suivi.',
+  },
+  es: {
+    title: '¿Se están registrando tus viajes?',
+    body: 'Tu teléfono lleva días sin enviar su ubicación. Abre la app para reanudar el registro.',
+  },
 };

@@ -3,6 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
 import { YearEstimate } from '../mileage-year/year-estimate';
+import { RunningShift } from '../tracking/shift-control';
+import { SlowJourneyQuestion } from '../tracking/slow-journey-question';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { setTripsFilter } from './filter';
 import type { TripsPage } from './queries';
@@ -37,6 +39,8 @@ export function TripsHeader({ page }: { page: TripsPage }) {
   return (
     <Column gap="md" style={styles.header}>
       <TrackingHealth />
+      <RunningShift />
+      <SlowJourneyQuestion />
       <YearEstimate summary={page.summary} onYearChange={(year) => setTripsFilter({ year })} />
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
     </Column>
