@@ -46,7 +46,7 @@ export const REFERENCES = {
 
 /** What only the server may write: a whole table, or some of its fields. */
 export const SERVER_OWNED: { [Table in TableName]?: 'all' | (keyof Row<Table>)[] } = {
-  receipts: ['ocrStatus'],
+  receipts: ['ocrStatus', 'extracted'],
   payments: 'all',
   transactions: ['paymentId', 'bankTxnId'],
 };

@@ -1,0 +1,45 @@
+import { Refusal } from '../api/refusal';
+import type { Receipt } from '../records/receipt';
+
+export const MAX_FILE_BYTES = 15 * 1024 * 1024;
+export const MAX_PICTURE_PIXELS = 60_000_000;
+/** Small print is still sharp at this size, so a larger picture is scaled down to it. */
+export const KEPT_PICTURE_PIXELS = 6_000_000;
+
+/** PUT sends the bytes, once the receipt's record has synced; repeating it is safe. GET returns them. */
+export const receiptFilePath = (receiptId: string) => `/v1/receipts/${receiptId}/file`;
+
+/** GET returns a JPEG: the photo, or a PDF's first pages once it has been read. */
+export const receiptPicturePath = (receiptId: string) => `/v1/receipts/${receiptId}/picture`;
+
+export const UPLOAD_TYPE = 'application/octet-stream';
+
+export const MIME_TYPES = { jpg: 'image/jpeg', pdf: 'application/pdf' } as const;
+
+const startOf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, 1024));
+
+/** A JPEG, PNG or WebP, by its first bytes. A name or a declared type can be wrong. */
+export const isPicture = (bytes: Uint8Array) =>
+  /^(?:\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/.test(startOf(bytes));
+
+/** What a file will be kept as. Refuses one that can't be a receipt. */
+export function receiptFormatOf(bytes: Uint8Array): Receipt['format'] {
+  if (bytes.length > MAX_FILE_BYTES) throw new Refusal('file-too-large');
+  if (isPicture(bytes)) return 'jpg';
+  if (startOf(bytes).includes('%PDF-')) return 'pdf';
+  throw new Refusal('unsupported-file');
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const scaleToFit = (pixels: number, { width, height }: Size) =>
+  Math.sqrt(pixels / (width * height));
+
+/** The width at which a picture is kept. Refuses one too large to open safely. */
+export function keptWidth(size: Size): number {
+  if (size.width * size.height > MAX_PICTURE_PIXELS) throw new Refusal('picture-too-large');
+  return Math.ceil(size.width * Math.min(1, scaleToFit(KEPT_PICTURE_PIXELS, size)));
+}

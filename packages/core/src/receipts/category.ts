@@ -1,0 +1,67 @@
+import { categoryOfMerchant, knownMerchantIn } from '../categorize/built-in';
+import { tradeIn } from '../categorize/knowledge';
+import type { CategoryKey } from '../tax/categories';
+import { anyOf, listed } from '../words';
+import type { Found } from './reading';
+import type { Row } from './rows';
+import { Tally } from './tally';
+
+const [HINT, TRADE, SIGN, CHAIN] = [1, 2.5, 3, 4.5];
+/** A grocer's list is full of food, so hints alone never outweigh a chain's name. */
+const MAX_HINTS = 3;
+
+const clues = (list: string) => listed(list).map(anyOf);
+
+/** What a receipt's own content tells: signs that hardly any other trade prints, and mere hints. */
+const CONTENT: { key: CategoryKey; signs: RegExp[]; hints: RegExp[] }[] = [
+  {
+    key: 'vehicle-fuel',
+    signs: clues(`\\w*PUMP (?:NO )?\\d\\d?(?! \\d\\d\\b), POMPE (?:NO )?\\d\\d?(?! \\d\\d\\b), UNLEAD(?:ED)?|UNLD?, GALLONS,
+      PRICE ?(?:PER )?(?:G|GAL|L|LITRE)|PRIX L|PPG, FUEL (?:TOTAL|SALES?), \\d+ \\d{3} ?(?:G|GAL|L),
+      SANS PLOMB, E ?85`),
+    hints: clues('PUMP|POMPE, FUEL|CARBURANT, DIESEL, GASOLINE|ESSENCE, LITRES?, ORDINAIRE, OCTANE'),
+  },
+  {
+    key: 'parking-tolls',
+    signs: clues(`PARKING (?:FEE|RECEIPT|TICKET|TIME|SESSION|RATE), (?:ON|SUR LE) (?:DASH\\w*|TABLEAU),
+      (?:EXIT|ENTRY) (?:TIME|DATE)|TIME PARKED, TOLL (?:PAID|PLAZA|AMOUNT)`),
+    hints: clues(`PARKING|STATIONNEMENT, EXIT(?:ED)?|SORTIE, SPACE|STALL, LICENSE PLATE|PLAQUE, METER,
+      DURATION|DUREE, AXLES?`),
+  },
+  {
+    key: 'travel',
+    signs: clues(`ROOM (?:CHARGE|RATE|TAX), FOLIO, (?:OCCUPANCY|LODGING|ACCOMMODATION) TAX, HEBERGEMENT,
+      \\d+ (?:NIGHTS?|NUITS?|NUITEES?), FARES?, (?:CAB|TAXI|DRIVER) (?:ID|NO|\\d+)|MEDALLION,
+      BOARDING|EMBARQUEMENT, ONE WAY|ROUND TRIP|ALLER (?:SIMPLE|RETOUR), BAGGAGE, FOR TRAVEL`),
+    hints: clues(`ARRIVAL|ARRIVEE, DEPARTURE|DEPART, PASSENGER|PASSAGER, TRIP, FLIGHT, DISTANCE, ZONES?,
+      CHAMBRE, TAXI|CAB, TRANSIT, DROP ?OFF`),
+  },
+  {
+    key: 'meals',
+    signs: clues(`SERVER|SERVEU(?:R|SE)|WAITER|WAITRESS|BARTENDER|SVR, (?:TABLE|TBL) (?:NO )?[A-Z]?\\d+,
+      (?:GUESTS?|COVERS|COUVERTS|PARTY) (?:COUNT |OF )?\\d+, (?:DINE|EAT) ?IN|FOR HERE|SUR PLACE,
+      TAKE ?OUT|CARRY ?OUT|TO ?GO|EMPORTER|DRIVE ?THRU|AU VOLANT, GRATUITY|(?:TIP|POURBOIRE) \\d+, DINING`),
+    hints: clues(`TIPS?|POURBOIRE, CHECK \\d+|CHK|ADDITION, TABLE, LUNCH|DINNER|BREAKFAST|BRUNCH|DEJEUNER,
+      COMBO|TRIO|MEAL|ENTREE, FRIES|FRITES?, SALADE?|SOUPE?, LATTE|CAPPUCCINO|MOCHA|AMERICANO,
+      BEER|BIERE|DRAFT|WINE|MARGARITA, SODA|COKE|PEPSI|DRINKS?|LEMONADE, RICE|BOWL|WRAP|PASTA,
+      BEEF|PORK|STEAK|SHRIMP|BACON|POULET, MUFFIN|CROISSANT|CAKE, FOOD`),
+  },
+];
+
+/** The merchant's usual category, unless what was bought says otherwise, as fuel at a grocer's does. */
+export function findCategory(rows: Row[], merchant: string | null): Found<CategoryKey> | null {
+  const tally = new Tally<CategoryKey>();
+  const usual = merchant && categoryOfMerchant(merchant);
+  if (usual) tally.add(usual, knownMerchantIn(merchant) ? CHAIN : TRADE);
+
+  const text = rows.map(({ words }) => words).join('\n');
+  const trades = new Set(rows.map(({ words }) => tradeIn(words.split(' '))));
+  for (const { key, signs, hints } of CONTENT) {
+    const count = (patterns: RegExp[]) => patterns.filter((pattern) => pattern.test(text)).length;
+    const tradeWords = [...trades].filter((trade) => trade?.categoryKey === key).length;
+    tally.add(key, SIGN * count(signs) + HINT * Math.min(MAX_HINTS, count(hints) + tradeWords));
+  }
+  const [best, second] = tally.ranked();
+  if (!best || best.weight < 2 * HINT) return null;
+  return { value: best.value, isSure: best.weight - (second?.weight ?? 0) >= TRADE };
+}

@@ -1,0 +1,41 @@
+import { distance } from 'fastest-levenshtein';
+import { displayName } from '../categorize/merchant';
+import { headings } from './headings';
+import { isAddress } from './letterhead';
+import { mentions } from './mentions';
+import { type Candidate, describes, keyOf } from './name-candidate';
+import type { Found } from './reading';
+import type { Row } from './rows';
+
+const [MIN_WEIGHT, SURE_WEIGHT] = [1.5, 4.5];
+
+/** A name that comes again, in a web address or a farewell, is the business's own. */
+function echo({ name, rows: own }: Candidate, rows: Row[]): number {
+  const key = keyOf(name.replace(/^the /i, '')).slice(0, 12);
+  if (key.length < 4) return 0;
+  const others = rows
+    .filter((row) => !own.includes(row) && !isAddress(row))
+    .map((row) => keyOf(row.text));
+  if (others.some((other) => other.includes(key))) return key.length < 6 ? 1.5 : 3;
+  const isNear = (other: string) => distance(other.slice(0, key.length), key) <= key.length / 6;
+  return others.some(isNear) ? 1 : 0;
+}
+
+/** Often only part of a logo is legible, and the whole name follows in plain print. */
+function completes(whole: Candidate, part: Candidate): boolean {
+  const [wholeKey, partKey] = [keyOf(whole.name), keyOf(part.name)];
+  const at = wholeKey.indexOf(partKey);
+  if (at < 0 || wholeKey.length > partKey.length + 16 || whole.weight < MIN_WEIGHT) return false;
+  if (wholeKey === partKey) return whole.name.includes(' ') && !part.name.includes(' ');
+  if (at > 0) return !part.name.includes(' ') && /^\p{Lu}\D+$/u.test(whole.name);
+  return describes(whole.name) && !describes(part.name);
+}
+
+export function findMerchant(rows: Row[]): Found<string> | null {
+  const [best, ...others] = [...headings(rows), ...mentions(rows)]
+    .map((candidate) => ({ ...candidate, weight: candidate.weight + echo(candidate, rows) }))
+    .sort((a, b) => b.weight - a.weight);
+  if (!best || best.weight < MIN_WEIGHT) return null;
+  const whole = others.find((other) => completes(other, best));
+  return { value: displayName((whole ?? best).name), isSure: best.weight >= SURE_WEIGHT };
+}

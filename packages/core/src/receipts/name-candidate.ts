@@ -1,0 +1,22 @@
+import { tradeIn } from '../categorize/knowledge';
+import { anyOf, wordsOf } from '../words';
+import type { Row } from './rows';
+
+/** Something on the receipt that may be the merchant's name. */
+export interface Candidate {
+  name: string;
+  /** The rows that it was read from. */
+  rows: Row[];
+  /** A plain name right above an address weighs 5. */
+  weight: number;
+}
+
+export const CHAIN_WEIGHT = 8;
+
+export const keyOf = (text: string) => wordsOf(text).join('');
+
+const DESCRIPTION = anyOf('FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WHOLESALE');
+
+/** Whether it says what kind of business this is, as "Mexican Food" or "Hardware" does. */
+export const describes = (name: string) =>
+  tradeIn(wordsOf(name)) !== null || DESCRIPTION.test(name.toUpperCase());
