@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', 'ocr-process': 'src/adapters/ocr/ocr-process.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

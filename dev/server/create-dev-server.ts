@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { createSmtpMailer } from '@mileage/server/adapters/smtp-mailer';
 import { createServer } from '@mileage/server/create-server';
 import { PRODUCT_NAME } from '@mileage/server/mail/notice';
@@ -10,6 +14,7 @@ import { addPanelRoutes } from './panel-routes';
 import { createBillingStandIn } from './stand-ins/billing';
 import { createStandInTable } from './stand-ins/state';
 import type { Surroundings } from './stand-ins/surroundings';
+import { createDevReader } from './receipt-reader';
 
 // Every user of a dev server comes from the same address.
 const PLENTY = { times: 1_000_000, minutes: 1 };
@@ -28,6 +33,8 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
       await server.app.inject({ method: 'POST', url: `/webhooks/${source}`, body, headers });
     },
   };
+  // Unless the caller names a folder, files last as long as the server.
+  const mediaFolder = join(tmpdir(), `mileage-media-${randomUUID()}`);
   const standIns = {
     clock,
     billing: createBillingStandIn(surroundings),
@@ -38,6 +45,8 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     // Unlike production's log, this one shows an error's message.
     log: pino({ level: 'error' }),
     mailer: createSmtpMailer({ url: inbox.smtpUrl, from: `${PRODUCT_NAME} <dev@mileage.test>` }),
+    mediaFolder,
+    receiptReader: createDevReader(),
     allowedOrigins: [new URL(options.appUrl).origin],
     rateLimits: { publicRequestsPerIp: PLENTY, accountRequestsPerIp: PLENTY },
     ...standIns,
@@ -49,6 +58,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   async function close() {
     await server.close();
     await inbox.close();
+    await rm(mediaFolder, { recursive: true, force: true });
   }
 
   return { ...server, ...standIns, inbox, close };

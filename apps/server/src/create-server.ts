@@ -7,6 +7,7 @@ import { createAuth } from './features/accounts/auth';
 import { createAuthenticator } from './features/accounts/authenticate';
 import type { FeatureParts } from './features/feature';
 import { FEATURES } from './features/features';
+import { createMediaStore } from './features/media/media-store';
 import { createBooks } from './features/sync/books';
 import type { WriteHooks } from './features/sync/save-records';
 import { createHttp, type ServedRoute } from './http/create-http';
@@ -80,6 +81,7 @@ function createFeatures(options: ServerOptions, db: Database, pool: Pool) {
     limiter: createLimiter(pool, keys.sessionSecret, { ...RATE_LIMITS, ...rateLimits }),
     auth: createAuth({ ...options, db, keyring }),
     books: createBooks({ ...options, db, keyring, writeHooks }),
+    media: createMediaStore(options.mediaFolder, keyring),
     writeHooks,
     erasure: {
       eraseBusiness: writeHooks.eraseBusiness,

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { createOcrReader } from './adapters/ocr/ocr-reader';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
@@ -20,6 +21,11 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   clock: systemClock,
   log: createLog(settings.LOG_LEVEL),
   mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+  mediaFolder: settings.MEDIA_FOLDER,
+  receiptReader: createOcrReader({
+    modelFolder: settings.RECEIPT_MODEL_FOLDER,
+    processes: settings.RECEIPT_READERS,
+  }),
 });
 
 async function main() {

@@ -3,6 +3,8 @@ import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
 import type { Billing } from './features/premium/billing';
+import type { MediaStore } from './features/media/media-store';
+import type { ReceiptReader } from './features/receipts/receipt-reader';
 import type { Books } from './features/sync/books';
 import type { WriteHooks } from './features/sync/save-records';
 import type { Limiter, RateLimits } from './http/rate-limits';
@@ -37,6 +39,9 @@ export interface ServerOptions {
   mailer: Mailer;
   /** Without a vendor, its feature is off. */
   billing?: Billing;
+  /** Where users' files are kept. */
+  mediaFolder: string;
+  receiptReader: ReceiptReader;
 }
 
 /** Removes what foreign keys can't reach: files, and links at vendors. */
@@ -54,6 +59,7 @@ export interface Services extends ServerOptions {
   keyring: Keyring;
   limiter: Limiter;
   auth: Auth;
+  media: MediaStore;
   /** Tells every feature. Call it in the transaction that deletes the rows, before they go. */
   erasure: Erasure;
   books: Books;

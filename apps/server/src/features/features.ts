@@ -3,6 +3,8 @@ import type { Feature } from './feature';
 import { health } from './health/feature';
 import { premium } from './premium/feature';
 import { webhooks } from './webhooks/feature';
+import { media } from './media/feature';
+import { receipts } from './receipts/feature';
 import { sync } from './sync/feature';
 import { rates } from './rates/feature';
 
@@ -10,6 +12,8 @@ import { rates } from './rates/feature';
 export const FEATURES: Feature[] = [
   accounts,
   health,
+  media,
+  receipts,
   sync,
   rates,
   webhooks,

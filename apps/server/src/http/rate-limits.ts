@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   mailsPerEmail: { times: 5, minutes: 15 },
   billingChecksPerUser: { times: 20, minutes: 10 },
   bankCallsPerUser: { times: 60, minutes: 10 },
+  uploadsPerUser: { times: 60, minutes: 1 },
 };
 export type RateLimits = typeof RATE_LIMITS;
 

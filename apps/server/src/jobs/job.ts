@@ -62,3 +62,7 @@ export async function enqueue<Payload extends z.ZodType>(
       priority => ${job.priority ?? null}
     )`);
 }
+
+/** How many of a queue's jobs have yet to run. */
+export const countWaiting = (db: Database, queue: string) =>
+  db.$count(sql`graphile_worker.jobs`, sql`queue_name = ${queue} and attempts < max_attempts`);

@@ -1,0 +1,49 @@
+import { extname } from 'node:path';
+import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
+import type { ReadResult, ReceiptReader } from '../../features/receipts/receipt-reader';
+import { findModelFiles } from './model-files';
+import type { OcrTask } from './ocr-process';
+
+/** Far longer than any receipt takes. The process is then killed, and the next receipt gets a new one. */
+const DEADLINE_MS = 120_000;
+const IDLE_MS = 600_000;
+
+// It stands beside this file in the source, and beside the server's bundle in the build.
+const PROCESS_FILE = new URL(`ocr-process${extname(import.meta.url)}`, import.meta.url);
+
+interface OcrOptions {
+  modelFolder?: string;
+  /** How many receipts are read at once. */
+  processes?: number;
+  nodeArguments?: string[];
+}
+
+/**
+ * Reads receipts with PP-OCR in child processes, started when first needed. A file that hangs or
+ * crashes a decoder then costs one reading, and never a request.
+ */
+export function createOcrReader({ modelFolder, processes = 1, nodeArguments = [] }: OcrOptions): ReceiptReader {
+  const modelFiles = findModelFiles(modelFolder);
+  const pool = new Tinypool({
+    filename: PROCESS_FILE.href,
+    name: 'readReceipt',
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 0,
+    maxThreads: processes,
+    idleTimeout: IDLE_MS,
+    execArgv: nodeArguments,
+    // On Linux, onnxruntime reports to its maker unless this is set before it loads.
+    env: { ORT_DISABLE_TELEMETRY: '1' },
+  });
+  // Waiting happens here and not in the pool, so that it doesn't count against the deadline.
+  const inTurn = pLimit(processes);
+  const run = (task: OcrTask) =>
+    pool.run(task, { signal: AbortSignal.timeout(DEADLINE_MS) }) as Promise<ReadResult>;
+
+  return {
+    read: (request) => inTurn(run, { ...request, modelFiles }),
+    close: () => pool.destroy(),
+  };
+}

@@ -1,0 +1,23 @@
+import { Refusal } from '@mileage/core/api/refusal';
+import { MAX_FILE_BYTES, UPLOAD_TYPE } from '@mileage/core/receipts/api';
+import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
+
+/** Serves a PUT whose body is a file. One that is too large is refused before it is read. */
+export async function serveUpload(
+  app: FastifyInstance,
+  path: string,
+  receive: (bytes: Buffer, request: FastifyRequest) => Promise<void>,
+) {
+  await app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser(UPLOAD_TYPE, { parseAs: 'buffer' }, (_, body, next) => next(null, body));
+    scope.setErrorHandler((error) => {
+      throw error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE ? new Refusal('file-too-large') : error;
+    });
+    scope.put<{ Body?: Buffer }>(path, { bodyLimit: MAX_FILE_BYTES }, async (request, reply) => {
+      await receive(request.body ?? Buffer.alloc(0), request);
+      return reply.status(204).send();
+    });
+    done();
+  });
+}
