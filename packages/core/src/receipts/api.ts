@@ -22,9 +22,13 @@ const startOf = (bytes: Uint8Array) => String.fromCharCode(...bytes.subarray(0, 
 export const isPicture = (bytes: Uint8Array) =>
   /^(?:\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/.test(startOf(bytes));
 
+export function checkFileSize(bytes: number) {
+  if (bytes > MAX_FILE_BYTES) throw new Refusal('file-too-large');
+}
+
 /** What a file will be kept as. Refuses one that can't be a receipt. */
 export function receiptFormatOf(bytes: Uint8Array): Receipt['format'] {
-  if (bytes.length > MAX_FILE_BYTES) throw new Refusal('file-too-large');
+  checkFileSize(bytes.length);
   if (isPicture(bytes)) return 'jpg';
   if (startOf(bytes).includes('%PDF-')) return 'pdf';
   throw new Refusal('unsupported-file');
@@ -38,8 +42,11 @@ export interface Size {
 export const scaleToFit = (pixels: number, { width, height }: Size) =>
   Math.sqrt(pixels / (width * height));
 
-/** The width at which a picture is kept. Refuses one too large to open safely. */
-export function keptWidth(size: Size): number {
-  if (size.width * size.height > MAX_PICTURE_PIXELS) throw new Refusal('picture-too-large');
-  return Math.ceil(size.width * Math.min(1, scaleToFit(KEPT_PICTURE_PIXELS, size)));
+/** A picture that couldn't be opened has no size. */
+export function checkPictureSize({ width, height }: Size) {
+  if (width * height > MAX_PICTURE_PIXELS) throw new Refusal('picture-too-large');
+  if (width < 1 || height < 1) throw new Refusal('unsupported-file');
 }
+
+export const keptWidth = (size: Size) =>
+  Math.ceil(size.width * Math.min(1, scaleToFit(KEPT_PICTURE_PIXELS, size)));

@@ -1,13 +1,12 @@
-import { scaleToFit } from '@mileage/core/receipts/api';
+import { MAX_PICTURE_PIXELS, scaleToFit } from '@mileage/core/receipts/api';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import sharp from 'sharp';
-import { extractTextItems, getDocumentProxy, renderPageAsImage, type StructuredTextItem } from 'unpdf';
+import { getDocumentProxy, renderPageAsImage } from 'unpdf';
 import { asJpeg } from '../../features/media/clean-picture';
 
 const MAX_TEXT_PAGES = 10;
 const MAX_PICTURED_PAGES = 3;
 const PAGE_PIXELS = 2_000_000;
-const MAX_CANVAS_PIXELS = 60_000_000;
 const MAX_BOXES = 3000;
 /** With less text than this, the pages are scans, perhaps with a scanner's stamp. */
 const MIN_TEXT_LENGTH = 50;
@@ -20,34 +19,34 @@ const firstPages = (pdf: Pdf, most: number) =>
   Array.from({ length: Math.min(pdf.numPages, most) }, (_, index) => index + 1);
 
 /** A PDF may set a word in several pieces. Those that touch become one run again. */
-function toRuns(items: StructuredTextItem[]): StructuredTextItem[] {
-  const runs: StructuredTextItem[] = [];
-  for (const item of items.filter(({ str }) => str.trim())) {
+function toRuns(pieces: TextBox[]): TextBox[] {
+  const runs: TextBox[] = [];
+  for (const piece of pieces) {
     const run = runs.at(-1);
-    const gap = run ? (item.x - run.x - run.width) / item.fontSize : Infinity;
-    if (run && Math.abs(item.y - run.y) < item.fontSize / 4 && Math.abs(gap) < 0.8) {
-      run.str += (gap > 0.15 ? ' ' : '') + item.str;
-      run.width = item.x + item.width - run.x;
+    const gap = run ? piece.x - run.x - (piece.width + run.width) / 2 : Infinity;
+    if (run && Math.abs(piece.y - run.y) < piece.height / 4 && Math.abs(gap) < piece.height * 0.7) {
+      run.text += (gap > piece.height / 8 ? ' ' : '') + piece.text;
+      run.x += (gap + piece.width) / 2;
+      run.width += gap + piece.width;
     } else {
-      runs.push({ ...item });
+      runs.push(piece);
     }
   }
   return runs;
 }
 
-async function textOf(pdf: Pdf): Promise<TextBox[][]> {
-  const { items } = await extractTextItems(pdf, { pages: firstPages(pdf, MAX_TEXT_PAGES) });
-  return items.map((page) =>
-    toRuns(page).map(({ str, x, y, width, fontSize }) => ({
-      text: str,
-      x: x + width / 2,
-      y: -y - fontSize / 3,
-      width,
-      height: fontSize * 1.2,
-      angle: 0,
-      confidence: 1,
-    })),
-  );
+async function textOf(pdf: Pdf, number: number): Promise<TextBox[]> {
+  const page = await pdf.getPage(number);
+  const view = page.getViewport({ scale: 1 });
+  const pieces = (await page.getTextContent()).items.flatMap((item) => {
+    if (!('str' in item) || !item.str.trim()) return [];
+    const [, , , , startX = 0, startY = 0] = item.transform as number[];
+    const [left = 0, baseline = 0] = view.convertToViewportPoint(startX, startY) as number[];
+    const { str: text, width, height } = item;
+    const centre = { x: left + width / 2, y: baseline - height / 3 };
+    return [{ text, ...centre, width, height: height * 1.2, angle: 0, confidence: 1 }];
+  });
+  return toRuns(pieces);
 }
 
 async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
@@ -57,9 +56,6 @@ async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
     const picture = await renderPageAsImage(pdf, number, {
       canvasImport: () => import('@napi-rs/canvas'),
       scale: scaleToFit(PAGE_PIXELS, size),
-      maxCanvasPixels: MAX_CANVAS_PIXELS,
-      format: 'jpeg',
-      quality: 0.95,
     });
     pictures.push(Buffer.from(picture));
   }
@@ -68,10 +64,10 @@ async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
 
 /** A PDF's own text, or else what `readPicture` finds on its pages, and a picture of them. */
 export async function readPdf(file: Uint8Array, readPicture: (picture: Uint8Array) => Promise<TextBox[]>) {
-  const pdf = await getDocumentProxy(new Uint8Array(file), { verbosity: 0 });
+  const pdf = await getDocumentProxy(new Uint8Array(file), { verbosity: 0, maxImageSize: MAX_PICTURE_PIXELS });
   try {
     const pictures = await picturesOf(pdf);
-    let pages = await textOf(pdf);
+    let pages = await Promise.all(firstPages(pdf, MAX_TEXT_PAGES).map((number) => textOf(pdf, number)));
     if (pages.flat().reduce((sum, { text }) => sum + text.length, 0) < MIN_TEXT_LENGTH) {
       pages = [];
       for (const picture of pictures) pages.push(await readPicture(picture));

@@ -1,5 +1,5 @@
 import { Refusal } from '@mileage/core/api/refusal';
-import { isPicture, keptWidth } from '@mileage/core/receipts/api';
+import { checkPictureSize, isPicture, keptWidth } from '@mileage/core/receipts/api';
 import sharp, { type Sharp } from 'sharp';
 
 /** The picture upright, and no larger than it is kept. Its size is checked before it is decoded. */
@@ -7,6 +7,7 @@ export async function openPicture(bytes: Uint8Array): Promise<Sharp> {
   if (!isPicture(bytes)) throw new Refusal('unsupported-file');
   const picture = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: 'truncated' });
   const { autoOrient: size } = await picture.metadata();
+  checkPictureSize(size);
   return picture.resize({ width: keptWidth(size) });
 }
 

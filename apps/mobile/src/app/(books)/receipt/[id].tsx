@@ -1,0 +1,1 @@
+export { ScannedScreen as default } from '../../../features/receipts/scanned-screen';

@@ -1,0 +1,72 @@
+import { useLingui } from '@lingui/react/macro';
+import { Refusal } from '@mileage/core/api/refusal';
+import type { Receipt } from '@mileage/core/records/receipt';
+import { useQuery } from '@tanstack/react-query';
+import { Image, View } from 'react-native';
+import { errorMessage } from '../../api/error-message';
+import { useApi, useLive, useStore } from '../../runtime';
+import { Button, Column, Loading, Notice, size, space, Text, themedStyles, useIsWide } from '../../ui';
+import { fetchPictureUri } from './files';
+import { findRefusal } from './queries';
+import { ZoomablePicture } from './zoomable-picture';
+
+const KEEP_IN_MEMORY_MS = 60_000;
+
+function Picture({ receipt }: { receipt: Receipt }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const sources = { store: useStore(), api: useApi() };
+  // The server draws a PDF's pages as it reads them.
+  const isDrawn = receipt.format === 'jpg' || receipt.ocrStatus === 'done';
+  const { data, error, refetch } = useQuery({
+    queryKey: ['receipt-picture', receipt.id],
+    async queryFn({ signal }) {
+      const uri = await fetchPictureUri(sources, receipt, { signal });
+      const [width, height] = await new Promise<[number, number]>((resolve, reject) =>
+        Image.getSize(uri, (...sides) => resolve(sides), reject),
+      );
+      return { uri, width, height };
+    },
+    enabled: isDrawn,
+    networkMode: 'always',
+    retry: false,
+    staleTime: Infinity,
+    gcTime: KEEP_IN_MEMORY_MS,
+  });
+
+  if (data) return <ZoomablePicture {...data} />;
+  if (isDrawn && !error) return <Loading />;
+
+  function reason() {
+    if (receipt.ocrStatus === 'failed' && !isDrawn) return t`This PDF can’t be shown here.`;
+    if (!isDrawn) return t`The PDF shows here once it has been read.`;
+    const isElsewhere = error instanceof Refusal && error.code === 'not-found';
+    return isElsewhere ? t`The phone that took this photo hasn’t sent it yet.` : errorMessage(error);
+  }
+  return (
+    <Column align="center" style={styles.reason}>
+      <Text variant="small" tone="muted">{reason()}</Text>
+      {error && <Button variant="quiet" label={t`Try again`} onPress={() => refetch()} />}
+    </Column>
+  );
+}
+
+export function ReceiptPicture({ receipt, isTall }: { receipt: Receipt; isTall?: boolean }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const height = useIsWide() ? 560 : isTall ? 420 : 220;
+  const { data: refusal } = useLive(findRefusal, receipt.id);
+  return (
+    <Column gap="sm">
+      {refusal && <Notice tone="danger" title={t`This file is only on this phone`} message={errorMessage(new Refusal(refusal))} />}
+      <View style={[styles.frame, { height }]}>
+        <Picture receipt={receipt} />
+      </View>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { justifyContent: 'center', overflow: 'hidden', borderRadius: size.radius, backgroundColor: colors.wash },
+  reason: { padding: space.lg },
+}));
