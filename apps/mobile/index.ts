@@ -10,6 +10,7 @@ import { expoLocation } from './src/device/expo-location';
 import { expoNetwork } from './src/device/expo-network';
 import { expoScreenGuard } from './src/device/expo-screen-guard';
 import { expoNotifications } from './src/device/expo-notifications';
+import { expoPictures } from './src/device/expo-pictures';
 import { expoSecrets } from './src/device/expo-secrets';
 
 const serverUrl = z
@@ -25,6 +26,7 @@ const phone: Device = {
   network: expoNetwork,
   screenGuard: expoScreenGuard,
   notifications: expoNotifications(),
+  pictures: expoPictures,
   secrets: expoSecrets,
 };
 

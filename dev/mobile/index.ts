@@ -4,6 +4,7 @@ import type { Device } from '@mileage/mobile/src/device/device';
 import { expoDatabases } from '@mileage/mobile/src/device/expo-databases';
 import { expoFilePicker } from '@mileage/mobile/src/device/expo-file-picker';
 import { expoFileSharer } from '@mileage/mobile/src/device/expo-file-sharer';
+import { expoPictures } from '@mileage/mobile/src/device/expo-pictures';
 import { expoSecrets } from '@mileage/mobile/src/device/expo-secrets';
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
@@ -25,6 +26,7 @@ const browser: Device = {
   network: switchableNetwork,
   screenGuard: notedScreenGuard,
   notifications,
+  pictures: expoPictures,
   secrets: expoSecrets,
 };
 

@@ -3,6 +3,7 @@ import { chosenBusiness } from '@mileage/mobile/src/features/businesses/current'
 import type { Runtime } from '@mileage/mobile/src/runtime/runtime';
 import { retry } from 'es-toolkit';
 import { demoBooks } from '../demo/demo-books';
+import { attachDemoReceipt } from './demo-receipt';
 import { readInbox } from './dev-server';
 import { skipOnboarding } from './skip-onboarding';
 
@@ -32,5 +33,6 @@ export async function openDemoBooks(runtime: Runtime) {
     await writer.setLocal(chosenBusiness, businesses[0]?.businessId ?? null);
   });
   await skipOnboarding(books);
+  for (const { businessId } of businesses) await attachDemoReceipt(books, businessId);
   await retry(() => confirmAddress(runtime, email), { retries: 40, delay: 250 });
 }

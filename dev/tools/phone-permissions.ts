@@ -2,9 +2,11 @@
 // fails on one too many as well as one too few.
 
 export const IOS_USAGE_DESCRIPTIONS = [
+  'NSCameraUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 export const IOS_BACKGROUND_MODES = ['fetch', 'location'];
@@ -14,9 +16,12 @@ export const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACTIVITY_RECOGNITION',
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'VIBRATE',
   'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
+  // Asked for only up to Android 9, where the camera can't hand a photo over without it.
+  'WRITE_EXTERNAL_STORAGE',
 ];

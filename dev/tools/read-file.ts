@@ -1,8 +1,7 @@
 // Prints what the import preview first shows for each file, as one line of JSON.
 //   npm run -s read-file -- [--country US|CA] FILE...
 import { readFile, stat } from 'node:fs/promises';
-import { parseArgs } from 'node:util';
-import { Country } from '@mileage/core/country';
+import type { Country } from '@mileage/core/country';
 import { dayAt } from '@mileage/core/day';
 import { guessMapping } from '@mileage/core/import/guess-mapping';
 import {
@@ -14,6 +13,7 @@ import {
 } from '@mileage/core/import/limits';
 import { openSheet } from '@mileage/core/import/open-sheet';
 import { type Preview, previewOf } from '@mileage/core/import/preview';
+import { countryAndFiles } from './arguments';
 
 const PROBLEMS: Record<FileProblem, string> = {
   'too-large': `The file is larger than ${MAX_FILE_MEGABYTES} MB`,
@@ -56,13 +56,5 @@ async function read(file: string, country: Country) {
   }
 }
 
-const { values, positionals: files } = parseArgs({
-  options: { country: { type: 'string', default: 'US' } },
-  allowPositionals: true,
-});
-const country = Country.safeParse(values.country).data;
-if (!country || files.length === 0) {
-  console.error('Usage: npm run -s read-file -- [--country US|CA] FILE...');
-  process.exit(2);
-}
+const { country, files } = countryAndFiles('read-file');
 for (const file of files) console.log(JSON.stringify({ file, ...(await read(file, country)) }));

@@ -4,6 +4,7 @@ import { InboxSection } from './inbox-section';
 import { ScreenshotSection } from './screenshot-section';
 import { LocationSection } from './location-section';
 import { NotificationsSection } from './notifications-section';
+import { ReceiptSection } from './receipt-section';
 import { WorldSection } from './world-section';
 
 export function PanelSections() {
@@ -11,6 +12,7 @@ export function PanelSections() {
     <>
       <DemoSection />
       <DriveSection />
+      <ReceiptSection />
       <WorldSection />
       <InboxSection />
       <ScreenshotSection />

@@ -6,6 +6,7 @@ import type { PhoneLocation } from './location';
 import type { Network } from './network';
 import type { ScreenGuard } from './screen-guard';
 import type { Notifications } from './notifications';
+import type { Pictures } from './pictures';
 import type { Secrets } from './secrets';
 
 /** Everything that the app needs from the phone. An entry point hands each part in. */
@@ -18,5 +19,6 @@ export interface Device {
   network: Network;
   screenGuard: ScreenGuard;
   notifications: Notifications;
+  pictures: Pictures;
   secrets: Secrets;
 }

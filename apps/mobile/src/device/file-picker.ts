@@ -8,6 +8,6 @@ export interface PickedFile {
 }
 
 export interface FilePicker {
-  /** Null if the owner cancels. */
-  pick: () => Promise<PickedFile | null>;
+  /** Null if the owner cancels. Phones know no type for OFX, QFX or QBO, so name none for those. */
+  pick: (mimeType?: string) => Promise<PickedFile | null>;
 }

@@ -6,6 +6,7 @@ import { openStore } from '../db/open-store';
 import type { Device } from '../device/device';
 import { downloadRates } from '../features/mileage-year/rates';
 import { checkEntitlement } from '../features/premium/entitlement';
+import { createUploader } from '../features/receipts/create-uploader';
 import { createSync } from '../features/sync/create-sync';
 import { createTracking } from '../features/tracking/create-tracking';
 
@@ -22,6 +23,7 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
   const store = await openStore({ driver: await device.databases.open(userId), now, newId });
   const sync = createSync({ store, api, now });
   sync.start();
+  const uploader = createUploader({ store, api, sync });
   const tracking = createTracking({ userId, store, device, language });
 
   return {
@@ -29,6 +31,7 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
     store,
     sync,
     tracking,
+    uploader,
     /** The app has started, come to the front, got its connection back or been signed in again. */
     wake() {
       void sync.now();
@@ -36,11 +39,12 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
       // Without an answer, the cached one stands.
       checkEntitlement(api, store).catch(noop);
       void tracking.wake();
+      uploader.wake();
     },
     /** For signing out: the store is erased next. */
     async close() {
       await tracking.close();
-      await sync.stop();
+      await Promise.all([uploader.stop(), sync.stop()]);
       await store.close();
     },
   };

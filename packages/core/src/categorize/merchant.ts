@@ -109,3 +109,14 @@ export function isSameMerchantKey(a: string, b: string) {
 
 export const isSameMerchant = (a: string | null, b: string | null) =>
   isSameMerchantKey(merchantKey(a ?? ''), merchantKey(b ?? ''));
+
+/** A name as the business prints it, fit to show: `MCDONALDS RESTAURANT 4410` gives `McDonald’s Restaurant`. */
+export function displayName(printed: string): string {
+  const name = printed.replace(LEGAL_FORM, '').slice(0, MAX_NAME_LENGTH / 2);
+  const chain = chainOf(wordsOf(name));
+  if (!chain) return recased(name);
+  const words = name.split(' ');
+  const last = words.findIndex((_, at) => merchantKey(words.slice(0, at + 1).join(' ')) === merchantKey(chain.name));
+  const rest = last < 0 ? '' : words.slice(last + 1).join(' ').replace(/(?:\S*[\d/]|- ).*/, '');
+  return `${chain.name} ${recased(rest.toUpperCase())}`.trim();
+}

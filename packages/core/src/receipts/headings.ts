@@ -2,7 +2,7 @@ import { median } from 'es-toolkit';
 import { chainOf } from '../categorize/knowledge';
 import { wordsOf } from '../words';
 import { isAddress, letterhead, nameIn, trimmed } from './letterhead';
-import { type Candidate, CHAIN_WEIGHT, describes, keyOf } from './name-candidate';
+import { type Candidate, CHAIN_WEIGHT, describes, isOnlyTrade, keyOf } from './name-candidate';
 import type { Row } from './rows';
 
 const MAX_NAME_LINES = 3;
@@ -16,10 +16,9 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
   if (!isClose || repeats || name.length + part.length > MAX_JOINED_LENGTH) return false;
 
   const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
-  const isOnlyTrade = wordsOf(name).length === 1 && describes(name);
-  const tellsTrade = describes(part) && wordsOf(part).length <= (describes(name) ? 1 : 3);
+    const tellsTrade = describes(part) && wordsOf(part).length <= (describes(name) ? 1 : 3);
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
-  return isSameLogo || isOnlyTrade || tellsTrade || isLinked;
+  return isSameLogo || isOnlyTrade(name) || tellsTrade || isLinked;
 }
 
 /** The name on the first of these lines, with the next ones if they carry it on. */
@@ -39,7 +38,7 @@ function fullName(lines: Row[], usualHeight: number) {
 /** From 0 for clear print. Handwriting and bits of a logo read badly. */
 function roughness(name: string, row: Row): number {
   const blur = Math.max(0, 0.95 - Math.max(...row.boxes.map((box) => box.confidence)));
-  const isScrap = keyOf(name).length < 4 || /^\p{Ll}/u.test(name);
+  const isScrap = keyOf(name).length < 4 || /^\p{Ll}/u.test(name) || isOnlyTrade(name);
   return 15 * blur + (isScrap ? 2 : 0);
 }
 

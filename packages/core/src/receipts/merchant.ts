@@ -3,7 +3,7 @@ import { displayName } from '../categorize/merchant';
 import { headings } from './headings';
 import { isAddress } from './letterhead';
 import { mentions } from './mentions';
-import { type Candidate, describes, keyOf } from './name-candidate';
+import { type Candidate, describes, isOnlyTrade, keyOf } from './name-candidate';
 import type { Found } from './reading';
 import type { Row } from './rows';
 
@@ -12,7 +12,7 @@ const [MIN_WEIGHT, SURE_WEIGHT] = [1.5, 4.5];
 /** A name that comes again, in a web address or a farewell, is the business's own. */
 function echo({ name, rows: own }: Candidate, rows: Row[]): number {
   const key = keyOf(name.replace(/^the /i, '')).slice(0, 12);
-  if (key.length < 4) return 0;
+  if (key.length < 4 || isOnlyTrade(name)) return 0;
   const others = rows
     .filter((row) => !own.includes(row) && !isAddress(row))
     .map((row) => keyOf(row.text));

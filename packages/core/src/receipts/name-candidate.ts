@@ -20,3 +20,6 @@ const DESCRIPTION = anyOf('FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WH
 /** Whether it says what kind of business this is, as "Mexican Food" or "Hardware" does. */
 export const describes = (name: string) =>
   tradeIn(wordsOf(name)) !== null || DESCRIPTION.test(name.toUpperCase());
+
+/** "Auto Parts" alone is what is left of a name. */
+export const isOnlyTrade = (name: string) => keyOf(tradeIn(wordsOf(name))?.name ?? '') === keyOf(name);

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useRuntime } from '../../runtime';
 import { confirm } from '../../ui';
+import { countUnsentReceipts } from '../receipts/waiting';
 import { readBacklog } from '../sync/backlog';
 import type { NewSession } from './account';
 
@@ -13,7 +14,7 @@ export function useAccountChange() {
 
   async function mayClearPhone(title: string) {
     const { books } = runtime.state.getState();
-    const unsynced = books ? (await readBacklog(books.store)).unsynced : 0;
+    const unsynced = books ? (await readBacklog(books.store)).unsynced + (await countUnsentReceipts(books.store)) : 0;
     const warning = t`${plural(unsynced, {
       one: '# change on this phone hasn’t reached the server and will be lost for good.',
       other: '# changes on this phone haven’t reached the server and will be lost for good.',

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Row } from '../../ui';
@@ -36,6 +37,7 @@ export function HomeScreen() {
                 spokenLabel={t`Add a transaction`}
                 onPress={() => router.navigate('/transaction/new')}
               />
+              <Button grow variant="secondary" icon={Camera} label={t`Receipt`} spokenLabel={t`Scan a receipt`} onPress={() => router.navigate('/scan')} />
             </Row>
             <WaitingSection />
             {years.map((year) => (

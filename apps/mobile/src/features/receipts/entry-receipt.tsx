@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { magnitude } from '@mileage/core/money';
 import { MIME_TYPES } from '@mileage/core/receipts/api';
 import { receiptEntryId } from '@mileage/core/receipts/entry';
 import { remove, update } from '@mileage/core/records/changes';
@@ -6,7 +7,7 @@ import type { Receipt } from '@mileage/core/records/receipt';
 import type { Transaction } from '@mileage/core/records/transaction';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useApi, useDevice, useEdit, useLive, useStore } from '../../runtime';
-import { Button, Column, ListRow, Row } from '../../ui';
+import { Button, Column, ListRow, Row, Text, useFormat } from '../../ui';
 import { fetchReceiptFile } from './files';
 import { attachHref } from './links';
 import { findReceipt } from './queries';
@@ -14,6 +15,7 @@ import { ReceiptPicture } from './receipt-picture';
 
 function AttachedReceipt({ entry, receipt }: { entry: Transaction; receipt: Receipt }) {
   const { t } = useLingui();
+  const format = useFormat();
   const edit = useEdit();
   const { files } = useDevice();
   const sources = { store: useStore(), api: useApi() };
@@ -27,6 +29,9 @@ function AttachedReceipt({ entry, receipt }: { entry: Transaction; receipt: Rece
   const detach = () =>
     edit([update('transactions', entry.id, { receiptId: null }), remove('receipts', receipt.id)], t`Receipt removed`);
 
+  const total = receipt.extracted?.totalCents;
+  const printed = total && total !== magnitude(entry.amountCents) && !entry.original ? format.money(total) : null;
+
   return (
     <Column>
       <ReceiptPicture receipt={receipt} />
@@ -34,6 +39,7 @@ function AttachedReceipt({ entry, receipt }: { entry: Transaction; receipt: Rece
         <Button variant="quiet" label={t`Share`} spokenLabel={t`Share the receipt`} onPress={share} />
         <Button variant="quiet" label={t`Remove`} spokenLabel={t`Remove the receipt`} onPress={detach} />
       </Row>
+      {printed && <Text variant="small" tone="muted">{t`The receipt seems to say ${printed}.`}</Text>}
     </Column>
   );
 }

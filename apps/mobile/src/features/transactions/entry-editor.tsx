@@ -25,8 +25,10 @@ interface EntryEditorProps {
   picture?: ReactNode;
   /** Follows the form. */
   children?: ReactNode;
-  /** Leads on after a save, in place of going back. */
+  /** Leads on after a save or a deletion, in place of going back. */
   onSaved?: () => void;
+  /** Deletes what a draft stands for, and tells whether the owner agreed to that. */
+  onDiscard?: () => Promise<boolean>;
 }
 
 export function EntryEditor({
@@ -38,6 +40,7 @@ export function EntryEditor({
   picture,
   children,
   onSaved,
+  onDiscard,
 }: EntryEditorProps) {
   const { t } = useLingui();
   const store = useStore();
@@ -70,8 +73,8 @@ export function EntryEditor({
     );
 
   async function discard() {
-    await edit([remove('transactions', id)], t`Transaction deleted`);
-    leave();
+    if (opened) await edit([remove('transactions', id)], t`Transaction deleted`);
+    if (opened || (await onDiscard?.())) leave(onSaved);
   }
 
   const footer = (
@@ -90,7 +93,7 @@ export function EntryEditor({
   return (
     <Screen
       title={title}
-      actions={opened && <IconButton icon={Trash} label={t`Delete`} onPress={discard} />}
+      actions={(opened ?? onDiscard) && <IconButton icon={Trash} label={t`Delete`} onPress={discard} />}
       footer={footer}
     >
       <Column gap="xl" style={isBeside && { flexDirection: 'row' }}>

@@ -7,6 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useLive } from '../../runtime';
 import { Column, EmptyState, goBack, ListRow, Loaded, Screen } from '../../ui';
+import { AttachReceiptRow, useEntryReceipt } from '../receipts/entry-receipt';
 import { EntryEditor } from './entry-editor';
 import { PaymentEntry } from './payment-entry';
 import { findEntry } from './queries';
@@ -39,11 +40,13 @@ export function EntryScreen() {
   // The editor stays open, with what was typed, if another phone deletes the entry.
   const [entry, setEntry] = useState<Transaction>();
   if (query.data && query.data !== entry) setEntry(query.data);
+  const receipt = useEntryReceipt(entry);
 
   if (entry?.paymentId) return <PaymentEntry key={entry.id} entry={entry} />;
   if (entry) {
     return (
-      <EntryEditor key={entry.id} title={t`Transaction`} entry={entry}>
+      <EntryEditor key={entry.id} title={t`Transaction`} entry={entry} {...receipt}>
+        <AttachReceiptRow entry={entry} />
         <Origin entry={entry} />
       </EntryEditor>
     );

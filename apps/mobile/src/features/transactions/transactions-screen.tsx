@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button, IconButton, Screen } from '../../ui';
 import { ReviewLink } from '../review/review-link';
@@ -11,6 +12,7 @@ export function TransactionsScreen() {
   const { t } = useLingui();
   const actions = (
     <>
+      <IconButton icon={Camera} label={t`Scan a receipt`} onPress={() => router.push('/scan')} />
       <IconButton
         variant="primary"
         icon={Plus}

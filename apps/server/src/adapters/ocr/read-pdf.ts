@@ -1,7 +1,8 @@
+import { fileURLToPath } from 'node:url';
 import { MAX_PICTURE_PIXELS, scaleToFit } from '@mileage/core/receipts/api';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import sharp from 'sharp';
-import { getDocumentProxy, renderPageAsImage } from 'unpdf';
+import { definePDFJSModule, getDocumentProxy, renderPageAsImage } from 'unpdf';
 import { asJpeg } from '../../features/media/clean-picture';
 
 const MAX_TEXT_PAGES = 10;
@@ -14,6 +15,20 @@ const MIN_TEXT_LENGTH = 50;
 const PAGE_PITCH = 14_400;
 
 type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
+
+async function openPdf(file: Uint8Array): Promise<Pdf> {
+  // unpdf's own copy of pdf.js can't draw text on Node 20, and has no fonts for a bare server.
+  await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
+  const folder = (name: string) => fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')));
+  return getDocumentProxy(new Uint8Array(file), {
+    standardFontDataUrl: folder('standard_fonts/'),
+    cMapUrl: folder('cmaps/'),
+    wasmUrl: folder('wasm/'),
+    useSystemFonts: false,
+    maxImageSize: MAX_PICTURE_PIXELS,
+    verbosity: 0,
+  });
+}
 
 const firstPages = (pdf: Pdf, most: number) =>
   Array.from({ length: Math.min(pdf.numPages, most) }, (_, index) => index + 1);
@@ -64,7 +79,7 @@ async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
 
 /** A PDF's own text, or else what `readPicture` finds on its pages, and a picture of them. */
 export async function readPdf(file: Uint8Array, readPicture: (picture: Uint8Array) => Promise<TextBox[]>) {
-  const pdf = await getDocumentProxy(new Uint8Array(file), { verbosity: 0, maxImageSize: MAX_PICTURE_PIXELS });
+  const pdf = await openPdf(file);
   try {
     const pictures = await picturesOf(pdf);
     let pages = await Promise.all(firstPages(pdf, MAX_TEXT_PAGES).map((number) => textOf(pdf, number)));
