@@ -32,7 +32,9 @@ const SHAPES = [
   shape(String.raw`(?<![\d/])(\d\d?) ?/ ?(\d\d?) ?/ ?${YEAR}`),
   shape(String.raw`(?<!\d|\d-)(\d\d?)-(\d\d?)-${YEAR}(?!-\d)`),
   shape(String.raw`(?<![\d.$])(\d\d?)\.(\d\d?)\.${YEAR}(?!\.\d)`),
-  // A date that ran into the number before it, or whose slash was read as a digit.
+  // A date that ran into a number beside it, lost its apostrophe, or had a slash read as a digit.
+  shape(String.raw`(?<!\d)(\d\d?)/(\d\d?)/(20\d\d)(?=\d{3}|:)`, { MDY: 0.4 }),
+  shape(String.raw`${MONTH}(\d\d)(\d\d)(?=\s*\d\d?:\d\d)`, { MDY: 0.4 }),
   shape(String.raw`(?<=\d)(?<!\b20)(\d\d)/(\d\d)/${YEAR}`, { MDY: 0.4 }),
   shape(String.raw`\b(\d\d?)(?:[17](?=\d\d/)|/(?=\d\d[17]))(\d\d)[/17](20\d\d)\b`, { MDY: 0.4 }),
 ];
@@ -52,7 +54,7 @@ function toDay(parts: string[], order: Order): Day | undefined {
 
 const TIME = /\d[:h]\d\d/;
 const LABEL = anyOf('DATE, PAID, ISSUED?, PLACED, DEPART\\w*, CHECK ?OUT, PAYE');
-const ANOTHER_DAY = anyOf(`EXP, EXPIR\\w+, VALIDE?, UNTIL, THRU, THROUGH, BEFORE, ENDS?, RETURNS?, REFUND,
+const ANOTHER_DAY = anyOf(`EXP, EXPIR\\w+, VALIDE?, UNTIL, (?<!DRIVE )THRU, THROUGH, BEFORE, ENDS?, RETURNS?, REFUND,
   EXCHANGE, POLICY, OFFER, COUPON, CONTEST, DUE, RENEWS?, NEXT, SINCE, PERIOD, ARRIV\\w+, CHECK ?IN, DOB,
   BORN, JUSQU\\w*, AVANT, TERMINE, ECHEANCE, RETOURS?, CONCOURS`);
 
@@ -88,6 +90,7 @@ const mended = (text: string) =>
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .toUpperCase()
+    .replace(/\b(?:MON|TUE|WED|THU|FRI|SAT|SUN|LUN|MER|JEU|VEN|SAM|DIM|DATE)(?=[A-Z]{3})/, '$& ')
     // Some tills print the time between the day and the year.
     .replace(/(?<=[A-Z]{3} *\d\d?) +(\d\d?:\d\d(?::\d\d)?)[A-Z ]{1,8}(20\d\d)\b/, ' $2 $1')
     .replace(/(?<=[\d/])O(?=[\d/-])|\bO(?=\d[/-])/g, '0')

@@ -5,9 +5,9 @@ import type { Row } from './rows';
 const ROLES = {
   aside: anyOf(`SUGGEST\\w*, SUGGERE\\w*, SAVINGS?, SAVED, YOU SAVE, ECONOMI\\w+, POINTS?, PTS, REWARDS?,
     (?:CARD|OPENING|CLOSING|PREVIOUS|REMAINING|ENDING|AVAILABLE|NEW|BEGINNING|ACCOUNT) BAL\\w*,
-    CASH ?BACK, PRICE ?(?:PER )?(?:G|GAL\\w*|L|LITRE), PRIX L, TOTAL (?:GALLONS|LITRES), TAXABLE,
+    PRICE ?(?:PER )?(?:G|GAL\\w*|L|LITRE), PRIX L, TOTAL (?:GALLONS|LITRES), TAXABLE,
     (?:CASH|NON CASH) PRICE, WIN, GAGNE\\w*`),
-  change: anyOf('CHANGE, CHNG, CG, MONNAIE, REMIS, RENDU'),
+  change: anyOf('CHANGE, CASH ?BACK, CHNG, CG, MONNAIE, REMIS, RENDU'),
   discount: anyOf('DISCOUNTS?, COUPONS?, PROMO\\w*, RABAIS, REMISE, ESCOMPTE'),
   subtotal: anyOf(`SUB ?TOTAL, SUB ?TO?TL?, SOUS ?TOTAL, S TOTAL, NET (?:TOTAL|SALES?), TOTAL PARTIEL,
     (?:ITEMS?|FUEL|FOOD|MERCHANDISE|MDSE|BEVERAGE|LIQUOR|BAR) TOTAL, (?:BEFORE|EXCLUDING|EXCL|PRE|AVANT) TAX\\w*`),
@@ -38,6 +38,7 @@ export interface Figure {
 }
 
 const FEE = anyOf('FEES?, SURCHARGE, SERVICE CHARGE, FRAIS, ADJ\\w*');
+const TIP_RATE = /(?<![\d.,])(?:1[05-9]|2\d|30)(?:\.0+)? ?%|% ?\d\d ?=/;
 const TIP_GUIDE = anyOf(`SUGGESTED, SUGGESTIONS?, SUGGERES?, (?:TIP|GRATUITY) (?:GUIDE|CALC\\w*|OPTIONS),
   (?:ADD A|QUICK|ADDITIONAL) (?:TIP|GUIDE), FOR YOUR CONVENIENCE`);
 
@@ -73,10 +74,11 @@ const isBare = ({ words }: Row) => !/[A-Z]{2}/.test(words.replace(/CAD|USD/, '')
 
 /** "18%  2.33  16.51" offers a tip. Nobody has paid it. */
 function offersTip(row: Row, above: Row[]): boolean {
-  if (!/(?<![\d.,])(?:1[05-9]|2\d|30)(?:\.0+)? ?%|% ?\d\d ?=/.test(row.text)) return false;
   const role = roleOf(row);
-  if (role === 'gst' || role === 'tax') return false;
-  return isBare(row) || amountsIn(row).length > 1 || above.some(({ words }) => TIP_GUIDE.test(words));
+  const isTable = amountsIn(row).length > 1;
+  if (!TIP_RATE.test(row.text) || role === 'gst' || role === 'tax') return role === 'tip' && isTable;
+  const sumsTip = ROLES.tip.test(row.words) && ROLES.total.test(row.words);
+  return isBare(row) || isTable || sumsTip || above.some(({ words }) => TIP_GUIDE.test(words));
 }
 
 /** Every row's last amount, from the top down. */

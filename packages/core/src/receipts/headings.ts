@@ -2,11 +2,13 @@ import { median } from 'es-toolkit';
 import { chainOf } from '../categorize/knowledge';
 import { wordsOf } from '../words';
 import { isAddress, letterhead, nameIn, trimmed } from './letterhead';
-import { type Candidate, CHAIN_WEIGHT, describes, isOnlyTrade, keyOf } from './name-candidate';
+import { type Candidate, CHAIN_WEIGHT, describes, isOnlyTrade, isThirdParty, keyOf } from './name-candidate';
 import type { Row } from './rows';
 
 const MAX_NAME_LINES = 3;
 const MAX_JOINED_LENGTH = 36;
+/** A longer line is a slogan. */
+const MAX_TRADE_LENGTH = 20;
 const LEAVES_OPEN = /(?:&|\b(?:and|of|the|et|de|du|des|la|le|les|el|los|chez))$/i;
 const PICKS_UP = /^(?:&|and\b|et\b)/i;
 
@@ -16,7 +18,7 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
   if (!isClose || repeats || name.length + part.length > MAX_JOINED_LENGTH) return false;
 
   const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
-    const tellsTrade = describes(part) && wordsOf(part).length <= (describes(name) ? 1 : 3);
+    const tellsTrade = describes(part) && part.length <= MAX_TRADE_LENGTH && wordsOf(part).length <= (describes(name) ? 1 : 3);
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
   return isSameLogo || isOnlyTrade(name) || tellsTrade || isLinked;
 }
@@ -67,7 +69,8 @@ export function* headings(rows: Row[]): Generator<Candidate> {
     const [first = [], ...rest] = lines.map((line) => wordsOf(nameIn(line) ?? trimmed(line.text)));
     const chain = first.length > 0 && (chainOf(first) ?? chainOf(first.concat(...rest)));
     // A bare number is an order's, unless it stands where a name would.
-    if (chain && (/[A-Z]/.test(row.words) || (index === addressAt - 1 && namesAbove === 0))) {
+    const isNumber = !/[A-Z]/.test(row.words) && (index !== addressAt - 1 || namesAbove > 0);
+    if (chain && !isNumber && !(isThirdParty(chain) && namesAbove > 0)) {
       const name = chainOf(wordsOf(found.name)) ? found.name : chain.name;
       const weight = CHAIN_WEIGHT / (addressAt >= 0 && index > addressAt ? 2 : 1) - namesAbove;
       yield { name, rows: [row], weight };

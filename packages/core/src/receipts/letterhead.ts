@@ -1,5 +1,6 @@
 import { anyOf, fold } from '../words';
 import { hasAmount } from './figures';
+import { describes } from './name-candidate';
 import { POSTAL_CODE, STATE_AND_ZIP } from './origin';
 import type { Row } from './rows';
 
@@ -17,8 +18,11 @@ const ADDRESS = [
 const TOWN = /\p{L}, ?(?:[A-Z]{2}|[A-Z]\.[A-Z]|Ca|Qc|Qu[ée]bec|Ontario|California|Texas|Florida)\.?(?:\s+[\d-]+)?$/u;
 const PHONE = /\(?\d{3}[)\]]?[ .-]{0,2}\d{3}[ .-]\d{4}/;
 
+/** The 5th Street Grill ends in its trade, which no address does. */
 export const isAddress = ({ text, words }: Pick<Row, 'text' | 'words'>) =>
-  ADDRESS.some((pattern) => pattern.test(words)) || TOWN.test(text) || PHONE.test(text);
+  (ADDRESS.some((pattern) => pattern.test(words)) && !describes(words.split(' ').at(-1) ?? '')) ||
+  TOWN.test(text) ||
+  PHONE.test(text);
 
 /** Words of the till and not of the business. */
 const TILL_WORDS = anyOf(`RECEIPT, INVOICE, COPY, REPRINT, DUPLICATE, TRANSACTION, CUSTOMER, CASHIER,
@@ -28,7 +32,7 @@ const TILL_WORDS = anyOf(`RECEIPT, INVOICE, COPY, REPRINT, DUPLICATE, TRANSACTIO
   ITEMS?, DESCRIPTION, TOTAL, SUBTOTAL, VISA, MASTERCARD, DEBIT, CREDIT, MEMBER, ^PAGE, BILL(?:ED)? TO,
   PAID, PAYMENT, NUMBER, GST, HST, UNITED STATES$, ^CANADA$, RECU, FACTURE, COPIE, RELEVE, CLIENT, MERCI,
   BIENVENUE, ADDITION, COMMANDE, CAISS\\w+, TPS, TVQ, X{4}\\w*`);
-const NOT_A_NAME = /www\.|https?:|\.(?:com|ca|net|org)\b|\S@|@\S|\d[:/]\d\d|\p{L} ?:|\b20\d\d\b/iu;
+const NOT_A_NAME = /www\.|https?:|\.(?:com|ca|net|org)\b|\S@|@\S|\d[:/.]\d\d\b|\p{L} ?:|\b20\d\d\b/iu;
 
 /** What follows a greeting is the name. */
 export const GREETING = new RegExp(
@@ -69,6 +73,7 @@ export function letterhead(rows: Row[]): Row[] {
 
 /** The part of a row that could name the business: all of it, or one of its columns. */
 export function nameIn(row: Row): string | undefined {
+  if (hasAmount(row)) return undefined;
   const [left, right] = [row.boxes[0], row.boxes.at(-1)];
   const hasColumns =
     left && right && right.x - left.x - (left.width + right.width) / 2 > 2 * row.height;

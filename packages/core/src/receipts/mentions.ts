@@ -1,20 +1,13 @@
 import { chainOf, type Known, tradeIn } from '../categorize/knowledge';
-import type { CategoryKey } from '../tax/categories';
 import { anyOf, wordsOf } from '../words';
 import { hasAmount } from './figures';
 import { couldBeName, GREETING, isAddress, letterhead, nameIn, trimmed } from './letterhead';
-import { type Candidate, CHAIN_WEIGHT, describes, keyOf } from './name-candidate';
+import { type Candidate, CHAIN_WEIGHT, describes, isThirdParty, keyOf } from './name-candidate';
 import type { Row } from './rows';
 
 const WEB_NAME = /([a-z\d-]{2,40})\s?\.\s?(?:co[mn]|ca|net|org)\b/gi;
 const MAIL_HOSTS = anyOf('GMAIL, YAHOO, HOTMAIL, OUTLOOK, AOL, ICLOUD');
 const FOOT_ROWS = 6;
-
-/** Any shop may send its customers to a social network, a card processor or a courier. */
-const THIRD_PARTIES: CategoryKey[] = ['advertising', 'processing-fees', 'software', 'phone-internet'];
-const COURIERS = anyOf('Uber Eats, DoorDash, Grubhub, SkipTheDishes, Postmates');
-const isThirdParty = ({ name, categoryKey }: Known) =>
-  THIRD_PARTIES.includes(categoryKey) || COURIERS.test(name);
 
 /** The chain that a web name begins with, as `HOMEDEPOTSURVEY` does. */
 function chainIn(webName: string): Known | null {

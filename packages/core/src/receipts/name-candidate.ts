@@ -1,4 +1,5 @@
-import { tradeIn } from '../categorize/knowledge';
+import { type Known, tradeIn } from '../categorize/knowledge';
+import type { CategoryKey } from '../tax/categories';
 import { anyOf, wordsOf } from '../words';
 import type { Row } from './rows';
 
@@ -23,3 +24,10 @@ export const describes = (name: string) =>
 
 /** "Auto Parts" alone is what is left of a name. */
 export const isOnlyTrade = (name: string) => keyOf(tradeIn(wordsOf(name))?.name ?? '') === keyOf(name);
+
+const THIRD_PARTIES: CategoryKey[] = ['advertising', 'processing-fees', 'software', 'phone-internet'];
+const COURIERS = anyOf('Uber Eats, DoorDash, Grubhub, SkipTheDishes, Postmates');
+
+/** Any shop may send its customers to a social network, a card processor or a courier. */
+export const isThirdParty = ({ name, categoryKey }: Known) =>
+  THIRD_PARTIES.includes(categoryKey) || COURIERS.test(name);

@@ -14,9 +14,10 @@ export const POSTAL_CODE = /\b[A-Z]\d[A-Z] ?[\dO][A-Z]\d\b/;
 export const STATE_AND_ZIP =
   /\b(?:A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]) ?\d{5}\b/;
 
+// On an American bill, "Gst 2" counts guests.
 const SIGNS: Record<Country, RegExp[]> = {
-  US: [STATE_AND_ZIP, anyOf('USD'), anyOf('SALES TAX')],
-  CA: [POSTAL_CODE, anyOf('CAD'), anyOf('GST, HST, TPS, TVQ, TVH'), anyOf('INTERAC')],
+  US: [STATE_AND_ZIP, anyOf('USD')],
+  CA: [POSTAL_CODE, anyOf('CAD'), anyOf('GST(?! \\d\\d?$), HST, TPS, TVQ, TVH'), anyOf('INTERAC')],
 };
 const FRENCH = anyOf('TPS, TVQ, SOUS TOTAL, FACTURE, MONTANT');
 

@@ -104,7 +104,12 @@ function finalSum(figures: Figure[], total: Found<number>): Found<number> {
 
 /** The amount that labels, repetition and the receipt's own arithmetic speak for most. */
 export function findTotal(printed: Figure[], rows: Row[]): Found<number> | null {
-  const figures = printed.filter(({ role, cents }) => role !== 'aside' && cents > 0);
+  // What was handed over, or charged with cash back, is another figure plus the change.
+  const changes = withRole(printed, 'change').filter(({ cents }) => cents > 0).slice(0, 2);
+  const tendered = new Set(withRole(printed, 'total').flatMap((total) => changes.map(({ cents }) => total.cents + cents)));
+  const figures = printed
+    .filter(({ role, cents }) => role !== 'aside' && cents > 0)
+    .map((figure): Figure => (tendered.has(figure.cents) ? { ...figure, role: 'cash' } : figure));
   const [best] = weigh(figures, rows).ranked((a, b) => b - a);
   if (!best) return null;
   return finalSum(figures, { value: best.value, isSure: best.weight >= SURE_WEIGHT });

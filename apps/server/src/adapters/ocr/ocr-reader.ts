@@ -12,6 +12,12 @@ const IDLE_MS = 600_000;
 // It stands beside this file in the source, and beside the server's bundle in the build.
 const PROCESS_FILE = new URL(`ocr-process${extname(import.meta.url)}`, import.meta.url);
 
+/**
+ * The whole environment of a reader, which needs none of the server's secrets. On Linux,
+ * onnxruntime reports to its maker unless this is set before it loads.
+ */
+export const READER_ENV = { ORT_DISABLE_TELEMETRY: '1' };
+
 interface OcrOptions {
   modelFolder?: string;
   /** How many receipts are read at once. */
@@ -34,8 +40,7 @@ export function createOcrReader({ modelFolder, processes = 1, nodeArguments = []
     maxThreads: processes,
     idleTimeout: IDLE_MS,
     execArgv: nodeArguments,
-    // On Linux, onnxruntime reports to its maker unless this is set before it loads.
-    env: { ORT_DISABLE_TELEMETRY: '1' },
+    env: READER_ENV,
   });
   // Waiting happens here and not in the pool, so that it doesn't count against the deadline.
   const inTurn = pLimit(processes);

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { readFields } from './entry';
+import { extractReading } from './extract';
+
+const blank = extractReading([], { country: 'CA', today: '2026-04-01' });
+const fieldsOf = (reading, country = 'CA') => readFields({ ...blank, ...reading }, { country });
+
+test('a purchase is money out, and a refund money in', () => {
+  expect(fieldsOf({ totalCents: 1130, gstCents: 130 })).toMatchObject({ amountCents: -1130, gstCents: 130 });
+  expect(fieldsOf({ totalCents: 1130, isRefund: true }).amountCents).toBe(1130);
+});
+
+test('a foreign receipt keeps its own amount, and none of its taxes', () => {
+  expect(fieldsOf({ totalCents: 1130, gstCents: 130 }, 'US')).toEqual({
+    amountCents: -1130,
+    original: { amountCents: 1130, currency: 'CAD' },
+  });
+});
+
+test('what wasn’t read is left alone', () => expect(fieldsOf({})).toEqual({}));
