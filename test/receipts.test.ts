@@ -1,6 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { MAX_FILE_BYTES, receiptFilePath, receiptPicturePath, UPLOAD_TYPE } from '@mileage/core/receipts/api';
+import {
+  MAX_FILE_BYTES,
+  receiptFilePath,
+  receiptPicturePath,
+  UPLOAD_TYPE,
+} from '@mileage/core/receipts/api';
 import { receiptEntryId } from '@mileage/core/receipts/entry';
 import { extractReading } from '@mileage/core/receipts/extract';
 import { create, remove } from '@mileage/core/records/changes';
@@ -34,7 +39,8 @@ beforeEach(async () => {
 });
 
 const PLACE = 'Taken at 30.26 N, 97.74 W';
-const plain = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } });
+const plain = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
 const PHOTO = await plain(60, 80)
   .withExif({ IFD0: { ImageDescription: PLACE }, IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
   .withMetadata({ orientation: 6 })
@@ -45,7 +51,8 @@ async function newOwner(business = {}) {
   const owner = await server.signUp();
   const phone = await testPhone(server, owner);
   const { businessId } = await addBusiness(phone.store, business);
-  const put = (id, body) => phone.api.transfer(receiptFilePath(id), { method: 'PUT', contentType: UPLOAD_TYPE, body });
+  const put = (id, body) =>
+    phone.api.transfer(receiptFilePath(id), { method: 'PUT', contentType: UPLOAD_TYPE, body });
 
   async function upload(body, format = 'jpg') {
     const id = phone.store.newId();
@@ -54,7 +61,14 @@ async function newOwner(business = {}) {
     await put(id, body);
     return id;
   }
-  return { ...phone, owner, businessId, put, upload, scan: { businessId, scannedOn: '2026-04-01' } };
+  return {
+    ...phone,
+    owner,
+    businessId,
+    put,
+    upload,
+    scan: { businessId, scannedOn: '2026-04-01' },
+  };
 }
 
 async function filesOnDisk({ owner }) {
@@ -102,7 +116,11 @@ describe('the server', () => {
 
     await expect(phone.upload(huge)).rejects.toThrow('picture-too-large');
     await expect(phone.upload(PHOTO, 'pdf')).rejects.toThrow('unsupported-file');
-    for (const body of [Buffer.from('<svg width="9" height="9"/>'), Buffer.alloc(0), PHOTO.subarray(0, 99)]) {
+    for (const body of [
+      Buffer.from('<svg width="9" height="9"/>'),
+      Buffer.alloc(0),
+      PHOTO.subarray(0, 99),
+    ]) {
       await expect(phone.upload(body)).rejects.toThrow('unsupported-file');
     }
     const tooLarge = await server.app.inject({
@@ -134,7 +152,9 @@ describe('the server', () => {
     expect(await filesOnDisk(first)).toHaveLength(0);
     expect(await filesOnDisk(second)).toHaveLength(1);
 
-    await server.db.transaction((tx) => server.services.erasure.eraseUser(tx, second.owner.user.id));
+    await server.db.transaction((tx) =>
+      server.services.erasure.eraseUser(tx, second.owner.user.id),
+    );
     await server.runJobs();
     expect(await filesOnDisk(second)).toHaveLength(0);
   });
@@ -142,8 +162,10 @@ describe('the server', () => {
 
 describe('the phone', () => {
   const until = (check) => vi.waitFor(check, { timeout: 20_000 });
-  const allSent = ({ store }) => until(async () => expect(await countUnsentReceipts(store)).toBe(0));
-  const allRead = ({ store, businessId }) => until(async () => expect(await listWaiting(store, businessId)).toEqual([]));
+  const allSent = ({ store }) =>
+    until(async () => expect(await countUnsentReceipts(store)).toBe(0));
+  const allRead = ({ store, businessId }) =>
+    until(async () => expect(await listWaiting(store, businessId)).toEqual([]));
 
   function uploaderOf(phone) {
     const uploader = createUploader(phone);
@@ -167,9 +189,17 @@ describe('the phone', () => {
     await server.runJobs();
     await allRead(phone);
 
-    expect(restarted.link.fetch.mock.calls.filter(([, { method }]) => method === 'PUT')).toHaveLength(1);
+    expect(
+      restarted.link.fetch.mock.calls.filter(([, { method }]) => method === 'PUT'),
+    ).toHaveLength(1);
     expect(await phone.store.list('transactions')).toMatchObject([
-      { receiptId, status: 'pending', merchant: 'Juniper Diner', amountCents: -3477, date: '2026-03-14' },
+      {
+        receiptId,
+        status: 'pending',
+        merchant: 'Juniper Diner',
+        amountCents: -3477,
+        date: '2026-03-14',
+      },
     ]);
   });
 
@@ -191,12 +221,19 @@ describe('the phone', () => {
     const phone = await newOwner();
     const uploader = uploaderOf(phone);
     const typed = { merchant: 'Lunch with Sam', amountCents: -3000, date: '2026-01-01' };
-    const ids = [await uploader.add(PHOTO, phone.scan), await uploader.add(PHOTO, phone.scan)].map(receiptEntryId);
-    await phone.store.write([...ids.map((id) => expense(phone.businessId, { id, ...typed })), remove('transactions', ids[1])]);
+    const ids = [await uploader.add(PHOTO, phone.scan), await uploader.add(PHOTO, phone.scan)].map(
+      receiptEntryId,
+    );
+    await phone.store.write([
+      ...ids.map((id) => expense(phone.businessId, { id, ...typed })),
+      remove('transactions', ids[1]),
+    ]);
     await allSent(phone);
     await server.runJobs();
     await allRead(phone);
-    expect(await phone.store.list('transactions')).toMatchObject([{ ...typed, status: 'confirmed', categoryKey: null }]);
+    expect(await phone.store.list('transactions')).toMatchObject([
+      { ...typed, status: 'confirmed', categoryKey: null },
+    ]);
   });
 
   test('attaches a receipt to an entry without changing it or adding another', async () => {
@@ -207,9 +244,13 @@ describe('the phone', () => {
     const receiptId = await uploader.add(PHOTO, { businessId: phone.businessId, entryId });
     await allSent(phone);
     await server.runJobs();
-    await until(async () => expect((await phone.store.find('receipts', receiptId)).ocrStatus).toBe('done'));
+    await until(async () =>
+      expect((await phone.store.find('receipts', receiptId)).ocrStatus).toBe('done'),
+    );
     await uploader.stop();
-    expect(await phone.store.list('transactions')).toMatchObject([{ receiptId, amountCents: -1250, merchant: null }]);
+    expect(await phone.store.list('transactions')).toMatchObject([
+      { receiptId, amountCents: -1250, merchant: null },
+    ]);
   });
 
   test('puts a receipt that can’t be read or sent in the review queue, blank', async () => {

@@ -6,8 +6,15 @@ import type { Books } from '@mileage/mobile/src/runtime/books';
 import type { PrintedReceipt } from '../receipts/samples';
 import { receiptPhoto } from './receipt-photo';
 
-function receiptFor({ merchant, date, amountCents, gstCents, qstCents }: Transaction): PrintedReceipt {
-  const line = (label: string, amount: Cents) => (amount ? [`${label} | ${plainAmount(amount)}`] : []);
+function receiptFor({
+  merchant,
+  date,
+  amountCents,
+  gstCents,
+  qstCents,
+}: Transaction): PrintedReceipt {
+  const line = (label: string, amount: Cents) =>
+    amount ? [`${label} | ${plainAmount(amount)}`] : [];
   return [
     merchant?.toUpperCase() ?? '',
     '1200 Main Street',
@@ -23,6 +30,12 @@ function receiptFor({ merchant, date, amountCents, gstCents, qstCents }: Transac
 
 /** Draws a receipt for the business's latest meal. It is uploaded and read like any other. */
 export async function attachDemoReceipt({ store, uploader }: Books, businessId: Id) {
-  const [entry] = await listEntries(store, businessId, { category: 'meals', status: 'confirmed' }, 1);
-  if (entry) await uploader.add(await receiptPhoto(receiptFor(entry)), { businessId, entryId: entry.id });
+  const [entry] = await listEntries(
+    store,
+    businessId,
+    { category: 'meals', status: 'confirmed' },
+    1,
+  );
+  if (entry)
+    await uploader.add(await receiptPhoto(receiptFor(entry)), { businessId, entryId: entry.id });
 }

@@ -17,7 +17,7 @@ export async function startDevServer() {
     databaseUrl: DATABASE_URL,
     publicUrl: SERVER_URL,
     appUrl: APP_URL,
-    mediaFolder: '.data/dev-media',
+    mediaFolder: process.env.MEDIA_FOLDER || '.data/dev-media',
     onMail: printMail,
   });
   await server.worker.start();

@@ -8,7 +8,11 @@ import { expect, test } from './support/test';
 /** The first reading also starts the reader. */
 const READING = { timeout: 60_000 };
 
-const photo = (lines) => ({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: receiptPhoto(lines) });
+const photo = (lines) => ({
+  name: 'receipt.jpg',
+  mimeType: 'image/jpeg',
+  buffer: receiptPhoto(lines),
+});
 const DINER = photo(dinerReceipt('2026-03-14'));
 const FUEL = photo(fuelReceipt('2026-03-15'));
 
@@ -18,11 +22,17 @@ async function pick(phone: Phone, button: string, files) {
   await (await chooser).setFiles(files);
 }
 
-test('acceptance 04: a scanned receipt is a filled-in pending transaction in the review queue', async ({ phone }) => {
+test('acceptance 04: a scanned receipt is a filled-in pending transaction in the review queue', async ({
+  phone,
+}) => {
   const { page } = phone;
   const { businessId } = await phone.start();
   await phone.tap('Scan a receipt');
-  await pick(phone, 'Take a photo', photo([...dinerReceipt('2026-03-14'), '', '', '', 'GRAND TOTAL | $99.99']));
+  await pick(
+    phone,
+    'Take a photo',
+    photo([...dinerReceipt('2026-03-14'), '', '', '', 'GRAND TOTAL | $99.99']),
+  );
 
   // The crop leaves out the total of a receipt that lies underneath.
   const shown = await phone.role('img', 'The photo to crop').boundingBox();
@@ -48,12 +58,26 @@ test('acceptance 04: a scanned receipt is a filled-in pending transaction in the
   await expect(phone.text('Juniper Diner')).toBeVisible();
 
   // Its bank line comes two days later, and the two become one expense.
-  const line = { businessId, date: '2026-03-16', amountCents: -3477, descriptor: 'TST* JUNIPER DINER AUSTIN TX' };
-  await phone.write([create('transactions', { ...line, merchant: 'Juniper Diner', status: 'pending', source: 'import' })]);
+  const line = {
+    businessId,
+    date: '2026-03-16',
+    amountCents: -3477,
+    descriptor: 'TST* JUNIPER DINER AUSTIN TX',
+  };
+  await phone.write([
+    create('transactions', {
+      ...line,
+      merchant: 'Juniper Diner',
+      status: 'pending',
+      source: 'import',
+    }),
+  ]);
   await phone.tap(/^Join/);
   await expect
     .poll(() => phone.list('transactions'))
-    .toMatchObject([{ ...line, date: '2026-03-14', receiptId: expect.any(String), otherTaxCents: 227 }]);
+    .toMatchObject([
+      { ...line, date: '2026-03-14', receiptId: expect.any(String), otherTaxCents: 227 },
+    ]);
 });
 
 test('photos scanned offline survive a kill and upload once', async ({ phone }) => {
@@ -71,13 +95,16 @@ test('photos scanned offline survive a kill and upload once', async ({ phone }) 
   await phone.page.goto('/scan');
   await expect(phone.text('Not sent yet')).toHaveCount(2);
   await phone.setOnline(true);
-  const amounts = async () => (await phone.list('transactions')).map((entry) => entry.amountCents).sort();
+  const amounts = async () =>
+    (await phone.list('transactions')).map((entry) => entry.amountCents).sort();
   await expect.poll(amounts, READING).toEqual([-3477, -4840]);
   expect(uploads).toHaveLength(2);
   await expect(phone.text('Waiting to be read')).toBeHidden();
 });
 
-test('after 20 seconds the form opens blank, and a late reading replaces nothing', async ({ phone }) => {
+test('after 20 seconds the form opens blank, and a late reading replaces nothing', async ({
+  phone,
+}) => {
   const { page } = phone;
   await page.clock.install();
   await phone.start();
@@ -114,7 +141,10 @@ test('a PDF is attached to an entry, and another kind of file is refused', async
   const pdf = { name: 'receipt.pdf', mimeType: 'application/pdf' };
   await pick(phone, 'Choose a PDF', { ...pdf, buffer: Buffer.from('Not a PDF') });
   await expect(phone.text(/^That file is damaged/)).toBeVisible();
-  await pick(phone, 'Choose a PDF', { ...pdf, buffer: await receiptPdf(fuelReceipt('2026-03-15')) });
+  await pick(phone, 'Choose a PDF', {
+    ...pdf,
+    buffer: await receiptPdf(fuelReceipt('2026-03-15')),
+  });
 
   await expect(phone.role('img', 'The receipt')).toBeAttached(READING);
   await expect(phone.text('The receipt seems to say $48.40.')).toBeVisible();

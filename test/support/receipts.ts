@@ -13,7 +13,10 @@ export function receiptPdf(...pages: (string[] | Buffer)[]) {
     page.forEach((line, index) => {
       const [label, amount = ''] = line.split(' | ');
       const y = 72 + 24 * index;
-      pdf.fontSize(index === 0 ? 18 : 11).text(label, 72, y).text(amount, 72, y, { align: 'right' });
+      pdf
+        .fontSize(index === 0 ? 18 : 11)
+        .text(label, 72, y)
+        .text(amount, 72, y, { align: 'right' });
     });
   }
   pdf.end();

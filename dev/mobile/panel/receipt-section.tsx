@@ -4,7 +4,12 @@ import { scansHref } from '@mileage/mobile/src/features/receipts/links';
 import { useRuntime } from '@mileage/mobile/src/runtime';
 import { Button, Row, Section, showToast, Text } from '@mileage/mobile/src/ui';
 import { router } from 'expo-router';
-import { bistroReceipt, dinerReceipt, fuelReceipt, type PrintedReceipt } from '../../receipts/samples';
+import {
+  bistroReceipt,
+  dinerReceipt,
+  fuelReceipt,
+  type PrintedReceipt,
+} from '../../receipts/samples';
 import { receiptPhoto } from '../receipt-photo';
 
 export function ReceiptSection() {
@@ -17,7 +22,9 @@ export function ReceiptSection() {
     const { clock } = runtime.device;
     const scannedOn = dayAt(clock.now(), clock.timeZone());
     const photo = await receiptPhoto(sample(scannedOn));
-    router.push(scansHref([await books.uploader.add(photo, { businessId: business.id, scannedOn })]));
+    router.push(
+      scansHref([await books.uploader.add(photo, { businessId: business.id, scannedOn })]),
+    );
   }
 
   return (

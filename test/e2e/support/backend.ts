@@ -20,6 +20,7 @@ export async function startBackend() {
       ...process.env,
       PORT: String(port),
       DATABASE_URL: database.url,
+      MEDIA_FOLDER: 'test-results/media',
       APP_URL: process.env.E2E_APP_URL,
     },
   });

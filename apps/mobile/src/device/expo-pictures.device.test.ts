@@ -23,12 +23,19 @@ beforeEach(() => {
     saveAsync: jest.fn(async () => ({ uri: 'file:///cache/edited.jpg', base64: '/9j/' })),
     release: jest.fn(),
   };
-  editing = { crop: jest.fn(() => editing), resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
+  editing = {
+    crop: jest.fn(() => editing),
+    resize: jest.fn(),
+    renderAsync: async () => image,
+    release: jest.fn(),
+  };
   ImageManipulator.manipulate.mockReturnValue(editing);
 });
 
 test('opens the camera only with permission', async () => {
-  Picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true });
+  Picker.requestCameraPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValue({ granted: true });
   Picker.launchCameraAsync.mockResolvedValue(PICKED);
   expect(await expoPictures.takePhoto()).toBe('denied');
   expect(Picker.launchCameraAsync).not.toHaveBeenCalled();
@@ -36,7 +43,9 @@ test('opens the camera only with permission', async () => {
 });
 
 test('picks photos without asking for the whole library', async () => {
-  Picker.launchImageLibraryAsync.mockResolvedValueOnce(PICKED).mockResolvedValue({ canceled: true, assets: null });
+  Picker.launchImageLibraryAsync
+    .mockResolvedValueOnce(PICKED)
+    .mockResolvedValue({ canceled: true, assets: null });
   expect(await expoPictures.pickPhotos(30)).toEqual([PHOTO]);
   expect(await expoPictures.pickPhotos(1)).toEqual([]);
   expect(Picker.launchImageLibraryAsync.mock.calls.flat()).toMatchObject([
@@ -65,12 +74,21 @@ test('scales a large photo down to a JPEG, and leaves no copy', async () => {
 
 test('crops within the photo, however far a corner is dragged', async () => {
   await expoPictures.toJpeg(PHOTO, moveCorner(WHOLE_PHOTO, { across: 'left', down: 'top' }, 5, -5));
-  expect(editing.crop).toHaveBeenCalledWith({ originX: 2700, originY: 0, width: 300, height: 4000 });
+  expect(editing.crop).toHaveBeenCalledWith({
+    originX: 2700,
+    originY: 0,
+    width: 300,
+    height: 4000,
+  });
   expect(editing.resize).not.toHaveBeenCalled();
 });
 
 test('frees its memory and keeps the photo when saving fails', async () => {
   image.saveAsync.mockRejectedValue(new Error('The disk is full'));
   await expect(expoPictures.toJpeg(PHOTO, WHOLE_PHOTO)).rejects.toThrow('full');
-  expect([image.release.mock.calls.length, editing.release.mock.calls.length, deleted]).toEqual([1, 1, []]);
+  expect([image.release.mock.calls.length, editing.release.mock.calls.length, deleted]).toEqual([
+    1,
+    1,
+    [],
+  ]);
 });

@@ -116,7 +116,15 @@ export function displayName(printed: string): string {
   const chain = chainOf(wordsOf(name));
   if (!chain) return recased(name);
   const words = name.split(' ');
-  const last = words.findIndex((_, at) => merchantKey(words.slice(0, at + 1).join(' ')) === merchantKey(chain.name));
-  const rest = last < 0 ? '' : words.slice(last + 1).join(' ').replace(/(?:\S*[\d/]|- ).*/, '');
+  const last = words.findIndex(
+    (_, at) => merchantKey(words.slice(0, at + 1).join(' ')) === merchantKey(chain.name),
+  );
+  const rest =
+    last < 0
+      ? ''
+      : words
+          .slice(last + 1)
+          .join(' ')
+          .replace(/(?:\S*[\d/]|- ).*/, '');
   return `${chain.name} ${recased(rest.toUpperCase())}`.trim();
 }

@@ -16,29 +16,37 @@ const clues = (list: string) => listed(list).map(anyOf);
 const CONTENT: { key: CategoryKey; signs: RegExp[]; hints: RegExp[] }[] = [
   {
     key: 'vehicle-fuel',
-    signs: clues(`\\w*PUMP (?:NO )?\\d\\d?(?! \\d\\d\\b), POMPE (?:NO )?\\d\\d?(?! \\d\\d\\b), UNLEAD(?:ED)?|UNLD?, GALLONS,
+    signs:
+      clues(`\\w*PUMP (?:NO )?\\d\\d?(?! \\d\\d\\b), POMPE (?:NO )?\\d\\d?(?! \\d\\d\\b), UNLEAD(?:ED)?|UNLD?, GALLONS,
       PRICE ?(?:PER )?(?:G|GAL|L|LITRE)|PRIX L|PPG, FUEL (?:TOTAL|SALES?), \\d+ \\d{3} ?(?:G|GAL|L),
       SANS PLOMB, E ?85`),
-    hints: clues('PUMP|POMPE, FUEL|CARBURANT, DIESEL, GASOLINE|ESSENCE, LITRES?, ORDINAIRE, OCTANE'),
+    hints: clues(
+      'PUMP|POMPE, FUEL|CARBURANT, DIESEL, GASOLINE|ESSENCE, LITRES?, ORDINAIRE, OCTANE',
+    ),
   },
   {
     key: 'parking-tolls',
-    signs: clues(`PARKING (?:FEE|RECEIPT|TICKET|TIME|SESSION|RATE), (?:ON|SUR LE) (?:DASH\\w*|TABLEAU),
+    signs:
+      clues(`PARKING (?:FEE|RECEIPT|TICKET|TIME|SESSION|RATE), (?:ON|SUR LE) (?:DASH\\w*|TABLEAU),
       (?:EXIT|ENTRY) (?:TIME|DATE)|TIME PARKED, TOLL (?:PAID|PLAZA|AMOUNT)`),
-    hints: clues(`PARKING|STATIONNEMENT, EXIT(?:ED)?|SORTIE, SPACE|STALL, LICENSE PLATE|PLAQUE, METER,
+    hints:
+      clues(`PARKING|STATIONNEMENT, EXIT(?:ED)?|SORTIE, SPACE|STALL, LICENSE PLATE|PLAQUE, METER,
       DURATION|DUREE, AXLES?`),
   },
   {
     key: 'travel',
-    signs: clues(`ROOM (?:CHARGE|RATE|TAX), FOLIO, (?:OCCUPANCY|LODGING|ACCOMMODATION) TAX, HEBERGEMENT,
+    signs:
+      clues(`ROOM (?:CHARGE|RATE|TAX), FOLIO, (?:OCCUPANCY|LODGING|ACCOMMODATION) TAX, HEBERGEMENT,
       \\d+ (?:NIGHTS?|NUITS?|NUITEES?), FARES?, (?:CAB|TAXI|DRIVER) (?:ID|NO|\\d+)|MEDALLION,
       BOARDING|EMBARQUEMENT, ONE WAY|ROUND TRIP|ALLER (?:SIMPLE|RETOUR), BAGGAGE, FOR TRAVEL`),
-    hints: clues(`ARRIVAL|ARRIVEE, DEPARTURE|DEPART, PASSENGER|PASSAGER, TRIP, FLIGHT, DISTANCE, ZONES?,
+    hints:
+      clues(`ARRIVAL|ARRIVEE, DEPARTURE|DEPART, PASSENGER|PASSAGER, TRIP, FLIGHT, DISTANCE, ZONES?,
       CHAMBRE, TAXI|CAB, TRANSIT, DROP ?OFF`),
   },
   {
     key: 'meals',
-    signs: clues(`SERVER|SERVEU(?:R|SE)|WAITER|WAITRESS|BARTENDER|SVR, (?:TABLE|TBL) (?:NO )?[A-Z]?\\d+,
+    signs:
+      clues(`SERVER|SERVEU(?:R|SE)|WAITER|WAITRESS|BARTENDER|SVR, (?:TABLE|TBL) (?:NO )?[A-Z]?\\d+,
       (?:GUESTS?|COVERS|COUVERTS|PARTY) (?:COUNT |OF )?\\d+, (?:DINE|EAT) ?IN|FOR HERE|SUR PLACE,
       TAKE ?OUT|CARRY ?OUT|TO ?GO|EMPORTER|DRIVE ?THRU|AU VOLANT, GRATUITY|(?:TIP|POURBOIRE) \\d+|SUGGESTED TIPS?|TIP GUIDE, DINING`),
     hints: clues(`CHECK \\d+|CHK|ADDITION, TABLE, LUNCH|DINNER|BREAKFAST|BRUNCH|DEJEUNER,

@@ -49,12 +49,14 @@ function toDay(parts: string[], order: Order): Day | undefined {
   const [year = '', month = '', day = ''] = [...'YMD'].map((part) => parts[order.indexOf(part)]);
   const monthNumber = MONTH_NAMES.findIndex((name) => name.test(month)) + 1 || month;
   const twoDigits = (part: string | number) => String(part).padStart(2, '0');
-  return Day.safeParse(`${year.padStart(4, '20')}-${twoDigits(monthNumber)}-${twoDigits(day)}`).data;
+  return Day.safeParse(`${year.padStart(4, '20')}-${twoDigits(monthNumber)}-${twoDigits(day)}`)
+    .data;
 }
 
 const TIME = /\d[:h]\d\d/;
 const LABEL = anyOf('DATE, PAID, ISSUED?, PLACED, DEPART\\w*, CHECK ?OUT, PAYE');
-const ANOTHER_DAY = anyOf(`EXP, EXPIR\\w+, VALIDE?, UNTIL, (?<!DRIVE )THRU, THROUGH, BEFORE, ENDS?, RETURNS?, REFUND,
+const ANOTHER_DAY =
+  anyOf(`EXP, EXPIR\\w+, VALIDE?, UNTIL, (?<!DRIVE )THRU, THROUGH, BEFORE, ENDS?, RETURNS?, REFUND,
   EXCHANGE, POLICY, OFFER, COUPON, CONTEST, DUE, RENEWS?, NEXT, SINCE, PERIOD, ARRIV\\w+, CHECK ?IN, DOB,
   BORN, JUSQU\\w*, AVANT, TERMINE, ECHEANCE, RETOURS?, CONCOURS`);
 

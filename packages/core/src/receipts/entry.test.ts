@@ -6,7 +6,10 @@ const blank = extractReading([], { country: 'CA', today: '2026-04-01' });
 const fieldsOf = (reading, country = 'CA') => readFields({ ...blank, ...reading }, { country });
 
 test('a purchase is money out, and a refund money in', () => {
-  expect(fieldsOf({ totalCents: 1130, gstCents: 130 })).toMatchObject({ amountCents: -1130, gstCents: 130 });
+  expect(fieldsOf({ totalCents: 1130, gstCents: 130 })).toMatchObject({
+    amountCents: -1130,
+    gstCents: 130,
+  });
   expect(fieldsOf({ totalCents: 1130, isRefund: true }).amountCents).toBe(1130);
 });
 

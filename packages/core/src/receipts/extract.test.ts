@@ -24,33 +24,92 @@ const read = (receipt, country = 'US', slant = 0) =>
 
 describe('the total', () => {
   test.each([
-    ['is not the cash tendered', 'Subtotal | 9.00; Tax | 0.72; Total | 9.72; Cash | 20.00; Change | 10.28', 972],
-    ['is not a total of what was tendered', 'Total | 9.72; Total Tendered | 20.00; Change | 10.28', 972],
-    ['is not an amount paid that got change', 'Total | 9.72; Amount Paid | 20.00; Change Due | 10.28', 972],
-    ['is tendered less change when it is smudged', 'Total | 9.7?; Cash | 20.00; Change | 10.28', 972],
+    [
+      'is not the cash tendered',
+      'Subtotal | 9.00; Tax | 0.72; Total | 9.72; Cash | 20.00; Change | 10.28',
+      972,
+    ],
+    [
+      'is not a total of what was tendered',
+      'Total | 9.72; Total Tendered | 20.00; Change | 10.28',
+      972,
+    ],
+    [
+      'is not an amount paid that got change',
+      'Total | 9.72; Amount Paid | 20.00; Change Due | 10.28',
+      972,
+    ],
+    [
+      'is tendered less change when it is smudged',
+      'Total | 9.7?; Cash | 20.00; Change | 10.28',
+      972,
+    ],
     ['is subtotal plus tax when it is torn off', 'Bolts | 9.00; Subtotal | 9.00; Tax | 0.72', 972],
-    ['is put right by the other figures', 'Subtotal | 9.00; Tax | 0.72; Total | 9.12; Visa | 9.72', 972],
-    ['includes a tip added below', 'Subtotal | 20.00; Tax | 1.60; Total | 21.60; Visa | 21.60; Tip | 4.00; Total | 25.60', 2560],
-    ['includes a tip that nothing sums', 'Subtotal | 20.00; Tax | 1.60; Total | 21.60; Tip | 4.00', 2560],
-    ['includes a gratuity', 'Subtotal | 100.00; Tax | 8.00; 18% Gratuity | 18.00; Total | 126.00', 12600],
-    ['leaves out suggested tips', 'Total | 20.00; Suggested tip; 18% Tip 3.60 | Total 23.60; 20% Tip 4.00 | Total 24.00', 2000],
-    ['leaves out a tip guide with no heading', 'Subtotal | 18.00; Tax | 2.00; Total | 20.00; 20% Tip | 4.00; Total with 20% tip | 24.00', 2000],
+    [
+      'is put right by the other figures',
+      'Subtotal | 9.00; Tax | 0.72; Total | 9.12; Visa | 9.72',
+      972,
+    ],
+    [
+      'includes a tip added below',
+      'Subtotal | 20.00; Tax | 1.60; Total | 21.60; Visa | 21.60; Tip | 4.00; Total | 25.60',
+      2560,
+    ],
+    [
+      'includes a tip that nothing sums',
+      'Subtotal | 20.00; Tax | 1.60; Total | 21.60; Tip | 4.00',
+      2560,
+    ],
+    [
+      'includes a gratuity',
+      'Subtotal | 100.00; Tax | 8.00; 18% Gratuity | 18.00; Total | 126.00',
+      12600,
+    ],
+    [
+      'leaves out suggested tips',
+      'Total | 20.00; Suggested tip; 18% Tip 3.60 | Total 23.60; 20% Tip 4.00 | Total 24.00',
+      2000,
+    ],
+    [
+      'leaves out a tip guide with no heading',
+      'Subtotal | 18.00; Tax | 2.00; Total | 20.00; 20% Tip | 4.00; Total with 20% tip | 24.00',
+      2000,
+    ],
     ['is the grand total', 'Total | 27.48; Sales Tax | 2.67; Grand Total | 30.15', 3015],
     ['follows a discount', 'Total | 30.00; Discount | 5.00; Tax | 2.00; Amount Due | 27.00', 2700],
-    ['is not the savings or a card’s balance', 'Balance | 12.40; Total Savings | 31.00; Gift Card Balance | 87.60', 1240],
+    [
+      'is not the savings or a card’s balance',
+      'Balance | 12.40; Total Savings | 31.00; Gift Card Balance | 87.60',
+      1240,
+    ],
     ['leaves out cash back', 'Total | 12.40; Cash Back | 40.00; Total Debit | 52.40', 1240],
-    ['is whole when two cards paid it', 'Total | 80.00; Visa | 40.00; Visa | 40.00; Balance Due | 0.00', 8000],
-    ['is a hotel’s payment', 'Room Charge | 140.00; Occupancy Tax | 21.00; Visa | -161.00; Balance | 0.00', 16100],
+    [
+      'is whole when two cards paid it',
+      'Total | 80.00; Visa | 40.00; Visa | 40.00; Balance Due | 0.00',
+      8000,
+    ],
+    [
+      'is a hotel’s payment',
+      'Room Charge | 140.00; Occupancy Tax | 21.00; Visa | -161.00; Balance | 0.00',
+      16100,
+    ],
     ['has thousands', 'Total | $1,204.50', 120450],
     ['has French thousands', 'Montant total | 1 204,50 $', 120450],
     ['may be whole dollars', 'Parking; Total | $12', 1200],
     ['may stand under its label', 'Hat | 25.00; ^TOTAL; ^$20.00', 2000],
     ['survives slips', 'Hat | 25.00; T0TA1 | $2O.50', 2050],
-    ['is not a phone number, date, rate or volume', '512.555.0142; 03.14.2026; Tax 8.25%; 12.026 G', null],
+    [
+      'is not a phone number, date, rate or volume',
+      '512.555.0142; 03.14.2026; Tax 8.25%; 12.026 G',
+      null,
+    ],
   ])('%s', (_, receipt, totalCents) => expect(read(receipt).totalCents).toBe(totalCents));
 
   test('stays with its label on a slanted photo', () => {
-    expect(read('Savings today | 50.00; Total to pay | 12.00; Points balance | 70.00', 'US', 0.09).totalCents).toBe(1200);
+    expect(
+      read('Savings today | 50.00; Total to pay | 12.00; Points balance | 70.00', 'US', 0.09)
+        .totalCents,
+    ).toBe(1200);
   });
 
   test('is doubtful unless something bears it out', () => {
@@ -59,22 +118,42 @@ describe('the total', () => {
   });
 
   test('of a refund is money back', () => {
-    expect(read('Subtotal | -9.00; Tax | -0.72; Total | -9.72')).toMatchObject({ totalCents: 972, isRefund: true });
+    expect(read('Subtotal | -9.00; Tax | -0.72; Total | -9.72')).toMatchObject({
+      totalCents: 972,
+      isRefund: true,
+    });
     expect(read('Total | 9.72; Visa | -9.72').isRefund).toBe(false);
     expect(read('Total-----9.72').isRefund).toBe(false);
   });
 
   test('from abroad keeps its currency, and is doubtful', () => {
-    const reading = read('Elm Cafe; Ottawa ON K1P 5G4; Subtotal | 10.00; HST | 1.30; Total | 11.30');
-    expect(reading).toMatchObject({ currency: 'CAD', doubtful: expect.arrayContaining(['amount']) });
+    const reading = read(
+      'Elm Cafe; Ottawa ON K1P 5G4; Subtotal | 10.00; HST | 1.30; Total | 11.30',
+    );
+    expect(reading).toMatchObject({
+      currency: 'CAD',
+      doubtful: expect.arrayContaining(['amount']),
+    });
   });
 });
 
 test.each([
   ['US', 'Subtotal | 100.00; State Tax | 4.00; City Tax | 4.00; Total | 108.00', [0, 0, 800]],
-  ['US', 'Subtotal | 100.00; Tax 1 | 6.00; Tax 2 | 2.00; Total Tax | 8.00; Total | 108.00', [0, 0, 800]],
-  ['CA', 'Subtotal | 100.00; GST 5% | 5.00; PST 7% | 7.00; Total | 112.00; GST# 123456789', [500, 0, 700]],
-  ['CA', 'Sous-total | 20,00 $; T.P.S. | 1,00 $; T.V.Q. | 2,00 $; Total | 23,00 $; TPS: 1,00 $ | TVQ: 2,00 $', [100, 200, 0]],
+  [
+    'US',
+    'Subtotal | 100.00; Tax 1 | 6.00; Tax 2 | 2.00; Total Tax | 8.00; Total | 108.00',
+    [0, 0, 800],
+  ],
+  [
+    'CA',
+    'Subtotal | 100.00; GST 5% | 5.00; PST 7% | 7.00; Total | 112.00; GST# 123456789',
+    [500, 0, 700],
+  ],
+  [
+    'CA',
+    'Sous-total | 20,00 $; T.P.S. | 1,00 $; T.V.Q. | 2,00 $; Total | 23,00 $; TPS: 1,00 $ | TVQ: 2,00 $',
+    [100, 200, 0],
+  ],
   ['CA', 'Fuel | 56.50; Total | 56.50; HST included | 6.50', [650, 0, 0]],
   ['CA', 'Subtotal | 100.00; Tax | 13.00; Total | 113.00', [1300, 0, 0]],
 ])('taxes in %s: %s', (country, receipt, taxes) => {
@@ -102,7 +181,9 @@ test.each([
   ['CA', '26/03/14 13:20', '2026-03-14'],
   ['CA', '14/03/2026 13:20', '2026-03-14'],
   ['CA', '04/03/2026 13:20; 2026/03/04', '2026-03-04'],
-])('the date in %s: %s', (country, receipt, date) => expect(read(receipt, country).date).toBe(date));
+])('the date in %s: %s', (country, receipt, date) =>
+  expect(read(receipt, country).date).toBe(date),
+);
 
 test('a date that reads two ways is doubtful in Canada only', () => {
   expect(read('03/04/2026 13:20', 'CA').doubtful).toEqual(['date']);
@@ -143,11 +224,26 @@ test.each([
 ])('the category of: %s', (receipt, category) => expect(read(receipt).category).toBe(category));
 
 test('any text gives a valid reading, with no card number in it', () => {
-  const words = fc.constantFrom('Total', 'Tip', 'Tax', 'Cafe', 'Welcome to', '9999999.99', '-0.01', '4111111111111111', '4111 1111 1111 1111', ' | ', ';');
+  const words = fc.constantFrom(
+    'Total',
+    'Tip',
+    'Tax',
+    'Cafe',
+    'Welcome to',
+    '9999999.99',
+    '-0.01',
+    '4111111111111111',
+    '4111 1111 1111 1111',
+    ' | ',
+    ';',
+  );
   fc.assert(
-    fc.property(fc.array(fc.oneof(words, fc.string({ unit: 'grapheme' })), { maxLength: 40 }), (parts) => {
-      const reading = Reading.parse(read(parts.join(' ')));
-      expect(JSON.stringify(reading)).not.toMatch(/1111 ?1111/);
-    }),
+    fc.property(
+      fc.array(fc.oneof(words, fc.string({ unit: 'grapheme' })), { maxLength: 40 }),
+      (parts) => {
+        const reading = Reading.parse(read(parts.join(' ')));
+        expect(JSON.stringify(reading)).not.toMatch(/1111 ?1111/);
+      },
+    ),
   );
 });

@@ -3,13 +3,15 @@ import type { Row } from './rows';
 
 /** What an amount is, by the words beside it. The first role that fits wins. */
 const ROLES = {
-  aside: anyOf(`SUGGEST\\w*, SUGGERE\\w*, SAVINGS?, SAVED, YOU SAVE, ECONOMI\\w+, POINTS?, PTS, REWARDS?,
+  aside:
+    anyOf(`SUGGEST\\w*, SUGGERE\\w*, SAVINGS?, SAVED, YOU SAVE, ECONOMI\\w+, POINTS?, PTS, REWARDS?,
     (?:CARD|OPENING|CLOSING|PREVIOUS|REMAINING|ENDING|AVAILABLE|NEW|BEGINNING|ACCOUNT) BAL\\w*,
     PRICE ?(?:PER )?(?:G|GAL\\w*|L|LITRE), PRIX L, TOTAL (?:GALLONS|LITRES), TAXABLE,
     (?:CASH|NON CASH) PRICE, WIN, GAGNE\\w*`),
   change: anyOf('CHANGE, CASH ?BACK, CHNG, CG, MONNAIE, REMIS, RENDU'),
   discount: anyOf('DISCOUNTS?, COUPONS?, PROMO\\w*, RABAIS, REMISE, ESCOMPTE'),
-  subtotal: anyOf(`SUB ?TOTAL, SUB ?TO?TL?, SOUS ?TOTAL, S TOTAL, NET (?:TOTAL|SALES?), TOTAL PARTIEL,
+  subtotal:
+    anyOf(`SUB ?TOTAL, SUB ?TO?TL?, SOUS ?TOTAL, S TOTAL, NET (?:TOTAL|SALES?), TOTAL PARTIEL,
     (?:ITEMS?|FUEL|FOOD|MERCHANDISE|MDSE|BEVERAGE|LIQUOR|BAR) TOTAL, (?:BEFORE|EXCLUDING|EXCL|PRE|AVANT) TAX\\w*`),
   grandTotal: anyOf(`GRAND TOTAL, TOTAL (?:PAID|PAYE|CHARGED|GENERAL), AMOUNT (?:PAID|CHARGED),
     MONTANT PAYE, TOTAL (?:INCL\\w*|WITH|W|AFTER|AVEC|APRES) \\w+`),
@@ -39,7 +41,8 @@ export interface Figure {
 
 const FEE = anyOf('FEES?, SURCHARGE, SERVICE CHARGE, FRAIS, ADJ\\w*');
 const TIP_RATE = /(?<![\d.,])(?:1[05-9]|2\d|30)(?:\.0+)? ?%|% ?\d\d ?=/;
-const TIP_GUIDE = anyOf(`SUGGESTED, SUGGESTIONS?, SUGGERES?, (?:TIP|GRATUITY) (?:GUIDE|CALC\\w*|OPTIONS),
+const TIP_GUIDE =
+  anyOf(`SUGGESTED, SUGGESTIONS?, SUGGERES?, (?:TIP|GRATUITY) (?:GUIDE|CALC\\w*|OPTIONS),
   (?:ADD A|QUICK|ADDITIONAL) (?:TIP|GUIDE), FOR YOUR CONVENIENCE`);
 
 const AMOUNT = new RegExp(
@@ -54,7 +57,9 @@ const mended = (text: string) =>
   text
     .replace(/(?<=[\d$][.,]?)[Oo](?=[\d.,]|[Oo]?\b)|\b[Oo](?=[.,]\d\d)/g, '0')
     .replace(/(\$ ?\d+)[ :](\d\d)$/, '$1.$2')
-    .replace(/(\$ ?\d{1,5})$/, (whole) => (/total|amount|paid/i.test(text) ? `${whole}.00` : whole));
+    .replace(/(\$ ?\d{1,5})$/, (whole) =>
+      /total|amount|paid/i.test(text) ? `${whole}.00` : whole,
+    );
 
 const amountsIn = (row: Row) =>
   Array.from(mended(row.text).matchAll(AMOUNT), ({ groups = {} }) => ({
@@ -76,7 +81,8 @@ const isBare = ({ words }: Row) => !/[A-Z]{2}/.test(words.replace(/CAD|USD/, '')
 function offersTip(row: Row, above: Row[]): boolean {
   const role = roleOf(row);
   const isTable = amountsIn(row).length > 1;
-  if (!TIP_RATE.test(row.text) || role === 'gst' || role === 'tax') return role === 'tip' && isTable;
+  if (!TIP_RATE.test(row.text) || role === 'gst' || role === 'tax')
+    return role === 'tip' && isTable;
   const sumsTip = ROLES.tip.test(row.words) && ROLES.total.test(row.words);
   return isBare(row) || isTable || sumsTip || above.some(({ words }) => TIP_GUIDE.test(words));
 }

@@ -2,7 +2,14 @@ import { median } from 'es-toolkit';
 import { chainOf } from '../categorize/knowledge';
 import { wordsOf } from '../words';
 import { isAddress, letterhead, nameIn, trimmed } from './letterhead';
-import { type Candidate, CHAIN_WEIGHT, describes, isOnlyTrade, isThirdParty, keyOf } from './name-candidate';
+import {
+  type Candidate,
+  CHAIN_WEIGHT,
+  describes,
+  isOnlyTrade,
+  isThirdParty,
+  keyOf,
+} from './name-candidate';
 import type { Row } from './rows';
 
 const MAX_NAME_LINES = 3;
@@ -18,7 +25,10 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
   if (!isClose || repeats || name.length + part.length > MAX_JOINED_LENGTH) return false;
 
   const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
-    const tellsTrade = describes(part) && part.length <= MAX_TRADE_LENGTH && wordsOf(part).length <= (describes(name) ? 1 : 3);
+  const tellsTrade =
+    describes(part) &&
+    part.length <= MAX_TRADE_LENGTH &&
+    wordsOf(part).length <= (describes(name) ? 1 : 3);
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
   return isSameLogo || isOnlyTrade(name) || tellsTrade || isLinked;
 }

@@ -15,7 +15,8 @@ const ADDRESS = [
   POSTAL_CODE,
   STATE_AND_ZIP,
 ];
-const TOWN = /\p{L}, ?(?:[A-Z]{2}|[A-Z]\.[A-Z]|Ca|Qc|Qu[ée]bec|Ontario|California|Texas|Florida)\.?(?:\s+[\d-]+)?$/u;
+const TOWN =
+  /\p{L}, ?(?:[A-Z]{2}|[A-Z]\.[A-Z]|Ca|Qc|Qu[ée]bec|Ontario|California|Texas|Florida)\.?(?:\s+[\d-]+)?$/u;
 const PHONE = /\(?\d{3}[)\]]?[ .-]{0,2}\d{3}[ .-]\d{4}/;
 
 /** The 5th Street Grill ends in its trade, which no address does. */
@@ -25,14 +26,16 @@ export const isAddress = ({ text, words }: Pick<Row, 'text' | 'words'>) =>
   PHONE.test(text);
 
 /** Words of the till and not of the business. */
-const TILL_WORDS = anyOf(`RECEIPT, INVOICE, COPY, REPRINT, DUPLICATE, TRANSACTION, CUSTOMER, CASHIER,
+const TILL_WORDS =
+  anyOf(`RECEIPT, INVOICE, COPY, REPRINT, DUPLICATE, TRANSACTION, CUSTOMER, CASHIER,
   SERVER, SERVED, ORDERS?, CHECK, CHK, GUESTS?, ^TABLE, TICKET, TERMINAL, MERCHANT, REGISTER, DATE,
   ^STORE, ^SALE, PURCHASE, APPROVED, THANKS?, WELCOME, PLEASE, YOUR?, SURVEY, FEEDBACK, CHANCE, FOLLOW,
   VISIT, HOURS, ^OPEN, MANAGER, MGR, TE[LI], PHONE, FAX, DINE ?IN, TAKE ?OUT, ^TO ?GO, FOR HERE, QTY,
   ITEMS?, DESCRIPTION, TOTAL, SUBTOTAL, VISA, MASTERCARD, DEBIT, CREDIT, MEMBER, ^PAGE, BILL(?:ED)? TO,
   PAID, PAYMENT, NUMBER, GST, HST, UNITED STATES$, ^CANADA$, RECU, FACTURE, COPIE, RELEVE, CLIENT, MERCI,
   BIENVENUE, ADDITION, COMMANDE, CAISS\\w+, TPS, TVQ, X{4}\\w*`);
-const NOT_A_NAME = /www\.|https?:|\.(?:com|ca|net|org)\b|\S@|@\S|\d[:/.]\d\d\b|\p{L} ?:|\b20\d\d\b/iu;
+const NOT_A_NAME =
+  /www\.|https?:|\.(?:com|ca|net|org)\b|\S@|@\S|\d[:/.]\d\d\b|\p{L} ?:|\b20\d\d\b/iu;
 
 /** What follows a greeting is the name. */
 export const GREETING = new RegExp(

@@ -65,4 +65,8 @@ function* signatures(rows: Row[]): Generator<Candidate> {
 }
 
 /** Names elsewhere than in the heading, whose logo often can't be read. */
-export const mentions = (rows: Row[]) => [...greetings(rows), ...webNames(rows), ...signatures(rows)];
+export const mentions = (rows: Row[]) => [
+  ...greetings(rows),
+  ...webNames(rows),
+  ...signatures(rows),
+];

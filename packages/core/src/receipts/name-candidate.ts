@@ -23,9 +23,15 @@ export const describes = (name: string) =>
   tradeIn(wordsOf(name)) !== null || DESCRIPTION.test(name.toUpperCase());
 
 /** "Auto Parts" alone is what is left of a name. */
-export const isOnlyTrade = (name: string) => keyOf(tradeIn(wordsOf(name))?.name ?? '') === keyOf(name);
+export const isOnlyTrade = (name: string) =>
+  keyOf(tradeIn(wordsOf(name))?.name ?? '') === keyOf(name);
 
-const THIRD_PARTIES: CategoryKey[] = ['advertising', 'processing-fees', 'software', 'phone-internet'];
+const THIRD_PARTIES: CategoryKey[] = [
+  'advertising',
+  'processing-fees',
+  'software',
+  'phone-internet',
+];
 const COURIERS = anyOf('Uber Eats, DoorDash, Grubhub, SkipTheDishes, Postmates');
 
 /** Any shop may send its customers to a social network, a card processor or a courier. */

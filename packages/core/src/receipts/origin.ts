@@ -32,7 +32,8 @@ const CURRENCY_MARKS = [
 export function originOf(rows: Row[], home: Country): Origin {
   const says = (sign: RegExp) => rows.some(({ words }) => sign.test(words));
   const abroad = home === 'US' ? 'CA' : 'US';
-  const country = SIGNS[abroad].filter(says).length > SIGNS[home].filter(says).length ? abroad : home;
+  const country =
+    SIGNS[abroad].filter(says).length > SIGNS[home].filter(says).length ? abroad : home;
   const sums = rows.filter(({ words }) => /\b(?:TOTAL|AMOUNT|MONTANT)\b/.test(words));
   const marked = CURRENCY_MARKS.find(([, mark]) => sums.some(({ text }) => mark.test(text)));
   return { country, currency: marked?.[0] ?? COUNTRIES[country].currency, isFrench: says(FRENCH) };

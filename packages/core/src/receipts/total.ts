@@ -46,7 +46,9 @@ function expectedSum(figures: Figure[]): number | undefined {
   const end = below.findIndex(({ role }) => ![...TAXES, 'tip'].includes(role));
   const additions = end < 0 ? below : below.slice(0, end);
   if (additions.length === 0 && below[0]?.role === 'allTaxes') additions.push(below[0]);
-  return additions.length ? additions.reduce((sum, { cents }) => sum + cents, subtotal.cents) : undefined;
+  return additions.length
+    ? additions.reduce((sum, { cents }) => sum + cents, subtotal.cents)
+    : undefined;
 }
 
 function tenderedLessChange(figures: Figure[]): number | undefined {
@@ -105,8 +107,12 @@ function finalSum(figures: Figure[], total: Found<number>): Found<number> {
 /** The amount that labels, repetition and the receipt's own arithmetic speak for most. */
 export function findTotal(printed: Figure[], rows: Row[]): Found<number> | null {
   // What was handed over, or charged with cash back, is another figure plus the change.
-  const changes = withRole(printed, 'change').filter(({ cents }) => cents > 0).slice(0, 2);
-  const tendered = new Set(withRole(printed, 'total').flatMap((total) => changes.map(({ cents }) => total.cents + cents)));
+  const changes = withRole(printed, 'change')
+    .filter(({ cents }) => cents > 0)
+    .slice(0, 2);
+  const tendered = new Set(
+    withRole(printed, 'total').flatMap((total) => changes.map(({ cents }) => total.cents + cents)),
+  );
   const figures = printed
     .filter(({ role, cents }) => role !== 'aside' && cents > 0)
     .map((figure): Figure => (tendered.has(figure.cents) ? { ...figure, role: 'cash' } : figure));

@@ -14,7 +14,9 @@ export function useAccountChange() {
 
   async function mayClearPhone(title: string) {
     const { books } = runtime.state.getState();
-    const unsynced = books ? (await readBacklog(books.store)).unsynced + (await countUnsentReceipts(books.store)) : 0;
+    const unsynced = books
+      ? (await readBacklog(books.store)).unsynced + (await countUnsentReceipts(books.store))
+      : 0;
     const warning = t`${plural(unsynced, {
       one: '# change on this phone hasn’t reached the server and will be lost for good.',
       other: '# changes on this phone haven’t reached the server and will be lost for good.',

@@ -37,7 +37,14 @@ export function HomeScreen() {
                 spokenLabel={t`Add a transaction`}
                 onPress={() => router.navigate('/transaction/new')}
               />
-              <Button grow variant="secondary" icon={Camera} label={t`Receipt`} spokenLabel={t`Scan a receipt`} onPress={() => router.navigate('/scan')} />
+              <Button
+                grow
+                variant="secondary"
+                icon={Camera}
+                label={t`Receipt`}
+                spokenLabel={t`Scan a receipt`}
+                onPress={() => router.navigate('/scan')}
+              />
             </Row>
             <WaitingSection />
             {years.map((year) => (

@@ -31,7 +31,11 @@ function Handle({ corner, shown, crop, onChange }: CropProps & { corner: Corner;
   const place = { left: crop[corner.across] * shown.width, top: crop[corner.down] * shown.height };
   return (
     <GestureDetector gesture={drag}>
-      <View testID={`crop-${corner.down}-${corner.across}`} collapsable={false} style={[styles.handle, place]}>
+      <View
+        testID={`crop-${corner.down}-${corner.across}`}
+        collapsable={false}
+        style={[styles.handle, place]}
+      >
         <View style={styles.grip} />
       </View>
     </GestureDetector>
@@ -68,7 +72,13 @@ export function CropFrame({ photo, crop, onChange }: CropProps & { photo: Photo 
 
 const useStyles = themedStyles((colors) => ({
   // The margin keeps the corners clear of the system's gestures at the screen's edges.
-  room: { flex: 1, marginHorizontal: 36, marginVertical: 24, alignItems: 'center', justifyContent: 'center' },
+  room: {
+    flex: 1,
+    marginHorizontal: 36,
+    marginVertical: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   layer: { position: 'absolute' },
   shade: { borderColor: colors.scrim },
   outline: { flex: 1, borderWidth: size.rule, borderColor: colors.accent },
@@ -80,5 +90,12 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  grip: { width: 22, height: 22, borderRadius: 11, borderWidth: 5, borderColor: colors.accent, backgroundColor: colors.paper },
+  grip: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 5,
+    borderColor: colors.accent,
+    backgroundColor: colors.paper,
+  },
 }));

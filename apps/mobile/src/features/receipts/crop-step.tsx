@@ -27,7 +27,9 @@ export function CropStep({ photo, scanner }: { photo: Photo; scanner: Scanner })
 
   const footer = (
     <Row gap="sm" align="stretch" wrap>
-      {count > 1 && <Button variant="secondary" label={t`Use all ${count}`} {...accepting('the-rest-whole')} />}
+      {count > 1 && (
+        <Button variant="secondary" label={t`Use all ${count}`} {...accepting('the-rest-whole')} />
+      )}
       {count === 1 && !scanner.isSingle && (
         <Button variant="secondary" icon={Camera} label={t`Add another`} {...accepting('camera')} />
       )}
@@ -38,12 +40,22 @@ export function CropStep({ photo, scanner }: { photo: Photo; scanner: Scanner })
   return (
     <Screen
       title={t`${plural(count, { one: 'Crop the photo', other: 'Crop # photos' })}`}
-      actions={<IconButton icon={Trash} label={t`Discard this photo`} disabled={isSaving} onPress={() => scanner.reject(photo)} />}
+      actions={
+        <IconButton
+          icon={Trash}
+          label={t`Discard this photo`}
+          disabled={isSaving}
+          onPress={() => scanner.reject(photo)}
+        />
+      }
       scroll={false}
       footer={footer}
     >
       <Page>
-        <Text variant="small" tone="muted">{t`Drag the corners to leave out what isn’t the receipt.`}</Text>
+        <Text
+          variant="small"
+          tone="muted"
+        >{t`Drag the corners to leave out what isn’t the receipt.`}</Text>
       </Page>
       <CropFrame
         photo={photo}

@@ -32,7 +32,12 @@ async function addEntry(writer: Writer, { receiptId, scannedOn }: Waiting) {
 }
 
 /** Uploads one file. Throws if it must be tried again later. */
-export async function send(store: Store, api: Pick<Api, 'transfer'>, { id, item }: Queued<Waiting>, signal: AbortSignal) {
+export async function send(
+  store: Store,
+  api: Pick<Api, 'transfer'>,
+  { id, item }: Queued<Waiting>,
+  signal: AbortSignal,
+) {
   const { receiptId } = item;
   const file = await store.local(keptFile(receiptId));
   if (!file || !(await isWanted(store, receiptId))) {

@@ -27,19 +27,35 @@ function AttachedReceipt({ entry, receipt }: { entry: Transaction; receipt: Rece
       fill: async (write) => write(await fetchReceiptFile(sources, receipt.id)),
     });
   const detach = () =>
-    edit([update('transactions', entry.id, { receiptId: null }), remove('receipts', receipt.id)], t`Receipt removed`);
+    edit(
+      [update('transactions', entry.id, { receiptId: null }), remove('receipts', receipt.id)],
+      t`Receipt removed`,
+    );
 
   const total = receipt.extracted?.totalCents;
-  const printed = total && total !== magnitude(entry.amountCents) && !entry.original ? format.money(total) : null;
+  const printed =
+    total && total !== magnitude(entry.amountCents) && !entry.original ? format.money(total) : null;
 
   return (
     <Column>
       <ReceiptPicture receipt={receipt} />
       <Row justify="space-between" wrap>
-        <Button variant="quiet" label={t`Share`} spokenLabel={t`Share the receipt`} onPress={share} />
-        <Button variant="quiet" label={t`Remove`} spokenLabel={t`Remove the receipt`} onPress={detach} />
+        <Button
+          variant="quiet"
+          label={t`Share`}
+          spokenLabel={t`Share the receipt`}
+          onPress={share}
+        />
+        <Button
+          variant="quiet"
+          label={t`Remove`}
+          spokenLabel={t`Remove the receipt`}
+          onPress={detach}
+        />
       </Row>
-      {printed && <Text variant="small" tone="muted">{t`The receipt seems to say ${printed}.`}</Text>}
+      {printed && (
+        <Text variant="small" tone="muted">{t`The receipt seems to say ${printed}.`}</Text>
+      )}
     </Column>
   );
 }

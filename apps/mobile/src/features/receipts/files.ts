@@ -15,13 +15,21 @@ interface Sources {
  * A receipt's photo or PDF: from this phone while it waits here, otherwise from the server, which
  * refuses with `not-found` until another phone has sent it.
  */
-export async function fetchReceiptFile({ store, api }: Sources, receiptId: Id, options?: CallOptions) {
+export async function fetchReceiptFile(
+  { store, api }: Sources,
+  receiptId: Id,
+  options?: CallOptions,
+) {
   const kept = await store.local(keptFile(receiptId));
   return kept ? fromBase64(kept) : api.transfer(receiptFilePath(receiptId), options);
 }
 
 /** An address that holds the picture itself, so that no image cache writes it to disk. */
-export async function fetchPictureUri(sources: Sources, { id, format }: Receipt, options?: CallOptions) {
+export async function fetchPictureUri(
+  sources: Sources,
+  { id, format }: Receipt,
+  options?: CallOptions,
+) {
   const picture =
     format === 'pdf'
       ? await sources.api.transfer(receiptPicturePath(id), options)

@@ -5,7 +5,17 @@ import { useQuery } from '@tanstack/react-query';
 import { Image, View } from 'react-native';
 import { errorMessage } from '../../api/error-message';
 import { useApi, useLive, useStore } from '../../runtime';
-import { Button, Column, Loading, Notice, size, space, Text, themedStyles, useIsWide } from '../../ui';
+import {
+  Button,
+  Column,
+  Loading,
+  Notice,
+  size,
+  space,
+  Text,
+  themedStyles,
+  useIsWide,
+} from '../../ui';
 import { fetchPictureUri } from './files';
 import { findRefusal } from './queries';
 import { ZoomablePicture } from './zoomable-picture';
@@ -41,11 +51,15 @@ function Picture({ receipt }: { receipt: Receipt }) {
     if (receipt.ocrStatus === 'failed' && !isDrawn) return t`This PDF can’t be shown here.`;
     if (!isDrawn) return t`The PDF shows here once it has been read.`;
     const isElsewhere = error instanceof Refusal && error.code === 'not-found';
-    return isElsewhere ? t`The phone that took this photo hasn’t sent it yet.` : errorMessage(error);
+    return isElsewhere
+      ? t`The phone that took this photo hasn’t sent it yet.`
+      : errorMessage(error);
   }
   return (
     <Column align="center" style={styles.reason}>
-      <Text variant="small" tone="muted">{reason()}</Text>
+      <Text variant="small" tone="muted">
+        {reason()}
+      </Text>
       {error && <Button variant="quiet" label={t`Try again`} onPress={() => refetch()} />}
     </Column>
   );
@@ -58,7 +72,13 @@ export function ReceiptPicture({ receipt, isTall }: { receipt: Receipt; isTall?:
   const { data: refusal } = useLive(findRefusal, receipt.id);
   return (
     <Column gap="sm">
-      {refusal && <Notice tone="danger" title={t`This file is only on this phone`} message={errorMessage(new Refusal(refusal))} />}
+      {refusal && (
+        <Notice
+          tone="danger"
+          title={t`This file is only on this phone`}
+          message={errorMessage(new Refusal(refusal))}
+        />
+      )}
       <View style={[styles.frame, { height }]}>
         <Picture receipt={receipt} />
       </View>
@@ -67,6 +87,11 @@ export function ReceiptPicture({ receipt, isTall }: { receipt: Receipt; isTall?:
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { justifyContent: 'center', overflow: 'hidden', borderRadius: size.radius, backgroundColor: colors.wash },
+  frame: {
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: size.radius,
+    backgroundColor: colors.wash,
+  },
   reason: { padding: space.lg },
 }));

@@ -7,7 +7,17 @@ import Images from 'lucide-react-native/icons/images';
 import { Linking } from 'react-native';
 import { errorMessage } from '../../api/error-message';
 import { useBusiness, useToday } from '../../runtime';
-import { Button, Column, goBack, ListRow, Notice, Screen, showToast, Text, useLeave } from '../../ui';
+import {
+  Button,
+  Column,
+  goBack,
+  ListRow,
+  Notice,
+  Screen,
+  showToast,
+  Text,
+  useLeave,
+} from '../../ui';
 import { CropStep } from './crop-step';
 import { AttachParams, scansHref } from './links';
 import { OfflineNotice, useCanRead } from './offline-notice';
@@ -59,7 +69,11 @@ export function ScanScreen() {
         </Text>
       </Column>
       <Column>
-        <ListRow icon={Images} title={attachTo ? t`Choose a photo` : t`Choose photos`} onPress={scanner.pickPhotos} />
+        <ListRow
+          icon={Images}
+          title={attachTo ? t`Choose a photo` : t`Choose photos`}
+          onPress={scanner.pickPhotos}
+        />
         <ListRow icon={FileText} title={t`Choose a PDF`} onPress={() => scanner.pickPdf()} />
       </Column>
       {!attachTo && <WaitingList />}

@@ -6,7 +6,19 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useLive, useStore } from '../../runtime';
-import { Button, Column, confirm, EmptyState, goBack, Loaded, Notice, Row, Screen, Text, useColors } from '../../ui';
+import {
+  Button,
+  Column,
+  confirm,
+  EmptyState,
+  goBack,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  useColors,
+} from '../../ui';
 import { EntryEditor } from '../transactions/entry-editor';
 import { scansHref } from './links';
 import { OfflineNotice, useCanRead } from './offline-notice';
@@ -21,7 +33,10 @@ function ReadingStatus({ scan: { receipt, entry } }: { scan: Scan }) {
   const { t } = useLingui();
   const canRead = useCanRead();
   if (receipt.extracted?.totalCents || entry?.amountCents) return null;
-  if (entry) return <Notice tone="warning" message={t`No total could be read. Enter the details yourself.`} />;
+  if (entry)
+    return (
+      <Notice tone="warning" message={t`No total could be read. Enter the details yourself.`} />
+    );
   if (!canRead) return <OfflineNotice />;
   return <Notice message={t`Still reading. Go ahead: nothing that you enter will be replaced.`} />;
 }
@@ -47,7 +62,12 @@ function ScanEditor({ scan, onDone }: { scan: Scan; onDone: () => void }) {
     <EntryEditor
       title={t`Receipt`}
       entry={entry}
-      draft={{ id: receiptEntryId(receipt.id), businessId: business.id, receiptId: receipt.id, source: 'receipt' }}
+      draft={{
+        id: receiptEntryId(receipt.id),
+        businessId: business.id,
+        receiptId: receipt.id,
+        source: 'receipt',
+      }}
       reading={reading}
       doubtful={receipt.extracted?.doubtful}
       picture={
@@ -75,7 +95,16 @@ function Scanned({ scan, onDone }: { scan: Scan; onDone: () => void }) {
 
   if (isFormOpen) return <ScanEditor scan={scan} onDone={onDone} />;
   return (
-    <Screen title={t`Receipt`} footer={<Button variant="secondary" label={t`Enter it myself`} onPress={() => setIsFormOpen(true)} />}>
+    <Screen
+      title={t`Receipt`}
+      footer={
+        <Button
+          variant="secondary"
+          label={t`Enter it myself`}
+          onPress={() => setIsFormOpen(true)}
+        />
+      }
+    >
       <Column role="status" gap="xs">
         <Row gap="md">
           <ActivityIndicator aria-hidden color={accent} />
@@ -101,7 +130,13 @@ export function ScannedScreen() {
   return (
     <Screen title={t`Receipt`}>
       <Loaded query={query}>
-        {() => <EmptyState icon={SearchX} title={t`This receipt is no longer in your books.`} action={{ label: t`Go back`, onPress: goBack }} />}
+        {() => (
+          <EmptyState
+            icon={SearchX}
+            title={t`This receipt is no longer in your books.`}
+            action={{ label: t`Go back`, onPress: goBack }}
+          />
+        )}
       </Loaded>
     </Screen>
   );

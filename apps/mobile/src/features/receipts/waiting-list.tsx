@@ -20,7 +20,9 @@ export function WaitingList() {
           key={id}
           icon={receipt.format === 'pdf' ? FileText : ImageIcon}
           title={`${format.day(dayAt(createdAt, zone), 'short')} · ${format.minute(minuteAt(createdAt, zone))}`}
-          trailing={isSent ? <Tag label={t`Sent`} /> : <Tag tone="warning" label={t`Not sent yet`} />}
+          trailing={
+            isSent ? <Tag label={t`Sent`} /> : <Tag tone="warning" label={t`Not sent yet`} />
+          }
           href={scansHref([id])}
         />
       ))}

@@ -42,7 +42,9 @@ export async function keepReceipt(store: Store, file: Uint8Array, to: Destinatio
       ...('entryId' in to ? [update('transactions', to.entryId, { receiptId })] : []),
     ]);
     await writer.setLocal(keptFile(receiptId), toBase64(file));
-    await writer.enqueue(unsentQueue, [{ receiptId, scannedOn: 'entryId' in to ? null : to.scannedOn }]);
+    await writer.enqueue(unsentQueue, [
+      { receiptId, scannedOn: 'entryId' in to ? null : to.scannedOn },
+    ]);
   });
   return receiptId;
 }
@@ -51,10 +53,17 @@ export async function keepReceipt(store: Store, file: Uint8Array, to: Destinatio
 export async function discardReceipt(writer: Writer, receiptId: Id) {
   for (const queue of [unsentQueue, unreadQueue]) {
     const found = (await writer.queued(queue)).filter(({ item }) => item.receiptId === receiptId);
-    await writer.dequeue(queue, found.map(({ id }) => id));
+    await writer.dequeue(
+      queue,
+      found.map(({ id }) => id),
+    );
   }
   await writer.clearLocal(keptFile(receiptId));
-  await writer.write([remove('transactions', receiptEntryId(receiptId)), remove('receipts', receiptId)]);
+  await writer.write([
+    remove('transactions', receiptEntryId(receiptId)),
+    remove('receipts', receiptId),
+  ]);
 }
 
-export const countUnsentReceipts = async (reader: Reader) => (await reader.queued(unsentQueue)).length;
+export const countUnsentReceipts = async (reader: Reader) =>
+  (await reader.queued(unsentQueue)).length;

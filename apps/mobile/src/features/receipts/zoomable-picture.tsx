@@ -27,13 +27,29 @@ export function ZoomablePicture({ uri, width, height }: Size & { uri: string }) 
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {room && (
-        <ResumableZoom ref={zoom} extendGestures maxScale={MAX_SCALE} panEnabled={isZoomed} onGestureEnd={() => setIsZoomed(scale() > 1)}>
-          <Image aria-label={t`The receipt`} source={{ uri }} resizeMethod="scale" style={fitContainer(width / height, room)} />
+        <ResumableZoom
+          ref={zoom}
+          extendGestures
+          maxScale={MAX_SCALE}
+          panEnabled={isZoomed}
+          onGestureEnd={() => setIsZoomed(scale() > 1)}
+        >
+          <Image
+            aria-label={t`The receipt`}
+            source={{ uri }}
+            resizeMethod="scale"
+            style={fitContainer(width / height, room)}
+          />
         </ResumableZoom>
       )}
       <View style={styles.buttons}>
         <IconButton icon={ZoomIn} label={t`Zoom in`} onPress={() => zoomBy(STEP)} />
-        <IconButton icon={ZoomOut} label={t`Zoom out`} disabled={!isZoomed} onPress={() => zoomBy(1 / STEP)} />
+        <IconButton
+          icon={ZoomOut}
+          label={t`Zoom out`}
+          disabled={!isZoomed}
+          onPress={() => zoomBy(1 / STEP)}
+        />
       </View>
     </View>
   );

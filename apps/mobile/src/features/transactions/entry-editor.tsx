@@ -93,7 +93,9 @@ export function EntryEditor({
   return (
     <Screen
       title={title}
-      actions={(opened ?? onDiscard) && <IconButton icon={Trash} label={t`Delete`} onPress={discard} />}
+      actions={
+        (opened ?? onDiscard) && <IconButton icon={Trash} label={t`Delete`} onPress={discard} />
+      }
       footer={footer}
     >
       <Column gap="xl" style={isBeside && { flexDirection: 'row' }}>

@@ -27,7 +27,8 @@ export function letterDecoder(alphabet: string[]) {
       const space = chanceOf(alphabet.length - 1);
       let [symbol, chance] = ['', Math.max(chanceOf(0), space, MIN_CHANCE)];
       for (const rival of latin) {
-        if (chanceOf(rival.index) > chance) [symbol, chance] = [rival.symbol, chanceOf(rival.index)];
+        if (chanceOf(rival.index) > chance)
+          [symbol, chance] = [rival.symbol, chanceOf(rival.index)];
       }
       // A symbol that lasts several steps is one letter. A blank stands between double letters.
       const open = isOpen ? letters.at(-1) : undefined;
@@ -52,7 +53,9 @@ const gapBefore = (letters: Letter[], index: number) =>
 
 /** The steps from one letter of a word to the next. */
 export const pitchOf = (letters: Letter[]) =>
-  mean(letters.flatMap(({ spaceChance }, i) => (i && spaceChance < 0.2 ? gapBefore(letters, i) : [])));
+  mean(
+    letters.flatMap(({ spaceChance }, i) => (i && spaceChance < 0.2 ? gapBefore(letters, i) : [])),
+  );
 
 /** The model is shy of spaces, so a faint one counts where the letters also stand apart. */
 export function spell(letters: Letter[]): string {

@@ -5,7 +5,12 @@ import { SetupProblem } from '../../setup-problem';
 
 export type ModelFiles = Record<'detectionPath' | 'recognitionPath' | 'dictionaryPath', string>;
 
-function filesIn(folder: string, detection: string, recognition: string, dictionary: string): ModelFiles {
+function filesIn(
+  folder: string,
+  detection: string,
+  recognition: string,
+  dictionary: string,
+): ModelFiles {
   const pathOf = (name: string) => {
     if (existsSync(join(folder, name))) return join(folder, name);
     throw new SetupProblem(`The receipt reader needs ${name} in ${folder}.`);

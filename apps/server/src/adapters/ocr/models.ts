@@ -35,7 +35,11 @@ async function loadNetwork(path: string): Promise<Network> {
   };
 }
 
-export async function loadModels({ detectionPath, recognitionPath, dictionaryPath }: ModelFiles): Promise<Models> {
+export async function loadModels({
+  detectionPath,
+  recognitionPath,
+  dictionaryPath,
+}: ModelFiles): Promise<Models> {
   const dictionary = await readFile(dictionaryPath, 'utf8');
   return {
     detect: await loadNetwork(detectionPath),

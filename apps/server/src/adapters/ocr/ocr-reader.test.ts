@@ -24,9 +24,15 @@ const DINER = {
 };
 
 const onTable = async () => {
-  const slanted = await sharp(photo).resize({ height: 2200 }).rotate(-12, { background: '#654' }).toBuffer();
+  const slanted = await sharp(photo)
+    .resize({ height: 2200 })
+    .rotate(-12, { background: '#654' })
+    .toBuffer();
   const table = { width: 4000, height: 3000, channels: 3, background: '#654' };
-  return sharp({ create: table }).composite([{ input: slanted }]).jpeg().toBuffer();
+  return sharp({ create: table })
+    .composite([{ input: slanted }])
+    .jpeg()
+    .toBuffer();
 };
 
 test.each([
@@ -42,7 +48,12 @@ test.each([
 
 test('reads French', async () => {
   const { reading } = await read(receiptPhoto(bistroReceipt('2026-02-03')), 'CA');
-  expect(reading).toMatchObject({ totalCents: 2587, date: '2026-02-03', gstCents: 113, qstCents: 224 });
+  expect(reading).toMatchObject({
+    totalCents: 2587,
+    date: '2026-02-03',
+    gstCents: 113,
+    qstCents: 224,
+  });
 });
 
 test('reads a PDF’s text across pages, and pictures them', async () => {

@@ -29,7 +29,11 @@ interface OcrOptions {
  * Reads receipts with PP-OCR in child processes, started when first needed. A file that hangs or
  * crashes a decoder then costs one reading, and never a request.
  */
-export function createOcrReader({ modelFolder, processes = 1, nodeArguments = [] }: OcrOptions): ReceiptReader {
+export function createOcrReader({
+  modelFolder,
+  processes = 1,
+  nodeArguments = [],
+}: OcrOptions): ReceiptReader {
   const modelFiles = findModelFiles(modelFolder);
   const pool = new Tinypool({
     filename: PROCESS_FILE.href,

@@ -19,7 +19,8 @@ type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
 async function openPdf(file: Uint8Array): Promise<Pdf> {
   // unpdf's own copy of pdf.js can't draw text on Node 20, and has no fonts for a bare server.
   await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
-  const folder = (name: string) => fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')));
+  const folder = (name: string) =>
+    fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')));
   return getDocumentProxy(new Uint8Array(file), {
     standardFontDataUrl: folder('standard_fonts/'),
     cMapUrl: folder('cmaps/'),
@@ -78,17 +79,27 @@ async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
 }
 
 /** A PDF's own text, or else what `readPicture` finds on its pages, and a picture of them. */
-export async function readPdf(file: Uint8Array, readPicture: (picture: Uint8Array) => Promise<TextBox[]>) {
+export async function readPdf(
+  file: Uint8Array,
+  readPicture: (picture: Uint8Array) => Promise<TextBox[]>,
+) {
   const pdf = await openPdf(file);
   try {
     const pictures = await picturesOf(pdf);
-    let pages = await Promise.all(firstPages(pdf, MAX_TEXT_PAGES).map((number) => textOf(pdf, number)));
+    let pages = await Promise.all(
+      firstPages(pdf, MAX_TEXT_PAGES).map((number) => textOf(pdf, number)),
+    );
     if (pages.flat().reduce((sum, { text }) => sum + text.length, 0) < MIN_TEXT_LENGTH) {
       pages = [];
       for (const picture of pictures) pages.push(await readPicture(picture));
     }
-    const boxes = pages.flatMap((page, index) => page.map((box) => ({ ...box, y: box.y + index * PAGE_PITCH })));
-    const sheet = pictures.length > 1 ? sharp(pictures, { join: { shim: 8, background: 'gray' } }) : sharp(pictures[0]);
+    const boxes = pages.flatMap((page, index) =>
+      page.map((box) => ({ ...box, y: box.y + index * PAGE_PITCH })),
+    );
+    const sheet =
+      pictures.length > 1
+        ? sharp(pictures, { join: { shim: 8, background: 'gray' } })
+        : sharp(pictures[0]);
     return { boxes: boxes.slice(0, MAX_BOXES), picture: await asJpeg(sheet).toBuffer() };
   } finally {
     await pdf.loadingTask.destroy();

@@ -11,7 +11,8 @@ export async function openPicture(bytes: Uint8Array): Promise<Sharp> {
   return picture.resize({ width: keptWidth(size) });
 }
 
-export const asJpeg = (picture: Sharp) => picture.flatten({ background: 'white' }).jpeg({ quality: 88 });
+export const asJpeg = (picture: Sharp) =>
+  picture.flatten({ background: 'white' }).jpeg({ quality: 88 });
 
 /** Encodes an upload anew, which leaves its location and all other metadata behind. */
 export async function cleanPicture(bytes: Uint8Array, encode = asJpeg): Promise<Buffer> {

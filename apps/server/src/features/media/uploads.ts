@@ -10,9 +10,13 @@ export async function serveUpload(
 ) {
   await app.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(UPLOAD_TYPE, { parseAs: 'buffer' }, (_, body, next) => next(null, body));
+    scope.addContentTypeParser(UPLOAD_TYPE, { parseAs: 'buffer' }, (_, body, next) =>
+      next(null, body),
+    );
     scope.setErrorHandler((error) => {
-      throw error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE ? new Refusal('file-too-large') : error;
+      throw error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE
+        ? new Refusal('file-too-large')
+        : error;
     });
     scope.put<{ Body?: Buffer }>(path, { bodyLimit: MAX_FILE_BYTES }, async (request, reply) => {
       await receive(request.body ?? Buffer.alloc(0), request);
