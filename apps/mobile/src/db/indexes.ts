@@ -3,9 +3,8 @@
  * opens, it builds, rebuilds and drops indexes to match. Each one slows imports a little.
  */
 export const INDEXES: Record<string, string> = {
-  // The columns after `startAt` let a year be summed from the index alone.
-  trips_by_day:
-    'trips (businessId, deletedAt, day, startAt, vehicleId, class, isCommute, isEstimate, meters)',
+  trips_by_day: 'trips (businessId, deletedAt, day, startAt)',
+  trips_estimated: 'trips (businessId, deletedAt, day, startAt) where isEstimate',
   trips_by_class: 'trips (businessId, deletedAt, class, day, startAt)',
   trips_by_start: 'trips (startAt, endAt, source, isDistinct, deletedAt)',
   transactions_by_date: 'transactions (businessId, deletedAt, date, createdAt)',

@@ -1,4 +1,5 @@
 import { type Column, encode, IS_UNSYNCED } from './columns';
+import { matchDerived } from './derived';
 import { type Layout, versionOf } from './layout';
 import { atomically, type SqlDriver } from './sql-driver';
 
@@ -67,5 +68,6 @@ export const migrate = (driver: SqlDriver, layout: Layout) =>
       await extendTable(driver, table, columns);
     }
     await matchIndexes(driver, layout);
+    await matchDerived(driver, layout.derived ?? []);
     if (found < wanted) await driver.run(`pragma user_version = ${wanted}`);
   });

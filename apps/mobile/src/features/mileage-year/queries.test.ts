@@ -1,4 +1,4 @@
-import { create } from '@mileage/core/records/changes';
+import { create, update } from '@mileage/core/records/changes';
 import { BUILT_IN_RATES } from '@mileage/core/tax/rates-table';
 import { mileageYear } from '@mileage/core/trips/mileage-year';
 import fc from 'fast-check';
@@ -39,7 +39,11 @@ test('the year that SQL folds for a screen is the year that core makes from ever
       const all = drawn.map(({ mark, isElsewhere, ...sketch }) =>
         aTrip({ ...sketch, ...(isElsewhere ? elsewhere : { businessId, vehicleId }), ...mark }),
       );
-      await store.write(all.map((trip) => create('trips', trip)));
+      // Each is saved as some other trip first, and one more is erased, so every trigger has a part.
+const erased = aTrip({ businessId, day: '2026-06-30', meters: 9e6, class: 'business' });
+await store.write([erased, ...all.map(({ id }, index) => ({ ...all.at(index - 1), id }))].map((trip) => create('trips', trip)));
+await store.write(all.map((trip) => update('trips', trip.id, trip)));
+await store.transaction((_, raw) => raw.run('trips', 'delete from trips where id = ?', [erased.id]));
 
       const rates = { published: BUILT_IN_RATES, own: [] };
       const { trips, ...figures } = mileageYear(
