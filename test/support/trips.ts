@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Day, instantAt, MINUTE_MS } from '@mileage/core/day';
 import { toMeters } from '@mileage/core/distance';
-import { create, type Draft } from '@mileage/core/records/changes';
+import { applyChange } from '@mileage/core/records/apply-change';
+import { type Change, create, type Draft } from '@mileage/core/records/changes';
 import { Trip } from '@mileage/core/records/trip';
 
 export const miles = (distance: number) => toMeters(distance, 'mi');
@@ -48,3 +49,12 @@ export function aTrip({ at = '09:00', minutes = 20, from, to, ...fields }: Sketc
 
 /** The change that saves such a trip. */
 export const drive = (sketch: Sketch) => create('trips', aTrip(sketch));
+
+/** The live trips that `changes` leave, oldest first. Changes to other tables are passed over. */
+export function tripsAfter(trips: Trip[], changes: Change[]) {
+  const rows = new Map(trips.map((trip) => [trip.id, trip]));
+  for (const { id = randomUUID(), ...change } of changes.filter(({ table }) => table === 'trips')) {
+    rows.set(id, applyChange({ ...change, id }, rows.get(id), 1));
+  }
+  return [...rows.values()].filter((trip) => !trip.deletedAt).sort((a, b) => a.startAt - b.startAt);
+}

@@ -81,6 +81,7 @@ const DAY_FORMATS = {
   weekday: utcFormat({ weekday: 'short', month: 'short', day: 'numeric' }),
   weekdayAndYear: utcFormat({ weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' }),
   month: utcFormat({ year: 'numeric', month: 'long' }),
+  weekdayName: utcFormat({ weekday: 'short' }),
   shortMonth: utcFormat({ month: 'short' }),
 };
 

@@ -4,6 +4,7 @@ import { Country } from '../country';
 import { Day } from '../day';
 import { Cents } from '../money';
 import { Name, optional, recordFields } from './fields';
+import { WorkHours } from './work-hours';
 
 // Every trip names a zone, and checking one builds an `Intl` formatter, which is slow.
 const knownZones = new Set<string>();
@@ -29,6 +30,7 @@ export const Business = z.object({
   salesTaxPercent: z.number().min(0).max(100).default(0),
   /** Cash at the end of `day`, as the owner stated it. */
   cashBalance: optional(z.object({ day: Day, amountCents: Cents })),
+  workHours: optional(WorkHours),
   reviewUrl: optional(z.httpUrl().max(2000)),
 });
 export type Business = z.infer<typeof Business>;

@@ -6,6 +6,7 @@ import { FileImport } from './file-import';
 import { MatchDismissal } from './match-dismissal';
 import { OwnRate } from './own-rate';
 import { Payment } from './payment';
+import { Place } from './place';
 import { Receipt } from './receipt';
 import { Transaction } from './transaction';
 import { Trip } from './trip';
@@ -17,6 +18,7 @@ export const SCHEMAS = {
   vehicles: Vehicle,
   vehicleYears: VehicleYear,
   ownRates: OwnRate,
+  places: Place,
   accounts: Account,
   imports: FileImport,
   trips: Trip,

@@ -29,6 +29,8 @@ export const Trip = z.object({
   isEstimate: z.boolean().default(false),
   /** The owner says that it is a drive of its own, although it overlaps another in time. */
   isDistinct: z.boolean().default(false),
+  /** The owner wants no missing trip offered between this one and the next. */
+  isGapDismissed: z.boolean().default(false),
   class: TripClass.default('unclassified'),
   isCommute: z.boolean().default(false),
   purpose: optional(Name),

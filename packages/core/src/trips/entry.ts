@@ -132,3 +132,19 @@ export function editedFields(opened: Trip, entry: TripEntry): Patch<'trips'> {
   const after = Object.entries(fieldsOf(entry, opened.timeZone));
   return Object.fromEntries(after.filter(([name, value]) => value !== before[name]));
 }
+
+/** The fields that a suggestion or a shared entry sets. A blank leaves the trip's own value. */
+export const fieldsToSet = ({
+  use,
+  purpose,
+  vehicleId,
+}: Pick<Trip, 'purpose' | 'vehicleId'> & { use: Use | null }): Patch<'trips'> => ({
+  ...(use && USES[use]),
+  ...(purpose && { purpose }),
+  ...(vehicleId && { vehicleId }),
+});
+
+/** What the owner types to change several trips at once. */
+export const SharedEntry = Fields.pick({ purpose: true, vehicleId: true })
+  .extend({ use: Fields.shape.use.nullable() })
+  .transform(fieldsToSet);

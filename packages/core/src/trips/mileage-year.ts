@@ -18,8 +18,11 @@ import { findDuplicates } from './duplicates';
 import { type Standing, standingOf } from './standing';
 import { metersOf, type Tally, type VehicleDistances, vehicleDistances } from './vehicle-distances';
 
-export interface PricedPeriod extends RatePeriod {
+export interface DrivenPeriod extends RatePeriod {
   businessMeters: number;
+}
+
+export interface PricedPeriod extends DrivenPeriod {
   /** Null without a rate, and for a vehicle that claims its actual costs. */
   estimateCents: Cents | null;
 }
@@ -39,7 +42,7 @@ export interface MileageSummary {
   unit: DistanceUnit;
   /** In Canada the rate caps an employer's allowance; the self-employed can't deduct it. */
   estimateKind: 'deduction' | 'reference';
-  periods: RatePeriod[];
+  periods: DrivenPeriod[];
   vehicles: VehicleMileage[];
   businessMeters: number;
   businessShare: number | null;
@@ -65,10 +68,10 @@ const businessMetersIn = (period: RatePeriod, tallies: readonly Tally[]) =>
   );
 
 /** Canada's tier is used up by all vehicles together, so each earns the same average rate. */
-function averageRates(periods: RatePeriod[], tallies: readonly Tally[], unit: DistanceUnit) {
+function averageRates(periods: DrivenPeriod[], unit: DistanceUnit) {
   let unitsBefore = 0;
   return periods.map((period) => {
-    const units = fromMeters(businessMetersIn(period, tallies), unit);
+    const units = fromMeters(period.businessMeters, unit);
     const average = period.rate && averageRate(period.rate, unitsBefore, units);
     unitsBefore += units;
     return { period, average };
@@ -96,11 +99,14 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
   const { business, year } = books;
   const { unit } = COUNTRIES[business.country];
   const isReference = business.country === 'CA';
-  const periods = ratePeriods(business, year, books.rates);
-  const averages = averageRates(periods, tallies, unit);
+  const periods = ratePeriods(business, year, books.rates).map((period) => ({
+    ...period,
+    businessMeters: businessMetersIn(period, tallies),
+  }));
+  const averages = averageRates(periods, unit);
   const isPriced =
     periods.some((period) => period.rate) &&
-    periods.every((period) => period.rate ?? businessMetersIn(period, tallies) === 0);
+    periods.every((period) => period.rate ?? period.businessMeters === 0);
 
   function vehicleMileage(vehicle: Vehicle | null, own: Tally[]): VehicleMileage {
     const years = books.vehicleYears.filter((each) => each.vehicleId === vehicle?.id);
@@ -176,10 +182,13 @@ export function tripValue(
 ): Cents | null {
   if (trip.standing === 'duplicate' || trip.standing === 'estimate') return null;
   const rate = rateOn(trip.day, summary.periods);
-  const method = summary.vehicles.find(({ vehicle }) => vehicle?.id === trip.vehicleId)?.method;
+  const method = vehicleIn(summary, trip.vehicleId)?.method;
   if (!rate || (method === 'actual' && summary.estimateKind === 'deduction')) return null;
   const units = fromMeters(trip.meters, summary.unit);
   const others =
     fromMeters(summary.businessMeters, summary.unit) - (trip.standing === 'business' ? units : 0);
   return priceOf(units, averageRate(rate, others, units));
 }
+
+export const vehicleIn = (summary: MileageSummary, vehicleId: Id | null) =>
+  summary.vehicles.find(({ vehicle }) => vehicle?.id === vehicleId);

@@ -52,3 +52,22 @@ export function placeAt<Place extends Point>(
     .filter((place) => isSameSpot(place, point))
     .sort((a, b) => metersBetween(a, point) - metersBetween(b, point))[0];
 }
+
+const OFFERED_STOPS = 8;
+
+/** The unnamed spots where at least two trips ended, the most frequent first. */
+export function frequentStops(trips: readonly Ends[], places: readonly Point[]) {
+  const spots: (Stop & { count: number })[] = [];
+  for (const stop of trips.map(endOf)) {
+    if (!stop.point || placeAt(stop, places)) continue;
+    const known = spots.find((spot) => isSameSpot(spot.point, stop.point));
+    if (known) {
+      known.count += 1;
+      known.label ??= stop.label;
+    } else spots.push({ ...stop, count: 1 });
+  }
+  return spots
+    .filter((spot) => spot.count > 1)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, OFFERED_STOPS);
+}
