@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import type { Phone } from './phone';
 
 export const tripRow = (phone: Phone, words: string | RegExp) =>
-  phone.page.getByRole('listitem').filter({ hasText: words });
+  phone.page.getByRole('article').filter({ hasText: words });
 
 /** Drags a row sideways and holds it there. Returns how to let go. */
 export async function drag(row: Locator, distance: number) {

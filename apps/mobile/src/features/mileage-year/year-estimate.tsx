@@ -4,17 +4,29 @@ import type { MileageSummary } from '@mileage/core/trips/mileage-year';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../runtime';
-import { Button, Column, Row, size, space, Text, useFormat, YearSwitch } from '../../ui';
+import {
+  Button,
+  type ButtonProps,
+  Column,
+  Row,
+  size,
+  space,
+  Text,
+  useFormat,
+  YearSwitch,
+} from '../../ui';
 import { OwnRateSheet } from './own-rate-sheet';
 import { estimateName, yearRateWords } from './rate-words';
 
 interface YearEstimateProps {
   summary: MileageSummary;
   onYearChange: (year: number) => void;
+  /** Stands beside the figure. */
+  action?: ButtonProps;
 }
 
 /** The year's leading figure, with the distance and the rate behind it. */
-export function YearEstimate({ summary, onYearChange }: YearEstimateProps) {
+export function YearEstimate({ summary, onYearChange, action }: YearEstimateProps) {
   const { t } = useLingui();
   const format = useFormat();
   const thisYear = yearOf(useToday());
@@ -36,11 +48,14 @@ export function YearEstimate({ summary, onYearChange }: YearEstimateProps) {
         </Text>
         <YearSwitch year={year} latest={thisYear} onChange={onYearChange} />
       </Row>
-      <Column accessible role="figure" aria-label={`${name}: ${figure}`}>
-        <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
-          {figure}
-        </Text>
-      </Column>
+      <Row justify="space-between" wrap>
+        <Column accessible role="figure" aria-label={`${name}: ${figure}`}>
+          <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+            {figure}
+          </Text>
+        </Column>
+        {action && <Button variant="quiet" {...action} />}
+      </Row>
       <Row gap="lg" style={styles.basis}>
         <Column grow>
           <Text variant="small" tabular>

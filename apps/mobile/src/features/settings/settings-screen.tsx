@@ -3,6 +3,7 @@ import Car from 'lucide-react-native/icons/car';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { ListRow, Screen, Section } from '../../ui';
 import {
   AccountSection,
@@ -24,6 +25,7 @@ export function SettingsScreen() {
       <Section title={t`Driving`}>
         <ListRow icon={Car} title={t`Vehicles`} href="/settings/vehicles" />
         <ListRow icon={LocateFixed} title={t`Automatic trips`} href="/settings/tracking" />
+        <ListRow icon={MapPin} title={t`Places and work hours`} href="/places" />
       </Section>
       <Section title={t`Language`}>
         <LanguageChoice />

@@ -2,67 +2,58 @@ import { useLingui } from '@lingui/react/macro';
 import { COUNTRIES } from '@mileage/core/country';
 import type { Vehicle } from '@mileage/core/records/vehicle';
 import { endsNextDay } from '@mileage/core/trips/entry';
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useBusiness } from '../../runtime';
 import {
   Column,
   DateField,
   DistanceField,
-  Row,
   Segmented,
-  SelectField,
-  Text,
+  SwitchField,
   TextField,
   TimeField,
 } from '../../ui';
-import { USE_NAMES } from '../trips/names';
+import { KindField, VehicleField } from './choice-fields';
 import { PurposeField } from './purpose-field';
+import { SideBySide } from './side-by-side';
 import type { TripForm } from './use-trip-form';
 
-function SideBySide({ children }: { children: ReactNode }) {
-  return (
-    <Row gap="md" align="flex-start">
-      {Children.map(children, (child) => (
-        <Column grow>{child}</Column>
-      ))}
-    </Row>
-  );
-}
-
 export function WhyFields({ form }: { form: TripForm }) {
-  const { t } = useLingui();
-  const uses = (['personal', 'commute', 'business'] as const).map((value) => ({
-    value,
-    label: t(USE_NAMES[value]),
-  }));
   return (
     <Column gap="lg">
-      <Segmented
-        label={t`Kind of trip`}
-        options={uses}
-        {...form.field('use')}
-        value={uses.find(({ value }) => value === form.values.use)?.value}
-      />
-      {form.values.use === 'commute' && (
-        <Text
-          variant="small"
-          tone="muted"
-        >{t`Between home and your regular workplace. It’s reported, but not deductible.`}</Text>
-      )}
+      <KindField {...form.field('use')} />
       <PurposeField {...form.field('purpose')} />
     </Column>
   );
 }
 
-export function WhereAndWhenFields({ form }: { form: TripForm }) {
+interface WhereAndWhenFieldsProps {
+  form: TripForm;
+  atStart?: ReactNode;
+  atEnd?: ReactNode;
+}
+
+export function WhereAndWhenFields({ form, atStart, atEnd }: WhereAndWhenFieldsProps) {
   const { t } = useLingui();
   return (
     <Column gap="lg">
-      <TextField label={t({ message: 'From', context: 'place' })} {...form.field('startLabel')} />
-      <TextField label={t({ message: 'To', context: 'place' })} {...form.field('endLabel')} />
+      <TextField
+        label={t({ message: 'From', context: 'place' })}
+        trailing={atStart}
+        {...form.field('startLabel')}
+      />
+      <TextField
+        label={t({ message: 'To', context: 'place' })}
+        trailing={atEnd}
+        {...form.field('endLabel')}
+      />
       <DateField label={t`Date`} {...form.field('day')} />
       <SideBySide>
-        <TimeField label={t`Start time`} {...form.field('startMinute')} />
+        <TimeField
+          label={t`Start time`}
+          hint={form.values.startMinute === null ? t`Times are optional.` : undefined}
+          {...form.field('startMinute')}
+        />
         <TimeField
           label={t`End time`}
           warning={endsNextDay(form.values) ? t`On the next day.` : undefined}
@@ -77,12 +68,15 @@ interface HowFarFieldsProps {
   form: TripForm;
   vehicles: Vehicle[];
   offersOdometer?: boolean;
+  wasEstimate?: boolean;
 }
 
-export function HowFarFields({ form, vehicles, offersOdometer }: HowFarFieldsProps) {
+export function HowFarFields({ form, vehicles, offersOdometer, wasEstimate }: HowFarFieldsProps) {
   const { t } = useLingui();
   const { country } = useBusiness();
   const { unit } = vehicles.find(({ id }) => id === form.values.vehicleId) ?? COUNTRIES[country];
+  const estimate = form.field('isEstimate');
+  const distance = form.field('meters');
   const measures = [
     { value: 'distance', label: t`By distance` },
     { value: 'odometer', label: t`By odometer` },
@@ -111,14 +105,27 @@ export function HowFarFields({ form, vehicles, offersOdometer }: HowFarFieldsPro
           unit={unit}
           autoFocus={offersOdometer}
           large={offersOdometer}
-          {...form.field('meters')}
+          warning={
+            estimate.value
+              ? t`An estimate, from the straight line between the two places.`
+              : undefined
+          }
+          {...distance}
+          onChange={(meters) => {
+            distance.onChange(meters);
+            estimate.onChange(false);
+          }}
         />
       )}
-      <SelectField
-        label={t`Vehicle`}
-        options={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
-        {...form.field('vehicleId')}
-      />
+      {wasEstimate && (
+        <SwitchField
+          label={t`I’ve checked this distance`}
+          hint={t`The trip counts once you have.`}
+          value={!estimate.value}
+          onChange={(isChecked) => estimate.onChange(!isChecked)}
+        />
+      )}
+      <VehicleField vehicles={vehicles} {...form.field('vehicleId')} />
     </Column>
   );
 }

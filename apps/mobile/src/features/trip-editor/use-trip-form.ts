@@ -15,7 +15,12 @@ export function useTripForm(initial: TripEntry) {
     'odometer-backwards': t`This must be above the reading at the start.`,
     'too-far': t`That’s too far for one trip. Check the number.`,
   });
-  return useForm(schema, initial);
+  const form = useForm(schema, initial);
+  return {
+    ...form,
+    /** What has been typed, while it is valid. */
+    entry: schema.safeParse(form.values).data,
+  };
 }
 
 export type TripForm = ReturnType<typeof useTripForm>;

@@ -1,32 +1,53 @@
+import { useLingui } from '@lingui/react/macro';
 import { yearOf } from '@mileage/core/day';
 import type { DistanceUnit } from '@mileage/core/distance';
+import { sumBy } from 'es-toolkit';
 import { useToday } from '../../runtime';
-import { Row, size, Text, themedStyles, useFormat } from '../../ui';
+import { Button, Row, size, space, Text, themedStyles, useFormat } from '../../ui';
 import type { DayItem } from './list-items';
+import type { Selection } from './use-selection';
 
-export function DayHeading({ item: { day, meters }, unit }: { item: DayItem; unit: DistanceUnit }) {
+interface DayHeadingProps {
+  item: DayItem;
+  unit: DistanceUnit;
+  selection: Selection;
+}
+
+export function DayHeading({ item: { day, trips }, unit, selection }: DayHeadingProps) {
+  const { t } = useLingui();
   const styles = useStyles();
   const format = useFormat();
-  const isThisYear = yearOf(day) === yearOf(useToday());
+  const date = format.day(day, yearOf(day) === yearOf(useToday()) ? 'weekday' : 'weekdayAndYear');
+  const ids = trips.map((trip) => trip.id);
+  const label = t`Whole day`;
   return (
-    <Row gap="sm" wrap style={styles.heading}>
-      <Text role="heading" variant="strong">
-        {format.day(day, isThisYear ? 'weekday' : 'weekdayAndYear')}
-      </Text>
-      {meters !== null && (
-        <Text variant="small" tone="muted" tabular>
-          {format.distance(meters, unit)}
+    <Row gap="md" style={styles.heading}>
+      <Row grow wrap align="baseline" style={styles.words}>
+        <Text role="heading" variant="strong">
+          {date}
         </Text>
+        {trips.length > 1 && (
+          <Text variant="small" tone="muted" tabular>
+            {format.distance(
+              sumBy(trips, (trip) => trip.meters),
+              unit,
+            )}
+          </Text>
+        )}
+      </Row>
+      {trips.length > 0 && (
+        <Button
+          variant="quiet"
+          label={label}
+          spokenLabel={`${label}: ${date}`}
+          onPress={() => selection.toggle(ids)}
+        />
       )}
     </Row>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  heading: {
-    minHeight: size.target,
-    alignContent: 'center',
-    borderTopWidth: size.rule,
-    borderColor: colors.ink,
-  },
+  heading: { minHeight: size.target, borderTopWidth: size.rule, borderColor: colors.ink },
+  words: { columnGap: space.sm },
 }));

@@ -1,4 +1,5 @@
 import { type Day, yearOf } from '@mileage/core/day';
+import { router } from 'expo-router';
 import { create } from 'zustand';
 import { useToday } from '../../runtime';
 import type { TripsFilter } from './queries';
@@ -13,4 +14,10 @@ export const revealTrip = (day: Day, isClassified: boolean) =>
 
 export function useTripsFilter(): TripsFilter {
   return { year: yearOf(useToday()), wantsAll: false, ...useChoices() };
+}
+
+/** From a screen above the tabs. */
+export function showTripsToClassify() {
+  setTripsFilter({ wantsAll: false });
+  router.dismissTo('/trips');
 }

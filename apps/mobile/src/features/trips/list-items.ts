@@ -1,26 +1,37 @@
 import type { Day } from '@mileage/core/day';
-import { groupBy, sumBy } from 'es-toolkit';
+import type { LoggedTrip } from '@mileage/core/trips/mileage-year';
+import { groupBy, orderBy } from 'es-toolkit';
+import type { Gap } from './gaps';
 import type { ListedTrip, TripsPage } from './queries';
 
 export interface DayItem {
   kind: 'day';
-  key: string;
   day: Day;
-  /** Null while the rest of the day is still to be loaded. */
-  meters: number | null;
+  /** Those that count: no duplicates and no offers. */
+  trips: LoggedTrip[];
 }
 
-export type ListItem = DayItem | ({ kind: 'trip'; key: string } & ListedTrip);
+type RowItem = ({ kind: 'gap' } & Gap) | ({ kind: 'trip' } & ListedTrip);
+export type ListItem = DayItem | RowItem;
 
-/** The page as one flat list, with a heading before each day. */
-export function listItems({ trips, hasMore }: TripsPage): ListItem[] {
-  const days = Object.entries(groupBy(trips, ({ trip }) => trip.day)) as [Day, ListedTrip[]][];
-  return days.flatMap(([day, listed], index): ListItem[] => {
-    const isWhole = !hasMore || index < days.length - 1;
-    const meters = sumBy(listed, ({ trip }) => (trip.standing === 'duplicate' ? 0 : trip.meters));
-    return [
-      { kind: 'day', key: day, day, meters: isWhole ? meters : null },
-      ...listed.map((each) => ({ kind: 'trip' as const, key: each.trip.id, ...each })),
-    ];
+export const keyOf = (item: ListItem) =>
+  item.kind + (item.kind === 'day' ? item.day : item.trip.id);
+
+/** The page as one flat list, newest first, with a heading before each day. */
+export function listItems({ trips, gaps }: TripsPage): ListItem[] {
+  const rows = orderBy<RowItem>(
+    [
+      ...trips.map((listed) => ({ kind: 'trip' as const, ...listed })),
+      ...gaps.map((gap) => ({ kind: 'gap' as const, ...gap })),
+    ],
+    [(row) => row.trip.day, (row) => row.trip.startAt],
+    ['desc'],
+  );
+  const days = Object.entries(groupBy(rows, (row) => row.trip.day)) as [Day, RowItem[]][];
+  return days.flatMap(([day, ofDay]): ListItem[] => {
+    const counted = ofDay.flatMap((row) =>
+      row.kind === 'trip' && row.trip.standing !== 'duplicate' ? row.trip : [],
+    );
+    return [{ kind: 'day', day, trips: counted }, ...ofDay];
   });
 }

@@ -1,36 +1,44 @@
+import type { Place } from '@mileage/core/records/place';
+import { endOf, type Ends, placeAt, startOf } from '@mileage/core/trips/stops';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, Row, Text, themedStyles, type Tone, useColors } from '../../ui';
-
-interface StopLine {
-  name: string;
-  trailing?: ReactNode;
-}
+import { stopName } from './names';
 
 interface TripLineProps {
-  start: StopLine;
-  end: StopLine;
-  /** The colour of the line between the stops. */
-  tone: Tone | 'hairline';
+  trip: Ends;
+  places: readonly Place[];
+  /** The colour of the line. A trip that nobody recorded has none. */
+  tone?: Tone;
+  atStart?: ReactNode;
+  atEnd?: ReactNode;
 }
 
 /** A trip as a timetable prints it: two stops and the line that joins them. */
-export function TripLine({ start, end, tone }: TripLineProps) {
+export function TripLine({ trip, places, tone, atStart, atEnd }: TripLineProps) {
   const styles = useStyles();
-  const drawn = { backgroundColor: useColors()[tone] };
-  return [start, end].map((stop) => (
-    <Row key={stop === start ? 'start' : 'end'} gap="md" style={styles.row}>
-      <Column align="center" style={styles.track}>
-        <View style={[styles.line, stop === end && drawn]} />
-        <View style={[styles.stop, stop === end && styles.last]} />
-        <View style={[styles.line, stop === start && drawn]} />
-      </Column>
-      <Text variant={stop === end ? 'strong' : 'body'} numberOfLines={1} style={styles.name}>
-        {stop.name}
-      </Text>
-      {stop.trailing}
-    </Row>
-  ));
+  const colors = useColors();
+  const drawn = tone && { backgroundColor: colors[tone] };
+  return (
+    <Column>
+      {[startOf(trip), endOf(trip)].map((stop, index) => {
+        const isEnd = index === 1;
+        return (
+          <Row key={index} gap="md" style={styles.row}>
+            <Column align="center" style={styles.track}>
+              <View style={[styles.line, isEnd && drawn]} />
+              <View style={[styles.stop, isEnd && styles.last]} />
+              <View style={[styles.line, !isEnd && drawn]} />
+            </Column>
+            <Text variant={isEnd ? 'strong' : 'body'} numberOfLines={1} style={styles.name}>
+              {stopName(stop, placeAt(stop, places))}
+            </Text>
+            {isEnd ? atEnd : atStart}
+          </Row>
+        );
+      })}
+    </Column>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,20 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
 import { minuteAt } from '@mileage/core/day';
-import { tripValue } from '@mileage/core/trips/mileage-year';
+import { tripValue, vehicleIn } from '@mileage/core/trips/mileage-year';
 import { isTimed } from '@mileage/core/trips/entry';
 import { tripUse } from '@mileage/core/trips/standing';
-import { endOf, startOf } from '@mileage/core/trips/stops';
 import { Amount, Column, Row, Tag, Text, useFormat } from '../../ui';
-import { stopName, USE_NAMES } from './names';
+import { USE_NAMES } from './names';
 import type { ListedTrip } from './queries';
 import { TripLine } from './trip-line';
 
 /** When, where, how far and what for. */
-export function TripSummary({ listed: { trip, year } }: { listed: ListedTrip }) {
+export function TripSummary({ listed: { trip, year, places } }: { listed: ListedTrip }) {
   const { t } = useLingui();
   const format = useFormat();
   const use = tripUse(trip);
-  const vehicle = year.vehicles.find((each) => each.vehicle?.id === trip.vehicleId)?.vehicle;
+  const vehicle = vehicleIn(year, trip.vehicleId)?.vehicle;
   const value = use === 'business' || use === 'unclassified' ? tripValue(trip, year) : null;
   const time = (instant: number) => format.minute(minuteAt(instant, trip.timeZone));
   const details = [
@@ -24,29 +23,21 @@ export function TripSummary({ listed: { trip, year } }: { listed: ListedTrip }) 
   ];
   return (
     <Column gap="xs">
-      <Column>
-        <TripLine
-          tone={use === 'business' ? 'accent' : 'muted'}
-          start={{
-            name: stopName(startOf(trip)),
-            trailing: (
-              <Text variant="strong" tabular>
-                {format.distance(trip.meters, vehicle?.unit ?? year.unit)}
-              </Text>
-            ),
-          }}
-          end={{
-            name: stopName(endOf(trip)),
-            trailing: value !== null && (
-              <Amount
-                cents={value}
-                variant="label"
-                tone={use === 'business' ? 'accent' : 'muted'}
-              />
-            ),
-          }}
-        />
-      </Column>
+      <TripLine
+        trip={trip}
+        places={places}
+        tone={use === 'business' ? 'accent' : 'muted'}
+        atStart={
+          <Text variant="strong" tabular>
+            {format.distance(trip.meters, vehicle?.unit ?? year.unit)}
+          </Text>
+        }
+        atEnd={
+          value !== null && (
+            <Amount cents={value} variant="label" tone={use === 'business' ? 'accent' : 'muted'} />
+          )
+        }
+      />
       <Row gap="sm" wrap>
         {use !== 'unclassified' && (
           <Tag label={t(USE_NAMES[use])} tone={use === 'business' ? 'accent' : undefined} />

@@ -1,12 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Ruler from 'lucide-react-native/icons/ruler';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
+import { OdometerPrompt } from '../mileage-year/odometer-prompt';
 import { YearEstimate } from '../mileage-year/year-estimate';
 import { RunningShift } from '../tracking/shift-control';
 import { SlowJourneyQuestion } from '../tracking/slow-journey-question';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { setTripsFilter } from './filter';
+import { Nudge } from './nudge';
 import type { TripsPage } from './queries';
 
 function QueueSwitch({ page: { waitingCount, isQueue, summary } }: { page: TripsPage }) {
@@ -36,12 +40,26 @@ function QueueSwitch({ page: { waitingCount, isQueue, summary } }: { page: Trips
 }
 
 export function TripsHeader({ page }: { page: TripsPage }) {
+  const { t } = useLingui();
+  const { estimatedId } = page;
   return (
     <Column gap="md" style={styles.header}>
       <TrackingHealth />
       <RunningShift />
       <SlowJourneyQuestion />
-      <YearEstimate summary={page.summary} onYearChange={(year) => setTripsFilter({ year })} />
+      <YearEstimate
+        summary={page.summary}
+        onYearChange={(year) => setTripsFilter({ year })}
+        action={{ label: t`By vehicle`, onPress: () => router.navigate('/mileage-year') }}
+      />
+      <OdometerPrompt />
+      {estimatedId && (
+        <Nudge
+          icon={Ruler}
+          label={t`Confirm an estimated distance`}
+          onPress={() => router.navigate(`/trip/${estimatedId}`)}
+        />
+      )}
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
     </Column>
   );

@@ -1,0 +1,1 @@
+export { MileageYearScreen as default } from '../../features/mileage-year/mileage-year-screen';

@@ -1,0 +1,1 @@
+export { MissingTripScreen as default } from '../../../features/trip-editor/missing-trip-screen';

@@ -1,0 +1,54 @@
+import { useLingui } from '@lingui/react/macro';
+import { upsert } from '@mileage/core/records/changes';
+import type { Vehicle } from '@mileage/core/records/vehicle';
+import { editedFields, entryOf } from '@mileage/core/trips/entry';
+import { useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEdit, useLive } from '../../runtime';
+import { Button, EmptyState, Loaded, Screen, Text, useLeave } from '../../ui';
+import { dismissGap, type Gap } from '../trips/gaps';
+import { getOffer } from './queries';
+import { HowFarFields, WhereAndWhenFields, WhyFields } from './trip-fields';
+import { useTripForm } from './use-trip-form';
+
+function OfferForm({ gap, vehicles }: { gap: Gap; vehicles: Vehicle[] }) {
+  const { t } = useLingui();
+  const edit = useEdit();
+  const { trip } = gap;
+  const form = useTripForm(entryOf(trip));
+  const leave = useLeave(form.isDirty);
+
+  // The offer is answered even if the owner moves the trip to a time outside the gap.
+  const save = () =>
+    form.submit(async (entry) => {
+      await edit(
+        [upsert('trips', { ...trip, ...editedFields(trip, entry) }), dismissGap(gap)],
+        t`Trip added`,
+      );
+      leave();
+    });
+
+  return (
+    <Screen title={t`Missing trip`} footer={<Button label={t`Save`} onPress={save} />}>
+      <Text tone="muted">{t`One trip ended far from where the next began. The time and distance here are guesses: correct them as you remember.`}</Text>
+      <HowFarFields form={form} vehicles={vehicles} wasEstimate />
+      <WhereAndWhenFields form={form} />
+      <WhyFields form={form} />
+    </Screen>
+  );
+}
+
+export function MissingTripScreen() {
+  const { t } = useLingui();
+  const { before } = useLocalSearchParams<{ before: string }>();
+  const settled = (
+    <Screen title={t`Missing trip`}>
+      <EmptyState icon={CircleCheck} title={t`Nothing is missing here any more.`} />
+    </Screen>
+  );
+  return (
+    <Loaded query={useLive(getOffer, before)}>
+      {(offer) => (offer ? <OfferForm {...offer} /> : settled)}
+    </Loaded>
+  );
+}

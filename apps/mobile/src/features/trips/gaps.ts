@@ -1,0 +1,47 @@
+import type { Id } from '@mileage/core/id';
+import { update } from '@mileage/core/records/changes';
+import type { Trip } from '@mileage/core/records/trip';
+import { missingTrip } from '@mileage/core/trips/missing-trip';
+import { Q } from '@nozbe/watermelondb';
+import { keyBy, uniqBy } from 'es-toolkit';
+import type { Reader } from '../../db/store';
+
+export interface Gap {
+  /** The trip that ended elsewhere. */
+  previousId: Id;
+  nextId: Id;
+  /** Not saved: only offered. */
+  trip: Trip;
+}
+
+/** With two phones, the trip that started last need not be the one that ended last. */
+const CANDIDATE_PREDECESSORS = 8;
+/** Under a kilometre anywhere. It only spares core the pairs that plainly join up. */
+const JOINED_DEGREES = 0.008;
+
+/** The drives that seem to be missing just before these trips. The one before may be any business's. */
+export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
+  const pairs = await reader.sql<{ previousId: Id; nextId: Id }>(
+    ['trips'],
+    `select previous.id as previousId, next.id as nextId
+     from json_each(?) cross join trips next on next.id = value
+     cross join trips previous on previous.rowid = (
+       select position from (
+         select rowid as position, endAt from trips where startAt < next.startAt and deletedAt is null
+         order by startAt desc limit ${CANDIDATE_PREDECESSORS}
+       ) order by endAt desc limit 1)
+     where abs(previous.endLat - next.startLat) + abs(previous.endLng - next.startLng) > ?`,
+    [JSON.stringify(tripIds), JOINED_DEGREES],
+  );
+  if (pairs.length === 0) return [];
+  const ids = pairs.flatMap(({ previousId, nextId }) => [previousId, nextId]);
+  const trips = keyBy(await reader.list('trips', Q.where('id', Q.oneOf(ids))), (trip) => trip.id);
+  const gaps = pairs.flatMap(({ previousId, nextId }) => {
+    const [previous, next] = [trips[previousId], trips[nextId]];
+    const missing = previous && next && missingTrip(previous, next);
+    return missing ? { previousId, nextId, trip: missing } : [];
+  });
+  return uniqBy(gaps, (gap) => gap.previousId);
+}
+
+export const dismissGap = (gap: Gap) => update('trips', gap.previousId, { isGapDismissed: true });
