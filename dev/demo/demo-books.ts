@@ -4,13 +4,14 @@ import type { Id } from '@mileage/core/id';
 import { type Change, create } from '@mileage/core/records/changes';
 import { demoDriving } from './driving';
 import { demoEntries } from './entries';
+import { demoPlaces } from './places';
 import { type DemoSetting, seededDice } from './setting';
 import { demoStatements } from './statements';
 import { TRADES } from './trades';
 
 const MONTHS = 14;
 
-const PARTS: ((setting: DemoSetting) => Change[])[] = [demoDriving, demoEntries, demoStatements];
+const PARTS: ((setting: DemoSetting) => Change[])[] = [demoDriving, demoPlaces, demoEntries, demoStatements];
 
 /** A US and a Canadian business, each with 14 months of books up to `now`. */
 export function demoBooks(now: Instant, newId: () => Id) {

@@ -70,6 +70,13 @@ function tripsOn(day: Day, setting: DemoSetting): Draft<'trips'>[] {
   });
 }
 
+/** Of the latest drives, one was missed, and a second phone recorded another as well. */
+const withMishaps = (trips: Draft<'trips'>[]) =>
+  trips.flatMap((trip) => {
+    if (trip === trips.at(-5)) return [];
+    return trip === trips.at(-9) ? [trip, { ...trip, startAt: trip.startAt - MINUTE_MS, meters: trip.meters - 180 }] : trip;
+  });
+
 /** The trips, and odometer readings that agree with them. */
 export function demoDriving(setting: DemoSetting): Change[] {
   const { trade, businessId, vehicleId, days, today, now } = setting;
@@ -91,5 +98,5 @@ export function demoDriving(setting: DemoSetting): Change[] {
     });
   });
 
-  return [...readings, ...trips.map((trip) => create('trips', trip))];
+  return [...readings, ...withMishaps(trips).map((trip) => create('trips', trip))];
 }

@@ -1,8 +1,6 @@
 import { drive, miles } from '../support/trips';
 import { expect, test } from './support/test';
-import { drag, openTripsOf, tripRow } from './support/trips';
-
-const deduction = (phone, amount) => phone.role('figure', `Estimated deduction: ${amount}`);
+import { deduction, drag, openTripsOf, tapIn, tripRow } from './support/trips';
 
 test('acceptance 03: a swipe to the right makes a trip business and updates the estimate', async ({
   phone,
@@ -29,7 +27,7 @@ test('acceptance 03: a swipe to the right makes a trip business and updates the 
     await letGo();
     await expect(phone.role('radio', 'To classify (2)')).toBeVisible();
     await phone.tap('Undo');
-    await tripRow(phone, 'Lake cabin').getByRole('button', { name: 'Personal' }).click();
+    await tapIn(tripRow(phone, 'Lake cabin'), 'Personal');
     await expect(tripRow(phone, 'Lake cabin')).toBeHidden();
   });
 
@@ -40,7 +38,7 @@ test('acceptance 03: a swipe to the right makes a trip business and updates the 
     await expect(deduction(phone, '$76.00')).toBeVisible();
   });
 
-  await tripRow(phone, 'Akron site').getByRole('button', { name: 'Business' }).click();
+  await tapIn(tripRow(phone, 'Akron site'), 'Business');
   await expect(deduction(phone, '$148.50')).toBeVisible();
   await expect(phone.text('Every trip is classified.')).toBeVisible();
   await expect(tripRow(phone, 'Dayton site')).toContainText('Business');

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { aTrip } from '../../../../test/support/trips';
+import { aTrip, spot } from '../../../../test/support/trips';
 import { findDuplicates, overlaps } from './duplicates';
 
 test('of two recordings of one drive, the fuller one counts', () => {
@@ -17,6 +18,12 @@ test('a shift on one phone covers the legs that another phone recorded', () => {
   const legs = [aTrip({ at: '09:00' }), aTrip({ at: '10:30' })];
   const shift = aTrip({ minutes: 120, meters: 20_100 });
   expect([...findDuplicates([...legs, shift]).values()]).toEqual([shift.id, shift.id]);
+});
+
+test('a copy in another business is a duplicate, unless it was driven far away', () => {
+  const elsewhere = (from) => [aTrip({ from: spot(0) }), aTrip({ from, businessId: randomUUID() })];
+  expect(findDuplicates(elsewhere(spot(2))).size).toBe(1);
+  expect(findDuplicates(elsewhere(spot(200))).size).toBe(0);
 });
 
 test.each([

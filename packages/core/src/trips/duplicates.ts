@@ -1,15 +1,23 @@
+import { metersBetween } from '../geo';
 import type { Id } from '../id';
 import type { Trip } from '../records/trip';
+import { pointAt } from './stops';
 
 /** The fields that decide whether a trip repeats another. */
 export type Recording = Pick<
   Trip,
-  'id' | 'startAt' | 'endAt' | 'meters' | 'class' | 'source' | 'isDistinct' | 'deletedAt'
->;
+  'id' | 'startAt' | 'endAt' | 'meters' | 'class' | 'source' | 'isDistinct' | 'deletedAt'> & Pick<Trip, 'businessId' | 'startLat' | 'startLng'>;
 
 type Span = Pick<Trip, 'startAt' | 'endAt'>;
 
 export const overlaps = (a: Span, b: Span) => a.startAt < b.endAt && b.startAt < a.endAt;
+
+/** Two businesses may each have a driver, and no one drive starts in two distant places. */
+function isClearlyAnother(a: Recording, b: Recording) {
+  const [here, there] = [pointAt(a.startLat, a.startLng), pointAt(b.startLat, b.startLng)];
+  if (a.businessId === b.businessId || !here || !there) return false;
+  return metersBetween(here, there) > a.meters + b.meters;
+}
 
 // A swipe is never lost to an unswiped copy. After that, the fuller recording wins.
 const byPrecedence = (a: Recording, b: Recording) =>
@@ -41,7 +49,7 @@ export function findDuplicates(trips: readonly Recording[]): Map<Id, Id> {
   for (const cluster of clustersOf(automatic)) {
     const counted: Recording[] = [];
     for (const recording of cluster.sort(byPrecedence)) {
-      const original = counted.find((other) => overlaps(other, recording));
+      const original = counted.find((other) => overlaps(other, recording) && !isClearlyAnother(other, recording));
       if (original) duplicates.set(recording.id, original.id);
       else counted.push(recording);
     }

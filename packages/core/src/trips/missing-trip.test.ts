@@ -19,7 +19,8 @@ test('two phones offer it under one id', () => {
 
 test.each([
   ['starts a few streets away', { from: spot(0.8) }],
-  ['could only be reached by air', { from: spot(1500) }],
+  ['is a flight away', { day: '2026-03-20', from: spot(1500) }],
+['no car could reach in time', { at: '09:25', from: spot(30) }],
   ['overlaps the last', { at: '09:05' }],
   ['has no position', { from: undefined }],
   ['was not recorded', { source: 'manual' }],

@@ -6,6 +6,8 @@ import { between, endOf, startOf } from './stops';
 
 /** Nearer than this, a late first fix or a car moved along the street explains the jump. */
 const MIN_GAP_METERS = 1000;
+/** Further than this, the owner most likely flew. */
+const MAX_GAP_METERS = 500_000;
 /** Roads run about this much longer than the straight line. */
 const DETOUR_FACTOR = 1.3;
 const FASTEST_METERS_PER_HOUR = 130_000;
@@ -21,7 +23,7 @@ export function missingTrip(previous: Trip, next: Trip): Trip | null {
   if (!from.point || !to.point || previous.isGapDismissed || next.source !== 'auto') return null;
   const straightMeters = metersBetween(from.point, to.point);
   const freeMs = next.startAt - previous.endAt;
-  const reachMeters = (freeMs / HOUR_MS) * FASTEST_METERS_PER_HOUR;
+  const reachMeters = Math.min((freeMs / HOUR_MS) * FASTEST_METERS_PER_HOUR, MAX_GAP_METERS);
   if (straightMeters < MIN_GAP_METERS || straightMeters > reachMeters) return null;
 
   const meters = straightMeters * DETOUR_FACTOR;

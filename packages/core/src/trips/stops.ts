@@ -14,7 +14,7 @@ const SAME_SPOT_METERS = 200;
 /** A little more than that in degrees of latitude, which spares most pairs the trigonometry. */
 const SAME_SPOT_DEGREES = SAME_SPOT_METERS / 110_000;
 
-const pointAt = (lat: number | null, lng: number | null) =>
+export const pointAt = (lat: number | null, lng: number | null) =>
   lat === null || lng === null ? null : { lat, lng };
 
 export const startOf = (trip: Ends): Stop => ({

@@ -4,7 +4,7 @@ import { mileageYear } from '@mileage/core/trips/mileage-year';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addBusiness, testStore } from '../../../../../test/support/store';
-import { aTrip } from '../../../../../test/support/trips';
+import { aTrip, spot } from '../../../../../test/support/trips';
 import { getMileageSummary, getMileageYear } from './queries';
 
 const sketches = fc.array(
@@ -24,7 +24,8 @@ const sketches = fc.array(
       { deletedAt: 1 },
       { vehicleId: null },
     ),
-    isElsewhere: fc.boolean(),
+    from: fc.constantFrom(undefined, spot(0), spot(3000)),
+ isElsewhere: fc.boolean(),
   }),
   { maxLength: 40, size: 'max' },
 );
@@ -43,7 +44,7 @@ test('the year that SQL folds for a screen is the year that core makes from ever
 const erased = aTrip({ businessId, day: '2026-06-30', meters: 9e6, class: 'business' });
 await store.write([erased, ...all.map(({ id }, index) => ({ ...all.at(index - 1), id }))].map((trip) => create('trips', trip)));
 await store.write(all.map((trip) => update('trips', trip.id, trip)));
-await store.transaction((_, raw) => raw.run('trips', 'delete from trips where id = ?', [erased.id]));
+await store.transaction((_, raw) => raw.destroy('trips', { id: [erased.id] }));
 
       const rates = { published: BUILT_IN_RATES, own: [] };
       const { trips, ...figures } = mileageYear(

@@ -14,7 +14,8 @@ const NEW_YEAR_MARGIN_MS = DAY_MS + LONGEST_DRIVE_MS;
 export async function getYearDuplicates(reader: Reader, year: number) {
   const overlapping = await reader.sql<Omit<Recording, 'isDistinct'>>(
     ['trips'],
-    `select id, trips.startAt, endAt, meters, class, source, deletedAt
+    `select id, businessId, trips.startAt, endAt, startLat, startLng, meters, class, source,
+       deletedAt
      from derived_trip_overlaps overlap cross join trips using (id)
      where overlap.startAt between ? and ?`,
     [Date.UTC(year, 0) - NEW_YEAR_MARGIN_MS, Date.UTC(year + 1, 0) + NEW_YEAR_MARGIN_MS],

@@ -19,7 +19,13 @@ const CANDIDATE_PREDECESSORS = 8;
 /** Under a kilometre anywhere. It only spares core the pairs that plainly join up. */
 const JOINED_DEGREES = 0.008;
 
-/** The drives that seem to be missing just before these trips. The one before may be any business's. */
+/** Another business's trip within this range may be where the owner last stopped. */
+const SAME_REGION_DEGREES = 5;
+
+const jumpFrom = (trip: string) =>
+  `ifnull(abs(${trip}.endLat - next.startLat) + abs(${trip}.endLng - next.startLng), 0)`;
+
+/** The drives that seem to be missing just before these trips. */
 export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
   const pairs = await reader.sql<{ previousId: Id; nextId: Id }>(
     ['trips'],
@@ -27,11 +33,13 @@ export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
      from json_each(?) cross join trips next on next.id = value
      cross join trips previous on previous.rowid = (
        select position from (
-         select rowid as position, endAt from trips where startAt < next.startAt and deletedAt is null
+         select rowid as position, endAt from trips earlier
+         where startAt < next.startAt and deletedAt is null
+           and (businessId = next.businessId or ${jumpFrom('earlier')} < ${SAME_REGION_DEGREES})
          order by startAt desc limit ${CANDIDATE_PREDECESSORS}
        ) order by endAt desc limit 1)
-     where abs(previous.endLat - next.startLat) + abs(previous.endLng - next.startLng) > ?`,
-    [JSON.stringify(tripIds), JOINED_DEGREES],
+     where ${jumpFrom('previous')} > ${JOINED_DEGREES}`,
+    [JSON.stringify(tripIds)],
   );
   if (pairs.length === 0) return [];
   const ids = pairs.flatMap(({ previousId, nextId }) => [previousId, nextId]);
