@@ -11,7 +11,12 @@ import { TRADES } from './trades';
 
 const MONTHS = 14;
 
-const PARTS: ((setting: DemoSetting) => Change[])[] = [demoDriving, demoPlaces, demoEntries, demoStatements];
+const PARTS: ((setting: DemoSetting) => Change[])[] = [
+  demoDriving,
+  demoPlaces,
+  demoEntries,
+  demoStatements,
+];
 
 /** A US and a Canadian business, each with 14 months of books up to `now`. */
 export function demoBooks(now: Instant, newId: () => Id) {

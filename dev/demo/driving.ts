@@ -74,7 +74,9 @@ function tripsOn(day: Day, setting: DemoSetting): Draft<'trips'>[] {
 const withMishaps = (trips: Draft<'trips'>[]) =>
   trips.flatMap((trip) => {
     if (trip === trips.at(-5)) return [];
-    return trip === trips.at(-9) ? [trip, { ...trip, startAt: trip.startAt - MINUTE_MS, meters: trip.meters - 180 }] : trip;
+    return trip === trips.at(-9)
+      ? [trip, { ...trip, startAt: trip.startAt - MINUTE_MS, meters: trip.meters - 180 }]
+      : trip;
   });
 
 /** The trips, and odometer readings that agree with them. */

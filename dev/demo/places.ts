@@ -11,7 +11,14 @@ export function demoPlaces({ trade, businessId }: DemoSetting): Change[] {
   const workHours = { weekdays: [1, 2, 3, 4, 5], fromMinute: 7 * 60, toMinute: 18 * 60 };
   const places = [trade.home, ...trade.stops.slice(0, 1)].map(({ lat, lng, purpose }) => {
     const kind = purpose ? 'business' : 'home';
-    return create('places', { businessId, name: NAMES[trade.business.country][kind], kind, lat, lng, purpose });
+    return create('places', {
+      businessId,
+      name: NAMES[trade.business.country][kind],
+      kind,
+      lat,
+      lng,
+      purpose,
+    });
   });
   return [...places, update('businesses', businessId, { workHours })];
 }

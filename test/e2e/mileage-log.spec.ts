@@ -5,20 +5,43 @@ import { drive, miles, spot } from '../support/trips';
 import { expect, test } from './support/test';
 import { deduction, openTrip, openTripsOf, tapIn, tripRow } from './support/trips';
 
-const SPOTS = { 'Maple Ave': spot(0), 'Mill St': spot(10), 'Quarry Rd': spot(10, 10), 'Lake Dr': spot(0, 10) };
+const SPOTS = {
+  'Maple Ave': spot(0),
+  'Mill St': spot(10),
+  'Quarry Rd': spot(10, 10),
+  'Lake Dr': spot(0, 10),
+};
 
 /** A recorded ten miles between two of the spots. */
 const leg = ({ businessId, vehicleId }, day, at, startLabel, endLabel, more = {}) => {
   const [from, to] = [SPOTS[startLabel], SPOTS[endLabel]];
-  return drive({ businessId, vehicleId, day, at, from, to, startLabel, endLabel, route: encodeRoute([from, to]), meters: miles(10), ...more });
+  return drive({
+    businessId,
+    vehicleId,
+    day,
+    at,
+    from,
+    to,
+    startLabel,
+    endLabel,
+    route: encodeRoute([from, to]),
+    meters: miles(10),
+    ...more,
+  });
 };
 
-test('routes, places and work hours suggest, and days and selections are classified at once', async ({ phone }) => {
+test('routes, places and work hours suggest, and days and selections are classified at once', async ({
+  phone,
+}) => {
   const owner = await phone.start();
   const truckId = randomUUID();
   await phone.write([
     create('vehicles', { id: truckId, businessId: owner.businessId, name: 'Truck', unit: 'mi' }),
-    leg(owner, '2026-03-12', '09:00', 'Mill St', 'Maple Ave', { class: 'business', purpose: 'Lumber run', vehicleId: truckId }),
+    leg(owner, '2026-03-12', '09:00', 'Mill St', 'Maple Ave', {
+      class: 'business',
+      purpose: 'Lumber run',
+      vehicleId: truckId,
+    }),
     leg(owner, '2026-03-13', '10:00', 'Maple Ave', 'Mill St'),
     leg(owner, '2026-03-14', '10:00', 'Mill St', 'Quarry Rd'),
     leg(owner, '2026-03-14', '15:00', 'Quarry Rd', 'Lake Dr'),
@@ -67,10 +90,16 @@ test('routes, places and work hours suggest, and days and selections are classif
   });
 });
 
-test('a drive recorded twice counts once, and a missing one is offered as an estimate', async ({ phone }) => {
+test('a drive recorded twice counts once, and a missing one is offered as an estimate', async ({
+  phone,
+}) => {
   const owner = await phone.start();
-  const business = (at, from, to, more = {}) => leg(owner, '2026-03-16', at, from, to, { class: 'business', ...more });
-  await phone.write([business('08:00', 'Maple Ave', 'Mill St'), business('08:02', 'Maple Ave', 'Mill St', { meters: miles(8) })]);
+  const business = (at, from, to, more = {}) =>
+    leg(owner, '2026-03-16', at, from, to, { class: 'business', ...more });
+  await phone.write([
+    business('08:00', 'Maple Ave', 'Mill St'),
+    business('08:02', 'Maple Ave', 'Mill St', { meters: miles(8) }),
+  ]);
   await openTripsOf(phone, 2026);
 
   await expect(deduction(phone, '$7.25')).toBeVisible();
@@ -98,12 +127,22 @@ test('a drive recorded twice counts once, and a missing one is offered as an est
   await expect(deduction(phone, '$21.75')).toBeVisible();
 });
 
-test('a trip shows its route, takes tolls, and is split, merged, reversed and moved', async ({ phone }) => {
+test('a trip shows its route, takes tolls, and is split, merged, reversed and moved', async ({
+  phone,
+}) => {
   const owner = await phone.start();
   const { businessId } = owner;
   await phone.write([
     leg(owner, '2026-03-16', '08:00', 'Maple Ave', 'Mill St', { class: 'business' }),
-    create('transactions', { businessId, date: '2026-03-18', amountCents: -3_25, merchant: 'Turnpike', categoryKey: 'parking-tolls', status: 'confirmed', source: 'import' }),
+    create('transactions', {
+      businessId,
+      date: '2026-03-18',
+      amountCents: -3_25,
+      merchant: 'Turnpike',
+      categoryKey: 'parking-tolls',
+      status: 'confirmed',
+      source: 'import',
+    }),
   ]);
   await openTripsOf(phone, 2026);
 
@@ -121,7 +160,7 @@ test('a trip shows its route, takes tolls, and is split, merged, reversed and mo
   await phone.field('Where you stopped').fill('Bank');
   await phone.tap('Split');
   await expect(tripRow(phone, /^Maple Ave4\.0\smiBank/)).toContainText('Roof survey');
-await expect(tripRow(phone, /^Bank6\.0\smiMill St/)).toContainText('Roof survey');
+  await expect(tripRow(phone, /^Bank6\.0\smiMill St/)).toContainText('Roof survey');
 
   await openTrip(phone, /^Bank/);
   await phone.tap(/^Merge with the trip before/);
@@ -130,19 +169,38 @@ await expect(tripRow(phone, /^Bank6\.0\smiMill St/)).toContainText('Roof survey'
   await expect(deduction(phone, '$14.50')).toBeVisible();
 
   const otherId = randomUUID();
-  await phone.write([create('businesses', { id: otherId, name: 'Weekend Catering', country: 'US', timeZone: 'America/Chicago' })]);
+  await phone.write([
+    create('businesses', {
+      id: otherId,
+      name: 'Weekend Catering',
+      country: 'US',
+      timeZone: 'America/Chicago',
+    }),
+  ]);
   await openTrip(phone, /^Mill St/);
   await phone.tap('Move to Weekend Catering');
   await expect(deduction(phone, '$7.25')).toBeVisible();
-  expect(await phone.list('trips')).toContainEqual(expect.objectContaining({ businessId: otherId, endLabel: 'Maple Ave' }));
+  expect(await phone.list('trips')).toContainEqual(
+    expect.objectContaining({ businessId: otherId, endLabel: 'Maple Ave' }),
+  );
 });
 
-test('January asks for the odometer, which gives a Canadian vehicle its business share', async ({ newPhone }) => {
+test('January asks for the odometer, which gives a Canadian vehicle its business share', async ({
+  newPhone,
+}) => {
   const phone = await newPhone({ timezoneId: 'Asia/Tokyo' });
   const owner = await phone.start({ country: 'CA', region: 'ON' });
   await phone.write([
-    leg(owner, '2026-05-04', '08:00', 'Mill St', 'Maple Ave', { meters: 2_000_000, class: 'personal', isCommute: true }),
-    leg(owner, '2026-12-31', '23:40', 'Maple Ave', 'Mill St', { meters: 6_000_000, class: 'business', minutes: 45 }),
+    leg(owner, '2026-05-04', '08:00', 'Mill St', 'Maple Ave', {
+      meters: 2_000_000,
+      class: 'personal',
+      isCommute: true,
+    }),
+    leg(owner, '2026-12-31', '23:40', 'Maple Ave', 'Mill St', {
+      meters: 6_000_000,
+      class: 'business',
+      minutes: 45,
+    }),
   ]);
   await openTripsOf(phone, 2026);
   await phone.tap('By vehicle');

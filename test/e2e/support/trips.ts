@@ -4,11 +4,14 @@ import type { Phone } from './phone';
 export const tripRow = (phone: Phone, words: string | RegExp) =>
   phone.page.getByRole('article').filter({ hasText: words });
 
-export const tapIn = (part: Locator, name: string) => part.getByRole('button', { name, exact: true }).click();
+export const tapIn = (part: Locator, name: string) =>
+  part.getByRole('button', { name, exact: true }).click();
 
-export const openTrip = (phone: Phone, words: string | RegExp) => tripRow(phone, words).getByRole('button').first().click();
+export const openTrip = (phone: Phone, words: string | RegExp) =>
+  tripRow(phone, words).getByRole('button').first().click();
 
-export const deduction = (phone: Phone, amount: string) => phone.role('figure', `Estimated deduction: ${amount}`);
+export const deduction = (phone: Phone, amount: string) =>
+  phone.role('figure', `Estimated deduction: ${amount}`);
 
 /** Drags a row sideways and holds it there. Returns how to let go. */
 export async function drag(row: Locator, distance: number) {

@@ -6,7 +6,9 @@ import { pointAt } from './stops';
 /** The fields that decide whether a trip repeats another. */
 export type Recording = Pick<
   Trip,
-  'id' | 'startAt' | 'endAt' | 'meters' | 'class' | 'source' | 'isDistinct' | 'deletedAt'> & Pick<Trip, 'businessId' | 'startLat' | 'startLng'>;
+  'id' | 'startAt' | 'endAt' | 'meters' | 'class' | 'source' | 'isDistinct' | 'deletedAt'
+> &
+  Pick<Trip, 'businessId' | 'startLat' | 'startLng'>;
 
 type Span = Pick<Trip, 'startAt' | 'endAt'>;
 
@@ -49,7 +51,9 @@ export function findDuplicates(trips: readonly Recording[]): Map<Id, Id> {
   for (const cluster of clustersOf(automatic)) {
     const counted: Recording[] = [];
     for (const recording of cluster.sort(byPrecedence)) {
-      const original = counted.find((other) => overlaps(other, recording) && !isClearlyAnother(other, recording));
+      const original = counted.find(
+        (other) => overlaps(other, recording) && !isClearlyAnother(other, recording),
+      );
       if (original) duplicates.set(recording.id, original.id);
       else counted.push(recording);
     }

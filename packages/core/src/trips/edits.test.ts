@@ -13,12 +13,24 @@ import { tripUse, USES } from './standing';
 import { endOf } from './stops';
 
 const CORNER = [spot(0, 0), spot(6, 0), spot(6, 4)];
-const recorded = (sketch = {}) => aTrip({ from: CORNER[0], to: CORNER[2], route: encodeRoute(CORNER), startLabel: 'Home', endLabel: 'Site', ...sketch });
-const costFields = (changes) => changes.filter(({ table }) => table === 'transactions').map(({ fields }) => fields);
+const recorded = (sketch = {}) =>
+  aTrip({
+    from: CORNER[0],
+    to: CORNER[2],
+    route: encodeRoute(CORNER),
+    startLabel: 'Home',
+    endLabel: 'Site',
+    ...sketch,
+  });
+const costFields = (changes) =>
+  changes.filter(({ table }) => table === 'transactions').map(({ fields }) => fields);
 
 test('a toll follows its trip out of the business, and ignores other edits', () => {
   const trip = aTrip({ class: 'business' });
-  const costs = [{ id: 'toll', tripId: trip.id }, { id: 'other', tripId: randomUUID() }];
+  const costs = [
+    { id: 'toll', tripId: trip.id },
+    { id: 'other', tripId: randomUUID() },
+  ];
   expect(costFields(changeTrip(trip, USES.commute, costs))).toEqual([{ isBusiness: false }]);
   expect(costFields(changeTrip(trip, { purpose: 'Estimate' }, costs))).toEqual([]);
 });
@@ -26,7 +38,15 @@ test('a toll follows its trip out of the business, and ignores other edits', () 
 test('the return trip runs the other way on the same day, with no invented times', () => {
   const trip = recorded({ day: '2026-12-31', at: '23:50', class: 'business', purpose: 'Repair' });
   const [, back] = tripsAfter([trip], [addReturnTrip(trip)]);
-  expect(back).toMatchObject({ day: '2026-12-31', startLabel: 'Site', endLabel: 'Home', meters: 10_000, class: 'business', purpose: 'Repair', source: 'manual' });
+  expect(back).toMatchObject({
+    day: '2026-12-31',
+    startLabel: 'Site',
+    endLabel: 'Home',
+    meters: 10_000,
+    class: 'business',
+    purpose: 'Repair',
+    source: 'manual',
+  });
   expect(isTimed(back)).toBe(false);
 });
 
@@ -40,19 +60,24 @@ describe('splitting', () => {
   });
 
   test('refuses a cut that leaves an empty trip', () => {
-    for (const meters of [0, 10_000]) expect(cutSchema(aTrip()).safeParse({ meters }).success).toBe(false);
+    for (const meters of [0, 10_000])
+      expect(cutSchema(aTrip()).safeParse({ meters }).success).toBe(false);
   });
 
   test('anywhere gives two trips that both count, and that merge back into the one', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 9999 }), fc.constantFrom(recorded(), aTrip({ minutes: 0 })), (meters, trip) => {
-        const parts = tripsAfter([trip], splitTrip(trip, { meters, label: null }));
-        expect(findDuplicates(parts).size).toBe(0);
-        expect(canMerge(...parts)).toBe(true);
-        const [{ route, ...merged }] = tripsAfter(parts, mergeTrips(...parts, []));
-        expect(trip).toMatchObject(merged);
-        expect(route === null).toBe(trip.route === null);
-      }),
+      fc.property(
+        fc.integer({ min: 1, max: 9999 }),
+        fc.constantFrom(recorded(), aTrip({ minutes: 0 })),
+        (meters, trip) => {
+          const parts = tripsAfter([trip], splitTrip(trip, { meters, label: null }));
+          expect(findDuplicates(parts).size).toBe(0);
+          expect(canMerge(...parts)).toBe(true);
+          const [{ route, ...merged }] = tripsAfter(parts, mergeTrips(...parts, []));
+          expect(trip).toMatchObject(merged);
+          expect(route === null).toBe(trip.route === null);
+        },
+      ),
     );
   });
 });
@@ -69,7 +94,9 @@ describe('merging', () => {
 
   test('hands the second leg’s toll to the merged trip', () => {
     const legs = [aTrip({ class: 'business' }), aTrip({ at: '10:00' })];
-    expect(costFields(mergeTrips(...legs, [{ id: 'toll' }]))).toEqual([{ tripId: legs[0].id, isBusiness: true }]);
+    expect(costFields(mergeTrips(...legs, [{ id: 'toll' }]))).toEqual([
+      { tripId: legs[0].id, isBusiness: true },
+    ]);
   });
 
   test.each([
@@ -84,7 +111,10 @@ describe('merging', () => {
 
 describe('moving to another business', () => {
   test('finds the same car by its name, or else the default', () => {
-    const fleet = [{ name: 'Truck', defaultSince: 9 }, { name: 'civic', defaultSince: 0 }];
+    const fleet = [
+      { name: 'Truck', defaultSince: 9 },
+      { name: 'civic', defaultSince: 0 },
+    ];
     expect(sameVehicleIn(fleet, { name: 'Civic' })).toBe(fleet[1]);
     expect(sameVehicleIn(fleet, { name: 'Van' })).toBe(fleet[0]);
   });
@@ -92,7 +122,8 @@ describe('moving to another business', () => {
   test('takes typed tolls along, but no bank line and nothing into another currency', () => {
     const home = { businessId: randomUUID(), vehicleId: null };
     const costs = [{ source: 'manual' }, { source: 'bank', accountId: 'visa' }];
-    const moved = (hasSameCurrency) => costFields(moveTrip(aTrip(), { ...home, hasSameCurrency }, costs));
+    const moved = (hasSameCurrency) =>
+      costFields(moveTrip(aTrip(), { ...home, hasSameCurrency }, costs));
     expect(moved(true)).toEqual([home, { tripId: null }]);
     expect(moved(false)).toEqual([{ tripId: null }, { tripId: null }]);
   });
@@ -100,5 +131,9 @@ describe('moving to another business', () => {
 
 test('a route is drawn north up, in its true proportions', () => {
   const drawn = CORNER.map(projectionFor(CORNER, { width: 300, height: 140, margin: 10 }));
-  expect(drawn.map(({ x, y }) => [Math.round(x), Math.round(y)])).toEqual([[110, 130], [110, 10], [190, 10]]);
+  expect(drawn.map(({ x, y }) => [Math.round(x), Math.round(y)])).toEqual([
+    [110, 130],
+    [110, 10],
+    [190, 10],
+  ]);
 });

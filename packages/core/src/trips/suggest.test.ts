@@ -5,21 +5,50 @@ import { frequentStops } from './stops';
 import { suggestFor } from './suggest';
 
 const truck = randomUUID();
-const SPOTS = { home: spot(0), workplace: spot(5), business: spot(10), personal: spot(15), unknown: spot(20) };
-const places = ['home', 'workplace', 'business', 'personal'].map((kind) => ({ ...SPOTS[kind], kind, name: kind, purpose: null, vehicleId: null }));
+const SPOTS = {
+  home: spot(0),
+  workplace: spot(5),
+  business: spot(10),
+  personal: spot(15),
+  unknown: spot(20),
+};
+const places = ['home', 'workplace', 'business', 'personal'].map((kind) => ({
+  ...SPOTS[kind],
+  kind,
+  name: kind,
+  purpose: null,
+  vehicleId: null,
+}));
 
-const suggest = (sketch, habits) => suggestFor(aTrip(sketch), { history: [], places: [], workHours: null, vehicleIds: [truck], ...habits });
+const suggest = (sketch, habits) =>
+  suggestFor(aTrip(sketch), {
+    history: [],
+    places: [],
+    workHours: null,
+    vehicleIds: [truck],
+    ...habits,
+  });
 
 describe('a repeated route', () => {
   const route = { from: SPOTS.home, to: SPOTS.personal };
-  const past = (...classes) => classes.map((each) => aTrip({ ...route, class: each, purpose: 'Pickup', vehicleId: truck }));
+  const past = (...classes) =>
+    classes.map((each) => aTrip({ ...route, class: each, purpose: 'Pickup', vehicleId: truck }));
 
   test('suggests class, purpose and vehicle, in either direction and from a nearby space', () => {
-    expect(suggest({ from: spot(15.1), to: spot(0, 0.1) }, { history: past('business', 'business') })).toEqual({ use: 'business', purpose: 'Pickup', vehicleId: truck, reason: { kind: 'route', count: 2 } });
+    expect(
+      suggest({ from: spot(15.1), to: spot(0, 0.1) }, { history: past('business', 'business') }),
+    ).toEqual({
+      use: 'business',
+      purpose: 'Pickup',
+      vehicleId: truck,
+      reason: { kind: 'route', count: 2 },
+    });
   });
 
   test('follows the majority, and is silent on a tie', () => {
-    expect(suggest(route, { history: past('personal', 'business', 'business') }).use).toBe('business');
+    expect(suggest(route, { history: past('personal', 'business', 'business') }).use).toBe(
+      'business',
+    );
     expect(suggest(route, { history: past('personal', 'business') })).toBeNull();
   });
 
@@ -29,7 +58,9 @@ describe('a repeated route', () => {
   });
 
   test('keeps a typed purpose, and names no vehicle that is gone', () => {
-    expect(suggest({ ...route, purpose: 'Mine' }, { history: past('business'), vehicleIds: [] })).toMatchObject({ purpose: 'Mine', vehicleId: null });
+    expect(
+      suggest({ ...route, purpose: 'Mine' }, { history: past('business'), vehicleIds: [] }),
+    ).toMatchObject({ purpose: 'Mine', vehicleId: null });
   });
 
   test('says nothing of a trip that is classified', () => {
@@ -64,6 +95,8 @@ test.each([
 });
 
 test('the stops offered for naming are frequent and unnamed', () => {
-  const trips = [0, 0, 20, 20.05, 30].map((north) => aTrip({ to: spot(north), endLabel: `${north} km` }));
+  const trips = [0, 0, 20, 20.05, 30].map((north) =>
+    aTrip({ to: spot(north), endLabel: `${north} km` }),
+  );
   expect(frequentStops(trips, places)).toMatchObject([{ label: '20 km', count: 2 }]);
 });

@@ -25,7 +25,7 @@ const sketches = fc.array(
       { vehicleId: null },
     ),
     from: fc.constantFrom(undefined, spot(0), spot(3000)),
- isElsewhere: fc.boolean(),
+    isElsewhere: fc.boolean(),
   }),
   { maxLength: 40, size: 'max' },
 );
@@ -41,10 +41,14 @@ test('the year that SQL folds for a screen is the year that core makes from ever
         aTrip({ ...sketch, ...(isElsewhere ? elsewhere : { businessId, vehicleId }), ...mark }),
       );
       // Each is saved as some other trip first, and one more is erased, so every trigger has a part.
-const erased = aTrip({ businessId, day: '2026-06-30', meters: 9e6, class: 'business' });
-await store.write([erased, ...all.map(({ id }, index) => ({ ...all.at(index - 1), id }))].map((trip) => create('trips', trip)));
-await store.write(all.map((trip) => update('trips', trip.id, trip)));
-await store.transaction((_, raw) => raw.destroy('trips', { id: [erased.id] }));
+      const erased = aTrip({ businessId, day: '2026-06-30', meters: 9e6, class: 'business' });
+      await store.write(
+        [erased, ...all.map(({ id }, index) => ({ ...all.at(index - 1), id }))].map((trip) =>
+          create('trips', trip),
+        ),
+      );
+      await store.write(all.map((trip) => update('trips', trip.id, trip)));
+      await store.transaction((_, raw) => raw.destroy('trips', { id: [erased.id] }));
 
       const rates = { published: BUILT_IN_RATES, own: [] };
       const { trips, ...figures } = mileageYear(

@@ -5,7 +5,8 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { useEdit } from '../../runtime';
 import { ListRow, Section, Text, useFormat } from '../../ui';
-import { EntryRow, useEntryWords } from '../transactions/entry-row';
+import { EntryRow } from '../transactions/entry-row';
+import { useEntryWords } from '../transactions/use-entry-words';
 import type { TripDetail } from './queries';
 
 /** They are ordinary transactions, so a bank line can't count one a second time. */

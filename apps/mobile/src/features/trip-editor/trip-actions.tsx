@@ -43,7 +43,11 @@ export function TripActions({
   function mergeRow(title: string, first: Trip | null, second: Trip | null) {
     if (!first || !second || !canMerge(first, second)) return null;
     const whole = `${stopName(startOf(first))} → ${stopName(endOf(second))}, ${format.distance(first.meters + second.meters, unit)}`;
-    const merge = async () => saveWith(mergeTrips(first, second, await listCosts(store, [first.id, second.id])), t`Trips merged`);
+    const merge = async () =>
+      saveWith(
+        mergeTrips(first, second, await listCosts(store, [first.id, second.id])),
+        t`Trips merged`,
+      );
     return <ListRow icon={Merge} title={title} detail={whole} onPress={merge} />;
   }
 
