@@ -26,7 +26,7 @@ function streetsBetween(from: Point, to: Point, { dice }: DemoSetting): Point[] 
 
 function stopsOn(day: Day, { trade, dice }: DemoSetting): Stop[] {
   const isWorkday = weekdayOf(day) % 6 !== 0;
-  if (!dice.chance(isWorkday ? 0.6 : 0.4)) return [];
+  if (!trade.drivingWeekdays.includes(weekdayOf(day)) || dice.chance(0.15)) return [];
   const candidates = trade.stops.filter(({ purpose }) => (purpose !== undefined) === isWorkday);
   const outward = uniq([
     dice.pick(candidates),

@@ -23,6 +23,8 @@ export type Habit = {
 export interface Trade {
   business: Draft<'businesses'>;
   vehicle: { name: string; odometerMeters: number };
+  /** 0 is Sunday. One owner runs every business, and can't drive for two at once. */
+  drivingWeekdays: number[];
   home: Stop;
   stops: Stop[];
   habits: Habit[];

@@ -10,6 +10,7 @@ const contractor: Trade = {
     address: { street: '1200 Kinney Ave', city: 'Austin', postalCode: '78704' },
   },
   vehicle: { name: '2021 Ford Transit', odometerMeters: 61_400_000 },
+  drivingWeekdays: [0, 1, 2, 4],
   home: { label: 'Kinney Ave, Austin', lat: 30.2552, lng: -97.7649 },
   stops: [
     { label: 'Burnet Rd, Austin', purpose: 'Kitchen remodel', lat: 30.3504, lng: -97.7336 },
@@ -54,6 +55,7 @@ const photographer: Trade = {
     isTaxRegistered: true,
   },
   vehicle: { name: 'Subaru Crosstrek 2022', odometerMeters: 38_250_000 },
+  drivingWeekdays: [3, 5, 6],
   home: { label: 'Rue Fabre, Montréal', lat: 45.5336, lng: -73.5813 },
   stops: [
     {
