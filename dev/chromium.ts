@@ -2,6 +2,7 @@ import which from 'which';
 import { SetupProblem } from '@mileage/server/setup-problem';
 
 const USUAL_PLACES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

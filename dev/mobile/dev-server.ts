@@ -1,8 +1,11 @@
 import { clockState } from './stand-ins/clock';
 
-/** Browser tests share one build among several servers, so each names its own in local storage. */
-export const serverUrl =
-  localStorage.getItem('dev.serverUrl') ?? String(process.env.EXPO_PUBLIC_SERVER_URL);
+declare global {
+  /** Browser tests share one build among several servers, so each names its own. */
+  var devServerUrl: string | undefined;
+}
+
+export const serverUrl = globalThis.devServerUrl ?? String(process.env.EXPO_PUBLIC_SERVER_URL);
 
 /** Calls one of the dev server's own routes, even while the app is offline. A body makes it a POST. */
 export async function callDevServer<Reply>(path: `/dev/${string}`, body?: object): Promise<Reply> {

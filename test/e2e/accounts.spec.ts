@@ -91,6 +91,7 @@ test('the app opens offline, and an expired session loses no work', async ({ pho
   const other = await newPhone();
   await other.page.goto('/settings/vehicles');
   await signInWithPassword(other, session.user.email, PASSWORD);
+  await other.tap('Not now');
   await expect(other.text('Offline truck')).toBeVisible();
 });
 
@@ -108,8 +109,7 @@ test('signing out warns of unsynced work, then leaves nothing on the phone', asy
   await phone.go('/settings');
   await expect(phone.text('Address confirmed')).toBeVisible();
   await phone.choose('Français');
-  await phone.tap('Se déconnecter');
-  await phone.tap('Annuler');
+  await expect(phone.button('Se déconnecter')).toBeVisible();
   await phone.choose('English');
   await phone.tap('Sign out');
   await expect(phone.text(/^1 change on this phone hasn’t reached the server/)).toBeVisible();

@@ -16,9 +16,9 @@ test('acceptance 01: a new US business shows empty states and a zero review coun
   await expect(phone.role('radio', 'United States')).toBeChecked();
   await phone.tap('Continue');
   await phone.tap('Not now');
-  await phone.tap('Continue');
 
   await expect(phone.text('Add your first transaction or take a drive.')).toBeVisible();
+  await expect(phone.button('Add a trip by hand')).toBeVisible();
   await expect(phone.button('Items to review 0')).toBeVisible();
   await expect(phone.button('Trips to classify 0')).toBeVisible();
   await expect(phone.button('Switch business: Swift Couriers')).toBeVisible();

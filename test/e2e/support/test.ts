@@ -26,20 +26,24 @@ export const test = base.extend<Fixtures, { backend: Backend }>({
     { scope: 'worker', timeout: 180_000 },
   ],
 
-  newPhone: async ({ browser, backend }, use) => {
+  newPhone: async ({ playwright, launchOptions, backend }, use) => {
     const baseURL = process.env.E2E_APP_URL;
-    const localStorage = [{ name: 'dev.serverUrl', value: backend.url }];
     const contexts = [];
     const uncaught = [];
     await use(async (options) => {
-      const context = await browser.newContext({
+      // A private window would keep the store in memory, behind a slow channel, and not in a file.
+      const context = await playwright.chromium.launchPersistentContext('', {
+        ...launchOptions,
         baseURL,
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'America/Chicago',
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
         ...options,
       });
+      await context.addInitScript(
+        (url) => Object.assign(globalThis, { devServerUrl: url }),
+        backend.url,
+      );
       context.on('weberror', (event) => uncaught.push(event.error().stack));
       contexts.push(context);
       return new Phone(await context.newPage(), backend);
