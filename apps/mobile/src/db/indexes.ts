@@ -1,3 +1,5 @@
+import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
+
 /**
  * Every index on the phone: its name, and what follows `on` in `create index`. When the store
  * opens, it builds, rebuilds and drops indexes to match. Each one slows imports a little.
@@ -17,4 +19,12 @@ export const INDEXES: Record<string, string> = {
     (businessId, ifnull(categoryKey, ''), amountCents > 0, date, amountCents, gstCents, qstCents)
     where deletedAt is null and splits is null and status = 'confirmed' and isBusiness = 1`,
   transactions_by_trip: 'transactions (tripId)',
+  // The tax-time list reads only what it will show.
+  trips_without_purpose: `trips (businessId, day)
+    where deletedAt is null and class = 'business' and isCommute = 0 and purpose is null`,
+  transactions_without_receipt: `transactions (businessId, date)
+    where deletedAt is null and status = 'confirmed'
+      and receiptId is null and amountCents <= -${RECEIPT_THRESHOLD}`,
+  transactions_by_amount: `transactions (businessId, amountCents, date, source, importId)
+    where deletedAt is null and status = 'confirmed'`,
 };

@@ -11,6 +11,7 @@ import { Receipt } from './receipt';
 import { Transaction } from './transaction';
 import { Trip } from './trip';
 import { Vehicle, VehicleYear } from './vehicle';
+import { Waiver } from './waiver';
 
 /** Every synced record. A table stands after the tables that it refers to. */
 export const SCHEMAS = {
@@ -27,6 +28,7 @@ export const SCHEMAS = {
   transactions: Transaction,
   categoryRules: CategoryRule,
   matchDismissals: MatchDismissal,
+  waivers: Waiver,
 };
 
 export type TableName = keyof typeof SCHEMAS;

@@ -5,8 +5,10 @@ import type { Reader } from '../../db/store';
 /** The later of the two countries' usual deadlines: Canada's, for the self-employed. */
 const END_OF_FILING_SEASON = '06-15';
 
-async function hasRecords(reader: Reader, businessId: Id, year: number) {
-  const { from, to } = yearPeriod(year);
+const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
+
+/** Whether the business has a transaction or a trip in a period. */
+export async function hasRecords(reader: Reader, businessId: Id, { from, to } = ALL_TIME) {
   const found = await reader.sql(
     ['transactions', 'trips'],
     `select 1 from transactions where businessId = ? and deletedAt is null and date between ? and ?
@@ -22,5 +24,5 @@ async function hasRecords(reader: Reader, businessId: Id, year: number) {
 export async function getTaxYear(reader: Reader, businessId: Id, today: Day) {
   const year = yearOf(today);
   const isFilingSeason = today <= `${year}-${END_OF_FILING_SEASON}`;
-  return isFilingSeason && (await hasRecords(reader, businessId, year - 1)) ? year - 1 : year;
+  return isFilingSeason && (await hasRecords(reader, businessId, yearPeriod(year - 1))) ? year - 1 : year;
 }

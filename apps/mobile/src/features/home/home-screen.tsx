@@ -2,9 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
+import { Fragment } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
+import { TaxReadiness } from '../readiness/tax-readiness';
 import { TabScreen } from '../shell/tab-screen';
 import { RunningShift, StartShift } from '../tracking/shift-control';
 import { TrackingHealth } from '../tracking/tracking-health';
@@ -15,7 +17,8 @@ import { YearSection } from './year-section';
 
 export function HomeScreen() {
   const { t } = useLingui();
-  const query = useLive(yearsOnHome, useBusiness().id, useToday());
+  const business = useBusiness();
+  const query = useLive(yearsOnHome, business.id, useToday());
   return (
     <TabScreen title={t`Home`}>
       <ExpiredSessionNotice />
@@ -48,7 +51,7 @@ export function HomeScreen() {
             </Row>
             <WaitingSection />
             {years.map((year) => (
-              <YearSection key={year} year={year} />
+              <Fragment key={year}><YearSection year={year} /><TaxReadiness business={business} year={year} /></Fragment>
             ))}
           </>
         )}

@@ -1,6 +1,7 @@
 import { categoriesOf, type EntryFilter } from '@mileage/core/books/filter';
 import { CATCH_ALL } from '@mileage/core/books/ledger';
 import type { Id } from '@mileage/core/id';
+import type { CategoryKey } from '@mileage/core/tax/categories';
 import { compact } from 'es-toolkit';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { matchesSearch } from './search-sql';
@@ -14,11 +15,17 @@ const anyPart = (test: (categoryKey: Sql, isBusiness: Sql) => Sql) =>
     select 1 from json_each(splits) as part
     where ${test(raw(`part.value ->> 'categoryKey'`), raw(`part.value ->> 'isBusiness'`))}))`;
 
+const countsAs = (key: Sql, keys: readonly CategoryKey[]) =>
+  sql`ifnull(${key}, iif(amountCents > 0, ${CATCH_ALL.in}, ${CATCH_ALL.out})) ${oneOf(keys)}`;
+
+/** Some business part of the entry counts in one of these categories. */
+export const postsTo = (keys: readonly CategoryKey[]) =>
+  anyPart((key, isBusiness) => sql`${isBusiness} and ${countsAs(key, keys)}`);
+
 function matchesCategory(filter: EntryFilter) {
   if (filter.category === 'none') return anyPart((key) => sql`${key} is null`);
   const keys = categoriesOf(filter);
-  const catchAll = sql`iif(amountCents > 0, ${CATCH_ALL.in}, ${CATCH_ALL.out})`;
-  return keys && anyPart((key) => sql`ifnull(${key}, ${catchAll}) ${oneOf(keys)}`);
+  return keys && anyPart((key) => countsAs(key, keys));
 }
 
 /** The condition that a business's live entries meet when they pass `filter`. */

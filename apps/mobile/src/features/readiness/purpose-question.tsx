@@ -1,0 +1,73 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { COUNTRIES } from '@mileage/core/country';
+import { update } from '@mileage/core/records/changes';
+import { Name } from '@mileage/core/records/fields';
+import type { Trip } from '@mileage/core/records/trip';
+import { endOf, startOf } from '@mileage/core/trips/stops';
+import { useState } from 'react';
+import { z } from 'zod';
+import { useEdit } from '../../runtime';
+import { Button, ListRow, Sheet, SwitchField, Text, useForm, useFormat } from '../../ui';
+import { PurposeField } from '../trip-editor/purpose-field';
+import { stopName } from '../trips/names';
+import { type BooksYear, listTripsWithoutPurpose } from './queries';
+import { QuestionList, usePagedQuestion } from './question-list';
+
+const Answer = z.object({ purpose: Name, includesOthers: z.boolean() });
+
+const routeOf = (trip: Trip) => `${stopName(startOf(trip))} → ${stopName(endOf(trip))}`;
+
+interface PurposeSheetProps {
+  trip: Trip;
+  listed: Trip[];
+  onClose: () => void;
+}
+
+function PurposeSheet({ trip, listed, onClose }: PurposeSheetProps) {
+  const { t } = useLingui();
+  const edit = useEdit();
+  const form = useForm(Answer, { purpose: null, includesOthers: false });
+  const others = listed.filter(({ id, endLabel }) => id !== trip.id && endLabel && endLabel === trip.endLabel);
+  const count = others.length;
+
+  const save = () =>
+    form.submit(async ({ purpose, includesOthers }) => {
+      const trips = includesOthers ? [trip, ...others] : [trip];
+      await edit(trips.map(({ id }) => update('trips', id, { purpose })), t`Purpose saved`);
+      onClose();
+    });
+
+  return (
+    <Sheet title={routeOf(trip)} onClose={onClose} footer={<Button label={t`Save`} onPress={save} />}>
+      <PurposeField {...form.field('purpose')} />
+      {count > 0 && (
+        <SwitchField
+          label={t`${plural(count, { one: 'Also for # other trip to this place', other: 'Also for # other trips to this place' })}`}
+          {...form.field('includesOthers')}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function PurposeQuestion(books: BooksYear) {
+  const format = useFormat();
+  const paged = usePagedQuestion(listTripsWithoutPurpose, books);
+  const [open, setOpen] = useState<Trip | null>(null);
+  return (
+    <>
+      <QuestionList question="purpose" {...paged}>
+        {(trip) => (
+          <ListRow
+            title={routeOf(trip)}
+            detail={format.day(trip.day, 'weekday')}
+            trailing={<Text variant="strong" tabular>{format.distance(trip.meters, COUNTRIES[books.business.country].unit)}</Text>}
+            onPress={() => setOpen(trip)}
+          />
+        )}
+      </QuestionList>
+      {open && <PurposeSheet trip={open} listed={paged.query.data ?? []} onClose={() => setOpen(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
+import { noProgress } from '@mileage/core/progress';
+import { lacksReceipt } from '@mileage/core/readiness/receipts';
+import { waive } from '@mileage/core/readiness/waive';
+import { create } from '@mileage/core/records/changes';
+import { expect, test } from 'vitest';
+import { businessTrip, expense } from '../../../../../test/support/records';
+import { addBusiness, testStore } from '../../../../../test/support/store';
+import { findLikelyDuplicates } from './duplicates';
+import { getQuestions, listExpensesWithoutReceipt, listFuelWithoutDrive, listTripsWithoutPurpose, MAX_COUNTED } from './queries';
+
+const TODAY = '2027-02-01';
+const booksOf2026 = async () => ({ ...(await testStore()), year: 2026 });
+const halves = (business, personal) => [
+  { weight: 1, categoryKey: business, isBusiness: true },
+  { weight: 1, categoryKey: personal, isBusiness: false },
+];
+
+test('only this year’s business trips need a purpose, and counting them stops early', async () => {
+  const books = await booksOf2026();
+  const { store } = books;
+  const bare = { purpose: null };
+  await store.write([
+    businessTrip(books, '2026-01-01', 1000, bare),
+    businessTrip(books, '2026-01-02', 1000),
+    businessTrip(books, '2026-01-03', 1000, { ...bare, class: 'personal' }),
+    businessTrip(books, '2026-01-04', 1000, { ...bare, deletedAt: 1 }),
+    businessTrip(books, '2027-01-01', 1000, bare),
+    businessTrip(await addBusiness(store), '2026-01-05', 1000, bare),
+  ]);
+  expect(await listTripsWithoutPurpose(store, books, 50)).toMatchObject([{ day: '2026-01-01' }]);
+
+  await store.write(Array.from({ length: 150 }, () => businessTrip(books, '2026-05-01', 1000, bare)));
+  expect(await getQuestions(store, books, TODAY)).toMatchObject({ purpose: MAX_COUNTED });
+});
+
+test('a driven vehicle needs both readings, the closing one only after the year', async () => {
+  const books = await booksOf2026();
+  const { store, businessId, vehicleId } = books;
+  const lacking = async (today) => (await getQuestions(store, books, today)).vehicles.map(({ name }) => name);
+  const opening = (year) => create('vehicleYears', { businessId, vehicleId, year, startOdometerMeters: year });
+  expect(await lacking(TODAY)).toEqual([]);
+
+  await store.write([businessTrip(books, '2026-01-02', 1)]);
+  expect(await lacking('2026-06-01')).toEqual(['Van']);
+  await store.write([opening(2026)]);
+  expect(await lacking('2026-06-01')).toEqual([]);
+  expect(await lacking(TODAY)).toEqual(['Van']);
+  await store.write([opening(2027)]);
+  expect(await lacking(TODAY)).toEqual([]);
+});
+
+test('larger business expenses need a receipt, by the same rule as in the PDF', async () => {
+  const books = await booksOf2026();
+  const { store, business, businessId } = books;
+  const receiptId = store.newId();
+  const large = (merchant, fields) => expense(businessId, { merchant, amountCents: -7500, ...fields });
+  await store.write([
+    create('receipts', { id: receiptId, businessId }),
+    large('Asked', { categoryKey: 'supplies' }),
+    large('Asked', { categoryKey: 'equipment' }),
+    large('Asked', { categoryKey: null }),
+    large('Asked', { splits: halves('travel', null) }),
+    large('Small', { amountCents: -7499 }),
+    large('Proven', { receiptId }),
+    large('Refund', { categoryKey: 'supplies', amountCents: 7500 }),
+    large('Card payment', { categoryKey: 'transfer' }),
+    large('Pending', { status: 'pending' }),
+    large('Personal', { isBusiness: false }),
+    large('Personal part', { splits: halves('interest', 'supplies') }),
+  ]);
+
+  const listed = await listExpensesWithoutReceipt(store, books, 50);
+  expect(listed.map((entry) => entry.merchant)).toEqual(Array(4).fill('Asked'));
+  const inPdf = (await store.list('transactions')).filter((entry) => lacksReceipt(entry, business));
+  expect(new Set(inPdf)).toEqual(new Set(listed));
+
+  const undo = await store.write([waive('receipt', listed[0])]);
+  expect(await getQuestions(store, books, TODAY)).toMatchObject({ receipt: 3 });
+  await undo();
+  expect(await getQuestions(store, books, TODAY)).toMatchObject({ receipt: 4 });
+});
+
+test('fuel bought on a day with no drive is questioned until a trip is added', async () => {
+  const books = await booksOf2026();
+  const { store, businessId } = books;
+  const fuel = (date, fields) => expense(businessId, { date, categoryKey: 'vehicle-fuel', ...fields });
+  await store.write([
+    businessTrip(books, '2026-03-01', 1000, { class: 'personal' }),
+    fuel('2026-03-01'),
+    fuel('2026-03-02'),
+    fuel('2026-03-03', { splits: halves('vehicle-fuel', 'meals') }),
+    fuel('2026-03-04', { splits: halves('meals', 'vehicle-fuel') }),
+    fuel('2026-03-05', { amountCents: 500 }),
+  ]);
+  const questioned = async () => (await listFuelWithoutDrive(store, books, 50)).map(({ date }) => date);
+  expect(await questioned()).toEqual(['2026-03-02', '2026-03-03']);
+
+  await store.write([businessTrip(books, '2026-03-02', 1000)]);
+  expect(await questioned()).toEqual(['2026-03-03']);
+});
+
+test('money that counts twice is found, even across New Year, until the owner answers', async () => {
+  const books = await booksOf2026();
+  const { store, businessId } = books;
+  const entry = (merchant, amountCents, fields) => expense(businessId, { merchant, amountCents, ...fields });
+  const onStatement = { source: 'import', descriptor: 'POS' };
+  await store.write([
+    entry('Staples', -100),
+    entry('Staples', -100),
+    entry('Home Depot', -200, { date: '2026-12-31' }),
+    entry('Home Depot', -200, { date: '2027-01-02', ...onStatement }),
+    entry('Toll', -300, onStatement),
+    entry('Toll', -300, onStatement),
+    entry('Shell', -400),
+    entry('Shell', -400, { status: 'pending' }),
+    entry('Costco', -500),
+    entry('Costco', -500, { isBusiness: false }),
+  ]);
+
+  const found = await findLikelyDuplicates(store, books, noProgress);
+  expect(found.map((match) => match.entries[0].merchant)).toEqual(['Staples', 'Home Depot']);
+  await store.write([...dismissMatch(found[0]), ...acceptMatch(found[1])]);
+  expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
+});

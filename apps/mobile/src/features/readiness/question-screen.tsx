@@ -1,0 +1,16 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Loaded } from '../../ui';
+import { useBooksYear } from '../exports/use-books-year';
+import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questions';
+import { PurposeQuestion } from './purpose-question';
+import { Question } from './use-question-words';
+
+const SCREENS = { purpose: PurposeQuestion, receipt: ReceiptQuestion, fuel: FuelQuestion, duplicate: DuplicateQuestion };
+
+export function QuestionScreen() {
+  const question = Question.safeParse(useLocalSearchParams().question).data;
+  const { business, year } = useBooksYear();
+  if (!question) return <Redirect href="/exports" />;
+  const Shown = SCREENS[question];
+  return <Loaded query={year}>{(year) => <Shown business={business} year={year} />}</Loaded>;
+}

@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
+import { z } from 'zod';
+import { useFormat } from '../../ui';
+
+export const Question = z.enum(['purpose', 'receipt', 'fuel', 'duplicate']);
+export type Question = z.infer<typeof Question>;
+
+/** What an auditor would question, and why. */
+export function useQuestionWords(): Record<Question, { title: string; why: string }> {
+  const { t } = useLingui();
+  const threshold = useFormat().money(RECEIPT_THRESHOLD);
+  return {
+    purpose: {
+      title: t`Trips with no purpose`,
+      why: t`A log must say why each business trip was made.`,
+    },
+    receipt: {
+      title: t`Expenses with no receipt`,
+      why: t`An auditor may ask for proof from ${threshold}.`,
+    },
+    fuel: {
+      title: t`Fuel on a day with no drive`,
+      why: t`A trip may be missing from your log.`,
+    },
+    duplicate: {
+      title: t`Likely duplicates`,
+      why: t`The same money may be counted twice.`,
+    },
+  };
+}

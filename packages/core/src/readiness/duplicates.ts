@@ -1,0 +1,32 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { postingsOf, type TaxStanding } from '../books/ledger';
+import { yearOf } from '../day';
+import { inBatches, type Progress } from '../progress';
+import type { Id } from '../id';
+import { findMatches } from '../matching/find-matches';
+import type { Match } from '../matching/match';
+import type { Transaction } from '../records/transaction';
+
+const AMOUNTS_PER_BATCH = 50;
+
+interface Suspects {
+  business: TaxStanding;
+  year: number;
+  /** With those just outside the year: a copy may lie across New Year. */
+  entries: readonly Transaction[];
+  dismissedIds: ReadonlySet<Id>;
+}
+
+/** Pairs of one amount that both count in the books, yet look like one movement of money. */
+export async function likelyDuplicates({ business, year, entries, dismissedIds }: Suspects, progress: Progress) {
+  const counted = entries.filter((entry) => postingsOf(entry, business).length > 0);
+  const byAmount = Object.values(groupBy(counted, (entry) => entry.amountCents));
+  const matches: Match[] = [];
+  await inBatches(byAmount, AMOUNTS_PER_BATCH, progress, (batch) => {
+    matches.push(...batch.flatMap((equals) => findMatches(equals, dismissedIds)));
+  });
+  const duplicates = matches.filter(
+    (match) => match.entries.some(({ date }) => yearOf(date) === year),
+  );
+  return sortBy(duplicates, [(match) => match.entries[0].date]);
+}
