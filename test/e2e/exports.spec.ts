@@ -1,12 +1,8 @@
-import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
 import { csvRows, pdfPages } from '../support/export-files';
 import { businessTrip, expense, MILE } from '../support/records';
+import { exported } from './support/exports';
 import { expect, test } from './support/test';
-
-async function exported(phone, button: string) {
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
 
 test('acceptance 06: the year’s CSV groups 3 entries by Schedule C line, and 1 needs review', async ({
   phone,
@@ -48,4 +44,70 @@ test('acceptance 06: the year’s CSV groups 3 entries by Schedule C line, and 1
   expect((await pdfPages(log.bytes)).join()).toContain(
     'Harper Residence Service call Van 100.0 mi $70.00',
   );
+});
+
+test('acceptance 07: a Canadian business has no Payments, and exports by T2125 line', async ({
+  phone,
+}) => {
+  const { businessId } = await phone.start({ country: 'CA' });
+  await phone.write([expense(businessId, { categoryKey: 'advertising', amountCents: -123_456 })]);
+  await phone.openTab('More');
+  await expect(phone.text('Exports')).toBeVisible();
+  await expect(phone.text('Payments')).toBeHidden();
+
+  await phone.text('Exports').click();
+  await expect(phone.text('Confirmed entries, grouped by T2125 line')).toBeVisible();
+  await phone.go('/exports?year=2026');
+  await phone.choose('Archive');
+  await phone.role('switch', /For a spreadsheet set to French/).click();
+  const files = unzipSync((await exported(phone, 'Export ZIP')).bytes);
+  expect(csvRows(files['Test-Business_2026_Year-records.csv'], ';')).toMatchObject([
+    { 'T2125 line': '8521', Amount: '-1234,56', Currency: 'CAD' },
+  ]);
+});
+
+test('each question on the tax-time list leads to its fix, until none is left', async ({
+  phone,
+}) => {
+  const books = await phone.start();
+  const { businessId } = books;
+  await phone.write([
+    businessTrip(books, '2026-02-02', MILE, { purpose: null }),
+    businessTrip(books, '2026-02-03', MILE, { purpose: null }),
+    expense(businessId, { merchant: 'Ridgid', categoryKey: 'equipment', amountCents: -90_000 }),
+    expense(businessId, { merchant: 'Shell', categoryKey: 'vehicle-fuel', amountCents: -4000 }),
+    expense(businessId, { merchant: 'Staples' }),
+    expense(businessId, { merchant: 'Staples' }),
+  ]);
+  await phone.go('/exports?year=2026');
+
+  await phone.text('Trips with no purpose').click();
+  await phone
+    .button(/Shop → Harper Residence/)
+    .first()
+    .click();
+  await phone.tap('Job site');
+  await phone.role('switch', 'Also for 1 other trip to this place').click();
+  await phone.tap('Save');
+  await phone.tap('Done');
+
+  await phone.text('Missing odometer reading: Van').click();
+  await phone.field(/^Odometer at the start/).fill('1000');
+  await phone.field(/^Odometer at the end/).fill('9000');
+  await phone.tap('Save');
+
+  await phone.text('Expenses with no receipt').click();
+  await phone.tap(/^I have none: Ridgid/);
+  await phone.tap('Done');
+
+  await phone.text('Fuel on a day with no drive').click();
+  await phone.tap(/^Add the trip: Shell/);
+  await phone.role('textbox', /^Distance/).fill('12');
+  await phone.tap('Save');
+  await phone.tap('Done');
+
+  await phone.text('Likely duplicates').click();
+  await phone.tap('Keep one');
+  await phone.tap('Done');
+  await expect(phone.role('group', 'Ready for tax time: 2026')).toContainText('Nothing to fix');
 });

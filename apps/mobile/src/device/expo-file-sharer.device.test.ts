@@ -25,7 +25,10 @@ test('the sheet gets the whole file, which is erased once it has been read', asy
   shareAsync.mockImplementation(async (uri) => shared.push(...(await new File(uri).bytes())));
   await expoFileSharer().share(log);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/log\.csv$/), expect.objectContaining({ mimeType: 'text/csv' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/\/log\.csv$/),
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  );
   expect(shared).toEqual([1, 2, 3]);
   jest.advanceTimersByTime(1);
   expect(leftOnPhone()).toHaveLength(Platform.OS === 'android' ? 1 : 0);

@@ -18,15 +18,18 @@ interface Suspects {
 }
 
 /** Pairs of one amount that both count in the books, yet look like one movement of money. */
-export async function likelyDuplicates({ business, year, entries, dismissedIds }: Suspects, progress: Progress) {
+export async function likelyDuplicates(
+  { business, year, entries, dismissedIds }: Suspects,
+  progress: Progress,
+) {
   const counted = entries.filter((entry) => postingsOf(entry, business).length > 0);
   const byAmount = Object.values(groupBy(counted, (entry) => entry.amountCents));
   const matches: Match[] = [];
   await inBatches(byAmount, AMOUNTS_PER_BATCH, progress, (batch) => {
     matches.push(...batch.flatMap((equals) => findMatches(equals, dismissedIds)));
   });
-  const duplicates = matches.filter(
-    (match) => match.entries.some(({ date }) => yearOf(date) === year),
+  const duplicates = matches.filter((match) =>
+    match.entries.some(({ date }) => yearOf(date) === year),
   );
   return sortBy(duplicates, [(match) => match.entries[0].date]);
 }

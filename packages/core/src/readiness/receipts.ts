@@ -18,11 +18,17 @@ const PROVEN_OTHERWISE: CategoryKey[] = [
 ];
 
 export const CATEGORIES_WITH_RECEIPTS = CATEGORY_KEYS.filter(
-  (key) => key === 'equipment' || (categoryKind(key) === 'expense' && !PROVEN_OTHERWISE.includes(key)),
+  (key) =>
+    key === 'equipment' || (categoryKind(key) === 'expense' && !PROVEN_OTHERWISE.includes(key)),
 );
 
 /** A larger business expense whose receipt an auditor would ask for. */
-export const lacksReceipt = (entry: LedgerEntry & Pick<Transaction, 'receiptId'>, business: TaxStanding) =>
+export const lacksReceipt = (
+  entry: LedgerEntry & Pick<Transaction, 'receiptId'>,
+  business: TaxStanding,
+) =>
   entry.receiptId === null &&
   entry.amountCents <= negate(RECEIPT_THRESHOLD) &&
-  postingsOf(entry, business).some(({ categoryKey }) => CATEGORIES_WITH_RECEIPTS.includes(categoryKey));
+  postingsOf(entry, business).some(({ categoryKey }) =>
+    CATEGORIES_WITH_RECEIPTS.includes(categoryKey),
+  );

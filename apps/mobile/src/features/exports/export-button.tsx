@@ -8,7 +8,7 @@ export function ExportButton({ choice }: { choice: ExportChoice }) {
   const { t } = useLingui();
   const format = useFormat();
   const { start, progress, cancel } = useExport();
-  const fileType = choice.format.toUpperCase();
+  const fileType = choice.kind === 'archive' ? 'ZIP' : choice.format.toUpperCase();
   if (progress === null) {
     return <Button icon={Share} label={t`Export ${fileType}`} onPress={() => start(choice)} />;
   }

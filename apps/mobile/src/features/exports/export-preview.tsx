@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { COUNTRIES } from '@mileage/core/country';
 import { countTripsToReview } from '@mileage/core/export/mileage/mileage-log';
 import type { Business } from '@mileage/core/records/business';
-import { useLive } from '../../runtime';
+import { useIsOnline, useLive } from '../../runtime';
 import { Amount, Column, Figure, Loaded, Notice, Text, useFormat } from '../../ui';
 import { getMileageSummary } from '../mileage-year/queries';
 import { getYearPreview } from './queries';
@@ -80,5 +80,27 @@ export function MileagePreview({ business, year }: PreviewProps) {
         );
       }}
     </Loaded>
+  );
+}
+
+export function ArchivePreview({ year }: PreviewProps) {
+  const { t } = useLingui();
+  const isOnline = useIsOnline();
+  return (
+    <Column gap="md">
+      <Column gap="xs">
+        <Text variant="heading">{t`All of ${year} in one file`}</Text>
+        <Text
+          variant="small"
+          tone="muted"
+        >{t`Both reports as PDF and CSV, and every receipt, named so that each row finds its own.`}</Text>
+      </Column>
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          message={t`Fetching your receipts needs a connection. The reports by themselves don’t.`}
+        />
+      )}
+    </Column>
   );
 }

@@ -9,19 +9,21 @@ import {
   Loaded,
   Row,
   Screen,
-  Section,
   Segmented,
   SelectField,
   SwitchField,
   Text,
   YearSwitch,
 } from '../../ui';
+import { TaxReadiness } from '../readiness/tax-readiness';
 import { ExportButton } from './export-button';
-import { MileagePreview, YearPreview } from './export-preview';
+import { ArchivePreview, MileagePreview, YearPreview } from './export-preview';
 import { useBooksYear } from './use-books-year';
 import type { ExportChoice } from './use-export';
 
 type FileOptions = Omit<ExportChoice, 'business' | 'year'>;
+
+const PREVIEWS = { year: YearPreview, mileage: MileagePreview, archive: ArchivePreview };
 
 function BooksFields({ business, year }: { business: Business; year: number }) {
   const { t } = useLingui();
@@ -47,7 +49,7 @@ function BooksFields({ business, year }: { business: Business; year: number }) {
   );
 }
 
-function FormatSection({
+function FormatFields({
   options,
   onChange,
 }: {
@@ -55,18 +57,21 @@ function FormatSection({
   onChange: (options: FileOptions) => void;
 }) {
   const { t } = useLingui();
+  const isArchive = options.kind === 'archive';
   return (
-    <Section title={t`Format`}>
-      <Segmented
-        label={t`Format`}
-        options={[
-          { value: 'pdf', label: 'PDF' },
-          { value: 'csv', label: 'CSV' },
-        ]}
-        value={options.format}
-        onChange={(format) => onChange({ ...options, format })}
-      />
-      {options.format === 'csv' && (
+    <Column>
+      {!isArchive && (
+        <Segmented
+          label={t`Format`}
+          options={[
+            { value: 'pdf', label: 'PDF' },
+            { value: 'csv', label: 'CSV' },
+          ]}
+          value={options.format}
+          onChange={(format) => onChange({ ...options, format })}
+        />
+      )}
+      {(isArchive || options.format === 'csv') && (
         <SwitchField
           label={t`For a spreadsheet set to French`}
           hint={t`Semicolons and decimal commas`}
@@ -74,7 +79,7 @@ function FormatSection({
           onChange={(isOn) => onChange({ ...options, dialect: isOn ? 'french' : 'standard' })}
         />
       )}
-    </Section>
+    </Column>
   );
 }
 
@@ -87,7 +92,7 @@ export function ExportsScreen() {
     format: 'pdf',
     dialect: 'standard',
   });
-  const Preview = options.kind === 'mileage' ? MileagePreview : YearPreview;
+  const Preview = PREVIEWS[options.kind];
   const footer = year.data && <ExportButton choice={{ ...options, business, year: year.data }} />;
 
   return (
@@ -102,13 +107,15 @@ export function ExportsScreen() {
                 options={[
                   { value: 'year', label: t`Year records` },
                   { value: 'mileage', label: t`Mileage log` },
+                  { value: 'archive', label: t`Archive` },
                 ]}
                 value={options.kind}
                 onChange={(chosen) => setOptions({ ...options, kind: chosen })}
               />
               <Preview business={business} year={year} />
+              <FormatFields options={options} onChange={setOptions} />
             </Column>
-            <FormatSection options={options} onChange={setOptions} />
+            <TaxReadiness business={business} year={year} />
             <Text
               variant="small"
               tone="muted"

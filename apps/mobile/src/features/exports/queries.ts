@@ -1,14 +1,27 @@
 import { yearPeriod } from '@mileage/core/day';
 import type { Progress } from '@mileage/core/progress';
 import type { ReportHead } from '@mileage/core/export/report';
+import type { ReceiptFormats } from '@mileage/core/export/year/entry';
 import type { YearBooks } from '@mileage/core/export/year/year-records';
+import type { Id } from '@mileage/core/id';
 import type { Business } from '@mileage/core/records/business';
+import type { Receipt } from '@mileage/core/records/receipt';
 import { Q } from '@nozbe/watermelondb';
 import { readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import { getMileageSummary } from '../mileage-year/queries';
 import { entryTotals } from '../transactions/queries';
 import { PACKED_ENTRIES } from './packed-entries';
+
+async function getReceiptFormats(reader: Reader, businessId: Id): Promise<ReceiptFormats> {
+  const formats = await reader.sql<{ format: Receipt['format']; ids: string }>(
+    ['receipts'],
+    `select format, group_concat(id) as ids from receipts
+     where businessId = ? and deletedAt is null group by format`,
+    [businessId],
+  );
+  return new Map(formats.flatMap(({ format, ids }) => ids.split(',').map((id) => [id, format])));
+}
 
 export async function getYearBooks(
   reader: Reader,
@@ -22,6 +35,7 @@ export async function getYearBooks(
   return {
     ...head,
     accountNames: new Map(accounts.map(({ id, name }) => [id, name])),
+    receiptFormats: await getReceiptFormats(reader, head.business.id),
     mileage: await getMileageSummary(reader, head.business, head.year),
     entries: await readInBulk(
       reader,

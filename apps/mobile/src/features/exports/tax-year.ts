@@ -24,5 +24,7 @@ export async function hasRecords(reader: Reader, businessId: Id, { from, to } = 
 export async function getTaxYear(reader: Reader, businessId: Id, today: Day) {
   const year = yearOf(today);
   const isFilingSeason = today <= `${year}-${END_OF_FILING_SEASON}`;
-  return isFilingSeason && (await hasRecords(reader, businessId, yearPeriod(year - 1))) ? year - 1 : year;
+  return isFilingSeason && (await hasRecords(reader, businessId, yearPeriod(year - 1)))
+    ? year - 1
+    : year;
 }

@@ -51,7 +51,10 @@ export function HomeScreen() {
             </Row>
             <WaitingSection />
             {years.map((year) => (
-              <Fragment key={year}><YearSection year={year} /><TaxReadiness business={business} year={year} /></Fragment>
+              <Fragment key={year}>
+                <YearSection year={year} />
+                <TaxReadiness business={business} year={year} />
+              </Fragment>
             ))}
           </>
         )}

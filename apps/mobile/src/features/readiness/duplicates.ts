@@ -23,7 +23,11 @@ const SUSPECTS: BulkRead<Transaction, Transaction> = {
   unpack: (entry) => entry,
 };
 
-export async function findLikelyDuplicates(reader: Reader, { business, year }: BooksYear, progress: Progress) {
+export async function findLikelyDuplicates(
+  reader: Reader,
+  { business, year }: BooksYear,
+  progress: Progress,
+) {
   const { from, to } = yearPeriod(year);
   const period = { from: addDays(from, -MATCH_WINDOW_DAYS), to: addDays(to, MATCH_WINDOW_DAYS) };
   const entries = await readInBulk(reader, SUSPECTS, business.id, period, progress);

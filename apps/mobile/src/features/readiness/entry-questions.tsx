@@ -24,7 +24,12 @@ function QuestionedEntry({ entry, answers }: { entry: Transaction; answers: Butt
       </Row>
       <Row justify="space-between" wrap>
         {answers.map((answer) => (
-          <Button key={answer.label} variant="quiet" spokenLabel={`${answer.label}: ${title}, ${day}`} {...answer} />
+          <Button
+            key={answer.label}
+            variant="quiet"
+            spokenLabel={`${answer.label}: ${title}, ${day}`}
+            {...answer}
+          />
         ))}
       </Row>
     </Column>
@@ -37,7 +42,10 @@ export function ReceiptQuestion(books: BooksYear) {
   const edit = useEdit();
   const answersFor = (entry: Transaction) => [
     { label: t`Attach a receipt`, onPress: () => router.push(attachHref(entry)) },
-    { label: t`I have none`, onPress: () => edit([waive('receipt', entry)], t`Taken off the list`) },
+    {
+      label: t`I have none`,
+      onPress: () => edit([waive('receipt', entry)], t`Taken off the list`),
+    },
   ];
   return (
     <QuestionList question="receipt" {...usePagedQuestion(listExpensesWithoutReceipt, books)}>
@@ -59,7 +67,10 @@ export function FuelQuestion(books: BooksYear) {
 
   const answersFor = (entry: Transaction) => [
     { label: t`Add the trip`, onPress: () => addTrip(entry) },
-    { label: t`No trip to add`, onPress: () => edit([waive('fuel', entry)], t`Taken off the list`) },
+    {
+      label: t`No trip to add`,
+      onPress: () => edit([waive('fuel', entry)], t`Taken off the list`),
+    },
   ];
   return (
     <QuestionList question="fuel" {...usePagedQuestion(listFuelWithoutDrive, books)}>

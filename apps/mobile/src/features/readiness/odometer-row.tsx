@@ -13,7 +13,12 @@ interface OdometerProps extends BooksYear {
   vehicle: Pick<Vehicle, 'id' | 'name'>;
 }
 
-function ReadingsSheet({ business, year, vehicle, onClose }: OdometerProps & { onClose: () => void }) {
+function ReadingsSheet({
+  business,
+  year,
+  vehicle,
+  onClose,
+}: OdometerProps & { onClose: () => void }) {
   const all = useBusinesses();
   const summary = useLive(getMileageSummary, business, year).data;
   const mileage = summary?.vehicles.find((driven) => driven.vehicle?.id === vehicle.id);

@@ -28,18 +28,27 @@ function PurposeSheet({ trip, listed, onClose }: PurposeSheetProps) {
   const { t } = useLingui();
   const edit = useEdit();
   const form = useForm(Answer, { purpose: null, includesOthers: false });
-  const others = listed.filter(({ id, endLabel }) => id !== trip.id && endLabel && endLabel === trip.endLabel);
+  const others = listed.filter(
+    ({ id, endLabel }) => id !== trip.id && endLabel && endLabel === trip.endLabel,
+  );
   const count = others.length;
 
   const save = () =>
     form.submit(async ({ purpose, includesOthers }) => {
       const trips = includesOthers ? [trip, ...others] : [trip];
-      await edit(trips.map(({ id }) => update('trips', id, { purpose })), t`Purpose saved`);
+      await edit(
+        trips.map(({ id }) => update('trips', id, { purpose })),
+        t`Purpose saved`,
+      );
       onClose();
     });
 
   return (
-    <Sheet title={routeOf(trip)} onClose={onClose} footer={<Button label={t`Save`} onPress={save} />}>
+    <Sheet
+      title={routeOf(trip)}
+      onClose={onClose}
+      footer={<Button label={t`Save`} onPress={save} />}
+    >
       <PurposeField {...form.field('purpose')} />
       {count > 0 && (
         <SwitchField
@@ -62,12 +71,18 @@ export function PurposeQuestion(books: BooksYear) {
           <ListRow
             title={routeOf(trip)}
             detail={format.day(trip.day, 'weekday')}
-            trailing={<Text variant="strong" tabular>{format.distance(trip.meters, COUNTRIES[books.business.country].unit)}</Text>}
+            trailing={
+              <Text variant="strong" tabular>
+                {format.distance(trip.meters, COUNTRIES[books.business.country].unit)}
+              </Text>
+            }
             onPress={() => setOpen(trip)}
           />
         )}
       </QuestionList>
-      {open && <PurposeSheet trip={open} listed={paged.query.data ?? []} onClose={() => setOpen(null)} />}
+      {open && (
+        <PurposeSheet trip={open} listed={paged.query.data ?? []} onClose={() => setOpen(null)} />
+      )}
     </>
   );
 }

@@ -7,7 +7,13 @@ import { expect, test } from 'vitest';
 import { businessTrip, expense } from '../../../../../test/support/records';
 import { addBusiness, testStore } from '../../../../../test/support/store';
 import { findLikelyDuplicates } from './duplicates';
-import { getQuestions, listExpensesWithoutReceipt, listFuelWithoutDrive, listTripsWithoutPurpose, MAX_COUNTED } from './queries';
+import {
+  getQuestions,
+  listExpensesWithoutReceipt,
+  listFuelWithoutDrive,
+  listTripsWithoutPurpose,
+  MAX_COUNTED,
+} from './queries';
 
 const TODAY = '2027-02-01';
 const booksOf2026 = async () => ({ ...(await testStore()), year: 2026 });
@@ -30,15 +36,19 @@ test('only this year’s business trips need a purpose, and counting them stops 
   ]);
   expect(await listTripsWithoutPurpose(store, books, 50)).toMatchObject([{ day: '2026-01-01' }]);
 
-  await store.write(Array.from({ length: 150 }, () => businessTrip(books, '2026-05-01', 1000, bare)));
+  await store.write(
+    Array.from({ length: 150 }, () => businessTrip(books, '2026-05-01', 1000, bare)),
+  );
   expect(await getQuestions(store, books, TODAY)).toMatchObject({ purpose: MAX_COUNTED });
 });
 
 test('a driven vehicle needs both readings, the closing one only after the year', async () => {
   const books = await booksOf2026();
   const { store, businessId, vehicleId } = books;
-  const lacking = async (today) => (await getQuestions(store, books, today)).vehicles.map(({ name }) => name);
-  const opening = (year) => create('vehicleYears', { businessId, vehicleId, year, startOdometerMeters: year });
+  const lacking = async (today) =>
+    (await getQuestions(store, books, today)).vehicles.map(({ name }) => name);
+  const opening = (year) =>
+    create('vehicleYears', { businessId, vehicleId, year, startOdometerMeters: year });
   expect(await lacking(TODAY)).toEqual([]);
 
   await store.write([businessTrip(books, '2026-01-02', 1)]);
@@ -54,7 +64,8 @@ test('larger business expenses need a receipt, by the same rule as in the PDF', 
   const books = await booksOf2026();
   const { store, business, businessId } = books;
   const receiptId = store.newId();
-  const large = (merchant, fields) => expense(businessId, { merchant, amountCents: -7500, ...fields });
+  const large = (merchant, fields) =>
+    expense(businessId, { merchant, amountCents: -7500, ...fields });
   await store.write([
     create('receipts', { id: receiptId, businessId }),
     large('Asked', { categoryKey: 'supplies' }),
@@ -84,7 +95,8 @@ test('larger business expenses need a receipt, by the same rule as in the PDF', 
 test('fuel bought on a day with no drive is questioned until a trip is added', async () => {
   const books = await booksOf2026();
   const { store, businessId } = books;
-  const fuel = (date, fields) => expense(businessId, { date, categoryKey: 'vehicle-fuel', ...fields });
+  const fuel = (date, fields) =>
+    expense(businessId, { date, categoryKey: 'vehicle-fuel', ...fields });
   await store.write([
     businessTrip(books, '2026-03-01', 1000, { class: 'personal' }),
     fuel('2026-03-01'),
@@ -93,7 +105,8 @@ test('fuel bought on a day with no drive is questioned until a trip is added', a
     fuel('2026-03-04', { splits: halves('meals', 'vehicle-fuel') }),
     fuel('2026-03-05', { amountCents: 500 }),
   ]);
-  const questioned = async () => (await listFuelWithoutDrive(store, books, 50)).map(({ date }) => date);
+  const questioned = async () =>
+    (await listFuelWithoutDrive(store, books, 50)).map(({ date }) => date);
   expect(await questioned()).toEqual(['2026-03-02', '2026-03-03']);
 
   await store.write([businessTrip(books, '2026-03-02', 1000)]);
@@ -103,7 +116,8 @@ test('fuel bought on a day with no drive is questioned until a trip is added', a
 test('money that counts twice is found, even across New Year, until the owner answers', async () => {
   const books = await booksOf2026();
   const { store, businessId } = books;
-  const entry = (merchant, amountCents, fields) => expense(businessId, { merchant, amountCents, ...fields });
+  const entry = (merchant, amountCents, fields) =>
+    expense(businessId, { merchant, amountCents, ...fields });
   const onStatement = { source: 'import', descriptor: 'POS' };
   await store.write([
     entry('Staples', -100),

@@ -71,9 +71,16 @@ const select = <Result>(reader: Reader, query: Sql) =>
 
 /** Reads ids first, by the one call that tells a screen of every table behind the question. */
 const lister =
-  <Table extends 'trips' | 'transactions'>(table: Table, day: string, question: (books: BooksYear) => Sql) =>
+  <Table extends 'trips' | 'transactions'>(
+    table: Table,
+    day: string,
+    question: (books: BooksYear) => Sql,
+  ) =>
   async (reader: Reader, books: BooksYear, limit: number) => {
-    const found = await select<{ id: string }>(reader, sql`select id from ${question(books)} limit ${limit}`);
+    const found = await select<{ id: string }>(
+      reader,
+      sql`select id from ${question(books)} limit ${limit}`,
+    );
     return reader.list(table, Q.where('id', Q.oneOf(found.map(({ id }) => id))), Q.sortBy(day));
   };
 
@@ -82,7 +89,11 @@ export const listExpensesWithoutReceipt = lister('transactions', 'date', expense
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
 
 /** Only vehicles that were driven in the year need its readings. */
-async function listVehiclesWithoutReading(reader: Reader, { business, year }: BooksYear, today: Day) {
+async function listVehiclesWithoutReading(
+  reader: Reader,
+  { business, year }: BooksYear,
+  today: Day,
+) {
   const { from, to } = yearPeriod(year);
   const driven = await reader.sql<{ id: string; name: string }>(
     ['vehicles', 'trips'],
@@ -94,7 +105,13 @@ async function listVehiclesWithoutReading(reader: Reader, { business, year }: Bo
     [business.id, from, to],
   );
   const years = await reader.list('vehicleYears', Q.where('businessId', business.id));
-  return driven.filter(({ id }) => lacksReading(years.filter(({ vehicleId }) => vehicleId === id), year, today));
+  return driven.filter(({ id }) =>
+    lacksReading(
+      years.filter(({ vehicleId }) => vehicleId === id),
+      year,
+      today,
+    ),
+  );
 }
 
 /** Everything on the list but the duplicates, which take longer to find. */

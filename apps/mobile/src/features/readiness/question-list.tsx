@@ -10,7 +10,10 @@ import { type Question, useQuestionWords } from './use-question-words';
 const PAGE_SIZE = 50;
 
 /** Reads a question's records a page at a time. Spread the result on `QuestionList`. */
-export function usePagedQuestion<Item>(list: (reader: Reader, books: BooksYear, limit: number) => Promise<Item[]>, books: BooksYear) {
+export function usePagedQuestion<Item>(
+  list: (reader: Reader, books: BooksYear, limit: number) => Promise<Item[]>,
+  books: BooksYear,
+) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLive(list, books, limit);
   function onEndReached() {
@@ -28,10 +31,23 @@ interface QuestionListProps<Item> {
 }
 
 /** The records that one question is about. Each leaves the list once it is fixed. */
-export function QuestionList<Item extends { id: string }>({ question, query, onEndReached, footer, children }: QuestionListProps<Item>) {
+export function QuestionList<Item extends { id: string }>({
+  question,
+  query,
+  onEndReached,
+  footer,
+  children,
+}: QuestionListProps<Item>) {
   const { t } = useLingui();
   const { title, why } = useQuestionWords()[question];
-  const done = <EmptyState icon={CircleCheck} tone="income" title={t`Nothing to fix`} action={{ label: t`Done`, onPress: goBack }} />;
+  const done = (
+    <EmptyState
+      icon={CircleCheck}
+      tone="income"
+      title={t`Nothing to fix`}
+      action={{ label: t`Done`, onPress: goBack }}
+    />
+  );
   return (
     <Screen title={title} scroll={false} footer={footer}>
       <Loaded query={query}>

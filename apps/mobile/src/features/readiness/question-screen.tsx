@@ -5,7 +5,12 @@ import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questi
 import { PurposeQuestion } from './purpose-question';
 import { Question } from './use-question-words';
 
-const SCREENS = { purpose: PurposeQuestion, receipt: ReceiptQuestion, fuel: FuelQuestion, duplicate: DuplicateQuestion };
+const SCREENS = {
+  purpose: PurposeQuestion,
+  receipt: ReceiptQuestion,
+  fuel: FuelQuestion,
+  duplicate: DuplicateQuestion,
+};
 
 export function QuestionScreen() {
   const question = Question.safeParse(useLocalSearchParams().question).data;

@@ -9,7 +9,15 @@ import { OdometerRow } from './odometer-row';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 import { type Question, useQuestionWords } from './use-question-words';
 
-function QuestionRow({ question, count, books }: { question: Question; count: number; books: BooksYear }) {
+function QuestionRow({
+  question,
+  count,
+  books,
+}: {
+  question: Question;
+  count: number;
+  books: BooksYear;
+}) {
   const { title, why } = useQuestionWords()[question];
   if (count === 0) return null;
   const params = { question, businessId: books.business.id, year: books.year };
@@ -17,7 +25,9 @@ function QuestionRow({ question, count, books }: { question: Question; count: nu
     <ListRow
       title={title}
       detail={why}
-      trailing={<Tag tone="warning" label={count < MAX_COUNTED ? `${count}` : `${MAX_COUNTED - 1}+`} />}
+      trailing={
+        <Tag tone="warning" label={count < MAX_COUNTED ? `${count}` : `${MAX_COUNTED - 1}+`} />
+      }
       href={{ pathname: '/tax-time/[question]', params }}
     />
   );
@@ -42,7 +52,12 @@ function Questions(books: BooksYear) {
               purpose + receipt + fuel + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
-                <ListRow icon={CircleCheck} tone="income" title={t`Nothing to fix`} detail={t`Purposes, odometer readings, receipts and fuel are in order, with no duplicates.`} />
+                <ListRow
+                  icon={CircleCheck}
+                  tone="income"
+                  title={t`Nothing to fix`}
+                  detail={t`Purposes, odometer readings, receipts and fuel are in order, with no duplicates.`}
+                />
               )
             }
           </Loaded>

@@ -24,7 +24,9 @@ export function useLikelyDuplicates(books: BooksYear) {
       store.subscribe((changed) => {
         if (!changed.has('transactions') && !changed.has('matchDismissals')) return;
         // A first search that is under way would otherwise finish, and pass for fresh.
-        void client.cancelQueries({ queryKey: [KEY] }).then(() => client.invalidateQueries({ queryKey: [KEY] }));
+        void client
+          .cancelQueries({ queryKey: [KEY] })
+          .then(() => client.invalidateQueries({ queryKey: [KEY] }));
       }),
     [store, client],
   );

@@ -1,12 +1,13 @@
 import { isWithin, minuteAt } from '../../day';
 import { fromMeters } from '../../distance';
-import type { Id } from '../../id';
-import { allocate, type Cents } from '../../money';
+import { type Cents, cents } from '../../money';
+import { inBatches, type Progress } from '../../progress';
 import { averageRate } from '../../tax/rates';
 import type {
   LoggedTrip,
   MileageSummary,
   MileageYear,
+  PricedPeriod,
   VehicleMileage,
 } from '../../trips/mileage-year';
 import { isFinal } from '../../trips/standing';
@@ -35,47 +36,46 @@ export interface MileageLog extends ReportHead {
   needsReview: LogRow[];
 }
 
-/** A period's value is shared among its trips, as rounding each by itself would miss the total. */
-function pricesOf(driven: VehicleMileage, trips: LoggedTrip[], summary: MileageSummary) {
-  const yearUnits = fromMeters(summary.businessMeters, summary.unit);
-  return driven.periods.flatMap(({ rate, estimateCents, ...period }) => {
-    if (!rate || estimateCents === null) return [];
-    const centsPerUnit = averageRate(rate, 0, yearUnits);
-    const parts = trips
-      .filter((trip) => isWithin(trip.day, period))
-      .map(({ id, meters }) => ({ id, weight: Math.max(1, Math.round(meters * 1000)) }));
-    return allocate(estimateCents, parts).map(({ id, share }): [Id, TripPrice] => [
-      id,
-      { centsPerUnit, isOwnRate: rate.isOwn, valueCents: share },
-    ]);
-  });
+const TRIPS_PER_BATCH = 1000;
+
+/**
+ * Prices business trips one after another. Each gets what it adds to its period's value so far, as
+ * rounding each by itself would miss the total.
+ */
+function runningPrices({ businessMeters, unit }: MileageSummary) {
+  const metersSoFar = new Map<PricedPeriod, number>();
+  return (trip: LoggedTrip, driven?: VehicleMileage): TripPrice | undefined => {
+    const period = driven?.periods.find((each) => isWithin(trip.day, each));
+    if (trip.standing !== 'business' || !period?.rate || period.estimateCents === null) return;
+    const centsPerMeter = period.estimateCents / (period.businessMeters || 1);
+    const before = metersSoFar.get(period) ?? 0;
+    const after = before + trip.meters;
+    metersSoFar.set(period, after);
+    return {
+      centsPerUnit: averageRate(period.rate, 0, fromMeters(businessMeters, unit)),
+      isOwnRate: period.rate.isOwn,
+      valueCents: cents(Math.round(after * centsPerMeter) - Math.round(before * centsPerMeter)),
+    };
+  };
 }
 
-export function mileageLog(head: ReportHead, { trips, ...summary }: MileageYear): MileageLog {
+export async function mileageLog(
+  head: ReportHead,
+  { trips, ...summary }: MileageYear,
+  progress: Progress,
+): Promise<MileageLog> {
   const fleet = new Map(summary.vehicles.map((driven) => [driven.vehicle?.id ?? null, driven]));
-  const drivenIn = (trip: LoggedTrip) => fleet.get(trip.vehicleId) ?? fleet.get(null);
-  const businessTrips = trips.filter((trip) => trip.standing === 'business');
-  const prices = new Map(
-    summary.vehicles.flatMap((driven) =>
-      pricesOf(
-        driven,
-        businessTrips.filter((trip) => drivenIn(trip) === driven),
-        summary,
-      ),
-    ),
-  );
-  const rows = trips.map((trip) => ({ trip, driven: drivenIn(trip), price: prices.get(trip.id) }));
-  const rowsThatAre = (standing: string) => rows.filter((row) => row.trip.standing === standing);
-  return {
-    ...head,
-    summary,
-    sections: {
-      business: rowsThatAre('business'),
-      commute: rowsThatAre('commute'),
-      personal: rowsThatAre('personal'),
-    },
-    needsReview: rows.filter((row) => !isFinal(row.trip.standing)),
-  };
+  const priceOf = runningPrices(summary);
+  const sections: MileageLog['sections'] = { business: [], commute: [], personal: [] };
+  const needsReview: LogRow[] = [];
+  await inBatches(trips, TRIPS_PER_BATCH, progress, (batch) => {
+    for (const trip of batch) {
+      const driven = fleet.get(trip.vehicleId) ?? fleet.get(null);
+      const rows = isFinal(trip.standing) ? sections[trip.standing] : needsReview;
+      rows.push({ trip, driven, price: priceOf(trip, driven) });
+    }
+  });
+  return { ...head, summary, sections, needsReview };
 }
 
 /** A log must say where a trip went, so one that has no address yet shows its coordinates. */

@@ -8,6 +8,8 @@ const COLUMN_GAP = 10;
 const MAX_UNBROKEN_HEIGHT = 160;
 /** A group's title stays with its first row. */
 const GROUP_START_HEIGHT = 64;
+/** A total stays with the last of its rows. */
+const TOTAL_HEIGHT = 20;
 
 const ROW_STYLES = {
   plain: { type: TYPE.body, rule: RULES.hairline, above: 3.5, below: 3.5 },
@@ -67,8 +69,9 @@ export async function setTable(table: Table, pages: Pages, afterRow: () => Promi
     await pages.fonts.cover(tidy(row.cells.map(textOf).join(' ')));
     const { type, rule, above, below } = ROW_STYLES[row.style ?? 'plain'];
     const boxes = boxesOf(row.cells, type);
-    if (above + Math.min(heightOf(boxes), MAX_UNBROKEN_HEIGHT) > pages.room)
-      continueOverleaf(group);
+    const height = above + Math.min(heightOf(boxes), MAX_UNBROKEN_HEIGHT);
+    const reserved = group.total && row.style !== 'total' ? TOTAL_HEIGHT : 0;
+    if (height + reserved > pages.room) continueOverleaf(group);
     if (rule && pages.current.rules.at(-1)?.y !== pages.y) pages.rule(rule);
     pages.skip(above);
     for (let rest = pages.place(boxes); rest.length > 0; rest = pages.place(rest)) {

@@ -1,18 +1,14 @@
-import { formatDecimal } from '../../decimal';
 import type { Language } from '../../language';
 import { formatMoney, magnitude } from '../../money';
 import { categoryName } from '../../tax/categories';
-import { countTripsToReview } from '../mileage/mileage-log';
 import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import {
-  type Block,
   type Cell,
   type Column,
   DATE_WIDTH,
   figureColumn,
   joined,
-  note,
   type Row,
   type RowGroup,
   rowsOf,
@@ -114,8 +110,8 @@ export function outsideSections({ outsideProfit, language }: YearRecords): Secti
     ]),
     total: [words.total, '', '', formatMoney(amountCents, language)],
   }));
-  const blocks = [note(words.outsideNote), table(entryColumns(language, words.amount), groups)];
-  return groups.length > 0 ? [{ title: words.outsideProfit, blocks }] : [];
+  const blocks = [table(entryColumns(language, words.amount), groups)];
+  return groups.length > 0 ? [{ title: words.outsideDetail, blocks }] : [];
 }
 
 /** Entries as they were entered, whole and signed. */
@@ -124,21 +120,3 @@ export const wholeEntryRows = (entries: readonly Entry[], language: Language) =>
     ...entryCells(entry, categoryName(entry.categoryKey, language), language),
     formatMoney(entry.amountCents, language),
   ]);
-
-export function reviewSection({ pending, mileage, language }: YearRecords): Section {
-  const words = YEAR_WORDS[language];
-  const blocks: Block[] = [];
-  if (pending.length > 0) {
-    const rows = wholeEntryRows(pending, language);
-    blocks.push(
-      note(words.pendingNote),
-      table(entryColumns(language, words.pendingAmount), [{ rows }]),
-    );
-  }
-  const tripCount = countTripsToReview(mileage);
-  if (tripCount > 0) blocks.push(note(words.tripsToReview(formatDecimal(tripCount, language))));
-  return {
-    title: words.needsReview,
-    blocks: blocks.length > 0 ? blocks : [note(words.nothingToReview)],
-  };
-}

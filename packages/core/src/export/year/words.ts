@@ -50,6 +50,7 @@ const en = {
   detail: 'Entries by line',
   noEntries: 'There are no confirmed business entries in this year.',
   outsideProfit: 'Outside profit',
+  outsideDetail: 'Entries outside profit',
   outsideNote: 'Money that moved without being earned or spent. Money in is positive.',
   pendingNote: 'These entries await the owner’s confirmation and are in no total.',
   tripsToReview: (count: string) => `Trips that await review, listed in the mileage log: ${count}.`,
@@ -104,6 +105,7 @@ export const YEAR_WORDS: Translated<typeof en> = {
     detail: 'Opérations par ligne',
     noEntries: 'Il n’y a aucune opération d’affaires confirmée cette année-là.',
     outsideProfit: 'Hors bénéfice',
+    outsideDetail: 'Opérations hors bénéfice',
     outsideNote:
       'Sommes qui ont circulé sans être gagnées ni dépensées. Les entrées d’argent sont positives.',
     pendingNote:
@@ -158,6 +160,7 @@ export const YEAR_WORDS: Translated<typeof en> = {
     detail: 'Movimientos por línea',
     noEntries: 'No hay movimientos de negocio confirmados en ese año.',
     outsideProfit: 'Fuera de la ganancia',
+    outsideDetail: 'Movimientos fuera de la ganancia',
     outsideNote:
       'Dinero que se movió sin ganarse ni gastarse. Las entradas de dinero son positivas.',
     pendingNote:

@@ -7,7 +7,7 @@ import type { CellFormats, CsvColumn, CsvTable } from '../csv';
 import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import { joined } from '../pdf/document';
-import { type Entry, payeeOf } from './entry';
+import { type Entry, payeeOf, receiptFileName } from './entry';
 import { claimRemark, originalRemark, treatmentRemark } from './remarks';
 import { shareOf, taxesOf } from './taxes';
 import { YEAR_WORDS } from './words';
@@ -81,7 +81,7 @@ function csvColumns(
   records: YearRecords,
   { text, label, amount, number }: CellFormats,
 ): CsvColumn<CsvRow>[] {
-  const { language, business, accountNames } = records;
+  const { language, business, accountNames, receiptFormats } = records;
   const words = YEAR_WORDS[language];
   const { taxForm, currency } = COUNTRIES[business.country];
   const taxColumn = (title: string, tax: keyof ReturnType<typeof taxesOf>): CsvColumn<CsvRow> => [
@@ -109,6 +109,7 @@ function csvColumns(
     [words.note, ({ entry }) => text(entry?.note)],
     [words.remark, (row) => text(row.remark)],
     [words.account, ({ entry }) => text(entry?.accountId && accountNames.get(entry.accountId))],
+    [words.receipt, ({ entry }) => text(entry && receiptFileName(entry, receiptFormats))],
     [words.id, ({ entry }) => entry?.id ?? ''],
   ];
 }

@@ -8,7 +8,7 @@ import type { Treatment } from '../../tax/treatment';
 import type { MileageSummary } from '../../trips/mileage-year';
 import { inBatches, type Progress } from '../../progress';
 import type { ReportHead } from '../report';
-import type { Entry } from './entry';
+import type { Entry, ReceiptFormats } from './entry';
 import { type MileageClaim, mileageClaims, treatmentsFor } from './treatments';
 
 export interface YearBooks extends ReportHead {
@@ -16,6 +16,7 @@ export interface YearBooks extends ReportHead {
   entries: readonly Entry[];
   mileage: MileageSummary;
   accountNames: ReadonlyMap<Id, string>;
+  receiptFormats: ReceiptFormats;
 }
 
 /** Both are signed, money in positive. */
@@ -126,9 +127,11 @@ export async function yearRecords(books: YearBooks, progress: Progress): Promise
 
 export const linesOf = (records: YearRecords) => records.parts.flatMap((part) => part.lines);
 
-/** The categories within profit, in the form's order. */
-export const categoriesOf = (records: YearRecords) =>
-  linesOf(records).flatMap((line) => line.categories);
+/** Every row that is in the books, within profit or outside it. */
+export const postedRowsOf = (records: YearRecords) =>
+  [...linesOf(records).flatMap((line) => line.categories), ...records.outsideProfit].flatMap(
+    (category) => category.rows,
+  );
 
 /** A form writes costs without their minus. */
 export const asOnForm = (amount: Cents, part: FormPart) =>

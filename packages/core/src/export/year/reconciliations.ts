@@ -1,0 +1,125 @@
+import { groupBy, partition, sortBy } from 'es-toolkit';
+import type { Language } from '../../language';
+import { type Cents, formatMoney, negate, sumCents } from '../../money';
+import { type CategoryKey, categoryKind, categoryName } from '../../tax/categories';
+import { type Cell, figureColumn, note, rowsOf, type Section, table } from '../pdf/document';
+import { APPENDIX_WORDS } from './appendix-words';
+import { payeeOf } from './entry';
+import { taxesOf } from './taxes';
+import { type PostedRow, postedRowsOf, type YearRecords } from './year-records';
+
+const totalOf = (rows: readonly PostedRow[]) => sumCents(rows.map((row) => row.amountCents));
+
+const figures = (language: Language, name: string, ...amounts: Cents[]): Cell[] => [
+  name,
+  ...amounts.map((amount) => formatMoney(amount, language)),
+];
+
+function outsideProfit({ outsideProfit: categories, language }: YearRecords): Section[] {
+  if (categories.length === 0) return [];
+  const words = APPENDIX_WORDS[language];
+  const columns = [
+    { title: words.category },
+    ...[words.moneyIn, words.moneyOut, words.total].map(figureColumn),
+  ];
+  const rows = rowsOf(categories, (category) => {
+    const directions = partition(category.rows, (row) => row.amountCents > 0).map(totalOf);
+    return figures(
+      language,
+      categoryName(category.key, language),
+      ...directions,
+      category.amountCents,
+    );
+  });
+  return [
+    { title: words.outsideProfit, blocks: [note(words.outsideNote), table(columns, [{ rows }])] },
+  ];
+}
+
+/** What a Canadian registrant's sales tax return starts from. */
+function registrantTax(posted: PostedRow[], language: Language): Section[] {
+  const taxed = posted.filter((row) => row.recoverableTaxCents !== 0);
+  if (taxed.length === 0) return [];
+  const words = APPENDIX_WORDS[language];
+  const cellsOf = (name: string, rows: PostedRow[]) => {
+    const taxes = rows.map(taxesOf);
+    return figures(
+      language,
+      name,
+      sumCents(taxes.map((tax) => tax.gstCents)),
+      sumCents(taxes.map((tax) => tax.qstCents)),
+    );
+  };
+  const [sales, purchases] = partition(taxed, (row) => categoryKind(row.categoryKey) === 'income');
+  const group = {
+    rows: [
+      { cells: cellsOf(words.collected, sales) },
+      { cells: cellsOf(words.paidOnPurchases, purchases) },
+    ],
+    total: cellsOf(words.total, taxed),
+  };
+  const columns = [{ title: '' }, figureColumn(words.gst), figureColumn(words.qst)];
+  return [{ title: words.salesTax, blocks: [note(words.registrantNote), table(columns, [group])] }];
+}
+
+const CHARGED: CategoryKey[] = ['sales', 'tips', 'sales-tax'];
+
+/** A 1099-K holds tips and sales tax, and neither fees nor refunds reduce it. */
+function cardPayments(posted: PostedRow[], language: Language): Section[] {
+  const booked = posted.filter((row) => row.entry.paymentId && row.categoryKey !== 'transfer');
+  if (booked.length === 0) return [];
+  const words = APPENDIX_WORDS[language];
+  const cellsOf = (name: string, rows: PostedRow[]) => figures(language, name, totalOf(rows));
+  const [charges, reductions] = partition(
+    booked,
+    (row) => row.amountCents > 0 && CHARGED.includes(row.categoryKey),
+  );
+  const [fees, refunds] = partition(
+    reductions,
+    (row) => categoryKind(row.categoryKey) === 'expense',
+  );
+  const groups = [
+    {
+      rows: rowsOf(CHARGED, (key) =>
+        cellsOf(
+          categoryName(key, language),
+          charges.filter((row) => row.categoryKey === key),
+        ),
+      ),
+      total: cellsOf(words.gross, charges),
+    },
+    {
+      rows: [
+        { cells: cellsOf(words.refunded, refunds) },
+        { cells: cellsOf(categoryName('processing-fees', language), fees) },
+      ],
+      total: cellsOf(words.paidOut, booked),
+    },
+  ];
+  const columns = [{ title: words.category }, figureColumn(words.amount)];
+  return [{ title: words.cardPayments, blocks: [table(columns, groups)] }];
+}
+
+/** For the slips that a payer files: 1099-NEC, T4A or T5018. */
+function contractors(posted: PostedRow[], language: Language): Section[] {
+  const paid = posted.filter((row) => row.categoryKey === 'contract-labor');
+  if (paid.length === 0) return [];
+  const words = APPENDIX_WORDS[language];
+  const byName = Object.values(groupBy(paid, (row) => payeeOf(row.entry).toLowerCase()));
+  const rows = rowsOf(sortBy(byName, [totalOf]), (own) =>
+    figures(language, (own[0] && payeeOf(own[0].entry)) || words.unnamed, negate(totalOf(own))),
+  );
+  const columns = [{ title: words.payee }, figureColumn(words.amount)];
+  return [{ title: words.contractors, blocks: [table(columns, [{ rows }])] }];
+}
+
+/** The totals that an accountant checks against other forms. Each appears only if it has any. */
+export function reconciliationSections(records: YearRecords): Section[] {
+  const posted = postedRowsOf(records);
+  return [
+    ...outsideProfit(records),
+    ...[registrantTax, cardPayments, contractors].flatMap((section) =>
+      section(posted, records.language),
+    ),
+  ];
+}
