@@ -178,6 +178,13 @@ describe('what a file leaves open', () => {
     expect([amountsOf(preview)[0], preview.topics]).toEqual([120000, ['sign']]);
   });
 
+  it('doesn’t reverse a file for one oddly worded line', async () => {
+    const preview = await readFile(`${HEADER}2026-11-03,SECURITY DEPOSIT,-500.00
+      2026-11-04,ZORBLE,-42.50
+      2026-11-05,QUENNEL,300.00`);
+    expect(amountsOf(preview)).toEqual([-50000, -4250, 30000]);
+  });
+
   it('asks what 1,234 means when no other number tells', async () => {
     const preview = await readFile(`${HEADER}2026-11-03,RENT,"-1,234"`);
     expect([amountsOf(preview), preview.topics]).toEqual([[-123400], ['decimal-mark']]);
