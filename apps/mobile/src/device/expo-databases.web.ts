@@ -41,7 +41,10 @@ const fileOf = (userId: string) => `${userId}.db`;
 export const expoDatabases: Databases = {
   async open(userId) {
     await claimFiles();
-    return expoSqlDriver(await openDatabaseAsync(fileOf(userId)));
+    const database = await openDatabaseAsync(fileOf(userId));
+    // A browser's file system is slow for each call, not for each byte.
+    await database.execAsync('pragma page_size = 32768');
+    return expoSqlDriver(database);
   },
   async erase(userId) {
     await claimFiles();

@@ -75,7 +75,8 @@ export function guessSign(evidence: Evidence): SignGuess {
   if (isClear && agreement > 0) return surely(false);
   // Most lines of any account are purchases, which one oddly worded line can't outweigh.
   const against = shareOf(votes, (vote) => vote < 0);
-  if (positiveShare < 0.5 && against <= 0.5) return { isSignReversed: false, isSure: agreement >= 0 };
+  if (positiveShare < 0.5 && against <= 0.5)
+    return { isSignReversed: false, isSure: agreement >= 0 };
   // Cafés could as well be customers, so trades alone reverse only what looks like a card.
   if (isClear && (looksLikeCard || votes.includes(-2) || against >= 0.7)) {
     return { isSignReversed: true, isSure: isCard || (looksLikeCard && positiveShare < 1) };

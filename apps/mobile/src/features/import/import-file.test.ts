@@ -151,12 +151,12 @@ describe('a statement', () => {
 
   it('can be finished after it was cut short', async () => {
     const { store, bring } = await phone();
-    const text = `Date,Description,Amount\n${'2026-11-05,TOLL,-2.75\n'.repeat(1500)}`;
-    const progress = async (done) => done > 0.5 && Promise.reject(new Error('killed'));
+    const text = `Date,Description,Amount\n${'2026-11-05,TOLL,-2.75\n'.repeat(10_500)}`;
+    const progress = async (done) => done > 0.99 && Promise.reject(new Error('killed'));
     await expect(bring(text, { progress })).rejects.toThrow('killed');
-    expect(await store.list('imports')).toMatchObject([{ rowCount: 1000 }]);
+    expect(await store.list('imports')).toMatchObject([{ rowCount: 10_000 }]);
     await bring(text);
-    expect(await store.count('transactions')).toBe(1500);
+    expect(await store.count('transactions')).toBe(10_500);
   });
 
   it('is read like last month’s where it leaves the order of dates open', async () => {

@@ -7,7 +7,8 @@ import type { Business } from '@mileage/core/records/business';
 import { type Change, create, remove, upsert } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
 import type { FileImport } from '@mileage/core/records/file-import';
-import type { Undo, Writer } from '../../db/store';
+import { chunk } from 'es-toolkit';
+import type { Store, Undo, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
 import { loadSuggester } from './load-suggester';
 import type { OpenedFile } from './open-file';
@@ -20,7 +21,26 @@ export interface ImportResult {
 }
 
 /** How much of an import's time goes to finding what is new. */
-const FINDING_SHARE = 0.3;
+const FINDING_SHARE = 0.2;
+
+/** A commit rewrites much of the index of ids, so commits are few. Other work gets in between them. */
+const ROWS_PER_COMMIT = 10 * ROWS_PER_BATCH;
+
+async function writeInBatches<Item>(
+  store: Store,
+  items: readonly Item[],
+  progress: Progress,
+  write: (writer: Writer, batch: Item[]) => Promise<void>,
+) {
+  let done = 0;
+  for (const part of chunk(items, ROWS_PER_COMMIT)) {
+    const step = stage(progress, done / items.length, (done + part.length) / items.length);
+    await store.transaction((writer) =>
+      inBatches(part, ROWS_PER_BATCH, step, (batch) => write(writer, batch)),
+    );
+    done += part.length;
+  }
+}
 
 const destinationsOf = (businessId: Id, delivery: Delivery): Change[] =>
   delivery.kind === 'trips'
@@ -32,11 +52,11 @@ const destinationsOf = (businessId: Id, delivery: Delivery): Change[] =>
       );
 
 /**
- * Adds what is new in a file. It is saved a slice at a time, so that the rest of the app keeps
+ * Adds what is new in a file. It is saved in parts, so that the rest of the app keeps
  * working. An import that was cut short can be undone, or finished by importing the file again.
  */
 export async function importFile(
-  store: Writer,
+  store: Store,
   business: Business,
   { name, fingerprint, mapping }: Pick<OpenedFile, 'name' | 'fingerprint' | 'mapping'>,
   delivery: Delivery,
@@ -65,23 +85,23 @@ export async function importFile(
   const suggest = await loadSuggester(store, business.id);
 
   let saved = 0;
-  await inBatches(records, ROWS_PER_BATCH, stage(progress, FINDING_SHARE, 1), async (slice) => {
-    const changes = slice.map((record) => {
+  await writeInBatches(store, records, stage(progress, FINDING_SHARE, 1), async (writer, batch) => {
+    const changes = batch.map((record) => {
       const save = undoneIds.has(record.id) ? upsert : create;
       return 'meters' in record
         ? save('trips', { ...record, importId })
         : save('transactions', { ...withSuggestion(record, suggest), importId });
     });
-    saved += slice.length;
+    saved += batch.length;
     const rowCount = Math.min(saved, trips.length || lines.length);
-    await store.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
+    await writer.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
   });
   return { importId, ...counts };
 }
 
 /** Takes back everything that an import added. The result puts it all back again. */
 export async function undoImport(
-  store: Writer,
+  store: Store,
   { id, businessId }: Pick<FileImport, 'id' | 'businessId'>,
   now: Instant,
   progress: Progress = noProgress,
@@ -96,8 +116,8 @@ export async function undoImport(
     [businessId, id, businessId, id],
   );
   const undos: Undo[] = [];
-  await inBatches(records, ROWS_PER_BATCH, progress, async (slice) => {
-    undos.push(await store.write(slice.map((record) => takeBack(record.name, record.id, now))));
+  await writeInBatches(store, records, progress, async (writer, batch) => {
+    undos.push(await writer.write(batch.map((record) => takeBack(record.name, record.id, now))));
   });
   undos.unshift(await store.write([remove('imports', id)]));
   return async () => {

@@ -1,7 +1,6 @@
 import { derivedId, type Id } from '@mileage/core/id';
 import { lineDrafter } from '@mileage/core/import/drafts';
 import type { StatementRow } from '@mileage/core/import/read-statement';
-import type { Account } from '@mileage/core/records/account';
 import type { FileImport } from '@mileage/core/records/file-import';
 import { fold } from '@mileage/core/words';
 import { Q } from '@nozbe/watermelondb';
