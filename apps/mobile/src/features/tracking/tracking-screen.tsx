@@ -59,7 +59,7 @@ function ReliabilitySection() {
           tone="warning"
           title={t`Turn on notifications`}
           detail={t`You’ll be told if tracking goes quiet for days.`}
-          onPress={tracking.allowWarnings}
+          onPress={() => tracking.allowWarnings()}
         />
       )}
       <ListRow
