@@ -1,3 +1,4 @@
+import { signOut } from '@mileage/core/accounts/api';
 import { DAY_MS } from '@mileage/core/day';
 import { Outing } from '../../dev/drives/outing';
 import { expect, test } from './support/test';
@@ -39,7 +40,7 @@ test('acceptance 02: 3 km and a six-minute stop make one unclassified trip', asy
 });
 
 test('Home says when drives are being missed, and offers the remedy', async ({ phone }) => {
-  await phone.start();
+  const { session } = await phone.start();
   const flip = (name) => () => phone.role('switch', name).click();
 
   for (const [spoil, problem, remedy] of [
@@ -74,8 +75,8 @@ test('Home says when drives are being missed, and offers the remedy', async ({ p
   });
 
   await test.step('an expired session stops nothing', async () => {
-    await phone.setClockOffset(400 * DAY_MS);
-    await phone.go('/');
+    await phone.backend.call(signOut.path, {}, session);
+    await phone.page.goto('/');
     await expect(phone.button('Sign in again')).toBeVisible();
     await drive(phone);
     expect(await phone.list('trips')).toHaveLength(1);
@@ -94,6 +95,7 @@ test('a shift is one trip, and a slow journey is the owner’s to judge', async 
   await phone.openTab('Home');
   await phone.tap(/^Start a shift/);
   await phone.openTab(/^Trips/);
+  await expect(phone.text(/^On a shift since/).last()).toBeVisible();
   await drive(phone);
   await drive(phone);
   await expect(phone.text(/^6\.0\skm so far/)).toBeVisible();
