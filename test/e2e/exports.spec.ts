@@ -1,8 +1,12 @@
 import { unzipSync } from 'fflate';
+import { receiptPhoto } from '../../dev/node/receipt-photo';
+import { dinerReceipt } from '../../dev/receipts/samples';
 import { csvRows, pdfPages } from '../support/export-files';
 import { businessTrip, expense, MILE } from '../support/records';
 import { exported } from './support/exports';
 import { expect, test } from './support/test';
+
+const JPEG_START = [0xff, 0xd8];
 
 test('acceptance 06: the year’s CSV groups 3 entries by Schedule C line, and 1 needs review', async ({
   phone,
@@ -58,15 +62,14 @@ test('acceptance 07: a Canadian business has no Payments, and exports by T2125 l
   await phone.text('Exports').click();
   await expect(phone.text('Confirmed entries, grouped by T2125 line')).toBeVisible();
   await phone.go('/exports?year=2026');
-  await phone.choose('Archive');
+  await phone.choose('CSV');
   await phone.role('switch', /For a spreadsheet set to French/).click();
-  const files = unzipSync((await exported(phone, 'Export ZIP')).bytes);
-  expect(csvRows(files['Test-Business_2026_Year-records.csv'], ';')).toMatchObject([
+  expect(csvRows((await exported(phone, 'Export CSV')).bytes, ';')).toMatchObject([
     { 'T2125 line': '8521', Amount: '-1234,56', Currency: 'CAD' },
   ]);
 });
 
-test('each question on the tax-time list leads to its fix, until none is left', async ({
+test('each tax-time question leads to its fix, and the archive then holds the receipt', async ({
   phone,
 }) => {
   const books = await phone.start();
@@ -75,39 +78,65 @@ test('each question on the tax-time list leads to its fix, until none is left', 
     businessTrip(books, '2026-02-02', MILE, { purpose: null }),
     businessTrip(books, '2026-02-03', MILE, { purpose: null }),
     expense(businessId, { merchant: 'Ridgid', categoryKey: 'equipment', amountCents: -90_000 }),
+    expense(businessId, { merchant: 'Juniper Diner', categoryKey: 'meals', amountCents: -8000 }),
     expense(businessId, { merchant: 'Shell', categoryKey: 'vehicle-fuel', amountCents: -4000 }),
     expense(businessId, { merchant: 'Staples' }),
     expense(businessId, { merchant: 'Staples' }),
   ]);
   await phone.go('/exports?year=2026');
 
-  await phone.text('Trips with no purpose').click();
-  await phone
-    .button(/Shop → Harper Residence/)
-    .first()
-    .click();
-  await phone.tap('Job site');
-  await phone.role('switch', 'Also for 1 other trip to this place').click();
-  await phone.tap('Save');
-  await phone.tap('Done');
+  async function fix(question: string, steps: () => Promise<void>) {
+    await phone.text(question).click();
+    await steps();
+    await expect(phone.text(question)).toBeHidden();
+  }
 
-  await phone.text('Missing odometer reading: Van').click();
-  await phone.field(/^Odometer at the start/).fill('1000');
-  await phone.field(/^Odometer at the end/).fill('9000');
-  await phone.tap('Save');
+  await fix('Trips with no purpose', async () => {
+    await phone
+      .button(/Shop → Harper Residence/)
+      .first()
+      .click();
+    await phone.tap('Job site');
+    await phone.role('switch', 'Also for 1 other trip to this place').click();
+    await phone.tap('Save');
+    await phone.tap('Done');
+  });
 
-  await phone.text('Expenses with no receipt').click();
-  await phone.tap(/^I have none: Ridgid/);
-  await phone.tap('Done');
+  await fix('Missing odometer reading: Van', async () => {
+    await phone.field(/^Odometer at the start/).fill('1000');
+    await phone.field(/^Odometer at the end/).fill('9000');
+    await phone.tap('Save');
+  });
 
-  await phone.text('Fuel on a day with no drive').click();
-  await phone.tap(/^Add the trip: Shell/);
-  await phone.role('textbox', /^Distance/).fill('12');
-  await phone.tap('Save');
-  await phone.tap('Done');
+  await fix('Expenses with no receipt', async () => {
+    await phone.tap(/^I have none: Ridgid/);
+    await phone.tap(/^Attach a receipt: Juniper Diner/);
+    const camera = phone.page.waitForEvent('filechooser');
+    await phone.tap('Take a photo');
+    const buffer = receiptPhoto(dinerReceipt('2026-03-14'));
+    await (await camera).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
+    await phone.tap('Use photo');
+    await phone.tap('Done');
+  });
 
-  await phone.text('Likely duplicates').click();
-  await phone.tap('Keep one');
-  await phone.tap('Done');
+  await fix('Fuel on a day with no drive', async () => {
+    await phone.tap(/^Add the trip: Shell/);
+    await phone.role('textbox', /^Distance/).fill('12');
+    await phone.tap('Buying supplies');
+    await phone.tap('Save');
+    await phone.tap('Done');
+  });
+
+  await fix('Likely duplicates', async () => {
+    await phone.tap('Keep one');
+    await phone.tap('Done');
+  });
+
   await expect(phone.role('group', 'Ready for tax time: 2026')).toContainText('Nothing to fix');
+
+  await phone.choose('Archive');
+  const files = unzipSync((await exported(phone, 'Export ZIP')).bytes);
+  const meal = csvRows(files['Test-Business_2026_Year-records.csv']).find((row) => row.Receipt);
+  expect(meal.Receipt).toContain('2026-03-14_Juniper-Diner_80.00');
+  expect([...files[`Receipts/${meal.Receipt}`].subarray(0, 2)]).toEqual(JPEG_START);
 });
