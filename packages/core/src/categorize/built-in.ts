@@ -1,4 +1,6 @@
 import type { Id } from '../id';
+import type { Account } from '../records/account';
+import type { Payment } from '../records/payment';
 import type { CategoryKey } from '../tax/categories';
 import { fold, wordsOf } from '../words';
 import { chainOf, tradeIn } from './knowledge';
@@ -10,6 +12,7 @@ import {
   isOwnTransfer,
   isPlatform,
   isRefund,
+  mayBeTransfer,
   mentionsPayment,
   processorIn,
 } from './wording';
@@ -21,6 +24,29 @@ export interface Circumstances {
   /** Money into a card is a payment or a refund, never a sale. */
   cardAccountIds?: readonly Id[];
 }
+
+/** The processor behind the payments that the app takes and books itself. */
+const OWN_PROCESSOR = 'Stripe';
+
+/** Payments in any other state have entries in the books. */
+export const UNBOOKED_PAYMENTS: Payment['status'][] = ['pending', 'failed'];
+
+export const circumstancesOf = (
+  accounts: readonly Account[],
+  payments: readonly Payment[],
+): Circumstances => ({
+  cardAccountIds: accounts.filter(({ kind }) => kind === 'card').map(({ id }) => id),
+  bookedProcessors: [
+    ...accounts.flatMap(({ name }) => processorIn(fold(name)) ?? []),
+    ...(payments.some(({ status }) => !UNBOOKED_PAYMENTS.includes(status)) ? [OWN_PROCESSOR] : []),
+  ],
+});
+
+/** When refunds outweigh sales, the processor draws the difference from the bank. */
+const isReversePayout = (wording: string, { bookedProcessors }: Circumstances) =>
+  bookedProcessors?.includes(OWN_PROCESSOR) &&
+  processorIn(wording) === OWN_PROCESSOR &&
+  mayBeTransfer(wording);
 
 const suggestion = (categoryKey: CategoryKey, reason: Reason): Suggestion => ({
   categoryKey,
@@ -69,6 +95,9 @@ export function builtInSuggestion(
 
   if (isCardPayment(wording) || (isCardCredit && mentionsPayment(wording))) {
     return suggestion('transfer', { kind: 'card-payment' });
+  }
+  if (!isMoneyIn && isReversePayout(wording, circumstances)) {
+    return suggestion('transfer', { kind: 'payout', processor: OWN_PROCESSOR });
   }
   const isFromProcessor = isMoneyIn && processorIn(name) !== undefined;
   if (!isFromProcessor && isOwnTransfer(wording))

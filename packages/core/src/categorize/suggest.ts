@@ -95,7 +95,12 @@ export function createSuggester({ rules, confirmed, ...circumstances }: Experien
       ? { categoryKey, isBusiness: true, reason: { kind: 'prefilled' } }
       : known;
   };
-  return (entry) => byRule(entry) ?? byHistory(entry) ?? byKnowledge(entry);
+  // Payouts that were confirmed as sales before the app booked those sales must not teach that now.
+  const asPayout: Suggester = (entry) => {
+    const known = circumstances.bookedProcessors?.length ? builtIn(entry) : null;
+    return known?.reason.kind === 'payout' ? known : null;
+  };
+  return (entry) => byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKnowledge(entry);
 }
 
 /** The other entries with this one's merchant, in which money moves the same way. */

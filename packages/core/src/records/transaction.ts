@@ -33,6 +33,8 @@ export const Transaction = z.object({
   merchant: optional(Name),
   /** The bank's own wording of the line. */
   descriptor: optional(Note),
+  /** The day that a synced line was posted, which is how many statement files date it. */
+  postedOn: optional(Day),
   note: optional(Note),
   /** GST or HST within the amount. */
   gstCents: UnsignedCents.default(ZERO),

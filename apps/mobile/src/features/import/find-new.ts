@@ -1,4 +1,4 @@
-import { monthsOf, type Period } from '@mileage/core/day';
+import { addDays, monthsOf, type Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import {
   type LineDraft,
@@ -11,6 +11,7 @@ import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { inBatches, type Progress, stage } from '@mileage/core/progress';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
+import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { type Line, newLines, periodOf } from '@mileage/core/matching/new-lines';
 import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
@@ -67,11 +68,13 @@ async function unseen<Row, Drafted>(
 }
 
 /** An account's statement lines, a month at a time so that no one answer holds up the screen. */
-async function knownLines(reader: Reader, businessId: Id, accountId: Id, period: Period) {
+async function knownLines(reader: Reader, businessId: Id, accountId: Id, covered: Period) {
+  // A synced line is dated by its purchase, which can precede the file that lists it.
+  const period = { ...covered, from: addDays(covered.from, -MATCH_WINDOW_DAYS) };
   const select = (condition: string, { from, to }: Period) =>
     reader.sql<Line & { id: Id }>(
       ['transactions'],
-      `select id, date, amountCents, merchant, descriptor from transactions
+      `select id, date, postedOn, amountCents, merchant, descriptor from transactions
        where businessId = ? and ${condition} and date between ? and ?
          and accountId = ? and source in ('import', 'bank')`,
       [businessId, from, to, accountId],

@@ -106,13 +106,13 @@ export async function undoImport(
   now: Instant,
   progress: Progress = noProgress,
 ): Promise<Undo> {
-  // A log's toll that has been joined with a bank line now stands for that line too, so it stays.
+  // What now stands for a bank line too stays: a log's toll joined with one, or a synced line's twin.
   const records = await store.sql<{ name: 'trips' | 'transactions'; id: Id }>(
     ['trips', 'transactions'],
     `select 'trips' as name, id from trips where businessId = ? and deletedAt is null and importId = ?
      union all
      select 'transactions', id from transactions where businessId = ? and deletedAt is null
-       and importId = ? and (source = 'import' or descriptor is null)`,
+       and importId = ? and (source = 'import' or descriptor is null) and bankTxnId is null`,
     [businessId, id, businessId, id],
   );
   const undos: Undo[] = [];
