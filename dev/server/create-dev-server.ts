@@ -11,6 +11,8 @@ import { startInbox, type ReceivedMail } from './inbox';
 import { DEV_KEYS } from './keys';
 import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
+import { addPremiumRoutes } from './premium-routes';
+import { createBankStandIn } from './stand-ins/bank/bank';
 import { createBillingStandIn } from './stand-ins/billing';
 import { createStandInTable } from './stand-ins/state';
 import type { Surroundings } from './stand-ins/surroundings';
@@ -37,6 +39,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   const mediaFolder = join(tmpdir(), `mileage-media-${randomUUID()}`);
   const standIns = {
     clock,
+    bank: createBankStandIn(surroundings),
     billing: createBillingStandIn(surroundings),
   };
 
@@ -53,6 +56,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     ...options,
   });
   await createStandInTable(server.services.db);
+  addPremiumRoutes(server, standIns);
   addPanelRoutes(server, inbox, standIns.clock);
 
   async function close() {

@@ -1,5 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { createOcrReader } from './adapters/ocr/ocr-reader';
+import { createPlaidFeed } from './adapters/plaid/plaid-feed';
+import { createRevenueCatBilling } from './adapters/revenuecat-billing';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
@@ -9,6 +11,21 @@ import { readSettings, type Settings } from './settings';
 import { checkPortIsFree, exitOnSetupProblem } from './setup-problem';
 
 const SHUTDOWN_DEADLINE_MS = 25_000;
+
+function plaidFrom(settings: Settings) {
+  const { PLAID_ENV: environment, PLAID_CLIENT_ID: clientId, PLAID_SECRET: secret } = settings;
+  const { PLAID_REDIRECT_URI: redirectUri, ANDROID_PACKAGE: androidPackage } = settings;
+  if (!environment || !clientId || !secret || !redirectUri) return undefined;
+  const webhookUrl = `${settings.PUBLIC_URL}/webhooks/bank`;
+  return createPlaidFeed({ environment, clientId, secret, webhookUrl, redirectUri, androidPackage });
+}
+
+function revenueCatFrom(settings: Settings) {
+  const { REVENUECAT_SECRET_KEY: secretKey } = settings;
+  const { REVENUECAT_WEBHOOK_AUTHORIZATION: webhookAuthorization } = settings;
+  if (!secretKey || !webhookAuthorization) return undefined;
+  return createRevenueCatBilling({ secretKey, webhookAuthorization });
+}
 
 const productionOptions = (settings: Settings): ServerOptions => ({
   databaseUrl: settings.DATABASE_URL,
@@ -21,6 +38,8 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   clock: systemClock,
   log: createLog(settings.LOG_LEVEL),
   mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+  bank: plaidFrom(settings),
+  billing: revenueCatFrom(settings),
   mediaFolder: settings.MEDIA_FOLDER,
   receiptReader: createOcrReader({
     modelFolder: settings.RECEIPT_MODEL_FOLDER,

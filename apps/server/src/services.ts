@@ -2,6 +2,7 @@ import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { BankFeed } from './features/bank/bank-feed';
 import type { Billing } from './features/premium/billing';
 import type { MediaStore } from './features/media/media-store';
 import type { ReceiptReader } from './features/receipts/receipt-reader';
@@ -38,6 +39,7 @@ export interface ServerOptions {
   log: Log;
   mailer: Mailer;
   /** Without a vendor, its feature is off. */
+  bank?: BankFeed;
   billing?: Billing;
   /** Where users' files are kept. */
   mediaFolder: string;

@@ -49,3 +49,7 @@ test('keeps the keys in order and drops the address’s last slash', () => {
     PUBLIC_URL: 'https://example.test',
   });
 });
+
+test('a vendor’s settings are given together or not at all', () => {
+  expect(() => read({ PLAID_SECRET: 'abc' })).toThrow('PLAID_ENV is not set, though');
+});

@@ -26,6 +26,11 @@ const Settings = z.object({
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: Proxies.default(['loopback']),
   MILEAGE_RATES: RateUpdates.default([]),
+  PLAID_ENV: z.enum(['sandbox', 'production'], 'must be sandbox or production').optional(),
+  PLAID_CLIENT_ID: z.string().optional(),
+  PLAID_SECRET: z.string().optional(),
+  PLAID_REDIRECT_URI: z.url({ protocol: /^https$/, error: 'must be an https:// address' }).optional(),
+  ANDROID_PACKAGE: z.string().default('com.mileagebookkeeping.app'),
   REVENUECAT_SECRET_KEY: z.string().optional(),
   REVENUECAT_WEBHOOK_AUTHORIZATION: SessionSecret.optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
@@ -34,6 +39,7 @@ export type Settings = z.infer<typeof Settings>;
 
 /** Each vendor's settings are given together, or not at all. */
 const VENDOR_SETTINGS: (keyof Settings)[][] = [
+  ['PLAID_ENV', 'PLAID_CLIENT_ID', 'PLAID_SECRET', 'PLAID_REDIRECT_URI'],
   ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
 ];
 

@@ -50,6 +50,7 @@ export function createBillingStandIn({ clock, db, deliverWebhook }: Surroundings
         isSandbox: true,
       };
     },
+    forget: (userId) => purchases.delete(userId),
     verifyWebhook: verifySignedEvent(BillingEvent),
   };
 

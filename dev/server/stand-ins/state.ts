@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 export interface StandInState<Value> {
   get(key: string): Promise<Value | undefined>;
   set(key: string, value: Value): Promise<void>;
+  delete(key: string): Promise<void>;
   all(): Promise<Value[]>;
 }
 
@@ -28,6 +29,9 @@ export function standInState<Value>(db: () => Database, vendor: string): StandIn
   return {
     all: () => select(),
     get: async (key) => (await select(sql`key = ${key}`))[0],
+    async delete(key) {
+      await db().execute(sql`delete from stand_ins.state where vendor = ${vendor} and key = ${key}`);
+    },
     async set(key, value) {
       await db().execute(sql`
         insert into stand_ins.state values (${vendor}, ${key}, ${JSON.stringify(value)})

@@ -12,6 +12,7 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   'signed-out': msg`Sign in again to do this. Your work is safe on this phone.`,
   'premium-required': msg`This needs Premium. You can subscribe under More.`,
   'not-found': msg`That no longer exists.`,
+  'too-many-banks': msg`You have linked as many banks as one account can. Unlink one first.`,
   'too-large': msg`That is too large to send.`,
   'file-too-large': msg`That file is over 15 MB. Choose a smaller one.`,
   'picture-too-large': msg`That picture is over 60 megapixels. Take it at a lower resolution.`,

@@ -1,4 +1,5 @@
 import { accounts } from './accounts/feature';
+import { bank } from './bank/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
 import { premium } from './premium/feature';
@@ -18,4 +19,5 @@ export const FEATURES: Feature[] = [
   rates,
   webhooks,
   premium,
+  bank,
 ];

@@ -8,6 +8,7 @@ export const REFUSAL_STATUS = {
   'premium-required': 402,
   'not-found': 404,
   'email-taken': 409,
+  'too-many-banks': 409,
   'too-large': 413,
   'file-too-large': 413,
   'picture-too-large': 413,

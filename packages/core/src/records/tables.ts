@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { Account } from './account';
+import { BankChange } from './bank-change';
 import { Business } from './business';
 import { CategoryRule } from './category-rule';
 import { FileImport } from './file-import';
@@ -29,6 +30,7 @@ export const SCHEMAS = {
   categoryRules: CategoryRule,
   matchDismissals: MatchDismissal,
   waivers: Waiver,
+  bankChanges: BankChange,
 };
 
 export type TableName = keyof typeof SCHEMAS;
@@ -46,6 +48,7 @@ export const REFERENCES = {
   tripId: 'trips',
   receiptId: 'receipts',
   paymentId: 'payments',
+  transactionId: 'transactions',
 } as const satisfies Record<string, TableName>;
 
 /** What only the server may write: a whole table, or some of its fields. */

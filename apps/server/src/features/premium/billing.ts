@@ -10,5 +10,7 @@ export type BillingEvent = z.infer<typeof BillingEvent>;
 export interface Billing {
   /** The user's latest premium subscription, even if it has expired. Null if they have none. */
   subscriptionOf: (userId: string) => Promise<Subscription | null>;
+  /** Erases what the service holds about a user. It can't cancel their store subscription. */
+  forget: (userId: string) => Promise<void>;
   verifyWebhook: VerifyWebhook<BillingEvent>;
 }

@@ -4,14 +4,14 @@ import {
   isActive,
   refreshEntitlement,
 } from '@mileage/core/premium/api';
-import { handleJob } from '../../jobs/job';
+import { enqueue, handleJob } from '../../jobs/job';
 import type { Services } from '../../services';
 import { required } from '../../vendor';
 import type { Feature } from '../feature';
 import { createWebhook } from '../webhooks/inbox';
 import { BillingEvent } from './billing';
 import { savedSubscription } from './entitlement';
-import { refreshJob, refreshSubscription, sweepSubscriptions } from './refresh';
+import { forgetJob, refreshJob, refreshSubscription, sweepSubscriptions } from './refresh';
 
 async function entitlementOf(services: Services, userId: string): Promise<Entitlement> {
   const subscription = await savedSubscription(services, userId);
@@ -20,7 +20,7 @@ async function entitlementOf(services: Services, userId: string): Promise<Entitl
     subscription,
     features: {
       billing: Boolean(services.billing),
-      bank: false,
+      bank: Boolean(services.bank),
 
       payments: false,
     },
@@ -50,9 +50,13 @@ export const premium: Feature = (services) => {
     jobs: [
       webhook.job,
       handleJob(refreshJob, ({ userId }) => refreshSubscription(services, userId)),
+      handleJob(forgetJob, ({ userId }) => required(services.billing).forget(userId)),
     ],
     periodicJobs: [
       { name: 'sweep-subscriptions', cron: '10 * * * *', run: () => sweepSubscriptions(services) },
     ],
+    async eraseUser(tx, userId) {
+      if (services.billing) await enqueue(tx, forgetJob, { userId });
+    },
   };
 };

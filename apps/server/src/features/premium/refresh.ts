@@ -1,19 +1,23 @@
 import { DAY_MS } from '@mileage/core/day';
+import { isActive } from '@mileage/core/premium/api';
 import { and, between, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob, enqueue } from '../../jobs/job';
 import type { Services } from '../../services';
 import { required } from '../../vendor';
 import { users } from '../accounts/tables';
+import { isPremium } from './entitlement';
 import { subscriptions } from './tables';
 
 /** The stores retry a failed renewal for up to 60 days. */
 const RENEWAL_RETRY_MS = 60 * DAY_MS;
 
-export const refreshJob = defineJob({
-  name: 'refresh-subscription',
-  payload: z.object({ userId: z.uuid() }),
-});
+const jobForUser = (name: string) => defineJob({ name, payload: z.object({ userId: z.uuid() }) });
+
+export const refreshJob = jobForUser('refresh-subscription');
+export const forgetJob = jobForUser('forget-subscriber');
+/** Bank sync handles this one, to resume what was paused. */
+export const premiumBegan = jobForUser('premium-began');
 
 /** Stores what the billing service says now. */
 export async function refreshSubscription({ db, clock, billing }: Services, userId: string) {
@@ -21,7 +25,7 @@ export async function refreshSubscription({ db, clock, billing }: Services, user
   if ((await db.$count(users, eq(users.id, userId))) === 0) return;
   const checkedAt = clock.now();
   const subscription = await required(billing).subscriptionOf(userId);
-  // Of two questions that overlap, the answer to the later one stands.
+  // Of two questions that overlap, the later one's answer stands, unless the clock was set back.
   const isOutdated = or(
     lt(subscriptions.checkedAt, checkedAt + 1),
     gt(subscriptions.checkedAt, clock.now()),
@@ -31,10 +35,14 @@ export async function refreshSubscription({ db, clock, billing }: Services, user
     return;
   }
   const row = { ...subscription, checkedAt };
-  await db
-    .insert(subscriptions)
-    .values({ userId, ...row })
-    .onConflictDoUpdate({ target: subscriptions.userId, set: row, setWhere: isOutdated });
+  const begins = isActive(subscription, checkedAt) && !(await isPremium({ db, clock }, userId));
+  await db.transaction(async (tx) => {
+    await tx
+      .insert(subscriptions)
+      .values({ userId, ...row })
+      .onConflictDoUpdate({ target: subscriptions.userId, set: row, setWhere: isOutdated });
+    if (begins) await enqueue(tx, premiumBegan, { userId });
+  });
 }
 
 /** For lost webhooks: asks hourly on the days around a renewal, and otherwise daily. */

@@ -1,0 +1,36 @@
+import { Plan } from '@mileage/core/premium/api';
+import type { Server } from '@mileage/server/create-server';
+import { z } from 'zod';
+import type { BankStandIn } from './stand-ins/bank/bank';
+import type { BillingStandIn } from './stand-ins/billing';
+
+const BillingAction = z.object({
+  action: z.enum(['subscribe', 'cancel', 'failRenewal', 'expire']),
+  userId: z.uuid(),
+  plan: Plan.optional(),
+});
+
+const BankAction = z.object({
+  action: z.enum(['postSamples', 'changeLatest', 'withdrawLatest', 'failLogin', 'startOutage', 'endOutage']),
+  userId: z.uuid(),
+});
+
+const BankSheet = z.object({ linkToken: z.string() });
+
+/** How the dev panel and the phone's stand-ins reach the app store's and the bank's. */
+export function addPremiumRoutes(
+  { app }: Server,
+  { bank, billing }: { bank: BankStandIn; billing: BillingStandIn },
+) {
+  const post = <Body>(path: string, body: z.ZodType<Body>, handle: (body: Body) => unknown) =>
+    app.post(
+      path,
+      { config: { isPublic: true, isUnlimited: true }, schema: { body } },
+      async (request) => (await handle(body.parse(request.body))) ?? {},
+    );
+
+  post('/dev/billing', BillingAction, ({ action, userId, plan }) => billing[action](userId, plan));
+  post('/dev/bank', BankAction, ({ action, userId }) => bank[action](userId));
+  post('/dev/bank/sheet', BankSheet, ({ linkToken }) => ({ institution: bank.institutionOf(linkToken) }));
+  post('/dev/bank/sign-in', BankSheet, async ({ linkToken }) => ({ publicToken: await bank.signIn(linkToken) }));
+}

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+import { likelyDestination, openDestinations, usualFirstDay } from './destinations';
+
+const checking = { key: 'checking', kind: 'bank', mask: '4821', accountId: null };
+const account = (id, fields = {}) => ({ id, name: 'Main', kind: 'bank', bankKey: null, ...fields });
+
+test.each([
+  ['a new account in empty books', [], 'new'],
+  ['a new account beside a card', [account('a', { kind: 'card' })], 'new'],
+  ['the account that it synced into before', [account('a'), account('b', { bankKey: 'checking' })], 'b'],
+  ['the account named with its digits', [account('a'), account('b', { name: 'Elm 4821' })], 'b'],
+  ['nothing when an imported account may be it', [account('a')], null],
+])('suggests %s', (_, accounts, destination) => {
+  expect(likelyDestination(checking, accounts)).toBe(destination);
+});
+
+test('an account that another bank account fills is not on offer', () => {
+  const links = [{ accounts: [{ key: 'savings', accountId: 'a' }, { key: 'checking', accountId: 'b' }] }];
+  expect(openDestinations(checking, [account('a'), account('b')], links)).toEqual([account('b')]);
+});
+
+test('starts with the tax year, or 90 days back if that is earlier', () => {
+  expect(usualFirstDay('2027-09-15')).toBe('2027-01-01');
+  expect(usualFirstDay('2027-01-07')).toBe('2026-10-09');
+});

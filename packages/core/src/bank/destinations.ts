@@ -1,0 +1,46 @@
+import { type Country, COUNTRIES } from '../country';
+import { addDays, type Day, yearOf, yearPeriod } from '../day';
+import type { Account } from '../records/account';
+import type { AccountChoice, BankAccount, BankLink } from './api';
+
+const USUAL_HISTORY_DAYS = 90;
+
+/** The whole tax year so far and, early in a year, the end of the one before. */
+export function usualFirstDay(today: Day): Day {
+  const recently = addDays(today, -USUAL_HISTORY_DAYS);
+  const newYear = yearPeriod(yearOf(today)).from;
+  return newYear < recently ? newYear : recently;
+}
+
+/** Books hold one currency. What doesn't name its own is taken to be in that one. */
+export const isForeign = (currency: string | null, country: Country) =>
+  currency !== null && currency !== COUNTRIES[country].currency;
+
+export const accountLabel = ({ name, mask }: Pick<BankAccount, 'name' | 'mask'>) =>
+  mask ? `${name} ••${mask}` : name;
+
+/** The accounts in the books that no other bank account is synced into. */
+export function openDestinations(
+  { key }: BankAccount,
+  accounts: readonly Account[],
+  links: readonly Pick<BankLink, 'accounts'>[],
+) {
+  const others = links.flatMap((link) => link.accounts).filter((other) => other.key !== key);
+  return accounts.filter(({ id }) => others.every(({ accountId }) => accountId !== id));
+}
+
+/**
+ * Null when only the owner can tell: lines synced beside the account that holds their statements
+ * would be counted twice.
+ */
+export function likelyDestination(
+  { key, mask, kind, accountId }: BankAccount,
+  open: readonly Account[],
+): AccountChoice['destination'] | null {
+  const neverSynced = open.filter((account) => account.bankKey === null && account.kind === kind);
+  const known =
+    open.find(({ id }) => id === accountId) ??
+    open.find(({ bankKey }) => bankKey === key) ??
+    neverSynced.find(({ name }) => mask !== null && name.includes(mask));
+  return known?.id ?? (neverSynced.length === 0 ? 'new' : null);
+}

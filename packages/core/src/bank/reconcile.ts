@@ -1,0 +1,110 @@
+import { groupBy } from 'es-toolkit';
+import type { Suggester } from '../categorize/suggest';
+import type { Day } from '../day';
+import { derivedId, type Id } from '../id';
+import type { BankChange } from '../records/bank-change';
+import { type Change, update, upsert } from '../records/changes';
+import type { Transaction } from '../records/transaction';
+import {
+  dropQuestion,
+  onLineChanged,
+  onLineRemoved,
+  successorOf,
+} from './changes';
+import type { HeldLine, IncomingLine } from './line';
+import { findTwins } from './twins';
+
+export interface BankUpdate {
+  businessId: Id;
+  /** A new line from before this day is left out. */
+  since: Day;
+  /** Added or modified. */
+  lines: readonly IncomingLine[];
+  removedIds: readonly string[];
+}
+
+/** The part of the books that an update can touch. */
+export interface NearbyBooks {
+  /** The lines of the update that this link has brought before. */
+  held: readonly HeldLine[];
+  /** What earlier links brought over the same days. */
+  earlier: readonly HeldLine[];
+  /** The entries of both, and all others around those days, deleted ones included. */
+  entries: readonly Transaction[];
+  questions: readonly BankChange[];
+  suggest: Suggester;
+}
+
+function newEntry(id: Id, businessId: Id, line: IncomingLine, suggest: Suggester) {
+  const { date, postedOn, amountCents, merchant, descriptor, accountId, original, lineId } = line;
+  const suggestion = suggest(line);
+  return upsert('transactions', {
+    id,
+    businessId,
+    accountId,
+    date,
+    postedOn,
+    amountCents,
+    original,
+    merchant,
+    descriptor,
+    categoryKey: suggestion?.categoryKey,
+    isBusiness: suggestion?.isBusiness,
+    status: 'pending',
+    source: 'bank',
+    bankTxnId: lineId,
+  });
+}
+
+/** Runs a rule on the live entry behind a line. One that the owner deleted stays deleted. */
+function entryFinder({ entries, questions }: NearbyBooks) {
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const byAmount = groupBy(entries, ({ amountCents }) => amountCents);
+  const openByEntry = new Map(questions.map((open) => [open.transactionId, open]));
+  return (id: Id, rule: (entry: Transaction, open: BankChange | undefined) => Change[]) => {
+    const own = byId.get(id);
+    const entry = own?.deletedAt ? successorOf(own, byAmount[own.amountCents] ?? []) : own;
+    return entry ? rule(entry, openByEntry.get(entry.id)) : [];
+  };
+}
+
+/** What a bank's update does to the books, and which entry then stands for each of its lines. */
+export async function reconcile(
+  { businessId, since, lines, removedIds }: BankUpdate,
+  books: NearbyBooks,
+): Promise<{ changes: Change[]; held: HeldLine[] }> {
+  const withEntry = entryFinder(books);
+  const heldBefore = new Map(books.held.map((line) => [line.lineId, line]));
+  const removed = removedIds.flatMap((id) => heldBefore.get(id) ?? []);
+  const unknown = lines.filter(({ lineId }) => !heldBefore.has(lineId));
+  // A bank can remove a line and add it again under another id.
+  const twins = await findTwins(unknown, [...removed, ...books.earlier], books.entries);
+
+  const changes: Change[] = [];
+  const held: HeldLine[] = [];
+  for (const line of lines) {
+    const before = heldBefore.get(line.lineId);
+    const twinId = twins.get(line.lineId);
+    const entryId = before?.entryId ?? twinId ?? derivedId('transactions', businessId, line.lineId);
+    if (before) {
+      const versions = { before, after: line };
+      changes.push(...withEntry(entryId, (entry, open) => onLineChanged(entry, versions, open)));
+    } else if (twinId) {
+      changes.push(
+        update('transactions', twinId, { bankTxnId: line.lineId }),
+        ...withEntry(twinId, (_, open) => (open?.isRemoval ? dropQuestion(open) : [])),
+      );
+    } else {
+      if (line.date < since) continue;
+      changes.push(newEntry(entryId, businessId, line, books.suggest));
+    }
+    held.push({ ...line, entryId });
+  }
+
+  const stillListed = new Set(twins.values());
+  const gone = new Set(removed.map(({ entryId }) => entryId).filter((id) => !stillListed.has(id)));
+  for (const { id } of books.entries.filter((entry) => gone.has(entry.id))) {
+    changes.push(update('transactions', id, { bankTxnId: null }), ...withEntry(id, onLineRemoved));
+  }
+  return { changes, held };
+}

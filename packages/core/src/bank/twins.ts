@@ -1,0 +1,36 @@
+import { groupBy } from 'es-toolkit';
+import type { Id } from '../id';
+import { isStatementLine } from '../matching/match';
+import { pairLines } from '../matching/new-lines';
+import type { Transaction } from '../records/transaction';
+import type { HeldLine, IncomingLine } from './line';
+
+/** A file's row, or a line that its bank has let go of. The rows of an undone import are gone. */
+const isLoose = (entry: Transaction) =>
+  isStatementLine(entry) &&
+  entry.bankTxnId === null &&
+  !(entry.source === 'import' && entry.deletedAt !== null && entry.importId === null);
+
+/**
+ * For each line with an id that is new to its link, the entry that already stands for it: one that
+ * came under another id (`earlier`), or from a file.
+ */
+export async function findTwins(
+  lines: readonly IncomingLine[],
+  earlier: readonly HeldLine[],
+  entries: readonly Transaction[],
+): Promise<Map<string, Id>> {
+  const entryIds = new Map<string, Id>();
+  for (const [accountId, incoming] of Object.entries(groupBy(lines, (line) => line.accountId))) {
+    const held = earlier.filter(
+      (line) => line.accountId === accountId || line.accountKey === incoming[0]?.accountKey,
+    );
+    const loose = entries.filter((entry) => entry.accountId === accountId && isLoose(entry));
+
+    const relinked = await pairLines(incoming, held);
+    for (const [{ lineId }, { entryId }] of relinked.twins) entryIds.set(lineId, entryId);
+    const imported = await pairLines(relinked.fresh, loose);
+    for (const [{ lineId }, { id }] of imported.twins) entryIds.set(lineId, id);
+  }
+  return entryIds;
+}
