@@ -12,12 +12,21 @@ import { expoScreenGuard } from './src/device/expo-screen-guard';
 import { expoNotifications } from './src/device/expo-notifications';
 import { expoPictures } from './src/device/expo-pictures';
 import { expoSecrets } from './src/device/expo-secrets';
+import { plaidSignIn } from './src/device/plaid-sign-in';
+import { revenueCatStore } from './src/device/revenuecat-store';
 
 const serverUrl = z
   .url({ protocol: /^https$/, error: 'Build with EXPO_PUBLIC_SERVER_URL set to an HTTPS address' })
   .parse(process.env.EXPO_PUBLIC_SERVER_URL);
 
 const phone: Device = {
+  appStore: revenueCatStore({
+    iosKey: process.env.EXPO_PUBLIC_REVENUECAT_IOS_KEY,
+    androidKey: process.env.EXPO_PUBLIC_REVENUECAT_ANDROID_KEY,
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  }),
+  bankSignIn: plaidSignIn,
   clock: expoClock,
   databases: expoDatabases,
   filePicker: expoFilePicker,

@@ -13,11 +13,15 @@ import { location, locationState, takeDrive } from './drive';
 import { notifications } from './notify';
 import { withDevPanel } from './panel/with-dev-panel';
 import { skipOnboarding } from './skip-onboarding';
+import { appStore } from './stand-ins/app-store';
+import { bankSignIn } from './stand-ins/bank-sign-in';
 import { movableClock } from './stand-ins/clock';
 import { networkState, switchableNetwork } from './stand-ins/network';
 import { notedScreenGuard, screenGuardState } from './stand-ins/screen-guard';
 
 const browser: Device = {
+  appStore,
+  bankSignIn,
   clock: movableClock,
   databases: expoDatabases,
   filePicker: expoFilePicker,

@@ -4,7 +4,7 @@ import type { Runtime } from '@mileage/mobile/src/runtime/runtime';
 import { retry } from 'es-toolkit';
 import { demoBooks } from '../demo/demo-books';
 import { attachDemoReceipt } from './demo-receipt';
-import { readInbox } from './dev-server';
+import { callDevServer, readInbox } from './dev-server';
 import { skipOnboarding } from './skip-onboarding';
 
 export const DEMO_PASSWORD = 'demo-password';
@@ -27,6 +27,11 @@ export async function openDemoBooks(runtime: Runtime) {
   const books = await runtime.books();
   if (!books) return;
 
+  await callDevServer('/dev/billing', {
+    action: 'subscribe',
+    userId: books.userId,
+    plan: 'yearly',
+  });
   const businesses = demoBooks(runtime.device.clock.now(), books.store.newId);
   await books.store.transaction(async (writer) => {
     await writer.write(businesses.flatMap(({ changes }) => changes));

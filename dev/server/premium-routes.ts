@@ -11,7 +11,14 @@ const BillingAction = z.object({
 });
 
 const BankAction = z.object({
-  action: z.enum(['postSamples', 'changeLatest', 'withdrawLatest', 'failLogin', 'startOutage', 'endOutage']),
+  action: z.enum([
+    'postSamples',
+    'changeLatest',
+    'withdrawLatest',
+    'failLogin',
+    'startOutage',
+    'endOutage',
+  ]),
   userId: z.uuid(),
 });
 
@@ -31,6 +38,10 @@ export function addPremiumRoutes(
 
   post('/dev/billing', BillingAction, ({ action, userId, plan }) => billing[action](userId, plan));
   post('/dev/bank', BankAction, ({ action, userId }) => bank[action](userId));
-  post('/dev/bank/sheet', BankSheet, ({ linkToken }) => ({ institution: bank.institutionOf(linkToken) }));
-  post('/dev/bank/sign-in', BankSheet, async ({ linkToken }) => ({ publicToken: await bank.signIn(linkToken) }));
+  post('/dev/bank/sheet', BankSheet, ({ linkToken }) => ({
+    institution: bank.institutionOf(linkToken),
+  }));
+  post('/dev/bank/sign-in', BankSheet, async ({ linkToken }) => ({
+    publicToken: await bank.signIn(linkToken),
+  }));
 }

@@ -13,12 +13,22 @@ import { bareSurroundings } from './surroundings';
 const network = mockNetwork();
 const surroundings = await bareSurroundings();
 
-const linkRequest = (userId = randomUUID()) => ({ userId, country: 'US', language: 'en', platform: 'ios' });
+const linkRequest = (userId = randomUUID()) => ({
+  userId,
+  country: 'US',
+  language: 'en',
+  platform: 'ios',
+});
 
 function standIn(userId) {
   const feed = createBankStandIn(surroundings);
   const post = (id, dollarsOut, isPending = false) =>
-    feed.post(userId, { id, descriptor: 'ORR HARDWARE', amountCents: -100 * dollarsOut, isPending });
+    feed.post(userId, {
+      id,
+      descriptor: 'ORR HARDWARE',
+      amountCents: -100 * dollarsOut,
+      isPending,
+    });
   return {
     feed,
     signIn: feed.signIn,
@@ -35,14 +45,17 @@ async function plaid() {
   const api = await plaidApi();
   network.use(...api.handlers);
   const { item } = api;
-  const line = (transaction_id, amount, pending = false) => [plaidTransaction({ transaction_id, amount, pending })];
+  const line = (transaction_id, amount, pending = false) => [
+    plaidTransaction({ transaction_id, amount, pending }),
+  ];
   return {
     ...api,
     feed: createPlaidFeed(PLAID_SETTINGS),
     signIn: () => 'public-sandbox-1',
     post: (...fields) => item.pages.push({ added: line(...fields) }),
     modify: (...fields) => item.pages.push({ modified: line(...fields) }),
-    withdraw: (transaction_id) => item.pages.push({ removed: [{ transaction_id, account_id: 'checking' }] }),
+    withdraw: (transaction_id) =>
+      item.pages.push({ removed: [{ transaction_id, account_id: 'checking' }] }),
     failLogin: () => (item.error = ['ITEM_ERROR', 'ITEM_LOGIN_REQUIRED']),
     goDown: () => (item.error = ['INSTITUTION_ERROR', 'INSTITUTION_DOWN']),
     lastWebhook: () => api.webhook('SYNC_UPDATES_AVAILABLE'),
@@ -135,7 +148,10 @@ describe('Plaid in particular', () => {
 
     await feed.createLinkToken({ ...linkRequest(), platform: 'android', accessToken: 'access' });
     const again = requests['/link/token/create'];
-    expect(again).toMatchObject({ access_token: 'access', android_package_name: PLAID_SETTINGS.androidPackage });
+    expect(again).toMatchObject({
+      access_token: 'access',
+      android_package_name: PLAID_SETTINGS.androidPackage,
+    });
     expect([again.products, again.redirect_uri]).toEqual([undefined, undefined]);
   });
 
@@ -146,14 +162,29 @@ describe('Plaid in particular', () => {
 
   test('takes exact cents, the day of purchase, the bank’s wording and only a sure category', async () => {
     const { feed, item } = await plaid();
-    const fuel = (confidence_level) => ({ primary: 'TRANSPORTATION', detailed: 'TRANSPORTATION_GAS', confidence_level });
+    const fuel = (confidence_level) => ({
+      primary: 'TRANSPORTATION',
+      detailed: 'TRANSPORTATION_GAS',
+      confidence_level,
+    });
     const added = [
-      { amount: 19.99, authorized_date: '2026-12-31', original_description: 'ORR #12', personal_finance_category: fuel('HIGH') },
+      {
+        amount: 19.99,
+        authorized_date: '2026-12-31',
+        original_description: 'ORR #12',
+        personal_finance_category: fuel('HIGH'),
+      },
       { amount: -4.35, merchant_name: ' ', personal_finance_category: fuel('LOW') },
     ];
     item.pages.push({ added: added.map(plaidTransaction) });
     expect((await feed.changesAfter('access', null)).lines).toMatchObject([
-      { amountCents: -1999, date: '2026-12-31', postedOn: '2027-01-04', descriptor: 'ORR #12', categoryKey: 'vehicle-fuel' },
+      {
+        amountCents: -1999,
+        date: '2026-12-31',
+        postedOn: '2027-01-04',
+        descriptor: 'ORR #12',
+        categoryKey: 'vehicle-fuel',
+      },
       { amountCents: 435, date: '2027-01-04', merchant: null, categoryKey: null },
     ]);
   });

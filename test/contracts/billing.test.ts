@@ -27,7 +27,8 @@ function revenueCat() {
     billing: createRevenueCatBilling(REVENUECAT_SETTINGS),
     subscribe: (userId) => amend(userId, { expires_date: date(30) }),
     cancel: (userId) => amend(userId, { unsubscribe_detected_at: date(0) }),
-    failRenewal: (userId) => amend(userId, { billing_issues_detected_at: date(0), grace_period_expires_date: date(46) }),
+    failRenewal: (userId) =>
+      amend(userId, { billing_issues_detected_at: date(0), grace_period_expires_date: date(46) }),
     expire: (userId) => amend(userId, { expires_date: date(0) }),
     lastWebhook: (userId) => webhook({ type: 'INITIAL_PURCHASE', app_user_id: userId }),
     webhook,
@@ -62,7 +63,10 @@ describe.each([
     await vendor[action](userId);
     const subscription = await read();
     expect(subscription).toMatchObject(fields);
-    expect([-0.5, 0.5].map((margin) => isActive(subscription, inDays(days + margin)))).toEqual([true, false]);
+    expect([-0.5, 0.5].map((margin) => isActive(subscription, inDays(days + margin)))).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test('believes a webhook only with its credentials', async () => {
@@ -82,7 +86,11 @@ describe('RevenueCat in particular', () => {
   test('a transfer names both users, and no anonymous customer', async () => {
     const { billing, webhook } = revenueCat();
     const [from, to] = [randomUUID(), randomUUID()];
-    const transfer = { type: 'TRANSFER', transferred_from: [from, '$RCAnonymousID:1'], transferred_to: [to] };
+    const transfer = {
+      type: 'TRANSFER',
+      transferred_from: [from, '$RCAnonymousID:1'],
+      transferred_to: [to],
+    };
     expect((await billing.verifyWebhook(webhook(transfer))).event.userIds).toEqual([from, to]);
     expect(await billing.verifyWebhook(webhook({ app_user_id: '$RCAnonymousID:1' }))).toBeNull();
   });

@@ -21,7 +21,13 @@ const account = (name: string, type: Plaid.AccountType): Plaid.AccountBase => ({
   mask: '4821',
   type,
   subtype: null,
-  balances: { available: null, current: 1, limit: null, iso_currency_code: 'USD', unofficial_currency_code: null },
+  balances: {
+    available: null,
+    current: 1,
+    limit: null,
+    iso_currency_code: 'USD',
+    unofficial_currency_code: null,
+  },
 });
 
 export const plaidTransaction = (fields: Partial<Plaid.Transaction>): Plaid.Transaction => ({
@@ -59,7 +65,10 @@ export async function plaidApi() {
   const item = { id: randomUUID(), pages: [] as SyncPage[], error: null, isRemoved: false };
   const requests = {};
 
-  const answer = <Reply extends object>(path: string, reply: (body) => Reply | Response | Promise<Reply | Response>) =>
+  const answer = <Reply extends object>(
+    path: string,
+    reply: (body) => Reply | Response | Promise<Reply | Response>,
+  ) =>
     http.post(Plaid.PlaidEnvironments.sandbox + path, async ({ request }) => {
       if (request.headers.get('PLAID-SECRET') !== PLAID_SETTINGS.secret) {
         return plaidError(Plaid.PlaidErrorType.InvalidInput, 'INVALID_API_KEYS');
@@ -122,18 +131,32 @@ export async function plaidApi() {
       item.isRemoved = true;
       return { request_id };
     }),
-    answer<Plaid.WebhookVerificationKeyGetResponse>('/webhook_verification_key/get', async ({ key_id: kid }) => {
-      if (kid !== 'current') {
-        return plaidError(Plaid.PlaidErrorType.InvalidInput, 'INVALID_WEBHOOK_VERIFICATION_KEY_ID');
-      }
-      const { crv, kty, x, y } = await exportJWK(publicKey);
-      return { key: { crv, kty, x, y, kid, alg: 'ES256', use: 'sig', created_at: 1, expired_at: null }, request_id };
-    }),
+    answer<Plaid.WebhookVerificationKeyGetResponse>(
+      '/webhook_verification_key/get',
+      async ({ key_id: kid }) => {
+        if (kid !== 'current') {
+          return plaidError(
+            Plaid.PlaidErrorType.InvalidInput,
+            'INVALID_WEBHOOK_VERIFICATION_KEY_ID',
+          );
+        }
+        const { crv, kty, x, y } = await exportJWK(publicKey);
+        return {
+          key: { crv, kty, x, y, kid, alg: 'ES256', use: 'sig', created_at: 1, expired_at: null },
+          request_id,
+        };
+      },
+    ),
   ];
 
-  async function webhook(webhook_code: string, { key = privateKey, kid = 'current', issuedAt = '0s' } = {}) {
+  async function webhook(
+    webhook_code: string,
+    { key = privateKey, kid = 'current', issuedAt = '0s' } = {},
+  ) {
     const body = Buffer.from(JSON.stringify({ webhook_code, item_id: item.id }, null, 2));
-    const token = await new SignJWT({ request_body_sha256: createHash('sha256').update(body).digest('hex') })
+    const token = await new SignJWT({
+      request_body_sha256: createHash('sha256').update(body).digest('hex'),
+    })
       .setProtectedHeader({ alg: 'ES256', kid })
       .setIssuedAt(issuedAt)
       .sign(key);

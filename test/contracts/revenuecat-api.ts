@@ -25,11 +25,16 @@ export function revenueCatApi() {
 
   const handlers = [
     http.all(url, ({ request }) => {
-      if (request.headers.get('authorization') === `Bearer ${REVENUECAT_SETTINGS.secretKey}`) return;
+      if (request.headers.get('authorization') === `Bearer ${REVENUECAT_SETTINGS.secretKey}`)
+        return;
       return HttpResponse.json({ message: 'Invalid API key.' }, { status: 401 });
     }),
-    http.get(url, ({ params }) => HttpResponse.json({ subscriber: subscriberWith(purchases.get(params.userId)) })),
-    http.delete(url, ({ params }) => HttpResponse.json({}, { status: purchases.delete(params.userId) ? 200 : 404 })),
+    http.get(url, ({ params }) =>
+      HttpResponse.json({ subscriber: subscriberWith(purchases.get(params.userId)) }),
+    ),
+    http.delete(url, ({ params }) =>
+      HttpResponse.json({}, { status: purchases.delete(params.userId) ? 200 : 404 }),
+    ),
   ];
 
   function amend(userId, fields) {
@@ -44,7 +49,9 @@ export function revenueCatApi() {
   }
 
   const webhook = (event) => ({
-    body: Buffer.from(JSON.stringify({ api_version: '1.0', event: { id: randomUUID(), ...event } })),
+    body: Buffer.from(
+      JSON.stringify({ api_version: '1.0', event: { id: randomUUID(), ...event } }),
+    ),
     headers: { authorization: REVENUECAT_SETTINGS.webhookAuthorization },
   });
 

@@ -1,5 +1,5 @@
 import { Language } from '@mileage/core/language';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { ExpoRoot } from 'expo-router';
@@ -33,6 +33,7 @@ export function createApp(device: Device, { serverUrl }: { serverUrl: string }) 
     (await runtime.books())?.sync.setInView(AppState.currentState !== 'background');
   AppState.addEventListener('change', (status) => {
     tellSync().catch(console.warn);
+    focusManager.setFocused(status === 'active');
     if (status === 'active') runtime.wake();
   });
   tellSync().then(runtime.wake, console.warn);

@@ -47,6 +47,37 @@ CREATE TABLE "verifications" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bank_lines" (
+	"user_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"line_id" text NOT NULL,
+	"day" text NOT NULL,
+	"sealed_line" "bytea" NOT NULL,
+	CONSTRAINT "bank_lines_user_id_entry_id_pk" PRIMARY KEY("user_id","entry_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"item_id" text NOT NULL,
+	"sealed_details" "bytea" NOT NULL,
+	"cursor" text,
+	"login" text NOT NULL,
+	"needs_history" boolean NOT NULL,
+	"version" integer NOT NULL,
+	"created_at" bigint NOT NULL,
+	"last_synced_at" bigint,
+	CONSTRAINT "bank_links_itemId_unique" UNIQUE("item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_trials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"expires_at" bigint,
@@ -99,6 +130,9 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_lines" ADD CONSTRAINT "bank_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_links" ADD CONSTRAINT "bank_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_trials" ADD CONSTRAINT "bank_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -106,6 +140,9 @@ ALTER TABLE "revision_counters" ADD CONSTRAINT "revision_counters_user_id_users_
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "bank_lines_link_id_line_id_index" ON "bank_lines" USING btree ("link_id","line_id");--> statement-breakpoint
+CREATE INDEX "bank_lines_business_id_day_index" ON "bank_lines" USING btree ("business_id","day");--> statement-breakpoint
+CREATE INDEX "bank_links_user_id_index" ON "bank_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "records_business_id_table_name_day_index" ON "records" USING btree ("business_id","table_name","day");--> statement-breakpoint
 CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;--> statement-breakpoint

@@ -17,7 +17,14 @@ function plaidFrom(settings: Settings) {
   const { PLAID_REDIRECT_URI: redirectUri, ANDROID_PACKAGE: androidPackage } = settings;
   if (!environment || !clientId || !secret || !redirectUri) return undefined;
   const webhookUrl = `${settings.PUBLIC_URL}/webhooks/bank`;
-  return createPlaidFeed({ environment, clientId, secret, webhookUrl, redirectUri, androidPackage });
+  return createPlaidFeed({
+    environment,
+    clientId,
+    secret,
+    webhookUrl,
+    redirectUri,
+    androidPackage,
+  });
 }
 
 function revenueCatFrom(settings: Settings) {

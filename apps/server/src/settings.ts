@@ -29,7 +29,9 @@ const Settings = z.object({
   PLAID_ENV: z.enum(['sandbox', 'production'], 'must be sandbox or production').optional(),
   PLAID_CLIENT_ID: z.string().optional(),
   PLAID_SECRET: z.string().optional(),
-  PLAID_REDIRECT_URI: z.url({ protocol: /^https$/, error: 'must be an https:// address' }).optional(),
+  PLAID_REDIRECT_URI: z
+    .url({ protocol: /^https$/, error: 'must be an https:// address' })
+    .optional(),
   ANDROID_PACKAGE: z.string().default('com.mileagebookkeeping.app'),
   REVENUECAT_SECRET_KEY: z.string().optional(),
   REVENUECAT_WEBHOOK_AUTHORIZATION: SessionSecret.optional(),

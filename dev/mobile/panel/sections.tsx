@@ -1,3 +1,4 @@
+import { BankSection, PremiumSection } from './premium-sections';
 import { DemoSection } from './demo-section';
 import { DriveSection } from './drive-section';
 import { InboxSection } from './inbox-section';
@@ -14,6 +15,8 @@ export function PanelSections() {
       <DriveSection />
       <ReceiptSection />
       <WorldSection />
+      <PremiumSection />
+      <BankSection />
       <InboxSection />
       <ScreenshotSection />
       <NotificationsSection />

@@ -5,6 +5,7 @@ import { Appearance } from '@mileage/mobile/src/ui/appearance';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ComponentType, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { BankSignInSheet } from '../stand-ins/bank-sign-in';
 import { DemoButton } from './demo-section';
 import { PanelSections } from './sections';
 
@@ -60,6 +61,7 @@ export const withDevPanel = (App: ComponentType, runtime: Runtime) =>
         <QueryClientProvider client={queryClient}>
           <Appearance>
             <Frame App={App} />
+            <BankSignInSheet />
           </Appearance>
         </QueryClientProvider>
       </RuntimeContext>

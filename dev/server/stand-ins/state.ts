@@ -30,7 +30,9 @@ export function standInState<Value>(db: () => Database, vendor: string): StandIn
     all: () => select(),
     get: async (key) => (await select(sql`key = ${key}`))[0],
     async delete(key) {
-      await db().execute(sql`delete from stand_ins.state where vendor = ${vendor} and key = ${key}`);
+      await db().execute(
+        sql`delete from stand_ins.state where vendor = ${vendor} and key = ${key}`,
+      );
     },
     async set(key, value) {
       await db().execute(sql`

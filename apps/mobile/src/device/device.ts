@@ -1,3 +1,5 @@
+import type { AppStore } from './app-store';
+import type { BankSignIn } from './bank-sign-in';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { FilePicker } from './file-picker';
@@ -11,6 +13,9 @@ import type { Secrets } from './secrets';
 
 /** Everything that the app needs from the phone. An entry point hands each part in. */
 export interface Device {
+  /** Null in a build that has no billing key. */
+  appStore: AppStore | null;
+  bankSignIn: BankSignIn;
   clock: Clock;
   databases: Databases;
   filePicker: FilePicker;

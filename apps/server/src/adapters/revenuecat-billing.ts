@@ -48,7 +48,10 @@ class RevenueCatError extends Error {
   }
 }
 
-function toSubscription({ entitlements, subscriptions }: z.infer<typeof Subscriber>): Subscription | null {
+function toSubscription({
+  entitlements,
+  subscriptions,
+}: z.infer<typeof Subscriber>): Subscription | null {
   const entitlement = entitlements[ENTITLEMENT];
   if (!entitlement) return null;
   const { expires_date: paidUntil, grace_period_expires_date: graceUntil } = entitlement;
@@ -69,7 +72,10 @@ interface RevenueCatSettings {
   webhookAuthorization: string;
 }
 
-export function createRevenueCatBilling({ secretKey, webhookAuthorization }: RevenueCatSettings): Billing {
+export function createRevenueCatBilling({
+  secretKey,
+  webhookAuthorization,
+}: RevenueCatSettings): Billing {
   const call = (method: 'GET' | 'DELETE', userId: string) =>
     fetch(`${SUBSCRIBERS_URL}/${encodeURIComponent(userId)}`, {
       method,
@@ -94,8 +100,15 @@ export function createRevenueCatBilling({ secretKey, webhookAuthorization }: Rev
       if (!timingSafeEqual(digestOf(authorization), digestOf(webhookAuthorization))) {
         throw new ForgedWebhook();
       }
-      const { event } = await z.object({ event: WebhookEvent }).parseAsync(JSON.parse(body.toString()));
-      const named = [event.app_user_id, event.aliases, event.transferred_from, event.transferred_to];
+      const { event } = await z
+        .object({ event: WebhookEvent })
+        .parseAsync(JSON.parse(body.toString()));
+      const named = [
+        event.app_user_id,
+        event.aliases,
+        event.transferred_from,
+        event.transferred_to,
+      ];
       // RevenueCat's own ids for anonymous customers are not users of ours.
       const userIds = uniq(named.flat().flatMap((id) => z.uuid().safeParse(id).data ?? []));
       return userIds.length > 0 ? { id: event.id, event: { userIds } } : null;

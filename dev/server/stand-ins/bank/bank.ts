@@ -18,7 +18,9 @@ const BANK_TIME_ZONE = 'Pacific/Honolulu';
 
 /** Every token is `kind/user/country/sign-in`, and the item's id is the same with kind `item`. */
 function readToken(token: string) {
-  const { data } = z.tuple([z.string(), z.string(), Country, z.string()]).safeParse(token.split('/'));
+  const { data } = z
+    .tuple([z.string(), z.string(), Country, z.string()])
+    .safeParse(token.split('/'));
   if (!data) throw new BankFeedError('unavailable', 'INVALID_TOKEN');
   const [, userId, country, signIn] = data;
   const key: CustomerKey = `${userId}/${country}`;
@@ -82,8 +84,14 @@ export function createBankStandIn(surroundings: Surroundings) {
       return {
         lines: page
           .flatMap((happening) => ('line' in happening ? happening.line : []))
-          .map((line) => ({ ...line, id: ownId(line.id), accountFeedId: ownId(line.accountFeedId) })),
-        removedIds: page.flatMap((happening) => ('line' in happening ? [] : ownId(happening.removedId))),
+          .map((line) => ({
+            ...line,
+            id: ownId(line.id),
+            accountFeedId: ownId(line.accountFeedId),
+          })),
+        removedIds: page.flatMap((happening) =>
+          'line' in happening ? [] : ownId(happening.removedId),
+        ),
         cursor: String(start + page.length),
         hasMore: start + page.length < customer.happenings.length,
       };

@@ -10,7 +10,11 @@ import { INSTITUTIONS, lineOn, type LineSketch, sketchOf } from './institutions'
 const TIP = 1.2;
 
 /** What can happen at a user's banks. Each does nothing for a user who has never linked one. */
-export function bankControls(customers: Customers, today: () => Day, { deliverWebhook }: Surroundings) {
+export function bankControls(
+  customers: Customers,
+  today: () => Day,
+  { deliverWebhook }: Surroundings,
+) {
   async function happen(
     userId: string,
     work: (customer: Customer, country: Country) => unknown,
@@ -49,7 +53,10 @@ export function bankControls(customers: Customers, today: () => Day, { deliverWe
         const turn = customer.happenings.length;
         const { habits } = INSTITUTIONS[country];
         const some = habits.filter((_, index) => (index + turn) % habits.length < 3);
-        add(customer, some.map((habit) => sketchOf(habit, turn)));
+        add(
+          customer,
+          some.map((habit) => sketchOf(habit, turn)),
+        );
       }),
 
     changeLatest: withLatest((customer, line) =>
@@ -60,7 +67,9 @@ export function bankControls(customers: Customers, today: () => Day, { deliverWe
 
     failLogin: (userId: string) =>
       happen(userId, (customer) => {
-        customer.items = mapValues(customer.items, (state) => (state === 'good' ? 'login-failed' : state));
+        customer.items = mapValues(customer.items, (state) =>
+          state === 'good' ? 'login-failed' : state,
+        );
       }),
 
     warnOfExpiry: (userId: string) => happen(userId, () => undefined, 'login-expiring'),

@@ -7,7 +7,11 @@ const account = (id, fields = {}) => ({ id, name: 'Main', kind: 'bank', bankKey:
 test.each([
   ['a new account in empty books', [], 'new'],
   ['a new account beside a card', [account('a', { kind: 'card' })], 'new'],
-  ['the account that it synced into before', [account('a'), account('b', { bankKey: 'checking' })], 'b'],
+  [
+    'the account that it synced into before',
+    [account('a'), account('b', { bankKey: 'checking' })],
+    'b',
+  ],
   ['the account named with its digits', [account('a'), account('b', { name: 'Elm 4821' })], 'b'],
   ['nothing when an imported account may be it', [account('a')], null],
 ])('suggests %s', (_, accounts, destination) => {
@@ -15,7 +19,14 @@ test.each([
 });
 
 test('an account that another bank account fills is not on offer', () => {
-  const links = [{ accounts: [{ key: 'savings', accountId: 'a' }, { key: 'checking', accountId: 'b' }] }];
+  const links = [
+    {
+      accounts: [
+        { key: 'savings', accountId: 'a' },
+        { key: 'checking', accountId: 'b' },
+      ],
+    },
+  ];
   expect(openDestinations(checking, [account('a'), account('b')], links)).toEqual([account('b')]);
 });
 

@@ -5,7 +5,9 @@ import { derivedId } from '../id';
 import { newLines } from '../matching/new-lines';
 import { reconcile } from './reconcile';
 
-const [businessId, accountId, accountKey] = ['business', 'account', 'key'].map((name) => derivedId(name));
+const [businessId, accountId, accountKey] = ['business', 'account', 'key'].map((name) =>
+  derivedId(name),
+);
 const FIRST_DAY = '2026-12-20';
 
 const line = (day, lag, descriptor, amountCents) => ({
@@ -22,7 +24,10 @@ const [day, lag] = [fc.nat(20), fc.nat(6)];
 
 /** A few purchases among many equal tolls, each posted up to six days late. */
 const weeksOfLines = fc
-  .tuple(fc.array(fc.tuple(day, lag), { minLength: 3 }), fc.array(fc.tuple(day, lag), { size: 'medium' }))
+  .tuple(
+    fc.array(fc.tuple(day, lag), { minLength: 3 }),
+    fc.array(fc.tuple(day, lag), { size: 'medium' }),
+  )
   .map(([purchases, tolls]) => [
     ...purchases.map((days, index) => line(...days, 'ORR HARDWARE', -1000 - index)),
     ...tolls.map((days) => line(...days, 'ELM BRIDGE TOLL', -275)),
@@ -66,7 +71,11 @@ test('relinking adds just what was posted since the last link stopped', () =>
     fc.asyncProperty(weeksOfLines, day, async (lines, lastDay) => {
       const earlier = lines
         .filter(({ postedOn }) => postedOn <= addDays(FIRST_DAY, lastDay))
-        .map((fields, index) => ({ ...fields, lineId: `old-${index}`, entryId: derivedId('old', index) }));
+        .map((fields, index) => ({
+          ...fields,
+          lineId: `old-${index}`,
+          entryId: derivedId('old', index),
+        }));
       expect(await countAdded(lines, { earlier })).toBe(lines.length - earlier.length);
     }),
   ));

@@ -5,12 +5,7 @@ import { derivedId, type Id } from '../id';
 import type { BankChange } from '../records/bank-change';
 import { type Change, update, upsert } from '../records/changes';
 import type { Transaction } from '../records/transaction';
-import {
-  dropQuestion,
-  onLineChanged,
-  onLineRemoved,
-  successorOf,
-} from './changes';
+import { dropQuestion, onLineChanged, onLineRemoved, successorOf } from './changes';
 import type { HeldLine, IncomingLine } from './line';
 import { findTwins } from './twins';
 

@@ -4,7 +4,8 @@ import { type Day, DAY_MS, isWithin, type Period } from '../day';
 import { inBatches, stage, noProgress, type Progress } from '../progress';
 import type { Transaction } from '../records/transaction';
 
-export type Line = Pick<Transaction, 'date' | 'amountCents' | 'merchant' | 'descriptor'> & Partial<Pick<Transaction, 'postedOn'>>;
+export type Line = Pick<Transaction, 'date' | 'amountCents' | 'merchant' | 'descriptor'> &
+  Partial<Pick<Transaction, 'postedOn'>>;
 
 /** One source gives the day of a purchase, another the day it was posted. Nearest first. */
 const DAY_SHIFTS = [1, -1, 2, -2, 3, -3, 4, -4];
@@ -44,7 +45,8 @@ type IsSame = typeof areWordedAlike;
 function merchantComparer(): IsSame {
   const keyOf = memoize(merchantKey);
   const clean = merchantCleaner();
-  const areOne = (a: string | null, b: string | null) => isSameMerchantKey(keyOf(a ?? ''), keyOf(b ?? ''));
+  const areOne = (a: string | null, b: string | null) =>
+    isSameMerchantKey(keyOf(a ?? ''), keyOf(b ?? ''));
   return (a, b) =>
     areOne(a.merchant, b.merchant) ||
     (!!a.descriptor && !!b.descriptor && areOne(clean(a.descriptor), clean(b.descriptor)));

@@ -7,6 +7,7 @@ import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
 import { TaxReadiness } from '../readiness/tax-readiness';
+import { BankNotice } from '../banks/bank-notice';
 import { TabScreen } from '../shell/tab-screen';
 import { RunningShift, StartShift } from '../tracking/shift-control';
 import { TrackingHealth } from '../tracking/tracking-health';
@@ -23,6 +24,7 @@ export function HomeScreen() {
     <TabScreen title={t`Home`}>
       <ExpiredSessionNotice />
       <TrackingHealth />
+      <BankNotice />
       <RunningShift />
       <Loaded query={query}>
         {(years) => (

@@ -3,7 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Route from 'lucide-react-native/icons/route';
 import { useBusiness, useLive } from '../../runtime';
 import { ListRow, type ListRowProps, Section, Text, useFormat } from '../../ui';
-import { pendingCount } from '../transactions/queries';
+import { reviewCount } from '../review/queries';
 import { countUnclassifiedTrips } from '../trips/queries';
 
 function CountRow({ count, ...row }: ListRowProps & { count: number | undefined }) {
@@ -20,7 +20,7 @@ export function WaitingSection() {
   const { t } = useLingui();
   const { id } = useBusiness();
   const trips = useLive(countUnclassifiedTrips, id).data;
-  const entries = useLive(pendingCount, id).data;
+  const entries = useLive(reviewCount, id).data;
   return (
     <Section title={trips === 0 && entries === 0 ? t`All caught up` : t`Waiting for you`}>
       <CountRow icon={Route} title={t`Trips to classify`} count={trips} href="/trips" />

@@ -8,9 +8,10 @@ import { Q } from '@nozbe/watermelondb';
 import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
 import sql, { join } from 'sql-template-tag';
 import type { Reader } from '../../db/store';
+import { listBankChanges } from '../banks/queries';
 import { loadSuggester } from '../import/load-suggester';
 import { matchesFilter, oneOf } from '../transactions/filter-sql';
-import { listEntries, selectEntries } from '../transactions/queries';
+import { listEntries, pendingCount, selectEntries } from '../transactions/queries';
 import { matchesSearch } from '../transactions/search-sql';
 
 // These bound the work for one screenful, however long the queue is.
@@ -68,7 +69,19 @@ export async function reviewPage(reader: Reader, businessId: Id, limit: number, 
     loadSuggester(reader, businessId),
   ]);
   const items = reviewItems(entries, await matchesOf(reader, businessId, entries), suggest);
-  return { items: items.slice(0, limit), hasMore: items.length > limit };
+  const bankChanges = ids ? [] : await listBankChanges(reader, businessId);
+  return {
+    items: items.slice(0, limit),
+    bankChanges: bankChanges.slice(0, limit),
+    hasMore: Math.max(items.length, bankChanges.length) > limit,
+  };
+}
+
+/** Pending entries, and confirmed ones that their bank has since changed. */
+export async function reviewCount(reader: Reader, businessId: Id) {
+  const changed = await listBankChanges(reader, businessId);
+  const confirmed = changed.filter(({ entry }) => entry.status === 'confirmed');
+  return confirmed.length + (await pendingCount(reader, businessId));
 }
 
 /** Pending entries from the same merchant that raise no other question. */

@@ -3,12 +3,12 @@ import { useLingui } from '@lingui/react/macro';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useBusiness, useLive } from '../../runtime';
 import { Column, ListRow, Rule } from '../../ui';
-import { pendingCount } from '../transactions/queries';
+import { reviewCount } from './queries';
 
 /** Leads to the queue while anything waits there. */
 export function ReviewLink() {
   const { t } = useLingui();
-  const count = useLive(pendingCount, useBusiness().id).data;
+  const count = useLive(reviewCount, useBusiness().id).data;
   if (!count) return null;
   return (
     <Column>

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { EntryFilter } from '@mileage/core/books/filter';
-import { confirmProposals, type ReviewItem } from '@mileage/core/books/review';
+import { confirmProposals } from '@mileage/core/books/review';
 import { partition } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -19,10 +19,10 @@ import {
   Text,
   useFormat,
 } from '../../ui';
-import { pendingCount } from '../transactions/queries';
+import { BankChangeQuestion } from '../banks/bank-change-question';
 import { PendingEntry } from './pending-entry';
 import { ProposedMatch } from './proposed-match';
-import { reviewPage } from './queries';
+import { reviewCount, reviewPage } from './queries';
 import { useConfirm } from './use-confirm';
 
 /** More come only when asked for, so "confirm all" covers no more than the owner can look over. */
@@ -31,7 +31,7 @@ const PAGE_SIZE = 20;
 function Waiting() {
   const { t } = useLingui();
   const format = useFormat();
-  const count = useLive(pendingCount, useBusiness().id).data;
+  const count = useLive(reviewCount, useBusiness().id).data;
   if (!count) return null;
   return (
     <Column>
@@ -45,10 +45,10 @@ function Waiting() {
   );
 }
 
-function Items({ items }: { items: readonly ReviewItem[] }) {
+function Items({ items, bankChanges }: Awaited<ReturnType<typeof reviewPage>>) {
   const { t } = useLingui();
   const [entries, matches] = partition(items, (item) => item.kind === 'entry');
-  if (items.length === 0) {
+  if (items.length + bankChanges.length === 0) {
     return (
       <EmptyState
         icon={CircleCheck}
@@ -61,6 +61,9 @@ function Items({ items }: { items: readonly ReviewItem[] }) {
   }
   return (
     <>
+      {bankChanges.map((question) => (
+        <BankChangeQuestion key={question.change.id} {...question} />
+      ))}
       {matches.map((match) => (
         <ProposedMatch key={match.id} match={match} />
       ))}
@@ -101,7 +104,7 @@ export function ReviewScreen() {
       }
     >
       {!ids && <Waiting />}
-      <Loaded query={query}>{({ items }) => <Items items={items} />}</Loaded>
+      <Loaded query={query}>{(page) => <Items {...page} />}</Loaded>
       {query.data?.hasMore && (
         <Button
           variant="secondary"

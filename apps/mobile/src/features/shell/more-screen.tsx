@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Gem from 'lucide-react-native/icons/gem';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Settings from 'lucide-react-native/icons/settings';
 import { ListRow, Section } from '../../ui';
 import { TabScreen } from './tab-screen';
@@ -22,8 +24,20 @@ export function MoreScreen() {
           detail={t`Bank statements and mileage logs`}
           href="/import"
         />
+        <ListRow
+          icon={Landmark}
+          title={t`Bank connections`}
+          detail={t`Transactions that arrive by themselves`}
+          href="/banks"
+        />
       </Section>
       <Section title={t`Your account`}>
+        <ListRow
+          icon={Gem}
+          title={t`Premium`}
+          detail={t`Plans and your subscription`}
+          href="/premium"
+        />
         <ListRow
           icon={Settings}
           title={t`Settings`}

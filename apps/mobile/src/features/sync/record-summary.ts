@@ -24,6 +24,7 @@ const KINDS: Partial<Record<TableName, Kind>> = {
   imports: { name: msg`Imported file` },
   trips: { name: msg`Trip`, editor: (id) => `/trip/${id}` },
   receipts: { name: msg`Receipt` },
+  bankChanges: { name: msg`Change from your bank` },
   payments: { name: msg`Payment` },
   transactions: { name: msg`Transaction`, editor: (id) => `/transaction/${id}` },
 };

@@ -56,7 +56,10 @@ export function createPlaidFeed(settings: PlaidSettings): BankFeed {
           // Transactions is the only product asked for, so the access can't move money.
           ...(accessToken
             ? { access_token: accessToken }
-            : { products: [Products.Transactions], transactions: { days_requested: HISTORY_DAYS } }),
+            : {
+                products: [Products.Transactions],
+                transactions: { days_requested: HISTORY_DAYS },
+              }),
         }),
       );
       return link_token;

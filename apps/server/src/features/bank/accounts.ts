@@ -8,7 +8,14 @@ import { create, update } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
 import { hasChosenAccounts } from './access';
 import type { FeedItem } from './bank-feed';
-import { found, type Link, type LinkedAccount, type LinkEdit, linksOfBusiness, saveLink } from './links';
+import {
+  found,
+  type Link,
+  type LinkedAccount,
+  type LinkEdit,
+  linksOfBusiness,
+  saveLink,
+} from './links';
 import { deleteLink } from './unlink';
 
 /** The accounts that a bank offers now, each with the choice that the owner made for it. */
@@ -58,7 +65,9 @@ export async function chooseAccounts(edit: LinkEdit, choices: AccountChoice[], s
     const id = destination === 'new' ? randomUUID() : destination;
     if (destination === 'new') {
       const name = `${link.institution} ${accountLabel(account)}`.slice(0, MAX_NAME_LENGTH);
-      await books.write([create('accounts', { id, businessId, name, kind: account.kind, bankKey: key })]);
+      await books.write([
+        create('accounts', { id, businessId, name, kind: account.kind, bankKey: key }),
+      ]);
     } else {
       found(openDestinations(account, inBooks, others).find((open) => open.id === id));
       await books.write([update('accounts', id, { bankKey: key })]);

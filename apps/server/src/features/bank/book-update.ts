@@ -109,7 +109,10 @@ export async function bookUpdate(edit: LinkEdit, { removedIds, ...feed }: FeedUp
   const { changes, held } = await reconcile({ businessId, since, lines, removedIds }, nearby);
   // An account can be deleted while it is empty, and is back with its first line.
   const accounts = uniq(held.map(({ accountId }) => accountId));
-  await books.write([...accounts.map((id) => update('accounts', id, { deletedAt: null })), ...changes]);
+  await books.write([
+    ...accounts.map((id) => update('accounts', id, { deletedAt: null })),
+    ...changes,
+  ]);
   await forgetLines(vault, link, removedIds);
   await holdLines(vault, link, held);
 }

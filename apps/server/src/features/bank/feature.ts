@@ -39,7 +39,9 @@ export const bank: Feature = (services) => {
       await webhook.route(router.app);
     },
     jobs: [webhook.job, resumeLinks, syncLinkJob(services), removeItemJob(services)],
-    periodicJobs: [{ name: 'sweep-bank-links', cron: '20 * * * *', run: () => sweepLinks(services) }],
+    periodicJobs: [
+      { name: 'sweep-bank-links', cron: '20 * * * *', run: () => sweepLinks(services) },
+    ],
 
     async eraseBusiness(tx, business) {
       const vault = { db: tx, keyring };

@@ -12,7 +12,7 @@ async function allChangesAfter(bank: BankFeed, accessToken: string, start: strin
   const lines = new Map<string, FeedLine>();
   const removedIds = new Set<string>();
   let cursor = start;
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await bank.changesAfter(accessToken, cursor);
     for (const line of page.lines.filter(({ isPending }) => !isPending)) {
       lines.set(line.id, line);

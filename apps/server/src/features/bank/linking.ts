@@ -41,7 +41,8 @@ export async function startLink(
   { businessId, platform, linkId }: z.infer<typeof startBankLink.input>,
 ) {
   const { bank, business } = await admit(services, userId, businessId);
-  const accessToken = linkId && found((await findLink(services, { userId, id: linkId }))?.accessToken);
+  const accessToken =
+    linkId && found((await findLink(services, { userId, id: linkId }))?.accessToken);
   if (!linkId) await requireRoom(services, userId);
   return bank
     .createLinkToken({ userId, language, platform, accessToken, country: business.country })

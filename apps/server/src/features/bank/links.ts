@@ -26,15 +26,21 @@ export type Vault = Pick<Services, 'db' | 'keyring'>;
 const sealContext = (id: Id) => `bank_links:${id}`;
 
 export async function selectLinks({ db, keyring }: Vault, ...where: SQL[]): Promise<Link[]> {
-  const rows = await db.select().from(bankLinks).where(and(...where)).orderBy(bankLinks.createdAt);
+  const rows = await db
+    .select()
+    .from(bankLinks)
+    .where(and(...where))
+    .orderBy(bankLinks.createdAt);
   return rows.map(({ sealedDetails, ...row }) => {
     const json = keyring.open(sealedDetails, sealContext(row.id)).toString();
     return { ...row, ...Details.parse(JSON.parse(json)) };
   });
 }
 
-export const linksOfBusiness = (vault: Vault, { userId, businessId }: Pick<Link, 'userId' | 'businessId'>) =>
-  selectLinks(vault, eq(bankLinks.userId, userId), eq(bankLinks.businessId, businessId));
+export const linksOfBusiness = (
+  vault: Vault,
+  { userId, businessId }: Pick<Link, 'userId' | 'businessId'>,
+) => selectLinks(vault, eq(bankLinks.userId, userId), eq(bankLinks.businessId, businessId));
 
 export async function findLink(vault: Vault, { userId, id }: Pick<Link, 'userId' | 'id'>) {
   const [link] = await selectLinks(vault, eq(bankLinks.userId, userId), eq(bankLinks.id, id));

@@ -21,7 +21,11 @@ export const requestSync = (db: Database, { userId, id }: Pick<Link, 'userId' | 
   enqueue(db, syncLink, { userId, id }, { key: id });
 
 /** The bank is asked outside any transaction, so its answer counts only if the link is as it was. */
-const unlessOvertaken = (services: Services, asked: Link, work: (edit: LinkEdit) => Promise<void>) =>
+const unlessOvertaken = (
+  services: Services,
+  asked: Link,
+  work: (edit: LinkEdit) => Promise<void>,
+) =>
   editLink(services, asked, (edit) =>
     edit.link.version === asked.version ? work(edit) : requestSync(edit.vault.db, asked),
   );
@@ -62,13 +66,19 @@ export const syncLinkJob = (services: Services) =>
       if (!(err instanceof BankFeedError) || (err.reason === 'unavailable' && !isLast)) throw err;
       if (err.reason === 'unavailable') return services.log.warn({ err }, 'bank still unavailable');
       await unlessOvertaken(services, link, ({ vault }) =>
-        err.reason === 'gone' ? closeLink(vault, link) : saveLink(vault, { ...link, login: 'failed' }),
+        err.reason === 'gone'
+          ? closeLink(vault, link)
+          : saveLink(vault, { ...link, login: 'failed' }),
       );
     }
   });
 
 /** Tells whether the user has such a link. */
-export const setLogin = (services: Services, key: Pick<Link, 'userId' | 'id'>, login: Link['login']) =>
+export const setLogin = (
+  services: Services,
+  key: Pick<Link, 'userId' | 'id'>,
+  login: Link['login'],
+) =>
   editLink(services, key, async ({ link, vault }) => {
     await saveLink(vault, { ...link, login });
     await requestSync(vault.db, link);

@@ -1,5 +1,14 @@
 import type { Day } from '@mileage/core/day';
-import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { sealed } from '../../db/columns';
 import { ownerId } from '../accounts/tables';
 

@@ -18,7 +18,10 @@ export const removeItemJob = ({ bank, keyring }: Services) =>
   });
 
 /** The job carries the token, since the link and even its user may be gone when it runs. */
-export async function endAccess({ db, keyring }: Vault, { accessToken }: Pick<Link, 'accessToken'>) {
+export async function endAccess(
+  { db, keyring }: Vault,
+  { accessToken }: Pick<Link, 'accessToken'>,
+) {
   if (accessToken === null) return;
   const sealedToken = keyring.seal(accessToken, removeItem.name).toString('base64');
   await enqueue(db, removeItem, { sealedToken });

@@ -24,7 +24,9 @@ describe('entitlement', () => {
   test('comes from the billing service, not from the app’s say-so', async () => {
     const owner = await server.signUp();
     expect(await owner.call(refreshEntitlement, {})).toMatchObject({ isPremium: false });
-    await expect(requirePremium(server.services, owner.user.id)).rejects.toThrow('premium-required');
+    await expect(requirePremium(server.services, owner.user.id)).rejects.toThrow(
+      'premium-required',
+    );
     await server.billing.subscribe(owner.user.id);
     expect(await owner.call(refreshEntitlement, {})).toMatchObject({ isPremium: true });
     await requirePremium(server.services, owner.user.id);
@@ -34,7 +36,10 @@ describe('entitlement', () => {
     const { userId, entitlement } = await subscriber();
     await server.billing.cancel(userId);
     await server.passTime(29 * DAY_MS);
-    expect(await entitlement()).toMatchObject({ isPremium: true, subscription: { willRenew: false } });
+    expect(await entitlement()).toMatchObject({
+      isPremium: true,
+      subscription: { willRenew: false },
+    });
     server.clock.offsetMs += DAY_MS;
     expect(await entitlement()).toMatchObject({ isPremium: false });
   });
@@ -51,11 +56,20 @@ describe('entitlement', () => {
   });
 
   test('a server without the vendors’ keys says that their features are off', async () => {
-    const bare = await startTestServer({ databaseUrl: server.databaseUrl, billing: undefined, bank: undefined });
+    const bare = await startTestServer({
+      databaseUrl: server.databaseUrl,
+      billing: undefined,
+      bank: undefined,
+    });
     const owner = await bare.signUp();
-    expect((await owner.call(getEntitlement, {})).features).toMatchObject({ billing: false, bank: false });
+    expect((await owner.call(getEntitlement, {})).features).toMatchObject({
+      billing: false,
+      bank: false,
+    });
     await expect(owner.call(refreshEntitlement, {})).rejects.toThrow('feature-off');
-    await expect(owner.call(startBankLink, { businessId: randomUUID(), platform: 'ios' })).rejects.toThrow('feature-off');
+    await expect(
+      owner.call(startBankLink, { businessId: randomUUID(), platform: 'ios' }),
+    ).rejects.toThrow('feature-off');
     await bare.close();
   });
 });
@@ -74,11 +88,15 @@ describe('the webhook inbox', () => {
 
   test('answers first, handles a repeat once, and retries a failure', async () => {
     const { userId } = await subscriber();
-    const asked = vi.spyOn(server.billing, 'subscriptionOf').mockRejectedValueOnce(new Error('down'));
+    const asked = vi
+      .spyOn(server.billing, 'subscriptionOf')
+      .mockRejectedValueOnce(new Error('down'));
     const delivery = signEvent({ userIds: [userId] });
     expect(await Promise.all([deliver(delivery), deliver(delivery)])).toEqual([200, 200]);
     expect(asked).not.toHaveBeenCalled();
-    expect((await server.db.select().from(webhookEvents)).flatMap(Object.values).join()).not.toContain(userId);
+    expect(
+      (await server.db.select().from(webhookEvents)).flatMap(Object.values).join(),
+    ).not.toContain(userId);
 
     await expect(server.runJobs()).rejects.toThrow('down');
     await server.runJobs(MINUTE_MS);

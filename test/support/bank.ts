@@ -1,0 +1,72 @@
+import * as api from '@mileage/core/bank/api';
+import { addDays, dayAt } from '@mileage/core/day';
+import { Q } from '@nozbe/watermelondb';
+import { listBankChanges } from '../../apps/mobile/src/features/banks/queries';
+import { testPhone } from './phone';
+import type { TestServer } from './server';
+import { addBusiness } from './store';
+
+/** A new owner with a phone and a business, and what they can do about their bank. */
+export async function bankCustomer(server: TestServer, country = 'US') {
+  const owner = await server.signUp();
+  const { store, syncUp } = await testPhone(server, owner);
+  const { businessId } = await addBusiness(store, { country });
+  await syncUp();
+
+  /** Lets the phone and the server's jobs catch up with each other. */
+  async function settle() {
+    await syncUp();
+    await server.runJobs();
+    await syncUp();
+  }
+
+  async function signIn(linkId?: string) {
+    const started = await owner.call(api.startBankLink, { businessId, platform: 'ios', linkId });
+    return server.bank.signIn(started.linkToken);
+  }
+
+  const daysAgo = (days: number) => addDays(dayAt(server.clock.now(), 'UTC'), -days);
+  const connect = async () =>
+    owner.call(api.finishBankLink, { businessId, publicToken: await signIn() });
+
+  /** `destinations` go with the bank's accounts in order: checking, then the card. */
+  async function choose(link, destinations = ['new', 'new'], since = daysAgo(200)) {
+    const choices = destinations.map((destination, index) => ({
+      key: link.accounts[index].key,
+      destination,
+    }));
+    await syncUp();
+    await owner.call(api.chooseBankAccounts, { linkId: link.id, since, choices });
+    await settle();
+    return (await overview()).links.at(-1);
+  }
+
+  const overview = () => owner.call(api.listBankLinks, { businessId });
+  const entries = (...clauses) => store.list('transactions', ...clauses, Q.sortBy('id'));
+
+  return {
+    owner,
+    userId: owner.user.id,
+    store,
+    businessId,
+    daysAgo,
+    settle,
+    signIn,
+    connect,
+    choose,
+    overview,
+    entries,
+    link: async (destinations?: string[]) => choose(await connect(), destinations),
+    status: async () => (await overview()).links[0].status,
+    worded: (descriptor: string) => entries(Q.where('descriptor', descriptor)),
+    questions: () => listBankChanges(store, businessId),
+    async post(...lines) {
+      await server.bank.post(owner.user.id, ...lines);
+      await settle();
+    },
+    async withdraw(id: string) {
+      await server.bank.withdraw(owner.user.id, id);
+      await settle();
+    },
+  };
+}
