@@ -5,7 +5,7 @@ import type { Transaction } from '@mileage/core/records/transaction';
 import { groupBy, mapValues } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useBusiness, useLive } from '../../runtime';
 import { Column, EmptyState, Loaded, SearchField, VirtualList } from '../../ui';
 import { EntryRow } from './entry-row';
@@ -14,6 +14,7 @@ import { listEntries } from './queries';
 import { MonthHeading, RunningTotals } from './running-totals';
 
 const PAGE_SIZE = 60;
+const TYPING_PAUSE_MS = 200;
 
 /** An entry, or the first day of the month that it heads. */
 type Item = Transaction | Day;
@@ -22,6 +23,16 @@ const underMonths = (entries: Transaction[] = []): Item[] =>
   Object.entries(groupBy(entries, ({ date }) => monthPeriod(date).from)).flatMap(
     ([month, group]) => [month as Day, ...group],
   );
+
+/** A search reads every entry, so it waits for a pause in the typing. */
+function useAfterPause(text: string) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
 
 function usePagedEntries(filter: EntryFilter) {
   const businessId = useBusiness().id;
@@ -39,7 +50,7 @@ export function EntryList({ action, notice }: { action?: ReactNode; notice?: Rea
   const { t } = useLingui();
   const params = EntryFilter.parse(useLocalSearchParams());
   const [typed, setTyped] = useState(params.search ?? '');
-  const filter = { ...params, search: useDeferredValue(typed.trim()) };
+  const filter = { ...params, search: useAfterPause(typed.trim()) };
   const { query, loadMore } = usePagedEntries(filter);
   const items = useMemo(() => underMonths(query.data), [query.data]);
 
