@@ -34,4 +34,13 @@ test('a second business keeps its own books, and is deleted only by its name', a
   await phone.sync();
   expect(await phone.list('businesses')).toHaveLength(1);
   expect(await phone.list('transactions')).toEqual([]);
+
+  await phone.tap(/Test Business United States/);
+  await phone.tap('Delete this business');
+  await phone.field('Type the business’s name to confirm').fill('Test Business');
+  await phone.tap('Delete for good');
+  await expect(phone.text('Set up your business')).toBeVisible();
+  await phone.field('Business name').fill('Fresh Start');
+  await phone.tap('Continue');
+  await expect(phone.role('heading', 'Home')).toBeVisible();
 });

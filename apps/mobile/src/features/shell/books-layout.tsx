@@ -20,7 +20,10 @@ function OpenBooks() {
         <Row grow align="stretch">
           {isWide && <Sidebar />}
           <Column grow>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }}>
+{/* Named first, so that a stack that starts afresh opens on Home. */}
+<Stack.Screen name="(tabs)" />
+</Stack>
           </Column>
         </Row>
         <NotificationTaps />

@@ -14,9 +14,9 @@ import { useEntryForm } from './use-entry-form';
 
 interface EntryEditorProps {
   title: string;
-  /** The saved entry to edit. Only what the owner changes is written. */
+  /** The saved entry to edit. */
   entry?: Transaction;
-  /** Or what a new entry starts with, its id and links included. Every field is written. */
+  /** Or what a new entry starts with, its id and links included. */
   draft?: Partial<Transaction>;
   /** What a receipt says. It may come late, and never replaces what the owner has typed. */
   reading?: Partial<Fields>;
@@ -55,8 +55,10 @@ export function EntryEditor({
   const isBeside = useIsWide() && picture !== undefined;
 
   async function write(fields: Fields, status: Transaction['status']) {
+    // A pending entry may have been read from its receipt meanwhile. What the owner sees must win.
+    const changed = opened?.status === 'confirmed' ? editedFields(opened, fields) : fields;
     const change = opened
-      ? update('transactions', id, { ...editedFields(opened, fields), status, deletedAt: null })
+      ? update('transactions', id, { ...changed, status, deletedAt: null })
       : upsert('transactions', { ...defaults, ...draft, ...fields, id, status });
     if (status === 'pending') return edit([change], t`Saved for review`);
     const message = t`Transaction saved`;

@@ -3,7 +3,7 @@ import { roleOf } from '@mileage/core/books/category-role';
 import type { Id } from '@mileage/core/id';
 import { isVehicleCost } from '@mileage/core/tax/treatment';
 import { useBusiness, useBusinesses, useLive, useToday } from '../../runtime';
-import { AmountField, Column, DateField, Segmented, SelectField, TextField } from '../../ui';
+import { AmountField, DateField, Segmented, SelectField, TextField } from '../../ui';
 import { listAccounts } from '../import/queries';
 import { listVehicles } from '../vehicles/queries';
 import { CategoryField } from './category-field';
@@ -128,10 +128,10 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
       <LinkFields form={form} businessId={business.id} />
       <SharingFields form={form} direction={direction} />
       <TextField label={t`Note`} multiline {...form.field('note')} />
-      <Column gap="sm">
+      
         <TaxFields form={form} business={business} warning={doubtOn('taxes')} />
         <ForeignFields form={form} />
-      </Column>
+      
     </>
   );
 }
