@@ -12,6 +12,9 @@ export const INDEXES: Record<string, string> = {
   transactions_by_date: 'transactions (businessId, deletedAt, date, createdAt)',
   transactions_pending: `transactions (businessId, date, createdAt)
     where deletedAt is null and status = 'pending'`,
+  // Finds the latest confirmations without passing a long queue of pending entries.
+  transactions_confirmed: `transactions (businessId, deletedAt, status, date)
+    where status = 'confirmed'`,
   transactions_split: `transactions (businessId, date)
     where deletedAt is null and splits is not null`,
   // Holds all that a total needs, already in groups, so summing reads no row and sorts nothing.
