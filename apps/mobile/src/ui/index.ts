@@ -15,6 +15,7 @@ export * from './icon';
 export * from './layout';
 export * from './list-row';
 export * from './notice';
+export * from './record-screen';
 export * from './route-mark';
 export * from './screen';
 export * from './section';

@@ -39,7 +39,7 @@ export function Loading() {
   );
 }
 
-interface Loadable<Data> {
+export interface Loadable<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;

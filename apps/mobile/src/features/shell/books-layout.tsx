@@ -21,9 +21,9 @@ function OpenBooks() {
           {isWide && <Sidebar />}
           <Column grow>
             <Stack screenOptions={{ headerShown: false }}>
-{/* Named first, so that a stack that starts afresh opens on Home. */}
-<Stack.Screen name="(tabs)" />
-</Stack>
+              {/* Named first, so that a stack that starts afresh opens on Home. */}
+              <Stack.Screen name="(tabs)" />
+            </Stack>
           </Column>
         </Row>
         <NotificationTaps />

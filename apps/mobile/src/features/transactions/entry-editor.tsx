@@ -6,7 +6,7 @@ import { remove, update, upsert } from '@mileage/core/records/changes';
 import type { Transaction } from '@mileage/core/records/transaction';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useBusiness, useBusinesses, useEdit, useStore, useToday } from '../../runtime';
+import { useBusiness, useEdit, useStore, useToday } from '../../runtime';
 import { Button, Column, IconButton, Row, Screen, showToast, useIsWide, useLeave } from '../../ui';
 import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
@@ -105,7 +105,6 @@ export function EntryEditor({
         <Column gap="lg" grow={isBeside}>
           <EntryFields
             form={form}
-
             doubtful={doubtful}
             isMovable={isMovable(entry ?? start)}
             opensOnAmount={!opened && !picture}

@@ -128,10 +128,9 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
       <LinkFields form={form} businessId={business.id} />
       <SharingFields form={form} direction={direction} />
       <TextField label={t`Note`} multiline {...form.field('note')} />
-      
-        <TaxFields form={form} business={business} warning={doubtOn('taxes')} />
-        <ForeignFields form={form} />
-      
+
+      <TaxFields form={form} business={business} warning={doubtOn('taxes')} />
+      <ForeignFields form={form} />
     </>
   );
 }

@@ -3,10 +3,8 @@ import { Transaction } from '@mileage/core/records/transaction';
 import { useLocalSearchParams } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Route from 'lucide-react-native/icons/route';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { useLive } from '../../runtime';
-import { Column, EmptyState, goBack, ListRow, Loaded, Screen } from '../../ui';
+import { Column, ListRow, RecordScreen } from '../../ui';
 import { AttachReceiptRow, useEntryReceipt } from '../receipts/entry-receipt';
 import { EntryEditor } from './entry-editor';
 import { PaymentEntry } from './payment-entry';
@@ -34,34 +32,28 @@ function Origin({ entry: { descriptor, tripId } }: { entry: Transaction }) {
   );
 }
 
+function SavedEntry({ entry }: { entry: Transaction }) {
+  const { t } = useLingui();
+  const receipt = useEntryReceipt(entry);
+  if (entry.paymentId) return <PaymentEntry entry={entry} />;
+  return (
+    <EntryEditor title={t`Transaction`} entry={entry} {...receipt}>
+      <AttachReceiptRow entry={entry} />
+      <Origin entry={entry} />
+    </EntryEditor>
+  );
+}
+
 export function EntryScreen() {
   const { t } = useLingui();
   const query = useLive(findEntry, useLocalSearchParams<{ id: string }>().id);
-  // The editor stays open, with what was typed, if another phone deletes the entry.
-  const [entry, setEntry] = useState<Transaction>();
-  if (query.data && query.data !== entry) setEntry(query.data);
-  const receipt = useEntryReceipt(entry);
-
-  if (entry?.paymentId) return <PaymentEntry key={entry.id} entry={entry} />;
-  if (entry) {
-    return (
-      <EntryEditor key={entry.id} title={t`Transaction`} entry={entry} {...receipt}>
-        <AttachReceiptRow entry={entry} />
-        <Origin entry={entry} />
-      </EntryEditor>
-    );
-  }
   return (
-    <Screen title={t`Transaction`}>
-      <Loaded query={query}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title={t`This transaction is no longer in your books.`}
-            action={{ label: t`Go back`, onPress: goBack }}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <RecordScreen
+      query={query}
+      title={t`Transaction`}
+      missing={t`This transaction is no longer in your books.`}
+    >
+      {(entry) => <SavedEntry key={entry.id} entry={entry} />}
+    </RecordScreen>
   );
 }

@@ -57,7 +57,9 @@ export function MonthHeading({ day, filter }: { day: Day; filter: EntryFilter })
         <Text role="heading" variant="heading">
           {upperFirst(format.day(day, 'month'))}
         </Text>
-        {data && data.byCategory.size > 0 && <Amount tone="muted" cents={leadingTotal(data, filter)} />}
+        {data && data.byCategory.size > 0 && (
+          <Amount tone="muted" cents={leadingTotal(data, filter)} />
+        )}
       </Row>
     </Column>
   );
