@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { size, type Space, themedStyles } from './theme';
+import { size, type Space, space, themedStyles } from './theme';
 
 interface SectionProps {
   title: string;
@@ -43,5 +43,5 @@ export function Figure({ label, children }: { label: string; children: ReactNode
 const useStyles = themedStyles((colors) => ({
   section: { borderTopWidth: size.rule, borderColor: colors.ink },
   header: { minHeight: size.target },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: space.sm },
 }));

@@ -43,12 +43,16 @@ export function VirtualList<Item>({
           {footer}
         </Page>
       }
-      style={styles.list}
+      ListHeaderComponentStyle={styles.end}
+ ListFooterComponentStyle={styles.end}
+ style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  // In a browser these are plain blocks, which wouldn't centre the page.
+  end: { display: 'flex', flexDirection: 'column' },
   footer: { paddingBottom: 3 * space.xxl },
 });

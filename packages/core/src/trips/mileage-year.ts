@@ -192,3 +192,7 @@ export function tripValue(
 
 export const vehicleIn = (summary: MileageSummary, vehicleId: Id | null) =>
   summary.vehicles.find(({ vehicle }) => vehicle?.id === vehicleId);
+
+/** A trip is shown in its vehicle's unit. */
+export const unitIn = (summary: MileageSummary, { vehicleId }: Pick<Trip, 'vehicleId'>) =>
+  vehicleIn(summary, vehicleId)?.vehicle?.unit ?? summary.unit;

@@ -28,7 +28,7 @@ function RatesSection({ summary: { periods, unit, estimateKind } }: { summary: M
   const { t } = useLingui();
   const format = useFormat();
   return (
-    <Section title={t`Rates`} gap="md">
+    <Section title={t`Rates`} gap="xs">
       {periods.map(({ from, to, rate, businessMeters }) => (
         <ListRow
           key={from}

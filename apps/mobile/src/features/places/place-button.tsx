@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Place } from '@mileage/core/records/place';
 import { placeAt, type Stop } from '@mileage/core/trips/stops';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui';
+import { Chip, space } from '../../ui';
 import { PlaceSheet } from './place-sheet';
 
 /** Names a stop whose position is known, or shows and changes the name that it has. */
@@ -14,10 +15,10 @@ export function PlaceButton({ stop, places }: { stop: Stop; places: readonly Pla
   if (!stop.point) return null;
   return (
     <View style={styles.button}>
-      <Button variant="quiet" label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
+      <Chip icon={MapPin}  label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
       {isOpen && <PlaceSheet at={place ?? stop.point} onClose={() => setIsOpen(false)} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { maxWidth: '45%' } });
+const styles = StyleSheet.create({ button: { maxWidth: '50%', marginRight: -space.md } });

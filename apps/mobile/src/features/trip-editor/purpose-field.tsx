@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { uniq } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useBusiness, useLive } from '../../runtime';
-import { Chip, Column, type FieldProps, Row, space, TextField } from '../../ui';
+import { Chip, Column, type FieldProps, space, TextField } from '../../ui';
 import { listRecentPurposes } from './queries';
 
-const SHOWN_PURPOSES = 4;
+
 
 /** Offers the recent purposes, narrowed by what has been typed. */
 export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
@@ -17,8 +17,8 @@ export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
   return (
     <Column>
       <TextField label={t`Purpose`} {...field} />
-      <Row wrap style={styles.offers}>
-        {offered.slice(0, SHOWN_PURPOSES).map((purpose) => (
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.offers}>
+        {offered.map((purpose) => (
           <Chip
             key={purpose}
             label={purpose}
@@ -26,7 +26,7 @@ export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
             onPress={() => field.onChange(purpose)}
           />
         ))}
-      </Row>
+      </ScrollView>
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { update } from '@mileage/core/records/changes';
 import type { Trip } from '@mileage/core/records/trip';
 import { rateOn } from '@mileage/core/tax/rates';
-import { tripValue, vehicleIn } from '@mileage/core/trips/mileage-year';
+import { tripValue, unitIn } from '@mileage/core/trips/mileage-year';
 import { standingOf } from '@mileage/core/trips/standing';
 import { router } from 'expo-router';
 import { useEdit } from '../../runtime';
@@ -19,13 +19,12 @@ export function TripOverview({ trip, year }: { trip: Trip; year: TripDetail['yea
   const originalId = year.duplicates.get(trip.id);
   const standing = standingOf(trip, originalId !== undefined);
   const value = tripValue({ ...trip, standing }, year);
-  const { unit } = vehicleIn(year, trip.vehicleId)?.vehicle ?? year;
   return (
     <Column gap="md">
       <RouteDrawing trip={trip} />
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="figure" tabular>
-          {format.distance(trip.meters, unit)}
+          {format.distance(trip.meters, unitIn(year, trip))}
         </Text>
         {standing === 'business' && value !== null && (
           <Column align="flex-end">

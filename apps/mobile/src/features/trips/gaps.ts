@@ -25,7 +25,10 @@ const SAME_REGION_DEGREES = 5;
 const jumpFrom = (trip: string) =>
   `ifnull(abs(${trip}.endLat - next.startLat) + abs(${trip}.endLng - next.startLng), 0)`;
 
-/** The drives that seem to be missing just before these trips. */
+/**
+ * The drives that seem to be missing just before these trips. A recording that the owner deleted
+ * still tells where they were, so it isn't offered back.
+ */
 export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
   const pairs = await reader.sql<{ previousId: Id; nextId: Id }>(
     ['trips'],
@@ -33,17 +36,17 @@ export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
      from json_each(?) cross join trips next on next.id = value
      cross join trips previous on previous.rowid = (
        select position from (
-         select rowid as position, endAt from trips earlier
-         where startAt < next.startAt and deletedAt is null
+         select rowid as position, endAt, deletedAt from trips earlier
+         where startAt < next.startAt and (deletedAt is null or source = 'auto')
            and (businessId = next.businessId or ${jumpFrom('earlier')} < ${SAME_REGION_DEGREES})
          order by startAt desc limit ${CANDIDATE_PREDECESSORS}
-       ) order by endAt desc limit 1)
+       ) order by endAt desc, deletedAt limit 1)
      where ${jumpFrom('previous')} > ${JOINED_DEGREES}`,
     [JSON.stringify(tripIds)],
   );
   if (pairs.length === 0) return [];
   const ids = pairs.flatMap(({ previousId, nextId }) => [previousId, nextId]);
-  const trips = keyBy(await reader.list('trips', Q.where('id', Q.oneOf(ids))), (trip) => trip.id);
+  const trips = keyBy(await reader.listWithDeleted('trips', Q.where('id', Q.oneOf(ids))), (trip) => trip.id);
   const gaps = pairs.flatMap(({ previousId, nextId }) => {
     const [previous, next] = [trips[previousId], trips[nextId]];
     const missing = previous && next && missingTrip(previous, next);

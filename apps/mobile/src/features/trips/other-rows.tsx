@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { remove, update } from '@mileage/core/records/changes';
-import { vehicleIn } from '@mileage/core/trips/mileage-year';
+import { unitIn } from '@mileage/core/trips/mileage-year';
 import { router } from 'expo-router';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -62,8 +62,7 @@ export function GapRow({ gap, page }: { gap: Gap; page: TripsPage }) {
   const { trip, nextId } = gap;
   const { t } = useLingui();
   const edit = useEdit();
-  const { unit } = vehicleIn(page.summary, trip.vehicleId)?.vehicle ?? page.summary;
-  const distance = useFormat().distance(trip.meters, unit);
+  const distance = useFormat().distance(trip.meters, unitIn(page.summary, trip));
   const open = () => router.navigate({ pathname: '/trip/missing', params: { before: nextId } });
   const face = (
     <Column gap="xs">

@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { type Patch, remove } from '@mileage/core/records/changes';
 import { USES } from '@mileage/core/trips/standing';
 import { fieldsToSet } from '@mileage/core/trips/entry';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useEdit } from '../../runtime';
@@ -14,7 +13,7 @@ import type { ListedTrip } from './queries';
 import { useChangeTrips } from './use-change-trips';
 import type { Selection } from './use-selection';
 
-export function SelectionBar({ selection: { trips, clear } }: { selection: Selection }) {
+export function SelectionBar({ selection: { trips, selectAll, clear } }: { selection: Selection }) {
   const { t } = useLingui();
   const edit = useEdit();
   const changeTrips = useChangeTrips();
@@ -47,7 +46,7 @@ export function SelectionBar({ selection: { trips, clear } }: { selection: Selec
         <Column grow>
           <Text variant="strong">{title}</Text>
         </Column>
-        <Button variant="quiet" label={t`Purpose and more`} onPress={() => setIsEditing(true)} />
+        <Button variant="quiet" label={t`Select all shown`} onPress={selectAll} />
       </Row>
       <Row gap="sm" wrap>
         <Button
@@ -58,14 +57,14 @@ export function SelectionBar({ selection: { trips, clear } }: { selection: Selec
         />
         <Button grow label={t(USE_NAMES.business)} onPress={() => setOnAll(USES.business)} />
       </Row>
-      {suggestions > 0 && (
+      <Row justify="space-between" wrap>
+<Button variant="quiet" label={t`Purpose and more`} onPress={() => setIsEditing(true)} />
+{suggestions > 0 && (
         <Button
           variant="quiet"
-          icon={Lightbulb}
+          
           label={t`${plural(suggestions, { one: 'Accept # suggestion', other: 'Accept # suggestions' })}`}
-          onPress={acceptAll}
-        />
-      )}
+          onPress={acceptAll} />)}</Row>
       {isEditing && (
         <ManyTripsSheet
           title={title}

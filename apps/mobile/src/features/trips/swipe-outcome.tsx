@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Cents } from '@mileage/core/money';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import { StyleSheet } from 'react-native';
-import { Amount, Column, Icon, space, Text, useColors } from '../../ui';
+import { Column, Icon, space, Text, useColors } from '../../ui';
 import { USE_NAMES } from './names';
 import type { Pull } from './swipe';
 
 /** What a swipe would do. It fills with colour once letting go would do it. */
-export function SwipeOutcome({ direction, isArmed, value }: Pull & { value: Cents | null }) {
+export function SwipeOutcome({ direction, isArmed, gain }: Pull & { gain: string | null }) {
   const { t } = useLingui();
   const colors = useColors();
   const isBusiness = direction > 0;
@@ -27,9 +26,7 @@ export function SwipeOutcome({ direction, isArmed, value }: Pull & { value: Cent
       <Text variant="label" tone={tone}>
         {t(USE_NAMES[isBusiness ? 'business' : 'personal'])}
       </Text>
-      {isBusiness && value !== null && (
-        <Amount signed cents={value} variant="heading" tone={tone} />
-      )}
+      {isBusiness && gain !== null && <Text variant="heading" tone={tone} tabular>{`+${gain}`}</Text>}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Patch } from '@mileage/core/records/changes';
-import { tripValue } from '@mileage/core/trips/mileage-year';
+import { tripValue, unitIn } from '@mileage/core/trips/mileage-year';
 import { USES } from '@mileage/core/trips/standing';
 import { fieldsToSet } from '@mileage/core/trips/entry';
 import { router } from 'expo-router';
@@ -27,13 +27,14 @@ export function TripRow({ listed, isQueue, onSelect }: TripRowProps) {
   const changeTrips = useChangeTrips();
   const { trip, year, suggestion } = listed;
   const value = tripValue(trip, year);
+  // Without a rate, what a swipe adds is distance. An unconfirmed estimate adds nothing yet.
+  const worth = value === null ? format.distance(trip.meters, unitIn(year, trip)) : format.money(value);
+  const amount = trip.standing === 'business' || trip.isEstimate ? null : worth;
 
   function outcomeOf(fields: Patch<'trips'>) {
     if (fields.class !== 'business')
       return fields.isCommute ? t`Marked as a commute` : t`Marked as personal`;
-    if (value === null || trip.standing === 'business') return t`Marked as business`;
-    const amount = format.money(value);
-    return t`Marked as business: +${amount}`;
+    return amount ? t`Marked as business: +${amount}` : t`Marked as business`;
   }
 
   const classify = (fields: Patch<'trips'>) =>
@@ -45,7 +46,7 @@ export function TripRow({ listed, isQueue, onSelect }: TripRowProps) {
       key={String(isQueue)}
       leaves={isQueue}
       onSwipe={(direction) => classify(direction > 0 ? USES.business : USES.personal)}
-      renderBehind={(pull) => <SwipeOutcome {...pull} value={value} />}
+      renderBehind={(pull) => <SwipeOutcome {...pull} gain={amount} />}
     >
       {(swipe) => (
         <RowFrame

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { minuteAt } from '@mileage/core/day';
-import { tripValue, vehicleIn } from '@mileage/core/trips/mileage-year';
+import { tripValue, unitIn, vehicleIn } from '@mileage/core/trips/mileage-year';
 import { isTimed } from '@mileage/core/trips/entry';
 import { tripUse } from '@mileage/core/trips/standing';
 import { Amount, Column, Row, Tag, Text, useFormat } from '../../ui';
@@ -29,7 +29,7 @@ export function TripSummary({ listed: { trip, year, places } }: { listed: Listed
         tone={use === 'business' ? 'accent' : 'muted'}
         atStart={
           <Text variant="strong" tabular>
-            {format.distance(trip.meters, vehicle?.unit ?? year.unit)}
+            {format.distance(trip.meters, unitIn(year, trip))}
           </Text>
         }
         atEnd={

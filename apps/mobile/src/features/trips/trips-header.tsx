@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
 import { OdometerPrompt } from '../mileage-year/odometer-prompt';
 import { YearEstimate } from '../mileage-year/year-estimate';
-import { RunningShift } from '../tracking/shift-control';
+import { RunningShift, StartShift } from '../tracking/shift-control';
 import { SlowJourneyQuestion } from '../tracking/slow-journey-question';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { setTripsFilter } from './filter';
@@ -61,6 +61,7 @@ export function TripsHeader({ page }: { page: TripsPage }) {
         />
       )}
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
+{!page.isQueue && <StartShift />}
     </Column>
   );
 }
