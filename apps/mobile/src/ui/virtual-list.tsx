@@ -44,8 +44,8 @@ export function VirtualList<Item>({
         </Page>
       }
       ListHeaderComponentStyle={styles.end}
- ListFooterComponentStyle={styles.end}
- style={styles.list}
+      ListFooterComponentStyle={styles.end}
+      style={styles.list}
     />
   );
 }

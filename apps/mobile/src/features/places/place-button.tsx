@@ -15,7 +15,7 @@ export function PlaceButton({ stop, places }: { stop: Stop; places: readonly Pla
   if (!stop.point) return null;
   return (
     <View style={styles.button}>
-      <Chip icon={MapPin}  label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
+      <Chip icon={MapPin} label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
       {isOpen && <PlaceSheet at={place ?? stop.point} onClose={() => setIsOpen(false)} />}
     </View>
   );

@@ -5,8 +5,6 @@ import { useBusiness, useLive } from '../../runtime';
 import { Chip, Column, type FieldProps, space, TextField } from '../../ui';
 import { listRecentPurposes } from './queries';
 
-
-
 /** Offers the recent purposes, narrowed by what has been typed. */
 export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
   const { t } = useLingui();
@@ -17,7 +15,12 @@ export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
   return (
     <Column>
       <TextField label={t`Purpose`} {...field} />
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.offers}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.offers}
+      >
         {offered.map((purpose) => (
           <Chip
             key={purpose}

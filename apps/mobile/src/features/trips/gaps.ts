@@ -46,7 +46,10 @@ export async function listGaps(reader: Reader, tripIds: Id[]): Promise<Gap[]> {
   );
   if (pairs.length === 0) return [];
   const ids = pairs.flatMap(({ previousId, nextId }) => [previousId, nextId]);
-  const trips = keyBy(await reader.listWithDeleted('trips', Q.where('id', Q.oneOf(ids))), (trip) => trip.id);
+  const trips = keyBy(
+    await reader.listWithDeleted('trips', Q.where('id', Q.oneOf(ids))),
+    (trip) => trip.id,
+  );
   const gaps = pairs.flatMap(({ previousId, nextId }) => {
     const [previous, next] = [trips[previousId], trips[nextId]];
     const missing = previous && next && missingTrip(previous, next);

@@ -71,7 +71,7 @@ describe('a missing trip', () => {
       { at: '12:00', from: spot(10), to: spot(20), businessId: randomUUID() },
     ],
     ['the owner deleted it', { at: '12:00', from: spot(10), to: spot(20), deletedAt: 1 }],
-['the owner typed a trip there', { at: '12:00', minutes: 0, source: 'manual' }],
+    ['the owner typed a trip there', { at: '12:00', minutes: 0, source: 'manual' }],
     ['a fuller recording covers it', { at: '08:59', minutes: 60, from: spot(0), to: spot(20) }],
   ])('is not offered if %s', async (_, between) => {
     expect(await offersAmong(morning, { day: morning.day, ...between }, evening)).toBe(0);

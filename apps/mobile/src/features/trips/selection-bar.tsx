@@ -58,13 +58,16 @@ export function SelectionBar({ selection: { trips, selectAll, clear } }: { selec
         <Button grow label={t(USE_NAMES.business)} onPress={() => setOnAll(USES.business)} />
       </Row>
       <Row justify="space-between" wrap>
-<Button variant="quiet" label={t`Purpose and more`} onPress={() => setIsEditing(true)} />
-{suggestions > 0 && (
-        <Button
-          variant="quiet"
-          
-          label={t`${plural(suggestions, { one: 'Accept # suggestion', other: 'Accept # suggestions' })}`}
-          onPress={acceptAll} />)}</Row>
+        <Button variant="quiet" label={t`Purpose and more`} onPress={() => setIsEditing(true)} />
+        {suggestions > 0 && (
+          <Button
+            variant="quiet"
+
+            label={t`${plural(suggestions, { one: 'Accept # suggestion', other: 'Accept # suggestions' })}`}
+            onPress={acceptAll}
+          />
+        )}
+      </Row>
       {isEditing && (
         <ManyTripsSheet
           title={title}

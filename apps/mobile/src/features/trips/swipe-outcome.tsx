@@ -26,7 +26,9 @@ export function SwipeOutcome({ direction, isArmed, gain }: Pull & { gain: string
       <Text variant="label" tone={tone}>
         {t(USE_NAMES[isBusiness ? 'business' : 'personal'])}
       </Text>
-      {isBusiness && gain !== null && <Text variant="heading" tone={tone} tabular>{`+${gain}`}</Text>}
+      {isBusiness && gain !== null && (
+        <Text variant="heading" tone={tone} tabular>{`+${gain}`}</Text>
+      )}
     </Column>
   );
 }

@@ -28,7 +28,8 @@ export function TripRow({ listed, isQueue, onSelect }: TripRowProps) {
   const { trip, year, suggestion } = listed;
   const value = tripValue(trip, year);
   // Without a rate, what a swipe adds is distance. An unconfirmed estimate adds nothing yet.
-  const worth = value === null ? format.distance(trip.meters, unitIn(year, trip)) : format.money(value);
+  const worth =
+    value === null ? format.distance(trip.meters, unitIn(year, trip)) : format.money(value);
   const amount = trip.standing === 'business' || trip.isEstimate ? null : worth;
 
   function outcomeOf(fields: Patch<'trips'>) {

@@ -61,7 +61,7 @@ export function TripsHeader({ page }: { page: TripsPage }) {
         />
       )}
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
-{!page.isQueue && <StartShift />}
+      {!page.isQueue && <StartShift />}
     </Column>
   );
 }
