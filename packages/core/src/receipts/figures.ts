@@ -53,16 +53,16 @@ const AMOUNT = new RegExp(
 );
 
 /** Puts right what the model often takes for a digit, and a point that has faded away. */
-const mended = (text: string) =>
-  text
+function mended({ text, words }: Row): string {
+  const digits = text
     .replace(/(?<=[\d$][.,]?)[Oo](?=[\d.,]|[Oo]?\b)|\b[Oo](?=[.,]\d\d)/g, '0')
-    .replace(/(\$ ?\d+)[ :](\d\d)$/, '$1.$2')
-    .replace(/(\$ ?\d{1,5})$/, (whole) =>
-      /total|amount|paid/i.test(text) ? `${whole}.00` : whole,
-    );
+    .replace(/(\$ ?\d+)[ :](\d\d)$/, '$1.$2');
+  if (!/TOTAL|AMOUNT/.test(words) || /TIME|DUR/.test(words)) return digits;
+  return digits.replace(/(\s\s\d+)[ :-](\d\d)$/, '$1.$2').replace(/\$ ?\d{1,5}$/, '$&.00');
+}
 
 const amountsIn = (row: Row) =>
-  Array.from(mended(row.text).matchAll(AMOUNT), ({ groups = {} }) => ({
+  Array.from(mended(row).matchAll(AMOUNT), ({ groups = {} }) => ({
     cents: Number(`${groups.whole}${groups.fraction}`.replace(/\D/g, '')),
     isNegative: Boolean(groups.minus ?? groups.after),
   }));

@@ -16,15 +16,18 @@ export const CHAIN_WEIGHT = 8;
 
 export const keyOf = (text: string) => wordsOf(text).join('');
 
-const DESCRIPTION = anyOf('FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WHOLESALE');
+const DESCRIPTION = anyOf('FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WHOLESALE, INTERNATIONAL');
 
 /** Whether it says what kind of business this is, as "Mexican Food" or "Hardware" does. */
 export const describes = (name: string) =>
   tradeIn(wordsOf(name)) !== null || DESCRIPTION.test(name.toUpperCase());
 
 /** "Auto Parts" alone is what is left of a name. */
-export const isOnlyTrade = (name: string) =>
-  keyOf(tradeIn(wordsOf(name))?.name ?? '') === keyOf(name);
+export function isOnlyTrade(name: string): boolean {
+  const words = wordsOf(name);
+  if (words.length === 1 && DESCRIPTION.test(keyOf(name))) return true;
+  return keyOf(tradeIn(words)?.name ?? '') === keyOf(name);
+}
 
 const THIRD_PARTIES: CategoryKey[] = [
   'advertising',

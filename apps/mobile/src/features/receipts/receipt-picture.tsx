@@ -90,6 +90,8 @@ const useStyles = themedStyles((colors) => ({
   frame: {
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.hairline,
     borderRadius: size.radius,
     backgroundColor: colors.wash,
   },

@@ -59,7 +59,8 @@ const useStyles = themedStyles((colors) => ({
   room: { flex: 1 },
   buttons: {
     position: 'absolute',
-    right: space.xs,
+    // A receipt's amounts are on its right.
+    left: space.xs,
     bottom: space.xs,
     borderRadius: size.radius,
     backgroundColor: colors.paper,

@@ -1,5 +1,5 @@
 import { scaleToFit } from '@mileage/core/receipts/api';
-import { median } from 'es-toolkit';
+import { clamp, median } from 'es-toolkit';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import { openPicture } from '../../features/media/clean-picture';
 import { findLines } from './find-lines';
@@ -8,9 +8,9 @@ import type { Models } from './models';
 import { lineReader } from './read-line';
 
 const GLANCE_PIXELS = 250_000;
-const SEARCH_PIXELS = 1_000_000;
-/** The height of a line, margins included, at which the detector keeps close lines apart. */
-const SEARCH_LINE_HEIGHT = 24;
+const SEARCH_PIXELS = { usual: 500_000, most: 1_000_000 };
+/** The heights of a line, margins included, at which the detector keeps close lines apart. */
+const SEARCH_LINE_HEIGHT = { least: 24, most: 36 };
 /** Past this a page is not a receipt. Its middle is skipped, so the time stays bounded. */
 const MAX_LINES = 300;
 /** A glance that finds fewer lines has probably missed small print. */
@@ -69,6 +69,13 @@ function cropToText({ page, frames }: Sheet, lineHeight: number): Promise<Gray> 
   return toGray(edit(page).extract({ left, top, width, height }));
 }
 
+/** At a glance, close lines of small print merge and seem larger, so this errs towards detail. */
+function searchScale(page: Gray, lineHeight: number): number {
+  const { least, most } = SEARCH_LINE_HEIGHT;
+  const scale = clamp(scaleToFit(SEARCH_PIXELS.usual, page), least / lineHeight, most / lineHeight);
+  return Math.min(scale, scaleToFit(SEARCH_PIXELS.most, page));
+}
+
 async function isUpsideDown(models: Models, { page, frames }: Sheet): Promise<boolean> {
   const readLine = lineReader(models, page);
   const byLength = frames.filter(isLong).sort((a, b) => a.width / a.height - b.width / b.height);
@@ -96,8 +103,7 @@ export async function readPage(models: Models, picture: Uint8Array): Promise<Tex
 
   const lineHeight = glance.length < FEW_LINES ? 0 : median(glance.map((frame) => frame.height));
   const page = lineHeight ? await cropToText(sheet, lineHeight) : sheet.page;
-  const scale = Math.min(SEARCH_LINE_HEIGHT / lineHeight, scaleToFit(SEARCH_PIXELS, page));
-  const frames = await findLines(models.detect, page, scale);
+  const frames = await findLines(models.detect, page, searchScale(page, lineHeight));
   frames.splice(MAX_LINES / 2, frames.length - MAX_LINES);
 
   const readLine = lineReader(models, page);
