@@ -1,7 +1,8 @@
 import { categoryOfMerchant, knownMerchantIn } from '../categorize/built-in';
 import { tradeIn } from '../categorize/knowledge';
-import type { CategoryKey } from '../tax/categories';
+import { type CategoryKey, categoryKind } from '../tax/categories';
 import { anyOf, listed } from '../words';
+import { isAddress, letterhead } from './letterhead';
 import type { Found } from './reading';
 import type { Row } from './rows';
 import { Tally } from './tally';
@@ -62,7 +63,18 @@ const CONTENT: { key: CategoryKey; signs: RegExp[]; hints: RegExp[] }[] = [
 export function findCategory(rows: Row[], merchant: string | null): Found<CategoryKey> | null {
   const tally = new Tally<CategoryKey>();
   const usual = merchant && categoryOfMerchant(merchant);
-  if (usual) tally.add(usual, knownMerchantIn(merchant) ? CHAIN : TRADE);
+  if (usual) {
+    tally.add(usual, knownMerchantIn(merchant) ? CHAIN : TRADE);
+  } else {
+    // A line under the name may tell the trade: "Mexican Cuisine".
+    const end = rows.findIndex(isAddress);
+    const trade = tradeIn(
+      letterhead(rows)
+        .slice(0, Math.max(end, 0))
+        .flatMap(({ words }) => words.split(' ')),
+    );
+    if (trade) tally.add(trade.categoryKey, 2 * HINT);
+  }
 
   const text = rows.map(({ words }) => words).join('\n');
   const trades = new Set(rows.map(({ words }) => tradeIn(words.split(' '))));
@@ -71,7 +83,8 @@ export function findCategory(rows: Row[], merchant: string | null): Found<Catego
     const tradeWords = [...trades].filter((trade) => trade?.categoryKey === key).length;
     tally.add(key, SIGN * count(signs) + HINT * Math.min(MAX_HINTS, count(hints) + tradeWords));
   }
-  const [best, second] = tally.ranked();
+  // A receipt is for a purchase, whatever "GST" or "ATM" would mean on a statement.
+  const [best, second] = tally.ranked().filter(({ value }) => categoryKind(value) === 'expense');
   if (!best || best.weight < 2 * HINT) return null;
   return { value: best.value, isSure: best.weight - (second?.weight ?? 0) >= TRADE };
 }

@@ -39,7 +39,7 @@ const NOT_A_NAME =
 
 /** What follows a greeting is the name. */
 export const GREETING = new RegExp(
-  String.raw`(?:we[l1i]come\s+to|bienvenue\s+(?:chez|au|[àa])|receipt\s+from|sold\s+by:?|merci\s+d.avoir\s+(?:choisi|magasin[ée]\s+chez)|` +
+  String.raw`(?:we ?[l1i] ?co[mn]e\s*to|bienvenue\s+(?:chez|au|[àa])|receipt\s+from|sold\s+by:?|merci\s+d.avoir\s+(?:choisi|magasin[ée]\s+chez)|` +
     String.raw`for\s+(?:choosing|visiting|(?:shopping|dining|eating|staying|riding|parking)(?:\s+(?:at|with))?))(?:\s+|$)(?!(?:at|with)\b)`,
   'i',
 );
@@ -49,7 +49,7 @@ export const trimmed = (text: string) =>
   text
     .replace(PHONE, '')
     .replace(/\s*(?:(?:store\s*)?#|@|\d{5}|(?:\d[ -]?){8}).*$|\s\s\d\d+$/i, '')
-    .replace(/(?<=\p{Ll})1+(?=\p{Ll}|\b)/gu, (ones) => 'l'.repeat(ones.length))
+    .replace(/(?<=\p{L})1+(?=\p{Ll})|(?<=\p{Ll})1+\b/gu, (ones) => 'l'.repeat(ones.length))
     .replace(/(?<=\p{Lu}{2})0(?!\d)|(?<=\p{Lu})0(?=\p{Lu})/gu, 'O')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '')
     .replace(/(?<=\p{L}{3}) ?& ?/u, ' & ')

@@ -16,7 +16,9 @@ export const CHAIN_WEIGHT = 8;
 
 export const keyOf = (text: string) => wordsOf(text).join('');
 
-const DESCRIPTION = anyOf('FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WHOLESALE, INTERNATIONAL');
+const DESCRIPTION = anyOf(
+  'FOODS?, HOUSE, LOUNGE, SHOP, COMPANY, CO, EXPRESS, WHOLESALE, INTERNATIONAL',
+);
 
 /** Whether it says what kind of business this is, as "Mexican Food" or "Hardware" does. */
 export const describes = (name: string) =>

@@ -16,6 +16,8 @@ export interface Row {
   confidence: number;
 }
 
+const MAX_ROW_LENGTH = 400;
+
 const USUAL_WORDS = listed(`TOTAL, SUBTOTAL, AMOUNT, BALANCE, PAYMENT, MASTERCARD, CREDIT, DEBIT,
   TENDERED, GRATUITY, SUGGESTED, SAVINGS, DISCOUNT, RECEIPT, WELCOME, CUSTOMER, CASHIER, PURCHASE,
   TRANSACTION, DUPLICATE, APPROVED, GALLONS, UNLEADED, MONTANT, POURBOIRE, COMPTANT, BIENVENUE`);
@@ -44,7 +46,10 @@ const overlapsAcross = (a: TextBox, b: TextBox) =>
 
 function toRow(members: TextBox[]): Row {
   const boxes = members.sort((a, b) => a.x - b.x);
-  const text = boxes.map((box) => box.text).join('  ');
+  const text = boxes
+    .map((box) => box.text)
+    .join('  ')
+    .slice(0, MAX_ROW_LENGTH);
   return {
     boxes,
     text,

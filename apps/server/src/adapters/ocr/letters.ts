@@ -63,7 +63,10 @@ export function spell(letters: Letter[]): string {
   return letters
     .map(({ symbol, spaceChance }, index) => {
       const gap = gapBefore(letters, index) / pitch;
-      const isSpaced = spaceChance > 0.5 || (spaceChance > 0.03 && gap > 1.25) || gap > 2.2;
+      // A till gives every letter the same room, so a thin one seems to have a space beside it.
+      const isThin = /^(?:[a-z][il]|[il][a-z])$/.test(`${letters[index - 1]?.symbol}${symbol}`);
+      const isFaint = spaceChance > (isThin ? 0.2 : 0.03);
+      const isSpaced = spaceChance > 0.5 || (isFaint && gap > 1.25) || gap > 2.2;
       return index && isSpaced ? ` ${symbol}` : symbol;
     })
     .join('');

@@ -1,4 +1,5 @@
 import { extname } from 'node:path';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import type { ReadResult, ReceiptReader } from '../../features/receipts/receipt-reader';
@@ -46,6 +47,8 @@ export function createOcrReader({
     execArgv: nodeArguments,
     env: READER_ENV,
   });
+  // A process that dies while idle is replaced when next needed. Unheard, it would end the server.
+  pool.on('error', noop);
   // Waiting happens here and not in the pool, so that it doesn't count against the deadline.
   const inTurn = pLimit(processes);
   const run = (task: OcrTask) =>
