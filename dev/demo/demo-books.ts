@@ -2,6 +2,7 @@ import { COUNTRIES } from '@mileage/core/country';
 import { addDays, dayAt, daysBetween, type Instant, monthPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { type Change, create } from '@mileage/core/records/changes';
+import { demoCash } from './cash';
 import { demoDriving } from './driving';
 import { demoEntries } from './entries';
 import { demoPlaces } from './places';
@@ -16,6 +17,7 @@ const PARTS: ((setting: DemoSetting) => Change[])[] = [
   demoPlaces,
   demoEntries,
   demoStatements,
+  demoCash,
 ];
 
 /** A US and a Canadian business, each with 14 months of books up to `now`. */

@@ -1,0 +1,1 @@
+export { AnalyzeScreen as default } from '../../../features/analyze/analyze-screen';

@@ -1,0 +1,1 @@
+export { RunwayScreen as default } from '../../features/analyze/outlook';
