@@ -75,6 +75,7 @@ export async function reconcile(
   // A bank can remove a line and add it again under another id.
   const twins = await findTwins(unknown, [...removed, ...books.earlier], books.entries);
 
+  const unmarked = new Set(books.entries.flatMap(({ id, bankTxnId }) => (bankTxnId ? [] : id)));
   const changes: Change[] = [];
   const held: HeldLine[] = [];
   for (const line of lines) {
@@ -85,10 +86,10 @@ export async function reconcile(
       const versions = { before, after: line };
       changes.push(...withEntry(entryId, (entry, open) => onLineChanged(entry, versions, open)));
     } else if (twinId) {
-      changes.push(
-        update('transactions', twinId, { bankTxnId: line.lineId }),
-        ...withEntry(twinId, (_, open) => (open?.isRemoval ? dropQuestion(open) : [])),
-      );
+      // One that has a bank's id keeps it, or relinking would send every entry to the phones again.
+      if (unmarked.has(twinId))
+        changes.push(update('transactions', twinId, { bankTxnId: line.lineId }));
+      changes.push(...withEntry(twinId, (_, open) => (open?.isRemoval ? dropQuestion(open) : [])));
     } else {
       if (line.date < since) continue;
       changes.push(newEntry(entryId, businessId, line, books.suggest));

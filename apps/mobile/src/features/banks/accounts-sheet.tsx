@@ -9,7 +9,7 @@ import {
 import type { Account } from '@mileage/core/records/account';
 import { useState } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
-import { Button, DateField, Rule, Sheet } from '../../ui';
+import { Button, DateField, Rule, Sheet, Text } from '../../ui';
 import { listAccounts } from '../import/queries';
 import { AccountChoiceFields, type Answer } from './account-choice-fields';
 import { useBankActions } from './use-bank-actions';
@@ -81,6 +81,9 @@ function AccountsForm({
           onChange={(answer) => setGiven({ ...given, [account.key]: answer })}
         />
       ))}
+      {link.accounts.length === 0 && (
+        <Text>{t`This sign-in has no bank account or credit card to sync.`}</Text>
+      )}
       <Rule heavy />
       <DateField
         label={t`Bring in transactions from`}

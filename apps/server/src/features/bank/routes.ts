@@ -24,6 +24,7 @@ export function bankRoutes(services: Services, { serve }: Router) {
   );
 
   serve(api.chooseBankAccounts, async ({ user, input: { linkId, choices, since } }) => {
+    await services.limiter.spend('bankCallsPerUser', user.id);
     await requireAccess(services, user.id);
     const isTheirs = await editLink(services, { userId: user.id, id: linkId }, async (edit) => {
       await chooseAccounts(edit, choices, since);

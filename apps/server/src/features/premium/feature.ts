@@ -11,7 +11,13 @@ import type { Feature } from '../feature';
 import { createWebhook } from '../webhooks/inbox';
 import { BillingEvent } from './billing';
 import { savedSubscription } from './entitlement';
-import { forgetJob, refreshJob, refreshSubscription, sweepSubscriptions } from './refresh';
+import {
+  expectPurchase,
+  forgetJob,
+  refreshJob,
+  refreshSubscription,
+  sweepSubscriptions,
+} from './refresh';
 
 async function entitlementOf(services: Services, userId: string): Promise<Entitlement> {
   const subscription = await savedSubscription(services, userId);
@@ -41,7 +47,9 @@ export const premium: Feature = (services) => {
     async routes({ serve, app }) {
       serve(getEntitlement, ({ user }) => entitlementOf(services, user.id));
       serve(refreshEntitlement, async ({ user }) => {
+        required(services.billing);
         await services.limiter.spend('billingChecksPerUser', user.id);
+        await expectPurchase(services, user.id);
         await refreshSubscription(services, user.id);
         return entitlementOf(services, user.id);
       });

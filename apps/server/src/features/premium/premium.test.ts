@@ -55,6 +55,15 @@ describe('entitlement', () => {
     expect(await entitlement()).toMatchObject({ isPremium: false });
   });
 
+  test('a first purchase is found though its webhook is lost and the app never returns', async () => {
+    const owner = await server.signUp();
+    await owner.call(refreshEntitlement, {});
+    vi.spyOn(server.billing, 'verifyWebhook').mockResolvedValueOnce(null);
+    await server.billing.subscribe(owner.user.id);
+    await server.passTime(11 * MINUTE_MS);
+    expect(await owner.call(getEntitlement, {})).toMatchObject({ isPremium: true });
+  });
+
   test('a server without the vendors’ keys says that their features are off', async () => {
     const bare = await startTestServer({
       databaseUrl: server.databaseUrl,

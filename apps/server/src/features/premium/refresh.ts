@@ -1,4 +1,4 @@
-import { DAY_MS } from '@mileage/core/day';
+import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
 import { isActive } from '@mileage/core/premium/api';
 import { and, between, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import { z } from 'zod';
@@ -11,6 +11,9 @@ import { subscriptions } from './tables';
 
 /** The stores retry a failed renewal for up to 60 days. */
 const RENEWAL_RETRY_MS = 60 * DAY_MS;
+
+/** After a usual purchase, and after one that waited for an approval or a slow payment. */
+const PURCHASE_CHECKS_MS = [10 * MINUTE_MS, 3 * DAY_MS];
 
 const jobForUser = (name: string) => defineJob({ name, payload: z.object({ userId: z.uuid() }) });
 
@@ -43,6 +46,13 @@ export async function refreshSubscription({ db, clock, billing }: Services, user
       .onConflictDoUpdate({ target: subscriptions.userId, set: row, setWhere: isOutdated });
     if (begins) await enqueue(tx, premiumBegan, { userId });
   });
+}
+
+/** The sweep knows only subscribers, so it would miss a first purchase whose webhook is lost. */
+export async function expectPurchase({ db }: Services, userId: string) {
+  for (const delayMs of PURCHASE_CHECKS_MS) {
+    await enqueue(db, refreshJob, { userId }, { key: `${userId}+${delayMs}`, delayMs });
+  }
 }
 
 /** For lost webhooks: asks hourly on the days around a renewal, and otherwise daily. */
