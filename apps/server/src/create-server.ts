@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
-import { connectDatabase, type Database } from './db/database';
+import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createAuth } from './features/accounts/auth';
 import { createAuthenticator } from './features/accounts/authenticate';
@@ -15,6 +15,7 @@ import { createLimiter, RATE_LIMITS } from './http/rate-limits';
 import { createRouter } from './http/router';
 import { createWorker, type Worker } from './jobs/worker';
 import { createKeyring } from './keyring';
+import { registerKeyring } from './rotation/keys-in-use';
 import type { ServerOptions, Services } from './services';
 
 // The same path leads there from src and from the build in dist.
@@ -32,14 +33,16 @@ export interface Server {
 /** Migrates the database and builds the server. The caller then starts `app` and `worker`. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { db, pool } = connectDatabase(options.databaseUrl, options.log);
+  const keyring = createKeyring(options.keys.encryption);
   try {
     await migrateDatabase(pool, MIGRATIONS_FOLDER);
+    await registerKeyring(db, keyring);
   } catch (error) {
     await pool.end();
     throw error;
   }
 
-  const { services, features } = createFeatures(options, db, pool);
+  const { services, features } = createFeatures({ ...options, db, keyring }, pool);
   const { app, routes } = await createHttp({
     ...services,
     authenticate: createAuthenticator(services),
@@ -63,9 +66,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   return { app, worker, services, routes, close };
 }
 
-function createFeatures(options: ServerOptions, db: Database, pool: Pool) {
-  const { keys, rateLimits } = options;
-  const keyring = createKeyring(keys.encryption);
+function createFeatures(options: ServerOptions & Pick<Services, 'db' | 'keyring'>, pool: Pool) {
+  const { keys, keyring, rateLimits } = options;
   const writeHooks: WriteHooks = {
     async afterWrite(tx, event) {
       for (const feature of features) await feature.afterWrite?.(tx, event);
@@ -76,11 +78,9 @@ function createFeatures(options: ServerOptions, db: Database, pool: Pool) {
   };
   const services: Services = {
     ...options,
-    db,
-    keyring,
     limiter: createLimiter(pool, keys.sessionSecret, { ...RATE_LIMITS, ...rateLimits }),
-    auth: createAuth({ ...options, db, keyring }),
-    books: createBooks({ ...options, db, keyring, writeHooks }),
+    auth: createAuth(options),
+    books: createBooks({ ...options, writeHooks }),
     media: createMediaStore(options.mediaFolder, keyring),
     writeHooks,
     erasure: {

@@ -30,6 +30,12 @@ test('refuses a value that was moved, changed or cut short', () => {
   }
 });
 
+test('a resealed value needs only the new key, and still its own context', () => {
+  const resealed = createKeyring([newKey, oldKey]).reseal(keyring.seal('before', 'row'));
+  expect(createKeyring([newKey]).open(resealed, 'row').toString()).toBe('before');
+  expect(() => createKeyring([newKey]).open(resealed, 'another row')).toThrow();
+});
+
 test('after a rotation the new key seals and the old one still opens', () => {
   const rotated = createKeyring([newKey, oldKey]);
   expect(rotated.open(keyring.seal('before', 'row'), 'row').toString()).toBe('before');

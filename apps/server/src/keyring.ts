@@ -1,19 +1,16 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHash,
-  createSecretKey,
-  randomBytes,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, hash, randomBytes } from 'node:crypto';
 
 export const KEY_BYTES = 32;
+export const KEY_ID_BYTES = 4;
 
-// A sealed value is: key id, nonce, ciphertext, tag.
+// A sealed value is: key id, nonce, the digest of its context, ciphertext, tag. It carries the
+// digest so that keys can be rotated without knowing what each value is.
 const CIPHER = 'aes-256-gcm';
-const ID_BYTES = 4;
 const NONCE_BYTES = 12;
+const DIGEST_BYTES = 16;
 const TAG_BYTES = 16;
-const HEADER_BYTES = ID_BYTES + NONCE_BYTES;
+const DIGEST_AT = KEY_ID_BYTES + NONCE_BYTES;
+const HEADER_BYTES = DIGEST_AT + DIGEST_BYTES;
 
 /**
  * Encrypts what the server stores. `context` says where a value belongs, such as `trips:<id>`.
@@ -22,41 +19,58 @@ const HEADER_BYTES = ID_BYTES + NONCE_BYTES;
 export interface Keyring {
   seal(plain: string | Uint8Array, context: string): Buffer;
   open(sealed: Buffer, context: string): Buffer;
-  /** What every newly sealed value starts with. Any other start marks an older key. */
+  /** The same value, for the same context, under the current key. */
+  reseal(sealed: Buffer): Buffer;
+  isUnderOtherKey(sealed: Buffer): boolean;
+  /** What every newly sealed value starts with. */
   readonly currentKeyId: Buffer;
+  readonly otherKeyIds: Buffer[];
 }
+
+const digest = (value: string | Uint8Array, bytes: number) =>
+  hash('sha256', value, 'buffer').subarray(0, bytes);
+
+const contextDigestIn = (sealed: Buffer) => sealed.subarray(DIGEST_AT, HEADER_BYTES);
 
 /** The first key seals. The others still open what they sealed. */
 export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
   const keys = secrets.map((secret) => ({
-    id: createHash('sha256').update(secret).digest().subarray(0, ID_BYTES),
+    id: digest(secret, KEY_ID_BYTES),
     key: createSecretKey(secret),
   }));
   const [current] = keys;
   if (!current) throw new Error('The keyring needs at least one key.');
   const keysById = new Map(keys.map(({ id, key }) => [id.readUInt32BE(), key]));
+  const otherKeyIds = keys.map(({ id }) => id).filter((id) => !id.equals(current.id));
+
+  const encrypt = (plain: string | Uint8Array, contextDigest: Buffer) => {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(CIPHER, current.key, nonce).setAAD(contextDigest);
+    const body = [cipher.update(plain), cipher.final(), cipher.getAuthTag()];
+    return Buffer.concat([current.id, nonce, contextDigest, ...body]);
+  };
+
+  const decrypt = (sealed: Buffer) => {
+    const key = keysById.get(sealed.readUInt32BE());
+    if (!key) throw new MissingKey('This value was sealed with a key that is not in the keyring.');
+    const nonce = sealed.subarray(KEY_ID_BYTES, DIGEST_AT);
+    const decipher = createDecipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES })
+      .setAAD(contextDigestIn(sealed))
+      .setAuthTag(sealed.subarray(-TAG_BYTES));
+    const ciphertext = sealed.subarray(HEADER_BYTES, -TAG_BYTES);
+    return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+  };
 
   return {
     currentKeyId: current.id,
-
-    seal(plain, context) {
-      const nonce = randomBytes(NONCE_BYTES);
-      const cipher = createCipheriv(CIPHER, current.key, nonce).setAAD(Buffer.from(context));
-      const body = [cipher.update(plain), cipher.final(), cipher.getAuthTag()];
-      return Buffer.concat([current.id, nonce, ...body]);
-    },
-
+    otherKeyIds,
+    isUnderOtherKey: (sealed) => otherKeyIds.some((id) => id.equals(sealed.subarray(0, id.length))),
+    seal: (plain, context) => encrypt(plain, digest(context, DIGEST_BYTES)),
     open(sealed, context) {
-      const key = keysById.get(sealed.readUInt32BE());
-      if (!key)
-        throw new MissingKey('This value was sealed with a key that is not in the keyring.');
-      const nonce = sealed.subarray(ID_BYTES, HEADER_BYTES);
-      const decipher = createDecipheriv(CIPHER, key, nonce, { authTagLength: TAG_BYTES })
-        .setAAD(Buffer.from(context))
-        .setAuthTag(sealed.subarray(-TAG_BYTES));
-      const ciphertext = sealed.subarray(HEADER_BYTES, -TAG_BYTES);
-      return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+      if (contextDigestIn(sealed).equals(digest(context, DIGEST_BYTES))) return decrypt(sealed);
+      throw new Error('This value was sealed for another context.');
     },
+    reseal: (sealed) => encrypt(decrypt(sealed), contextDigestIn(sealed)),
   };
 }
 

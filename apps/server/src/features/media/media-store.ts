@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Keyring } from '../../keyring';
 
 const Segment = z.string().regex(/^[\w-]+$/);
+export const isMediaName = (name: string) => Segment.safeParse(name).success;
 
 /** All of a user's files, or those of one of their businesses. */
 export const MediaOwner = z.object({ userId: Segment, businessId: Segment.optional() });
@@ -26,10 +27,13 @@ export interface MediaStore {
   remove(what: MediaKey | MediaOwner): Promise<void>;
 }
 
-function nullIfMissing(error: NodeJS.ErrnoException) {
+export function nullIfMissing(error: NodeJS.ErrnoException) {
   if (error.code !== 'ENOENT') throw error;
   return null;
 }
+
+export const writeSealedFile = (path: string, sealed: Buffer) =>
+  writeFileAtomic(path, sealed, { mode: 0o600 });
 
 export function createMediaStore(folder: string, keyring: Keyring): MediaStore {
   const placeOf = ({ userId, businessId, name }: MediaOwner & Partial<MediaKey>) =>
@@ -40,7 +44,7 @@ export function createMediaStore(folder: string, keyring: Keyring): MediaStore {
   return {
     async put(key, bytes) {
       await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 });
-      await writeFileAtomic(pathOf(key), keyring.seal(bytes, contextOf(key)), { mode: 0o600 });
+      await writeSealedFile(pathOf(key), keyring.seal(bytes, contextOf(key)));
     },
     has: async (key) => (await stat(pathOf(key)).catch(nullIfMissing)) !== null,
     async get(key) {
