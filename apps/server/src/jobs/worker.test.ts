@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { runMigrations } from 'graphile-worker';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createTestDatabase } from '../../../../test/support/database';
 import { connectDatabase } from '../db/database';
+import { migrateDatabase } from '../db/migrate';
 import { createLog } from '../log';
 import { defineJob, enqueue, handleJob } from './job';
 import { createWorker } from './worker';
@@ -13,7 +13,7 @@ const logged = [];
 const log = createLog('info', { write: (line) => logged.push(line) });
 const database = await createTestDatabase();
 const { db, pool } = connectDatabase(database.url, log);
-await runMigrations({ pgPool: pool });
+await migrateDatabase(pool, 'apps/server/migrations');
 
 const count = defineJob({ name: 'count', payload: z.object({ n: z.int() }), maxAttempts: 2 });
 const handle = vi.fn();
@@ -71,4 +71,24 @@ test('jobs in one queue all run, in order', async () => {
   for (const n of [1, 2, 3]) await enqueue(db, count, { n }, { queue: 'owner' });
   await worker.runDue();
   expect(handled()).toEqual([1, 2, 3]);
+});
+
+test('a killed server’s job is taken up with its queue, and a slow server’s is left to it', async () => {
+  for (const [n, queue] of [[1, 'killed'], [2, 'killed'], [3, 'slow']]) {
+    await enqueue(db, count, { n }, { queue });
+  }
+  await db.execute(sql`
+    update graphile_worker._private_job_queues
+    set locked_by = queue_name, locked_at = now() - interval '2 minutes'
+    where queue_name in ('killed', 'slow');
+    update graphile_worker._private_jobs set locked_by = held.locked_by, locked_at = held.locked_at
+    from graphile_worker._private_job_queues as held
+    where held.id = job_queue_id and payload->>'n' <> '2';
+    insert into job_runners values ('killed', now() - interval '2 minutes'), ('slow', now())`);
+
+  await worker.start();
+  await vi.waitFor(() => expect(handled()).toEqual([1, 2]), { timeout: 20_000 });
+  await worker.stop();
+
+  expect(handled()).toEqual([1, 2]);
 });

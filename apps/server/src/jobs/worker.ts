@@ -1,7 +1,9 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, runOnce, type Runner, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, runOnce, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Log } from '../log';
+import { startHeartbeat } from './heartbeat';
 import type { JobHandler, PeriodicJob } from './job';
 
 const CONCURRENCY = 6;
@@ -41,6 +43,7 @@ export function createWorker(
   });
 
   let runner: Runner | undefined;
+  let stopHeartbeat: (() => void) | undefined;
 
   return {
     async start() {
@@ -49,8 +52,13 @@ export function createWorker(
         match: cron,
         options: { jobKey: name },
       }));
+      const events: WorkerEvents = new EventEmitter();
+      events.once('pool:create', ({ workerPool }) => {
+        stopHeartbeat = startHeartbeat(pool, log, workerPool.id);
+      });
       runner = await run({
         ...runnerOptions(),
+        events,
         concurrency: CONCURRENCY,
         parsedCronItems: parseCronItems(schedule),
       });
@@ -66,7 +74,7 @@ export function createWorker(
     async stop() {
       const stopping = runner?.stop();
       runner = undefined;
-      await stopping;
+      await stopping?.finally(stopHeartbeat);
     },
 
     async runDue(aheadMs = 0) {

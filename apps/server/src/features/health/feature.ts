@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import { rateLimits } from '../../http/tables';
+import { forgetFailedJobs } from '../../jobs/job';
 import type { Feature } from '../feature';
 
 export const health: Feature = ({ db }) => ({
@@ -25,5 +26,6 @@ export const health: Feature = ({ db }) => ({
       cron: '7 * * * *',
       run: () => db.delete(rateLimits).where(lt(rateLimits.expire, Date.now())),
     },
+    { name: 'forget-failed-jobs', cron: '27 8 * * *', run: () => forgetFailedJobs(db) },
   ],
 });
