@@ -1,3 +1,5 @@
+import { accessSync, constants } from 'node:fs';
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { KEY_BYTES } from './keyring';
 
@@ -72,3 +74,9 @@ const ProxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv
   error: 'must list IP addresses, CIDR ranges or "loopback"',
 });
 export const Proxies = listOf(ProxyAddress);
+
+/** It is never created here: a volume that failed to mount would then go unnoticed. */
+export const WritableFolder = z.string().refine((path) => {
+  const [error] = attempt(() => accessSync(`${path}/`, constants.W_OK));
+  return !error;
+}, 'must be a folder that exists and that the server may write to');

@@ -24,6 +24,8 @@ test.each([
   ['SMTP_URL', 'smtp://mail.example.test?ignoreTLS=true', 'names another host'],
   ['SMTP_URL', 'smtps://mail.example.test?tls.rejectUnauthorized=false', 'names another host'],
   ['MAIL_FROM', 'Mileage', 'must be an email address'],
+  ['MEDIA_FOLDER', 'no/such/folder', 'must be a folder that exists'],
+  ['MEDIA_FOLDER', 'package.json', 'must be a folder that exists'],
   ['PORT', '70000', 'must be a port number'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, everyone', 'must list IP addresses'],
 ])('refuses %s=%s', (name, value, problem) => {

@@ -8,6 +8,7 @@ import {
   Sender,
   SessionSecret,
   SmtpUrl,
+  WritableFolder,
 } from './setting-types';
 import { SetupProblem } from './setup-problem';
 
@@ -19,7 +20,7 @@ const Settings = z.object({
   ENCRYPTION_KEYS: EncryptionKeys,
   SMTP_URL: SmtpUrl,
   MAIL_FROM: Sender,
-  MEDIA_FOLDER: z.string().default('.data/media'),
+  MEDIA_FOLDER: WritableFolder,
   RECEIPT_MODEL_FOLDER: z.string().optional(),
   RECEIPT_READERS: z.coerce.number('must be a number').int().min(1).max(4).default(2),
   HOST: z.string().default('localhost'),
