@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { z } from 'zod';
 import { createApp } from './src/create-app';
 import type { Device } from './src/device/device';
+import { eraseLeftovers } from './src/device/erase-leftovers';
 import { expoClock } from './src/device/expo-clock';
 import { expoDatabases } from './src/device/expo-databases';
 import { expoFilePicker } from './src/device/expo-file-picker';
@@ -39,4 +40,5 @@ const phone: Device = {
   secrets: expoSecrets,
 };
 
+eraseLeftovers(expoClock.now());
 registerRootComponent(createApp(phone, { serverUrl: new URL(serverUrl).origin }).App);
