@@ -51,7 +51,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     mediaFolder,
     receiptReader: createDevReader(),
     allowedOrigins: [new URL(options.appUrl).origin],
-    rateLimits: { publicRequestsPerIp: PLENTY, accountRequestsPerIp: PLENTY },
+    rateLimits: { publicRequestsPerIp: PLENTY, accountRequestsPerIp: PLENTY, signUpsPerIp: PLENTY },
     ...standIns,
     ...options,
   });

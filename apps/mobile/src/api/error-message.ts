@@ -10,6 +10,7 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   'link-expired': msg`This link has expired or was already used. Ask for a new one.`,
   'email-taken': msg`This address already has an account. Sign in instead.`,
   'signed-out': msg`Sign in again to do this. Your work is safe on this phone.`,
+  'stale-sign-in': msg`For your safety, this works only just after signing in.`,
   'premium-required': msg`This needs Premium. You can subscribe under More.`,
   'not-found': msg`That no longer exists.`,
   'too-many-banks': msg`You have linked as many banks as one account can. Unlink one first.`,

@@ -51,9 +51,12 @@ export function createRuntime({ device, serverUrl, language, newId }: RuntimePar
     const { books } = state.getState();
     state.setState({ books: null });
     // The session goes last. Cut short before that, the app just downloads the books again.
-    if (books) {
-      await books.close();
-      await databases.erase(books.userId);
+    try {
+      await books?.close();
+      if (books) await databases.erase(books.userId);
+    } catch (error) {
+      state.setState({ status: 'failed' });
+      throw error;
     }
     await account.end();
   }

@@ -9,6 +9,8 @@ export const RATE_LIMITS = {
   requestsPerUser: { times: 1200, minutes: 1 },
   publicRequestsPerIp: { times: 600, minutes: 1 },
   accountRequestsPerIp: { times: 60, minutes: 10 },
+  // Sign-up alone tells whether an address has an account.
+  signUpsPerIp: { times: 10, minutes: 60 },
   passwordsPerEmail: { times: 10, minutes: 15 },
   codesPerEmail: { times: 20, minutes: 24 * 60 },
   mailsPerEmail: { times: 5, minutes: 15 },

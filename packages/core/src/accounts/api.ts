@@ -118,7 +118,7 @@ export const confirmPasswordReset = defineRoute({
   output: Session,
 });
 
-/** For an account without a password. One that exists is changed by a reset. */
+/** For an account without a password, just after a sign-in. One that exists is changed by a reset. */
 export const setPassword = defineRoute({
   method: 'POST',
   path: '/v1/accounts/password',
@@ -144,6 +144,14 @@ export const setLanguage = defineRoute({
 export const signOut = defineRoute({
   method: 'POST',
   path: '/v1/accounts/sign-out',
+  input: Nothing,
+  output: Nothing,
+});
+
+/** Erases everything, for good. Refuses with `stale-sign-in` unless the session has just begun. */
+export const deleteAccount = defineRoute({
+  method: 'POST',
+  path: '/v1/accounts/delete',
   input: Nothing,
   output: Nothing,
 });

@@ -6,6 +6,7 @@ export const REFUSAL_STATUS = {
   'link-expired': 400,
   'signed-out': 401,
   'premium-required': 402,
+  'stale-sign-in': 403,
   'not-found': 404,
   'email-taken': 409,
   'too-many-banks': 409,

@@ -78,8 +78,9 @@ export function createAccount({ secrets, language, ...connection }: AccountParts
     async end() {
       // Offline, the server never hears of it. The token is forgotten, and lapses by itself.
       void api.call(signOut, {}).catch(() => null);
-      await secrets.remove(SECRET_NAME);
+      // First, or an answer that came meanwhile would save the session again.
       state.setState({ session: null });
+      await secrets.remove(SECRET_NAME);
     },
 
     async chooseLanguage(chosen: Language) {

@@ -3,7 +3,7 @@ import { PASSWORD_LENGTH } from '@mileage/core/accounts/api';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { Button, IconButton, Notice, TextField, type TextFieldProps } from '../../ui';
+import { Button, type ButtonProps, IconButton, Notice, TextField, type TextFieldProps } from '../../ui';
 import type { useSubmit } from './use-submit';
 
 export function EmailField(field: Omit<TextFieldProps, 'label'>) {
@@ -44,17 +44,13 @@ export function PasswordField({ isNew, ...field }: TextFieldProps & { isNew?: bo
   );
 }
 
-export function SubmitButton({
-  label,
-  submit,
-}: {
-  label: string;
-  submit: ReturnType<typeof useSubmit>;
-}) {
+export type SubmitLook = Pick<ButtonProps, 'label' | 'variant'>;
+
+export function SubmitButton({ submit, ...look }: SubmitLook & { submit: ReturnType<typeof useSubmit> }) {
   return (
     <>
       {submit.problem !== undefined && <Notice tone="danger" message={submit.problem} />}
-      <Button label={label} busy={submit.isBusy} onPress={submit.run} />
+      <Button {...look} busy={submit.isBusy} onPress={submit.run} />
     </>
   );
 }

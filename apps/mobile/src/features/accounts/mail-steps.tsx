@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useApi } from '../../runtime';
 import { Button, showToast, StepScreen, TextField, useForm, useFormat } from '../../ui';
 import type { NewSession } from './account';
-import { EmailField, SubmitButton } from './form-parts';
+import { EmailField, SubmitButton, type SubmitLook } from './form-parts';
 import { useSubmit } from './use-submit';
 
 interface MailStepProps {
@@ -39,7 +39,12 @@ function AddressForm({
   );
 }
 
-function CodeForm({ email, onSession }: { email: string } & SessionProps) {
+export interface ProofFormProps extends SessionProps {
+  email: string;
+  button: SubmitLook;
+}
+
+export function CodeForm({ email, button, onSession }: ProofFormProps) {
   const { t } = useLingui();
   const api = useApi();
   const { language } = useFormat();
@@ -58,7 +63,7 @@ function CodeForm({ email, onSession }: { email: string } & SessionProps) {
         onSubmitEditing={submit.run}
         {...form.field('code')}
       />
-      <SubmitButton label={t`Sign in`} submit={submit} />
+      <SubmitButton {...button} submit={submit} />
     </>
   );
 }
@@ -92,7 +97,7 @@ export function SignInByMail({ email, onBack, onSession }: MailStepProps & Sessi
       title={t`Check your email`}
       message={t`Open the link that we sent to ${address}, or type its code here.`}
     >
-      <CodeForm email={address} onSession={onSession} />
+      <CodeForm email={address} button={{ label: t`Sign in` }} onSession={onSession} />
       <Button variant="secondary" label={t`Send again`} onPress={() => send(address)} />
       {back}
     </StepScreen>

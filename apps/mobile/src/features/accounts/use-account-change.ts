@@ -1,11 +1,22 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { deleteAccount } from '@mileage/core/accounts/api';
+import type { Instant } from '@mileage/core/day';
+import { isMoving } from '@mileage/core/drives/detector';
 import { router } from 'expo-router';
+import type { Reader } from '../../db/store';
 import { useRuntime } from '../../runtime';
-import { confirm } from '../../ui';
+import { confirm, showToast } from '../../ui';
 import { countUnsentReceipts } from '../receipts/waiting';
 import { readBacklog } from '../sync/backlog';
+import { detectorState } from '../tracking/recorder';
 import type { NewSession } from './account';
+
+/** A drive that has yet to end isn't a record, but it would be lost all the same. */
+const countUnsynced = async (reader: Reader, now: Instant) =>
+  (await readBacklog(reader)).unsynced +
+  (await countUnsentReceipts(reader)) +
+  Number(isMoving(await reader.local(detectorState), now));
 
 /** Signing out, or in as someone else, clears the phone. Both ask first. */
 export function useAccountChange() {
@@ -14,9 +25,7 @@ export function useAccountChange() {
 
   async function mayClearPhone(title: string) {
     const { books } = runtime.state.getState();
-    const unsynced = books
-      ? (await readBacklog(books.store)).unsynced + (await countUnsentReceipts(books.store))
-      : 0;
+    const unsynced = books ? await countUnsynced(books.store, runtime.device.clock.now()) : 0;
     const warning = t`${plural(unsynced, {
       one: '# change on this phone hasn’t reached the server and will be lost for good.',
       other: '# changes on this phone haven’t reached the server and will be lost for good.',
@@ -32,6 +41,11 @@ export function useAccountChange() {
     );
   }
 
+  async function leave() {
+    if (router.canDismiss()) router.dismissTo('/');
+    await runtime.signOut();
+  }
+
   return {
     signIn: async (session: NewSession) => {
       const { id, email } = session.user;
@@ -42,9 +56,15 @@ export function useAccountChange() {
     },
 
     signOut: async () => {
-      if (!(await mayClearPhone(t`Sign out?`))) return;
-      if (router.canDismiss()) router.dismissTo('/');
-      await runtime.signOut();
+      if (await mayClearPhone(t`Sign out?`)) await leave();
+    },
+
+    /** Takes a session that the owner has just begun, to show that it is them. */
+    deleteAccount: async ({ token, user }: NewSession) => {
+      await runtime.signIn({ token, user });
+      await runtime.api.call(deleteAccount, {});
+      await leave();
+      showToast({ message: t`Your account has been deleted.` });
     },
   };
 }

@@ -25,7 +25,7 @@ const isRefusal = (error: unknown, code: RefusalCode) =>
   error instanceof Refusal && error.code === code;
 
 /** One dropped request among thousands shouldn't cost the whole archive. */
-async function fetchPatiently(fetchFile: () => Promise<Uint8Array>) {
+export async function fetchPatiently(fetchFile: () => Promise<Uint8Array>) {
   try {
     return await retry(fetchFile, {
       delay: RETRY_DELAY_MS,

@@ -2,16 +2,20 @@ import { useLingui } from '@lingui/react/macro';
 import Share from 'lucide-react-native/icons/share';
 import { Button, Column, ProgressBar, Row, Text, useFormat } from '../../ui';
 import { type ExportChoice, useExport } from './use-export';
+import { type MakeFile, useFileSharing } from './use-file-sharing';
 
-/** The screen's main action. While the file is being made, it shows how far that is. */
 export function ExportButton({ choice }: { choice: ExportChoice }) {
   const { t } = useLingui();
-  const format = useFormat();
-  const { start, progress, cancel } = useExport();
   const fileType = choice.kind === 'archive' ? 'ZIP' : choice.format.toUpperCase();
-  if (progress === null) {
-    return <Button icon={Share} label={t`Export ${fileType}`} onPress={() => start(choice)} />;
-  }
+  return <ShareFileButton label={t`Export ${fileType}`} makeFile={useExport(choice)} />;
+}
+
+/** A screen's main action. While the file is being made, it shows how far that is. */
+export function ShareFileButton({ label, makeFile }: { label: string; makeFile: MakeFile }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { start, progress, cancel } = useFileSharing(makeFile);
+  if (progress === null) return <Button icon={Share} label={label} onPress={start} />;
   return (
     <Row gap="lg">
       <Column grow gap="sm">

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import Car from 'lucide-react-native/icons/car';
+import Download from 'lucide-react-native/icons/download';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
+import Trash from 'lucide-react-native/icons/trash';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { ListRow, Screen, Section } from '../../ui';
@@ -31,6 +33,10 @@ export function SettingsScreen() {
         <LanguageChoice />
       </Section>
       <AccountSection />
+      <Section title={t`Your data`}>
+        <ListRow icon={Download} title={t`Download everything`} href="/settings/download" />
+        <ListRow icon={Trash} title={t`Delete account`} href="/settings/delete-account" />
+      </Section>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { reloadAppAsync } from 'expo';
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import { Button, StepScreen } from '../../ui';
 
@@ -19,6 +20,16 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         }}
       />
       <Button variant="secondary" label={t`Try again`} onPress={retry} />
+    </StepScreen>
+  );
+}
+
+/** For a crash that took the navigator with it, so that there is no Home to go to. */
+export function AppCrashScreen() {
+  const { t } = useLingui();
+  return (
+    <StepScreen title={t`The app ran into a problem`} message={t`Everything that you saved is safe.`}>
+      <Button label={t`Restart the app`} onPress={reloadAppAsync} />
     </StepScreen>
   );
 }

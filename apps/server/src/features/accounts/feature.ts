@@ -4,7 +4,7 @@ import { linkPage } from './link-page';
 import { accountMailHandler } from './mail-job';
 import { sessionRoutes } from './session-routes';
 import { signInRoutes } from './sign-in-routes';
-import { sessions } from './tables';
+import { sessions, verifications } from './tables';
 
 export const accounts: Feature = (services) => ({
   routes(router) {
@@ -17,7 +17,11 @@ export const accounts: Feature = (services) => ({
     {
       name: 'forget-sessions',
       cron: '17 8 * * *',
-      run: () => services.db.delete(sessions).where(lt(sessions.expiresAt, sql`now()`)),
+      async run() {
+        for (const table of [sessions, verifications]) {
+          await services.db.delete(table).where(lt(table.expiresAt, sql`now()`));
+        }
+      },
     },
   ],
 });

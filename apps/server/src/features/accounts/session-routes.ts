@@ -4,9 +4,10 @@ import { eq } from 'drizzle-orm';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { refusingAs, sessionHeaders } from './auth';
+import { deleteUser } from './delete-user';
 import { openLinkToken } from './links';
 import { queueAccountMail } from './mail-job';
-import { sessionOf } from './sessions';
+import { requireFreshSignIn, sessionOf } from './sessions';
 import { users } from './tables';
 
 /** What a signed-in user does with their account. */
@@ -27,7 +28,9 @@ export function sessionRoutes({ serve }: Router, services: Services) {
     return {};
   });
 
-  serve(api.setPassword, async ({ input, request }) => {
+  serve(api.setPassword, async ({ input, user, request }) => {
+    // Or an old session could choose a password, and sign in afresh with that.
+    requireFreshSignIn(user);
     const call = { body: { newPassword: input.password }, headers: sessionHeaders(request) };
     await refusingAs('invalid-input', auth.api.setPassword(call));
     return sessionOf(db, request);
@@ -36,6 +39,12 @@ export function sessionRoutes({ serve }: Router, services: Services) {
   serve(api.setLanguage, async ({ input, user, request }) => {
     await db.update(users).set(input).where(eq(users.id, user.id));
     return sessionOf(db, request);
+  });
+
+  serve(api.deleteAccount, async ({ user }) => {
+    requireFreshSignIn(user);
+    await deleteUser(services, user.id);
+    return {};
   });
 
   serve(api.signOut, async ({ request }) => {

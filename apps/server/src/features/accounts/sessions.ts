@@ -1,9 +1,17 @@
 import type { Session } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
+import { MINUTE_MS } from '@mileage/core/day';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../db/database';
-import { userOf } from '../../http/router';
+import { type SignedInUser, userOf } from '../../http/router';
 import { findUser } from './users';
+
+const FRESH_FOR_MS = 10 * MINUTE_MS;
+
+/** For what a stranger with the owner's unlocked phone must not be able to do. */
+export function requireFreshSignIn({ signedInAt }: SignedInUser) {
+  if (Date.now() - signedInAt.getTime() > FRESH_FOR_MS) throw new Refusal('stale-sign-in');
+}
 
 async function describeSession(
   db: Database,

@@ -31,7 +31,8 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
     return { token, user, wasPasswordCleared: before?.hasPassword === true && !user.hasPassword };
   }
 
-  serveLimited(api.signUp, async ({ input }) => {
+  serveLimited(api.signUp, async ({ input, request }) => {
+    await limiter.spend('signUpsPerIp', networkOf(request.ip));
     const answer = await refusingAs(
       'email-taken',
       auth.api.signUpEmail({ body: { ...input, name: '' }, returnHeaders: true }),

@@ -1,0 +1,1 @@
+export { DownloadScreen as default } from '../../../features/own-data/download-screen';

@@ -1,0 +1,59 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { ArchiveTooLarge } from '@mileage/core/export/archive/zip';
+import type { Progress } from '@mileage/core/progress';
+import { useEffect, useRef, useState } from 'react';
+import type { SharedFile } from '../../device/file-sharer';
+import { useDevice } from '../../runtime';
+import { paced } from '../../runtime/paced';
+import { showError, showToast } from '../../ui';
+
+export interface Making {
+  progress: Progress;
+  signal: AbortSignal;
+  /** Told how many receipts still wait on another phone. */
+  onMissing: (count: number) => void;
+}
+
+export type MakeFile = (making: Making) => SharedFile;
+
+/** Makes a file and opens the share sheet. Leaving the screen cancels it. */
+export function useFileSharing(makeFile: MakeFile) {
+  const { t } = useLingui();
+  const { files } = useDevice();
+  const [progress, setProgress] = useState<number | null>(null);
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function reportMissing(count: number) {
+    const message = t`${plural(count, {
+      one: '# receipt is still on another phone. The archive lists it as missing.',
+      other: '# receipts are still on another phone. The archive lists them as missing.',
+    })}`;
+    showToast({ message, isError: true });
+  }
+
+  function reportFailure(error: unknown) {
+    if (!(error instanceof ArchiveTooLarge)) return showError(error);
+    const message = t`An archive holds at most 4 GB or 65,000 receipts. Export the reports by themselves.`;
+    showToast({ message, isError: true });
+  }
+
+  async function share(signal: AbortSignal) {
+    let missingCount = 0;
+    const onMissing = (count: number) => (missingCount = count);
+    await files.share(makeFile({ progress: paced(setProgress, signal), signal, onMissing }));
+    // Only now, or the share sheet would cover the message.
+    if (missingCount > 0) reportMissing(missingCount);
+  }
+
+  async function start() {
+    running.current = new AbortController();
+    const { signal } = running.current;
+    setProgress(0);
+    await share(signal).catch((error: unknown) => signal.aborted || reportFailure(error));
+    setProgress(null);
+  }
+
+  return { start, progress, cancel: () => running.current?.abort() };
+}
