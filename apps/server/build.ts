@@ -5,7 +5,11 @@ import manifest from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts', 'rotate-keys': 'src/rotation/main.ts', 'ocr-process': 'src/adapters/ocr/ocr-process.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'rotate-keys': 'src/rotation/main.ts',
+    'ocr-process': 'src/adapters/ocr/ocr-process.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -13,7 +13,9 @@ async function beat(pool: Pool, runnerId: string) {
     `insert into job_runners values ($1, now()) on conflict (id) do update set seen_at = now()`,
     [runnerId],
   );
-  await pool.query(`delete from job_runners where seen_at < now() - $1::interval`, [GIVEN_UP_AFTER]);
+  await pool.query(`delete from job_runners where seen_at < now() - $1::interval`, [
+    GIVEN_UP_AFTER,
+  ]);
   await pool.query(
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
      from graphile_worker.jobs

@@ -74,7 +74,11 @@ test('jobs in one queue all run, in order', async () => {
 });
 
 test('a killed server’s job is taken up with its queue, and a slow server’s is left to it', async () => {
-  for (const [n, queue] of [[1, 'killed'], [2, 'killed'], [3, 'slow']]) {
+  for (const [n, queue] of [
+    [1, 'killed'],
+    [2, 'killed'],
+    [3, 'slow'],
+  ]) {
     await enqueue(db, count, { n }, { queue });
   }
   await db.execute(sql`

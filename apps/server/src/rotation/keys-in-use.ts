@@ -14,7 +14,10 @@ export async function registerKeyring(db: Database, { currentKeyId, otherKeyIds 
       'ENCRYPTION_KEYS lacks a key that this database still uses. Put it back; docs/operations.md tells how to retire it.',
     );
   }
-  await db.insert(keysInUse).values({ id: hex(currentKeyId) }).onConflictDoNothing();
+  await db
+    .insert(keysInUse)
+    .values({ id: hex(currentKeyId) })
+    .onConflictDoNothing();
 }
 
 export const isInUse = async (db: Database, keyId: Buffer) =>

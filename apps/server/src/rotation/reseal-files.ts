@@ -7,7 +7,9 @@ import { revisionCounters } from '../features/sync/tables';
 import type { Keyring } from '../keyring';
 
 async function filesUnder(folder: string) {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(nullIfMissing);
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true }).catch(
+    nullIfMissing,
+  );
   // Any other name is that of a write that was cut short.
   return (entries ?? [])
     .filter((entry) => entry.isFile() && isMediaName(entry.name))
@@ -28,7 +30,11 @@ export async function resealFiles(db: Database, keyring: Keyring, mediaFolder: s
     for (const path of await filesUnder(join(mediaFolder, userId))) {
       await db.transaction(async (tx) => {
         // Uploads hold this lock too, so a newer file is never overwritten with the one read here.
-        await tx.select().from(revisionCounters).where(eq(revisionCounters.userId, userId)).for('update');
+        await tx
+          .select()
+          .from(revisionCounters)
+          .where(eq(revisionCounters.userId, userId))
+          .for('update');
         if (await resealFile(keyring, path).catch(nullIfMissing)) found += 1;
       });
     }

@@ -3,7 +3,14 @@ import { PASSWORD_LENGTH } from '@mileage/core/accounts/api';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { Button, type ButtonProps, IconButton, Notice, TextField, type TextFieldProps } from '../../ui';
+import {
+  Button,
+  type ButtonProps,
+  IconButton,
+  Notice,
+  TextField,
+  type TextFieldProps,
+} from '../../ui';
 import type { useSubmit } from './use-submit';
 
 export function EmailField(field: Omit<TextFieldProps, 'label'>) {
@@ -46,7 +53,10 @@ export function PasswordField({ isNew, ...field }: TextFieldProps & { isNew?: bo
 
 export type SubmitLook = Pick<ButtonProps, 'label' | 'variant'>;
 
-export function SubmitButton({ submit, ...look }: SubmitLook & { submit: ReturnType<typeof useSubmit> }) {
+export function SubmitButton({
+  submit,
+  ...look
+}: SubmitLook & { submit: ReturnType<typeof useSubmit> }) {
   return (
     <>
       {submit.problem !== undefined && <Notice tone="danger" message={submit.problem} />}

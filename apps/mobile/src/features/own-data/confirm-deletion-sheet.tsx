@@ -12,7 +12,9 @@ function OwnPasswordForm({ email, button, onSession }: ProofFormProps) {
   const { t } = useLingui();
   const api = useApi();
   const form = useForm(signIn.input, { email, password: null });
-  const submit = useSubmit(() => form.submit(async (values) => onSession(await api.call(signIn, values))));
+  const submit = useSubmit(() =>
+    form.submit(async (values) => onSession(await api.call(signIn, values))),
+  );
   return (
     <>
       <PasswordField label={t`Password`} {...form.field('password')} />
@@ -48,7 +50,11 @@ export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }) {
             : t`Show that ${email} is yours, and the account is erased at once.`}
         </Text>
         {isCodeSent ? <CodeForm {...proof} /> : hasPassword && <OwnPasswordForm {...proof} />}
-        <Button variant="secondary" label={isCodeSent ? t`Send again` : t`Email me a code`} onPress={sendCode} />
+        <Button
+          variant="secondary"
+          label={isCodeSent ? t`Send again` : t`Email me a code`}
+          onPress={sendCode}
+        />
       </Column>
     </Sheet>
   );

@@ -18,23 +18,54 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       title={t`Delete account`}
-      footer={<Button variant="danger" label={t`Delete my account`} onPress={() => setIsConfirming(true)} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t`Delete my account`}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
     >
       <Text>{t`This erases the account of ${email}. It can’t be undone.`}</Text>
       <Notice
         tone="warning"
         message={t`Tax authorities can ask for these records years from now.`}
-        actions={[{ label: t`Download everything first`, onPress: () => router.navigate('/settings/download') }]}
+        actions={[
+          {
+            label: t`Download everything first`,
+            onPress: () => router.navigate('/settings/download'),
+          },
+        ]}
       />
       <Section title={t`What goes`}>
-        <ListRow icon={BookOpen} title={t`All your books`} detail={t`Every business, trip, transaction and receipt`} />
+        <ListRow
+          icon={BookOpen}
+          title={t`All your books`}
+          detail={t`Every business, trip, transaction and receipt`}
+        />
         <ListRow icon={Landmark} title={t`Linked banks`} detail={t`Our access to them ends`} />
-        <ListRow icon={IdCard} title={t`Your public card`} detail={t`Its link and QR code stop working`} />
+        <ListRow
+          icon={IdCard}
+          title={t`Your public card`}
+          detail={t`Its link and QR code stop working`}
+        />
       </Section>
       <Section title={t`What stays`}>
-        <ListRow icon={RefreshCw} title={t`A Premium subscription`} detail={t`Cancel it in your app store, or it keeps renewing`} />
-        <ListRow icon={CreditCard} title={t`A Stripe account`} detail={t`It is yours, with its balance and the invoices you sent`} />
-        <ListRow icon={Smartphone} title={t`Copies on your other phones`} detail={t`Sign out there to erase them`} />
+        <ListRow
+          icon={RefreshCw}
+          title={t`A Premium subscription`}
+          detail={t`Cancel it in your app store, or it keeps renewing`}
+        />
+        <ListRow
+          icon={CreditCard}
+          title={t`A Stripe account`}
+          detail={t`It is yours, with its balance and the invoices you sent`}
+        />
+        <ListRow
+          icon={Smartphone}
+          title={t`Copies on your other phones`}
+          detail={t`Sign out there to erase them`}
+        />
       </Section>
       {isConfirming && <ConfirmDeletionSheet onClose={() => setIsConfirming(false)} />}
     </Screen>

@@ -51,11 +51,19 @@ async function listFiles(sources: Sources, signal: AbortSignal): Promise<RemoteF
 }
 
 /** Every record and file of every business. It syncs first, so that nothing is left out. */
-export function everythingFile(sources: Sources, { progress, signal, onMissing }: Making): SharedFile {
+export function everythingFile(
+  sources: Sources,
+  { progress, signal, onMissing }: Making,
+): SharedFile {
   const { store, sync, clock, language } = sources;
   const createdAt = clock.now();
   const readPage: Everything['readPage'] = (table, after) =>
-    store.listWithDeleted(table, Q.where('id', Q.gt(after ?? '')), Q.sortBy('id'), Q.take(ROWS_AT_ONCE));
+    store.listWithDeleted(
+      table,
+      Q.where('id', Q.gt(after ?? '')),
+      Q.sortBy('id'),
+      Q.take(ROWS_AT_ONCE),
+    );
 
   return {
     name: `${slug(EVERYTHING_WORDS[language].title)}_${dayAt(createdAt, clock.timeZone())}.zip`,

@@ -28,7 +28,10 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
 export function AppCrashScreen() {
   const { t } = useLingui();
   return (
-    <StepScreen title={t`The app ran into a problem`} message={t`Everything that you saved is safe.`}>
+    <StepScreen
+      title={t`The app ran into a problem`}
+      message={t`Everything that you saved is safe.`}
+    >
       <Button label={t`Restart the app`} onPress={reloadAppAsync} />
     </StepScreen>
   );

@@ -23,7 +23,9 @@ export async function addRemoteFiles(
 
   const missing: string[] = [];
   await inBatches(files, FILES_AT_ONCE, progress, async (batch) => {
-    const fetched = await Promise.all(batch.map(async (file) => ({ ...file, bytes: await file.fetch() })));
+    const fetched = await Promise.all(
+      batch.map(async (file) => ({ ...file, bytes: await file.fetch() })),
+    );
     for (const { folder, name, bytes } of fetched) {
       if (bytes) await zip.add(`${folder}/${name}`, (write) => write(bytes));
       else missing.push(name);

@@ -27,7 +27,12 @@ export async function writeArchive(contents: ArchiveContents, { write, progress 
     name,
     fetch: () => contents.fetchReceipt(receiptId),
   }));
-  const missingCount = await addRemoteFiles(zip, receipts, words, stage(progress, 0, RECEIPTS_SHARE));
+  const missingCount = await addRemoteFiles(
+    zip,
+    receipts,
+    words,
+    stage(progress, 0, RECEIPTS_SHARE),
+  );
 
   const rest = stage(progress, receipts.length > 0 ? RECEIPTS_SHARE : 0, 1);
   const step = 1 / contents.reports.length;

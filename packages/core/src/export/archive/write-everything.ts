@@ -31,7 +31,11 @@ async function writeTable(
 ) {
   write(strToU8('['));
   let separator = '\n';
-  for (let page = await readPage(undefined); page.length > 0; page = await readPage(page.at(-1)?.id)) {
+  for (
+    let page = await readPage(undefined);
+    page.length > 0;
+    page = await readPage(page.at(-1)?.id)
+  ) {
     write(strToU8(separator + page.map((row) => JSON.stringify(row)).join(',\n')));
     separator = ',\n';
     await pause();
@@ -53,7 +57,9 @@ export async function writeEverything(everything: Everything, { write, progress 
 
   for (const [index, table] of TABLE_NAMES.entries()) {
     const pause = () => stage(progress, share, 1)(index / TABLE_NAMES.length);
-    await zip.add(`records/${table}.json`, (add) => writeTable((after) => readPage(table, after), add, pause));
+    await zip.add(`records/${table}.json`, (add) =>
+      writeTable((after) => readPage(table, after), add, pause),
+    );
   }
   zip.end();
   return { missingCount };
