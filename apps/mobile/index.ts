@@ -15,6 +15,7 @@ import { expoPictures } from './src/device/expo-pictures';
 import { expoSecrets } from './src/device/expo-secrets';
 import { plaidSignIn } from './src/device/plaid-sign-in';
 import { revenueCatStore } from './src/device/revenuecat-store';
+import { stripeCardReader } from './src/device/stripe-card-reader';
 
 const serverUrl = z
   .url({ protocol: /^https$/, error: 'Build with EXPO_PUBLIC_SERVER_URL set to an HTTPS address' })
@@ -28,6 +29,7 @@ const phone: Device = {
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   }),
   bankSignIn: plaidSignIn,
+  cardReader: stripeCardReader(),
   clock: expoClock,
   databases: expoDatabases,
   filePicker: expoFilePicker,

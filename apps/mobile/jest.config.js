@@ -6,7 +6,7 @@ module.exports = {
     testMatch: ['<rootDir>/src/**/*.device.test.{ts,tsx}'],
     // These are published as ES modules or TypeScript, which Jest can't run as they are.
     transformIgnorePatterns: [
-      '/node_modules/(?!((jest-)?react-native|@react-native|@?expo|@exodus|uuid))',
+      '/node_modules/(?!((jest-)?react-native|@react-native|@?expo|@exodus|@stripe|p-limit|yocto-queue|uuid))',
     ],
   })),
 };

@@ -15,6 +15,7 @@ import { withDevPanel } from './panel/with-dev-panel';
 import { skipOnboarding } from './skip-onboarding';
 import { appStore } from './stand-ins/app-store';
 import { bankSignIn } from './stand-ins/bank-sign-in';
+import { sheetCardReader } from './stand-ins/card-reader';
 import { movableClock } from './stand-ins/clock';
 import { networkState, switchableNetwork } from './stand-ins/network';
 import { notedScreenGuard, screenGuardState } from './stand-ins/screen-guard';
@@ -22,6 +23,7 @@ import { notedScreenGuard, screenGuardState } from './stand-ins/screen-guard';
 const browser: Device = {
   appStore,
   bankSignIn,
+  cardReader: sheetCardReader,
   clock: movableClock,
   databases: expoDatabases,
   filePicker: expoFilePicker,

@@ -40,4 +40,9 @@ export async function openDemoBooks(runtime: Runtime) {
   await skipOnboarding(books);
   for (const { businessId } of businesses) await attachDemoReceipt(books, businessId);
   await retry(() => confirmAddress(runtime, email), { retries: 40, delay: 250 });
+  if (await books.sync.now()) {
+    const owner = { userId: books.userId, businessId: businesses[0]?.businessId };
+    await callDevServer('/dev/payments/demo', owner);
+    await books.sync.now();
+  }
 }

@@ -13,7 +13,9 @@ import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
 import { addPremiumRoutes } from './premium-routes';
 import { createBankStandIn } from './stand-ins/bank/bank';
+import { addPaymentRoutes } from './payment-routes';
 import { createBillingStandIn } from './stand-ins/billing';
+import { createProcessorStandIn } from './stand-ins/payments/processor';
 import { createStandInTable } from './stand-ins/state';
 import type { Surroundings } from './stand-ins/surroundings';
 import { createDevReader } from './receipt-reader';
@@ -28,6 +30,10 @@ export type DevServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' |
 export async function createDevServer({ onMail, ...options }: DevServerOptions) {
   const inbox = await startInbox(onMail);
   const clock = new MovableClock();
+  const mailer = createSmtpMailer({
+    url: inbox.smtpUrl,
+    from: `${PRODUCT_NAME} <dev@mileage.test>`,
+  });
   const surroundings: Surroundings = {
     clock,
     db: () => server.services.db,
@@ -41,13 +47,14 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     clock,
     bank: createBankStandIn(surroundings),
     billing: createBillingStandIn(surroundings),
+    payments: createProcessorStandIn({ ...surroundings, mailer, publicUrl: options.publicUrl }),
   };
 
   const server = await createServer({
     keys: DEV_KEYS,
     // Unlike production's log, this one shows an error's message.
     log: pino({ level: 'error' }),
-    mailer: createSmtpMailer({ url: inbox.smtpUrl, from: `${PRODUCT_NAME} <dev@mileage.test>` }),
+    mailer,
     mediaFolder,
     receiptReader: createDevReader(),
     allowedOrigins: [new URL(options.appUrl).origin],
@@ -57,6 +64,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   });
   await createStandInTable(server.services.db);
   addPremiumRoutes(server, standIns);
+  addPaymentRoutes(server, standIns);
   addPanelRoutes(server, inbox, standIns.clock);
 
   async function close() {

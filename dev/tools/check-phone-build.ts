@@ -46,13 +46,16 @@ async function checkIosProject() {
     (info.UIBackgroundModes as string[]).toSorted(),
     IOS_BACKGROUND_MODES.toSorted(),
   );
+  assert.match(await readBuilt(/\.entitlements$/), /proximity-reader\.payment\.acceptance/);
   assert.match(await readBuilt(/^ios\/Podfile\.properties\.json$/), /useSQLCipher": "true"/);
   console.log('The iOS project has the expected permissions and background modes, and SQLCipher.');
 }
 
 const AndroidManifest = z.object({
   manifest: z.object({
-    'uses-permission': z.array(z.object({ name: z.string(), node: z.string().optional() })),
+    'uses-permission': z.array(
+      z.object({ name: z.string(), node: z.string().optional(), remove: z.string().optional() }),
+    ),
     application: z.object({ allowBackup: z.literal('false') }),
   }),
 });
@@ -70,6 +73,9 @@ async function checkAndroidProject() {
     .filter(({ node }) => node !== 'remove')
     .map(({ name }) => name.replace('android.permission.', ''));
   assert.deepEqual(asked.toSorted(), ANDROID_PERMISSIONS.toSorted());
+  const precise = manifest['uses-permission'].find(({ name }) => name.endsWith('FINE_LOCATION'));
+  assert.equal(precise?.remove, 'android:maxSdkVersion');
+  assert.match(await readBuilt(/MainApplication\.kt$/), /isInTapToPayProcess/);
   assert.match(await readBuilt(/^android\/gradle\.properties$/), /useSQLCipher=true/);
   console.log('The Android project has the expected permissions, no backups, and SQLCipher.');
 }
@@ -78,7 +84,7 @@ await rm(SCRATCH, { recursive: true, force: true });
 await mkdir(SCRATCH, { recursive: true });
 
 // Prebuild rewrites package.json, so it works on a copy.
-for (const name of ['app.json', 'package.json', 'assets']) {
+for (const name of ['app.json', 'package.json', 'assets', 'with-precise-location.js']) {
   await cp(new URL(name, PHONE_PROJECT), new URL(name, SCRATCH), { recursive: true });
 }
 await runExpo(SCRATCH, ['prebuild', '--no-install'], { EXPO_NO_GIT_STATUS: '1' });

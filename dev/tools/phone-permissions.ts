@@ -7,6 +7,10 @@ export const IOS_USAGE_DESCRIPTIONS = [
   'NSLocationWhenInUseUsageDescription',
   'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
+  // Stripe's SDK links these for its hardware readers. Tap to Pay never asks for them.
+  'NSBluetoothAlwaysUsageDescription',
+  'NSBluetoothPeripheralUsageDescription',
+  'NSLocalNetworkUsageDescription',
 ];
 
 export const IOS_BACKGROUND_MODES = ['fetch', 'location'];

@@ -78,6 +78,25 @@ CREATE TABLE "bank_trials" (
 	"started_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_accounts" (
+	"account" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"location_id" text,
+	"location_key" uuid,
+	"last_invoice_number" integer DEFAULT 0 NOT NULL,
+	"swept_at" bigint NOT NULL,
+	CONSTRAINT "payment_accounts_business" UNIQUE("user_id","business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "processor_readings" (
+	"account" text NOT NULL,
+	"processor_id" text NOT NULL,
+	"begun" integer DEFAULT 1 NOT NULL,
+	"saved" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "processor_readings_account_processor_id_pk" PRIMARY KEY("account","processor_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"expires_at" bigint,
@@ -142,6 +161,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bank_lines" ADD CONSTRAINT "bank_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_links" ADD CONSTRAINT "bank_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_trials" ADD CONSTRAINT "bank_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_accounts" ADD CONSTRAINT "payment_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processor_readings" ADD CONSTRAINT "processor_readings_account_payment_accounts_account_fk" FOREIGN KEY ("account") REFERENCES "public"."payment_accounts"("account") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

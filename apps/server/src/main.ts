@@ -3,6 +3,7 @@ import { createOcrReader } from './adapters/ocr/ocr-reader';
 import { createPlaidFeed } from './adapters/plaid/plaid-feed';
 import { createRevenueCatBilling } from './adapters/revenuecat-billing';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createStripeProcessor } from './adapters/stripe/stripe-processor';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
 import { createLog } from './log';
@@ -34,6 +35,12 @@ function revenueCatFrom(settings: Settings) {
   return createRevenueCatBilling({ secretKey, webhookAuthorization });
 }
 
+function stripeFrom(settings: Settings) {
+  const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret } = settings;
+  if (!secretKey || !webhookSecret) return undefined;
+  return createStripeProcessor({ secretKey, webhookSecret, log: createLog(settings.LOG_LEVEL) });
+}
+
 const productionOptions = (settings: Settings): ServerOptions => ({
   databaseUrl: settings.DATABASE_URL,
   publicUrl: settings.PUBLIC_URL,
@@ -47,6 +54,7 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
   bank: plaidFrom(settings),
   billing: revenueCatFrom(settings),
+  payments: stripeFrom(settings),
   mediaFolder: settings.MEDIA_FOLDER,
   receiptReader: createOcrReader({
     modelFolder: settings.RECEIPT_MODEL_FOLDER,

@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
 import type { BankFeed } from './features/bank/bank-feed';
+import type { PaymentProcessor } from './features/payments/processor';
 import type { Billing } from './features/premium/billing';
 import type { MediaStore } from './features/media/media-store';
 import type { ReceiptReader } from './features/receipts/receipt-reader';
@@ -41,6 +42,7 @@ export interface ServerOptions {
   /** Without a vendor, its feature is off. */
   bank?: BankFeed;
   billing?: Billing;
+  payments?: PaymentProcessor;
   /** Where users' files are kept. */
   mediaFolder: string;
   receiptReader: ReceiptReader;

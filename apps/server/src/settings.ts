@@ -36,6 +36,11 @@ const Settings = z.object({
   ANDROID_PACKAGE: z.string().default('com.mileagebookkeeping.app'),
   REVENUECAT_SECRET_KEY: z.string().optional(),
   REVENUECAT_WEBHOOK_AUTHORIZATION: SessionSecret.optional(),
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_(live|test)_/, 'must be a secret key')
+    .optional(),
+  STRIPE_WEBHOOK_SECRET: z.string().startsWith('whsec_', 'must start with whsec_').optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 export type Settings = z.infer<typeof Settings>;
@@ -43,6 +48,7 @@ export type Settings = z.infer<typeof Settings>;
 /** Each vendor's settings are given together, or not at all. */
 const VENDOR_SETTINGS: (keyof Settings)[][] = [
   ['PLAID_ENV', 'PLAID_CLIENT_ID', 'PLAID_SECRET', 'PLAID_REDIRECT_URI'],
+  ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
   ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],
 ];
 

@@ -5,6 +5,7 @@ import { InboxSection } from './inbox-section';
 import { ScreenshotSection } from './screenshot-section';
 import { LocationSection } from './location-section';
 import { NotificationsSection } from './notifications-section';
+import { PaymentsSection } from './payments-section';
 import { ReceiptSection } from './receipt-section';
 import { WorldSection } from './world-section';
 
@@ -18,6 +19,7 @@ export function PanelSections() {
       <PremiumSection />
       <BankSection />
       <InboxSection />
+      <PaymentsSection />
       <ScreenshotSection />
       <NotificationsSection />
       <LocationSection />

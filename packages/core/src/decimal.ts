@@ -40,3 +40,11 @@ const percentFormat = perLanguage(
 /** `share` is a fraction: 0.5 reads as 50%. */
 export const formatPercent = (share: number, language: Language) =>
   percentFormat(language).format(share);
+
+const exactPercentFormat = perLanguage(
+  (locale) => new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 4 }),
+);
+
+/** A rate as it was set: 8.875 reads as 8.875%. */
+export const formatPercentage = (percent: number, language: Language) =>
+  exactPercentFormat(language).format(percent / 100);

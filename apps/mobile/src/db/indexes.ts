@@ -30,4 +30,9 @@ export const INDEXES: Record<string, string> = {
       and receiptId is null and amountCents <= -${RECEIPT_THRESHOLD}`,
   transactions_by_amount: `transactions (businessId, amountCents, date, source, importId)
     where deletedAt is null and status = 'confirmed'`,
+  transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
+  payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
+  payments_by_invoice: 'payments (invoiceId) where invoiceId is not null',
+  invoices_by_time: 'invoices (businessId, deletedAt, createdAt)',
+  invoices_by_status: 'invoices (businessId, deletedAt, status, createdAt)',
 };

@@ -1,5 +1,6 @@
 import type { AppStore } from './app-store';
 import type { BankSignIn } from './bank-sign-in';
+import type { CardReader } from './card-reader';
 import type { Clock } from './clock';
 import type { Databases } from './databases';
 import type { FilePicker } from './file-picker';
@@ -16,6 +17,7 @@ export interface Device {
   /** Null in a build that has no billing key. */
   appStore: AppStore | null;
   bankSignIn: BankSignIn;
+  cardReader: CardReader;
   clock: Clock;
   databases: Databases;
   filePicker: FilePicker;

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react';
 import { type Day, formatDay, formatMinute } from '@mileage/core/day';
-import { formatDecimal, formatPercent } from '@mileage/core/decimal';
+import { formatDecimal, formatPercent, formatPercentage } from '@mileage/core/decimal';
 import { type DistanceUnit, formatDistance } from '@mileage/core/distance';
 import type { Language } from '@mileage/core/language';
 import { type Cents, formatMoney } from '@mileage/core/money';
@@ -15,6 +15,7 @@ const formatFor = (language: Language) => ({
   minute: (minute: number) => formatMinute(minute, language),
   decimal: (value: number) => formatDecimal(value, language),
   percent: (share: number) => formatPercent(share, language),
+  rate: (percent: number) => formatPercentage(percent, language),
   category: (key: CategoryKey | null) => categoryName(key, language),
 });
 

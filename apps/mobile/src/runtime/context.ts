@@ -21,7 +21,7 @@ function everyMinute(listener: () => void) {
 }
 
 /** The day on the phone's calendar. It turns over at midnight. */
-export function useToday(): Day {
+export function useToday(timeZone?: string): Day {
   const { clock } = useDevice();
-  return useSyncExternalStore(everyMinute, () => dayAt(clock.now(), clock.timeZone()));
+  return useSyncExternalStore(everyMinute, () => dayAt(clock.now(), timeZone ?? clock.timeZone()));
 }

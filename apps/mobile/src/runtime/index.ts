@@ -11,4 +11,5 @@ export {
 } from './context';
 export { useEdit } from './use-edit';
 export { useLive } from './use-live';
+export { usePaged } from './use-paged';
 export { useRemote } from './use-remote';

@@ -2,6 +2,7 @@ import { accounts } from './accounts/feature';
 import { bank } from './bank/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
+import { payments } from './payments/feature';
 import { premium } from './premium/feature';
 import { webhooks } from './webhooks/feature';
 import { media } from './media/feature';
@@ -20,4 +21,5 @@ export const FEATURES: Feature[] = [
   webhooks,
   premium,
   bank,
+  payments,
 ];

@@ -16,6 +16,8 @@ export const RATE_LIMITS = {
   mailsPerEmail: { times: 5, minutes: 15 },
   billingChecksPerUser: { times: 20, minutes: 10 },
   bankCallsPerUser: { times: 60, minutes: 10 },
+  paymentCallsPerUser: { times: 120, minutes: 1 },
+  customerMailsPerUser: { times: 200, minutes: 24 * 60 },
   uploadsPerUser: { times: 60, minutes: 1 },
 };
 export type RateLimits = typeof RATE_LIMITS;

@@ -4,6 +4,7 @@ import { BankChange } from './bank-change';
 import { Business } from './business';
 import { CategoryRule } from './category-rule';
 import { FileImport } from './file-import';
+import { Invoice } from './invoice';
 import { MatchDismissal } from './match-dismissal';
 import { OwnRate } from './own-rate';
 import { Payment } from './payment';
@@ -25,6 +26,7 @@ export const SCHEMAS = {
   imports: FileImport,
   trips: Trip,
   receipts: Receipt,
+  invoices: Invoice,
   payments: Payment,
   transactions: Transaction,
   categoryRules: CategoryRule,
@@ -47,6 +49,7 @@ export const REFERENCES = {
   importId: 'imports',
   tripId: 'trips',
   receiptId: 'receipts',
+  invoiceId: 'invoices',
   paymentId: 'payments',
   transactionId: 'transactions',
 } as const satisfies Record<string, TableName>;
@@ -54,6 +57,7 @@ export const REFERENCES = {
 /** What only the server may write: a whole table, or some of its fields. */
 export const SERVER_OWNED: { [Table in TableName]?: 'all' | (keyof Row<Table>)[] } = {
   receipts: ['ocrStatus', 'extracted'],
+  invoices: ['status', 'number', 'processorId', 'sentAt', 'remindedOn', 'isBeingPaid'],
   payments: 'all',
   transactions: ['paymentId', 'bankTxnId'],
 };

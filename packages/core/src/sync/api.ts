@@ -12,6 +12,7 @@ export const RowRefusal = z.enum([
   'business-deleted',
   'server-owned',
   'payment-entry',
+  'invoice-sent',
   'country-locked',
 ]);
 export type RowRefusal = z.infer<typeof RowRefusal>;

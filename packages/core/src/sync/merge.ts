@@ -27,6 +27,7 @@ function trespass(
       ? null
       : 'payment-entry';
   }
+  if (table === 'invoices' && stored && stored.status !== 'draft') return 'invoice-sent';
   const owned: 'all' | string[] = SERVER_OWNED[table] ?? [];
   if (owned === 'all' || isPaymentEntry(table, row)) return 'server-owned';
   const rightful = (field: string) =>

@@ -5,10 +5,11 @@ import type { Reader } from '../../db/store';
 /** What a business holds. Once it holds anything, its country and currency are fixed. */
 export async function recordCounts(reader: Reader, businessId: Id) {
   const ofBusiness = Q.where('businessId', businessId);
-  const [transactions, trips, payments] = await Promise.all([
+  const [transactions, trips, payments, invoices] = await Promise.all([
     reader.count('transactions', ofBusiness),
     reader.count('trips', ofBusiness),
     reader.count('payments', ofBusiness),
+    reader.count('invoices', ofBusiness),
   ]);
-  return { transactions, trips, isEmpty: transactions + trips + payments === 0 };
+  return { transactions, trips, isEmpty: transactions + trips + payments + invoices === 0 };
 }

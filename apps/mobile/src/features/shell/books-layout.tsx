@@ -14,6 +14,7 @@ function OpenBooks() {
   // Made anew for each user, so that nothing cached from the server outlives a sign-out.
   const [queryClient] = useState(() => new QueryClient());
   const isWide = useIsWide();
+  const { cardReader } = useRuntime().device;
   return (
     <QueryClientProvider client={queryClient}>
       <OnboardingGate>
@@ -27,6 +28,7 @@ function OpenBooks() {
           </Column>
         </Row>
         <NotificationTaps />
+        <cardReader.Host />
       </OnboardingGate>
     </QueryClientProvider>
   );

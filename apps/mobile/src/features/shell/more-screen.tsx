@@ -5,6 +5,7 @@ import Gem from 'lucide-react-native/icons/gem';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Settings from 'lucide-react-native/icons/settings';
 import { ListRow, Section } from '../../ui';
+import { PaymentsLink } from '../payments/payments-link';
 import { TabScreen } from './tab-screen';
 
 export function MoreScreen() {
@@ -30,6 +31,7 @@ export function MoreScreen() {
           detail={t`Transactions that arrive by themselves`}
           href="/banks"
         />
+        <PaymentsLink />
       </Section>
       <Section title={t`Your account`}>
         <ListRow

@@ -25,6 +25,7 @@ const KINDS: Partial<Record<TableName, Kind>> = {
   trips: { name: msg`Trip`, editor: (id) => `/trip/${id}` },
   receipts: { name: msg`Receipt` },
   bankChanges: { name: msg`Change from your bank` },
+  invoices: { name: msg`Invoice`, editor: (id) => `/payments/invoice/${id}` },
   payments: { name: msg`Payment` },
   transactions: { name: msg`Transaction`, editor: (id) => `/transaction/${id}` },
 };

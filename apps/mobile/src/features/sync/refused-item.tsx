@@ -18,6 +18,7 @@ const REASONS: Record<RowRefusal, MessageDescriptor> = {
   'business-deleted': msg`Its business has been deleted.`,
   'server-owned': msg`It changes details that are filled in automatically.`,
   'payment-entry': msg`It was booked from a payment, so only its note can change.`,
+  'invoice-sent': msg`The invoice had already been sent, so it can’t change.`,
   'country-locked': msg`The country can’t change once a business has trips or transactions.`,
 };
 

@@ -6,14 +6,13 @@ import { groupBy, mapValues } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useBusiness, useLive } from '../../runtime';
+import { useBusiness, usePaged } from '../../runtime';
 import { Column, EmptyState, Loaded, SearchField, VirtualList } from '../../ui';
 import { EntryRow } from './entry-row';
 import { FilterBar } from './filter-bar';
 import { listEntries } from './queries';
 import { MonthHeading, RunningTotals } from './running-totals';
 
-const PAGE_SIZE = 60;
 const TYPING_PAUSE_MS = 200;
 
 /** An entry, or the first day of the month that it heads. */
@@ -34,24 +33,13 @@ function useAfterPause(text: string) {
   return settled;
 }
 
-function usePagedEntries(filter: EntryFilter) {
-  const businessId = useBusiness().id;
-  const key = JSON.stringify([businessId, filter]);
-  const [paging, setPaging] = useState({ key, limit: PAGE_SIZE });
-  const limit = paging.key === key ? paging.limit : PAGE_SIZE;
-  const query = useLive(listEntries, businessId, filter, limit);
-  // Each page reads the list from its start, so doubling keeps a long scroll linear.
-  const loadMore = () => query.data?.length === limit && setPaging({ key, limit: 2 * limit });
-  return { query, loadMore };
-}
-
 /** The current business's entries, filtered by the route's parameters. */
 export function EntryList({ action, notice }: { action?: ReactNode; notice?: ReactNode }) {
   const { t } = useLingui();
   const params = EntryFilter.parse(useLocalSearchParams());
   const [typed, setTyped] = useState(params.search ?? '');
   const filter = { ...params, search: useAfterPause(typed.trim()) };
-  const { query, loadMore } = usePagedEntries(filter);
+  const { query, loadMore } = usePaged(listEntries, useBusiness().id, filter);
   const items = useMemo(() => underMonths(query.data), [query.data]);
 
   function clear() {

@@ -35,7 +35,7 @@ function Origin({ entry: { descriptor, tripId } }: { entry: Transaction }) {
 function SavedEntry({ entry }: { entry: Transaction }) {
   const { t } = useLingui();
   const receipt = useEntryReceipt(entry);
-  if (entry.paymentId) return <PaymentEntry entry={entry} />;
+  if (entry.source === 'payment') return <PaymentEntry entry={entry} />;
   return (
     <EntryEditor title={t`Transaction`} entry={entry} {...receipt}>
       <AttachReceiptRow entry={entry} />

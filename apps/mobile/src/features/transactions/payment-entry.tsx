@@ -7,6 +7,7 @@ import {
   Amount,
   Button,
   Figure,
+  ListRow,
   Notice,
   Screen,
   Text,
@@ -15,6 +16,7 @@ import {
   useFormat,
   useLeave,
 } from '../../ui';
+import { paymentHref } from '../payments/links';
 
 const NoteOnly = Transaction.pick({ note: true });
 
@@ -44,6 +46,9 @@ export function PaymentEntry({ entry }: { entry: Transaction }) {
         icon={Lock}
         message={t`A payment booked this entry, so only its note can change. To reverse it, refund the payment.`}
       />
+      {entry.paymentId && (
+        <ListRow title={t`See the payment`} href={paymentHref(entry.paymentId)} />
+      )}
       <TextField label={t`Note`} multiline {...form.field('note')} />
     </Screen>
   );

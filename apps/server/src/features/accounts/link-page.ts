@@ -5,7 +5,7 @@ import { noticeAsHtml } from '../../mail/notice';
 import { linkPath } from './links';
 import { WORDING } from './wording';
 
-const APP_SCHEME = 'mileage';
+export const APP_SCHEME = 'mileage';
 
 /**
  * Mail clients only follow web links, so this page passes one on to the phone app. It redeems

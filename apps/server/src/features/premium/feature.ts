@@ -28,7 +28,7 @@ async function entitlementOf(services: Services, userId: string): Promise<Entitl
       billing: Boolean(services.billing),
       bank: Boolean(services.bank),
 
-      payments: false,
+      payments: Boolean(services.payments),
     },
   };
 }

@@ -18,7 +18,7 @@ import {
 import { records } from './tables';
 
 /** These hold amounts or distances that only mean something in their business's country. */
-const LOCKING_TABLES: TableName[] = ['trips', 'transactions', 'payments'];
+const LOCKING_TABLES: TableName[] = ['trips', 'transactions', 'payments', 'invoices'];
 
 /** A row that is right in itself, and has yet to be checked against the others. */
 interface Candidate extends Write {

@@ -1,0 +1,70 @@
+import { cents } from '@mileage/core/money';
+import Stripe from 'stripe';
+import type { PaymentProcessor, ProcessorEvent } from '../../features/payments/processor';
+import { ForgedWebhook } from '../../features/webhooks/delivery';
+import { CURRENCY, fromSeconds, idOf, oldestFirst, on, PAGE, toSeconds } from './conventions';
+
+/** The webhook endpoint subscribes to these, as docs/settings.md says. Stripe lists 20 at most. */
+const EVENT_TYPES = [
+  'payment_intent.processing',
+  'payment_intent.payment_failed',
+  'payment_intent.canceled',
+  'payment_intent.succeeded',
+  'charge.updated',
+  'refund.created',
+  'refund.updated',
+  'refund.failed',
+  'charge.dispute.created',
+  'charge.dispute.closed',
+  'charge.dispute.funds_withdrawn',
+  'charge.dispute.funds_reinstated',
+  'invoice_payment.paid',
+  'invoice.paid',
+  'invoice.voided',
+] satisfies Stripe.Event['type'][];
+
+type WatchedEvent = Extract<Stripe.Event, { type: (typeof EVENT_TYPES)[number] }>;
+
+const isWatched = (event: Stripe.Event): event is WatchedEvent =>
+  EVENT_TYPES.some((type) => type === event.type);
+
+/** Billed apart from any charge, as the surcharges for invoices and Tap to Pay can be. */
+const FEE_TYPES: Stripe.BalanceTransaction.Type[] = ['stripe_fee', 'tax_fee'];
+
+function eventOf(event: Stripe.Event, account: string | undefined): ProcessorEvent | null {
+  if (!account || !isWatched(event)) return null;
+  const { object } = event.data;
+  if (object.object === 'invoice') return { account, about: 'invoice', id: object.id };
+  if (object.object === 'payment_intent') return { account, about: 'payment', id: object.id };
+  const intent = (object.object === 'invoice_payment' ? object.payment : object).payment_intent;
+  return intent ? { account, about: 'payment', id: idOf(intent) } : null;
+}
+
+export const stripeEvents = (stripe: Stripe, webhookSecret: string, isLive: boolean) =>
+  ({
+    async verifyWebhook({ body, headers }) {
+      const sent = await stripe.webhooks
+        .constructEventAsync(body, String(headers['stripe-signature']), webhookSecret)
+        .catch((error: unknown) => {
+          const isForged = error instanceof Stripe.errors.StripeSignatureVerificationError;
+          throw isForged ? new ForgedWebhook() : error;
+        });
+      // A live endpoint also hears of what owners try out in test mode.
+      const event = sent.livemode === isLive ? eventOf(sent, sent.account) : null;
+      return event && { id: sent.id, event };
+    },
+
+    async eventsSince(account, since) {
+      const wanted = { ...PAGE, types: EVENT_TYPES, created: { gte: toSeconds(since) } };
+      const events = await oldestFirst(stripe.events.list(wanted, on(account)));
+      return events.flatMap((event) => eventOf(event, account) ?? []);
+    },
+
+    async feesSince(account, since) {
+      const wanted = { ...PAGE, currency: CURRENCY, created: { gte: toSeconds(since) } };
+      const moved = await oldestFirst(stripe.balanceTransactions.list(wanted, on(account)));
+      return moved
+        .filter(({ type }) => FEE_TYPES.includes(type))
+        .map(({ id, created, net }) => ({ id, at: fromSeconds(created), feeCents: cents(-net) }));
+    },
+  }) satisfies Partial<PaymentProcessor>;

@@ -1,0 +1,41 @@
+import type { Day } from '../day';
+import { sumCents } from '../money';
+import { canCharge } from '../payments/amounts';
+import type { Invoice, InvoiceTerms } from '../records/invoice';
+import { invoiceTotals } from './totals';
+
+export const DEFAULT_DAYS_TO_PAY = 14;
+
+/** The prefix keeps a spreadsheet from dropping the zeros. */
+export const invoiceNumber = (number: number) => `INV-${String(number).padStart(4, '0')}`;
+
+export type InvoiceStanding = Invoice['status'] | 'being-paid' | 'overdue';
+
+/** `today` is the business's own day. */
+export function invoiceStanding(invoice: Invoice, today: Day): InvoiceStanding {
+  if (invoice.status !== 'sent') return invoice.status;
+  if (invoice.isBeingPaid) return 'being-paid';
+  return invoice.dueDate < today ? 'overdue' : 'sent';
+}
+
+export const awaitsCustomer = ({ status, isBeingPaid }: Invoice) =>
+  status === 'sent' && !isBeingPaid;
+
+export const canVoid = (invoice: Invoice) => invoice.status === 'unsent' || awaitsCustomer(invoice);
+
+/** The fields that keep a draft from being sent. It can be saved as it is. */
+export function unsendableFields(terms: InvoiceTerms, today: Day) {
+  const isWanting = {
+    customerEmail: terms.customerEmail === null,
+    lines: !canCharge(invoiceTotals(terms).totalCents),
+    dueDate: terms.dueDate < today,
+  };
+  return (Object.keys(isWanting) as (keyof typeof isWanting)[]).filter((name) => isWanting[name]);
+}
+
+/** What customers owe on these sent invoices. */
+export function receivables(invoices: Invoice[], today: Day) {
+  const totalOf = (some: Invoice[]) => sumCents(some.map((one) => invoiceTotals(one).totalCents));
+  const overdue = invoices.filter((invoice) => invoiceStanding(invoice, today) === 'overdue');
+  return { unpaidCents: totalOf(invoices), overdueCents: totalOf(overdue) };
+}

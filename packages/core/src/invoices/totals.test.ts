@@ -1,0 +1,57 @@
+import { sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { InvoiceLine } from '../records/invoice';
+import { invoiceStanding, receivables, unsendableFields } from './standing';
+import { invoiceTotals } from './totals';
+
+const line = (quantity, unitCents) =>
+  InvoiceLine.parse({ description: 'Work', quantity, unitCents });
+
+test('tax is rounded once: three lines of $0.30 at 5% owe 5 cents, not 6', () => {
+  const lines = [line(1, 30), line(1, 30), line(1, 30)];
+  expect(invoiceTotals({ lines, taxPercent: 5 })).toMatchObject({ taxCents: 5, totalCents: 95 });
+});
+
+test('half a cent in a line rounds up, whatever floating point makes of the quantity', () => {
+  expect(invoiceTotals({ lines: [line(1.15, 10), line(0.29, 50)], taxPercent: 0 }).totalCents).toBe(
+    12 + 15,
+  );
+});
+
+test('the lines and their taxes always add up to the total', () => {
+  const lines = fc.array(
+    fc
+      .tuple(fc.integer({ min: 1, max: 10_000_000 }), fc.nat(99_999_999))
+      .map(([hundredths, unitCents]) => line(hundredths / 100, unitCents)),
+  );
+  fc.assert(
+    fc.property(fc.record({ lines, taxPercent: fc.constantFrom(0, 7, 8.875, 100) }), (terms) => {
+      const totals = invoiceTotals(terms);
+      expect(sumBy(totals.lines, (one) => one.amountCents + one.taxCents)).toBe(totals.totalCents);
+    }),
+  );
+});
+
+const sent = {
+  status: 'sent',
+  isBeingPaid: false,
+  dueDate: '2026-03-10',
+  lines: [line(1, 1000)],
+  taxPercent: 0,
+};
+
+test('an invoice is overdue from the day after it is due, unless its transfer is on the way', () => {
+  expect(invoiceStanding(sent, '2026-03-10')).toBe('sent');
+  expect(invoiceStanding(sent, '2026-03-11')).toBe('overdue');
+  expect(receivables([sent, { ...sent, isBeingPaid: true }], '2026-03-11')).toEqual({
+    unpaidCents: 2000,
+    overdueCents: 1000,
+  });
+});
+
+test('a draft needs an address, a chargeable total and a due date that is not past', () => {
+  expect(unsendableFields({ ...sent, customerEmail: 'a@example.com' }, '2026-03-10')).toEqual([]);
+  const wanting = { ...sent, customerEmail: null, lines: [line(1, 49)] };
+  expect(unsendableFields(wanting, '2026-03-11')).toEqual(['customerEmail', 'lines', 'dueDate']);
+});

@@ -1,0 +1,239 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@mileage/core/day';
+import { invoiceTotals } from '@mileage/core/invoices/totals';
+import { createStripeProcessor } from '@mileage/server/adapters/stripe/stripe-processor';
+import { ForgedWebhook } from '@mileage/server/features/webhooks/delivery';
+import { http, HttpResponse } from 'msw';
+import { pino } from 'pino';
+import { describe, expect, test } from 'vitest';
+import { createProcessorStandIn } from '../../dev/server/stand-ins/payments/processor';
+import { mockNetwork } from './network';
+import { STRIPE, STRIPE_API, stripeApi } from './stripe-api';
+import { bareSurroundings } from './surroundings';
+
+const network = mockNetwork();
+const { deliveries, ...surroundings } = await bareSurroundings();
+const newOwner = () => ({ key: randomUUID(), name: 'Oak & Awl', email: 'owner@example.test' });
+
+async function standIn() {
+  const mailedTo = [];
+  const mailer = { send: async ({ to }) => void mailedTo.push(to) };
+  const port = createProcessorStandIn({ ...surroundings, mailer, publicUrl: 'https://dev.test' });
+  const account = await port.createAccount(newOwner());
+  await port.holdFeesBack(account, true);
+  const world = {
+    approve: () => port.finishOnboarding(account, 'active'),
+    pay: (id, outcome) => port.pay(account, id, 'tap', outcome),
+    settle: (id, outcome) => port.settle(account, id, outcome),
+    reportFee: () => port.holdFeesBack(account, false),
+    failRefund: (id) => port.failRefund(account, id),
+    dispute: (id) => port.openDispute(account, id),
+    winDispute: (id) => port.closeDispute(account, id, 'won'),
+    billFee: (fee) => port.billFee(account, fee),
+    lastDelivery: () => deliveries.at(-1),
+    mailedTo,
+  };
+  return { port, account, world };
+}
+
+async function stripe() {
+  const api = stripeApi();
+  network.use(...api.handlers);
+  const port = createStripeProcessor({ ...STRIPE, log: pino({ level: 'silent' }) });
+  return { ...api, port, account: await port.createAccount(newOwner()) };
+}
+
+const TAP = { key: 'tap', amountCents: 5913 };
+const INVOICE = {
+  key: 'invoice',
+  invoiceId: randomUUID(),
+  number: 'INV-0001',
+  customer: { name: 'Ada', email: 'ada@example.test' },
+  lines: invoiceTotals({
+    lines: [1, 2, 3].map(() => ({ description: 'Trim', quantity: 2.5, unitCents: 400 })),
+    taxPercent: 8.25,
+  }).lines,
+  taxPercent: 8.25,
+  dueAt: Date.now() + DAY_MS,
+  message: null,
+};
+
+describe.each([
+  ['the stand-in', standIn],
+  ['Stripe', stripe],
+])('%s', (_name, start) => {
+  test('an account is incomplete until it is approved, and then serves a reader', async () => {
+    const { port, account, world } = await start();
+    const urls = { returnUrl: 'https://app.test/back', refreshUrl: 'https://app.test/again' };
+    expect(await port.onboardingLink(account, urls)).not.toBe(
+      await port.onboardingLink(account, urls),
+    );
+    expect(await port.accountStatus(account)).toBe('incomplete');
+    await world.approve();
+    expect(await port.accountStatus(account)).toBe('active');
+
+    const place = {
+      key: 'place',
+      name: 'Shop',
+      street: '1 Main St',
+      city: 'Austin',
+      region: 'TX',
+      postalCode: '78701',
+    };
+    expect(await port.createLocation(account, place)).toBe(
+      await port.createLocation(account, place),
+    );
+    expect(await port.readerToken(account)).toMatch(/\w+/);
+  });
+
+  test('a tap is made once, outlives a decline, and gets its fee later', async () => {
+    const { port, account, world } = await start();
+    const tap = await port.createTap(account, TAP);
+    const read = () => port.readPayment(account, tap.id);
+    expect(await port.createTap(account, TAP)).toEqual(tap);
+    expect(await read()).toMatchObject({ status: 'awaiting', amountCents: 5913, invoice: null });
+    await world.pay(tap.id, 'declined');
+    expect(await read()).toMatchObject({ status: 'declined', paidAt: null });
+    await expect(port.sendReceipt(account, tap.id, 'a@example.test')).rejects.toThrow(
+      'payment-refused',
+    );
+
+    await world.pay(tap.id, 'succeeded');
+    await port.cancelPayment(account, tap.id);
+    expect(await read()).toMatchObject({ status: 'succeeded', feeCents: null });
+    expect(Math.abs((await read()).paidAt - Date.now())).toBeLessThan(DAY_MS);
+    await world.reportFee();
+    expect(await read()).toMatchObject({ feeCents: 175 });
+    await port.sendReceipt(account, tap.id, 'b@example.test');
+    expect(world.mailedTo).toEqual(['b@example.test']);
+  });
+
+  test('an unpaid tap can be canceled, also twice', async () => {
+    const { port, account } = await start();
+    const { id } = await port.createTap(account, TAP);
+    await port.cancelPayment(account, id);
+    await port.cancelPayment(account, id);
+    expect(await port.readPayment(account, id)).toMatchObject({ status: 'canceled' });
+  });
+
+  test('refunds and disputes are movements of the balance, oldest first', async () => {
+    const { port, account, world } = await start();
+    const { id } = await port.createTap(account, TAP);
+    const refund = (key, amountCents) => port.refund(account, id, { key, amountCents });
+    await world.pay(id, 'succeeded');
+    await world.dispute(id);
+    expect((await port.readPayment(account, id)).disputes).toMatchObject([{ status: 'open' }]);
+    await world.winDispute(id);
+    await refund('first', 1000);
+    await refund('first', 1000);
+    await expect(refund('too much', 5000)).rejects.toThrow('payment-refused');
+    await refund('second', 200);
+    await world.failRefund(id);
+
+    const moved = (...amounts) => amounts.map((amountCents) => ({ amountCents }));
+    expect(await port.readPayment(account, id)).toMatchObject({
+      refunds: [{ movements: moved(-1000) }, { movements: moved(-200, 200) }],
+      disputes: [
+        { status: 'won', movements: [{ amountCents: -5913, feeCents: 1500 }, ...moved(5913)] },
+      ],
+    });
+  });
+
+  test('an invoice keeps our total, is mailed once for each key, and is paid by transfer', async () => {
+    const { port, account, world } = await start();
+    const id = await port.draftInvoice(account, INVOICE);
+    expect(await port.draftInvoice(account, INVOICE)).toBe(id);
+    expect(await port.readInvoice(account, id)).toMatchObject({ status: 'draft', url: null });
+    for (const key of ['invoice', 'invoice', 'reminder'])
+      await port.sendInvoice(account, id, { key });
+    expect(world.mailedTo).toEqual(['ada@example.test', 'ada@example.test']);
+
+    const { payments, ...sent } = await port.readInvoice(account, id);
+    expect(sent).toEqual({
+      invoiceId: INVOICE.invoiceId,
+      status: 'sent',
+      url: expect.stringMatching(/^https:/),
+    });
+    await world.pay(payments[0], 'processing');
+    expect(await port.readPayment(account, payments[0])).toMatchObject({
+      status: 'processing',
+      amountCents: 3248,
+      invoice: { invoiceId: INVOICE.invoiceId, totalCents: 3248, taxCents: 248 },
+    });
+    await world.settle(payments[0], 'succeeded');
+    await port.voidInvoice(account, id);
+    expect(await port.readInvoice(account, id)).toMatchObject({ status: 'paid' });
+    expect(await port.readPayment(account, payments[0])).toMatchObject({ status: 'succeeded' });
+  });
+
+  test('an unpaid invoice can be voided', async () => {
+    const { port, account } = await start();
+    const id = await port.draftInvoice(account, INVOICE);
+    await port.sendInvoice(account, id, { key: 'mail' });
+    await port.voidInvoice(account, id);
+    expect(await port.readInvoice(account, id)).toMatchObject({ status: 'void' });
+  });
+
+  test('an event names its payment, by webhook or by sweep, and an altered one is refused', async () => {
+    const { port, account, world } = await start();
+    const { id } = await port.createTap(account, TAP);
+    await world.pay(id, 'succeeded');
+    await world.billFee(40);
+    const delivery = world.lastDelivery();
+    const event = { account, about: 'payment', id };
+    expect(await port.verifyWebhook(delivery)).toEqual({ id: expect.any(String), event });
+    const altered = { ...delivery, body: Buffer.from(`${delivery.body} `) };
+    await expect(port.verifyWebhook(altered)).rejects.toThrow(ForgedWebhook);
+    await expect(port.verifyWebhook({ ...delivery, headers: {} })).rejects.toThrow(ForgedWebhook);
+
+    expect(await port.eventsSince(account, 0)).toContainEqual(event);
+    expect(await port.feesSince(account, 0)).toMatchObject([{ feeCents: 40 }]);
+  });
+});
+
+describe('Stripe alone', () => {
+  test('charges are direct, with no fee of ours', async () => {
+    const { port, account, world, state } = await stripe();
+    world.approve();
+    await port.createTap(account, TAP);
+    await port.draftInvoice(account, INVOICE);
+    const sent = (path) => state.requests.find((request) => request.path === path).params;
+
+    expect(sent('/v2/core/accounts')).toMatchObject({
+      dashboard: 'full',
+      defaults: { responsibilities: { fees_collector: 'stripe', losses_collector: 'stripe' } },
+    });
+    expect(sent('/v1/payment_intents')).toEqual({
+      amount: '5913',
+      currency: 'usd',
+      allowed_payment_method_types: ['card_present'],
+    });
+    expect(sent('/v1/invoices').payment_settings.payment_method_types).toEqual([
+      'card',
+      'us_bank_account',
+    ]);
+    expect(JSON.stringify(state.requests)).not.toContain('application_fee');
+    const onPlatform = state.requests.filter((request) => request.account !== account);
+    expect(onPlatform.every(({ path }) => path.startsWith('/v2/core/'))).toBe(true);
+  });
+
+  test('other events, modes and currencies are passed over', async () => {
+    const { port, account, state, announce } = await stripe();
+    const { id } = await port.createTap(account, TAP);
+    expect(await port.verifyWebhook(announce('payout.paid', { object: 'payout' }))).toBeNull();
+    expect(
+      await port.verifyWebhook(announce('payment_intent.succeeded', state.intent, true)),
+    ).toBeNull();
+    state.intent.currency = 'eur';
+    expect(await port.readPayment(account, id)).toBeNull();
+  });
+
+  test.each([401, 429, 500])('an answer of %i is worth another try', async (status) => {
+    const { port, account } = await stripe();
+    const init = { status, headers: { 'stripe-should-retry': 'false' } };
+    network.use(
+      http.all(`${STRIPE_API}/*`, () => HttpResponse.json({ error: { type: 'api_error' } }, init)),
+    );
+    await expect(port.createTap(account, TAP)).rejects.toThrow('vendor-down');
+  });
+});

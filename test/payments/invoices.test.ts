@@ -1,0 +1,118 @@
+import { Refusal } from '@mileage/core/api/refusal';
+import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
+import {
+  getInvoiceLink,
+  remindInvoice,
+  sendInvoice,
+  termsFingerprint,
+  voidInvoice,
+} from '@mileage/core/invoices/api';
+import { invoiceTotals } from '@mileage/core/invoices/totals';
+import { update } from '@mileage/core/records/changes';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { testSeller } from '../support/payments';
+import { testPhone } from '../support/phone';
+import { startTestServer } from '../support/server';
+
+const server = await startTestServer();
+const processor = server.payments;
+afterAll(() => server.close());
+afterEach(() => vi.restoreAllMocks());
+
+const mailsFor = ({ customerEmail }) => server.inbox.mails.filter(({ to }) => to === customerEmail);
+
+test('tax that could round two ways gives one total in the app, mail, page and books', async () => {
+  const seller = await testSeller(server);
+  // Each line's own tax would round up from 82.5 cents, making $32.49.
+  const lines = [1, 2, 3].map(() => ({ description: '<b>Trim</b>', quantity: 1, unitCents: 1000 }));
+  const invoice = await seller.send(await seller.draft({ lines }));
+  const { url } = await seller.call(getInvoiceLink, { invoiceId: invoice.id });
+  const page = await (await fetch(`${url}?choice=card`, { method: 'POST' })).text();
+
+  expect(invoiceTotals(invoice).totalCents).toBe(3248);
+  expect(mailsFor(invoice)[0].text).toContain('$32.48');
+  expect(page).toContain('$32.48');
+  expect(page).toContain('&lt;b&gt;Trim');
+  expect(await seller.ledger()).toEqual(['processing-fees -124', 'sales 3000', 'sales-tax 248']);
+  expect(await seller.list('payments')).toMatchObject([
+    { grossCents: 3248, invoiceId: invoice.id },
+  ]);
+  expect(await seller.find('invoices', invoice.id)).toMatchObject({ status: 'paid' });
+});
+
+test('invoices sent at once, and twice, are numbered in sequence and mailed once', async () => {
+  const seller = await testSeller(server);
+  const [, ...drafts] = await Promise.all([1, 2, 3, 4].map(() => seller.draft()));
+  const send = (one) =>
+    seller.call(sendInvoice, { invoiceId: one.id, fingerprint: termsFingerprint(one) });
+  await Promise.all([...drafts, ...drafts].map(send));
+  await server.runJobs();
+  expect((await seller.list('invoices')).map(({ number }) => number).sort()).toEqual([
+    1,
+    2,
+    3,
+    null,
+  ]);
+  expect(drafts.map((one) => mailsFor(one).length)).toEqual([1, 1, 1]);
+  expect(await seller.list('payments')).toEqual([]);
+});
+
+test('a bank transfer stays pending, can fail, and is booked only when it arrives', async () => {
+  const seller = await testSeller(server);
+  const { id, payment } = await seller.send(await seller.draft());
+  await processor.pay(seller.account, payment, 'transfer', 'processing');
+  await server.passTime(3 * DAY_MS);
+  expect(await seller.list('payments')).toMatchObject([{ status: 'pending' }]);
+  await expect(seller.call(voidInvoice, { invoiceId: id })).rejects.toThrow('invoice-changed');
+
+  await processor.settle(seller.account, payment, 'declined');
+  expect(await seller.ledger()).toEqual([]);
+  expect(await seller.find('invoices', id)).toMatchObject({ status: 'sent', isBeingPaid: false });
+
+  await processor.pay(seller.account, payment, 'transfer', 'processing');
+  await processor.settle(seller.account, payment, 'succeeded');
+  expect(await seller.ledger()).toEqual(['processing-fees -173', 'sales 20000', 'sales-tax 1650']);
+});
+
+test('one reminder goes out in a day, and a void invoice takes neither reminder nor payment', async () => {
+  const seller = await testSeller(server);
+  const invoice = await seller.send(await seller.draft());
+  const remind = () => seller.call(remindInvoice, { invoiceId: invoice.id });
+  await Promise.all([remind(), remind()]);
+  expect(mailsFor(invoice)).toHaveLength(2);
+
+  await seller.call(voidInvoice, { invoiceId: invoice.id });
+  await expect(remind()).rejects.toThrow('invoice-changed');
+  expect(await processor.pay(seller.account, invoice.payment, 'card')).toBe('canceled');
+});
+
+test('an outage is waited out, and a refused invoice keeps its number for another try', async () => {
+  const seller = await testSeller(server);
+  const draft = await seller.draft();
+  vi.spyOn(processor, 'sendInvoice')
+    .mockRejectedValueOnce(new Refusal('vendor-down'))
+    .mockRejectedValueOnce(new Refusal('payment-refused'));
+  await expect(seller.send(draft)).rejects.toThrow('vendor-down');
+  expect(await seller.find('invoices', draft.id)).toMatchObject({ status: 'sending' });
+  await server.runJobs(MINUTE_MS);
+  expect(await seller.find('invoices', draft.id)).toMatchObject({ status: 'unsent' });
+
+  expect(await seller.send(draft)).toMatchObject({ status: 'sent', number: 1 });
+  expect((await processor.account(seller.account)).invoices).toHaveLength(1);
+});
+
+test('only what the owner saw is sent, and an edit made offline can’t change it later', async () => {
+  const seller = await testSeller(server);
+  await expect(seller.send(await seller.draft({ dueDate: '2020-01-01' }))).rejects.toThrow(
+    'due-date-passed',
+  );
+  const draft = await seller.draft();
+  await expect(seller.send({ ...draft, taxPercent: 5 })).rejects.toThrow('invoice-changed');
+
+  const phone = await testPhone(server, seller);
+  await phone.syncUp();
+  await seller.send(await phone.store.find('invoices', draft.id));
+  await phone.store.write([update('invoices', draft.id, { taxPercent: 0 })]);
+  expect((await phone.syncUp()).refused).toMatchObject([{ reason: 'invoice-sent' }]);
+  expect(await seller.find('invoices', draft.id)).toMatchObject({ taxPercent: 8.25 });
+});
