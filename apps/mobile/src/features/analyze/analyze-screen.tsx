@@ -27,9 +27,9 @@ import {
 } from '../../ui';
 import { TabScreen } from '../shell/tab-screen';
 import { PeriodFilter } from '../transactions/period-filter';
+import { firstBookedDay } from '../transactions/queries';
 import { CashFlow } from './cash-flow';
 import { openEntries } from './charts/series';
-import { firstBookedDay } from './entry-queries';
 import { IncomeSources } from './income-sources';
 import { OutlookSections } from './outlook';
 import { PerDistance } from './per-distance';

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { businessTrip, MILE } from '../../../../../test/support/records';
 import { expense, testStore } from '../../../../../test/support/store';
 import { drive } from '../../../../../test/support/trips';
-import { firstBookedDay } from './entry-queries';
+import { firstBookedDay } from '../transactions/queries';
 import { getAnalysis, getOutlook } from './queries';
 
 const TODAY = '2026-06-15';

@@ -9,8 +9,7 @@ import { metersOf } from '@mileage/core/trips/vehicle-distances';
 import { range, uniq } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 import { getYearDuplicates, tallyPeriod } from '../mileage-year/tallies';
-import { entryTotals } from '../transactions/queries';
-import { firstBookedDay, incomeByPayer } from './entry-queries';
+import { entryTotals, firstBookedDay, ledgerEntries } from '../transactions/queries';
 
 async function businessMetersIn(reader: Reader, businessId: Id, period: Period) {
   const years = range(yearOf(period.from), yearOf(period.to) + 1);
@@ -26,7 +25,7 @@ export async function getAnalysis(reader: Reader, business: Business, period: Pe
     periods.map(async (part) => ({ period: part, ...(await entryTotals(reader, business, part)) })),
   );
   const totals = sumTotals(columns);
-  const income = await incomeByPayer(reader, business.id, period);
+  const income = await ledgerEntries(reader, business, { ...period, kind: 'income' }, 'merchant');
   const meters = await businessMetersIn(reader, business.id, period);
   const { unit } = COUNTRIES[business.country];
   return {

@@ -53,23 +53,26 @@ export async function pendingCount(reader: Reader, businessId: Id) {
   return row?.count ?? 0;
 }
 
-/** Unsplit business entries, summed into one for each category and direction. */
+type NamedEntry = LedgerEntry & { merchant: string | null };
+
+/** Unsplit business entries, summed into one for each category and direction, and `by` if given. */
 async function foldedEntries(
   reader: Reader,
   business: Books,
   filter: EntryFilter,
-): Promise<LedgerEntry[]> {
+  by?: 'merchant',
+): Promise<NamedEntry[]> {
   const tax = recoversTax(business) ? sql`sum(min(gstCents + qstCents, abs(amountCents)))` : 0;
-  const sums = await select<Pick<LedgerEntry, 'categoryKey' | 'amountCents' | 'gstCents'>>(
+  const sums = await select<Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>>(
     reader,
     // Naming every group lets SQLite jump straight to the period within each.
     sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
-        ${tax} as gstCents
+        ${tax} as gstCents, ${raw(by ?? 'null')} as merchant
       from ${entriesIn('booked', business.id, filter)}
         and splits is null and status = 'confirmed' and isBusiness = 1
         and ifnull(categoryKey, '') ${oneOf(['', ...(categoriesOf(filter) ?? CATEGORY_KEYS)])}
         and (amountCents > 0) in (0, 1)
-      group by ifnull(categoryKey, ''), amountCents > 0`,
+      group by ifnull(categoryKey, ''), amountCents > 0 ${raw(by ? `, ${by}` : '')}`,
   );
   return sums.map((sum) => ({
     ...sum,
@@ -81,20 +84,32 @@ async function foldedEntries(
   }));
 }
 
-/** What the books hold for a period, or for any other filter. */
-export async function entryTotals(
+/** A few entries that add to the books exactly what all those passing `filter` do. */
+export async function ledgerEntries(
   reader: Reader,
   business: Books,
   filter: EntryFilter,
-): Promise<Totals> {
+  by?: 'merchant',
+): Promise<NamedEntry[]> {
   const [folded, split] = await Promise.all([
-    foldedEntries(reader, business, filter),
+    foldedEntries(reader, business, filter, by),
     selectEntries(
       reader,
       sql`select * from ${entriesIn('split', business.id, filter)} and splits is not null`,
     ),
   ]);
-  return matchingTotals(totalsOf([...folded, ...split], business), filter);
+  return [...folded, ...split];
+}
+
+/** What the books hold for a period, or for any other filter. */
+export const entryTotals = async (reader: Reader, business: Books, filter: EntryFilter): Promise<Totals> =>
+  matchingTotals(totalsOf(await ledgerEntries(reader, business, filter), business), filter);
+
+/** The day of the oldest confirmed business entry. */
+export async function firstBookedDay(reader: Reader, businessId: Id) {
+  const booked = entriesIn('by_date', businessId, { status: 'confirmed', use: 'business' });
+  const [oldest] = await selectEntries(reader, sql`select * from ${booked} order by date limit 1`);
+  return oldest?.date ?? null;
 }
 
 /** The totals of each month of `period`, oldest first, empty months included. */
