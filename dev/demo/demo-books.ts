@@ -5,6 +5,7 @@ import { type Change, create } from '@mileage/core/records/changes';
 import { demoCash } from './cash';
 import { demoDriving } from './driving';
 import { demoEntries } from './entries';
+import { demoLimits } from './limits';
 import { demoPlaces } from './places';
 import { type DemoSetting, seededDice } from './setting';
 import { demoStatements } from './statements';
@@ -18,6 +19,7 @@ const PARTS: ((setting: DemoSetting) => Change[])[] = [
   demoEntries,
   demoStatements,
   demoCash,
+  demoLimits,
 ];
 
 /** A US and a Canadian business, each with 14 months of books up to `now`. */

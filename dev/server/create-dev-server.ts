@@ -16,6 +16,7 @@ import { createBankStandIn } from './stand-ins/bank/bank';
 import { addPaymentRoutes } from './payment-routes';
 import { createBillingStandIn } from './stand-ins/billing';
 import { createProcessorStandIn } from './stand-ins/payments/processor';
+import { addPushRoute, createPushStandIn } from './stand-ins/push';
 import { createStandInTable } from './stand-ins/state';
 import type { Surroundings } from './stand-ins/surroundings';
 import { createDevReader } from './receipt-reader';
@@ -45,6 +46,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   const mediaFolder = join(tmpdir(), `mileage-media-${randomUUID()}`);
   const standIns = {
     clock,
+    push: createPushStandIn(),
     bank: createBankStandIn(surroundings),
     billing: createBillingStandIn(surroundings),
     payments: createProcessorStandIn({ ...surroundings, mailer, publicUrl: options.publicUrl }),
@@ -65,6 +67,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   await createStandInTable(server.services.db);
   addPremiumRoutes(server, standIns);
   addPaymentRoutes(server, standIns);
+  addPushRoute(server, standIns.push);
   addPanelRoutes(server, inbox, standIns.clock);
 
   async function close() {

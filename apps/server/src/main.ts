@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { createExpoPush } from './adapters/expo-push';
 import { createOcrReader } from './adapters/ocr/ocr-reader';
 import { createPlaidFeed } from './adapters/plaid/plaid-feed';
 import { createRevenueCatBilling } from './adapters/revenuecat-billing';
@@ -55,6 +56,7 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   bank: plaidFrom(settings),
   billing: revenueCatFrom(settings),
   payments: stripeFrom(settings),
+  push: createExpoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }),
   mediaFolder: settings.MEDIA_FOLDER,
   receiptReader: createOcrReader({
     modelFolder: settings.RECEIPT_MODEL_FOLDER,

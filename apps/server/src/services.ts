@@ -2,6 +2,7 @@ import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { PushService } from './features/alerts/push-service';
 import type { BankFeed } from './features/bank/bank-feed';
 import type { PaymentProcessor } from './features/payments/processor';
 import type { Billing } from './features/premium/billing';
@@ -39,6 +40,7 @@ export interface ServerOptions {
   clock: Clock;
   log: Log;
   mailer: Mailer;
+  push: PushService;
   /** Without a vendor, its feature is off. */
   bank?: BankFeed;
   billing?: Billing;

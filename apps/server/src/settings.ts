@@ -20,6 +20,7 @@ const Settings = z.object({
   ENCRYPTION_KEYS: EncryptionKeys,
   SMTP_URL: SmtpUrl,
   MAIL_FROM: Sender,
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   MEDIA_FOLDER: WritableFolder,
   RECEIPT_MODEL_FOLDER: z.string().optional(),
   RECEIPT_READERS: z.coerce.number('must be a number').int().min(1).max(4).default(2),

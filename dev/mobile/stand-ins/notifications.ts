@@ -6,12 +6,14 @@ export interface NotificationsState {
   permission: Awaited<ReturnType<Notifications['permission']>>;
   scheduled: LocalNotification[];
   shown: LocalNotification[];
+  pushToken: string;
 }
 
 export const NEW_PHONE_NOTIFICATIONS: NotificationsState = {
   permission: 'askable',
   scheduled: [],
   shown: [],
+  pushToken: `ExponentPushToken[${Math.random().toString(36).slice(2)}]`,
 };
 
 /** Keeps notifications in `state`, where the dev panel and tests can read and tap them. */
@@ -31,7 +33,7 @@ export function listedNotifications(state: StandInState<NotificationsState>) {
       listeners.add(open);
       return () => void listeners.delete(open);
     },
-    pushToken: () => Promise.resolve(is('granted') ? 'ExponentPushToken[dev]' : null),
+    pushToken: () => Promise.resolve(is('granted') ? state.getState().pushToken : null),
   };
 
   return {

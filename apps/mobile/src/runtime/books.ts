@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Api } from '../api/client';
 import { openStore } from '../db/open-store';
 import type { Device } from '../device/device';
+import { createAlertRegistration } from '../features/alerts/registration';
 import { downloadRates } from '../features/mileage-year/rates';
 import { checkEntitlement } from '../features/premium/entitlement';
 import { createUploader } from '../features/receipts/create-uploader';
@@ -23,6 +24,7 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
   const store = await openStore({ driver: await device.databases.open(userId), now, newId });
   const sync = createSync({ store, api, now });
   sync.start();
+  const alerts = createAlertRegistration({ store, api, device });
   const uploader = createUploader({ store, api, sync });
   const tracking = createTracking({ userId, store, device, language });
 
@@ -30,11 +32,13 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
     userId,
     store,
     sync,
+    alerts,
     tracking,
     uploader,
     /** The app has started, come to the front, got its connection back or been signed in again. */
     wake() {
       void sync.now();
+      void alerts.refresh();
       void downloadRates(api, store);
       // Without an answer, the cached one stands.
       checkEntitlement(api, store).catch(noop);

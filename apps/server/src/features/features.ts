@@ -1,4 +1,5 @@
 import { accounts } from './accounts/feature';
+import { alerts } from './alerts/feature';
 import { bank } from './bank/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
@@ -13,6 +14,7 @@ import { rates } from './rates/feature';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accounts,
+  alerts,
   health,
   media,
   receipts,

@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { z } from 'zod';
 
 export interface SignedInUser extends Omit<User, 'hasPassword'> {
+  sessionId: string;
   /** When this session began, by the system's clock. */
   signedInAt: Date;
 }

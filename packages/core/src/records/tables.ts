@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { Account } from './account';
+import { AlertRule } from './alert-rule';
 import { BankChange } from './bank-change';
 import { Business } from './business';
 import { CategoryRule } from './category-rule';
@@ -30,6 +31,7 @@ export const SCHEMAS = {
   payments: Payment,
   transactions: Transaction,
   categoryRules: CategoryRule,
+  alertRules: AlertRule,
   matchDismissals: MatchDismissal,
   waivers: Waiver,
   bankChanges: BankChange,

@@ -13,6 +13,7 @@ import {
   UnverifiedNotice,
 } from '../accounts/account-section';
 import { LanguageChoice } from '../accounts/language-choice';
+import { AlertSettings } from '../alerts/alert-settings';
 
 export function SettingsScreen() {
   const { t } = useLingui();
@@ -29,6 +30,7 @@ export function SettingsScreen() {
         <ListRow icon={LocateFixed} title={t`Automatic trips`} href="/settings/tracking" />
         <ListRow icon={MapPin} title={t`Places and work hours`} href="/places" />
       </Section>
+      <AlertSettings />
       <Section title={t`Language`}>
         <LanguageChoice />
       </Section>

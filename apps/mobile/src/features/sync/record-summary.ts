@@ -19,6 +19,7 @@ const KINDS: Partial<Record<TableName, Kind>> = {
   vehicles: { name: msg`Vehicle`, editor: (id) => `/settings/vehicle/${id}` },
   vehicleYears: { name: msg`Odometer readings` },
   ownRates: { name: msg`Mileage rate` },
+  alertRules: { name: msg`Spending limit`, editor: () => '/alerts' },
   places: { name: msg`Named place`, editor: () => '/places' },
   accounts: { name: msg`Bank account or card` },
   imports: { name: msg`Imported file` },

@@ -63,7 +63,9 @@ async function foldedEntries(
   by?: 'merchant',
 ): Promise<NamedEntry[]> {
   const tax = recoversTax(business) ? sql`sum(min(gstCents + qstCents, abs(amountCents)))` : 0;
-  const sums = await select<Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>>(
+  const sums = await select<
+    Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>
+  >(
     reader,
     // Naming every group lets SQLite jump straight to the period within each.
     sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
@@ -102,7 +104,11 @@ export async function ledgerEntries(
 }
 
 /** What the books hold for a period, or for any other filter. */
-export const entryTotals = async (reader: Reader, business: Books, filter: EntryFilter): Promise<Totals> =>
+export const entryTotals = async (
+  reader: Reader,
+  business: Books,
+  filter: EntryFilter,
+): Promise<Totals> =>
   matchingTotals(totalsOf(await ledgerEntries(reader, business, filter), business), filter);
 
 /** The day of the oldest confirmed business entry. */

@@ -21,7 +21,12 @@ const isDueForRenewal = (expiresAt: Date) =>
 export function createAuthenticator({ auth, db }: Services) {
   const sessionIds = new LRUCache<string, string>({ max: REMEMBERED_TOKENS });
   const sessionById = db
-    .select({ ...USER_COLUMNS, signedInAt: sessions.createdAt, expiresAt: sessions.expiresAt })
+    .select({
+      ...USER_COLUMNS,
+      sessionId: sessions.id,
+      signedInAt: sessions.createdAt,
+      expiresAt: sessions.expiresAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('id')))

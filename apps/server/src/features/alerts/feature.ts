@@ -1,0 +1,64 @@
+import { setPushToken } from '@mileage/core/alerts/api';
+import { addDays, dayAt, type Instant, isWithin, monthPeriod, monthsOf } from '@mileage/core/day';
+import { and, eq } from 'drizzle-orm';
+import type { Feature } from '../feature';
+import { businessIdOf } from '../sync/stored-records';
+import { checkJob, enqueueCheck } from './check-limits';
+import { deliveryJobs } from './deliver';
+import { phonesOf } from './phones';
+import { sentAlerts } from './tables';
+
+/** This month and the last, in whichever time zone a business is. */
+function monthsInPlay(now: Instant) {
+  const today = dayAt(now, 'UTC');
+  const { from } = monthPeriod(addDays(today, -1), -1);
+  return monthsOf({ from, to: monthPeriod(addDays(today, 1)).to });
+}
+
+export const alerts: Feature = (services) => {
+  const { db, books, clock } = services;
+  const phones = phonesOf(services);
+
+  async function checkEveryBusiness(userId: string) {
+    for (const { id: businessId } of await books.read(userId).list('businesses')) {
+      for (const { from } of monthsInPlay(clock.now())) {
+        await enqueueCheck(db, { userId, businessId, month: from });
+      }
+    }
+  }
+
+  return {
+    routes({ serve }) {
+      serve(setPushToken, async ({ input: { token }, user }) => {
+        if (token === null) await phones.forget(user.sessionId);
+        else if (token !== (await phones.tokenOf(user.sessionId))) {
+          await phones.register(user.sessionId, token);
+          await checkEveryBusiness(user.id);
+        }
+        return {};
+      });
+    },
+
+    jobs: [checkJob(services), ...deliveryJobs(services)],
+
+    async afterWrite(tx, { userId, written }) {
+      for (const month of monthsInPlay(clock.now())) {
+        // An edit to a business counts too: its tax registration decides what an expense comes to.
+        const relevant = written.filter(({ table, row, before }) =>
+          table === 'transactions'
+            ? isWithin(row.date, month) || (before && isWithin(before.date, month))
+            : table === 'alertRules' || (table === 'businesses' && before),
+        );
+        for (const businessId of new Set(relevant.map(({ row }) => businessIdOf(row)))) {
+          await enqueueCheck(tx, { userId, businessId, month: month.from });
+        }
+      }
+    },
+
+    async eraseBusiness(tx, { userId, businessId }) {
+      await tx
+        .delete(sentAlerts)
+        .where(and(eq(sentAlerts.userId, userId), eq(sentAlerts.businessId, businessId)));
+    },
+  };
+};
