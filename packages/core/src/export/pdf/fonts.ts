@@ -1,4 +1,5 @@
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
+import { openFont } from './open-font';
 import type { TextStyle, Weight } from './style';
 
 /** Beside the weights of the main typeface: one for Greek, Cyrillic and symbols, one for Chinese. */
@@ -19,15 +20,6 @@ const CHINESE = /[\u2e80-\u9fff\uf900-\ufaff\ufe30-\ufe4f\uff00-\uffef\u{20000}-
 // Lines are set from left to right, which would scramble Hebrew and Arabic.
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-function open(bytes: Uint8Array): Font {
-  const font = create(bytes);
-  if (!('layout' in font)) throw new TypeError('Expected one font, not a collection');
-  // Figures line up only with tabular digits. pdfkit's `features` option would ask for them too,
-  // but it turns off the layout cache, which makes long reports several times slower.
-  const layout = font.layout.bind(font);
-  return Object.assign(font, { layout: (text: string) => layout(text, ['tnum']) });
-}
-
 /** Finds a font for every character of a PDF, loading the large fonts only for text that needs them. */
 export class Fonts {
   private readonly loaded = new Map<FontName, Font>();
@@ -39,7 +31,7 @@ export class Fonts {
 
   async load(name: FontName) {
     if (this.loaded.has(name)) return;
-    const font = open(await this.loadFont(name));
+    const font = openFont(await this.loadFont(name));
     this.loaded.set(name, font);
     // pdfkit takes an opened font, which its published types don't know yet.
     this.pdf.registerFont(name, font as unknown as PDFKit.Mixins.PDFFontSource);

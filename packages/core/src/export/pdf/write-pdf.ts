@@ -67,6 +67,7 @@ async function writePdf(document: Document, loadFont: LoadFont, output: Output) 
     autoFirstPage: false,
     // Otherwise it opens Helvetica, which only its Node build has.
     font: '',
+    fontLayoutCache: false,
     lang: LOCALES[document.language],
     displayTitle: true,
     info: {
