@@ -33,6 +33,12 @@ export const mileageClaims = ({ vehicles }: MileageSummary): MileageClaim[] =>
 const isProrated = ({ splits }: Entry, key: CategoryKey) =>
   splits?.some((part) => !part.isBusiness && part.categoryKey === key);
 
+/** A log of business trips alone, with no odometer behind it, doesn't show the personal use. */
+function businessShareOf(driven?: VehicleMileage) {
+  if (!driven || (driven.totalFrom === 'log' && driven.businessShare === 1)) return null;
+  return driven.businessShare;
+}
+
 /** Says how much of an entry's posting goes on the form. */
 export function treatmentsFor(country: Country, { vehicles }: MileageSummary) {
   const fleet = new Map(vehicles.map((driven) => [driven.vehicle?.id, driven]));
@@ -47,7 +53,7 @@ export function treatmentsFor(country: Country, { vehicles }: MileageSummary) {
     const driven = (entry.vehicleId && fleet.get(entry.vehicleId)) || presumed;
     return vehicleCostTreatment(key, {
       claimsMileage: hasUnnamedMileage || (driven !== undefined && claimsMileage(driven)),
-      businessShare: isProrated(entry, key) ? 1 : (driven?.businessShare ?? null),
+      businessShare: isProrated(entry, key) ? 1 : businessShareOf(driven),
     });
   };
 }
