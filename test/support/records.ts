@@ -21,4 +21,17 @@ export const businessTrip = (
   meters: number,
   fields: Partial<Draft<'trips'>> = {},
 ) =>
-  drive({ businessId, vehicleId, day, meters, at: '12:00', minutes: 30, startLabel: 'Shop', endLabel: 'Harper Residence', purpose: 'Service call', class: 'business', source: 'manual', ...fields });
+  drive({
+    businessId,
+    vehicleId,
+    day,
+    meters,
+    at: '12:00',
+    minutes: 30,
+    startLabel: 'Shop',
+    endLabel: 'Harper Residence',
+    purpose: 'Service call',
+    class: 'business',
+    source: 'manual',
+    ...fields,
+  });

@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 import { CATEGORY_KEYS, categoryKind } from './categories';
-import { formLineOf, formLines } from './form-lines';
+import { formLines } from './form-lines';
+
+const formLineOf = (key, country, year) =>
+  formLines(country, year).find((line) => line.categories.includes(key));
 
 test.each([
   ['US', 2021],

@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import { metersBetween, type Point } from '../geo';
 import type { Trip } from '../records/trip';
 
@@ -26,6 +27,13 @@ export const endOf = (trip: Ends): Stop => ({
   label: trip.endLabel,
   point: pointAt(trip.endLat, trip.endLng),
 });
+
+/** Coordinates stand in until the address has been looked up. */
+export function describeStop({ label, point }: Stop, place?: { name: string }) {
+  const names = uniq(compact([place?.name, label]));
+  if (names.length > 0) return names.join(' · ');
+  return point && `${point.lat.toFixed(4)}, ${point.lng.toFixed(4)}`;
+}
 
 export const between = (start: Stop, end: Stop): Ends => ({
   startLabel: start.label,

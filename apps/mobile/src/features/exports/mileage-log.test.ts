@@ -95,3 +95,22 @@ test('a year without a rate says so, and the owner’s own rate is labelled', as
   ]);
   expect(priced.pdf).toContain('80¢/mi Rate entered by the owner');
 });
+
+test('a place that the owner named is named in the log', async () => {
+  const books = await testStore();
+  await books.store.write([
+    create('places', {
+      businessId: books.businessId,
+      name: 'Depot',
+      kind: 'home',
+      lat: 30.26,
+      lng: -97.74,
+    }),
+    businessTrip(books, '2026-07-01', MILE, {
+      endLabel: '14 Oak St',
+      endLat: 30.26,
+      endLng: -97.74,
+    }),
+  ]);
+  expect((await logOf(books)).rows).toMatchObject([{ End: 'Depot · 14 Oak St' }]);
+});

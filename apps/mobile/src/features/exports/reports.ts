@@ -11,6 +11,7 @@ import { yearDocument } from '@mileage/core/export/year/year-document';
 import { yearRecords } from '@mileage/core/export/year/year-records';
 import type { Reader } from '../../db/store';
 import { getMileageYear } from '../mileage-year/queries';
+import { listPlaces } from '../places/queries';
 import { findLikelyDuplicates } from '../readiness/duplicates';
 import { getYearBooks } from './queries';
 
@@ -52,7 +53,8 @@ export async function readMileageReport(
     request.year,
     stage(progress, 0, 0.8),
   );
-  const log = await mileageLog(request, year, stage(progress, 0.8, 1));
+  const places = await listPlaces(reader, request.business.id);
+  const log = await mileageLog(request, year, places, stage(progress, 0.8, 1));
   return {
     csv: (output: Output) => writeCsv(mileageCsv(log), request.dialect, output),
     pdf: (output: Output) => writePdf(mileageDocument(log), output),

@@ -124,7 +124,9 @@ describe('vehicle costs', () => {
   test('a log of business trips alone leaves the business use unknown, and says so', async () => {
     const books = await booksWith([costs[0]], { country: 'CA' });
     await books.store.write([businessTrip(books, '2026-02-02', 1000)]);
-    expect(columns(await rowsOf(books), 'For the form', 'Remark')).toEqual([['-400.00', 'Business use unknown, shown in full']]);
+    expect(columns(await rowsOf(books), 'For the form', 'Remark')).toEqual([
+      ['-400.00', 'Business use unknown, shown in full'],
+    ]);
   });
 
   test('Canada claims costs by business use and all parking, never the rate', async () => {

@@ -17,7 +17,7 @@ export function useQuestionWords(): Record<Question, { title: string; why: strin
     },
     receipt: {
       title: t`Expenses with no receipt`,
-      why: t`An auditor may ask for proof from ${threshold}.`,
+      why: t`Keep proof of purchases of ${threshold} or more.`,
     },
     fuel: {
       title: t`Fuel on a day with no drive`,

@@ -1,8 +1,9 @@
 import { fromMeters } from '../../distance';
 import { isFinal } from '../../trips/standing';
+import { endOf, startOf } from '../../trips/stops';
 import type { CsvTable } from '../csv';
 import { REPORT_WORDS } from '../words';
-import { LOG_SECTIONS, type LogRow, type MileageLog, minuteOf, placeOf } from './mileage-log';
+import { LOG_SECTIONS, type LogRow, type MileageLog, minuteOf, stopIn } from './mileage-log';
 import { MILEAGE_WORDS } from './words';
 
 /** `08:05` */
@@ -37,8 +38,8 @@ export function mileageCsv(log: MileageLog): CsvTable<LogRow> {
       [words.date, ({ trip }) => trip.day],
       [words.startTime, ({ trip }) => clockTime(minuteOf(trip, 'start'))],
       [words.endTime, ({ trip }) => clockTime(minuteOf(trip, 'end'))],
-      [words.start, ({ trip }) => text(placeOf(trip, 'start'))],
-      [words.end, ({ trip }) => text(placeOf(trip, 'end'))],
+      [words.start, ({ trip }) => text(stopIn(log, startOf(trip)))],
+      [words.end, ({ trip }) => text(stopIn(log, endOf(trip)))],
       [words.purpose, ({ trip }) => text(trip.purpose)],
       [words.vehicle, ({ driven }) => text(driven?.vehicle?.name)],
       [words.distance, (row) => number(isCounted(row) ? distanceOf(row) : null, 2)],

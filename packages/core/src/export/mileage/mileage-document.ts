@@ -3,6 +3,7 @@ import { formatDay, formatMinute } from '../../day';
 import { formatPercent } from '../../decimal';
 import { formatDistance } from '../../distance';
 import { formatMoney, sumCents } from '../../money';
+import { endOf, startOf } from '../../trips/stops';
 import { coverOf } from '../cover';
 import {
   type Cell,
@@ -16,7 +17,7 @@ import {
   table,
 } from '../pdf/document';
 import { REPORT_WORDS } from '../words';
-import { LOG_SECTIONS, type LogRow, type MileageLog, minuteOf, placeOf } from './mileage-log';
+import { LOG_SECTIONS, type LogRow, type MileageLog, minuteOf, stopIn } from './mileage-log';
 import { vehiclesSections } from './vehicles-section';
 import { MILEAGE_WORDS } from './words';
 
@@ -72,8 +73,8 @@ function tripsTable(rows: LogRow[], log: MileageLog, { isUnderReview = false } =
     const minute = minuteOf(trip, 'start');
     return [
       { text: trip.day, detail: minute === null ? '' : formatMinute(minute, language) },
-      placeOf(trip, 'start'),
-      placeOf(trip, 'end'),
+      stopIn(log, startOf(trip)),
+      stopIn(log, endOf(trip)),
       { text: trip.purpose ?? '', detail: isUnderReview ? words.standings[trip.standing] : '' },
       driven?.vehicle?.name ?? '',
       ...figuresOf([row]),

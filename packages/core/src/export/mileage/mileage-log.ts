@@ -2,6 +2,7 @@ import { isWithin, minuteAt } from '../../day';
 import { fromMeters } from '../../distance';
 import { type Cents, cents } from '../../money';
 import { inBatches, type Progress } from '../../progress';
+import type { Place } from '../../records/place';
 import { averageRate } from '../../tax/rates';
 import type {
   LoggedTrip,
@@ -11,6 +12,7 @@ import type {
   VehicleMileage,
 } from '../../trips/mileage-year';
 import { isFinal } from '../../trips/standing';
+import { describeStop, placeAt, type Stop } from '../../trips/stops';
 import type { ReportHead } from '../report';
 
 export const LOG_SECTIONS = ['business', 'commute', 'personal'] as const;
@@ -32,6 +34,7 @@ export interface LogRow {
 /** The mileage log as both its CSV and its PDF show it. Rows run from oldest to newest. */
 export interface MileageLog extends ReportHead {
   summary: MileageSummary;
+  places: readonly Place[];
   sections: Record<(typeof LOG_SECTIONS)[number], LogRow[]>;
   needsReview: LogRow[];
 }
@@ -62,6 +65,7 @@ function runningPrices({ businessMeters, unit }: MileageSummary) {
 export async function mileageLog(
   head: ReportHead,
   { trips, ...summary }: MileageYear,
+  places: readonly Place[],
   progress: Progress,
 ): Promise<MileageLog> {
   const fleet = new Map(summary.vehicles.map((driven) => [driven.vehicle?.id ?? null, driven]));
@@ -75,15 +79,11 @@ export async function mileageLog(
       rows.push({ trip, driven, price: priceOf(trip, driven) });
     }
   });
-  return { ...head, summary, sections, needsReview };
+  return { ...head, summary, places, sections, needsReview };
 }
 
-/** A log must say where a trip went, so one that has no address yet shows its coordinates. */
-export function placeOf(trip: LoggedTrip, end: 'start' | 'end') {
-  const [lat, lng] = [trip[`${end}Lat`], trip[`${end}Lng`]];
-  const coordinates = lat === null || lng === null ? '' : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
-  return trip[`${end}Label`] ?? coordinates;
-}
+export const stopIn = ({ places }: MileageLog, stop: Stop) =>
+  describeStop(stop, placeAt(stop, places)) ?? '';
 
 /** Minutes after local midnight, or null for a trip that was entered without its times. */
 export const minuteOf = (trip: LoggedTrip, end: 'start' | 'end') =>

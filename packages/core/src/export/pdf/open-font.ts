@@ -19,7 +19,9 @@ export function openFont(bytes: Uint8Array) {
       const run = layoutOf(piece);
       glyphs.push(...run.glyphs);
       // pdfkit scales the positions in place, then asks for their width.
-      for (const { xAdvance, yAdvance, xOffset, yOffset } of run.positions) {positions.push({ xAdvance, yAdvance, xOffset, yOffset });}
+      for (const { xAdvance, yAdvance, xOffset, yOffset } of run.positions) {
+        positions.push({ xAdvance, yAdvance, xOffset, yOffset });
+      }
     }
     return {
       glyphs,
