@@ -1,6 +1,6 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Log } from '../log';
 
 /** The database, or a transaction in it. */
@@ -10,6 +10,23 @@ export type DatabaseTransaction = Parameters<Parameters<Database['transaction']>
 
 const MAX_CONNECTIONS = 16;
 const CONNECT_TIMEOUT_MS = 15_000;
+
+const databaseOn = (client: Pool | PoolClient): Database =>
+  drizzle(client, { casing: 'snake_case' });
+
+/**
+ * Drizzle's own transactions never return a connection that drops at `begin`. A few restarts of
+ * PostgreSQL would leave the pool empty for good.
+ */
+function transactionsOn(pool: Pool): Database['transaction'] {
+  const databases = new WeakMap<PoolClient, Database>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = databases.get(client) ?? databaseOn(client);
+    databases.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+}
 
 export function connectDatabase(databaseUrl: string, log: Log): { db: Database; pool: Pool } {
   const pool = new Pool({
@@ -21,5 +38,5 @@ export function connectDatabase(databaseUrl: string, log: Log): { db: Database; 
   const noteDrop = (err: Error) => log.info({ err }, 'database connection lost');
   pool.on('error', noteDrop);
   pool.on('connect', (client) => client.on('error', noteDrop));
-  return { db: drizzle(pool, { casing: 'snake_case' }), pool };
+  return { db: Object.assign(databaseOn(pool), { transaction: transactionsOn(pool) }), pool };
 }
