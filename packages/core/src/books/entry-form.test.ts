@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { derivedId } from '../id';
 import { editedFields } from './edited-fields';
-import { entryForm, fieldsOf, valuesOf } from './entry-form';
+import { entryForm, fieldsOf, saveEntry, valuesOf } from './entry-form';
 import { totalsOf } from './ledger';
 
 const form = entryForm(new Proxy({}, { get: (_, problem) => problem }));
@@ -77,4 +77,14 @@ test('opening a saved entry and saving it again changes nothing', () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test('saving an entry sets only what was typed, even if it is pending or its split was rescaled', () => {
+  const opened = { ...saved({ parts: [part(3000)] }), amountCents: -4500, status: 'pending' };
+  const fields = saved({ ...valuesOf(opened), note: 'Typed' });
+  expect(saveEntry(opened, fields, 'pending').fields).toEqual({ note: 'Typed' });
+  expect(saveEntry(opened, fields, 'confirmed').fields).toEqual({
+    note: 'Typed',
+    status: 'confirmed',
+  });
 });

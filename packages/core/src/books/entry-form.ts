@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { Day, yearOf } from '../day';
 import { Id } from '../id';
 import { type Cents, cents, magnitude, ZERO } from '../money';
+import { update } from '../records/changes';
 import { Name, Note, UnsignedCents, Year } from '../records/fields';
 import type { Transaction } from '../records/transaction';
+import { editedFields } from './edited-fields';
 import { directionOf } from './ledger';
 import { Sharing, sharingOf, sharingProblem, splitFieldsOf } from './sharing';
 
@@ -114,6 +116,16 @@ export function fieldsOf(values: EntryValues): EntryFields {
     accountId: values.accountId,
     vehicleId: values.vehicleId,
   };
+}
+
+/** Sets only what the owner changed, so that what the bank or another phone did meanwhile stands. */
+export function saveEntry(opened: Transaction, saved: EntryFields, status: Transaction['status']) {
+  // Through the form and back, a split's weights are spelled anew although nobody touched them.
+  const shown = fieldsOf({ ...valuesOf(opened), amountCents: magnitude(opened.amountCents) });
+  const edited = editedFields({ ...shown, status: opened.status }, { ...saved, status });
+  const { categoryKey, isBusiness } = saved;
+  const sharing = 'splits' in edited && { categoryKey, isBusiness };
+  return update('transactions', opened.id, { ...edited, ...sharing });
 }
 
 /** A statement, a receipt or a trip ties an entry to its business. One that was only typed can move. */

@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import { BusinessForm, businessValuesOf } from '@mileage/core/books/business-form';
-import { editedFields } from '@mileage/core/books/edited-fields';
 import type { Business } from '@mileage/core/records/business';
 import { remove, update } from '@mileage/core/records/changes';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -45,10 +44,7 @@ function BusinessEditor({ business }: { business: Business }) {
 
   const save = () =>
     form.submit(async (fields) => {
-      await edit(
-        [update('businesses', business.id, editedFields(business, fields))],
-        t`Business saved`,
-      );
+      await edit([update('businesses', business.id, form.edited(fields))], t`Business saved`);
       leave();
     });
 

@@ -50,7 +50,9 @@ function AccountSheet({
   const isEmpty = useLive(isAccountInUse, id).data === false;
 
   const save = () =>
-    form.submit((fields) => edit([update('accounts', id, fields)], t`Account saved`).then(onClose));
+    form.submit((fields) =>
+      edit([update('accounts', id, form.edited(fields))], t`Account saved`).then(onClose),
+    );
   const discard = () => edit([remove('accounts', id)], t`${name} deleted`).then(onClose);
 
   const footer = (

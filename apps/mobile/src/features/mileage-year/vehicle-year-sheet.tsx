@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { upsert } from '@mileage/core/records/changes';
 import { type Vehicle, VehicleYear, vehicleYearId } from '@mileage/core/records/vehicle';
 import type { VehicleMileage } from '@mileage/core/trips/mileage-year';
-import { pickBy } from 'es-toolkit';
 import { useBusiness, useEdit } from '../../runtime';
 import { Button, DistanceField, SegmentedField, Sheet, useForm } from '../../ui';
 
@@ -37,7 +36,7 @@ export function VehicleYearSheet({ vehicle, year, mileage, onClose }: VehicleYea
   const save = () =>
     form.submit(async (typed) => {
       // A reading that comes from the neighbouring year stays there, unless it was changed.
-      const changed = pickBy(typed, (value, name) => value !== mileage[name]);
+      const changed = form.edited(typed);
       const key = { id: vehicleYearId(vehicle.id, year), businessId, vehicleId: vehicle.id, year };
       await edit([upsert('vehicleYears', { ...key, ...changed })], t`Saved for ${year}`);
       onClose();

@@ -30,7 +30,7 @@ export function PlaceSheet({ at, onClose }: { at: Place | Point; onClose: () => 
       const fields = kind === 'business' ? typed : { ...typed, purpose: null, vehicleId: null };
       return finish(
         place
-          ? update('places', place.id, fields)
+          ? update('places', place.id, form.edited(fields))
           : create('places', { ...at, ...fields, businessId }),
         t`Place saved`,
       );

@@ -1,8 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { editedFields } from '@mileage/core/books/edited-fields';
-import { type EntryFields as Fields, fieldsOf, isMovable } from '@mileage/core/books/entry-form';
+import {
+  type EntryFields as Fields,
+  fieldsOf,
+  isMovable,
+  saveEntry,
+} from '@mileage/core/books/entry-form';
 import { isSameDecision } from '@mileage/core/books/review';
-import { remove, update, upsert } from '@mileage/core/records/changes';
+import { remove, upsert } from '@mileage/core/records/changes';
 import type { Transaction } from '@mileage/core/records/transaction';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -55,10 +59,8 @@ export function EntryEditor({
   const isBeside = useIsWide() && picture !== undefined;
 
   async function write(fields: Fields, status: Transaction['status']) {
-    // A pending entry may have been read from its receipt meanwhile. What the owner sees must win.
-    const changed = opened?.status === 'confirmed' ? editedFields(opened, fields) : fields;
     const change = opened
-      ? update('transactions', id, { ...changed, status, deletedAt: null })
+      ? saveEntry(opened, fields, status)
       : upsert('transactions', { ...defaults, ...draft, ...fields, id, status });
     if (status === 'pending') return edit([change], t`Saved for review`);
     const message = t`Transaction saved`;

@@ -39,11 +39,13 @@ function VehicleForm({ vehicle, wasDefault }: { vehicle?: Vehicle; wasDefault: b
   const leave = useLeave(form.isDirty);
 
   const save = () =>
-    form.submit(async ({ isDefault, ...named }) => {
-      const fields = isDefault && !wasDefault ? { ...named, defaultSince: clock.now() } : named;
+    form.submit(async (typed) => {
+      const { name, unit } = typed;
+      const { isDefault, ...edited } = vehicle ? form.edited(typed) : typed;
+      const promotion = isDefault && !wasDefault && { defaultSince: clock.now() };
       const change = vehicle
-        ? update('vehicles', vehicle.id, fields)
-        : create('vehicles', { ...fields, businessId: business.id });
+        ? update('vehicles', vehicle.id, { ...edited, ...promotion })
+        : create('vehicles', { name, unit, ...promotion, businessId: business.id });
       await edit([change], t`Vehicle saved`);
       leave();
     });

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from '@lingui/core/macro';
+import { editedFields } from '@mileage/core/books/edited-fields';
+import { useState } from 'react';
 import { type FieldValues, useForm as useHookForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -37,17 +39,20 @@ export interface Form<Input, Output> {
   };
   /** Sets the fields that the owner hasn't touched. */
   prefill: (values: Partial<FormValues<Input>>) => void;
+  /** Those of `parsed` that the owner changed. Saving only these keeps what synced in meanwhile. */
+  edited: (parsed: Output) => Partial<Output>;
   setError: (name: keyof Input & string, message: string) => void;
   /** Calls `save` with the parsed values, or shows each error beside its field. */
   submit: (save: (values: Output) => unknown, onInvalid?: () => void) => Promise<void>;
 }
 
-export function useForm<Input extends FieldValues, Output>(
+export function useForm<Input extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Input>,
   initial: NoInfer<FormValues<Input>>,
 ): Form<Input, Output> {
+  const [opened] = useState(initial);
   const form = useHookForm<FieldValues, unknown, Output>({
-    defaultValues: initial as FieldValues,
+    defaultValues: opened as FieldValues,
     resolver: zodResolver(schema as z.ZodType<Output, FieldValues>, { error: issueMessage }),
   });
   const values = useWatch({ control: form.control }) as FormValues<Input>;
@@ -72,6 +77,10 @@ export function useForm<Input extends FieldValues, Output>(
       for (const [name, value] of Object.entries(suggested)) {
         if (!form.getFieldState(name).isTouched) form.setValue(name, value);
       }
+    },
+    edited(parsed) {
+      const { data: unedited } = schema.safeParse(opened);
+      return unedited ? editedFields(unedited, parsed) : parsed;
     },
     setError: (name, message) => form.setError(name, { message }),
     submit: async (save, onInvalid) =>
