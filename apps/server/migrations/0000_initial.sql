@@ -124,6 +124,8 @@ CREATE TABLE "subscriptions" (
 CREATE TABLE "pushes" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"previous_id" uuid,
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"answer" jsonb NOT NULL,
 	CONSTRAINT "pushes_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -133,6 +135,7 @@ CREATE TABLE "records" (
 	"table_name" text NOT NULL,
 	"id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
 	"business_id" uuid NOT NULL,
 	"day" text,
 	"payment_id" uuid,

@@ -20,8 +20,13 @@ export interface SyncMarks {
   _refusal: string | null;
 }
 
+export interface SyncStanding extends SyncMarks {
+  /** How many of the edits that the server has taken are in this copy. */
+  _version: number;
+}
+
 /** A record as SQLite holds it. */
-export type Raw = SyncMarks & { id: Id } & Record<string, SqlValue>;
+export type Raw = SyncStanding & { id: Id } & Record<string, SqlValue>;
 
 export const SYNCED: SyncMarks = { _status: 'synced', _changed: '', _refusal: null };
 
@@ -60,8 +65,9 @@ function decode({ kind }: Column, value: SqlValue = null): unknown {
   return kind === 'boolean' ? value === 1 : value;
 }
 
-export function toRaw(table: TableName, row: Row, { _status, _changed, _refusal }: SyncMarks): Raw {
-  const raw: Raw = { id: row.id, _status, _changed, _refusal };
+export function toRaw(table: TableName, row: Row, standing: SyncStanding): Raw {
+  const { _status, _changed, _refusal, _version } = standing;
+  const raw: Raw = { id: row.id, _status, _changed, _refusal, _version };
   const fields: Fields = row;
   for (const column of COLUMNS[table]) raw[column.name] = encode(column, fields[column.name]);
   return raw;

@@ -10,12 +10,17 @@ const columnSchema = ({ name, kind }: Pick<Column, 'name' | 'kind'>) => ({
   isOptional: true,
 });
 
+const SYNC_COLUMNS = [
+  { name: '_refusal', kind: 'string' },
+  { name: '_version', kind: 'number' },
+] as const;
+
 const schema = appSchema({
   version: versionOf(LAYOUT),
   tables: Object.entries(LAYOUT.tables).map(([name, columns]) =>
     tableSchema({
       name,
-      columns: [{ name: '_refusal', kind: 'string' } as const, ...columns].map(columnSchema),
+      columns: [...SYNC_COLUMNS, ...columns].map(columnSchema),
     }),
   ),
 });

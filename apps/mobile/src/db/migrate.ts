@@ -24,7 +24,7 @@ async function extendTable(driver: SqlDriver, table: string, columns: Column[]) 
   if (present.length === 0) {
     return driver.run(
       `create table "${table}" (id text primary key not null, _status text not null,
-       _changed text not null, _refusal text, ${columns.map(definition).join(', ')})`,
+       _changed text not null, _refusal text, _version integer, ${columns.map(definition).join(', ')})`,
     );
   }
   for (const column of columns) {

@@ -1,6 +1,6 @@
 import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { mapValues } from 'es-toolkit';
+import { chunk, mapValues } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createDatabase } from './database';
 import { LAYOUT } from './layout';
@@ -9,7 +9,8 @@ import { createRawTables } from './raw-tables';
 import { createReader } from './reader';
 import { atomically, type SqlDriver } from './sql-driver';
 import type { Reader, Store, Topic, Writer } from './store';
-import { writeChanges } from './write-changes';
+import { type Effect, reversalOf } from './undo';
+import { CHANGES_PER_SLICE, writeChanges } from './write-changes';
 
 interface StoreParts {
   driver: SqlDriver;
@@ -49,10 +50,17 @@ export async function openStore({ driver, now, newId }: StoreParts): Promise<Sto
   // There is one connection, so a read must wait its turn or it would see half of a write.
   const inTurn = pLimit(1);
 
+  const undo = (effects: Effect[]) =>
+    transaction(async (writer) => {
+      for (const slice of chunk([...effects].reverse(), CHANGES_PER_SLICE)) {
+        await writer.write(await reversalOf(tables, slice));
+      }
+    });
+
   const writes: Omit<Writer, keyof Reader> = {
     async write(changes) {
-      const inverses = await writeChanges(tables, changes, now(), newId);
-      return async () => void (await transaction((writer) => writer.write(inverses)));
+      const effects = await writeChanges(tables, changes, now(), newId);
+      return () => undo(effects);
     },
     async setLocal({ key, topic, schema }, value) {
       await database.localStorage.set(key, schema.parse(value));

@@ -1,7 +1,7 @@
 import type { Id } from '@mileage/core/id';
 import type { TableName } from '@mileage/core/records/tables';
 import { type Database, Q } from '@nozbe/watermelondb';
-import { IS_REFUSED, type Raw, type SyncMarks } from './columns';
+import { IS_REFUSED, type Raw, type SyncStanding } from './columns';
 import type { SqlDriver } from './sql-driver';
 
 /** Picks the rows in which each of these columns holds one of its ids. */
@@ -14,7 +14,7 @@ export interface RawTables {
   put(table: TableName, raws: Raw[]): Promise<void>;
   destroy(table: TableName, match: Match): Promise<void>;
   /** Marks are no part of a record, so subscribers aren't told. */
-  mark(table: TableName, marks: Partial<SyncMarks>, match?: Match): Promise<void>;
+  mark(table: TableName, marks: Partial<SyncStanding>, match?: Match): Promise<void>;
   markRefused: RawTables['mark'];
 }
 

@@ -61,7 +61,7 @@ export interface Reader {
   queued: <Item>(queue: LocalQueue<Item>, limit?: number) => Promise<Queued<Item>[]>;
 }
 
-/** Puts back the fields that a write changed, and deletes the records that it made. */
+/** Deletes the records that a write made, and puts back its fields unless they were edited since. */
 export type Undo = () => Promise<void>;
 
 export interface Writer extends Reader {

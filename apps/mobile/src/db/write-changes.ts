@@ -6,26 +6,28 @@ import {
   type Fields,
   givenFields,
 } from '@mileage/core/records/apply-change';
-import { type Change, remove } from '@mileage/core/records/changes';
+import type { Change } from '@mileage/core/records/changes';
 import type { TableName } from '@mileage/core/records/tables';
 import { chunk, groupBy, pick, union } from 'es-toolkit';
-import { editedColumns, type Raw, type SyncMarks, toRaw, toRow } from './columns';
+import { editedColumns, type Raw, type SyncStanding, toRaw, toRow } from './columns';
 import type { RawTables } from './raw-tables';
+import type { Effect } from './undo';
 
 /** The screen gets a turn between two slices, while SQLite works on its own thread. */
-const CHANGES_PER_SLICE = 500;
+export const CHANGES_PER_SLICE = 500;
 
-function marksOfNew(change: Change): SyncMarks {
+function marksOfNew(change: Change): SyncStanding {
   // Another phone may have made the same id. A `create` then yields to it; an `upsert` doesn't.
   const insisted =
     change.action === 'upsert' ? union(Object.keys(givenFields(change)), ['deletedAt']) : [];
-  return { _status: 'created', _changed: insisted.join(), _refusal: null };
+  return { _status: 'created', _changed: insisted.join(), _refusal: null, _version: 0 };
 }
 
-const marksOfEdited = (raw: Raw, columns: string[]): SyncMarks => ({
+const marksOfEdited = (raw: Raw, columns: string[]): SyncStanding => ({
   _status: raw._status === 'created' ? 'created' : 'updated',
   _changed: union(editedColumns(raw), columns).join(),
   _refusal: null,
+  _version: raw._version,
 });
 
 async function writeToTable(
@@ -33,13 +35,13 @@ async function writeToTable(
   table: TableName,
   changes: (Change & { id: Id })[],
   now: Instant,
-): Promise<Change[]> {
+): Promise<Effect[]> {
   const stored = await tables.byId(
     table,
     changes.map(({ id }) => id),
   );
   const written = new Map<Id, Raw>();
-  const inverses: Change[] = [];
+  const effects: Effect[] = [];
   for (const change of changes) {
     const { id } = change;
     const raw = written.get(id) ?? stored.get(id);
@@ -50,29 +52,30 @@ async function writeToTable(
       const columns = changedFields(before, after);
       if (columns.length === 0) continue;
       written.set(id, toRaw(table, after, marksOfEdited(raw, columns)));
-      inverses.push({ action: 'update', table, id, fields: pick<Fields, string>(before, columns) });
+      const edited = (row: Fields) => pick(row, columns);
+      effects.push({ table, id, edit: { before: edited(before), after: edited(after) } });
     } else {
       written.set(id, toRaw(table, after, marksOfNew(change)));
-      inverses.push(remove(table, id));
+      effects.push({ table, id, edit: null });
     }
   }
   await tables.put(table, [...written.values()]);
-  return inverses;
+  return effects;
 }
 
-/** Applies `changes`, marks them for sync, and returns the changes that would take them back. */
+/** Applies `changes`, marks them for sync, and returns what they did, in order. */
 export async function writeChanges(
   tables: RawTables,
   changes: readonly Change[],
   now: Instant,
   newId: () => Id,
-): Promise<Change[]> {
-  const inverses: Change[] = [];
+): Promise<Effect[]> {
+  const effects: Effect[] = [];
   for (const slice of chunk(changes, CHANGES_PER_SLICE)) {
     const identified = slice.map((change) => ({ ...change, id: change.id ?? newId() }));
     for (const [table, alike] of Object.entries(groupBy(identified, (change) => change.table))) {
-      inverses.push(...(await writeToTable(tables, table as TableName, alike, now)));
+      effects.push(...(await writeToTable(tables, table as TableName, alike, now)));
     }
   }
-  return inverses.reverse();
+  return effects;
 }

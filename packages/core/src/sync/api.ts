@@ -22,11 +22,19 @@ const Identifier = z.string().regex(/^[\w-]{1,64}$/);
 const RowKey = z.object({ table: Identifier, id: Id });
 
 // Tables and fields are checked row by row, later: either end may know some that the other doesn't.
-const TableRow = z.object({ table: Identifier, row: z.looseObject({ id: Id }) });
+const TableRow = z.object({
+  table: Identifier,
+  row: z.looseObject({ id: Id }),
+  /** Counts the edits that the server has taken. Only a restored server's is behind a phone's. */
+  version: z.int().nonnegative(),
+});
 export type TableRow = z.infer<typeof TableRow>;
 
 /** A whole row, in case the server lacks it, and the fields to set if it doesn't. */
-export const PushedRow = TableRow.extend({ changed: z.array(Identifier).max(200) });
+export const PushedRow = TableRow.extend({
+  version: z.uint32().default(0),
+  changed: z.array(Identifier).max(200),
+});
 export type PushedRow = z.infer<typeof PushedRow>;
 
 export const PushAnswer = z.object({
@@ -43,7 +51,12 @@ const areDistinct = (rows: TableRow[]) =>
 export const push = defineRoute({
   method: 'POST',
   path: '/v1/sync/push',
-  input: z.object({ id: Id, rows: z.array(PushedRow).max(PUSH_PAGE.rows).refine(areDistinct) }),
+  input: z.object({
+    id: Id,
+    /** This phone's last push. It has that answer, so the server needn't keep it for ever. */
+    previousId: Id.nullable().default(null),
+    rows: z.array(PushedRow).max(PUSH_PAGE.rows).refine(areDistinct),
+  }),
   output: PushAnswer,
 });
 

@@ -35,6 +35,14 @@ function trespass(
   return owned.every((field) => isEqual(row[field], rightful(field))) ? null : 'server-owned';
 }
 
+/** The fields of `row` that any phone's edits can have reached. */
+export function editableFields(table: TableName, row: Fields) {
+  const owned: 'all' | string[] = SERVER_OWNED[table] ?? [];
+  if (owned === 'all') return [];
+  if (isPaymentEntry(table, row)) return OPEN_ON_PAYMENT_ENTRIES;
+  return Object.keys(row).filter((field) => !owned.includes(field));
+}
+
 /**
  * What a pushed row makes of the server's. A new row is taken whole. An existing one takes only
  * the fields that the phone edited, so edits to different fields both survive, and a second phone

@@ -1,17 +1,19 @@
 import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
-import { Q } from '@nozbe/watermelondb';
-import { compact, pick } from 'es-toolkit';
-import { editedColumns, IS_UNSYNCED, type Raw, SYNCED, toRaw } from '../../db/columns';
+import { pick, union } from 'es-toolkit';
+import { editedColumns, type Raw, SYNCED, toRaw } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
 import { moveCursor, readCursor } from './cursor';
+import { eraseContents } from './erase-businesses';
 
 /** Columns edited here and not yet sent keep their values. The rest follow the server. */
-function merge(table: TableName, remote: Row, local: Raw | undefined): Raw {
-  if (!local?._changed) return toRaw(table, remote, SYNCED);
+function merge(table: TableName, remote: Row, _version: number, local: Raw | undefined): Raw {
+  // A restored server has lost edits that this copy holds. Pushing it gives them back.
+  if (local && local._version > _version) return { ...local, _status: 'updated', _refusal: null };
+  if (!local?._changed) return toRaw(table, remote, { ...SYNCED, _version });
   return {
-    ...toRaw(table, remote, { ...local, _status: 'updated' }),
+    ...toRaw(table, remote, { ...local, _status: 'updated', _version }),
     ...pick(local, editedColumns(local)),
   };
 }
@@ -22,46 +24,29 @@ async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
   for (const table of TABLE_NAMES) {
     const sent = pulled.filter((entry) => entry.table === table);
     if (sent.length === 0) continue;
-    const rows = compact(
-      sent.map(({ row }): Row | undefined => SCHEMAS[table].safeParse(row).data),
-    );
+    const rows = sent.flatMap(({ row, version }) => {
+      const { data } = SCHEMAS[table].safeParse(row);
+      return data ? { row: data, version } : [];
+    });
     const local = await tables.byId(
       table,
-      rows.map(({ id }) => id),
+      rows.map(({ row }) => row.id),
     );
     await tables.put(
       table,
-      rows.map((row) => merge(table, row, local.get(row.id))),
+      rows.map(({ row, version }) => merge(table, row, version, local.get(row.id))),
     );
     understoodAll &&= rows.length === sent.length;
   }
   return understoodAll;
 }
 
-const HAS_UNSENT_MOVE = [
-  Q.unsafeSqlExpr(IS_UNSYNCED),
-  Q.where('_changed', Q.includes('businessId')),
-];
+const idsIn = (erased: PulledPage['erased'], table: TableName) =>
+  erased.filter((key) => key.table === table).map(({ id }) => id);
 
-/**
- * Returns whether it took a row that was moved into an erased business on this phone alone. The
- * server still has that one where it was, so it must be pulled again.
- */
 async function eraseRows(tables: RawTables, erased: PulledPage['erased']) {
-  if (erased.length === 0) return false;
-  const idsIn = (table: TableName) =>
-    erased.filter((key) => key.table === table).map(({ id }) => id);
-  const businessId = idsIn('businesses');
-  const isInside = Q.where('businessId', Q.oneOf(businessId));
-  let tookMovedRow = false;
-  for (const table of TABLE_NAMES) {
-    await tables.destroy(table, { id: idsIn(table) });
-    if (table === 'businesses') continue;
-    tookMovedRow ||=
-      (await tables.select(table, isInside, ...HAS_UNSENT_MOVE, Q.take(1))).length > 0;
-    await tables.destroy(table, { businessId });
-  }
-  return tookMovedRow;
+  if (erased.length === 0) return;
+  for (const table of TABLE_NAMES) await tables.destroy(table, { id: idsIn(erased, table) });
 }
 
 /** Pulling from the start then clears the mark of each row that the server still has. */
@@ -73,17 +58,24 @@ async function offerEverythingAgain(tables: RawTables) {
 export const applyPull = (store: Store, page: PulledPage) =>
   store.transaction(async (writer, tables): Promise<'saved' | 'start-over'> => {
     const cursor = await readCursor(writer);
-    const wasServerRestored = page.epoch !== cursor.epoch;
+    const wasServerRestored = page.epoch !== cursor.epoch || page.latest < cursor.revision;
     if (wasServerRestored) {
       await offerEverythingAgain(tables);
       await moveCursor(writer, { epoch: page.epoch, revision: 0 });
       return 'start-over';
     }
     const understoodAll = await saveRows(tables, page.rows);
-    const mustStartOver = await eraseRows(tables, page.erased);
+    await eraseRows(tables, page.erased);
+
+    // Until the last page, news may yet come that a record was moved out of an erased business.
+    const erasing = union(cursor.erasing, idsIn(page.erased, 'businesses'));
+    const isTimeToErase = erasing.length > 0 && page.through >= page.latest;
+    const hasErased = isTimeToErase && (await eraseContents(tables, erasing));
+    const mustStartOver = isTimeToErase && !hasErased;
     await moveCursor(writer, {
       revision: mustStartOver ? 0 : page.through,
       hasSkipped: cursor.hasSkipped || !understoodAll,
+      erasing: hasErased ? [] : erasing,
     });
     return mustStartOver ? 'start-over' : 'saved';
   });

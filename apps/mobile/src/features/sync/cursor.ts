@@ -1,5 +1,5 @@
 import { Instant } from '@mileage/core/day';
-import { derivedId } from '@mileage/core/id';
+import { derivedId, Id } from '@mileage/core/id';
 import { SCHEMAS } from '@mileage/core/records/tables';
 import { once } from 'es-toolkit';
 import { z } from 'zod';
@@ -13,6 +13,8 @@ const Cursor = z.object({
   vocabulary: z.string(),
   /** Some record held a value that only a later version of the app understands. */
   hasSkipped: z.boolean(),
+  /** Erased businesses whose records are still here, until the last page is in. */
+  erasing: z.array(Id),
   /** When the phone last had everything. Null until the first download ends. */
   caughtUpAt: Instant.nullable(),
 });
@@ -23,6 +25,7 @@ export const cursorSetting = localSetting('sync.cursor', Cursor, {
   revision: 0,
   vocabulary: '',
   hasSkipped: false,
+  erasing: [],
   caughtUpAt: null,
 });
 

@@ -4,7 +4,7 @@ import { TABLE_NAMES } from '@mileage/core/records/tables';
 import { type PushAnswer, PushedRow } from '@mileage/core/sync/api';
 import { firstPage, PUSH_PAGE } from '@mileage/core/sync/pages';
 import { Q } from '@nozbe/watermelondb';
-import { union } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 import { z } from 'zod';
 import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
@@ -15,7 +15,7 @@ import { releaseDependents } from './refused-rows';
 const StagedRow = PushedRow.extend({ table: z.enum(TABLE_NAMES), isNew: z.boolean() });
 type StagedRow = z.infer<typeof StagedRow>;
 
-const StagedPush = z.object({ id: Id, rows: z.array(StagedRow) });
+const StagedPush = z.object({ id: Id, previousId: Id.nullable(), rows: z.array(StagedRow) });
 export type StagedPush = z.infer<typeof StagedPush>;
 
 /**
@@ -23,6 +23,8 @@ export type StagedPush = z.infer<typeof StagedPush>;
  * never overwrite what another phone wrote after the first attempt.
  */
 export const outbox = localSetting('sync.outbox', StagedPush.nullable(), null);
+
+const lastAnsweredId = localSetting('sync.lastAnsweredId', Id.nullable(), null);
 
 const IS_WAITING = [Q.unsafeSqlExpr(IS_UNSYNCED), Q.where('_refusal', null)];
 
@@ -44,6 +46,7 @@ async function nextPage(tables: RawTables): Promise<StagedRow[]> {
       rows.push({
         table,
         row: toRow(table, raw),
+        version: raw._version,
         changed: editedColumns(raw),
         isNew: raw._status === 'created',
       });
@@ -61,7 +64,7 @@ export const stagePush = (store: Store) =>
       const ids = rows.filter((staged) => staged.table === table).map(({ row }) => row.id);
       await tables.mark(table, SYNCED, { id: ids });
     }
-    const staged = { id: store.newId(), rows };
+    const staged = { id: store.newId(), previousId: await writer.local(lastAnsweredId), rows };
     await writer.setLocal(outbox, staged);
     return staged;
   });
@@ -85,20 +88,32 @@ async function takeBack(
   );
 }
 
+/** Counts as the server did, since these rows may never be pulled. */
+async function countEdits(tables: RawTables, accepted: StagedRow[]) {
+  const edited = accepted.filter(({ changed }) => changed.length > 0);
+  for (const alike of Object.values(groupBy(edited, (row) => `${row.table} ${row.version}`))) {
+    const { table, version } = alike[0] as StagedRow;
+    await tables.mark(table, { _version: version + 1 }, { id: alike.map(({ row }) => row.id) });
+  }
+}
+
 /**
  * Empties the outbox, and gives refused rows their edits back with the reason. Returns whether the
  * cursor could pass over this push, which it can when nobody else wrote before it.
  */
-export const settlePush = (store: Store, { rows }: StagedPush, { refused, echo }: PushAnswer) =>
+export const settlePush = (store: Store, { id, rows }: StagedPush, { refused, echo }: PushAnswer) =>
   store.transaction(async (writer, tables) => {
     const reasons = new Map(refused.map(({ table, id, reason }) => [keyText(table, id), reason]));
-    const added = [];
+    const accepted: StagedRow[] = [];
     for (const staged of rows) {
       const reason = reasons.get(keyText(staged.table, staged.row.id));
       if (reason) await takeBack(tables, staged, reason);
-      else if (staged.isNew) added.push({ table: staged.table, id: staged.row.id });
+      else accepted.push(staged);
     }
+    await countEdits(tables, accepted);
+    const added = accepted.flatMap(({ table, row, isNew }) => (isNew ? { table, id: row.id } : []));
     await releaseDependents(tables, added);
+    await writer.setLocal(lastAnsweredId, id);
     await writer.clearLocal(outbox);
 
     const cursor = await readCursor(writer);

@@ -11,8 +11,8 @@ import type { Clock } from '../../clock';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { lockBooks } from './revisions';
-import { saveRecords, type Write, type WriteHooks } from './save-records';
-import { hasIdIn, loadRecords, selectRecords, type Shelf, toRow } from './stored-records';
+import { replacing, saveRecords, type Write, type WriteHooks } from './save-records';
+import { hasIdIn, loadRecords, selectRecords, type Shelf, toHeld } from './stored-records';
 import { records } from './tables';
 
 export interface RecordFilter {
@@ -57,7 +57,7 @@ function readerOf(shelf: Shelf): BooksReader {
       paymentId ? eq(records.paymentId, paymentId) : undefined,
       withDeleted ? undefined : eq(records.isDeleted, false),
     );
-    return found.flatMap((record) => toRow(shelf, record) ?? []) as Row<Table>[];
+    return found.flatMap((record) => toHeld(shelf, record)?.row ?? []) as Row<Table>[];
   }
   return { list, find: async (table, id) => (await list(table, { ids: [id] }))[0] ?? null };
 }
@@ -68,10 +68,11 @@ async function resolveChanges(shelf: Shelf, changes: readonly Change[], now: num
   const writes = new Map<string, Write>();
   for (const change of identified) {
     const key = keyText(change.table, change.id);
-    const before = stored.get(key);
-    if (before === null) throw new Refusal('not-found');
-    const row = applyChange(change, writes.get(key)?.row ?? before, now);
-    if (row) writes.set(key, { table: change.table, row, before: before ?? null });
+    const held = stored.get(key);
+    if (held === null) throw new Refusal('not-found');
+    const row = applyChange(change, writes.get(key)?.row ?? held?.row, now);
+    const version = held ? held.version + 1 : 0;
+    if (row) writes.set(key, { table: change.table, row, version, ...replacing(held) });
   }
 
   const edited = ({ before, row }: Write) => changedFields(before ?? {}, row);

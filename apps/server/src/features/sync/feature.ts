@@ -2,7 +2,7 @@ import { pull, push } from '@mileage/core/sync/api';
 import { MAX_PUSH_BYTES } from '@mileage/core/sync/pages';
 import type { Feature } from '../feature';
 import { pullPage } from './pull';
-import { applyPush } from './push';
+import { applyPush, forgetAnsweredPushes } from './push';
 
 export const sync: Feature = ({ db, keyring, writeHooks }) => ({
   routes({ serve }) {
@@ -14,4 +14,7 @@ export const sync: Feature = ({ db, keyring, writeHooks }) => ({
       { bodyLimit: MAX_PUSH_BYTES },
     );
   },
+  periodicJobs: [
+    { name: 'forget-pushes', cron: '10 8 * * *', run: () => forgetAnsweredPushes(db) },
+  ],
 });

@@ -3,9 +3,9 @@ import { changedFields } from '@mileage/core/records/apply-change';
 import { isTableName, keyText, referencesOf } from '@mileage/core/records/references';
 import type { TableName } from '@mileage/core/records/tables';
 import type { PushAnswer, PushedRow, RowRefusal } from '@mileage/core/sync/api';
-import { mergePushed } from '@mileage/core/sync/merge';
+import { editableFields, mergePushed } from '@mileage/core/sync/merge';
 import { eq, inArray, not } from 'drizzle-orm';
-import type { Write } from './save-records';
+import { replacing, type Write } from './save-records';
 import {
   businessIdOf,
   hasIdIn,
@@ -24,18 +24,28 @@ const LOCKING_TABLES: TableName[] = ['trips', 'transactions', 'payments', 'invoi
 interface Candidate extends Write {
   changed: string[];
   isAsSent: boolean;
+  isNews: boolean;
 }
 
 function merge(pushed: PushedRow, stored: KnownRecords): Candidate | { reason: RowRefusal } {
   const { table } = pushed;
   if (!isTableName(table)) return { reason: 'unsupported' };
-  const before = stored.get(keyText(table, pushed.row.id));
-  if (before === null) return { reason: 'business-deleted' };
-  const merged = mergePushed(table, pushed, before);
+  const held = stored.get(keyText(table, pushed.row.id));
+  if (held === null) return { reason: 'business-deleted' };
+  // A copy that is ahead of ours holds edits which a restore from a backup has lost.
+  const lost = held && pushed.version > held.version ? editableFields(table, pushed.row) : [];
+  const merged = mergePushed(
+    table,
+    { ...pushed, changed: [...pushed.changed, ...lost] },
+    held?.row,
+  );
   if ('reason' in merged) return merged;
   const isAsSent =
     !isErasure(table, merged.row) && changedFields(merged.row, pushed.row).length === 0;
-  return { ...merged, table, before: before ?? null, isAsSent };
+  const version = Math.max(held?.version ?? 0, pushed.version) + Math.sign(pushed.changed.length);
+  // An unchanged row is stamped again if the phone's copy differs, so that its pull corrects it.
+  const isNews = merged.changed.length > 0 || version !== held?.version || !isAsSent;
+  return { ...merged, ...replacing(held), table, version, isAsSent, isNews };
 }
 
 const linksOf = ({ table, row, changed }: Candidate) => referencesOf(table, row, changed);
@@ -91,9 +101,8 @@ export async function judgePush(shelf: Shelf, rows: PushedRow[]) {
       refused.push({ table, id: row.id, reason });
       continue;
     }
-    known.set(keyText(table, row.id), row);
-    // An unchanged row is stamped again if the phone's copy differs, so that its pull corrects it.
-    if (candidate.changed.length > 0 || !candidate.isAsSent) writes.push(candidate);
+    known.set(keyText(table, row.id), candidate);
+    if (candidate.isNews) writes.push(candidate);
   }
   return { writes, refused, isAsSent: writes.every(({ isAsSent }) => isAsSent) };
 }

@@ -18,8 +18,8 @@ export async function pullPage(shelf: Shelf, after: number): Promise<PulledPage>
   const latest = Math.max(revision, newer.at(-1)?.revision ?? 0);
 
   return {
-    rows: page.flatMap(({ sealed, ...key }) =>
-      sealed ? { table: key.table, row: unseal(shelf, key, sealed) } : [],
+    rows: page.flatMap(({ sealed, version, ...key }) =>
+      sealed ? { table: key.table, row: unseal(shelf, key, sealed), version } : [],
     ),
     erased: page.filter(({ sealed }) => !sealed).map(({ table, id }) => ({ table, id })),
     epoch,

@@ -1,7 +1,7 @@
-import type { Id } from '@mileage/core/id';
-import type { PushAnswer, PushedRow } from '@mileage/core/sync/api';
-import { and, eq } from 'drizzle-orm';
-import type { DatabaseTransaction } from '../../db/database';
+import type { push, PushAnswer } from '@mileage/core/sync/api';
+import { and, eq, sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import { judgePush } from './judge-push';
 import { lockBooks } from './revisions';
 import { saveRecords, type WriteHooks } from './save-records';
@@ -11,7 +11,7 @@ import { pushes } from './tables';
 export async function applyPush(
   shelf: Shelf<DatabaseTransaction>,
   hooks: WriteHooks,
-  { id, rows }: { id: Id; rows: PushedRow[] },
+  { id, previousId, rows }: z.output<typeof push.input>,
 ): Promise<PushAnswer> {
   const { db, userId } = shelf;
   // A copy of this push that is still running finishes first, and is then found below.
@@ -25,6 +25,16 @@ export async function applyPush(
   const { writes, refused, isAsSent } = await judgePush(shelf, rows);
   await saveRecords(shelf, hooks, writes);
   const echo = isAsSent ? { epoch, after: revision, through: revision + writes.length } : null;
-  await db.insert(pushes).values({ userId, id, answer: { refused, echo } });
+  await db.insert(pushes).values({ userId, id, previousId, answer: { refused, echo } });
   return { refused, echo };
 }
+
+/**
+ * A phone may repeat its last push after any time offline, so that answer stays. An earlier one is
+ * needed only by a stray copy of its request, and no network holds one for a week.
+ */
+export const forgetAnsweredPushes = (db: Database) =>
+  db.execute(sql`
+    delete from ${pushes} using ${pushes} later
+    where (later.user_id, later.previous_id) = (pushes.user_id, pushes.id)
+      and later.received_at < now() - interval '7 days'`);

@@ -6,6 +6,7 @@ import type { Erasure } from '../../services';
 import { takeRevisions } from './revisions';
 import {
   businessIdOf,
+  type HeldRecord,
   isErasure,
   ownedBy,
   type Shelf,
@@ -15,12 +16,18 @@ import {
 } from './stored-records';
 import { records } from './tables';
 
-export interface Write<Table extends TableName = TableName> {
+export interface Write<Table extends TableName = TableName> extends HeldRecord {
   table: Table;
   row: Row<Table>;
   /** Null for a new record. */
   before: Row<Table> | null;
 }
+
+/** What a write takes over from the record that it replaces, if there is one. */
+export const replacing = (held?: HeldRecord) => ({
+  before: held?.row ?? null,
+  unknownFields: held?.unknownFields ?? {},
+});
 
 /** A write whose `table` tells the type of its rows. */
 export type Written = { [Table in TableName]: Write<Table> }[TableName];
@@ -67,7 +74,7 @@ export async function saveRecords(
 
   await stampAndStore(
     shelf,
-    writes.map(({ table, row }) => toStored(shelf, table, row)),
+    writes.map((write) => toStored(shelf, write.table, write)),
   );
   for (const businessId of erasedIds) await eraseContents(shelf, businessId);
 

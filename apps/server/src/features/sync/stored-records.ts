@@ -16,8 +16,15 @@ export interface Shelf<Db extends Database = Database> {
   userId: string;
 }
 
+export interface HeldRecord {
+  row: Row;
+  version: number;
+  /** Fields that a later version of the server wrote. This one keeps them as they are. */
+  unknownFields: Fields;
+}
+
 /** Records by `keyText`. Null stands for one that was erased with its business. */
-export type KnownRecords = Map<string, Row | null>;
+export type KnownRecords = Map<string, HeldRecord | null>;
 
 export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
 
@@ -50,6 +57,7 @@ export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) 
       table: records.tableName,
       id: records.id,
       revision: records.revision,
+      version: records.version,
       sealed: records.sealed,
     })
     .from(records)
@@ -59,28 +67,43 @@ export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) 
 export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
   JSON.parse(keyring.open(sealed, sealContext(userId, key)).toString()) as { id: string };
 
-export function toStored({ keyring, userId }: Shelf, table: TableName, row: Row): StoredRecord {
+export function toStored(
+  { keyring, userId }: Shelf,
+  table: TableName,
+  { row, version, unknownFields }: HeldRecord,
+): StoredRecord {
   const { id } = row;
   return {
     tableName: table,
     id,
+    version,
     businessId: businessIdOf(row),
     day: 'date' in row ? row.date : 'day' in row ? row.day : null,
     paymentId: 'paymentId' in row ? row.paymentId : null,
     isDeleted: row.deletedAt !== null,
     sealed: isErasure(table, row)
       ? null
-      : keyring.seal(toJson(table, row), sealContext(userId, { table, id })),
+      : keyring.seal(
+          toJson(table, { ...unknownFields, ...row }),
+          sealContext(userId, { table, id }),
+        ),
   };
 }
 
-export const toRow = (shelf: Shelf, found: RecordKey & { sealed: Buffer | null }): Row | null =>
-  found.sealed && SCHEMAS[found.table].parse(unseal(shelf, found, found.sealed));
+export function toHeld(
+  shelf: Shelf,
+  { sealed, version, ...key }: Awaited<ReturnType<typeof selectRecords>>[number],
+): HeldRecord | null {
+  if (!sealed) return null;
+  const fields: Fields = unseal(shelf, key, sealed);
+  const row = SCHEMAS[key.table].parse(fields);
+  return { row, version, unknownFields: omitBy(fields, (_, name) => name in row) };
+}
 
 export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<KnownRecords> {
   if (keys.length === 0) return new Map();
   const found = await selectRecords(shelf, hasIdIn(uniq(keys.map(({ id }) => id))));
-  return new Map(found.map((record) => [keyText(record.table, record.id), toRow(shelf, record)]));
+  return new Map(found.map((record) => [keyText(record.table, record.id), toHeld(shelf, record)]));
 }
 
 /** Sends an array for each column: building a statement with a value for each cell is far slower. */
@@ -93,12 +116,13 @@ export async function upsertRecords(
     sql`${sql.param(stored.map((record) => record[name]))}::${sql.raw(records[name].getSQLType())}[]`;
   await db.execute(sql`
     insert into ${records}
-      (user_id, table_name, id, business_id, day, payment_id, is_deleted, sealed, revision)
+      (user_id, table_name, id, version, business_id, day, payment_id, is_deleted, sealed, revision)
     select ${userId}, *, ${afterRevision}::bigint + row_number() over () from unnest(
-      ${column('tableName')}, ${column('id')}, ${column('businessId')},
+      ${column('tableName')}, ${column('id')}, ${column('version')}, ${column('businessId')},
       ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('sealed')})
     on conflict (user_id, id, table_name) do update set
-      revision = excluded.revision, business_id = excluded.business_id, day = excluded.day,
+      revision = excluded.revision, version = excluded.version,
+      business_id = excluded.business_id, day = excluded.day,
       payment_id = excluded.payment_id, is_deleted = excluded.is_deleted, sealed = excluded.sealed,
       was_moved = records.was_moved or records.business_id <> excluded.business_id`);
 }

@@ -12,7 +12,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { sealed } from '../../db/columns';
+import { instant, sealed } from '../../db/columns';
 import { ownerId } from '../accounts/tables';
 
 const wholeNumber = () => bigint({ mode: 'number' }).notNull();
@@ -33,6 +33,8 @@ export const records = pgTable(
     id: uuid().notNull(),
     /** No two records of a user share one, so a page can end anywhere. */
     revision: wholeNumber(),
+    /** How many edits it has taken. */
+    version: wholeNumber().default(0),
     /** For a business, its own id. */
     businessId: uuid().notNull(),
     day: text().$type<Transaction['date']>(),
@@ -54,6 +56,13 @@ export const records = pgTable(
 /** The answer to each push, for when it comes again. */
 export const pushes = pgTable(
   'pushes',
-  { userId: ownerId(), id: uuid().notNull(), answer: jsonb().$type<PushAnswer>().notNull() },
+  {
+    userId: ownerId(),
+    id: uuid().notNull(),
+    /** The same phone's push before this one, whose answer it has. */
+    previousId: uuid(),
+    receivedAt: instant().notNull().defaultNow(),
+    answer: jsonb().$type<PushAnswer>().notNull(),
+  },
   (push) => [primaryKey({ columns: [push.userId, push.id] })],
 );
