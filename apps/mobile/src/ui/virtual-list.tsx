@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Page } from './layout';
 import { space } from './theme';
 
@@ -20,6 +20,11 @@ interface VirtualListProps<Item> extends Pick<
   empty?: ReactNode;
 }
 
+// In a browser the list would pass these on to the DOM.
+const KEYBOARD_MANNERS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
+
 /** A long list within the page's margins. Only the rows near the viewport are rendered. */
 export function VirtualList<Item>({
   renderItem,
@@ -33,8 +38,7 @@ export function VirtualList<Item>({
       {...list}
       recycleItems={false}
       onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...KEYBOARD_MANNERS}
       renderItem={({ item, index }) => <Page>{renderItem(item, index)}</Page>}
       ListHeaderComponent={<Page gap="lg">{header}</Page>}
       ListFooterComponent={
