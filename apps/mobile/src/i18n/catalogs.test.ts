@@ -9,10 +9,13 @@ const config = getConfig({ configPath });
 const catalogs = await getCatalogs(config);
 
 function placeholdersIn(tokens) {
-  return [tokens].flat().filter(Array.isArray).flatMap(([name, , choices]) => [
-    name,
-    ...Object.values(choices ?? {}).flatMap(placeholdersIn),
-  ]);
+  return [tokens]
+    .flat()
+    .filter(Array.isArray)
+    .flatMap(([name, , choices]) => [
+      name,
+      ...Object.values(choices ?? {}).flatMap(placeholdersIn),
+    ]);
 }
 
 const placeholdersOf = (message) => new Set(placeholdersIn(compileMessageOrThrow(message)));
