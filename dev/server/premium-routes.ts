@@ -1,6 +1,7 @@
 import { Plan } from '@mileage/core/premium/api';
 import type { Server } from '@mileage/server/create-server';
 import { z } from 'zod';
+import { controlRoutes } from './control-routes';
 import type { BankStandIn } from './stand-ins/bank/bank';
 import type { BillingStandIn } from './stand-ins/billing';
 
@@ -26,15 +27,10 @@ const BankSheet = z.object({ linkToken: z.string() });
 
 /** How the dev panel and the phone's stand-ins reach the app store's and the bank's. */
 export function addPremiumRoutes(
-  { app }: Server,
+  server: Server,
   { bank, billing }: { bank: BankStandIn; billing: BillingStandIn },
 ) {
-  const post = <Body>(path: string, body: z.ZodType<Body>, handle: (body: Body) => unknown) =>
-    app.post(
-      path,
-      { config: { isPublic: true, isUnlimited: true }, schema: { body } },
-      async (request) => (await handle(body.parse(request.body))) ?? {},
-    );
+  const post = controlRoutes(server);
 
   post('/dev/billing', BillingAction, ({ action, userId, plan }) => billing[action](userId, plan));
   post('/dev/bank', BankAction, ({ action, userId }) => bank[action](userId));

@@ -34,7 +34,7 @@ export function Benefits({ entitlement: { features, isPremium } }: { entitlement
               icon={FileText}
               title={t`Invoices`}
               detail={t`Customers pay online, and each payment books itself.`}
-              href={isPremium ? '/payments' : undefined}
+              href={isPremium ? '/payments/invoices' : undefined}
             />
           </>
         )}

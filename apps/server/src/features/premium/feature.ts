@@ -27,7 +27,6 @@ async function entitlementOf(services: Services, userId: string): Promise<Entitl
     features: {
       billing: Boolean(services.billing),
       bank: Boolean(services.bank),
-
       payments: Boolean(services.payments),
     },
   };
