@@ -155,3 +155,11 @@ test('an invoice is drafted offline, sent, paid on its page and booked', async (
     await expect(phone.button(line)).toBeVisible();
   }
 });
+
+test('a Canadian business has no payment screens', async ({ phone }) => {
+  await phone.start({ country: 'CA' });
+  await phone.go('/payments/tap');
+  await expect(phone.text('There’s nothing here')).toBeVisible();
+  await phone.tap('Go to Home');
+  await expect(phone.page.getByRole('tablist')).toBeVisible();
+});

@@ -32,7 +32,6 @@ export const INDEXES: Record<string, string> = {
     where deletedAt is null and status = 'confirmed'`,
   transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
   payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
-  payments_by_invoice: 'payments (invoiceId) where invoiceId is not null',
-  invoices_by_time: 'invoices (businessId, deletedAt, createdAt)',
+  payments_by_invoice: 'payments (invoiceId)',
   invoices_by_status: 'invoices (businessId, deletedAt, status, createdAt)',
 };

@@ -12,7 +12,7 @@ export function usePaged<Args extends unknown[], Item>(
   const key = JSON.stringify(args);
   const [paging, setPaging] = useState({ key, limit: FIRST_PAGE });
   const limit = paging.key === key ? paging.limit : FIRST_PAGE;
-  const limited: [...Args, number] = [...(args as Args), limit];
+  const limited: [...Args, number] = [...args, limit];
   const query = useLive<typeof limited, Item[]>(read, ...limited);
   // Each page reads the list from its start, so doubling keeps a long scroll linear.
   const loadMore = () => query.data?.length === limit && setPaging({ key, limit: 2 * limit });

@@ -1,32 +1,30 @@
 import type { Day } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { receivables } from '@mileage/core/invoices/standing';
-import type { Invoice } from '@mileage/core/records/invoice';
+import { Invoice } from '@mileage/core/records/invoice';
 import { Q } from '@nozbe/watermelondb';
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 
 const RECENT_INVOICES = 100;
 
 const STATUSES_IN = {
-  all: null,
+  all: Invoice.shape.status.unwrap().options,
   unpaid: ['sending', 'unsent', 'sent'],
   draft: ['draft'],
   paid: ['paid'],
-} satisfies Record<string, Invoice['status'][] | null>;
+} satisfies Record<string, Invoice['status'][]>;
 export type InvoiceView = keyof typeof STATUSES_IN;
 
 export const findInvoice = (reader: Reader, id: Id) => reader.find('invoices', id);
 
-export function listInvoices(reader: Reader, businessId: Id, view: InvoiceView, limit: number) {
-  const statuses = STATUSES_IN[view];
-  return reader.list(
-    'invoices',
-    Q.where('businessId', businessId),
-    ...(statuses ? [Q.where('status', Q.oneOf(statuses))] : []),
-    Q.sortBy('createdAt', Q.desc),
-    Q.take(limit),
+/** Reads each status by its own stretch of the index, so few unpaid among many paid cost little. */
+export async function listInvoices(reader: Reader, businessId: Id, view: InvoiceView, limit: number) {
+  const newest = [Q.where('businessId', businessId), Q.sortBy('createdAt', Q.desc), Q.take(limit)];
+  const lists = await Promise.all(
+    STATUSES_IN[view].map((status) => reader.list('invoices', Q.where('status', status), ...newest)),
   );
+  return orderBy(lists.flat(), ['createdAt'], ['desc']).slice(0, limit);
 }
 
 export const getReceivables = async (reader: Reader, businessId: Id, today: Day) =>
