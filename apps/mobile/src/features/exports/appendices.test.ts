@@ -20,6 +20,11 @@ test('the 1099-K holds the tip and the tax, whatever was refunded or paid in fee
     ['processing-fees', -175],
     ['customer-refunds', -5500],
     ['sales-tax', -413],
+    // That refund failed, and was made again.
+    ['customer-refunds', 5500],
+    ['sales-tax', 413],
+    ['customer-refunds', -5500],
+    ['sales-tax', -413],
   ].map(([categoryKey, amountCents]) => ({
     categoryKey,
     amountCents,

@@ -19,10 +19,17 @@ export type InvoiceView = keyof typeof STATUSES_IN;
 export const findInvoice = (reader: Reader, id: Id) => reader.find('invoices', id);
 
 /** Reads each status by its own stretch of the index, so few unpaid among many paid cost little. */
-export async function listInvoices(reader: Reader, businessId: Id, view: InvoiceView, limit: number) {
+export async function listInvoices(
+  reader: Reader,
+  businessId: Id,
+  view: InvoiceView,
+  limit: number,
+) {
   const newest = [Q.where('businessId', businessId), Q.sortBy('createdAt', Q.desc), Q.take(limit)];
   const lists = await Promise.all(
-    STATUSES_IN[view].map((status) => reader.list('invoices', Q.where('status', status), ...newest)),
+    STATUSES_IN[view].map((status) =>
+      reader.list('invoices', Q.where('status', status), ...newest),
+    ),
   );
   return orderBy(lists.flat(), ['createdAt'], ['desc']).slice(0, limit);
 }

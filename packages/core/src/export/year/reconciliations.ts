@@ -1,4 +1,4 @@
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { difference, groupBy, orderBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import type { Language } from '../../language';
 import { type Cents, formatMoney, negate, sumCents } from '../../money';
 import { type CategoryKey, categoryKind, categoryName } from '../../tax/categories';
@@ -70,12 +70,14 @@ function cardPayments(posted: PostedRow[], language: Language): Section[] {
   if (booked.length === 0) return [];
   const words = APPENDIX_WORDS[language];
   const cellsOf = (name: string, rows: PostedRow[]) => figures(language, name, totalOf(rows));
-  const [charges, reductions] = partition(
-    booked,
-    (row) => row.amountCents > 0 && CHARGED.includes(row.categoryKey),
+  const received = booked.filter((row) => row.amountCents > 0 && CHARGED.includes(row.categoryKey));
+  // Tax that comes back after a failed refund or a won dispute was not charged a second time.
+  const charges = uniqBy(
+    orderBy(received, ['amountCents'], ['desc']),
+    (row) => `${row.entry.paymentId} ${row.categoryKey}`,
   );
   const [fees, refunds] = partition(
-    reductions,
+    difference(booked, charges),
     (row) => categoryKind(row.categoryKey) === 'expense',
   );
   const groups = [
