@@ -86,8 +86,9 @@ test('photos scanned offline survive a kill and upload once', async ({ phone }) 
   phone.page.on('request', (request) => request.method() === 'PUT' && uploads.push(request.url()));
   await phone.setOnline(false);
   await phone.go('/scan');
-  await pick(phone, 'Choose photos', [DINER, FUEL]);
-  await phone.tap('Use all 2');
+  await pick(phone, 'Take a photo', DINER);
+  await pick(phone, 'Add another', FUEL);
+  await phone.tap('Use photo');
   await expect(phone.field('Amount')).toHaveValue('');
   await expect(phone.text('Reading needs a connection')).toBeVisible();
   await expect(phone.role('img', 'The receipt')).toBeAttached();
@@ -113,8 +114,8 @@ test('after 20 seconds the form opens blank, and a late reading replaces nothing
   await page.route('**/v1/receipts/*/file', (route) => held.then(() => route.continue()));
 
   await phone.go('/scan');
-  await pick(phone, 'Choose photos', DINER);
-  await phone.tap('Use photo');
+  await pick(phone, 'Choose photos', [DINER, FUEL]);
+  await phone.tap('Use all 2');
   await expect(phone.text('Reading the receipt…')).toBeVisible();
   await page.clock.fastForward(20_000);
   await expect(phone.field('Amount')).toHaveValue('');
@@ -125,6 +126,10 @@ test('after 20 seconds the form opens blank, and a late reading replaces nothing
   release();
   await expect(phone.field('Merchant')).toHaveValue('Juniper Diner', READING);
   await phone.tap('Save');
+
+  // Saving leads on to the second photo.
+  await expect(phone.field('Amount')).toHaveValue('48.40', READING);
+  await phone.tap('Delete');
   await expect(phone.button('Take a photo')).toBeVisible();
   expect(await phone.list('transactions')).toMatchObject([
     { status: 'confirmed', amountCents: -3000, date: '2026-01-01', merchant: 'Juniper Diner' },
