@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Gray } from './gray';
 import type { ModelFiles } from './model-files';
+import { streamline } from './streamline';
 
 /** Runs a PP-OCR network on one picture. */
 export type Network = (picture: Gray) => Promise<Float32Array>;
@@ -16,7 +17,7 @@ export interface Models {
 }
 
 async function loadNetwork(path: string): Promise<Network> {
-  const session = await InferenceSession.create(path, {
+  const session = await InferenceSession.create(streamline(await readFile(path)), {
     intraOpNumThreads: 1,
     interOpNumThreads: 1,
     // Every picture has another size, so remembered allocation patterns would only pile up.
