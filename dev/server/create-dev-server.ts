@@ -12,6 +12,7 @@ import { DEV_KEYS } from './keys';
 import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
 import { addPremiumRoutes } from './premium-routes';
+import { addModelRoutes, createModelStandIn } from './stand-ins/advisor/model';
 import { createBankStandIn } from './stand-ins/bank/bank';
 import { addPaymentRoutes } from './payment-routes';
 import { createBillingStandIn } from './stand-ins/billing';
@@ -47,6 +48,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   const standIns = {
     clock,
     push: createPushStandIn(),
+    model: createModelStandIn(surroundings),
     bank: createBankStandIn(surroundings),
     billing: createBillingStandIn(surroundings),
     payments: createProcessorStandIn({ ...surroundings, mailer, publicUrl: options.publicUrl }),
@@ -67,6 +69,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   await createStandInTable(server.services.db);
   addPremiumRoutes(server, standIns);
   addPaymentRoutes(server, standIns);
+  addModelRoutes(server, standIns.model);
   addPushRoute(server, standIns.push);
   addPanelRoutes(server, inbox, standIns.clock);
 

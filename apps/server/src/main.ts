@@ -7,6 +7,7 @@ import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createStripeProcessor } from './adapters/stripe/stripe-processor';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
+import { modelFrom } from './model-settings';
 import { createLog } from './log';
 import type { ServerOptions } from './services';
 import { readSettings, type Settings } from './settings';
@@ -56,6 +57,7 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   bank: plaidFrom(settings),
   billing: revenueCatFrom(settings),
   payments: stripeFrom(settings),
+  model: modelFrom(settings),
   push: createExpoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }),
   mediaFolder: settings.MEDIA_FOLDER,
   receiptReader: createOcrReader({

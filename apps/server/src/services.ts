@@ -2,6 +2,7 @@ import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { AdvisorModel } from './features/advisor/advisor-model';
 import type { PushService } from './features/alerts/push-service';
 import type { BankFeed } from './features/bank/bank-feed';
 import type { PaymentProcessor } from './features/payments/processor';
@@ -44,6 +45,9 @@ export interface ServerOptions {
   /** Without a vendor, its feature is off. */
   bank?: BankFeed;
   billing?: Billing;
+  model?: AdvisorModel;
+  /** How long the advisor may take over an answer. */
+  answerDeadlineMs?: number;
   payments?: PaymentProcessor;
   /** Where users' files are kept. */
   mediaFolder: string;

@@ -47,6 +47,13 @@ export const SmtpUrl = urlOf(/^smtps?$/, 'must be an smtp:// or smtps:// address
   withTls(['requireTLS', 'true'], /^(ignoreTLS|opportunisticTLS|tls\.rejectUnauthorized)=/),
 );
 
+export const ModelUrl = urlOf(/^https?$/, 'must be an http:// or https:// address')
+  .refine(
+    (url) => url.protocol === 'https:' || isLocal(url),
+    'names another host, so it must use https://',
+  )
+  .transform((url) => url.href);
+
 export const PublicUrl = urlOf(/^https$/, 'must be an https:// address').transform(
   ({ origin, pathname }) => origin + pathname.replace(/\/$/, ''),
 );

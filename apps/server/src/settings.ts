@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { RateUpdates } from './features/rates/setting';
+import { ModelSettings } from './model-settings';
 import {
   DatabaseUrl,
   EncryptionKeys,
@@ -20,6 +21,7 @@ const Settings = z.object({
   ENCRYPTION_KEYS: EncryptionKeys,
   SMTP_URL: SmtpUrl,
   MAIL_FROM: Sender,
+  ...ModelSettings.shape,
   EXPO_ACCESS_TOKEN: z.string().optional(),
   MEDIA_FOLDER: WritableFolder,
   RECEIPT_MODEL_FOLDER: z.string().optional(),

@@ -1,3 +1,4 @@
+import { AdvisorSection } from './advisor-section';
 import { BankSection, PremiumSection } from './premium-sections';
 import { DemoSection } from './demo-section';
 import { DriveSection } from './drive-section';
@@ -22,6 +23,7 @@ export function PanelSections() {
       <PaymentsSection />
       <ScreenshotSection />
       <NotificationsSection />
+      <AdvisorSection />
       <LocationSection />
     </>
   );

@@ -21,6 +21,7 @@ export async function startBackend() {
       PORT: String(port),
       DATABASE_URL: database.url,
       MEDIA_FOLDER: 'test-results/media',
+      ADVISOR_MODEL_URL: '',
       APP_URL: process.env.E2E_APP_URL,
     },
   });

@@ -27,6 +27,8 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   'too-many-requests': msg`Too many tries. Wait a few minutes, then try again.`,
   'server-error': msg`The server had a problem. Try again in a moment.`,
   'feature-off': msg`This feature isn’t set up on your server.`,
+  'model-broken': msg`The advisor isn’t working right now. Your question is kept: send it again later.`,
+  'model-slow': msg`The advisor took too long to answer. Your question is kept: send it again.`,
   'vendor-down': msg`A service that this needs isn’t answering. Try again in a few minutes.`,
 };
 

@@ -22,6 +22,7 @@ export const INDEXES: Record<string, string> = {
     (businessId, ifnull(categoryKey, ''), amountCents > 0, date, amountCents, gstCents, qstCents)
     where deletedAt is null and splits is null and status = 'confirmed' and isBusiness = 1`,
   transactions_by_trip: 'transactions (tripId)',
+  advisor_messages_by_time: 'advisorMessages (businessId, deletedAt, createdAt)',
   // The tax-time list reads only what it will show.
   trips_without_purpose: `trips (businessId, day)
     where deletedAt is null and class = 'business' and isCommute = 0 and purpose is null`,

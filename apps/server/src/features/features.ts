@@ -1,4 +1,5 @@
 import { accounts } from './accounts/feature';
+import { advisor } from './advisor/feature';
 import { alerts } from './alerts/feature';
 import { bank } from './bank/feature';
 import type { Feature } from './feature';
@@ -14,6 +15,7 @@ import { rates } from './rates/feature';
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accounts,
+  advisor,
   alerts,
   health,
   media,

@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   bankCallsPerUser: { times: 60, minutes: 10 },
   paymentCallsPerUser: { times: 120, minutes: 1 },
   customerMailsPerUser: { times: 200, minutes: 24 * 60 },
+  questionsPerUser: { times: 30, minutes: 5 },
   uploadsPerUser: { times: 60, minutes: 1 },
 };
 export type RateLimits = typeof RATE_LIMITS;

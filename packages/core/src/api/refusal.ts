@@ -24,6 +24,8 @@ export const REFUSAL_STATUS = {
   'server-error': 500,
   'feature-off': 501,
   'vendor-down': 503,
+  'model-broken': 502,
+  'model-slow': 504,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

@@ -1,3 +1,4 @@
+import { isUndefined, mapValues, omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { Day, type Period } from '../day';
 import { Id } from '../id';
@@ -31,6 +32,8 @@ export const EntryFilter = z.object({
   search: criterion(z.string()),
 });
 export type EntryFilter = Partial<z.infer<typeof EntryFilter>>;
+
+export const filterParams = (filter: EntryFilter) => mapValues(omitBy(filter, isUndefined), String);
 
 /** The categories that the filter is about, or null if it takes them all. */
 export function categoriesOf({ category, kind }: EntryFilter): CategoryKey[] | null {

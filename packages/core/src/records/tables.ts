@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { Account } from './account';
+import { AdvisorMessage } from './advisor-message';
 import { AlertRule } from './alert-rule';
 import { BankChange } from './bank-change';
 import { Business } from './business';
@@ -32,6 +33,7 @@ export const SCHEMAS = {
   transactions: Transaction,
   categoryRules: CategoryRule,
   alertRules: AlertRule,
+  advisorMessages: AdvisorMessage,
   matchDismissals: MatchDismissal,
   waivers: Waiver,
   bankChanges: BankChange,

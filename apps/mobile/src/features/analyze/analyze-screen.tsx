@@ -25,6 +25,7 @@ import {
   Touchable,
   useFormat,
 } from '../../ui';
+import { AdvisorButton } from '../advisor/advisor-button';
 import { TabScreen } from '../shell/tab-screen';
 import { PeriodFilter } from '../transactions/period-filter';
 import { firstBookedDay } from '../transactions/queries';
@@ -131,7 +132,7 @@ export function AnalyzeScreen() {
   const businessId = useBusiness().id;
   const today = useToday();
   return (
-    <TabScreen title={t`Analyze`}>
+    <TabScreen title={t`Analyze`} actions={<AdvisorButton />}>
       <Loaded query={useLive(firstBookedDay, businessId)}>
         {(firstDay) => {
           const days = daysOfData(firstDay, today);

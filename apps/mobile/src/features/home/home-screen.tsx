@@ -6,6 +6,7 @@ import { Fragment } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
+import { AdvisorButton } from '../advisor/advisor-button';
 import { TaxReadiness } from '../readiness/tax-readiness';
 import { BankNotice } from '../banks/bank-notice';
 import { TabScreen } from '../shell/tab-screen';
@@ -21,7 +22,7 @@ export function HomeScreen() {
   const business = useBusiness();
   const query = useLive(yearsOnHome, business.id, useToday());
   return (
-    <TabScreen title={t`Home`}>
+    <TabScreen title={t`Home`} actions={<AdvisorButton />}>
       <ExpiredSessionNotice />
       <TrackingHealth />
       <BankNotice />

@@ -20,6 +20,7 @@ const KINDS: Partial<Record<TableName, Kind>> = {
   vehicleYears: { name: msg`Odometer readings` },
   ownRates: { name: msg`Mileage rate` },
   alertRules: { name: msg`Spending limit`, editor: () => '/alerts' },
+  advisorMessages: { name: msg`Advisor message` },
   places: { name: msg`Named place`, editor: () => '/places' },
   accounts: { name: msg`Bank account or card` },
   imports: { name: msg`Imported file` },

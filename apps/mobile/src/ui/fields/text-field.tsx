@@ -16,7 +16,8 @@ export interface TextFieldProps
   large?: boolean;
 }
 
-function TextBox({
+/** A field without its visible label, for where the place says what it is for. */
+export function TextBox({
   label,
   value,
   onChange,

@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import { getAdvisor, MAX_TURN_LENGTH } from '@mileage/core/advisor/api';
+import { Refusal } from '@mileage/core/api/refusal';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { errorMessage } from '../../api/error-message';
+import { useIsOnline, useRemote } from '../../runtime';
+import { Column, IconButton, Notice, Row, Text, TextBox } from '../../ui';
+import { useAsking } from './use-asking';
+
+export function Composer() {
+  const { t } = useLingui();
+  const isOnline = useIsOnline();
+  const kind = useRemote(getAdvisor, {}, { enabled: isOnline }).data?.kind;
+  const { draft, pending, error, type, ask } = useAsking();
+  const problem = kind === null ? new Refusal('feature-off') : error;
+  const send = () => void ask(draft.trim());
+  return (
+    <>
+      {isOnline ? (
+        problem !== undefined && <Notice tone="danger" message={errorMessage(problem)} />
+      ) : (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={t`Needs connection`}
+          message={t`You can still read earlier answers and apply their suggestions.`}
+        />
+      )}
+      <Row gap="sm">
+        <Column grow>
+          <TextBox
+            label={t`Your question`}
+            placeholder={t`Ask about your numbers`}
+            value={draft}
+            onChange={type}
+            onSubmitEditing={send}
+            readOnly={pending !== undefined}
+            maxLength={MAX_TURN_LENGTH}
+            enterKeyHint="send"
+          />
+        </Column>
+        <IconButton
+          variant="primary"
+          icon={ArrowUp}
+          label={t`Ask`}
+          disabled={!isOnline || !draft.trim()}
+          onPress={send}
+        />
+      </Row>
+      {kind === 'keywords' && (
+        <Text
+          variant="caption"
+          tone="muted"
+        >{t`No AI model is connected. Keywords pick the answer; the figures are real.`}</Text>
+      )}
+    </>
+  );
+}

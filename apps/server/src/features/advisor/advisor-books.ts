@@ -1,0 +1,99 @@
+import type { AdvisorBooks } from '@mileage/core/advisor/tools/tool';
+import { recentMonths } from '@mileage/core/analysis/periods';
+import { addDays, Day, isWithin, monthsOf, type Period, yearPeriod } from '@mileage/core/day';
+import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import type { Business } from '@mileage/core/records/business';
+import type { PublishedRate } from '@mileage/core/tax/rates-table';
+import { mileageYear } from '@mileage/core/trips/mileage-year';
+import { memoize } from 'es-toolkit';
+import type { BooksReader } from '../sync/books';
+import { loadSuggester } from '../sync/load-suggester';
+
+const ALL_TIME = { from: Day.parse('0000-01-01'), to: Day.parse('9999-12-31') };
+const MONTHS_READ_APART = 24;
+/** A drive that two phones recorded can straddle New Year by this much. */
+const DRIVE_DAYS = 3;
+
+const widened = ({ from, to }: Period, days: number) => ({
+  from: addDays(from, -days),
+  to: addDays(to, days),
+});
+
+/**
+ * Every row has to be decrypted, so rows are read a month at a time and only once. Other requests
+ * get their turn in between.
+ */
+function readingByMonth<Row>(
+  today: Day,
+  read: (period: Period) => Promise<Row[]>,
+  dayOf: (row: Row) => Day,
+) {
+  const recent = recentMonths(today, MONTHS_READ_APART);
+  const pieces = [
+    { ...ALL_TIME, to: addDays(recent.from, -1) },
+    ...monthsOf(recent),
+    { ...ALL_TIME, from: addDays(recent.to, 1) },
+  ];
+  const readOnce = memoize(read);
+  return async (period: Period = ALL_TIME) => {
+    const rows: Row[][] = [];
+    for (const piece of pieces) {
+      if (piece.from <= period.to && piece.to >= period.from) rows.push(await readOnce(piece));
+    }
+    return rows.flat().filter((row) => isWithin(dayOf(row), period));
+  };
+}
+
+/** Fixes the business, so that no tool can reach another's records. */
+export function advisorBooks(
+  reader: BooksReader,
+  business: Business,
+  today: Day,
+  published: readonly PublishedRate[],
+): AdvisorBooks {
+  const businessId = business.id;
+  const list: BooksReader['list'] = (table, filter) =>
+    reader.list(table, { ...filter, businessId });
+  const entries = readingByMonth(
+    today,
+    (period) => list('transactions', { period }),
+    ({ date }) => date,
+  );
+
+  return {
+    business,
+    today,
+    entries,
+    trips: readingByMonth(
+      today,
+      (period) => list('trips', { period }),
+      ({ day }) => day,
+    ),
+    entry: async (id) => (await list('transactions', { ids: [id] }))[0],
+    trip: async (id) => (await list('trips', { ids: [id] }))[0],
+    suggester: () => loadSuggester(reader, businessId, today),
+
+    mileage: memoize(async (year: number) => {
+      const vehicles = await list('vehicles', { withDeleted: true });
+      const vehicleYears = await list('vehicleYears');
+      const rates = { published, own: await list('ownRates') };
+      // The owner's other businesses only tell which drives were recorded twice.
+      const trips = await reader.list('trips', { period: widened(yearPeriod(year), DRIVE_DAYS) });
+      return mileageYear({ business, year, vehicles, vehicleYears, rates }, trips);
+    }),
+
+    async matchOf({ id, date }) {
+      const nearby = await entries(widened({ from: date, to: date }, MATCH_WINDOW_DAYS));
+      const dismissed = new Set((await list('matchDismissals')).map((dismissal) => dismissal.id));
+      return findMatches(nearby, dismissed).find((match) =>
+        match.entries.some((entry) => entry.id === id),
+      );
+    },
+
+    habits: async () => ({
+      places: await list('places'),
+      workHours: business.workHours,
+      vehicleIds: [],
+    }),
+  };
+}

@@ -1,0 +1,136 @@
+import { orderBy, partition, pick } from 'es-toolkit';
+import { z } from 'zod';
+import { proposalFor } from '../../books/review';
+import { formatDay, yearOf } from '../../day';
+import { formatDistance } from '../../distance';
+import { COUNTRIES } from '../../country';
+import type { Link } from '../../records/advisor-message';
+import type { Transaction } from '../../records/transaction';
+import type { Trip } from '../../records/trip';
+import { tripUse } from '../../trips/standing';
+import { suggestFor } from '../../trips/suggest';
+import { periodFrom, PeriodInput } from './period-input';
+import { citeCount, defineTool, type Desk, headed, type ListedRecord } from './tool';
+import { CategoryInput, isNamed } from './totals';
+
+const FOUND = 6;
+const REVIEWED_AT_ONCE = 4;
+const REMEMBERED_TRIPS = 200;
+
+export function entryLine(
+  { id, merchant, date, amountCents }: Transaction,
+  { cite, say, language }: Desk,
+) {
+  const link: Link = { to: 'entry', id };
+  const name = merchant ? cite.name(merchant, link) : say.unnamed;
+  return say.item(
+    `${name}, ${cite.text(formatDay(date, language), link)}`,
+    cite.money(amountCents, link),
+  );
+}
+
+/** Notes and the bank's own wording are never shown to the model. */
+const listedEntry = (entry: Transaction, desk: Desk): ListedRecord => ({
+  kind: 'entry',
+  id: entry.id,
+  summary: entryLine(entry, desk),
+  current: { category: entry.categoryKey, is_business: entry.isBusiness, status: entry.status },
+});
+
+function listedTrip(trip: Trip, { books, cite, say, language }: Desk): ListedRecord {
+  const link: Link = { to: 'trip', id: trip.id };
+  const name = trip.endLabel ? cite.name(trip.endLabel, link) : say.unnamed;
+  const distance = formatDistance(trip.meters, COUNTRIES[books.business.country].unit, language);
+  return {
+    kind: 'trip',
+    id: trip.id,
+    summary: say.item(
+      `${name}, ${cite.text(formatDay(trip.day, language), link)}`,
+      cite.text(distance, link),
+    ),
+    current: { use: tripUse(trip) },
+  };
+}
+
+const newestEntries = (entries: Transaction[], count: number) =>
+  orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, count);
+const newestTrips = (trips: Trip[], count: number) =>
+  orderBy(trips, ['startAt'], ['desc']).slice(0, count);
+
+function listing(records: ListedRecord[], period: string, { say }: Desk) {
+  const lines = records.map(({ summary }) => summary);
+  return {
+    records,
+    findings: lines.length > 0 ? headed(say.found(period), lines) : [say.nothing(period)],
+  };
+}
+
+export const findEntries = defineTool(
+  'The latest transactions of a period, with their ids. Narrow them by merchant or category.',
+  z.object({ period: PeriodInput, merchant: z.string().nullish(), category: CategoryInput }),
+  async ({ merchant, category, ...input }, desk) => {
+    const period = periodFrom(input.period, desk.books.today);
+    const matching = (await desk.books.entries(period)).filter(
+      (entry) => (!category || entry.categoryKey === category) && isNamed(entry.merchant, merchant),
+    );
+    const records = newestEntries(matching, FOUND).map((entry) => listedEntry(entry, desk));
+    return listing(records, desk.cite.period(period), desk);
+  },
+);
+
+export const findTrips = defineTool(
+  'The latest trips of a period, with their ids. Narrow them by destination.',
+  z.object({ period: PeriodInput, destination: z.string().nullish() }),
+  async (input, desk) => {
+    const period = periodFrom(input.period, desk.books.today);
+    const matching = (await desk.books.trips(period)).filter(({ endLabel }) =>
+      isNamed(endLabel, input.destination),
+    );
+    const records = newestTrips(matching, FOUND).map((trip) => listedTrip(trip, desk));
+    return listing(records, desk.cite.period(period), desk);
+  },
+);
+
+async function waitingEntries(desk: Desk) {
+  const pending = (await desk.books.entries()).filter(({ status }) => status === 'pending');
+  const suggest = await desk.books.suggester();
+  const records = newestEntries(pending, REVIEWED_AT_ONCE).map((entry) => {
+    const proposal = proposalFor(entry, suggest);
+    const suggested = proposal
+      ? { category: proposal.categoryKey, is_business: proposal.isBusiness }
+      : undefined;
+    return { ...listedEntry(entry, desk), suggested };
+  });
+  return { records, count: citeCount(pending.length, 'entries', { to: 'review' }, desk) };
+}
+
+async function waitingTrips(desk: Desk) {
+  const { books } = desk;
+  const [waiting, classified] = partition(
+    await books.trips(),
+    (trip) => trip.class === 'unclassified',
+  );
+  const habits = { ...(await books.habits()), history: newestTrips(classified, REMEMBERED_TRIPS) };
+  const newest = newestTrips(waiting, REVIEWED_AT_ONCE);
+  const records = newest.map((trip) => {
+    const suggestion = suggestFor(trip, habits);
+    return {
+      ...listedTrip(trip, desk),
+      suggested: suggestion ? pick(suggestion, ['use']) : undefined,
+    };
+  });
+  const link: Link = { to: 'trips-to-classify', year: yearOf(newest[0]?.day ?? books.today) };
+  return { records, count: citeCount(waiting.length, 'trips', link, desk) };
+}
+
+export const itemsToReview = defineTool(
+  'Counts pending transactions and unclassified trips, and lists the latest with ids and suggestions.',
+  z.object({}),
+  async (_, desk) => {
+    const [entries, trips] = [await waitingEntries(desk), await waitingTrips(desk)];
+    return {
+      findings: [desk.say.toReview(entries.count, trips.count)],
+      records: [...entries.records, ...trips.records],
+    };
+  },
+);
