@@ -125,6 +125,15 @@ describe('rate limits', () => {
     expect(await tryLink('192.0.2.2', 60)).toBe('link-expired');
   });
 
+  test('sign-up tells one IP address about ten email addresses an hour, on all servers', async () => {
+    const { email } = (await server.signUp()).user;
+    const payload = { email, password: 'a stranger’s password', language: 'en' };
+    const request = { method: 'POST', url: accounts.signUp.path, payload, remoteAddress: '192.0.2.9' };
+    const codes = [];
+    for (let n = 0; n < 11; n++) codes.push((await [server, twin][n % 2].app.inject(request)).json().code);
+    expect(codes).toEqual([...Array(10).fill('email-taken'), 'too-many-requests']);
+  });
+
   test('an IPv6 network counts as one address', () => {
     expect(networkOf('2001:db8:0:1::1')).toBe(networkOf('2001:db8:0:1:ffff::2'));
     expect(networkOf('2001:db8:0:1::1')).not.toBe(networkOf('2001:db8:0:2::1'));
