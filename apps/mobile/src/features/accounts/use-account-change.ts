@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { deleteAccount } from '@mileage/core/accounts/api';
+import { deleteAccount, type User } from '@mileage/core/accounts/api';
 import type { Instant } from '@mileage/core/day';
 import { isMoving } from '@mileage/core/drives/detector';
 import { router } from 'expo-router';
@@ -41,6 +41,18 @@ export function useAccountChange() {
     );
   }
 
+  function mayContinueAs({ id, email }: User) {
+    const current = runtime.account.state.getState().session?.user;
+    if (!current || current.id === id) return true;
+    if (current.email !== email) return mayClearPhone(t`Sign out and continue as ${email}?`);
+    // The address has a new account: the old one was deleted, or lost in a restore of the server.
+    return confirm({
+      title: t`Erase the books on this phone?`,
+      message: t`They belong to an earlier account that the server no longer has, so this may be the only copy. Export what you need first.`,
+      confirmLabel: t`Erase and start afresh`,
+    });
+  }
+
   async function leave() {
     if (router.canDismiss()) router.dismissTo('/');
     await runtime.signOut();
@@ -48,11 +60,7 @@ export function useAccountChange() {
 
   return {
     signIn: async (session: NewSession) => {
-      const { id, email } = session.user;
-      const { books } = runtime.state.getState();
-      const isSomeoneElse = books !== null && books.userId !== id;
-      if (isSomeoneElse && !(await mayClearPhone(t`Sign out and continue as ${email}?`))) return;
-      await runtime.signIn(session);
+      if (await mayContinueAs(session.user)) await runtime.signIn(session);
     },
 
     signOut: async () => {
