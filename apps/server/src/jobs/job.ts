@@ -66,9 +66,3 @@ export async function enqueue<Payload extends z.ZodType>(
 /** How many of a queue's jobs have yet to run. */
 export const countWaiting = (db: Database, queue: string) =>
   db.$count(sql`graphile_worker.jobs`, sql`queue_name = ${queue} and attempts < max_attempts`);
-
-/** A job that has used up its attempts stays for a month, for the operator to see and retry. */
-export const forgetFailedJobs = (db: Database) =>
-  db.execute(sql`
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
-    where attempts >= max_attempts and run_at < now() - interval '30 days'`);

@@ -1,6 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import { rateLimits } from '../../http/tables';
-import { forgetFailedJobs } from '../../jobs/job';
+import { forgetFailedJobs, forgetIdleQueues } from '../../jobs/tidy';
 import type { Feature } from '../feature';
 
 export const health: Feature = ({ db }) => ({
@@ -26,6 +26,7 @@ export const health: Feature = ({ db }) => ({
       cron: '7 * * * *',
       run: () => db.delete(rateLimits).where(lt(rateLimits.expire, Date.now())),
     },
+    { name: 'forget-idle-queues', cron: '*/15 * * * *', run: () => forgetIdleQueues(db) },
     { name: 'forget-failed-jobs', cron: '27 8 * * *', run: () => forgetFailedJobs(db) },
   ],
 });
