@@ -1,6 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { eraseLeftovers } from './erase-leftovers';
 
+jest.useFakeTimers();
+
 const HOUR = 3_600_000;
 
 test('what the pickers left is erased once it is old, and nothing else is', () => {
@@ -15,8 +17,9 @@ test('what the pickers left is erased once it is old, and nothing else is', () =
   const left = () => files.filter(({ exists }) => exists).map(({ name }) => name);
   const pickedAt = files[0].lastModified;
 
-  eraseLeftovers(pickedAt + 1000);
+  eraseLeftovers(pickedAt);
+  jest.advanceTimersByTime(1000);
   expect(left()).toHaveLength(files.length);
-  eraseLeftovers(pickedAt + HOUR);
+  jest.advanceTimersByTime(HOUR);
   expect(left()).toEqual(['ExponentAsset-icon.png']);
 });

@@ -16,10 +16,10 @@ const pickedFiles = () =>
 
 /** The pickers hand over unencrypted copies. Each is erased after use, unless the app is killed. */
 export function eraseLeftovers(now: Instant) {
-  // The system empties the cache when it likes, and that must not stop the app from starting.
-  attempt(() => {
-    for (const file of pickedFiles()) {
-      if (file instanceof File && now - (file.lastModified ?? 0) > STILL_WANTED_MS) file.delete();
-    }
-  });
+  // The system empties the cache when it likes, and that must not crash the app.
+  const [, files] = attempt(pickedFiles);
+  for (const file of files ?? []) {
+    const pickedAt = (file instanceof File && file.lastModified) || 0;
+    setTimeout(() => attempt(() => file.delete()), Math.max(0, pickedAt + STILL_WANTED_MS - now));
+  }
 }
