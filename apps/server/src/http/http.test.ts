@@ -128,9 +128,15 @@ describe('rate limits', () => {
   test('sign-up tells one IP address about ten email addresses an hour, on all servers', async () => {
     const { email } = (await server.signUp()).user;
     const payload = { email, password: 'a stranger’s password', language: 'en' };
-    const request = { method: 'POST', url: accounts.signUp.path, payload, remoteAddress: '192.0.2.9' };
+    const request = {
+      method: 'POST',
+      url: accounts.signUp.path,
+      payload,
+      remoteAddress: '192.0.2.9',
+    };
     const codes = [];
-    for (let n = 0; n < 11; n++) codes.push((await [server, twin][n % 2].app.inject(request)).json().code);
+    for (let n = 0; n < 11; n++)
+      codes.push((await [server, twin][n % 2].app.inject(request)).json().code);
     expect(codes).toEqual([...Array(10).fill('email-taken'), 'too-many-requests']);
   });
 
