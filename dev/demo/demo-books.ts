@@ -3,6 +3,7 @@ import { addDays, dayAt, daysBetween, type Instant, monthPeriod } from '@mileage
 import type { Id } from '@mileage/core/id';
 import { type Change, create } from '@mileage/core/records/changes';
 import { demoCash } from './cash';
+import { demoCard } from './card';
 import { demoDriving } from './driving';
 import { demoEntries } from './entries';
 import { demoLimits } from './limits';
@@ -16,6 +17,7 @@ const MONTHS = 14;
 const PARTS: ((setting: DemoSetting) => Change[])[] = [
   demoDriving,
   demoPlaces,
+  demoCard,
   demoEntries,
   demoStatements,
   demoCash,

@@ -11,6 +11,7 @@ import { startInbox, type ReceivedMail } from './inbox';
 import { DEV_KEYS } from './keys';
 import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
+import { devPassIssuer } from './pass-issuer';
 import { addPremiumRoutes } from './premium-routes';
 import { addModelRoutes, createModelStandIn } from './stand-ins/advisor/model';
 import { createBankStandIn } from './stand-ins/bank/bank';
@@ -61,6 +62,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
     mailer,
     mediaFolder,
     receiptReader: createDevReader(),
+    passes: devPassIssuer,
     allowedOrigins: [new URL(options.appUrl).origin],
     rateLimits: { publicRequestsPerIp: PLENTY, accountRequestsPerIp: PLENTY, signUpsPerIp: PLENTY },
     ...standIns,

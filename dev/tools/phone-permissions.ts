@@ -6,6 +6,8 @@ export const IOS_USAGE_DESCRIPTIONS = [
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMotionUsageDescription',
+  // The share sheet saves a QR code's picture only with this.
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
   // Stripe's SDK links these for its hardware readers. Tap to Pay never asks for them.
   'NSBluetoothAlwaysUsageDescription',

@@ -5,6 +5,7 @@ import { createPlaidFeed } from './adapters/plaid/plaid-feed';
 import { createRevenueCatBilling } from './adapters/revenuecat-billing';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createStripeProcessor } from './adapters/stripe/stripe-processor';
+import { passIssuerFrom } from './adapters/wallets/pass-issuer';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
 import { modelFrom } from './model-settings';
@@ -54,6 +55,7 @@ const productionOptions = (settings: Settings): ServerOptions => ({
   clock: systemClock,
   log: createLog(settings.LOG_LEVEL),
   mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+  passes: passIssuerFrom(settings),
   bank: plaidFrom(settings),
   billing: revenueCatFrom(settings),
   payments: stripeFrom(settings),

@@ -6,6 +6,7 @@ import type { AdvisorModel } from './features/advisor/advisor-model';
 import type { PushService } from './features/alerts/push-service';
 import type { BankFeed } from './features/bank/bank-feed';
 import type { PaymentProcessor } from './features/payments/processor';
+import type { PassIssuer } from './features/card/pass-issuer';
 import type { Billing } from './features/premium/billing';
 import type { MediaStore } from './features/media/media-store';
 import type { ReceiptReader } from './features/receipts/receipt-reader';
@@ -49,6 +50,7 @@ export interface ServerOptions {
   /** How long the advisor may take over an answer. */
   answerDeadlineMs?: number;
   payments?: PaymentProcessor;
+  passes: PassIssuer;
   /** Where users' files are kept. */
   mediaFolder: string;
   receiptReader: ReceiptReader;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APPLE_SETTINGS, GOOGLE_SETTINGS } from './adapters/wallets/settings';
 import { RateUpdates } from './features/rates/setting';
 import { ModelSettings } from './model-settings';
 import {
@@ -30,6 +31,8 @@ const Settings = z.object({
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: Proxies.default(['loopback']),
   MILEAGE_RATES: RateUpdates.default([]),
+  ...APPLE_SETTINGS.partial().shape,
+  ...GOOGLE_SETTINGS.partial().shape,
   PLAID_ENV: z.enum(['sandbox', 'production'], 'must be sandbox or production').optional(),
   PLAID_CLIENT_ID: z.string().optional(),
   PLAID_SECRET: z.string().optional(),
@@ -50,6 +53,8 @@ export type Settings = z.infer<typeof Settings>;
 
 /** Each vendor's settings are given together, or not at all. */
 const VENDOR_SETTINGS: (keyof Settings)[][] = [
+  APPLE_SETTINGS.keyof().options,
+  GOOGLE_SETTINGS.keyof().options,
   ['PLAID_ENV', 'PLAID_CLIENT_ID', 'PLAID_SECRET', 'PLAID_REDIRECT_URI'],
   ['STRIPE_SECRET_KEY', 'STRIPE_WEBHOOK_SECRET'],
   ['REVENUECAT_SECRET_KEY', 'REVENUECAT_WEBHOOK_AUTHORIZATION'],

@@ -79,6 +79,7 @@ export function createRuntime({ device, serverUrl, language, newId }: RuntimePar
 
   return {
     device,
+    serverUrl,
     api,
     account,
     state,

@@ -2,6 +2,7 @@ import { accounts } from './accounts/feature';
 import { advisor } from './advisor/feature';
 import { alerts } from './alerts/feature';
 import { bank } from './bank/feature';
+import { card } from './card/feature';
 import type { Feature } from './feature';
 import { health } from './health/feature';
 import { payments } from './payments/feature';
@@ -22,6 +23,7 @@ export const FEATURES: Feature[] = [
   receipts,
   sync,
   rates,
+  card,
   webhooks,
   premium,
   bank,

@@ -14,6 +14,8 @@ export const RATE_LIMITS = {
   passwordsPerEmail: { times: 10, minutes: 15 },
   codesPerEmail: { times: 20, minutes: 24 * 60 },
   mailsPerEmail: { times: 5, minutes: 15 },
+  logosPerUser: { times: 50, minutes: 24 * 60 },
+  passesPerIp: { times: 30, minutes: 10 },
   billingChecksPerUser: { times: 20, minutes: 10 },
   bankCallsPerUser: { times: 60, minutes: 10 },
   paymentCallsPerUser: { times: 120, minutes: 1 },

@@ -10,10 +10,16 @@ function codeFor(error: Partial<FastifyError>): RefusalCode {
   return status < 500 ? 'invalid-input' : 'server-error';
 }
 
-/** Answers any error with `{ code }` and nothing more. */
-export function refuse(error: Error, request: FastifyRequest, reply: FastifyReply) {
+/** Logs an error if it is ours and sets the reply's status, leaving the body to the caller. */
+export function beginRefusal(error: Error, request: FastifyRequest, reply: FastifyReply) {
   const code = codeFor(error);
   if (code === 'server-error') request.log.error({ err: error }, 'request failed');
   if (error instanceof TooManyRequests) reply.header('retry-after', error.retryAfterSeconds);
-  reply.status(REFUSAL_STATUS[code]).send({ code });
+  reply.status(REFUSAL_STATUS[code]);
+  return code;
+}
+
+/** Answers any error with `{ code }` and nothing more. */
+export function refuse(error: Error, request: FastifyRequest, reply: FastifyReply) {
+  reply.send({ code: beginRefusal(error, request, reply) });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Country } from '../country';
 import { Day } from '../day';
 import { Cents } from '../money';
-import { Name, optional, recordFields } from './fields';
+import { Name, optional, recordFields, WebAddress } from './fields';
 import { WorkHours } from './work-hours';
 
 // Every trip names a zone, and checking one builds an `Intl` formatter, which is slow.
@@ -31,6 +31,6 @@ export const Business = z.object({
   /** Cash at the end of `day`, as the owner stated it. */
   cashBalance: optional(z.object({ day: Day, amountCents: Cents })),
   workHours: optional(WorkHours),
-  reviewUrl: optional(z.httpUrl().max(2000)),
+  reviewUrl: optional(WebAddress),
 });
 export type Business = z.infer<typeof Business>;

@@ -8,6 +8,7 @@ export const MAX_NOTE_LENGTH = 4000;
 
 export const Name = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const Note = z.string().max(MAX_NOTE_LENGTH);
+export const WebAddress = z.httpUrl().max(2000);
 export const Year = z.int().min(1970).max(9999);
 /** Minutes after midnight. */
 export const Minute = z.int().min(0).max(1439);

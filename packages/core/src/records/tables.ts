@@ -4,6 +4,7 @@ import { AdvisorMessage } from './advisor-message';
 import { AlertRule } from './alert-rule';
 import { BankChange } from './bank-change';
 import { Business } from './business';
+import { Card } from './card';
 import { CategoryRule } from './category-rule';
 import { FileImport } from './file-import';
 import { Invoice } from './invoice';
@@ -36,6 +37,7 @@ export const SCHEMAS = {
   advisorMessages: AdvisorMessage,
   matchDismissals: MatchDismissal,
   waivers: Waiver,
+  cards: Card,
   bankChanges: BankChange,
 };
 
@@ -63,5 +65,6 @@ export const SERVER_OWNED: { [Table in TableName]?: 'all' | (keyof Row<Table>)[]
   receipts: ['ocrStatus', 'extracted'],
   invoices: ['status', 'number', 'processorId', 'sentAt', 'remindedOn', 'isBeingPaid'],
   payments: 'all',
+  cards: ['publicSlug', 'isPublished'],
   transactions: ['paymentId', 'bankTxnId'],
 };

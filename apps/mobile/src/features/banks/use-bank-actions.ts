@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import type { z } from 'zod';
 import { useApi, useBooks, useBusiness, useDevice } from '../../runtime';
 import { confirm, showToast } from '../../ui';
+import { syncOrThrow } from '../sync/sync-or-throw';
 
 const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
@@ -24,9 +25,7 @@ export function useBankActions() {
   }
 
   /** The server must know the business, its accounts and its imported lines before it adds any. */
-  async function sendBooks() {
-    if (!(await sync.now())) throw sync.state.getState().error;
-  }
+  const sendBooks = () => syncOrThrow(sync);
 
   return {
     /** Gives the new link, or null if the owner backed out. */

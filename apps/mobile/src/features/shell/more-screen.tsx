@@ -2,8 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Gem from 'lucide-react-native/icons/gem';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Settings from 'lucide-react-native/icons/settings';
+import Star from 'lucide-react-native/icons/star';
 import { ListRow, Section } from '../../ui';
 import { PaymentsLink } from '../payments/payments-link';
 import { TabScreen } from './tab-screen';
@@ -32,6 +34,20 @@ export function MoreScreen() {
           href="/banks"
         />
         <PaymentsLink />
+      </Section>
+      <Section title={t`Your customers`}>
+        <ListRow
+          icon={IdCard}
+          title={t`Business card`}
+          detail={t`Shared by QR code or wallet pass`}
+          href="/card"
+        />
+        <ListRow
+          icon={Star}
+          title={t`Review QR`}
+          detail={t`Sends customers to your review page`}
+          href="/card/review"
+        />
       </Section>
       <Section title={t`Your account`}>
         <ListRow

@@ -25,6 +25,7 @@ const KINDS: Partial<Record<TableName, Kind>> = {
   accounts: { name: msg`Bank account or card` },
   imports: { name: msg`Imported file` },
   trips: { name: msg`Trip`, editor: (id) => `/trip/${id}` },
+  cards: { name: msg`Business card`, editor: () => '/card/edit' },
   receipts: { name: msg`Receipt` },
   bankChanges: { name: msg`Change from your bank` },
   invoices: { name: msg`Invoice`, editor: (id) => `/payments/invoice/${id}` },

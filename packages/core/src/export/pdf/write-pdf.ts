@@ -1,31 +1,16 @@
-import PDFDocument from 'pdfkit';
-import { LOCALES } from '../../language';
 import type { Output } from '../output';
 import { stage } from '../../progress';
 import { type Document, joined, type WritePdf } from './document';
-import { Fonts, type LoadFont } from './fonts';
+import type { Fonts, LoadFont } from './fonts';
+import { drawLine, finishPdf, openPdf, type Pdf } from './open-pdf';
 import type { Page } from './pages';
 import { setDocument } from './set-document';
 import { CONTENT_WIDTH, INKS, PAGE, TYPE } from './style';
 import { wrap } from './wrap';
 
-type Pdf = PDFKit.PDFDocument;
-
 const HEADER_Y = 38;
 const FOOTER_Y = 748;
 const PAGE_LABEL_WIDTH = 90;
-
-function drawLine(pdf: Pdf, { x, y, line }: Page['lines'][number]) {
-  const { size, lineHeight, color } = line.style;
-  const baseline = y + lineHeight / 2 + size * 0.35;
-  pdf.fillColor(color);
-  let runX = x;
-  for (const run of line.runs) {
-    pdf.font(run.font, size);
-    pdf.text(run.text, runX, baseline, { lineBreak: false, baseline: 'alphabetic' });
-    runX += run.width;
-  }
-}
 
 /** The app's mark: a line between two stops. */
 function drawMark(pdf: Pdf) {
@@ -62,23 +47,7 @@ function drawPage(pdf: Pdf, page: Page) {
 }
 
 async function writePdf(document: Document, loadFont: LoadFont, output: Output) {
-  const pdf = new PDFDocument({
-    size: [PAGE.width, PAGE.height],
-    autoFirstPage: false,
-    // Otherwise it opens Helvetica, which only its Node build has.
-    font: '',
-    fontLayoutCache: false,
-    lang: LOCALES[document.language],
-    displayTitle: true,
-    info: {
-      Title: joined(document.title, document.author),
-      Author: document.author,
-      CreationDate: new Date(document.createdAt),
-    },
-  });
-  const fonts = new Fonts(pdf, loadFont);
-  await Promise.all([fonts.load('regular'), fonts.load('semibold'), fonts.load('extrabold')]);
-
+  const { pdf, fonts } = await openPdf(document, loadFont);
   const pages = await setDocument(document, fonts, stage(output.progress, 0, 0.5));
   const progress = stage(output.progress, 0.5, 1);
   for (const [index, page] of pages.entries()) {
@@ -87,8 +56,7 @@ async function writePdf(document: Document, loadFont: LoadFont, output: Output) 
     if (index === 0) drawMark(pdf);
     await progress((index + 1) / pages.length);
   }
-  pdf.end();
-  for await (const chunk of pdf as AsyncIterable<Uint8Array>) output.write(chunk);
+  await finishPdf(pdf, output.write);
 }
 
 /** pdfkit is large, so import this module only when a PDF is wanted. */

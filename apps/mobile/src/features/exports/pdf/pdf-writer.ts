@@ -16,4 +16,6 @@ const FONT_FILES: Record<FontName, number> = {
   chinese: NotoSansSC_400Regular,
 };
 
-export const writePdf = pdfWriter((name) => readAsset(FONT_FILES[name]));
+export const loadFont = (name: FontName) => readAsset(FONT_FILES[name]);
+
+export const writePdf = pdfWriter(loadFont);

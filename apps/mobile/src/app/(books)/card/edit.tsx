@@ -1,0 +1,1 @@
+export { CardEditorScreen as default } from '../../../features/card/editor-screen';

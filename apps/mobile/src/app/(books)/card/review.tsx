@@ -1,0 +1,1 @@
+export { ReviewCardScreen as default } from '../../../features/card/review-card-screen';
