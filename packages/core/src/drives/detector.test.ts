@@ -18,6 +18,7 @@ describe.each([
   ['with positions alone', ({ t, lat, lng }) => ({ t, lat, lng })],
 ])('%s', (_, report) => {
   const drivesOf = ({ fixes }) => findDrives(fixes.map(report));
+  const detectIn = ({ fixes }) => detect(INITIAL_STATE, fixes.map(report));
 
   test.each([1, 5, 30])('3 km and a stop make one drive, with a fix every %i s', (seconds) => {
     const outing = parked(seconds).go(3000);
@@ -45,6 +46,16 @@ describe.each([
   test('a drive out and back counts both ways', () => {
     const [drive] = drivesOf(parked(2).go(2000).go(2000, 50, 'south').wait(6));
     expect(drive.meters / 4000).toBeCloseTo(1, 1);
+  });
+
+  test.each([1, 5, 15])('the way back on the same road counts whole, a fix every %i s', (seconds) => {
+    const thereAndBack = (minutes) =>
+      drivesOf(parked(seconds).go(1000).wait(minutes).go(1000, 50, 'south').wait(6));
+    expect([km(thereAndBack(10)), km(thereAndBack(1))]).toEqual([[1, 1], [2]]);
+  });
+
+  test.each([1, 5, 30])('two minutes at 16 km/h are never dropped, a fix every %i s', (seconds) => {
+    expect(km(detectIn(parked(seconds).go(600, 16).wait(12)).doubtful)).toEqual([0.6]);
   });
 
   test('GPS wakes a kilometre into the drive: it starts where the car was parked', () => {
@@ -78,7 +89,7 @@ describe.each([
             const desk = { lat: 45, lng: -75, accuracy: 30, t: START + index * seconds * 1000 };
             return moved(moved(desk, north, 'north'), east, 'east');
           });
-          expect(drivesOf({ fixes })).toEqual([]);
+          expect([drivesOf({ fixes }), detectIn({ fixes }).doubtful]).toEqual([[], []]);
         },
       ),
     );
@@ -131,10 +142,7 @@ describe.each([
   });
 
   test('a journey at a bicycle’s pace is left for the owner to judge', () => {
-    const { drives, doubtful } = detect(
-      INITIAL_STATE,
-      parked().go(4000, 22).wait(6).fixes.map(report),
-    );
+    const { drives, doubtful } = detectIn(parked().go(4000, 22).wait(6));
     expect([km(drives), km(doubtful)]).toEqual([[], [4]]);
   });
 });

@@ -42,9 +42,12 @@ const resume = (state: DetectorState): Detection => ({
 
 function endJourney({ state, drives, doubtful }: Detection) {
   if (!state.journey) return;
-  const [drive, means] = [driveOf(state.journey), madeBy(state.journey)];
+  const { journey } = state;
+  const [drive, means] = [driveOf(journey), madeBy(journey)];
   state.journey = null;
   if (means === 'none') return;
+  // The way back may follow the same road, which must not look like old Wi-Fi positions.
+  state.trail = state.trail.filter((step) => step.t >= journey.rolledTo.t);
   if (state.shift && drive.endAt > state.shift.since) {
     state.shift = addLeg(state.shift, drive);
   } else if (drive.meters >= MIN_DRIVE_METERS) {
