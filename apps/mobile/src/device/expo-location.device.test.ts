@@ -59,12 +59,18 @@ test('watches at low power, and turns the GPS on and off from the background', a
   expect(running.get('follow-drive')).toMatchObject({
     accuracy: Location.Accuracy.High,
     pausesUpdatesAutomatically: false,
+    deferredUpdatesInterval: Platform.select({ ios: 15_000, android: 0 }),
   });
 
+  Location.startLocationUpdatesAsync.mockClear();
   await location.rest(HOME);
   await location.rest(HOME);
   expect([...running.keys()]).toEqual(['watch-for-drives', 'leave-parking']);
   expect(Location.startGeofencingAsync).toHaveBeenCalledTimes(1);
+  expect(running.get('leave-parking')).toMatchObject([{ identifier: 'parking', latitude: 45 }]);
+  expect(Location.startLocationUpdatesAsync.mock.calls.map(([task]) => task)).toEqual(
+    Platform.select({ ios: ['watch-for-drives'], android: [] }),
+  );
 
   await location.stop();
   await location.stop();

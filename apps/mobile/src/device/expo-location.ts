@@ -36,7 +36,8 @@ const PRECISE: Location.LocationTaskOptions = {
   timeInterval: 2000,
   // Fixes must go on after parking: they wake the app to end the trip and turn the GPS off.
   distanceInterval: 0,
-  deferredUpdatesInterval: 15_000,
+  // On Android, a batch loses every fix that is older than the other task's latest.
+  deferredUpdatesInterval: Platform.OS === 'ios' ? 15_000 : 0,
   showsBackgroundLocationIndicator: true,
 };
 
@@ -54,6 +55,14 @@ function toFixes({ timestamp, coords }: Location.LocationObject): Fix[] {
 
 const coordinates = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
+/** Unnamed, it would get a new name at each launch, and Android drops an unknown name's exit. */
+const fenceAround = (place: Point): Location.LocationRegion => ({
+  ...coordinates(place),
+  identifier: 'parking',
+  radius: FENCE_METERS,
+  notifyOnEnter: false,
+});
+
 const isFollowing = () => Location.hasStartedLocationUpdatesAsync(FOLLOW_TASK);
 
 async function follow() {
@@ -63,6 +72,15 @@ async function follow() {
 async function stopUpdates(task: string) {
   if (await Location.hasStartedLocationUpdatesAsync(task)) {
     await Location.stopLocationUpdatesAsync(task);
+  }
+}
+
+async function stopFollowing() {
+  if (!(await isFollowing())) return;
+  await Location.stopLocationUpdatesAsync(FOLLOW_TASK);
+  // On iOS that also stops the watch for significant changes, which relaunches an ended app.
+  if (Platform.OS === 'ios' && (await Location.hasStartedLocationUpdatesAsync(WATCH_TASK))) {
+    await Location.startLocationUpdatesAsync(WATCH_TASK, LOW_POWER);
   }
 }
 
@@ -77,7 +95,7 @@ export function expoLocation(): PhoneLocation {
     onFixes(receive) {
       for (const task of [WATCH_TASK, FOLLOW_TASK]) {
         defineTask<{ locations: Location.LocationObject[] }>(task, async ({ data, error }) => {
-          // A coarse fix would overtake the precise ones, which come in batches.
+          // A coarse fix would overtake the precise ones, which may come in batches.
           if (error || (task === WATCH_TASK && (await isFollowing()))) return receive([]);
           return receive(data.locations.flatMap(toFixes));
         });
@@ -145,12 +163,11 @@ export function expoLocation(): PhoneLocation {
       try {
         // The fence goes up first, because iOS may suspend the app once the GPS is off.
         if (hasMoved && (await canFence())) {
-          const region = { ...coordinates(place), radius: FENCE_METERS, notifyOnEnter: false };
-          await Location.startGeofencingAsync(FENCE_TASK, [region]);
+          await Location.startGeofencingAsync(FENCE_TASK, [fenceAround(place)]);
           fence = place;
         }
       } finally {
-        await stopUpdates(FOLLOW_TASK);
+        await stopFollowing();
       }
     },
 
