@@ -2,6 +2,7 @@ import { signOut } from '@mileage/core/accounts/api';
 import { DAY_MS } from '@mileage/core/day';
 import { Outing } from '../../dev/drives/outing';
 import { expect, test } from './support/test';
+import { tripRow } from './support/trips';
 
 const play = (phone, start, outcome = /^Played/) =>
   phone.inDevPanel(async () => {
@@ -88,9 +89,9 @@ test('a shift is one trip, and a slow journey is the owner’s to judge', async 
   await phone.openTab(/^Trips/);
   const crawl = gpxFile(new Outing(0).go(2400, 20).wait(60));
   await play(phone, () => phone.page.getByLabel('Recording').setInputFiles(crawl));
-  await expect(phone.text(/2\.4\skm at a bicycle’s pace/)).toBeVisible();
+  await expect(tripRow(phone, 'Was this a drive?')).toContainText('2.4 km');
   await phone.tap('Log it');
-  await expect(phone.text('To classify (1)')).toBeVisible();
+  await expect(phone.button('Business')).toBeVisible();
 
   await phone.openTab('Home');
   await phone.tap(/^Start a shift/);

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@mileage/core/day';
 import type { DerivedTable } from './derived';
 
-const TALLY_KEY = 'businessId, class, day, vehicleId, isCommute, isEstimate';
+const TALLY_KEY = 'businessId, class, day, vehicleId, isCommute, isEstimate, isDoubtful';
 
 const tallyKeyOf = (trip: 'old' | 'new') =>
-  `${trip}.businessId, ${trip}.class, ${trip}.day, ifnull(${trip}.vehicleId, ''), ${trip}.isCommute, ${trip}.isEstimate`;
+  `${trip}.businessId, ${trip}.class, ${trip}.day, ifnull(${trip}.vehicleId, ''), ${trip}.isCommute, ${trip}.isEstimate, ${trip}.isDoubtful`;
 
 /** Each day's trips, summed by vehicle and standing. */
 export const TRIP_TALLIES: DerivedTable = {

@@ -59,9 +59,9 @@ const WRITES = {
     pulled(store, { erased: [{ table: 'businesses', id: businessId }] }),
 };
 
-const KEY = `businessId, class, day, ifnull(vehicleId, '') as vehicleId, isCommute, isEstimate`;
+const KEY = `businessId, class, day, ifnull(vehicleId, '') as vehicleId, isCommute, isEstimate, isDoubtful`;
 const SUMMED = `select ${KEY}, sum(meters) as meters, count(*) as count from trips
-  where deletedAt is null group by 1, 2, 3, 4, 5, 6 order by 1, 2, 3, 4, 5, 6`;
+  where deletedAt is null group by 1, 2, 3, 4, 5, 6, 7 order by 1, 2, 3, 4, 5, 6, 7`;
 const UNLISTED_OVERLAPS = `
   with auto as (select * from trips where source = 'auto' and not isDistinct and deletedAt is null)
   select a.id from auto a, auto b where a.id <> b.id and a.startAt < b.endAt and b.startAt < a.endAt

@@ -27,6 +27,8 @@ export const Trip = z.object({
   meters: Meters,
   /** The distance is a guess that the owner has yet to confirm. */
   isEstimate: z.boolean().default(false),
+  /** It never passed a bicycle's pace, and the owner has yet to say that it was a drive. */
+  isDoubtful: z.boolean().default(false),
   /** The owner says that it is a drive of its own, although it overlaps another in time. */
   isDistinct: z.boolean().default(false),
   /** The owner wants no missing trip offered between this one and the next. */

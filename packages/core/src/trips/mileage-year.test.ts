@@ -79,8 +79,9 @@ test('only this business’s final business trips of the year count', () => {
     { source: 'auto', meters: miles(9) },
     { isEstimate: true },
     { isCommute: true },
-    { class: 'personal' },
+    { class: 'personal', isDoubtful: true },
     { class: 'unclassified' },
+    { class: 'unclassified', isDoubtful: true },
     { deletedAt: 1 },
     { day: '2025-12-31' },
     { businessId: randomUUID() },
@@ -88,6 +89,7 @@ test('only this business’s final business trips of the year count', () => {
   expect(year.estimateCents).toBe(7_25);
   expect(year.tripCounts).toEqual({
     business: 1,
+    doubtful: 1,
     duplicate: 1,
     estimate: 1,
     commute: 1,

@@ -15,7 +15,7 @@ import {
   type RateSources,
 } from '../tax/rates';
 import { findDuplicates } from './duplicates';
-import { type Standing, standingOf } from './standing';
+import { isInQuestion, type Standing, standingOf } from './standing';
 import { metersOf, type Tally, type VehicleDistances, vehicleDistances } from './vehicle-distances';
 
 export interface DrivenPeriod extends RatePeriod {
@@ -88,6 +88,7 @@ function countTrips(tallies: readonly Tally[]) {
     personal: 0,
     unclassified: 0,
     estimate: 0,
+    doubtful: 0,
     duplicate: 0,
   };
   for (const { standing, count } of tallies) counts[standing] += count;
@@ -180,7 +181,7 @@ export function tripValue(
   trip: { day: Day; meters: number; vehicleId: Id | null; standing: Standing },
   summary: MileageSummary,
 ): Cents | null {
-  if (trip.standing === 'duplicate' || trip.standing === 'estimate') return null;
+  if (isInQuestion(trip.standing) || trip.standing === 'estimate') return null;
   const rate = rateOn(trip.day, summary.periods);
   const method = vehicleIn(summary, trip.vehicleId)?.method;
   if (!rate || (method === 'actual' && summary.estimateKind === 'deduction')) return null;

@@ -20,6 +20,7 @@ const sketches = fc.array(
       {},
       { isCommute: true },
       { isEstimate: true },
+      { isDoubtful: true },
       { isDistinct: true },
       { deletedAt: 1 },
       { vehicleId: null },

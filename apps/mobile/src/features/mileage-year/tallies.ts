@@ -24,7 +24,7 @@ export async function getYearDuplicates(reader: Reader, year: number) {
 }
 
 type TallyRow = Pick<Trip, 'vehicleId' | 'class' | 'meters'> &
-  Record<'count' | 'isCommute' | 'isEstimate' | 'isDuplicate', number>;
+  Record<'count' | 'isCommute' | 'isEstimate' | 'isDoubtful' | 'isDuplicate', number>;
 
 /** Sums the days' tallies. Each duplicate is taken out of its own and put into one apart. */
 export async function tallyPeriod(
@@ -35,25 +35,26 @@ export async function tallyPeriod(
 ) {
   const rows = await reader.sql<TallyRow>(
     ['trips'],
-    `select vehicleId, class, isCommute, isEstimate, isDuplicate,
+    `select vehicleId, class, isCommute, isEstimate, isDoubtful, isDuplicate,
        max(total(meters), 0) as meters, sum(count) as count
      from (
-       select nullif(vehicleId, '') as vehicleId, class, isCommute, isEstimate,
+       select nullif(vehicleId, '') as vehicleId, class, isCommute, isEstimate, isDoubtful,
          false as isDuplicate, meters, count
        from derived_trip_tallies
        where businessId = ? and class in ('business', 'personal', 'unclassified')
          and day between ? and ?
        union all
-       select vehicleId, class, isCommute, isEstimate, sign > 0, sign * meters, sign
+       select vehicleId, class, isCommute, isEstimate, isDoubtful, sign > 0, sign * meters, sign
        from json_each(?) cross join trips on trips.id = value
          cross join (select 1 as sign union all select -1)
        where businessId = ? and day between ? and ?
      )
-     group by vehicleId, class, isCommute, isEstimate, isDuplicate having sum(count) > 0`,
+     group by vehicleId, class, isCommute, isEstimate, isDoubtful, isDuplicate
+     having sum(count) > 0`,
     [businessId, from, to, JSON.stringify(duplicates), businessId, from, to],
   );
   return rows.map(({ vehicleId, meters, count, ...row }): Tally => {
-    const marks = { class: row.class, isCommute: !!row.isCommute, isEstimate: !!row.isEstimate };
+    const marks = { class: row.class, isCommute: !!row.isCommute, isEstimate: !!row.isEstimate, isDoubtful: !!row.isDoubtful };
     return { vehicleId, meters, count, day: from, standing: standingOf(marks, !!row.isDuplicate) };
   });
 }

@@ -5,7 +5,7 @@ import { defaultVehicle } from '@mileage/core/records/vehicle';
 import type { Reader } from '../../db/store';
 import { listVehicles } from '../vehicles/queries';
 import { detectorState } from './recorder';
-import { asksAboutSlowJourneys, slowJourneys } from './save-drives';
+import { asksAboutSlowJourneys } from './save-drives';
 import { silentDays } from './watchdog';
 
 /** The unit of the vehicle that a new trip would go to. */
@@ -20,11 +20,6 @@ export async function getShift(reader: Reader, business: Business) {
     meters: shiftMeters(state),
     unit: await unitOf(reader, business),
   };
-}
-
-export async function getSlowJourney(reader: Reader, business: Business) {
-  const [journey] = await reader.local(slowJourneys);
-  return journey ? { journey, unit: await unitOf(reader, business) } : null;
 }
 
 export const getAsksAboutSlowJourneys = (reader: Reader) => reader.local(asksAboutSlowJourneys);

@@ -7,7 +7,7 @@ import { create, update } from '@mileage/core/records/changes';
 import { Trip } from '@mileage/core/records/trip';
 import { defaultVehicle } from '@mileage/core/records/vehicle';
 import { z } from 'zod';
-import { localSetting, type Store, type Writer } from '../../db/store';
+import { localSetting, type Writer } from '../../db/store';
 import { listVehicles } from '../vehicles/queries';
 import { unnamedEnds } from './addresses';
 
@@ -24,26 +24,25 @@ const Measured = Trip.pick({
   startAt: true,
   startLat: true,
   startLng: true,
+  isDoubtful: true,
 }).extend(Ending.shape);
-export type Measured = z.infer<typeof Measured>;
+type Measured = z.infer<typeof Measured>;
 
 /** The latest drives as they were saved. Late fixes may yet show that one of them went on. */
 const savedExtents = localSetting('tracking.saved', z.array(Extent), []);
 const EXTENTS_KEPT = 5;
 
-/** Journeys at a bicycle's pace, newest first. They leave the phone only if the owner logs them. */
-export const slowJourneys = localSetting('tracking.slow-journeys', z.array(Measured), []);
+/** Off, a journey at a bicycle's pace is taken for a bicycle ride and left out. */
 export const asksAboutSlowJourneys = localSetting('tracking.asks-about-slow', z.boolean(), true);
-const SLOW_JOURNEYS_KEPT = 50;
 
-export interface Destination {
+interface Destination {
   userId: Id;
   businessId: Id;
   /** The zone that the phone was in when `drive` began. */
   timeZoneOf: (drive: Drive) => string;
 }
 
-function measure(drive: Drive, { userId, timeZoneOf }: Destination): Measured {
+function measure(drive: Drive, isDoubtful: boolean, { userId, timeZoneOf }: Destination): Measured {
   const { startAt, endAt, path } = drive;
   const [start, end, timeZone] = [path[0], path.at(-1), timeZoneOf(drive)];
   return Measured.parse({
@@ -58,6 +57,7 @@ function measure(drive: Drive, { userId, timeZoneOf }: Destination): Measured {
     endLng: end?.lng,
     route: encodeRoute(path),
     meters: Math.round(drive.meters),
+    isDoubtful,
   });
 }
 
@@ -79,50 +79,21 @@ async function extendTrip(writer: Writer, saved: Extent, measured: Measured) {
   const trip = await writer.find('trips', saved.id);
   // The owner's own corrections stand.
   if (!trip || !isSameExtent(trip, saved)) return;
-  await writer.write([update('trips', trip.id, { ...Ending.parse(measured), endLabel: null })]);
+  const isDoubtful = trip.isDoubtful && measured.isDoubtful;
+  await writer.write([update('trips', trip.id, { ...Ending.parse(measured), endLabel: null, isDoubtful })]);
   await findAddressesLater(writer, trip.id);
-}
-
-async function askAbout(writer: Writer, journey: Measured) {
-  const journeys = [journey, ...(await writer.local(slowJourneys))];
-  await writer.setLocal(slowJourneys, journeys.slice(0, SLOW_JOURNEYS_KEPT));
-}
-
-/** False if the owner was not being asked about it. */
-async function stopAsking(writer: Writer, id: Id) {
-  const journeys = await writer.local(slowJourneys);
-  const others = journeys.filter((journey) => journey.id !== id);
-  if (others.length === journeys.length) return false;
-  await writer.setLocal(slowJourneys, others);
-  return true;
 }
 
 /** Turns drives into trips. A drive can be saved any number of times, and makes one trip. */
 export async function saveDrives(writer: Writer, { drives, doubtful }: Detection, to: Destination) {
+  const asked = (await writer.local(asksAboutSlowJourneys)) ? doubtful : [];
   // In order, so that the one that was saved early is met while it is still remembered.
-  for (const drive of [...drives, ...doubtful].sort((a, b) => a.startAt - b.startAt)) {
-    const measured = measure(drive, to);
+  for (const drive of [...drives, ...asked].sort((a, b) => a.startAt - b.startAt)) {
+    const measured = measure(drive, asked.includes(drive), to);
     const extents = await writer.local(savedExtents);
     const saved = extents.find(({ id }) => id === measured.id);
     if (saved && isSameExtent(saved, measured)) continue;
     await writer.setLocal(savedExtents, [measured, ...extents].slice(0, EXTENTS_KEPT));
-
-    if (saved) await extendTrip(writer, saved, measured);
-    const isUnanswered = !saved || (await stopAsking(writer, measured.id));
-    if (drives.includes(drive)) await addTrip(writer, to.businessId, measured);
-    else if (isUnanswered && (await writer.local(asksAboutSlowJourneys)))
-      await askAbout(writer, measured);
+    await (saved ? extendTrip(writer, saved, measured) : addTrip(writer, to.businessId, measured));
   }
-}
-
-export const logSlowJourney = (store: Store, businessId: Id, journey: Measured) =>
-  store.transaction(async (writer) => {
-    await stopAsking(writer, journey.id);
-    await addTrip(writer, businessId, journey);
-  });
-
-/** Returns how to undo it. */
-export async function dismissSlowJourney(store: Store, journey: Measured) {
-  await store.transaction((writer) => stopAsking(writer, journey.id));
-  return () => store.transaction((writer) => askAbout(writer, journey));
 }

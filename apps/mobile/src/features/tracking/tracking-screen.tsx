@@ -26,7 +26,7 @@ function RecordingSection() {
       />
       <SwitchField
         label={t`Ask about slow journeys`}
-        hint={t`A bicycle ride and a crawl through town look alike.`}
+        hint={t`Off, bicycle rides are left out, and so are drives that are just as slow.`}
         value={useLive(getAsksAboutSlowJourneys).data ?? asksAboutSlowJourneys.fallback}
         onChange={(asks) => store.setLocal(asksAboutSlowJourneys, asks)}
       />

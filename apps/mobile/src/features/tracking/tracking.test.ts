@@ -4,8 +4,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { Outing } from '../../../../../dev/drives/outing';
 import { trackedPhone } from '../../../../../test/support/tracking';
 import { unnamedEnds } from './addresses';
-import { getShift, getSilentDays, getSlowJourney } from './queries';
-import { asksAboutSlowJourneys, dismissSlowJourney, logSlowJourney } from './save-drives';
+import { getShift, getSilentDays } from './queries';
+import { asksAboutSlowJourneys } from './save-drives';
 
 const START = Date.UTC(2026, 4, 4, 14);
 
@@ -147,35 +147,37 @@ describe('addresses', () => {
 
 describe('a journey at a bicycle’s pace', () => {
   const ride = (outing) => outing.go(2000, 20).wait(6);
-  const asked = async ({ store, business }) => (await getSlowJourney(store, business))?.journey;
 
-  test('becomes a trip only if the owner says so, and is asked about once', async () => {
+  test('is saved like any trip, but in doubt', async () => {
     const phone = await carriedPhone();
-    await phone.travel((outing) => ride(ride(outing)));
-    expect(await phone.trips()).toEqual([]);
-
-    await dismissSlowJourney(phone.store, await asked(phone));
-    await logSlowJourney(phone.store, phone.businessId, await asked(phone));
+    await phone.travel(ride);
     await phone.launch();
-    expect(await phone.trips()).toMatchObject([{ meters: 2000, vehicleId: phone.vehicleId }]);
-    expect(await asked(phone)).toBeUndefined();
+    expect(await phone.trips()).toMatchObject([{ meters: 2000, isDoubtful: true }]);
   });
 
   test('needs no answer once late fixes show a car', async () => {
     const phone = await carriedPhone();
     phone.time.now += HOUR_MS;
     await phone.travel((outing) => outing.go(2000, 20));
-    expect(await asked(phone)).toMatchObject({ meters: 2000 });
+    expect(await phone.trips()).toMatchObject([{ isDoubtful: true }]);
 
     await phone.travel(errand);
-    expect(await phone.trips()).toMatchObject([{ meters: 5000 }]);
-    expect(await asked(phone)).toBeUndefined();
+    expect(await phone.trips()).toMatchObject([{ meters: 5000, isDoubtful: false }]);
+  });
+
+  test('keeps the owner’s answer when late fixes carry it on', async () => {
+    const phone = await carriedPhone();
+    phone.time.now += HOUR_MS;
+    await phone.travel((outing) => outing.go(2000, 20));
+    await phone.store.write([update('trips', (await phone.trips())[0].id, { isDoubtful: false })]);
+    await phone.travel(ride);
+    expect(await phone.trips()).toMatchObject([{ meters: 4000, isDoubtful: false }]);
   });
 
   test('is dropped if the owner would rather not be asked', async () => {
     const phone = await carriedPhone();
     await phone.store.setLocal(asksAboutSlowJourneys, false);
     await phone.travel(ride);
-    expect(await asked(phone)).toBeUndefined();
+    expect(await phone.trips()).toEqual([]);
   });
 });

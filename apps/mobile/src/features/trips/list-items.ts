@@ -1,5 +1,6 @@
 import type { Day } from '@mileage/core/day';
 import type { LoggedTrip } from '@mileage/core/trips/mileage-year';
+import { isInQuestion } from '@mileage/core/trips/standing';
 import { groupBy, orderBy } from 'es-toolkit';
 import type { Gap } from './gaps';
 import type { ListedTrip, TripsPage } from './queries';
@@ -7,7 +8,7 @@ import type { ListedTrip, TripsPage } from './queries';
 export interface DayItem {
   kind: 'day';
   day: Day;
-  /** Those that count: no duplicates and no offers. */
+  /** Those that count: no offers, and none in question. */
   trips: LoggedTrip[];
 }
 
@@ -30,7 +31,7 @@ export function listItems({ trips, gaps }: TripsPage): ListItem[] {
   const days = Object.entries(groupBy(rows, (row) => row.trip.day)) as [Day, RowItem[]][];
   return days.flatMap(([day, ofDay]): ListItem[] => {
     const counted = ofDay.flatMap((row) =>
-      row.kind === 'trip' && row.trip.standing !== 'duplicate' ? row.trip : [],
+      row.kind === 'trip' && !isInQuestion(row.trip.standing) ? row.trip : [],
     );
     return [{ kind: 'day', day, trips: counted }, ...ofDay];
   });

@@ -58,6 +58,30 @@ export function DuplicateRow({ listed }: { listed: ListedTrip }) {
   );
 }
 
+export function DoubtfulRow({ listed }: { listed: ListedTrip }) {
+  const { t } = useLingui();
+  const edit = useEdit();
+  const { id } = listed.trip;
+  return (
+    <RowFrame
+      face={<TripSummary listed={listed} />}
+      onPress={() => router.navigate(`/trip/${id}`)}
+      answers={[
+        {
+          label: t`Log it`,
+          onPress: () => edit([update('trips', id, { isDoubtful: false })], t`Trip added`),
+        },
+        {
+          label: t`Not a drive`,
+          onPress: () => edit([remove('trips', id)], t`Left out of your log`),
+        },
+      ]}
+    >
+      <Text variant="small">{t`It never went faster than a bicycle, so it isn’t counted yet.`}</Text>
+    </RowFrame>
+  );
+}
+
 export function GapRow({ gap, page }: { gap: Gap; page: TripsPage }) {
   const { trip, nextId } = gap;
   const { t } = useLingui();

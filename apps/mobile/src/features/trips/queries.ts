@@ -3,7 +3,7 @@ import type { Id } from '@mileage/core/id';
 import type { Business } from '@mileage/core/records/business';
 import type { Place } from '@mileage/core/records/place';
 import type { LoggedTrip, MileageSummary } from '@mileage/core/trips/mileage-year';
-import { standingOf } from '@mileage/core/trips/standing';
+import { isInQuestion, standingOf } from '@mileage/core/trips/standing';
 import { suggestFor, type Suggestion } from '@mileage/core/trips/suggest';
 import { Q } from '@nozbe/watermelondb';
 import { memoize, unionBy } from 'es-toolkit';
@@ -88,12 +88,12 @@ export async function getTripsPage(
   const listed = await Promise.all(
     trips.map(async (trip): Promise<ListedTrip> => {
       const summary = await summaryOf(yearOf(trip.day));
-      const isDuplicate = summary.duplicates.has(trip.id);
+      const standing = standingOf(trip, summary.duplicates.has(trip.id));
       return {
-        trip: { ...trip, standing: standingOf(trip, isDuplicate) },
+        trip: { ...trip, standing },
         year: summary,
         places: habits.places,
-        suggestion: isDuplicate ? null : suggestFor(trip, habits),
+        suggestion: isInQuestion(standing) ? null : suggestFor(trip, habits),
       };
     }),
   );

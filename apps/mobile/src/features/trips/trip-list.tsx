@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { EmptyState, VirtualList } from '../../ui';
 import { DayHeading } from './day-heading';
 import { keyOf, type ListItem, listItems } from './list-items';
-import { DuplicateRow, GapRow, SelectableRow } from './other-rows';
+import { DoubtfulRow, DuplicateRow, GapRow, SelectableRow } from './other-rows';
 import type { TripsPage } from './queries';
 import { TripRow } from './trip-row';
 import { TripsHeader } from './trips-header';
@@ -25,6 +25,7 @@ export function TripList({ page, selection, onAdd, onMore }: TripListProps) {
     if (item.kind === 'day') return <DayHeading item={item} unit={unit} selection={selection} />;
     if (item.kind === 'gap') return <GapRow gap={item} page={page} />;
     if (item.trip.standing === 'duplicate') return <DuplicateRow listed={item} />;
+    if (item.trip.standing === 'doubtful') return <DoubtfulRow listed={item} />;
     if (selection.trips.length > 0) return <SelectableRow listed={item} selection={selection} />;
     return (
       <TripRow

@@ -43,6 +43,7 @@ export function TripSummary({ listed: { trip, year, places } }: { listed: Listed
           <Tag label={t(USE_NAMES[use])} tone={use === 'business' ? 'accent' : undefined} />
         )}
         {trip.standing === 'duplicate' && <Tag tone="warning" label={t`Recorded twice`} />}
+        {trip.standing === 'doubtful' && <Tag tone="warning" label={t`Was this a drive?`} />}
         {trip.isEstimate && <Tag tone="warning" label={t`Estimated distance`} />}
         {trip.standing === 'business' && !trip.purpose && (
           <Tag tone="warning" label={t`No purpose`} />

@@ -7,7 +7,6 @@ import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../.
 import { OdometerPrompt } from '../mileage-year/odometer-prompt';
 import { YearEstimate } from '../mileage-year/year-estimate';
 import { RunningShift, StartShift } from '../tracking/shift-control';
-import { SlowJourneyQuestion } from '../tracking/slow-journey-question';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { setTripsFilter } from './filter';
 import { Nudge } from './nudge';
@@ -46,7 +45,6 @@ export function TripsHeader({ page }: { page: TripsPage }) {
     <Column gap="md" style={styles.header}>
       <TrackingHealth />
       <RunningShift />
-      <SlowJourneyQuestion />
       <YearEstimate
         summary={page.summary}
         onYearChange={(year) => setTripsFilter({ year })}

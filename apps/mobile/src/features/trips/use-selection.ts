@@ -1,4 +1,5 @@
 import type { Id } from '@mileage/core/id';
+import { isInQuestion } from '@mileage/core/trips/standing';
 import { difference, union } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { hideToast } from '../../ui';
@@ -8,7 +9,7 @@ import type { ListedTrip } from './queries';
 export function useSelection(listed: readonly ListedTrip[] | undefined) {
   const [ticked, setTicked] = useState<Id[]>([]);
   return useMemo(() => {
-    const selectable = listed?.filter(({ trip }) => trip.standing !== 'duplicate') ?? [];
+    const selectable = listed?.filter(({ trip }) => !isInQuestion(trip.standing)) ?? [];
     const trips = selectable.filter(({ trip }) => ticked.includes(trip.id));
     const shownIds = trips.map(({ trip }) => trip.id);
     const has = (id: Id) => shownIds.includes(id);

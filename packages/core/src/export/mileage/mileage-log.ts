@@ -90,4 +90,4 @@ export const minuteOf = (trip: LoggedTrip, end: 'start' | 'end') =>
   trip.startAt === trip.endAt ? null : minuteAt(trip[`${end}At`], trip.timeZone);
 
 export const countTripsToReview = ({ tripCounts }: MileageSummary) =>
-  tripCounts.unclassified + tripCounts.estimate + tripCounts.duplicate;
+  tripCounts.unclassified + tripCounts.estimate + tripCounts.doubtful + tripCounts.duplicate;

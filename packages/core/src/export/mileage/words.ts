@@ -9,6 +9,7 @@ const en = {
     personal: 'Personal',
     unclassified: 'Not classified',
     estimate: 'Distance not confirmed',
+    doubtful: 'Slow; may not be a drive',
     duplicate: 'Recorded twice; the other counts',
   } satisfies Record<Standing, string>,
   sections: { business: 'Business trips', commute: 'Commuting', personal: 'Personal trips' },
@@ -60,7 +61,8 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
       personal: 'Personnel',
       unclassified: 'Non classé',
       estimate: 'Distance non confirmée',
-      duplicate: 'Enregistré deux fois; l’autre compte',
+      doubtful: 'Lent; peut-être pas en voiture',
+    duplicate: 'Enregistré deux fois; l’autre compte',
     },
     sections: {
       business: 'Trajets d’affaires',
@@ -113,7 +115,8 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
       personal: 'Personal',
       unclassified: 'Sin clasificar',
       estimate: 'Distancia sin confirmar',
-      duplicate: 'Registrado dos veces; cuenta el otro',
+      doubtful: 'Lento; quizá no fue en auto',
+    duplicate: 'Registrado dos veces; cuenta el otro',
     },
     sections: {
       business: 'Viajes de negocio',
