@@ -4,7 +4,7 @@ import { moved, Outing } from '../../../../dev/drives/outing';
 import { anyOuting, inBatches } from '../../../../test/support/outings';
 import { MINUTE_MS } from '../day';
 import { metersBetween, pathMeters } from '../geo';
-import { detect, DetectorState, findDrives, finish, INITIAL_STATE, startShift } from './detector';
+import { detect, DetectorState, findDrives, finish, hasOpenDrive, INITIAL_STATE, startShift } from './detector';
 
 const START = Date.UTC(2026, 4, 4, 14);
 const parked = (secondsApart = 5) => new Outing(START, secondsApart).wait(10);
@@ -155,6 +155,11 @@ describe('a shift', () => {
       parked().go(2000).wait(40).go(300, 20).wait(25).go(3000).wait(9),
     );
     expect([km(drives), km(finish(state).drives)]).toEqual([[], [5.3]]);
+  });
+
+  test('is still open while it waits', () => {
+    const outing = parked().go(2000).wait(40);
+    expect(hasOpenDrive(onShift(outing).state, outing.latest.t)).toBe(true);
   });
 
   test('ends by itself when it is forgotten', () => {

@@ -141,6 +141,10 @@ export function settle(state: DetectorState, now: Instant): Detection {
 export const shiftMeters = (state: DetectorState) =>
   finishJourney(state).state.shift?.drive?.meters ?? 0;
 
+/** Whether distance has been driven that is in no trip yet. */
+export const hasOpenDrive = (state: DetectorState, now: Instant) =>
+  isMoving(state, now) || shiftMeters(state) > 0;
+
 /** From now until `finish`, every leg joins one drive, however long the waits between them. */
 export function startShift(state: DetectorState, now: Instant): Detection {
   const detection = state.shift ? resume(state) : finish(state);

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { deleteAccount, type User } from '@mileage/core/accounts/api';
 import type { Instant } from '@mileage/core/day';
-import { isMoving } from '@mileage/core/drives/detector';
+import { hasOpenDrive } from '@mileage/core/drives/detector';
 import { router } from 'expo-router';
 import type { Reader } from '../../db/store';
 import { useRuntime } from '../../runtime';
@@ -16,7 +16,7 @@ import type { NewSession } from './account';
 const countUnsynced = async (reader: Reader, now: Instant) =>
   (await readBacklog(reader)).unsynced +
   (await countUnsentReceipts(reader)) +
-  Number(isMoving(await reader.local(detectorState), now));
+  Number(hasOpenDrive(await reader.local(detectorState), now));
 
 /** Signing out, or in as someone else, clears the phone. Both ask first. */
 export function useAccountChange() {

@@ -86,6 +86,7 @@ export function createAddressFinder(
   }
 
   async function nameEnds() {
+    retryAt = 0;
     for (const end of await store.queued(unnamedEnds, ENDS_PER_ROUND)) {
       if (!closed.aborted) await attempt(end);
     }

@@ -25,6 +25,8 @@ interface TrackingParts {
 
 interface Health {
   problem: TrackingProblem | null;
+  /** False while the store refuses the recorder's work, as on a full phone. */
+  isSaving: boolean;
   /** Whether a notification could tell the owner that tracking has stopped. */
   canWarn: boolean;
 }
@@ -36,7 +38,7 @@ export function createTracking({ userId, store, device, language }: TrackingPart
   const recorder = createRecorder({ userId, store, clock });
   const addresses = createAddressFinder(store, device, closing.signal);
   const watchdog = createWatchdog(store, device, language);
-  const health = createStore<Health>(() => ({ problem: null, canWarn: true }));
+  const health = createStore<Health>(() => ({ problem: null, isSaving: true, canWarn: true }));
   const oneAtATime = pLimit(1);
   let isRunning = false;
 
@@ -46,7 +48,13 @@ export function createTracking({ userId, store, device, language }: TrackingPart
 
   /** Runs a step of the recorder, and then what follows from it. */
   async function advance(step: () => Promise<void>) {
-    await step();
+    try {
+      await step();
+      health.setState({ isSaving: true });
+    } catch (error) {
+      health.setState({ isSaving: false });
+      throw error;
+    }
     addresses.tryIfDue();
     if (!isRunning) return;
     const state = await store.local(detectorState);

@@ -155,3 +155,26 @@ test('fixes wait while there is no business to give their trip to', async () => 
   await phone.tracking.wake();
   expect(await phone.trips()).toMatchObject([{ businessId }]);
 });
+
+test('a business without a vehicle still gets its trip', async () => {
+  const phone = await trackedPhone(START);
+  await phone.store.write([remove('vehicles', phone.vehicleId)]);
+  await phone.deliver(errand().fixes);
+  expect(await phone.trips()).toMatchObject([{ vehicleId: null, meters: 3000 }]);
+});
+
+test('the store fails during a drive: the owner is told, and the trip is whole once it mends', async () => {
+  const { fixes } = errand();
+  const phone = await trackedPhone(START);
+  await phone.deliver(fixes.slice(0, 10));
+  const full = vi.spyOn(phone.store, 'enqueue').mockRejectedValue(new Error('Disk full'));
+  for (const batch of [fixes.slice(10, 20), fixes.slice(20)]) {
+    await expect(phone.deliver(batch)).rejects.toThrow('Disk full');
+  }
+  expect(phone.tracking.health.getState().isSaving).toBe(false);
+
+  full.mockRestore();
+  await phone.tracking.wake();
+  expect(await phone.trips()).toMatchObject([{ meters: 3000 }]);
+  expect(phone.tracking.health.getState().isSaving).toBe(true);
+});

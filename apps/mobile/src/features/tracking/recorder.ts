@@ -25,6 +25,8 @@ const startZone = localSetting('tracking.start-zone', TimeZone.nullable(), null)
 
 /** Keeps each turn short, so that a heap of late fixes doesn't hold up the screens. */
 const FIXES_PER_TURN = 500;
+/** A long day's driving. */
+const MAX_UNSTORED_FIXES = 50_000;
 
 type Advance = (state: DetectorState, writer: Writer) => Detection | Promise<Detection>;
 
@@ -36,8 +38,11 @@ interface RecorderParts {
   clock: Clock;
 }
 
-/** Turns fixes into trips. It keeps nothing in memory, so the app can be killed at any moment. */
+/** Turns fixes into trips. It works from the store, so the app can be killed at any moment. */
 export function createRecorder({ userId, store, clock }: RecorderParts) {
+  /** Empty, unless the store has refused them. */
+  let unstored: Fix[] = [];
+
   /** Moves the detector on and saves what it found, all or nothing. False without a business. */
   const turn = (advance: Advance) =>
     store.transaction(async (writer) => {
@@ -72,6 +77,8 @@ export function createRecorder({ userId, store, clock }: RecorderParts) {
   };
 
   async function afterWaitingFixes(advance: Advance) {
+    if (unstored.length > 0) await store.enqueue(waitingFixes, oldestFirst(unstored));
+    unstored = [];
     while ((await store.queued(waitingFixes, 1)).length > 0) {
       if (!(await turn(takeWaitingFixes))) return;
     }
@@ -82,9 +89,9 @@ export function createRecorder({ userId, store, clock }: RecorderParts) {
 
   return {
     catchUp,
-    async record(fixes: readonly Fix[]) {
-      await store.enqueue(waitingFixes, oldestFirst(fixes));
-      await catchUp();
+    record(fixes: readonly Fix[]) {
+      unstored = [...unstored.slice(-MAX_UNSTORED_FIXES), ...fixes];
+      return catchUp();
     },
     /** Saves what is open and forgets where the phone was, so that no trip spans what follows. */
     cutOff: () => afterWaitingFixes(cutOff),

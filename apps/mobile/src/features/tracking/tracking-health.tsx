@@ -65,6 +65,20 @@ function ProblemNotice() {
   );
 }
 
+function UnsavedNotice() {
+  const { t } = useLingui();
+  const { tracking, isSaving } = useTracking();
+  if (isSaving) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t`Drives aren’t being saved`}
+      message={t`This phone may be full. Free some space without closing the app, and what it has recorded will be saved.`}
+      actions={[{ label: t`Try again`, onPress: tracking.wake }]}
+    />
+  );
+}
+
 function SilenceNotice() {
   const { t } = useLingui();
   const format = useFormat();
@@ -92,6 +106,7 @@ export function TrackingHealth() {
   return (
     <>
       <ProblemNotice />
+      <UnsavedNotice />
       <SilenceNotice />
     </>
   );
