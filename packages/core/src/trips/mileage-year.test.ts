@@ -15,6 +15,7 @@ const yearOf = (sketches, books = {}) =>
       vehicles: [van, car],
       vehicleYears: [],
       rates: { published: BUILT_IN_RATES, own: [] },
+      metersElsewhere: 0,
       ...books,
     },
     sketches.map((sketch) =>

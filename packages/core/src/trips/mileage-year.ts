@@ -20,6 +20,8 @@ import { metersOf, type Tally, type VehicleDistances, vehicleDistances } from '.
 
 export interface DrivenPeriod extends RatePeriod {
   businessMeters: number;
+  /** What each mile or kilometre earns once the tier is shared out. Null without a rate. */
+  averageCents: number | null;
 }
 
 export interface PricedPeriod extends DrivenPeriod {
@@ -45,6 +47,8 @@ export interface MileageSummary {
   periods: DrivenPeriod[];
   vehicles: VehicleMileage[];
   businessMeters: number;
+  /** Driven for the owner's other businesses, where that uses up part of a tier. Otherwise 0. */
+  sharedTierMeters: number;
   businessShare: number | null;
   /** Null reads "rate unavailable". US vehicles that claim actual costs add nothing. */
   estimateCents: Cents | null;
@@ -59,6 +63,8 @@ export interface MileageBooks {
   /** Of any year: one year's closing odometer reading opens the next. */
   vehicleYears: readonly VehicleYear[];
   rates: RateSources;
+  /** The year's business distance in the owner's other businesses of this country. */
+  metersElsewhere: number;
 }
 
 const businessMetersIn = (period: RatePeriod, tallies: readonly Tally[]) =>
@@ -66,17 +72,6 @@ const businessMetersIn = (period: RatePeriod, tallies: readonly Tally[]) =>
     'business',
     tallies.filter((tally) => isWithin(tally.day, period)),
   );
-
-/** Canada's tier is used up by all vehicles together, so each earns the same average rate. */
-function averageRates(periods: DrivenPeriod[], unit: DistanceUnit) {
-  let unitsBefore = 0;
-  return periods.map((period) => {
-    const units = fromMeters(period.businessMeters, unit);
-    const average = period.rate && averageRate(period.rate, unitsBefore, units);
-    unitsBefore += units;
-    return { period, average };
-  });
-}
 
 const sumEstimates = (parts: readonly { estimateCents: Cents | null }[]) =>
   sumCents(parts.flatMap((part) => part.estimateCents ?? []));
@@ -100,11 +95,14 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
   const { business, year } = books;
   const { unit } = COUNTRIES[business.country];
   const isReference = business.country === 'CA';
+  const businessMeters = metersOf('business', tallies);
+  // Canada's tier is the person's, so all of their vehicles and businesses earn one average rate.
+  const ownerUnits = fromMeters(businessMeters + books.metersElsewhere, unit);
   const periods = ratePeriods(business, year, books.rates).map((period) => ({
     ...period,
     businessMeters: businessMetersIn(period, tallies),
+    averageCents: period.rate && averageRate(period.rate, 0, ownerUnits),
   }));
-  const averages = averageRates(periods, unit);
   const isPriced =
     periods.some((period) => period.rate) &&
     periods.every((period) => period.rate ?? period.businessMeters === 0);
@@ -113,11 +111,11 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
     const years = books.vehicleYears.filter((each) => each.vehicleId === vehicle?.id);
     const chosenMethod = years.find((each) => each.year === year)?.method ?? 'mileage';
     const earnsRate = isReference || chosenMethod === 'mileage';
-    const priced = averages.map(({ period, average }) => {
-      const businessMeters = businessMetersIn(period, own);
+    const priced = periods.map((period) => {
+      const [meters, average] = [businessMetersIn(period, own), period.averageCents];
       const estimateCents =
-        average && earnsRate ? priceOf(fromMeters(businessMeters, unit), average) : null;
-      return { ...period, businessMeters, estimateCents };
+        average && earnsRate ? priceOf(fromMeters(meters, unit), average) : null;
+      return { ...period, businessMeters: meters, estimateCents };
     });
     return {
       ...vehicleDistances(own, years, year),
@@ -133,7 +131,7 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
     const own = tallies.filter((tally) => (fleet.get(tally.vehicleId) ?? null) === vehicle);
     return own.length > 0 || vehicle?.deletedAt === null ? vehicleMileage(vehicle, own) : [];
   });
-  const businessMeters = metersOf('business', tallies);
+  const isPastTier = periods.some(({ rate }) => rate?.tier && ownerUnits > rate.tier.units);
   const totalMeters = vehicles.reduce((total, vehicle) => total + vehicle.totalMeters, 0);
   return {
     year,
@@ -142,6 +140,7 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
     periods,
     vehicles,
     businessMeters,
+    sharedTierMeters: isPastTier ? books.metersElsewhere : 0,
     businessShare: totalMeters > 0 ? businessMeters / totalMeters : null,
     estimateCents: isPriced ? sumEstimates(vehicles) : null,
     tripCounts: countTrips(tallies),
@@ -176,7 +175,7 @@ export function mileageYear(
   return { ...summarizeMileage(books, tallies), trips };
 }
 
-/** What a trip adds to the year's estimate as a business trip, or would add if it became one. */
+/** What a trip adds to the owner's year as a business trip, or would add if it became one. */
 export function tripValue(
   trip: { day: Day; meters: number; vehicleId: Id | null; standing: Standing },
   summary: MileageSummary,
@@ -186,8 +185,8 @@ export function tripValue(
   const method = vehicleIn(summary, trip.vehicleId)?.method;
   if (!rate || (method === 'actual' && summary.estimateKind === 'deduction')) return null;
   const units = fromMeters(trip.meters, summary.unit);
-  const others =
-    fromMeters(summary.businessMeters, summary.unit) - (trip.standing === 'business' ? units : 0);
+  const all = fromMeters(summary.businessMeters + summary.sharedTierMeters, summary.unit);
+  const others = all - (trip.standing === 'business' ? units : 0);
   return priceOf(units, averageRate(rate, others, units));
 }
 

@@ -4,7 +4,7 @@ import { mileageYear } from '@mileage/core/trips/mileage-year';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addBusiness, testStore } from '../../../../../test/support/store';
-import { aTrip, spot } from '../../../../../test/support/trips';
+import { aTrip, drive, spot } from '../../../../../test/support/trips';
 import { getMileageSummary, getMileageYear } from './queries';
 
 const sketches = fc.array(
@@ -53,7 +53,7 @@ test('the year that SQL folds for a screen is the year that core makes from ever
 
       const rates = { published: BUILT_IN_RATES, own: [] };
       const { trips, ...figures } = mileageYear(
-        { business, year: 2026, vehicles: [vehicle], vehicleYears: [], rates },
+        { business, year: 2026, vehicles: [vehicle], vehicleYears: [], rates, metersElsewhere: 0 },
         all,
       );
       expect(await getMileageSummary(store, business, 2026)).toMatchObject(figures);
@@ -64,4 +64,21 @@ test('the year that SQL folds for a screen is the year that core makes from ever
     }),
     { numRuns: 40 },
   );
+});
+
+test('an owner’s Canadian businesses share one 5,000 km at the higher rate', async () => {
+  const { store, business } = await testStore({ country: 'CA' });
+  const second = (await addBusiness(store, { country: 'CA' })).business;
+  const american = (await addBusiness(store, { country: 'US' })).business;
+  await store.write(
+    [business, second, american].map(({ id }, index) =>
+      drive({ businessId: id, class: 'business', source: 'manual', meters: (index + 1) * 2e6 }),
+    ),
+  );
+  // 6,000 km are worth $4,320, however they are divided.
+  expect(await getMileageSummary(store, business, 2026)).toMatchObject({
+    estimateCents: 1440_00,
+    sharedTierMeters: 4e6,
+  });
+  expect((await getMileageYear(store, second, 2026)).estimateCents).toBe(2880_00);
 });

@@ -66,6 +66,11 @@ export function YearEstimate({ summary, onYearChange, action }: YearEstimateProp
           <Text variant="small" tone={estimateCents === null ? 'warning' : 'muted'}>
             {yearRateWords(summary, format)}
           </Text>
+          {summary.sharedTierMeters > 0 && (
+            <Text variant="small" tone="muted">
+              {t`The higher rate is shared with your other businesses.`}
+            </Text>
+          )}
         </Column>
         {unpublished && (
           <Button

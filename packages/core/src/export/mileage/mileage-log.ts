@@ -1,9 +1,7 @@
 import { isWithin, minuteAt } from '../../day';
-import { fromMeters } from '../../distance';
 import { type Cents, cents } from '../../money';
 import { inBatches, type Progress } from '../../progress';
 import type { Place } from '../../records/place';
-import { averageRate } from '../../tax/rates';
 import type {
   LoggedTrip,
   MileageSummary,
@@ -45,18 +43,18 @@ const TRIPS_PER_BATCH = 1000;
  * Prices business trips one after another. Each gets what it adds to its period's value so far, as
  * rounding each by itself would miss the total.
  */
-function runningPrices({ businessMeters, unit }: MileageSummary) {
+function runningPrices() {
   const metersSoFar = new Map<PricedPeriod, number>();
   return (trip: LoggedTrip, driven?: VehicleMileage): TripPrice | undefined => {
     const period = driven?.periods.find((each) => isWithin(trip.day, each));
-    if (trip.standing !== 'business' || !period?.rate || period.estimateCents === null) return;
+    if (trip.standing !== 'business' || !period?.averageCents || period.estimateCents === null) return;
     const centsPerMeter = period.estimateCents / (period.businessMeters || 1);
     const before = metersSoFar.get(period) ?? 0;
     const after = before + trip.meters;
     metersSoFar.set(period, after);
     return {
-      centsPerUnit: averageRate(period.rate, 0, fromMeters(businessMeters, unit)),
-      isOwnRate: period.rate.isOwn,
+      centsPerUnit: period.averageCents,
+      isOwnRate: !!period.rate?.isOwn,
       valueCents: cents(Math.round(after * centsPerMeter) - Math.round(before * centsPerMeter)),
     };
   };
@@ -69,7 +67,7 @@ export async function mileageLog(
   progress: Progress,
 ): Promise<MileageLog> {
   const fleet = new Map(summary.vehicles.map((driven) => [driven.vehicle?.id ?? null, driven]));
-  const priceOf = runningPrices(summary);
+  const priceOf = runningPrices();
   const sections: MileageLog['sections'] = { business: [], commute: [], personal: [] };
   const needsReview: LogRow[] = [];
   await inBatches(trips, TRIPS_PER_BATCH, progress, (batch) => {

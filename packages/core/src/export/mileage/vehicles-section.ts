@@ -95,10 +95,12 @@ export function vehiclesSections(summary: MileageSummary, language: Language): S
   if (summary.vehicles.length === 0) return [];
   const words = MILEAGE_WORDS[language];
   const isFromLog = summary.vehicles.some((driven) => driven.totalFrom === 'log');
+  const elsewhere = formatDistance(summary.sharedTierMeters, summary.unit, language);
   const blocks = [
     distancesTable(summary, language),
     ...(isFromLog ? [note(words.fromLogNote)] : []),
     ...ratesTables(summary, language),
+    ...(summary.sharedTierMeters > 0 ? [note(words.sharedTier(elsewhere))] : []),
     note(words.estimateNotes[summary.estimateKind]),
   ];
   return [{ title: words.vehicles, blocks }];
