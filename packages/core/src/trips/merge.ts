@@ -35,6 +35,7 @@ export function mergeTrips(first: Trip, second: Trip, costs: readonly Transactio
       route: isRecorded ? encodeRoute([...pathOf(first), ...pathOf(second)]) : null,
       purpose: first.purpose ?? second.purpose,
       isEstimate: first.isEstimate || second.isEstimate,
+      isDoubtful: first.isDoubtful && second.isDoubtful,
       isDistinct: first.isDistinct || second.isDistinct,
       isGapDismissed: second.isGapDismissed,
       // It stays automatic, or another phone's recording of either leg would begin to count.

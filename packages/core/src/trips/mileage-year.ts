@@ -154,17 +154,26 @@ export interface MileageYear extends MileageSummary {
   trips: LoggedTrip[];
 }
 
-/** The year with its log. A trip's other recording may lie in another business or year. */
+/** Oldest first. A trip's other recording may lie in another business or year. */
+export const logOf = (
+  businessIds: readonly Id[],
+  year: number,
+  allTrips: readonly Trip[],
+  duplicates = findDuplicates(allTrips),
+): LoggedTrip[] =>
+  allTrips
+    .filter((trip) => businessIds.includes(trip.businessId) && trip.deletedAt === null)
+    .filter((trip) => yearOf(trip.day) === year)
+    .sort((a, b) => (a.day === b.day ? a.startAt - b.startAt : a.day < b.day ? -1 : 1))
+    .map((trip) => ({ ...trip, standing: standingOf(trip, duplicates.has(trip.id)) }));
+
+/** The year with its log. */
 export function mileageYear(
   books: MileageBooks,
   allTrips: readonly Trip[],
   duplicates = findDuplicates(allTrips),
 ): MileageYear {
-  const trips = allTrips
-    .filter((trip) => trip.businessId === books.business.id && trip.deletedAt === null)
-    .filter((trip) => yearOf(trip.day) === books.year)
-    .sort((a, b) => (a.day === b.day ? a.startAt - b.startAt : a.day < b.day ? -1 : 1))
-    .map((trip) => ({ ...trip, standing: standingOf(trip, duplicates.has(trip.id)) }));
+  const trips = logOf([books.business.id], books.year, allTrips, duplicates);
   const tallies = trips.map(({ vehicleId, day, standing, meters }) => ({
     vehicleId,
     day,

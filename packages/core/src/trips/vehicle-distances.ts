@@ -24,8 +24,10 @@ export interface VehicleDistances extends Odometer {
   businessShare: number | null;
 }
 
-export const metersOf = (standing: Standing, tallies: readonly Tally[]) =>
-  tallies.reduce((total, tally) => total + (tally.standing === standing ? tally.meters : 0), 0);
+export const metersOf = (
+  standing: Standing,
+  tallies: readonly Pick<Tally, 'standing' | 'meters'>[],
+) => tallies.reduce((total, tally) => total + (tally.standing === standing ? tally.meters : 0), 0);
 
 /** One vehicle's readings. The reading at New Year serves both years, whichever it was typed in. */
 export function odometerOf(vehicleYears: readonly VehicleYear[], year: number): Odometer {

@@ -68,8 +68,8 @@ test('the year that SQL folds for a screen is the year that core makes from ever
 
 test('an owner’s Canadian businesses share one 5,000 km at the higher rate', async () => {
   const { store, business } = await testStore({ country: 'CA' });
-  const second = (await addBusiness(store, { country: 'CA' })).business;
-  const american = (await addBusiness(store, { country: 'US' })).business;
+  const [second, american] = ['CA', 'US'].map((country) => ({ id: store.newId(), country }));
+  for (const other of [second, american]) await addBusiness(store, other);
   await store.write(
     [business, second, american].map(({ id }, index) =>
       drive({ businessId: id, class: 'business', source: 'manual', meters: (index + 1) * 2e6 }),

@@ -25,7 +25,12 @@ async function sumElsewhere(reader: Reader, business: Business, year: number, du
   return metersOf('business', tallies.flat());
 }
 
-async function getBooks(reader: Reader, business: Business, year: number, duplicates: Id[]): Promise<MileageBooks> {
+async function getBooks(
+  reader: Reader,
+  business: Business,
+  year: number,
+  duplicates: Id[],
+): Promise<MileageBooks> {
   const ofBusiness = Q.where('businessId', business.id);
   return {
     business,

@@ -54,7 +54,12 @@ export async function tallyPeriod(
     [businessId, from, to, JSON.stringify(duplicates), businessId, from, to],
   );
   return rows.map(({ vehicleId, meters, count, ...row }): Tally => {
-    const marks = { class: row.class, isCommute: !!row.isCommute, isEstimate: !!row.isEstimate, isDoubtful: !!row.isDoubtful };
+    const marks = {
+      class: row.class,
+      isCommute: !!row.isCommute,
+      isEstimate: !!row.isEstimate,
+      isDoubtful: !!row.isDoubtful,
+    };
     return { vehicleId, meters, count, day: from, standing: standingOf(marks, !!row.isDuplicate) };
   });
 }

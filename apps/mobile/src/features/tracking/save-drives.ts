@@ -80,7 +80,9 @@ async function extendTrip(writer: Writer, saved: Extent, measured: Measured) {
   // The owner's own corrections stand.
   if (!trip || !isSameExtent(trip, saved)) return;
   const isDoubtful = trip.isDoubtful && measured.isDoubtful;
-  await writer.write([update('trips', trip.id, { ...Ending.parse(measured), endLabel: null, isDoubtful })]);
+  await writer.write([
+    update('trips', trip.id, { ...Ending.parse(measured), endLabel: null, isDoubtful }),
+  ]);
   await findAddressesLater(writer, trip.id);
 }
 

@@ -4,7 +4,8 @@ import { addDays, Day, isWithin, monthsOf, type Period, yearPeriod } from '@mile
 import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import type { Business } from '@mileage/core/records/business';
 import type { PublishedRate } from '@mileage/core/tax/rates-table';
-import { mileageYear } from '@mileage/core/trips/mileage-year';
+import { logOf, mileageYear } from '@mileage/core/trips/mileage-year';
+import { metersOf } from '@mileage/core/trips/vehicle-distances';
 import { memoize } from 'es-toolkit';
 import type { BooksReader } from '../sync/books';
 import { loadSuggester } from '../sync/load-suggester';
@@ -77,9 +78,13 @@ export function advisorBooks(
       const vehicles = await list('vehicles', { withDeleted: true });
       const vehicleYears = await list('vehicleYears');
       const rates = { published, own: await list('ownRates') };
-      // The owner's other businesses only tell which drives were recorded twice.
+      // Other businesses only tell which drives were recorded twice, and share Canada's tier.
       const trips = await reader.list('trips', { period: widened(yearPeriod(year), DRIVE_DAYS) });
-      return mileageYear({ business, year, vehicles, vehicleYears, rates }, trips);
+      const otherIds = (await reader.list('businesses'))
+        .filter(({ id, country }) => id !== businessId && country === business.country)
+        .map(({ id }) => id);
+      const metersElsewhere = metersOf('business', logOf(otherIds, year, trips));
+      return mileageYear({ business, year, vehicles, vehicleYears, rates, metersElsewhere }, trips);
     }),
 
     async matchOf({ id, date }) {

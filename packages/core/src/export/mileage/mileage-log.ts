@@ -47,7 +47,8 @@ function runningPrices() {
   const metersSoFar = new Map<PricedPeriod, number>();
   return (trip: LoggedTrip, driven?: VehicleMileage): TripPrice | undefined => {
     const period = driven?.periods.find((each) => isWithin(trip.day, each));
-    if (trip.standing !== 'business' || !period?.averageCents || period.estimateCents === null) return;
+    if (trip.standing !== 'business' || !period?.averageCents || period.estimateCents === null)
+      return;
     const centsPerMeter = period.estimateCents / (period.businessMeters || 1);
     const before = metersSoFar.get(period) ?? 0;
     const after = before + trip.meters;

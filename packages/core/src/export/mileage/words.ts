@@ -45,7 +45,8 @@ const en = {
   rateUnavailable: 'Rate unavailable',
   ownRate: 'Rate entered by the owner',
   tier: (rate: string, distance: string) => `then ${rate} after ${distance}`,
-  sharedTier: (distance: string) => `The higher rate is shared with the ${distance} driven for the owner’s other businesses.`,
+  sharedTier: (distance: string) =>
+    `The higher rate is shared with the ${distance} driven for the owner’s other businesses.`,
   fromLogNote:
     'Where odometer readings are missing or too low for the log, the total and the business use cover logged trips only.',
   noTrips: 'No business trips were logged in this year.',
@@ -63,7 +64,7 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
       unclassified: 'Non classé',
       estimate: 'Distance non confirmée',
       doubtful: 'Lent; peut-être pas en voiture',
-    duplicate: 'Enregistré deux fois; l’autre compte',
+      duplicate: 'Enregistré deux fois; l’autre compte',
     },
     sections: {
       business: 'Trajets d’affaires',
@@ -102,7 +103,8 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
     rateUnavailable: 'Taux non disponible',
     ownRate: 'Taux saisi par le propriétaire',
     tier: (rate, distance) => `puis ${rate} après ${distance}`,
-    sharedTier: (distance) => `Le taux supérieur est partagé avec les ${distance} parcourus pour les autres entreprises du propriétaire.`,
+    sharedTier: (distance) =>
+      `Le taux supérieur est partagé avec les ${distance} parcourus pour les autres entreprises du propriétaire.`,
     fromLogNote:
       'Si les relevés d’odomètre manquent ou sont trop bas pour le registre, le total et l’usage d’affaires ne couvrent que les trajets consignés.',
     noTrips: 'Aucun trajet d’affaires n’a été consigné cette année-là.',
@@ -118,7 +120,7 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
       unclassified: 'Sin clasificar',
       estimate: 'Distancia sin confirmar',
       doubtful: 'Lento; quizá no fue en auto',
-    duplicate: 'Registrado dos veces; cuenta el otro',
+      duplicate: 'Registrado dos veces; cuenta el otro',
     },
     sections: {
       business: 'Viajes de negocio',
@@ -157,7 +159,8 @@ export const MILEAGE_WORDS: Translated<typeof en> = {
     rateUnavailable: 'Tarifa no disponible',
     ownRate: 'Tarifa ingresada por el propietario',
     tier: (rate, distance) => `luego ${rate} después de ${distance}`,
-    sharedTier: (distance) => `La tarifa más alta se comparte con los ${distance} recorridos para los otros negocios del propietario.`,
+    sharedTier: (distance) =>
+      `La tarifa más alta se comparte con los ${distance} recorridos para los otros negocios del propietario.`,
     fromLogNote:
       'Si las lecturas del odómetro faltan o son muy bajas para el registro, el total y el uso de negocio cubren solo los viajes registrados.',
     noTrips: 'No se registraron viajes de negocio en ese año.',
