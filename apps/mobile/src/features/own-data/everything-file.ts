@@ -1,5 +1,6 @@
 import { currentSession } from '@mileage/core/accounts/api';
 import { listBankLinks } from '@mileage/core/bank/api';
+import { logoPath } from '@mileage/core/card/api';
 import { dayAt } from '@mileage/core/day';
 import { EVERYTHING_WORDS } from '@mileage/core/export/archive/everything-words';
 import type { RemoteFile } from '@mileage/core/export/archive/remote-files';
@@ -16,6 +17,7 @@ import { fetchPatiently } from '../exports/archive-file';
 import type { Making } from '../exports/use-file-sharing';
 import { fetchReceiptFile } from '../receipts/files';
 import type { Sync } from '../sync/create-sync';
+import { syncOrThrow } from '../sync/sync-or-throw';
 
 const ROWS_AT_ONCE = 500;
 
@@ -38,7 +40,7 @@ async function describeAccount({ store, api }: Sources) {
   return { user, subscription, banks };
 }
 
-async function listFiles(sources: Sources, signal: AbortSignal): Promise<RemoteFile[]> {
+async function listReceipts(sources: Sources, signal: AbortSignal): Promise<RemoteFile[]> {
   const receipts = await sources.store.listWithDeleted('receipts');
   // A scan that was given up before it was sent has no file anywhere.
   return receipts
@@ -48,6 +50,14 @@ async function listFiles(sources: Sources, signal: AbortSignal): Promise<RemoteF
       name: `${id}.${format}`,
       fetch: () => fetchPatiently(() => fetchReceiptFile(sources, id, { signal })),
     }));
+}
+
+async function listLogos({ store, api }: Sources, signal: AbortSignal): Promise<RemoteFile[]> {
+  return (await store.list('cards')).flatMap(({ id, businessId, logoId }) => {
+    if (!logoId) return [];
+    const fetchLogo = () => api.transfer(logoPath(businessId, logoId), { signal });
+    return { folder: 'logos', name: `${id}.png`, fetch: () => fetchPatiently(fetchLogo) };
+  });
 }
 
 /** Every record and file of every business. It syncs first, so that nothing is left out. */
@@ -69,8 +79,12 @@ export function everythingFile(
     name: `${slug(EVERYTHING_WORDS[language].title)}_${dayAt(createdAt, clock.timeZone())}.zip`,
     mimeType: 'application/zip',
     async fill(write) {
-      if (!(await sync.now())) throw sync.state.getState().error;
-      const [account, files] = [await describeAccount(sources), await listFiles(sources, signal)];
+      await syncOrThrow(sync);
+      const account = await describeAccount(sources);
+      const files = [
+        ...(await listReceipts(sources, signal)),
+        ...(await listLogos(sources, signal)),
+      ];
       const everything = { language, createdAt, account, files, readPage };
       onMissing((await writeEverything(everything, { write, progress })).missingCount);
     },
