@@ -1,5 +1,6 @@
 import { type Column, COLUMNS } from './columns';
 import type { DerivedTable } from './derived';
+import { ENTRY_TALLIES } from './derived-entries';
 import { TRIP_OVERLAPS, TRIP_TALLIES } from './derived-trips';
 import { INDEXES } from './indexes';
 
@@ -18,7 +19,7 @@ export interface Layout {
 export const LAYOUT: Layout = {
   tables: COLUMNS,
   indexes: INDEXES,
-  derived: [TRIP_TALLIES, TRIP_OVERLAPS],
+  derived: [TRIP_TALLIES, TRIP_OVERLAPS, ENTRY_TALLIES],
   migrations: [],
 };
 

@@ -48,9 +48,13 @@ export function matchingTotals({ byCategory }: Totals, filter: EntryFilter): Tot
   return totalsOfCategories(new Map([...byCategory].filter(([key]) => wanted.includes(key))));
 }
 
+/** Whether the filter tells apart entries of one category on one day. */
+export const singlesOutEntries = ({ merchant, accountId, ids, search }: EntryFilter) =>
+  [merchant, accountId, ids, search].some(Boolean);
+
 /** Whether the filter leaves out part of what makes up its period's profit. */
-export const isNarrowed = ({ category, kind, merchant, accountId, ids, search }: EntryFilter) =>
-  [category, kind, merchant, accountId, ids, search].some(Boolean);
+export const isNarrowed = (filter: EntryFilter) =>
+  categoriesOf(filter) !== null || singlesOutEntries(filter);
 
 /** The profit or, for a filter on what lies outside profit, the money that moved. */
 export function leadingTotal({ profitCents, byCategory }: Totals, filter: EntryFilter) {

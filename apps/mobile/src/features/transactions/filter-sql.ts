@@ -46,3 +46,8 @@ export function matchesFilter(businessId: Id, filter: EntryFilter): Sql {
   ]);
   return join(conditions, ') and (', '(', ')');
 }
+
+/** Without statistics, SQLite would read every query through the index by date. */
+export const entriesIn = (index: string, businessId: Id, filter: EntryFilter) =>
+  sql`transactions ${raw(filter.ids ? 'not indexed' : `indexed by transactions_${index}`)}
+    where ${matchesFilter(businessId, filter)}`;

@@ -1,7 +1,6 @@
-import { categoriesOf, type EntryFilter, matchingTotals } from '@mileage/core/books/filter';
+import { type EntryFilter, matchingTotals } from '@mileage/core/books/filter';
 import {
   type LedgerEntry,
-  recoversTax,
   type TaxStanding,
   type Totals,
   totalsOf,
@@ -9,12 +8,12 @@ import {
 import { monthsOf, type Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { ZERO } from '@mileage/core/money';
-import { CATEGORY_KEYS } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
 import type { Reader } from '../../db/store';
-import { matchesFilter, oneOf } from './filter-sql';
+import { entriesIn } from './filter-sql';
+import { sumsOf } from './sums-sql';
 
 type Books = TaxStanding & { id: Id };
 
@@ -26,11 +25,6 @@ const select = <Result>(reader: Reader, query: Sql) =>
 
 export const selectEntries = (reader: Reader, query: Sql) =>
   reader.listWithDeleted('transactions', Q.unsafeSqlQuery(query.sql, query.values as SqlValue[]));
-
-/** Without statistics, SQLite would read every query through the index by date. */
-const entriesIn = (index: string, businessId: Id, filter: EntryFilter) =>
-  sql`transactions ${raw(filter.ids ? 'not indexed' : `indexed by transactions_${index}`)}
-    where ${matchesFilter(businessId, filter)}`;
 
 /** The newest entries that pass `filter`. */
 export function listEntries(reader: Reader, businessId: Id, filter: EntryFilter, limit: number) {
@@ -62,20 +56,8 @@ async function foldedEntries(
   filter: EntryFilter,
   by?: 'merchant',
 ): Promise<NamedEntry[]> {
-  const tax = recoversTax(business) ? sql`sum(min(gstCents + qstCents, abs(amountCents)))` : 0;
-  const sums = await select<
-    Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>
-  >(
-    reader,
-    // Naming every group lets SQLite jump straight to the period within each.
-    sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
-        ${tax} as gstCents, ${raw(by ?? 'null')} as merchant
-      from ${entriesIn('booked', business.id, filter)}
-        and splits is null and status = 'confirmed' and isBusiness = 1
-        and ifnull(categoryKey, '') ${oneOf(['', ...(categoriesOf(filter) ?? CATEGORY_KEYS)])}
-        and (amountCents > 0) in (0, 1)
-      group by ifnull(categoryKey, ''), amountCents > 0 ${raw(by ? `, ${by}` : '')}`,
-  );
+  type Sum = Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>;
+  const sums = await select<Sum>(reader, sumsOf(business.id, filter, by));
   return sums.map((sum) => ({
     ...sum,
     qstCents: ZERO,
