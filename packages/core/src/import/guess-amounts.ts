@@ -1,4 +1,5 @@
 import { maxBy, without, zip } from 'es-toolkit';
+import { anyOf } from '../words';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -52,28 +53,57 @@ function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
   return amount ? { amount, fee } : {};
 }
 
+/** Whether nearly every row has an amount in one of the two columns, and none has it in both. */
+function takeTurns(left: Column, right: Column, mark: DecimalMark) {
+  const rows = zip(centsIn(left, mark), centsIn(right, mark));
+  return shareOf(rows, ([a, b]) => !a !== !b) > 0.75 && rows.every(([a, b]) => !a || !b);
+}
+
+const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
+
+/** The other direction may be called anything. "Payments" is whichever way `side` is not. */
+const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMark) =>
+  side &&
+  without(columns, side).find(
+    (column) =>
+      /^(?:PAYMENT|PAIEMENT)S?\b/.test(column.header) ||
+      (centsIn(side, mark).some(Boolean) && isWrittenAsMoney(column) && takeTurns(side, column, mark)),
+  );
+
+const TAX = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
+
+/** Beside a column of tax, an amount may be the price before it. */
+const totalWithTax = (columns: Column[]) =>
+  columns.some(({ header }) => TAX.test(header))
+    ? columns.find(({ header }) => /^(?:GRAND |MONTANT )?TOTAL(?: PAID| AMOUNT| COST)?$/.test(header))
+    : undefined;
+
 function byHeaders(columns: Column[], mark: DecimalMark, currency: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
-  // "Payments" is whichever direction the other column is not.
-  const payments = without(numeric, out, into).find((c) =>
-    /^(?:PAYMENT|PAIEMENT)S?\b/.test(c?.header ?? ''),
-  );
-  const [moneyOut, moneyIn] = [out ?? (into && payments), into ?? (out && payments)];
+  const moneyOut = out ?? oppositeOf(into, numeric, mark);
+  const moneyIn = into ?? oppositeOf(out, numeric, mark);
   const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');
-  if (moneyOut && moneyIn && isPairFilled) return { moneyOut, moneyIn, balance };
-
   const filled = holding(columns, 'numbers');
+  if (moneyOut && moneyIn && isPairFilled) {
+    // In a bookkeeper's ledger a debit is money in, which a signed column beside the pair shows.
+    const amount = named('amount', without(filled, moneyOut, moneyIn));
+    const rows = zip(writtenAmounts({ moneyOut, moneyIn }, mark), centsIn(amount, mark));
+    const isLedger = amount && rows.every(([paired, signed]) => paired + (signed ?? 0) === 0);
+    return isLedger && rows.some(([, signed]) => Number(signed) < 0)
+      ? { amount, balance }
+      : { moneyOut, moneyIn, balance };
+  }
+
   const atHome = filled.filter(({ header }) => header.includes(currency));
-  const amount = named('amount', atHome) ?? named('amount', filled);
+  const amount = named('amount', atHome) ?? totalWithTax(filled) ?? named('amount', filled);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
   return { amount, balance, ...grossAndFee(filled, mark) };
 }
 
 const isReference = ({ filled }: Column) =>
   shareOf(filled, (cell) => /^(?:0\d+|\d{8,})$/.test(cell)) > 0.5;
-const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 const MAX_MONEY_COLUMNS = 8;
 
 function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
@@ -86,12 +116,7 @@ function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
   const pairs: AmountColumns[] = all.flatMap((left, at) =>
     all
       .slice(at + 1)
-      .filter(
-        (right) =>
-          shareOf([...left.values.entries()], ([row, value]) => !value !== !right.values[row]) >
-          0.75,
-      )
-      .filter((right) => left.values.every((value, row) => !value || !right.values[row]))
+      .filter((right) => takeTurns(left.column, right.column, mark))
       .map((right) => ({ moneyOut: left.column, moneyIn: right.column })),
   );
   const singles = [...numeric.filter(isWrittenAsMoney), ...numeric].map((amount) => ({ amount }));

@@ -1,14 +1,20 @@
-import { minBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { minBy, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { type Day, daysBetween } from '../day';
-import { DATE_ORDERS, type DateOrder, readDay, readSerialDay } from './date-cell';
+import { ANY_YEAR_END, DATE_ORDERS, type DateOrder, hasYear, readDay, readSerialDay } from './date-cell';
+import { periodOf } from '../matching/new-lines';
 import type { Question, Setting } from './mapping';
 import { type Column, holding, named, shareOf } from './profile';
+
+export const lacksYear = (column?: Column) =>
+  column?.holds === 'dates' && shareOf(column.filled, hasYear) < 0.5;
 
 /** Of two unnamed date columns, the earlier is the day of the purchase, not of its posting. */
 export function dateColumnOf(columns: Column[]): Column | undefined {
   const dated = holding(columns, 'dates');
   const fullest = Math.max(...dated.map(({ filled }) => filled.length));
-  const full = dated.filter(({ filled }) => filled.length >= fullest * 0.8);
+  const wellFilled = dated.filter(({ filled }) => filled.length >= fullest * 0.8);
+  const [yearless, whole] = partition(wellFilled, lacksYear);
+  const full = whole.length > 0 ? whole : yearless;
   const serial = holding(columns, 'numbers').filter(
     ({ filled }) => shareOf(filled, readSerialDay) > 0.5,
   );
@@ -22,15 +28,14 @@ export function dateColumnOf(columns: Column[]): Column | undefined {
 }
 
 /** Files are sorted one way or the other, so a wrong reading shows as steps against the flow. */
-function disorderOf(days: Day[]) {
+export function disorderOf(days: Day[]) {
   const steps = days.slice(1).map((day, index) => Math.sign(daysBetween(days[index] ?? day, day)));
   return Math.min(...[1, -1].map((way) => steps.filter((step) => step === way).length));
 }
 
-function spanOf(days: Day[]) {
-  const sorted = [...days].sort();
-  const [first, last] = [sorted[0], sorted.at(-1)];
-  return first && last ? daysBetween(first, last) : 0;
+export function spanOf(days: Day[]) {
+  const period = periodOf(days.map((date) => ({ date })));
+  return period ? daysBetween(period.from, period.to) : 0;
 }
 
 /** Asks whenever two orders read every date, and read them differently. */
@@ -41,10 +46,11 @@ export function guessDateOrder(
 ): { dateOrder: DateOrder; questions: Question[] } {
   const cells = uniq(column?.filled ?? []);
   const allCells = uniq(holding(columns, 'dates').flatMap(({ filled }) => filled));
+  const yearEnd = lacksYear(column) ? ANY_YEAR_END : null;
   const readings = DATE_ORDERS.map((order) => ({
     order,
-    readable: allCells.filter((cell) => readDay(cell, order)).length,
-    days: cells.flatMap((cell) => readDay(cell, order) ?? []),
+    readable: allCells.filter((cell) => readDay(cell, order, yearEnd)).length,
+    days: cells.flatMap((cell) => readDay(cell, order, yearEnd) ?? []),
   }));
   const mostReadable = Math.max(...readings.map(({ readable }) => readable));
   const complete = readings.filter(({ readable }) => readable === mostReadable);
@@ -62,7 +68,7 @@ export function guessDateOrder(
   const orders = likeliestFirst.map(({ order }) => order);
   const choicesFor = (cell: string) =>
     orders.flatMap((order) => {
-      const day = readDay(cell, order);
+      const day = readDay(cell, order, yearEnd);
       return day ? [{ order, day }] : [];
     });
   const [example] = sortBy(

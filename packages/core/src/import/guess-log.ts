@@ -3,6 +3,7 @@ import type { DistanceUnit } from '../distance';
 import type { TripClass } from '../records/trip';
 import { anyOf, fold } from '../words';
 import { readMinute } from './date-cell';
+import { SELLER_HEADER } from './headings';
 import type { Question } from './mapping';
 import { type Column, holding, named, shareOf } from './profile';
 import type { Sheet } from './sheet';
@@ -72,6 +73,9 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     vehicle: named('vehicle', text),
   };
   if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers))
+    return null;
+  // A fuel card's statement gives the distance between fills.
+  if (!journey.from && !journey.to && text.some(({ header }) => SELLER_HEADER.test(header)) && named('amount', numbers))
     return null;
 
   const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>

@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import { COUNTRIES } from '../country';
-import { dateColumnOf, guessDateOrder } from './guess-dates';
+import { dateColumnOf, guessDateOrder, lacksYear } from './guess-dates';
 import { guessLog } from './guess-log';
 import { guessStatement } from './guess-statement';
+import { guessYearEnds } from './guess-year';
 import type { Mapping, Question, Role, Setting } from './mapping';
 import { type DecimalMark, decimalMarkOf } from './number-cell';
 import { type Column, holding, profileOf } from './profile';
@@ -21,6 +22,9 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const profile = profileOf(sheet);
   const date = dateColumnOf(profile);
   const dates = guessDateOrder(date, profile, setting);
+  const yearEnds =
+    date && lacksYear(date) ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today) : null;
+  const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
   const others = profile.filter((column) => column !== date);
 
   const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
@@ -41,6 +45,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       kind: log ? 'trips' : 'transactions',
       columns: mapValues(columns, (column) => column?.index),
       dateOrder: dates.dateOrder,
+      yearEnd: yearEnds?.[0] ?? null,
       decimalMark: shownMark ?? likelyMark,
       isSignReversed: false,
       signsFollowBalance: false,
@@ -50,6 +55,6 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       rates: {},
       ...guess.settings,
     },
-    questions: [...dates.questions, ...markQuestions, ...guess.questions],
+    questions: [...dates.questions, ...yearQuestions, ...markQuestions, ...guess.questions],
   };
 }

@@ -13,6 +13,8 @@ interface Evidence extends AmountColumns {
   /** Each sampled row's wording. */
   descriptions: string[];
   isCard: boolean;
+  /** The headers speak of customers, and of no sellers. */
+  listsSales: boolean;
   mark: DecimalMark;
 }
 
@@ -63,6 +65,7 @@ export function guessSign(evidence: Evidence): SignGuess {
   const { descriptions, isCard, mark, fee, amount, balance } = evidence;
   // A processor lists sales as positive, whatever trade its customers are in.
   if (fee) return surely(false);
+  if (evidence.listsSales && !isCard) return { isSignReversed: false, isSure: false };
 
   const amounts = writtenAmounts(evidence, mark);
   const positiveShare = shareOf(amounts.filter(Boolean), (value) => value > 0);

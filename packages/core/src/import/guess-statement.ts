@@ -3,7 +3,7 @@ import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessSign } from './guess-sign';
-import { currencyInHeader } from './headings';
+import { currencyInHeader, SALES_HEADER, SELLER_HEADER } from './headings';
 import type { Question } from './mapping';
 import type { DecimalMark } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
@@ -94,11 +94,13 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
   const category = text.find(({ header }) => /^CATEGOR/.test(header));
+  const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
+  const listsSales = hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER);
   const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
   const { isSignReversed, isSure } =
     sheet.declared || signsFollowBalance
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
-      : guessSign({ ...amounts, direction, type, category, descriptions, isCard, mark });
+      : guessSign({ ...amounts, direction, type, category, descriptions, isCard, listsSales, mark });
 
   const headed = currencyInHeader(amounts.amount?.header);
   const accounts = uniq(account?.filled ?? []);

@@ -27,7 +27,7 @@ const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFL
 const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
   ABONOS?, DEPOSITOS?, CR`;
 const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
-  TAX, TIP, FEES?, TYPE`;
+  TAX, TIP, (?<!AFTER )FEES?, TYPE, (?:SUB|SOUS) TOTAL`;
 
 /** What banks and mileage apps call each column, in English, French and Spanish. */
 const HEADINGS: Record<Role, Heading> = {
@@ -42,13 +42,13 @@ const HEADINGS: Record<Role, Heading> = {
   description: heading(
     [
       'ORIGINAL (?:DESCRIPTION|STATEMENT), PAYEE, MERCHANT, VENDOR, COUNTERPARTY, MARCHAND, COMMERCANT',
-      '^NAME$, ^NAME OF, ^NOM$, ^TO$, BENEFICIAIRE, FOURNISSEUR',
+      '^NAME$, ^NAME OF, ^NOM$, ^TO$, ^(?:TARGET|RECIPIENT)(?: NAME)?$, BENEFICIAIRE, FOURNISSEUR',
       '^DESCRIPTION, LIBELLE, DESCRIPCION, CONCEPTO, NARRATIVE, PARTICULARS',
       'DESCRIPTION, DESC, DETAILS?, ^TRANSACTION$',
     ],
     'CATEGORY, CITY, STATE, PROVINCE, COUNTRY, ZIP, POSTAL, ADDRESS, CODE, ID, TYPE',
   ),
-  payer: heading(['^(?:FROM|PAYER|SENDER)$']),
+  payer: heading(['^(?:FROM|PAYER|SENDER|SOURCE NAME)$']),
   detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?'], 'CATEGORY'),
   amount: heading(
     [
@@ -63,7 +63,7 @@ const HEADINGS: Record<Role, Heading> = {
   moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
-  fee: heading(['^(?:FEES?|FRAIS)$']),
+  fee: heading(['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION']),
   status: heading(
     ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
     'ADDRESS, RECEIPT, APPROVAL, REVIEW',
@@ -73,7 +73,7 @@ const HEADINGS: Record<Role, Heading> = {
     'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL',
   ),
   account: heading(
-    ['ACCOUNT (?:NUMBER|NAME|NO), NUMERO DE COMPTE', '^(?:ACCOUNT|COMPTE)$'],
+    ['ACCOUNT (?:NUMBER|NAME|NO), NUMERO D[EU] COMPTE', '^(?:ACCOUNT|COMPTE)$'],
     'PAYEE',
   ),
 
@@ -82,8 +82,8 @@ const HEADINGS: Record<Role, Heading> = {
     `${NOT_DISTANCE}, PERSON\\w+`,
   ),
   personalDistance: heading([both('PERSON\\w+', DISTANCE)], NOT_DISTANCE),
-  startOdometer: heading([both(START, ODOMETER)]),
-  endOdometer: heading([both(END, ODOMETER)], 'DISTANCE'),
+  startOdometer: heading([both(START, ODOMETER), '^(?:START|BEGIN|DEPART|DEBUT)(?:N?ING)?$']),
+  endOdometer: heading([both(END, ODOMETER), '^(?:END|ENDING|STOP|FINISH|ARRIVEE|FIN)$'], 'DISTANCE'),
   from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICKUP, ${START}`], NOT_PLACE),
   to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, DARRIVEE, ${END}`], NOT_PLACE),
   class: heading(['CATEGORY, CATEGORIE, CLASS\\w*, TYPE']),
@@ -114,3 +114,6 @@ export function isHeading(cell: string) {
 
 /** `Amount (CAD)` is in that currency, whatever another column says the purchase was made in. */
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
+
+export const SELLER_HEADER = anyOf('MERCHANT, PAYEE, VENDOR, SUPPLIER, MARCHAND, FOURNISSEUR');
+export const SALES_HEADER = anyOf('CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?');

@@ -92,3 +92,17 @@ it('leaves a trip unclassified when the log doesn’t say, and lists bad distanc
     '5 distance',
   ]);
 });
+
+it('reads an m as metres among kilometres, and won’t guess among miles', async () => {
+  const log = (unit) => `Date,To,Distance\n2026-11-16,Shop,2 ${unit}\n2026-11-17,Bank,850 m`;
+  expect((await readFile(log('km'))).rows).toMatchObject([{ meters: 2000 }, { meters: 850 }]);
+  expect((await readFile(log('mi'))).unreadable).toMatchObject([{ why: 'distance' }]);
+});
+
+it.each([
+  ['bare', 'Date,Purpose,Start,End,Total'],
+  ['stacked', 'Date,Purpose,Odometer,,Miles\n,,Start,Stop,this trip'],
+])('reads a paper logbook’s %s headings', async (_, header) => {
+  const { rows } = await readFile(`${header}\n11/16/2026,Repair,45210,45230,20`);
+  expect(rows).toMatchObject([{ meters: expect.closeTo(20 * MILE), purpose: 'Repair' }]);
+});

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Country } from '../country';
-import type { Day } from '../day';
+import { Day } from '../day';
 import { DistanceUnit } from '../distance';
-import { Name } from '../records/fields';
+import { Name, optional } from '../records/fields';
 import { DATE_ORDERS, type DateOrder } from './date-cell';
 
 export const STATEMENT_ROLES = [
@@ -48,6 +48,8 @@ export const Mapping = z.object({
   /** The column that plays each role, counted from 0. */
   columns: z.partialRecord(Role, z.int().nonnegative().optional()),
   dateOrder: z.enum(DATE_ORDERS),
+  /** Dates without a year fall in the twelve months up to this day. */
+  yearEnd: optional(Day),
   decimalMark: z.enum(['.', ',']),
   /** Card statements often list charges as positive. */
   isSignReversed: z.boolean(),
@@ -69,6 +71,7 @@ export type Columns = Mapping['columns'];
 /** What the file itself doesn't settle. The mapping holds the best guess. */
 export type Question =
   | { topic: 'date-order'; example: string; choices: { order: DateOrder; day: Day }[] }
+  | { topic: 'year'; choices: Day[] }
   | { topic: 'decimal-mark'; example: string }
   | { topic: 'sign' }
   | { topic: 'unit' }

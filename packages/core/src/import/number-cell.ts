@@ -41,13 +41,13 @@ export function readAmount(cell: string, mark: DecimalMark): WrittenAmount | nul
   };
 }
 
-const DISTANCE = /^([\d.,\s]*\d)\s?(?:(mi|miles?|milles?)|(kms?))?\.?$/i;
+const DISTANCE = /^([\d.,\s]*\d)\s?(?:(mi|miles?|milles?)|(kms?)|(m))?\.?$/i;
 
 export function readDistance(cell: string, mark: DecimalMark) {
-  const [, number, miles, kilometres] = DISTANCE.exec(cell.slice(0, LONGEST_NUMBER)) ?? [];
+  const [, number, miles, kilometres, metres] = DISTANCE.exec(cell.slice(0, LONGEST_NUMBER)) ?? [];
   const digits = number ? digitsOf(number, mark) : null;
   if (!digits) return null;
-  const unit: DistanceUnit | null = miles ? 'mi' : kilometres ? 'km' : null;
+  const unit: DistanceUnit | 'm' | null = miles ? 'mi' : kilometres ? 'km' : metres ? 'm' : null;
   return { distance: Number(`0${digits.whole}.${digits.fraction}0`), unit };
 }
 

@@ -3,7 +3,7 @@ import { inBatches, type Progress } from '../progress';
 import { checkRowCount, ROWS_PER_BATCH } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 
-const HEADERS = ['Date', 'Payee', 'Memo', 'Amount', 'Account', 'Currency'];
+const HEADERS = ['Date', 'Payee', 'Memo', 'Amount', 'Type', 'Account', 'Currency'];
 
 export const isOfx = (text: string) => /<OFX[\s>]/i.test(text.slice(0, 5000));
 
@@ -26,11 +26,14 @@ function fieldReader(text: string) {
   return (tag: string) => withCharacters(fields.get(tag)?.trim() ?? '');
 }
 
-function cellsOf(entry: string): string[] {
+/** An amount should carry its sign, but a few banks leave that to the type. */
+const isSignedByType = (text: string) => /<TRNTYPE>\s*DEBIT/i.test(text) && !/<TRNAMT>\s*-/i.test(text);
+
+function cellsOf(entry: string, needsType: boolean): string[] {
   const field = fieldReader(entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i, 1).join());
   const memo = field('MEMO');
   const name = field('NAME') || memo || `${field('TRNTYPE')} ${field('CHECKNUM')}`.trim();
-  return [field('DTPOSTED'), name, memo, field('TRNAMT')];
+  return [field('DTPOSTED'), name, memo, field('TRNAMT'), needsType ? field('TRNTYPE') : ''];
 }
 
 /** OFX, QFX and QBO files as a sheet like any other. */
@@ -42,10 +45,11 @@ export async function ofxSheet(text: string, progress: Progress): Promise<Sheet>
   });
   checkRowCount(entries.length);
 
+  const needsType = isSignedByType(text);
   const rows: SheetRow[] = [];
   await inBatches(entries, ROWS_PER_BATCH, progress, (batch) => {
     for (const { entry, shared } of batch) {
-      rows.push({ line: rows.length + 1, cells: [...cellsOf(entry), ...shared] });
+      rows.push({ line: rows.length + 1, cells: [...cellsOf(entry, needsType), ...shared] });
     }
   });
   const accountKind = /<CCSTMTRS>/i.test(text) ? 'card' : 'bank';

@@ -41,7 +41,10 @@ function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping) {
     meters(role: Role) {
       if (isBlank(cell(role))) return null;
       const written = readDistance(cell(role), decimalMark);
-      return written ? toMeters(written.distance, written.unit ?? unit) : NaN;
+      if (!written) return NaN;
+      // In a log of miles, an m could stand for either.
+      if (written.unit === 'm') return unit === 'km' ? written.distance : NaN;
+      return toMeters(written.distance, written.unit ?? unit);
     },
   };
 }

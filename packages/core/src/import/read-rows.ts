@@ -49,11 +49,11 @@ function aligned(row: SheetRow, width: number, description: number | undefined):
 /** Sorts a sheet's rows into entries and skipped rows. `read` sees only those with a date. */
 export async function readRows<Entry extends object>(
   sheet: Sheet,
-  { columns, dateOrder }: Mapping,
+  { columns, dateOrder, yearEnd }: Mapping,
   progress: Progress,
   read: (row: SheetRow, date: Day) => Entry[] | Unreadable | LeftOut,
 ): Promise<Reading<Entry>> {
-  const dayOf = memoize((cell: string) => readDay(cell, dateOrder) ?? readSerialDay(cell));
+  const dayOf = memoize((cell: string) => readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell));
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);
     if (!row) return 'cells';

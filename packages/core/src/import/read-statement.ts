@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
@@ -30,9 +30,16 @@ const BALANCE_LINE =
 
 const holds = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
 
+/** A transfer often has no payee and no memo, and says what it is in some other column. */
+const wordiestCell = ({ cells }: SheetRow) =>
+  maxBy(
+    cells.filter((cell) => !isBlank(cell) && !/\d/.test(cell)),
+    (cell) => cell.length,
+  ) ?? '';
+
 function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
   const party = isMoneyIn && cellAt(row, columns.payer) ? columns.payer : columns.description;
-  const [first = '', second = ''] = [party, columns.detail]
+  const [first = wordiestCell(row), second = ''] = [party, columns.detail]
     .map((column) => cellAt(row, column))
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
@@ -54,12 +61,18 @@ export function readStatement(
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
   const isNotPosted = memoize((status: string) => NOT_POSTED.test(fold(status)));
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
+  /** A fee that was taken from no payment is a line like any other. */
+  function figuresOf(row: SheetRow) {
+    const [amount, fee] = [amountOf(row), feeOf(row)];
+    const isFeeAlone = fee !== 0 && (amount === 0 || isBlank(cellAt(row, columns.amount)));
+    return columns.amount !== undefined && isFeeAlone ? { amount: -fee, fee: 0 } : { amount, fee };
+  }
 
   return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
     if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount)
       return 'other-account';
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
-    const [amount, fee] = [amountOf(row), feeOf(row)];
+    const { amount, fee } = figuresOf(row);
     const description = descriptionOf(row, columns, Number(amount) > 0);
     if (BALANCE_LINE.test(description)) return 'no-entry';
     if (typeof amount === 'string') return amount;

@@ -1,4 +1,4 @@
-import { countBy, maxBy, range } from 'es-toolkit';
+import { countBy, maxBy, range, zip } from 'es-toolkit';
 import { derivedId } from '../id';
 import { isDate } from './date-cell';
 import { isHeading } from './headings';
@@ -36,9 +36,10 @@ export function looksLikeEntry(cells: string[]) {
 const isAllWords = ({ cells }: SheetRow) =>
   cells.filter(Boolean).length > 1 && !cells.some((cell) => isDate(cell) || isNumber(cell));
 
+const namesColumns = (row: SheetRow) => isAllWords(row) && row.cells.filter(isHeading).length > 1;
+
 /** A summary may have headings too. The table's are those with the most entries under them. */
 function headerIndexOf(head: SheetRow[]): number {
-  const namesColumns = (row: SheetRow) => isAllWords(row) && row.cells.filter(isHeading).length > 1;
   const isEntry = head.map(({ cells }) => looksLikeEntry(cells));
   const named = head.flatMap((row, index) => (namesColumns(row) ? [index] : []));
   const tables = named.map((index, at) => ({
@@ -65,10 +66,18 @@ function widthOf(head: SheetRow[]) {
   return Math.max(usual, ...gapped.map(({ cells }) => cells.length));
 }
 
+/** A printed form stacks its headings, as `Odometer` over `Start` and `Stop`. */
+function headingsOf(header: SheetRow | undefined, above: SheetRow | undefined) {
+  if (!header) return [];
+  const isStacked = above?.line === header.line - 1 && namesColumns(above) && above.cells[0] && !header.cells[0];
+  if (!isStacked) return header.cells;
+  return zip(above.cells, header.cells).map((words) => words.join(' ').trim());
+}
+
 /** Finds the table among a file's rows. */
 export function sheetOf(allRows: SheetRow[]): Sheet {
   const headerIndex = headerIndexOf(allRows.slice(0, HEAD_ROWS));
-  const named = allRows[headerIndex]?.cells ?? [];
+  const named = headingsOf(allRows[headerIndex], allRows[headerIndex - 1]);
   const rows = allRows.slice(headerIndex + 1);
   const width = Math.max(named.length, widthOf(rows.slice(0, HEAD_ROWS)));
   return {

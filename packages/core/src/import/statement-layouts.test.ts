@@ -212,3 +212,66 @@ it('takes for the gross amount the column that the fee and the net add up to', a
     2026-11-03,$100.00,-$10.00,$90.00,$12.00,$102.00,-$2.80,$99.20,Repair`);
   expect(rows).toMatchObject([{ amountCents: 10200, feeCents: -280 }]);
 });
+
+it.each([
+  [
+    'a remark after a date',
+    `Date,Description,Amount
+    11/03/2026 as of 11/02/2026,ELM FUEL,-42.50
+    11/16/2026 (Mon),ORR DENTAL,1200.00`,
+  ],
+  [
+    'an unheard-of name for one direction',
+    `Date,Transaction,Loads,Withdrawal
+    2026-11-03,Elm Fuel,0.00,42.50
+    2026-11-16,Orr Dental,1200.00,0.00`,
+  ],
+  [
+    'an amount before tax',
+    `Date,Vendor,Amount,HST,Total
+    2026-11-03,Elm Fuel,-37.61,-4.89,-42.50
+    2026-11-16,Orr Dental,1061.95,138.05,1200.00`,
+  ],
+  [
+    'a ledger, whose debits are money in',
+    `Date,Description,Amount,Debit,Credit
+    2026-11-03,Elm Fuel,-42.50,,42.50
+    2026-11-16,Deposit from Orr,1200.00,1200.00,`,
+  ],
+  [
+    'OFX with no signs',
+    `<OFX><STMTRS><STMTTRN><TRNTYPE>DEBIT<DTPOSTED>20261103<TRNAMT>42.50<NAME>ELM FUEL
+    <STMTTRN><TRNTYPE>CREDIT<DTPOSTED>20261116<TRNAMT>1200<NAME>ORR DENTAL</OFX>`,
+  ],
+  [
+    'a fee on a line of its own',
+    `Date,Title,Amount,Fees & Taxes,Net
+    2026-11-03,Fuel surcharge,--,-$42.50,-$42.50
+    2026-11-16,Order from Orr,$1200.00,--,$1200.00`,
+  ],
+  [
+    'a line that only its type describes',
+    `Date,Type,Note,From,To,Amount (after fees)
+    2026-11-03,Fuel card top-up,,,,- $42.50
+    2026-11-16,Payment,Repair,Orr Dental,Ana,+ $1200.00`,
+  ],
+])('reads %s', async (_, file) => {
+  expect((await readFile(file)).rows).toMatchObject([
+    { date: '2026-11-03', amountCents: -4250, description: expect.stringMatching(/fuel/i) },
+    { date: '2026-11-16', amountCents: 120000, description: expect.stringMatching(/orr/i) },
+  ]);
+});
+
+it.each([
+  ['a list by customer is income', 'Date,Client,Amount\n2026-11-03,Moss Cafe,42.50', 4250],
+  ['a shop named Depot is no deposit', '2026-11-03,HOME DEPOT 7012,42.50', -4250],
+])('%s', async (_, file, amountCents) => {
+  expect((await readFile(file)).rows).toMatchObject([{ amountCents }]);
+});
+
+it('takes a fuel card’s statement for no mileage log', async () => {
+  const { rows } = await readFile(`
+    Date,Card Number,Merchant,Vehicle,Total Cost,Distance Driven
+    2026-11-03,1234,ELM FUEL,Van,42.50,310`);
+  expect(rows).toMatchObject([{ amountCents: -4250 }]);
+});

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
+import { monthPeriod } from '@mileage/core/day';
 import type { Question } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
@@ -51,10 +52,22 @@ function QuestionField({
           label={t`Which day is “${example}”?`}
           options={question.choices.map(({ order, day }) => ({
             value: order,
-            label: format.day(day),
+            label: format.day(day, mapping.yearEnd ? 'short' : 'full'),
           }))}
           value={mapping.dateOrder}
           onChange={(dateOrder) => dateOrder && onChange({ dateOrder })}
+        />
+      );
+    case 'year':
+      return (
+        <SelectField
+          label={t`The dates have no year. When do they fall?`}
+          options={question.choices.map((yearEnd) => ({
+            value: yearEnd,
+            label: `${format.day(monthPeriod(yearEnd, -11).from)} – ${format.day(yearEnd)}`,
+          }))}
+          value={mapping.yearEnd}
+          onChange={(yearEnd) => yearEnd && onChange({ yearEnd })}
         />
       );
     case 'decimal-mark':
