@@ -9,7 +9,8 @@ import { bankCustomer } from '../support/bank';
 import { fileOf } from '../support/files';
 import { startTestServer } from '../support/server';
 import { expense } from '../support/store';
-import { importFile, undoImport } from '../../apps/mobile/src/features/import/import-file';
+import { importFile } from '../../apps/mobile/src/features/import/import-file';
+import { undoImport } from '../../apps/mobile/src/features/import/undo-import';
 import { openFile } from '../../apps/mobile/src/features/import/open-file';
 import { reviewCount, reviewPage } from '../../apps/mobile/src/features/review/queries';
 

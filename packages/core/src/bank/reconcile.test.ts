@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../day';
 import { derivedId } from '../id';
-import { newLines } from '../matching/new-lines';
+import { pairLines } from '../matching/new-lines';
 import { reconcile } from './reconcile';
 
 const [businessId, accountId, accountKey] = ['business', 'account', 'key'].map((name) =>
@@ -62,7 +62,7 @@ test('a file of the same weeks doubles nothing, however it is dated and whicheve
     fc.asyncProperty(weeksOfLines, dating, async (lines, datedBy) => {
       const rows = asFile(lines, datedBy);
       expect(await countAdded(lines, { entries: rows })).toBe(0);
-      expect(await newLines(rows, lines)).toEqual([]);
+      expect((await pairLines(rows, lines)).fresh).toEqual([]);
     }),
   ));
 

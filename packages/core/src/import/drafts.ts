@@ -1,10 +1,10 @@
 import { merchantCleaner } from '../categorize/merchant';
 import type { Suggester } from '../categorize/suggest';
-import { type Day, type Instant, instantAt, MINUTE_MS } from '../day';
+import { type Day, instantAt, MINUTE_MS } from '../day';
 import { derivedId, type Id } from '../id';
 import { negate } from '../money';
 import type { Account } from '../records/account';
-import { type Change, type Draft, update } from '../records/changes';
+import type { Draft } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 import { fold } from '../words';
 import type { LogRow } from './read-log';
@@ -129,10 +129,3 @@ export function tripDrafter(businessId: Id, timeZone: string) {
     return { trip, costs };
   };
 }
-
-/**
- * A record that the owner deletes keeps its `importId`, and stays deleted when its file comes again.
- * One taken back with its import loses it, and can come again.
- */
-export const takeBack = (table: 'transactions' | 'trips', id: Id, now: Instant): Change =>
-  update(table, id, { importId: null, deletedAt: now });

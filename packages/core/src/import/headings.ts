@@ -63,7 +63,7 @@ const HEADINGS: Record<Role, Heading> = {
   moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
-  fee: heading(['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION']),
+  fee: heading(['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION'], 'BEFORE, AFTER, AVANT, APRES, NET'),
   status: heading(
     ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
     'ADDRESS, RECEIPT, APPROVAL, REVIEW',

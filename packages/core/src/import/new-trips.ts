@@ -3,7 +3,7 @@ import type { Trip } from '../records/trip';
 import { overlaps } from '../trips/duplicates';
 import type { LoggedTrip } from './drafts';
 
-export type KnownTrip = Pick<Trip, 'day' | 'startAt' | 'endAt' | 'meters'>;
+export type KnownTrip = Pick<Trip, 'id' | 'day' | 'startAt' | 'endAt' | 'meters'>;
 
 /** Two apps never measure a drive quite alike. */
 const MEASURING_TOLERANCE = 0.25;
@@ -19,15 +19,17 @@ function isSameDrive(a: KnownTrip, b: KnownTrip) {
 }
 
 /**
- * The logged trips that the books don't hold yet, counting repeats. Someone who switches apps often
- * runs both for a while.
+ * Sorts logged trips into fresh ones and twins of known ones, counting repeats. Someone who switches
+ * apps often runs both for a while.
  */
-export function newTrips(incoming: readonly LoggedTrip[], known: readonly KnownTrip[]) {
+export function pairTrips(incoming: readonly LoggedTrip[], known: readonly KnownTrip[]) {
   const byDay = groupBy(known, ({ day }) => day);
-  return incoming.filter(({ trip }) => {
+  const twins: KnownTrip[] = [];
+  const fresh = incoming.filter(({ trip }) => {
     const sameDay = byDay[trip.day] ?? [];
     const twin = sameDay.findIndex((other) => isSameDrive(trip, other));
-    if (twin >= 0) sameDay.splice(twin, 1);
+    if (twin >= 0) twins.push(...sameDay.splice(twin, 1));
     return twin < 0;
   });
+  return { fresh, twins };
 }

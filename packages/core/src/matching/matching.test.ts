@@ -6,7 +6,7 @@ import { derivedId } from '../id';
 import { applyChange } from '../records/apply-change';
 import { Transaction } from '../records/transaction';
 import { findMatches } from './find-matches';
-import { newLines } from './new-lines';
+import { pairLines } from './new-lines';
 import { acceptMatch, dismissMatch } from './resolve';
 
 let count = 0;
@@ -180,7 +180,7 @@ describe('new lines', () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(6), fc.nat(6), async (incoming, known) => {
         const tolls = (length) => Array.from({ length }, () => line(10, -275, 'Toll'));
-        expect(await newLines(tolls(incoming), tolls(known))).toHaveLength(
+        expect((await pairLines(tolls(incoming), tolls(known))).fresh).toHaveLength(
           Math.max(0, incoming - known),
         );
       }),
@@ -191,12 +191,12 @@ describe('new lines', () => {
     const purchases = (name, lag) => [10, 12, 14].map((day) => line(day + lag, -day * 100, name));
     const fresh = [line(14, -1400, 'Orr Fuel'), line(20, -100, 'Moss Cafe')];
     const incoming = [...fresh, ...purchases('Brambleton Hardware', 0)];
-    expect(await newLines(incoming, purchases('Brambleton Hardwa', 2))).toEqual(fresh);
+    expect((await pairLines(incoming, purchases('Brambleton Hardwa', 2))).fresh).toEqual(fresh);
   });
 
   it('keep the tolls that open a statement, though a late purchase reaches back into the last', async () => {
     const tolls = (...days) => days.map((day) => line(day, -275, 'Elm Toll'));
     const incoming = [line(10, -4200, 'Moss Grill'), ...tolls(13, 14)];
-    expect(await newLines(incoming, tolls(11, 12))).toEqual(incoming);
+    expect((await pairLines(incoming, tolls(11, 12))).fresh).toEqual(incoming);
   });
 });

@@ -159,8 +159,3 @@ export async function pairLines<Incoming extends Line, Known extends Line>(
   const explainsMore = byPosting.doOverlap && byPosting.exactCount > byPurchase.exactCount;
   return explainsMore ? byPosting : byPurchase;
 }
-
-/** The incoming lines that the books don't hold yet. */
-export const newLines = async <Incoming extends Line>(
-  ...lines: Parameters<typeof pairLines<Incoming, Line>>
-) => (await pairLines(...lines)).fresh;

@@ -1,3 +1,4 @@
+import { alsoListedIn } from '../import/undo';
 import { type Change, type Patch, remove, update, upsert } from '../records/changes';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
@@ -33,6 +34,13 @@ function inherited(kept: Transaction, dropped: Transaction): Patch<'transactions
 const joinedNotes = (first: string | null, second: string) =>
   (first ? `${first}\n${second}` : second).slice(0, MAX_NOTE_LENGTH);
 
+/** The kept entry now stands for both, so undoing its import must not take it away. */
+function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transactions'> {
+  if (!kept.importId) return {};
+  if (!dropped.importId) return { importId: null };
+  return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
+}
+
 /**
  * A dropped bank line stays in the books as a deleted record. That is what keeps its file or its
  * bank from bringing it back.
@@ -49,7 +57,7 @@ export function acceptMatch({ kind, entries }: Match): Change[] {
   return [
     update('transactions', kept.id, {
       ...inherited(kept, dropped),
-      ...(kind === 'join' && charged),
+      ...(kind === 'join' ? charged : sharedOrigin(kept, dropped)),
     }),
     remove('transactions', dropped.id),
   ];

@@ -25,3 +25,11 @@ export const optional = <Schema extends z.ZodType>(schema: Schema) =>
 export const recordFields = { id: Id, createdAt: Instant, deletedAt: optional(Instant) };
 
 export const businessRecordFields = { ...recordFields, businessId: Id };
+
+export const MAX_OTHER_IMPORTS = 24;
+
+export const importedFields = {
+  importId: optional(Id),
+  /** Other imports whose files list the record too. One takes it over if its own is undone. */
+  otherImportIds: optional(z.array(Id).max(MAX_OTHER_IMPORTS)),
+};

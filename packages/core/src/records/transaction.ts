@@ -3,7 +3,7 @@ import { Day } from '../day';
 import { Id } from '../id';
 import { Cents, ZERO } from '../money';
 import { CategoryKey } from '../tax/categories';
-import { businessRecordFields, Name, Note, optional, UnsignedCents } from './fields';
+import { businessRecordFields, importedFields, Name, Note, optional, UnsignedCents } from './fields';
 
 export const MAX_SPLIT_PARTS = 50;
 
@@ -49,7 +49,7 @@ export const Transaction = z.object({
   vehicleId: optional(Id),
   tripId: optional(Id),
   receiptId: optional(Id),
-  importId: optional(Id),
+  ...importedFields,
   paymentId: optional(Id),
   bankTxnId: optional(Name),
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Day, Instant } from '../day';
 import { Id } from '../id';
 import { TimeZone } from './business';
-import { businessRecordFields, Latitude, Longitude, Meters, Name, optional } from './fields';
+import { businessRecordFields, importedFields, Latitude, Longitude, Meters, Name, optional } from './fields';
 
 export const TripClass = z.enum(['unclassified', 'business', 'personal']);
 export type TripClass = z.infer<typeof TripClass>;
@@ -37,6 +37,6 @@ export const Trip = z.object({
   isCommute: z.boolean().default(false),
   purpose: optional(Name),
   source: z.enum(['auto', 'manual', 'import']),
-  importId: optional(Id),
+  ...importedFields,
 });
 export type Trip = z.infer<typeof Trip>;

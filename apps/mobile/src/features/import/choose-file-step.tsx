@@ -12,8 +12,9 @@ import { useBusiness, useDevice, useStore, useToday } from '../../runtime';
 import { Button, Column, ListRow, Notice, Screen, showToast, Text } from '../../ui';
 import { AccountsSection } from './accounts-section';
 import { HistorySection } from './history-section';
-import { type ImportResult, undoImport } from './import-file';
+import type { ImportResult } from './import-file';
 import { type OpenedFile, openFile } from './open-file';
+import { undoImport } from './undo-import';
 import { useProgress } from './use-progress';
 import { useLimitWords } from './words';
 

@@ -6,13 +6,13 @@ import {
   type TripDraft,
   tripDrafter,
 } from '@mileage/core/import/drafts';
-import { type KnownTrip, newTrips } from '@mileage/core/import/new-trips';
+import { type KnownTrip, pairTrips } from '@mileage/core/import/new-trips';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { inBatches, type Progress, stage } from '@mileage/core/progress';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
-import { type Line, newLines, periodOf } from '@mileage/core/matching/new-lines';
+import { type Line, pairLines, periodOf } from '@mileage/core/matching/new-lines';
 import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
 import type { Vehicle } from '@mileage/core/records/vehicle';
@@ -36,8 +36,8 @@ export type Delivery =
 export interface NewRecords {
   lines: LineDraft[];
   trips: TripDraft[];
-  /** How many of the file's transactions or trips are not new. */
-  knownCount: number;
+  /** The records that stand for the file's other transactions or trips. */
+  knownIds: Id[];
   /** Those that an undone import left behind as deleted records. */
   undoneIds: Set<Id>;
 }
@@ -99,15 +99,16 @@ async function newOfStatement(
   );
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
-    return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
+    return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };
   const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(
     ({ id }) => !seenIds.has(id),
   );
-  const lines = await newLines(drafts, unclaimed, {
+  const { fresh, twins } = await pairLines(drafts, unclaimed, {
     covered: period,
     progress: stage(progress, 0.8, 1),
   });
-  return { lines, trips: [], knownCount: seenIds.size + drafts.length - lines.length, undoneIds };
+  const knownIds = [...seenIds, ...Array.from(twins.values(), ({ id }) => id)];
+  return { lines: fresh, trips: [], knownIds, undoneIds };
 }
 
 async function newOfLog(
@@ -126,14 +127,14 @@ async function newOfLog(
   );
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
-    return { lines: [], trips: [], knownCount: seenIds.size, undoneIds };
-  const known = await reader.sql<KnownTrip & { id: Id }>(
+    return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };
+  const known = await reader.sql<KnownTrip>(
     ['trips'],
     `select id, day, startAt, endAt, meters from trips
      where businessId = ? and deletedAt is null and day between ? and ?`,
     [business.id, period.from, period.to],
   );
-  const logged = newTrips(
+  const { fresh: logged, twins } = pairTrips(
     drafts,
     known.filter(({ id }) => !seenIds.has(id)),
   );
@@ -146,7 +147,7 @@ async function newOfLog(
   return {
     trips: logged.map(({ trip }) => trip),
     lines: costs.drafts,
-    knownCount: seenIds.size + drafts.length - logged.length,
+    knownIds: [...seenIds, ...twins.map(({ id }) => id)],
     undoneIds: new Set([...undoneIds, ...costs.undoneIds]),
   };
 }

@@ -1,3 +1,4 @@
+import { grossUpPayout } from '@mileage/core/categorize/payout';
 import { ruleFor } from '@mileage/core/categorize/suggest';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
@@ -6,9 +7,10 @@ import { Q } from '@nozbe/watermelondb';
 import { describe, expect, it } from 'vitest';
 import { fileOf } from '../../../../../test/support/files';
 import { expense, testStore } from '../../../../../test/support/store';
-import { importFile, undoImport } from './import-file';
+import { importFile } from './import-file';
 import { openFile } from './open-file';
 import { idForName } from './queries';
+import { undoImport } from './undo-import';
 
 const STATEMENT = `
   Date,Description,Amount
@@ -122,6 +124,53 @@ describe('a statement', () => {
     expect((await entries()).map(({ amountCents }) => amountCents)).toEqual([-275, -275, -2500]);
   });
 
+  const OVERLAPPING = `
+    Date,Description,Amount
+    2026-11-05,ELM BRIDGE TOLL,-2.75
+    2026-11-10,Orr Hardware #12,-25.00
+    2026-11-20,RENT,-900.00`;
+  const amountsOf = (entries) => entries.map(({ amountCents }) => amountCents);
+
+  it('leaves to a later import, when it is undone, the rows that both list', async () => {
+    const { store, bring, entries, undo } = await phone();
+    const [first, second] = [await bring(STATEMENT), await bring(OVERLAPPING)];
+    await undo(first);
+    expect(amountsOf(await entries())).toEqual([-275, -2500, -90_000]);
+    expect(await store.list('imports')).toMatchObject([{ rowCount: 3 }]);
+    await undo(second);
+    expect(await entries()).toEqual([]);
+  });
+
+  it('leaves nothing to a later import that was undone first', async () => {
+    const { bring, entries, undo } = await phone();
+    const first = await bring(STATEMENT);
+    await undo(await bring(OVERLAPPING));
+    expect(await entries()).toHaveLength(4);
+    await undo(first);
+    expect(await entries()).toEqual([]);
+  });
+
+  it.each([0, 1])('keeps a line whose copy the owner dropped, when import %i is undone', async (which) => {
+    const { bring, entries, undo, acceptAll } = await phone();
+    const line = (name) => bring(`Date,Description,Amount\n2026-11-10,${name},-25.00`);
+    const results = [await line('ORR HARDWARE'), await line('4471 HOLDINGS LLC')];
+    await acceptAll();
+    await undo(results[which]);
+    expect(amountsOf(await entries())).toEqual([-2500]);
+  });
+
+  it('takes back the sale and the fee behind a payout only with the payout', async () => {
+    const { store, bring, entries, undo } = await phone();
+    const payout = 'Date,Description,Amount\n2026-11-10,SQUARE DEPOSIT,97.00';
+    const first = await bring(payout);
+    await store.write(grossUpPayout((await entries())[0], 300));
+    const second = await bring(`${payout}\n2026-11-20,RENT,-900.00`);
+    await undo(first);
+    expect(await entries()).toHaveLength(4);
+    await undo(second);
+    expect(await entries()).toEqual([]);
+  });
+
   it('comes back as it was when its undoing is undone', async () => {
     const { store, bring, entries, undo } = await phone();
     const result = await bring(STATEMENT);
@@ -196,6 +245,14 @@ describe('a mileage log', () => {
     expect(await entries()).toMatchObject([
       { amountCents: -400, categoryKey: 'parking-tolls', status: 'pending', tripId: trips[0].id },
     ]);
+  });
+
+  it('leaves its trips and their parking to a longer log when it is undone', async () => {
+    const { store, bring, entries, undo } = await phone();
+    const first = await bring(LOG);
+    await bring(`${LOG.replace('12.5', '12.9')}\n01/04/2027 09:00,,Business,Shop,Bank,2,0,`);
+    await undo(first);
+    expect([await store.count('trips'), (await entries()).length]).toEqual([3, 1]);
   });
 
   it('leaves out a drive that this app recorded too', async () => {

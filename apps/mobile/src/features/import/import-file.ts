@@ -1,15 +1,15 @@
-import type { Instant } from '@mileage/core/day';
 import { derivedId, type Id } from '@mileage/core/id';
-import { takeBack, withSuggestion } from '@mileage/core/import/drafts';
+import { withSuggestion } from '@mileage/core/import/drafts';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
+import { alsoListedIn } from '@mileage/core/import/undo';
 import { inBatches, type Progress, stage, noProgress } from '@mileage/core/progress';
 import type { Business } from '@mileage/core/records/business';
-import { type Change, create, remove, upsert } from '@mileage/core/records/changes';
+import { type Change, create, update, upsert } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
-import type { FileImport } from '@mileage/core/records/file-import';
 import { chunk } from 'es-toolkit';
-import type { Store, Undo, Writer } from '../../db/store';
+import type { Store, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
+import { importedAmong } from './imported-records';
 import { loadSuggester } from './load-suggester';
 import type { OpenedFile } from './open-file';
 
@@ -26,7 +26,7 @@ const FINDING_SHARE = 0.2;
 /** A commit rewrites much of the index of ids, so commits are few. Other work gets in between them. */
 const ROWS_PER_COMMIT = 10 * ROWS_PER_BATCH;
 
-async function writeInBatches<Item>(
+export async function writeInBatches<Item>(
   store: Store,
   items: readonly Item[],
   progress: Progress,
@@ -62,7 +62,7 @@ export async function importFile(
   delivery: Delivery,
   progress: Progress = noProgress,
 ): Promise<ImportResult> {
-  const { lines, trips, undoneIds } = await findNew(
+  const { lines, trips, knownIds, undoneIds } = await findNew(
     store,
     business,
     delivery,
@@ -82,6 +82,10 @@ export async function importFile(
     accountId: delivery.kind === 'transactions' ? delivery.account.id : null,
   };
   await store.write(destinationsOf(business.id, delivery));
+  const shared = await importedAmong(store, knownIds);
+  await writeInBatches(store, shared, stage(progress, FINDING_SHARE, FINDING_SHARE), async (writer, batch) => {
+    await writer.write(batch.map((known) => update(known.table, known.id, alsoListedIn(known, [importId]))));
+  });
   const suggest = await loadSuggester(store, business.id);
 
   let saved = 0;
@@ -97,30 +101,4 @@ export async function importFile(
     await writer.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
   });
   return { importId, ...counts };
-}
-
-/** Takes back everything that an import added. The result puts it all back again. */
-export async function undoImport(
-  store: Store,
-  { id, businessId }: Pick<FileImport, 'id' | 'businessId'>,
-  now: Instant,
-  progress: Progress = noProgress,
-): Promise<Undo> {
-  // What now stands for a bank line too stays: a log's toll joined with one, or a synced line's twin.
-  const records = await store.sql<{ name: 'trips' | 'transactions'; id: Id }>(
-    ['trips', 'transactions'],
-    `select 'trips' as name, id from trips where businessId = ? and deletedAt is null and importId = ?
-     union all
-     select 'transactions', id from transactions where businessId = ? and deletedAt is null
-       and importId = ? and (source = 'import' or descriptor is null) and bankTxnId is null`,
-    [businessId, id, businessId, id],
-  );
-  const undos: Undo[] = [];
-  await writeInBatches(store, records, progress, async (writer, batch) => {
-    undos.push(await writer.write(batch.map((record) => takeBack(record.name, record.id, now))));
-  });
-  undos.unshift(await store.write([remove('imports', id)]));
-  return async () => {
-    for (const undo of undos) await undo();
-  };
 }

@@ -40,13 +40,13 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
     queryKey: ['import-count', useId(), mapping, accountId],
     queryFn: delivery
       ? async ({ signal }) => {
-          const { trips, lines, knownCount } = await findNew(
+          const { trips, lines, knownIds } = await findNew(
             store,
             business,
             delivery,
             paced(noop, signal),
           );
-          return { newCount: (delivery.kind === 'trips' ? trips : lines).length, knownCount };
+          return { newCount: (delivery.kind === 'trips' ? trips : lines).length, knownCount: knownIds.length };
         }
       : skipToken,
   }).data;
