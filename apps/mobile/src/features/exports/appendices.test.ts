@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { create } from '@mileage/core/records/changes';
 import { expect, test } from 'vitest';
-import { pdfPages } from '../../../../../test/support/export-files';
+import { csvRows, pdfPages } from '../../../../../test/support/export-files';
 import { exportReport } from '../../../../../test/support/exports';
 import { expense } from '../../../../../test/support/records';
 import { testStore } from '../../../../../test/support/store';
@@ -60,4 +61,24 @@ test('contractors, missing receipts and likely duplicates are listed', async () 
   expect(pdf).toMatch(/Totals by contractor .*Ana Ruiz \$800\.00/);
   expect(pdf).toContain('Expenses of $75.00 or more with no receipt 2026-03-14 Ana Ruiz');
   expect(pdf).toMatch(/Needs review .*Likely duplicates .*Ruiz .*Ruiz/i);
+});
+
+test('what a bank has changed since it was confirmed needs review, and still counts once', async () => {
+  const { store, business, businessId } = await testStore();
+  for (const [fields, isRemoval] of [
+    [{ merchant: 'Moss Cafe' }, false],
+    [{ merchant: 'Elm Fuel' }, true],
+    [{ merchant: 'Private', isBusiness: false }, true],
+  ]) {
+    const id = randomUUID();
+    const change = { businessId, transactionId: id, isRemoval, date: '2026-03-15', amountCents: -6000 };
+    await store.write([expense(businessId, { id, amountCents: -5000, ...fields }), create('bankChanges', change)]);
+  }
+
+  const rows = csvRows(await exportReport(store, { business }));
+  const amounts = rows.map((row) => [row.Section, row.Amount + row['Pending amount']].join(' '));
+  expect(amounts).toEqual(['Expenses -50.00', 'Expenses -50.00', 'Needs review ', 'Needs review ']);
+  const pdf = (await pdfPages(await exportReport(store, { business, format: 'pdf' }))).join(' ');
+  expect(pdf).toMatch(/Needs review .*Moss Cafe .*now shows −\$60\.00 on 2026-03-15/);
+  expect(pdf).toMatch(/Needs review .*Elm Fuel .*no longer lists it/);
 });

@@ -1,4 +1,5 @@
-import { yearPeriod } from '@mileage/core/day';
+import { postingsOf } from '@mileage/core/books/ledger';
+import { yearOf, yearPeriod } from '@mileage/core/day';
 import type { Progress } from '@mileage/core/progress';
 import type { ReportHead } from '@mileage/core/export/report';
 import type { ReceiptFormats } from '@mileage/core/export/year/entry';
@@ -9,6 +10,7 @@ import type { Receipt } from '@mileage/core/records/receipt';
 import { Q } from '@nozbe/watermelondb';
 import { readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
+import { listBankChanges } from '../banks/queries';
 import { getMileageSummary } from '../mileage-year/queries';
 import { entryTotals } from '../transactions/queries';
 import { PACKED_ENTRIES } from './packed-entries';
@@ -23,6 +25,13 @@ async function getReceiptFormats(reader: Reader, businessId: Id): Promise<Receip
   return new Map(formats.flatMap(({ format, ids }) => ids.split(',').map((id) => [id, format])));
 }
 
+/** Also those of another year that the bank would move into this one. */
+const listChangedByBank = async (reader: Reader, { business, year }: ReportHead) =>
+  (await listBankChanges(reader, business.id)).filter(
+    ({ entry, change }) =>
+      postingsOf(entry, business).length > 0 && [entry, change].some(({ date }) => yearOf(date) === year),
+  );
+
 export async function getYearBooks(
   reader: Reader,
   head: ReportHead,
@@ -36,6 +45,7 @@ export async function getYearBooks(
     ...head,
     accountNames: new Map(accounts.map(({ id, name }) => [id, name])),
     receiptFormats: await getReceiptFormats(reader, head.business.id),
+    changedByBank: await listChangedByBank(reader, head),
     mileage: await getMileageSummary(reader, head.business, head.year),
     entries: await readInBulk(
       reader,

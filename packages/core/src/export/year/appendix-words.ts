@@ -19,6 +19,7 @@ const en = {
   receipts: 'Receipts',
   archiveName: 'File in the year’s archive',
   noReceipt: (amount: string) => `Expenses of ${amount} or more with no receipt`,
+  changedByBank: 'Changed by the bank',
   duplicates: 'Likely duplicates',
   duplicatesNote: 'Both entries of each pair are confirmed, so both are in the totals.',
   archive: 'Year archive',
@@ -47,6 +48,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     receipts: 'Reçus',
     archiveName: 'Fichier dans l’archive de l’année',
     noReceipt: (amount) => `Dépenses de ${amount} ou plus sans reçu`,
+    changedByBank: 'Modifiées par la banque',
     duplicates: 'Doublons probables',
     duplicatesNote:
       'Les deux opérations de chaque paire sont confirmées et entrent donc dans les totaux.',
@@ -72,6 +74,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     receipts: 'Recibos',
     archiveName: 'Nombre en el archivo del año',
     noReceipt: (amount) => `Gastos de ${amount} o más sin recibo`,
+    changedByBank: 'Modificados por el banco',
     duplicates: 'Duplicados probables',
     duplicatesNote:
       'Los dos movimientos de cada par están confirmados, así que ambos entran en los totales.',

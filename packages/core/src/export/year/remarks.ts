@@ -1,7 +1,8 @@
 import { DECIMAL_MARKS, formatPercent } from '../../decimal';
 import { formatDistance } from '../../distance';
 import type { Language } from '../../language';
-import { plainAmount } from '../../money';
+import { formatMoney, plainAmount } from '../../money';
+import type { BankChange } from '../../records/bank-change';
 import { formatRate } from '../../tax/rates';
 import type { Treatment } from '../../tax/treatment';
 import { formatPeriod } from '../cover';
@@ -26,6 +27,9 @@ export const originalRemark = ({ original }: Entry, language: Language) =>
   YEAR_WORDS[language].original(
     `${plainAmount(original.amountCents, DECIMAL_MARKS[language])} ${original.currency}`,
   );
+
+export const bankRemark = ({ isRemoval, amountCents, date }: BankChange, language: Language) =>
+  isRemoval ? YEAR_WORDS[language].bankRemoved : YEAR_WORDS[language].bankChanged(formatMoney(amountCents, language), date);
 
 export function claimRemark({ period }: MileageClaim, { mileage, language }: YearRecords) {
   const words = MILEAGE_WORDS[language];

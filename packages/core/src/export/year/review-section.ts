@@ -1,13 +1,15 @@
 import { formatDecimal } from '../../decimal';
 import type { Match } from '../../matching/match';
+import { formatMoney } from '../../money';
 import { countTripsToReview } from '../mileage/mileage-log';
-import { type Block, note, type Section, table } from '../pdf/document';
+import { type Block, note, rowsOf, type Section, table } from '../pdf/document';
 import { APPENDIX_WORDS } from './appendix-words';
-import { entryColumns, wholeEntryRows } from './entry-sections';
+import { entryCells, entryColumns, wholeEntryRows } from './entry-sections';
+import { bankRemark } from './remarks';
 import type { YearRecords } from './year-records';
 
 export function reviewSection(
-  { pending, mileage, language }: YearRecords,
+  { pending, changedByBank, mileage, language }: YearRecords,
   duplicates: readonly Match[],
 ): Section {
   const words = APPENDIX_WORDS[language];
@@ -19,6 +21,14 @@ export function reviewSection(
       note(words.pendingNote),
       table(entryColumns(language, words.pendingAmount), [group]),
     );
+  }
+
+  if (changedByBank.length > 0) {
+    const rows = rowsOf(changedByBank, ({ entry, change }) => [
+      ...entryCells(entry, bankRemark(change, language), language),
+      formatMoney(entry.amountCents, language),
+    ]);
+    blocks.push(table(entryColumns(language, words.amount), [{ title: words.changedByBank, rows }]));
   }
 
   if (duplicates.length > 0) {

@@ -53,6 +53,8 @@ const en = {
   outsideDetail: 'Entries outside profit',
   outsideNote: 'Money that moved without being earned or spent. Money in is positive.',
   pendingNote: 'These entries await the owner’s confirmation and are in no total.',
+  bankRemoved: 'Counted as confirmed, but the bank no longer lists it',
+  bankChanged: (amount: string, day: string) => `Counted as confirmed, but the bank now shows ${amount} on ${day}`,
   tripsToReview: (count: string) => `Trips that await review, listed in the mileage log: ${count}.`,
 };
 
@@ -110,6 +112,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
       'Sommes qui ont circulé sans être gagnées ni dépensées. Les entrées d’argent sont positives.',
     pendingNote:
       'Ces opérations attendent la confirmation du propriétaire et n’entrent dans aucun total.',
+    bankRemoved: 'Comptée telle que confirmée, mais la banque ne l’affiche plus',
+    bankChanged: (amount, day) => `Comptée telle que confirmée, mais la banque indique maintenant ${amount} le ${day}`,
     tripsToReview: (count) =>
       `Trajets à réviser, énumérés dans le registre de kilométrage\u00a0: ${count}.`,
   },
@@ -165,6 +169,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
       'Dinero que se movió sin ganarse ni gastarse. Las entradas de dinero son positivas.',
     pendingNote:
       'Estos movimientos esperan la confirmación del propietario y no entran en ningún total.',
+    bankRemoved: 'Cuenta tal como se confirmó, pero el banco ya no lo muestra',
+    bankChanged: (amount, day) => `Cuenta tal como se confirmó, pero el banco ahora indica ${amount} el ${day}`,
     tripsToReview: (count) => `Viajes por revisar, enumerados en el registro de millaje: ${count}.`,
   },
 };

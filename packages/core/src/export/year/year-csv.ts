@@ -8,7 +8,7 @@ import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import { joined } from '../pdf/document';
 import { type Entry, payeeOf, receiptFileName } from './entry';
-import { claimRemark, originalRemark, treatmentRemark } from './remarks';
+import { bankRemark, claimRemark, originalRemark, treatmentRemark } from './remarks';
 import { shareOf, taxesOf } from './taxes';
 import { YEAR_WORDS } from './words';
 import { linesOf, type PostedRow, type YearRecords } from './year-records';
@@ -27,6 +27,21 @@ interface CsvRow {
   remark?: string | null;
   entry?: Entry;
   posted?: PostedRow;
+}
+
+function* reviewRows({ pending, changedByBank, language }: YearRecords): Generator<CsvRow> {
+  const rowOf = (entry: Entry, remark: string | null, pendingCents?: Cents): CsvRow => ({
+    section: YEAR_WORDS[language].needsReview,
+    category: categoryName(entry.categoryKey, language),
+    date: entry.date,
+    payee: payeeOf(entry),
+    pendingCents,
+    remark,
+    entry,
+  });
+  for (const entry of pending) yield rowOf(entry, originalRemark(entry, language), entry.amountCents);
+  // These have their amounts in the rows above.
+  for (const { entry, change } of changedByBank) yield rowOf(entry, bankRemark(change, language));
 }
 
 function* csvRows(records: YearRecords): Generator<CsvRow> {
@@ -64,17 +79,7 @@ function* csvRows(records: YearRecords): Generator<CsvRow> {
     for (const { rows } of categories) for (const row of rows) yield postedRow(row, line);
   }
   for (const { rows } of records.outsideProfit) for (const row of rows) yield postedRow(row);
-  for (const entry of records.pending) {
-    yield {
-      section: words.needsReview,
-      category: categoryName(entry.categoryKey, language),
-      date: entry.date,
-      payee: payeeOf(entry),
-      pendingCents: entry.amountCents,
-      remark: originalRemark(entry, language),
-      entry,
-    };
-  }
+  yield* reviewRows(records);
 }
 
 function csvColumns(

@@ -1,6 +1,7 @@
 import { type Posting, postingsOf } from '../../books/ledger';
 import type { Id } from '../../id';
 import { type Cents, cents, negate, percentOf, sumCents, ZERO } from '../../money';
+import type { BankChange } from '../../records/bank-change';
 import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '../../tax/categories';
 import { FORM_PARTS, type FormLine, type FormPart } from '../../tax/form';
 import { formLines } from '../../tax/form-lines';
@@ -11,9 +12,16 @@ import type { ReportHead } from '../report';
 import type { Entry, ReceiptFormats } from './entry';
 import { type MileageClaim, mileageClaims, treatmentsFor } from './treatments';
 
+/** A confirmed entry that its bank has since changed, with no answer from the owner yet. */
+export interface ChangedEntry {
+  entry: Entry;
+  change: BankChange;
+}
+
 export interface YearBooks extends ReportHead {
   /** Every entry of the year, pending ones too, oldest first. */
   entries: readonly Entry[];
+  changedByBank: readonly ChangedEntry[];
   mileage: MileageSummary;
   accountNames: ReadonlyMap<Id, string>;
   receiptFormats: ReceiptFormats;
