@@ -97,6 +97,8 @@ export function demoDriving(setting: DemoSetting): Change[] {
       year,
       startOdometerMeters,
       endOdometerMeters,
+      isAvailableOffDuty: true,
+      hasOtherVehicle: false,
     });
   });
 

@@ -29,7 +29,7 @@ export interface PricedPeriod extends DrivenPeriod {
   estimateCents: Cents | null;
 }
 
-export interface VehicleMileage extends VehicleDistances {
+export interface VehicleMileage extends VehicleDistances, Pick<VehicleYear, 'isAvailableOffDuty' | 'hasOtherVehicle'> {
   /** Null gathers the trips that name no vehicle. */
   vehicle: Vehicle | null;
   /** Always `actual` in Canada, where the estimate is only a reference value. */
@@ -109,7 +109,8 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
 
   function vehicleMileage(vehicle: Vehicle | null, own: Tally[]): VehicleMileage {
     const years = books.vehicleYears.filter((each) => each.vehicleId === vehicle?.id);
-    const chosenMethod = years.find((each) => each.year === year)?.method ?? 'mileage';
+    const stated = years.find((each) => each.year === year);
+    const chosenMethod = stated?.method ?? 'mileage';
     const earnsRate = isReference || chosenMethod === 'mileage';
     const priced = periods.map((period) => {
       const [meters, average] = [businessMetersIn(period, own), period.averageCents];
@@ -121,6 +122,8 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
       ...vehicleDistances(own, years, year),
       vehicle,
       method: isReference ? 'actual' : chosenMethod,
+      isAvailableOffDuty: stated?.isAvailableOffDuty ?? null,
+      hasOtherVehicle: stated?.hasOtherVehicle ?? null,
       periods: priced,
       estimateCents: isPriced && earnsRate ? sumEstimates(priced) : null,
     };

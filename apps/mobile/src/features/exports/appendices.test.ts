@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { create } from '@mileage/core/records/changes';
+import { create, update } from '@mileage/core/records/changes';
 import { expect, test } from 'vitest';
 import { csvRows, pdfPages } from '../../../../../test/support/export-files';
 import { exportReport } from '../../../../../test/support/exports';
-import { expense } from '../../../../../test/support/records';
+import { businessTrip, expense } from '../../../../../test/support/records';
 import { testStore } from '../../../../../test/support/store';
 
 async function pdfWith(entries, fields = {}) {
@@ -81,4 +81,19 @@ test('what a bank has changed since it was confirmed needs review, and still cou
   const pdf = (await pdfPages(await exportReport(store, { business, format: 'pdf' }))).join(' ');
   expect(pdf).toMatch(/Needs review .*Moss Cafe .*now shows −\$60\.00 on 2026-03-15/);
   expect(pdf).toMatch(/Needs review .*Elm Fuel .*no longer lists it/);
+});
+
+test.each([
+  ['US', /Part IV .* 43 \D+ 2024-05-01 45 \D+ No 46 \D+ Missing 47a, b \D+ Yes/],
+  ['CA', /^(?!.*Part IV)/],
+])('Schedule C’s questions on a vehicle are answered only in the US: %s', async (country, text) => {
+  const books = await testStore({ country });
+  const { store, business, businessId, vehicleId } = books;
+  await store.write([
+    businessTrip(books, '2026-02-02', 70_000),
+    update('vehicles', vehicleId, { inServiceOn: '2024-05-01' }),
+    create('vehicleYears', { businessId, vehicleId, year: 2026, isAvailableOffDuty: false }),
+  ]);
+  const pages = await pdfPages(await exportReport(store, { business, format: 'pdf' }));
+  expect(pages.join(' ')).toMatch(text);
 });

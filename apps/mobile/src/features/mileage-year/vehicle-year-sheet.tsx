@@ -1,15 +1,45 @@
 import { useLingui } from '@lingui/react/macro';
-import { upsert } from '@mileage/core/records/changes';
-import { type Vehicle, VehicleYear, vehicleYearId } from '@mileage/core/records/vehicle';
+import { update, upsert } from '@mileage/core/records/changes';
+import { Vehicle, VehicleYear, vehicleYearId } from '@mileage/core/records/vehicle';
 import type { VehicleMileage } from '@mileage/core/trips/mileage-year';
+import type { z } from 'zod';
 import { useBusiness, useEdit } from '../../runtime';
-import { Button, DistanceField, SegmentedField, Sheet, useForm } from '../../ui';
+import { Button, DateField, DistanceField, type Form, Section, SegmentedField, Sheet, useForm } from '../../ui';
 
 const Fields = VehicleYear.pick({
   startOdometerMeters: true,
   endOdometerMeters: true,
   method: true,
-});
+  isAvailableOffDuty: true,
+  hasOtherVehicle: true,
+}).extend({ inServiceOn: Vehicle.shape.inServiceOn });
+
+function ScheduleCFields({ form }: { form: Form<z.input<typeof Fields>, z.output<typeof Fields>> }) {
+  const { t } = useLingui();
+  const methods = [
+    { value: 'mileage', label: t`Mileage rate` },
+    { value: 'actual', label: t`Actual costs` },
+  ] as const;
+  const answers = [
+    { value: true, label: t`Yes` },
+    { value: false, label: t`No` },
+  ];
+  return (
+    <>
+<SegmentedField
+          label={t`What you claim`}
+          hint={t`The mileage rate stands in for fuel, repairs and insurance, so a year has one or the other.`}
+          options={methods}
+          {...form.field('method')}
+        />
+      <Section title={t`Your return also asks`} gap="lg">
+        <DateField label={t`First used for business on`} {...form.field('inServiceOn')} />
+        <SegmentedField label={t`Could you use it personally outside working hours?`} options={answers} {...form.field('isAvailableOffDuty')} />
+        <SegmentedField label={t`Did you or your spouse have another vehicle for personal use?`} options={answers} {...form.field('hasOtherVehicle')} />
+      </Section>
+    </>
+  );
+}
 
 interface VehicleYearSheetProps {
   vehicle: Vehicle;
@@ -30,22 +60,19 @@ export function VehicleYearSheet({ vehicle, year, mileage, onClose }: VehicleYea
         message: t`This must be above the reading at the start.`,
       },
     ),
-    Fields.parse(mileage),
+    Fields.parse({ ...mileage, inServiceOn: vehicle.inServiceOn }),
   );
 
   const save = () =>
     form.submit(async (typed) => {
       // A reading that comes from the neighbouring year stays there, unless it was changed.
-      const changed = form.edited(typed);
+      const { inServiceOn, ...changed } = form.edited(typed);
       const key = { id: vehicleYearId(vehicle.id, year), businessId, vehicleId: vehicle.id, year };
-      await edit([upsert('vehicleYears', { ...key, ...changed })], t`Saved for ${year}`);
+      const dated = inServiceOn ? [update('vehicles', vehicle.id, { inServiceOn })] : [];
+      await edit([upsert('vehicleYears', { ...key, ...changed }), ...dated], t`Saved for ${year}`);
       onClose();
     });
 
-  const methods = [
-    { value: 'mileage', label: t`Mileage rate` },
-    { value: 'actual', label: t`Actual costs` },
-  ] as const;
   return (
     <Sheet
       title={`${vehicle.name}, ${year}`}
@@ -63,14 +90,7 @@ export function VehicleYearSheet({ vehicle, year, mileage, onClose }: VehicleYea
         unit={vehicle.unit}
         {...form.field('endOdometerMeters')}
       />
-      {country === 'US' && (
-        <SegmentedField
-          label={t`What you claim`}
-          hint={t`The mileage rate stands in for fuel, repairs and insurance, so a year has one or the other.`}
-          options={methods}
-          {...form.field('method')}
-        />
-      )}
+      {country === 'US' && <ScheduleCFields form={form} />}
     </Sheet>
   );
 }

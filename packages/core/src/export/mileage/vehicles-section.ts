@@ -90,6 +90,25 @@ function ratesTables({ vehicles, unit, estimateKind }: MileageSummary, language:
   return rows.length > 0 ? [table(columns, [{ rows }])] : [];
 }
 
+/** Schedule C's questions on each vehicle that was driven for business. 44 is the distances. */
+function partFourTables({ vehicles, estimateKind }: MileageSummary, language: Language) {
+  const { partFour, yes, no, missing } = MILEAGE_WORDS[language];
+  const answer = (isTrue: boolean | null) => (isTrue === null ? missing : isTrue ? yes : no);
+  const groups = vehicles
+    .filter((driven) => estimateKind === 'deduction' && driven.vehicle && driven.businessMeters > 0)
+    .map((driven) => ({
+      title: vehicleName(driven, language),
+      rows: [
+        ['43', partFour.inService, driven.vehicle?.inServiceOn ?? missing],
+        ['45', partFour.offDuty, answer(driven.isAvailableOffDuty)],
+        ['46', partFour.otherVehicle, answer(driven.hasOtherVehicle)],
+        ['47a, b', partFour.evidence, yes],
+      ].map((cells) => ({ cells })),
+    }));
+  const columns = [{ title: '', width: 36 }, { title: partFour.title }, figureColumn(partFour.answer)];
+  return groups.length > 0 ? [table(columns, groups)] : [];
+}
+
 /** Each vehicle's year: what Schedule C's Part IV and T2125's Chart A ask for. */
 export function vehiclesSections(summary: MileageSummary, language: Language): Section[] {
   if (summary.vehicles.length === 0) return [];
@@ -102,6 +121,7 @@ export function vehiclesSections(summary: MileageSummary, language: Language): S
     ...ratesTables(summary, language),
     ...(summary.sharedTierMeters > 0 ? [note(words.sharedTier(elsewhere))] : []),
     note(words.estimateNotes[summary.estimateKind]),
+    ...partFourTables(summary, language),
   ];
   return [{ title: words.vehicles, blocks }];
 }
