@@ -35,7 +35,13 @@ export function demoBooks(now: Instant, newId: () => Id) {
     const setting = { trade, businessId, vehicleId, days, today, now, dice: seededDice(index + 1) };
     const changes = [
       create('businesses', { ...trade.business, id: businessId }),
-      create('vehicles', { id: vehicleId, businessId, name: trade.vehicle.name, unit, inServiceOn: from }),
+      create('vehicles', {
+        id: vehicleId,
+        businessId,
+        name: trade.vehicle.name,
+        unit,
+        inServiceOn: from,
+      }),
       ...PARTS.flatMap((part) => part(setting)),
     ];
     return { businessId, changes };

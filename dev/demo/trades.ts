@@ -1,3 +1,4 @@
+import { Day } from '@mileage/core/day';
 import type { Trade } from './trade';
 
 const contractor: Trade = {
@@ -52,7 +53,7 @@ const photographer: Trade = {
     country: 'CA',
     region: 'QC',
     timeZone: 'America/Toronto',
-    isTaxRegistered: true,
+    taxRegistration: { from: Day.parse('2020-01-01'), to: null },
   },
   vehicle: { name: 'Subaru Crosstrek 2022', odometerMeters: 38_250_000 },
   drivingWeekdays: [3, 5, 6],

@@ -172,7 +172,7 @@ test('for any books, Analyze, the advisor and the export agree to the cent', asy
   });
   const standing = fc.record({
     country: fc.constantFrom('US', 'CA'),
-    isTaxRegistered: mostly(true, false),
+    taxRegistration: mostly({ from: '2026-05-17', to: null }, null),
   });
   const centsIn = (text) => Number(text.replace('−', '-').replace(/[$,.]/g, ''));
   const { phone } = await ownerOn(server);

@@ -28,7 +28,10 @@ test('acceptance 05: an entry dated January 1 keeps its date in another time zon
 test('a split and a refund add up, and the list searches, filters, pages and undoes', async ({
   phone,
 }) => {
-  const { businessId } = await phone.start({ country: 'CA', isTaxRegistered: true });
+  const { businessId } = await phone.start({
+    country: 'CA',
+    taxRegistration: { from: '2020-01-01', to: null },
+  });
   const sale = (date, merchant) =>
     create('transactions', {
       businessId,

@@ -6,7 +6,7 @@ const quebec = {
   country: 'CA',
   region: 'QC',
   timeZone: 'America/Toronto',
-  isTaxRegistered: true,
+  taxRegistration: { from: '2020-01-01', to: null },
   salesTaxPercent: 14.975,
   address: { street: '1 rue Peel', city: 'Montréal', postalCode: 'H3C 2G7' },
 };
@@ -17,12 +17,21 @@ test('a business comes back from its form unchanged', () => {
 
 test('a move to the US drops the province and the GST registration', () => {
   const moved = BusinessForm.parse(businessValuesOf({ ...quebec, country: 'US', address: null }));
-  expect(moved).toMatchObject({ region: null, isTaxRegistered: false, address: null });
+  expect(moved).toMatchObject({ region: null, taxRegistration: null, address: null });
 });
 
 test('half an address asks for the rest', () => {
   const { error } = BusinessForm.safeParse({ ...businessValuesOf(quebec), city: null });
   expect(error.issues).toMatchObject([{ path: ['city'] }]);
+});
+
+test.each([
+  [{ registeredFrom: null }, 'registeredFrom'],
+  [{ registration: 'ended' }, 'registeredTo'],
+  [{ registration: 'ended', registeredTo: '2019-12-31' }, 'registeredTo'],
+])('a registration with %o asks for its date', (typed, field) => {
+  const { error } = BusinessForm.safeParse({ ...businessValuesOf(quebec), ...typed });
+  expect(error.issues).toMatchObject([{ path: [field] }]);
 });
 
 test('deleting takes the whole name, however the keyboard spells it', () => {

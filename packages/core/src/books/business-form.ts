@@ -1,9 +1,23 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { Day } from '../day';
 import { Address, Business } from '../records/business';
 import { Name } from '../records/fields';
 import { REGIONS } from '../regions';
 
 const ADDRESS_LINES = Address.keyof().options;
+
+const Registration = z.object({
+  registration: z.enum(['none', 'current', 'ended']),
+  registeredFrom: Day.nullable(),
+  registeredTo: Day.nullable(),
+});
+type Registration = z.infer<typeof Registration>;
+
+function faultyDateOf({ registration, registeredFrom, registeredTo }: Registration) {
+  if (registration === 'none') return null;
+  if (!registeredFrom) return 'registeredFrom';
+  return registration === 'ended' && (registeredTo ?? '') < registeredFrom ? 'registeredTo' : null;
+}
 
 /** The business's settings, with the address as three fields that are filled in or left out together. */
 export const BusinessForm = Business.pick({
@@ -11,9 +25,9 @@ export const BusinessForm = Business.pick({
   country: true,
   region: true,
   timeZone: true,
-  isTaxRegistered: true,
 })
   .extend({
+    ...Registration.shape,
     street: Name.nullable(),
     city: Name.nullable(),
     postalCode: Name.nullable(),
@@ -24,17 +38,31 @@ export const BusinessForm = Business.pick({
     if (missing.length === ADDRESS_LINES.length) return;
     for (const line of missing) context.issues.push({ code: 'custom', path: [line], input: null });
   })
+  .superRefine((values, context) => {
+    const field = values.country === 'CA' && faultyDateOf(values);
+    if (field) context.issues.push({ code: 'custom', path: [field], input: values[field] });
+  })
+  .transform(({ registration, registeredFrom: from, registeredTo: to, ...values }) => {
+    const isRegistered = values.country === 'CA' && registration !== 'none';
+    const period = from && { from, to: registration === 'ended' ? to : null };
+    return { ...values, taxRegistration: isRegistered ? period : null };
+  })
   .transform(({ street, city, postalCode, region, ...business }) => ({
     ...business,
     address: Address.safeParse({ street, city, postalCode }).data ?? null,
     // What was chosen before a change of country means nothing in the new one.
     region: region && region in REGIONS[business.country] ? region : null,
-    isTaxRegistered: business.country === 'CA' && business.isTaxRegistered,
     salesTaxPercent: business.salesTaxPercent ?? 0,
   }));
 
 export type BusinessInput = z.input<typeof BusinessForm>;
 export type BusinessFields = z.output<typeof BusinessForm>;
+
+const registrationOf = ({ taxRegistration: period }: Partial<Business>): Registration => ({
+  registration: period ? (period.to ? 'ended' : 'current') : 'none',
+  registeredFrom: period?.from ?? null,
+  registeredTo: period?.to ?? null,
+});
 
 export const businessValuesOf = (
   business: Partial<Business> & Pick<Business, 'country' | 'timeZone'>,
@@ -43,7 +71,7 @@ export const businessValuesOf = (
   country: business.country,
   region: business.region ?? null,
   timeZone: business.timeZone,
-  isTaxRegistered: business.isTaxRegistered ?? false,
+  ...registrationOf(business),
   salesTaxPercent: business.salesTaxPercent || null,
   ...(business.address ?? { street: null, city: null, postalCode: null }),
 });

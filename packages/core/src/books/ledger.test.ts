@@ -3,10 +3,11 @@ import { expect, test } from 'vitest';
 import { sumCents } from '../money';
 import { postingsOf, totalsOf } from './ledger';
 
-const US = { country: 'US', isTaxRegistered: false };
-const REGISTRANT = { country: 'CA', isTaxRegistered: true };
+const US = { country: 'US', taxRegistration: null };
+const REGISTRANT = { country: 'CA', taxRegistration: { from: '2020-01-01', to: null } };
 
 const entry = (amountCents, categoryKey, fields = {}) => ({
+  date: '2026-03-14',
   amountCents,
   categoryKey,
   isBusiness: true,
@@ -57,8 +58,19 @@ test.each([{ status: 'pending' }, { deletedAt: 1 }, { isBusiness: false }])(
 test('only a Canadian registrant books an expense net of GST and QST', () => {
   const taxed = [entry(-11_498, 'office', { gstCents: 500, qstCents: 998 })];
   expect(totalsOf(taxed, REGISTRANT).expenseCents).toBe(10_000);
-  expect(totalsOf(taxed, { ...REGISTRANT, isTaxRegistered: false }).expenseCents).toBe(11_498);
-  expect(totalsOf(taxed, { ...US, isTaxRegistered: true }).expenseCents).toBe(11_498);
+  expect(totalsOf(taxed, { ...REGISTRANT, taxRegistration: null }).expenseCents).toBe(11_498);
+  expect(
+    totalsOf(taxed, { ...US, taxRegistration: { from: '2020-01-01', to: null } }).expenseCents,
+  ).toBe(11_498);
+});
+
+test('registering changes nothing before its first day or after its last', () => {
+  const business = { country: 'CA', taxRegistration: { from: '2026-03-14', to: '2026-09-30' } };
+  const spentOn = (date) =>
+    totalsOf([entry(-10_500, 'office', { date, gstCents: 500 })], business).expenseCents;
+  expect(['2026-03-13', '2026-03-14', '2026-09-30', '2026-10-01'].map(spentOn)).toEqual([
+    10_500, 10_000, 10_000, 10_500,
+  ]);
 });
 
 test('a split loses no cent of amount or tax, and turns no part of a cost into a gain', () => {

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import { addDays, type Day, isWithin, type Period, yearPeriod } from '../day';
 import { allocate, type Cents, cents, negate, sumCents } from '../money';
 import type { Business } from '../records/business';
 import type { Transaction } from '../records/transaction';
@@ -6,6 +8,7 @@ import { type CategoryKey, categoryKind, type CategoryKind } from '../tax/catego
 /** The fields of a transaction that decide what it adds to the books. */
 export type LedgerEntry = Pick<
   Transaction,
+  | 'date'
   | 'amountCents'
   | 'categoryKey'
   | 'isBusiness'
@@ -16,7 +19,7 @@ export type LedgerEntry = Pick<
   | 'deletedAt'
 >;
 
-export type TaxStanding = Pick<Business, 'country' | 'isTaxRegistered'>;
+export type TaxStanding = Pick<Business, 'country' | 'taxRegistration'>;
 
 /** The business's share of an entry in one category. Both amounts are signed, money in positive. */
 export interface Posting {
@@ -27,11 +30,30 @@ export interface Posting {
   recoverableTaxCents: Cents;
 }
 
-export const recoversTax = ({ country, isTaxRegistered }: TaxStanding) =>
-  country === 'CA' && isTaxRegistered;
+const ALL_TIME: Period = { from: yearPeriod(1000).from, to: yearPeriod(9999).to };
+
+const registeredPeriod = ({ country, taxRegistration }: TaxStanding): Period | null =>
+  country === 'CA' && taxRegistration
+    ? { from: taxRegistration.from, to: taxRegistration.to ?? ALL_TIME.to }
+    : null;
+
+export function recoversTax(business: TaxStanding, day: Day) {
+  const period = registeredPeriod(business);
+  return period !== null && isWithin(day, period);
+}
+
+/** All time, cut where a registration begins or ends. Entries may be summed only within a part. */
+export function taxPeriods(business: TaxStanding): Period[] {
+  const { from, to } = registeredPeriod(business) ?? ALL_TIME;
+  return compact([
+    from > ALL_TIME.from && { ...ALL_TIME, to: addDays(from, -1) },
+    { from, to },
+    to < ALL_TIME.to && { ...ALL_TIME, from: addDays(to, 1) },
+  ]);
+}
 
 function recoverableTax(entry: LedgerEntry, business: TaxStanding): Cents {
-  const tax = recoversTax(business) ? entry.gstCents + entry.qstCents : 0;
+  const tax = recoversTax(business, entry.date) ? entry.gstCents + entry.qstCents : 0;
   return cents(Math.sign(entry.amountCents) * Math.min(tax, Math.abs(entry.amountCents)));
 }
 

@@ -7,7 +7,10 @@ import type { CategoryKey } from '../tax/categories';
 const idBehind = (payoutId: Id, key: CategoryKey) => derivedId('transactions', payoutId, key);
 
 /** The entries that `grossUpPayout` would have made. They go when the payout's import is undone. */
-export const idsBehindPayout = (payoutId: Id) => [idBehind(payoutId, 'sales'), idBehind(payoutId, 'processing-fees')];
+export const idsBehindPayout = (payoutId: Id) => [
+  idBehind(payoutId, 'sales'),
+  idBehind(payoutId, 'processing-fees'),
+];
 
 /**
  * Books the gross sales and the fee behind a processor's payout, as tax forms want them. The bank's

@@ -67,7 +67,9 @@ const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMa
   without(columns, side).find(
     (column) =>
       /^(?:PAYMENT|PAIEMENT)S?\b/.test(column.header) ||
-      (centsIn(side, mark).some(Boolean) && isWrittenAsMoney(column) && takeTurns(side, column, mark)),
+      (centsIn(side, mark).some(Boolean) &&
+        isWrittenAsMoney(column) &&
+        takeTurns(side, column, mark)),
   );
 
 const TAX = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
@@ -75,7 +77,9 @@ const TAX = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
 /** Beside a column of tax, an amount may be the price before it. */
 const totalWithTax = (columns: Column[]) =>
   columns.some(({ header }) => TAX.test(header))
-    ? columns.find(({ header }) => /^(?:GRAND |MONTANT )?TOTAL(?: PAID| AMOUNT| COST)?$/.test(header))
+    ? columns.find(({ header }) =>
+        /^(?:GRAND |MONTANT )?TOTAL(?: PAID| AMOUNT| COST)?$/.test(header),
+      )
     : undefined;
 
 function byHeaders(columns: Column[], mark: DecimalMark, currency: string): AmountColumns | null {

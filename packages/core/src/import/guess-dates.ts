@@ -1,6 +1,13 @@
 import { minBy, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { type Day, daysBetween } from '../day';
-import { ANY_YEAR_END, DATE_ORDERS, type DateOrder, hasYear, readDay, readSerialDay } from './date-cell';
+import {
+  ANY_YEAR_END,
+  DATE_ORDERS,
+  type DateOrder,
+  hasYear,
+  readDay,
+  readSerialDay,
+} from './date-cell';
 import { periodOf } from '../matching/new-lines';
 import type { Question, Setting } from './mapping';
 import { type Column, holding, named, shareOf } from './profile';

@@ -75,7 +75,12 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
   if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers))
     return null;
   // A fuel card's statement gives the distance between fills.
-  if (!journey.from && !journey.to && text.some(({ header }) => SELLER_HEADER.test(header)) && named('amount', numbers))
+  if (
+    !journey.from &&
+    !journey.to &&
+    text.some(({ header }) => SELLER_HEADER.test(header)) &&
+    named('amount', numbers)
+  )
     return null;
 
   const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>

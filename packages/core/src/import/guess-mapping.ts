@@ -23,7 +23,9 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const date = dateColumnOf(profile);
   const dates = guessDateOrder(date, profile, setting);
   const yearEnds =
-    date && lacksYear(date) ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today) : null;
+    date && lacksYear(date)
+      ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today)
+      : null;
   const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
   const others = profile.filter((column) => column !== date);
 

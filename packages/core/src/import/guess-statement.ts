@@ -100,7 +100,16 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const { isSignReversed, isSure } =
     sheet.declared || signsFollowBalance
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
-      : guessSign({ ...amounts, direction, type, category, descriptions, isCard, listsSales, mark });
+      : guessSign({
+          ...amounts,
+          direction,
+          type,
+          category,
+          descriptions,
+          isCard,
+          listsSales,
+          mark,
+        });
 
   const headed = currencyInHeader(amounts.amount?.header);
   const accounts = uniq(account?.filled ?? []);

@@ -2,7 +2,9 @@ import { expect, it } from 'vitest';
 import { readFile } from '../../../../test/support/files';
 
 const statement = (title, dates) =>
-  [title, 'Date,Description,Amount', ...dates.map((date) => `${date},MARATHON 12,-5.00`)].join('\n');
+  [title, 'Date,Description,Amount', ...dates.map((date) => `${date},MARATHON 12,-5.00`)].join(
+    '\n',
+  );
 const datesOf = ({ rows }) => rows.map(({ date }) => date).join(' ');
 
 // Today is 7 January 2027.
@@ -14,15 +16,20 @@ it.each([
   ['Dec 15 2025 to Jan 14 2026', ['12/18', '01/05'], '2025-12-18 2026-01-05'],
   ['Dépenses 2024', ['ven. 5 janv.', '29 févr.'], '2024-01-05 2024-02-29'],
   ['Opening balance 2024.50', ['Mar 2'], '2026-03-02'],
-])('dates without a year under "%s", %j, are %s, and are asked about', async (title, dates, days) => {
-  const preview = await readFile(statement(title, dates));
-  expect(datesOf(preview)).toBe(days);
-  expect(preview.rows[0].description).toBe('MARATHON 12');
-  expect(preview.topics).toContain('year');
-});
+])(
+  'dates without a year under "%s", %j, are %s, and are asked about',
+  async (title, dates, days) => {
+    const preview = await readFile(statement(title, dates));
+    expect(datesOf(preview)).toBe(days);
+    expect(preview.rows[0].description).toBe('MARATHON 12');
+    expect(preview.topics).toContain('year');
+  },
+);
 
 it('takes the owner’s word for the year', async () => {
-  const preview = await readFile(statement('', ['12/18', '01/05']), 'US', { yearEnd: '2025-12-31' });
+  const preview = await readFile(statement('', ['12/18', '01/05']), 'US', {
+    yearEnd: '2025-12-31',
+  });
   expect(datesOf(preview)).toBe('2025-12-18 2025-01-05');
 });
 

@@ -63,7 +63,10 @@ const HEADINGS: Record<Role, Heading> = {
   moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
-  fee: heading(['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION'], 'BEFORE, AFTER, AVANT, APRES, NET'),
+  fee: heading(
+    ['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION'],
+    'BEFORE, AFTER, AVANT, APRES, NET',
+  ),
   status: heading(
     ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
     'ADDRESS, RECEIPT, APPROVAL, REVIEW',
@@ -83,7 +86,10 @@ const HEADINGS: Record<Role, Heading> = {
   ),
   personalDistance: heading([both('PERSON\\w+', DISTANCE)], NOT_DISTANCE),
   startOdometer: heading([both(START, ODOMETER), '^(?:START|BEGIN|DEPART|DEBUT)(?:N?ING)?$']),
-  endOdometer: heading([both(END, ODOMETER), '^(?:END|ENDING|STOP|FINISH|ARRIVEE|FIN)$'], 'DISTANCE'),
+  endOdometer: heading(
+    [both(END, ODOMETER), '^(?:END|ENDING|STOP|FINISH|ARRIVEE|FIN)$'],
+    'DISTANCE',
+  ),
   from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICKUP, ${START}`], NOT_PLACE),
   to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, DARRIVEE, ${END}`], NOT_PLACE),
   class: heading(['CATEGORY, CATEGORIE, CLASS\\w*, TYPE']),
@@ -116,4 +122,6 @@ export function isHeading(cell: string) {
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
 export const SELLER_HEADER = anyOf('MERCHANT, PAYEE, VENDOR, SUPPLIER, MARCHAND, FOURNISSEUR');
-export const SALES_HEADER = anyOf('CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?');
+export const SALES_HEADER = anyOf(
+  'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?',
+);

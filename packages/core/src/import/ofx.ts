@@ -27,7 +27,8 @@ function fieldReader(text: string) {
 }
 
 /** An amount should carry its sign, but a few banks leave that to the type. */
-const isSignedByType = (text: string) => /<TRNTYPE>\s*DEBIT/i.test(text) && !/<TRNAMT>\s*-/i.test(text);
+const isSignedByType = (text: string) =>
+  /<TRNTYPE>\s*DEBIT/i.test(text) && !/<TRNAMT>\s*-/i.test(text);
 
 function cellsOf(entry: string, needsType: boolean): string[] {
   const field = fieldReader(entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i, 1).join());

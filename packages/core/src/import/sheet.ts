@@ -69,7 +69,8 @@ function widthOf(head: SheetRow[]) {
 /** A printed form stacks its headings, as `Odometer` over `Start` and `Stop`. */
 function headingsOf(header: SheetRow | undefined, above: SheetRow | undefined) {
   if (!header) return [];
-  const isStacked = above?.line === header.line - 1 && namesColumns(above) && above.cells[0] && !header.cells[0];
+  const isStacked =
+    above?.line === header.line - 1 && namesColumns(above) && above.cells[0] && !header.cells[0];
   if (!isStacked) return header.cells;
   return zip(above.cells, header.cells).map((words) => words.join(' ').trim());
 }

@@ -27,5 +27,9 @@ export const heirOf = ({ otherImportIds }: ImportedRecord, remaining: ReadonlySe
  */
 export function takeBack(record: ImportedRecord, remaining: ReadonlySet<Id>, now: Instant): Change {
   const importId = heirOf(record, remaining);
-  return update(record.table, record.id, importId ? { importId } : { importId: null, deletedAt: now });
+  return update(
+    record.table,
+    record.id,
+    importId ? { importId } : { importId: null, deletedAt: now },
+  );
 }

@@ -39,7 +39,7 @@ const receipt = (day, cents, merchant, fields) =>
 
 const matchesOf = (...entries) => findMatches(entries, new Set());
 const kindsOf = (...entries) => matchesOf(...entries).map(({ kind }) => kind);
-const totals = (entries) => totalsOf(entries, { country: 'US', isTaxRegistered: false });
+const totals = (entries) => totalsOf(entries, { country: 'US', taxRegistration: null });
 
 function applied(entries, changes) {
   const byId = new Map(entries.map((row) => [row.id, row]));

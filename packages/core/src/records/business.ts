@@ -25,8 +25,10 @@ export const Business = z.object({
   /** Postal abbreviation of the state, province or territory. */
   region: optional(z.string().regex(/^[A-Z]{2}$/)),
   address: optional(Address),
-  /** Registered for GST/HST (and QST in Québec), so the tax it pays is recovered. */
-  isTaxRegistered: z.boolean().default(false),
+  /** The days on which it is registered for GST/HST (and QST in Québec), and so recovers that tax. */
+  taxRegistration: optional(
+    z.object({ from: Day, to: optional(Day) }).refine(({ from, to }) => from <= (to ?? from)),
+  ),
   salesTaxPercent: z.number().min(0).max(100).default(0),
   /** Cash at the end of `day`, as the owner stated it. */
   cashBalance: optional(z.object({ day: Day, amountCents: Cents })),

@@ -3,7 +3,14 @@ import { Day } from '../day';
 import { Id } from '../id';
 import { Cents, ZERO } from '../money';
 import { CategoryKey } from '../tax/categories';
-import { businessRecordFields, importedFields, Name, Note, optional, UnsignedCents } from './fields';
+import {
+  businessRecordFields,
+  importedFields,
+  Name,
+  Note,
+  optional,
+  UnsignedCents,
+} from './fields';
 
 export const MAX_SPLIT_PARTS = 50;
 

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { Day, Instant } from '../day';
 import { Id } from '../id';
 import { TimeZone } from './business';
-import { businessRecordFields, importedFields, Latitude, Longitude, Meters, Name, optional } from './fields';
+import {
+  businessRecordFields,
+  importedFields,
+  Latitude,
+  Longitude,
+  Meters,
+  Name,
+  optional,
+} from './fields';
 
 export const TripClass = z.enum(['unclassified', 'business', 'personal']);
 export type TripClass = z.infer<typeof TripClass>;

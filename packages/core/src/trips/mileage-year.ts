@@ -29,7 +29,8 @@ export interface PricedPeriod extends DrivenPeriod {
   estimateCents: Cents | null;
 }
 
-export interface VehicleMileage extends VehicleDistances, Pick<VehicleYear, 'isAvailableOffDuty' | 'hasOtherVehicle'> {
+export interface VehicleMileage
+  extends VehicleDistances, Pick<VehicleYear, 'isAvailableOffDuty' | 'hasOtherVehicle'> {
   /** Null gathers the trips that name no vehicle. */
   vehicle: Vehicle | null;
   /** Always `actual` in Canada, where the estimate is only a reference value. */

@@ -5,18 +5,46 @@ import { REGIONS } from '@mileage/core/regions';
 import Lock from 'lucide-react-native/icons/lock';
 import { useDevice } from '../../runtime';
 import {
+  DateField,
   type Form,
   ListRow,
   NumberField,
   Section,
   SegmentedField,
   SelectField,
-  SwitchField,
   TextField,
   useFormat,
 } from '../../ui';
 import { useCountryNames } from './use-country-names';
 import { useTimeZones } from './use-time-zones';
+
+function RegistrationFields({ form }: { form: Form<BusinessInput, Fields> }) {
+  const { t } = useLingui();
+  const { registration } = form.values;
+  return (
+    <>
+      <SegmentedField
+        label={t`Registered for GST/HST`}
+        options={[
+          { value: 'none', label: t`No` },
+          { value: 'current', label: t`Yes` },
+          { value: 'ended', label: t`Formerly` },
+        ]}
+        {...form.field('registration')}
+      />
+      {registration !== 'none' && (
+        <DateField
+          label={t`Registered since`}
+          hint={t`From this day, the GST, HST and QST that you enter stay out of your profit. Earlier entries don’t change.`}
+          {...form.field('registeredFrom')}
+        />
+      )}
+      {registration === 'ended' && (
+        <DateField label={t`Last day of registration`} {...form.field('registeredTo')} />
+      )}
+    </>
+  );
+}
 
 export function BusinessFields({
   form,
@@ -53,13 +81,7 @@ export function BusinessFields({
         />
       )}
       <Section title={t`Sales tax`} gap="lg">
-        {isCanadian && (
-          <SwitchField
-            label={t`Registered for GST/HST`}
-            hint={t`The GST, HST and QST that you enter then stay out of your profit, in every year.`}
-            {...form.field('isTaxRegistered')}
-          />
-        )}
+        {isCanadian && <RegistrationFields form={form} />}
         <NumberField
           label={t`Rate that you charge`}
           unit="%"

@@ -45,7 +45,7 @@ test('a registrant’s taxes are totalled, on equipment too', async () => {
       { categoryKey: 'sales', amountCents: 114_975, gstCents: 5000, qstCents: 9975 },
       { categoryKey: 'equipment', amountCents: -22_995, gstCents: 1000, qstCents: 1995 },
     ],
-    { country: 'CA', isTaxRegistered: true },
+    { country: 'CA', taxRegistration: { from: '2020-01-01', to: null } },
   );
   expect(pdf).toContain(
     'Collected $50.00 $99.75 Paid on purchases −$10.00 −$19.95 Total $40.00 $79.80',
@@ -71,8 +71,17 @@ test('what a bank has changed since it was confirmed needs review, and still cou
     [{ merchant: 'Private', isBusiness: false }, true],
   ]) {
     const id = randomUUID();
-    const change = { businessId, transactionId: id, isRemoval, date: '2026-03-15', amountCents: -6000 };
-    await store.write([expense(businessId, { id, amountCents: -5000, ...fields }), create('bankChanges', change)]);
+    const change = {
+      businessId,
+      transactionId: id,
+      isRemoval,
+      date: '2026-03-15',
+      amountCents: -6000,
+    };
+    await store.write([
+      expense(businessId, { id, amountCents: -5000, ...fields }),
+      create('bankChanges', change),
+    ]);
   }
 
   const rows = csvRows(await exportReport(store, { business }));

@@ -29,7 +29,8 @@ async function getReceiptFormats(reader: Reader, businessId: Id): Promise<Receip
 const listChangedByBank = async (reader: Reader, { business, year }: ReportHead) =>
   (await listBankChanges(reader, business.id)).filter(
     ({ entry, change }) =>
-      postingsOf(entry, business).length > 0 && [entry, change].some(({ date }) => yearOf(date) === year),
+      postingsOf(entry, business).length > 0 &&
+      [entry, change].some(({ date }) => yearOf(date) === year),
   );
 
 export async function getYearBooks(

@@ -49,10 +49,11 @@ function saved({ parts, sign, isTaxed, isOurs, ...fields }, ours, theirs) {
   });
 }
 
-function independentSum(entries, recoversTax) {
+function independentSum(entries, { country, taxRegistration: registered }) {
   let [incomeCents, expenseCents] = [0, 0];
   for (const { parts, sign, isTaxed, date, status, deletedAt, isOurs } of entries) {
     if (!isOurs || deletedAt || status !== 'confirmed' || !date.startsWith('2026')) continue;
+    const recoversTax = country === 'CA' && date >= registered?.from && !(date > registered.to);
     for (const each of parts) {
       if (!each.isBusiness || OUTSIDE.includes(each.categoryKey)) continue;
       const amount = sign * (grossOf(each) - (isTaxed && recoversTax ? each.taxCents : 0));
@@ -69,7 +70,11 @@ const columnSum = (rows, title) => sumBy(rows, (row) => centsIn(row[title]));
 test('for any books, the Dashboard, the CSV and the PDF equal an independent sum', async () => {
   const standing = fc.record({
     country: fc.constantFrom('US', 'CA'),
-    isTaxRegistered: fc.boolean(),
+    taxRegistration: fc.constantFrom(
+      null,
+      { from: '2026-05-17' },
+      { from: '2020-01-01', to: '2026-08-09' },
+    ),
   });
   const property = fc.asyncProperty(
     standing,
@@ -83,7 +88,7 @@ test('for any books, the Dashboard, the CSV and the PDF equal an independent sum
         businessTrip(books, '2026-02-03', 20_000, { class: 'personal' }),
         ...entries.map((each) => saved(each, business.id, other.businessId)),
       ]);
-      const expected = independentSum(entries, fields.country === 'CA' && fields.isTaxRegistered);
+      const expected = independentSum(entries, fields);
 
       expect(await entryTotals(store, business, yearPeriod(2026))).toMatchObject(expected);
 

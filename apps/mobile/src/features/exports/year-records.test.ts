@@ -153,7 +153,10 @@ test('a registrant’s split is net of the tax that it recovers, in French', asy
     { weight: 40, categoryKey: null, isBusiness: false },
   ];
   const entry = { amountCents: -22_995, gstCents: 1000, qstCents: 1995, splits };
-  const { store, business } = await booksWith([entry], { country: 'CA', isTaxRegistered: true });
+  const { store, business } = await booksWith([entry], {
+    country: 'CA',
+    taxRegistration: { from: '2020-01-01', to: null },
+  });
   const csv = await exportReport(store, { business, language: 'fr', dialect: 'french' });
   expect(csvRows(csv, ';')).toMatchObject([
     {

@@ -45,7 +45,8 @@ export function HistorySection({ accounts, isBusy, onUndo }: HistorySectionProps
         title: t`Undo this import?`,
         message: t`${plural(count, {
           one: '# transaction that you have confirmed will leave your books too, unless another import lists it.',
-          other: '# transactions that you have confirmed will leave your books too, unless another import lists them.',
+          other:
+            '# transactions that you have confirmed will leave your books too, unless another import lists them.',
         })}`,
         confirmLabel: t`Undo import`,
         cancelLabel: t`Keep it`,

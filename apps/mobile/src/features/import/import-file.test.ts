@@ -150,14 +150,17 @@ describe('a statement', () => {
     expect(await entries()).toEqual([]);
   });
 
-  it.each([0, 1])('keeps a line whose copy the owner dropped, when import %i is undone', async (which) => {
-    const { bring, entries, undo, acceptAll } = await phone();
-    const line = (name) => bring(`Date,Description,Amount\n2026-11-10,${name},-25.00`);
-    const results = [await line('ORR HARDWARE'), await line('4471 HOLDINGS LLC')];
-    await acceptAll();
-    await undo(results[which]);
-    expect(amountsOf(await entries())).toEqual([-2500]);
-  });
+  it.each([0, 1])(
+    'keeps a line whose copy the owner dropped, when import %i is undone',
+    async (which) => {
+      const { bring, entries, undo, acceptAll } = await phone();
+      const line = (name) => bring(`Date,Description,Amount\n2026-11-10,${name},-25.00`);
+      const results = [await line('ORR HARDWARE'), await line('4471 HOLDINGS LLC')];
+      await acceptAll();
+      await undo(results[which]);
+      expect(amountsOf(await entries())).toEqual([-2500]);
+    },
+  );
 
   it('takes back the sale and the fee behind a payout only with the payout', async () => {
     const { store, bring, entries, undo } = await phone();

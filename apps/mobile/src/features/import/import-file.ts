@@ -83,9 +83,16 @@ export async function importFile(
   };
   await store.write(destinationsOf(business.id, delivery));
   const shared = await importedAmong(store, knownIds);
-  await writeInBatches(store, shared, stage(progress, FINDING_SHARE, FINDING_SHARE), async (writer, batch) => {
-    await writer.write(batch.map((known) => update(known.table, known.id, alsoListedIn(known, [importId]))));
-  });
+  await writeInBatches(
+    store,
+    shared,
+    stage(progress, FINDING_SHARE, FINDING_SHARE),
+    async (writer, batch) => {
+      await writer.write(
+        batch.map((known) => update(known.table, known.id, alsoListedIn(known, [importId]))),
+      );
+    },
+  );
   const suggest = await loadSuggester(store, business.id);
 
   let saved = 0;

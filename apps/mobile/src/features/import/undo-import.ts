@@ -17,7 +17,11 @@ export async function undoImport(
   progress: Progress = noProgress,
 ): Promise<Undo> {
   const records = await addedBy(store, { id, businessId });
-  const others = await store.list('imports', Q.where('businessId', businessId), Q.where('id', Q.notEq(id)));
+  const others = await store.list(
+    'imports',
+    Q.where('businessId', businessId),
+    Q.where('id', Q.notEq(id)),
+  );
   const remaining = new Set(others.map((other) => other.id));
   const undos: Undo[] = [];
   await writeInBatches(store, records, progress, async (writer, batch) => {
@@ -30,7 +34,9 @@ export async function undoImport(
     return gain ? update('imports', heir.id, { rowCount: heir.rowCount + gain }) : [];
   });
   const gone = records.filter((record) => !heirOf(record, remaining));
-  const orphans = (await behindPayouts(store, gone)).map((entry) => remove('transactions', entry.id));
+  const orphans = (await behindPayouts(store, gone)).map((entry) =>
+    remove('transactions', entry.id),
+  );
   undos.unshift(await store.write([remove('imports', id), ...recounts, ...orphans]));
   return async () => {
     for (const undo of undos) await undo();

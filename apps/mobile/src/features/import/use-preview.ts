@@ -46,7 +46,10 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
             delivery,
             paced(noop, signal),
           );
-          return { newCount: (delivery.kind === 'trips' ? trips : lines).length, knownCount: knownIds.length };
+          return {
+            newCount: (delivery.kind === 'trips' ? trips : lines).length,
+            knownCount: knownIds.length,
+          };
         }
       : skipToken,
   }).data;

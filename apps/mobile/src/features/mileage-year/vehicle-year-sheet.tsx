@@ -4,7 +4,16 @@ import { Vehicle, VehicleYear, vehicleYearId } from '@mileage/core/records/vehic
 import type { VehicleMileage } from '@mileage/core/trips/mileage-year';
 import type { z } from 'zod';
 import { useBusiness, useEdit } from '../../runtime';
-import { Button, DateField, DistanceField, type Form, Section, SegmentedField, Sheet, useForm } from '../../ui';
+import {
+  Button,
+  DateField,
+  DistanceField,
+  type Form,
+  Section,
+  SegmentedField,
+  Sheet,
+  useForm,
+} from '../../ui';
 
 const Fields = VehicleYear.pick({
   startOdometerMeters: true,
@@ -14,7 +23,11 @@ const Fields = VehicleYear.pick({
   hasOtherVehicle: true,
 }).extend({ inServiceOn: Vehicle.shape.inServiceOn });
 
-function ScheduleCFields({ form }: { form: Form<z.input<typeof Fields>, z.output<typeof Fields>> }) {
+function ScheduleCFields({
+  form,
+}: {
+  form: Form<z.input<typeof Fields>, z.output<typeof Fields>>;
+}) {
   const { t } = useLingui();
   const methods = [
     { value: 'mileage', label: t`Mileage rate` },
@@ -26,16 +39,24 @@ function ScheduleCFields({ form }: { form: Form<z.input<typeof Fields>, z.output
   ];
   return (
     <>
-<SegmentedField
-          label={t`What you claim`}
-          hint={t`The mileage rate stands in for fuel, repairs and insurance, so a year has one or the other.`}
-          options={methods}
-          {...form.field('method')}
-        />
+      <SegmentedField
+        label={t`What you claim`}
+        hint={t`The mileage rate stands in for fuel, repairs and insurance, so a year has one or the other.`}
+        options={methods}
+        {...form.field('method')}
+      />
       <Section title={t`Your return also asks`} gap="lg">
         <DateField label={t`First used for business on`} {...form.field('inServiceOn')} />
-        <SegmentedField label={t`Could you use it personally outside working hours?`} options={answers} {...form.field('isAvailableOffDuty')} />
-        <SegmentedField label={t`Did you or your spouse have another vehicle for personal use?`} options={answers} {...form.field('hasOtherVehicle')} />
+        <SegmentedField
+          label={t`Could you use it personally outside working hours?`}
+          options={answers}
+          {...form.field('isAvailableOffDuty')}
+        />
+        <SegmentedField
+          label={t`Did you or your spouse have another vehicle for personal use?`}
+          options={answers}
+          {...form.field('hasOtherVehicle')}
+        />
       </Section>
     </>
   );

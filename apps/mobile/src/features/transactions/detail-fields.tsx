@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { recoversTax } from '@mileage/core/books/ledger';
+import { Day } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -48,7 +49,9 @@ export function TaxFields({
   const { gstCents, qstCents, otherTaxCents } = form.values;
   const hasCanadianTax = gstCents !== null || qstCents !== null;
   const [isCanadian] = useOnceNeeded(business.country === 'CA' || hasCanadianTax);
-  const isNeeded = recoversTax(business) || hasCanadianTax || otherTaxCents !== null;
+  const day = Day.safeParse(form.values.date).data;
+  const isRegistered = day !== undefined && recoversTax(business, day);
+  const isNeeded = isRegistered || hasCanadianTax || otherTaxCents !== null;
   return (
     <Extra title={t`Tax in the amount`} isNeeded={isNeeded}>
       {isCanadian ? (
@@ -60,7 +63,7 @@ export function TaxFields({
       ) : (
         <AmountField label={t`Sales tax`} warning={warning} {...form.field('otherTaxCents')} />
       )}
-      {recoversTax(business) && (
+      {isRegistered && (
         <Text
           variant="small"
           tone="muted"

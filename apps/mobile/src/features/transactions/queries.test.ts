@@ -46,9 +46,15 @@ test('totals summed in SQL equal the ledger’s, for any books, edits and period
     .tuple(entry, fc.nat())
     .map(([fields, n]) => pick(fields, [Object.keys(fields)[n % Object.keys(fields).length]]));
   const edits = fc.array(edit, { minLength: 60, maxLength: 80 });
+  const registration = fc.constantFrom(
+    null,
+    { from: '2026-01-01', to: null },
+    { from: '2026-01-31', to: '2026-03-15' },
+    { from: '2026-03-16', to: null },
+  );
   await fc.assert(
-    fc.asyncProperty(entries, edits, fc.boolean(), async (entries, edits, isTaxRegistered) => {
-      const { store, business } = await booksWith(entries, { country: 'CA', isTaxRegistered });
+    fc.asyncProperty(entries, edits, registration, async (entries, edits, taxRegistration) => {
+      const { store, business } = await booksWith(entries, { country: 'CA', taxRegistration });
       const stored = () =>
         store.listWithDeleted('transactions', Q.where('businessId', business.id));
       const ids = (await stored()).map(({ id }) => id);

@@ -1,6 +1,7 @@
-import { type EntryFilter, matchingTotals } from '@mileage/core/books/filter';
+import { type EntryFilter, matchingTotals, within } from '@mileage/core/books/filter';
 import {
   type LedgerEntry,
+  taxPeriods,
   type TaxStanding,
   type Totals,
   totalsOf,
@@ -49,17 +50,20 @@ export async function pendingCount(reader: Reader, businessId: Id) {
 
 type NamedEntry = LedgerEntry & { merchant: string | null };
 
-/** Unsplit business entries, summed into one for each category and direction, and `by` if given. */
+/** A period's unsplit business entries, summed into one for each category and direction, and `by` if given. */
 async function foldedEntries(
   reader: Reader,
-  business: Books,
+  businessId: Id,
   filter: EntryFilter,
+  period: Period,
   by?: 'merchant',
 ): Promise<NamedEntry[]> {
+  if ((filter.from ?? period.to) > period.to || (filter.to ?? period.from) < period.from) return [];
   type Sum = Pick<NamedEntry, 'categoryKey' | 'amountCents' | 'gstCents' | 'merchant'>;
-  const sums = await select<Sum>(reader, sumsOf(business.id, filter, by));
+  const sums = await select<Sum>(reader, sumsOf(businessId, within(filter, period), by));
   return sums.map((sum) => ({
     ...sum,
+    date: period.from,
     qstCents: ZERO,
     isBusiness: true,
     splits: null,
@@ -76,13 +80,15 @@ export async function ledgerEntries(
   by?: 'merchant',
 ): Promise<NamedEntry[]> {
   const [folded, split] = await Promise.all([
-    foldedEntries(reader, business, filter, by),
+    Promise.all(
+      taxPeriods(business).map((period) => foldedEntries(reader, business.id, filter, period, by)),
+    ),
     selectEntries(
       reader,
       sql`select * from ${entriesIn('split', business.id, filter)} and splits is not null`,
     ),
   ]);
-  return [...folded, ...split];
+  return [...folded.flat(), ...split];
 }
 
 /** What the books hold for a period, or for any other filter. */

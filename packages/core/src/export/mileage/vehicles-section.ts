@@ -105,7 +105,11 @@ function partFourTables({ vehicles, estimateKind }: MileageSummary, language: La
         ['47a, b', partFour.evidence, yes],
       ].map((cells) => ({ cells })),
     }));
-  const columns = [{ title: '', width: 36 }, { title: partFour.title }, figureColumn(partFour.answer)];
+  const columns = [
+    { title: '', width: 36 },
+    { title: partFour.title },
+    figureColumn(partFour.answer),
+  ];
   return groups.length > 0 ? [table(columns, groups)] : [];
 }
 

@@ -29,7 +29,9 @@ export const originalRemark = ({ original }: Entry, language: Language) =>
   );
 
 export const bankRemark = ({ isRemoval, amountCents, date }: BankChange, language: Language) =>
-  isRemoval ? YEAR_WORDS[language].bankRemoved : YEAR_WORDS[language].bankChanged(formatMoney(amountCents, language), date);
+  isRemoval
+    ? YEAR_WORDS[language].bankRemoved
+    : YEAR_WORDS[language].bankChanged(formatMoney(amountCents, language), date);
 
 export function claimRemark({ period }: MileageClaim, { mileage, language }: YearRecords) {
   const words = MILEAGE_WORDS[language];

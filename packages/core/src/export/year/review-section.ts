@@ -28,7 +28,9 @@ export function reviewSection(
       ...entryCells(entry, bankRemark(change, language), language),
       formatMoney(entry.amountCents, language),
     ]);
-    blocks.push(table(entryColumns(language, words.amount), [{ title: words.changedByBank, rows }]));
+    blocks.push(
+      table(entryColumns(language, words.amount), [{ title: words.changedByBank, rows }]),
+    );
   }
 
   if (duplicates.length > 0) {

@@ -54,7 +54,8 @@ const en = {
   outsideNote: 'Money that moved without being earned or spent. Money in is positive.',
   pendingNote: 'These entries await the owner’s confirmation and are in no total.',
   bankRemoved: 'Counted as confirmed, but the bank no longer lists it',
-  bankChanged: (amount: string, day: string) => `Counted as confirmed, but the bank now shows ${amount} on ${day}`,
+  bankChanged: (amount: string, day: string) =>
+    `Counted as confirmed, but the bank now shows ${amount} on ${day}`,
   tripsToReview: (count: string) => `Trips that await review, listed in the mileage log: ${count}.`,
 };
 
@@ -113,7 +114,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
     pendingNote:
       'Ces opérations attendent la confirmation du propriétaire et n’entrent dans aucun total.',
     bankRemoved: 'Comptée telle que confirmée, mais la banque ne l’affiche plus',
-    bankChanged: (amount, day) => `Comptée telle que confirmée, mais la banque indique maintenant ${amount} le ${day}`,
+    bankChanged: (amount, day) =>
+      `Comptée telle que confirmée, mais la banque indique maintenant ${amount} le ${day}`,
     tripsToReview: (count) =>
       `Trajets à réviser, énumérés dans le registre de kilométrage\u00a0: ${count}.`,
   },
@@ -170,7 +172,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
     pendingNote:
       'Estos movimientos esperan la confirmación del propietario y no entran en ningún total.',
     bankRemoved: 'Cuenta tal como se confirmó, pero el banco ya no lo muestra',
-    bankChanged: (amount, day) => `Cuenta tal como se confirmó, pero el banco ahora indica ${amount} el ${day}`,
+    bankChanged: (amount, day) =>
+      `Cuenta tal como se confirmó, pero el banco ahora indica ${amount} el ${day}`,
     tripsToReview: (count) => `Viajes por revisar, enumerados en el registro de millaje: ${count}.`,
   },
 };

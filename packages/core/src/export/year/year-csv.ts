@@ -39,7 +39,8 @@ function* reviewRows({ pending, changedByBank, language }: YearRecords): Generat
     remark,
     entry,
   });
-  for (const entry of pending) yield rowOf(entry, originalRemark(entry, language), entry.amountCents);
+  for (const entry of pending)
+    yield rowOf(entry, originalRemark(entry, language), entry.amountCents);
   // These have their amounts in the rows above.
   for (const { entry, change } of changedByBank) yield rowOf(entry, bankRemark(change, language));
 }
