@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { Id } from '@mileage/core/id';
 import { readFields, receiptEntryId } from '@mileage/core/receipts/entry';
 import { router, useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useLive, useStore } from '../../runtime';
@@ -10,10 +9,9 @@ import {
   Button,
   Column,
   confirm,
-  EmptyState,
   goBack,
-  Loaded,
   Notice,
+  RecordScreen,
   Row,
   Screen,
   Text,
@@ -124,23 +122,14 @@ export function ScannedScreen() {
   const { t } = useLingui();
   const { id, next } = useLocalSearchParams<{ id: Id; next?: string }>();
   const query = useLive(findScan, id);
-  // The editor stays, with what was typed, if the receipt is deleted meanwhile.
-  const [scan, setScan] = useState<Scan>();
-  if (query.data && query.data !== scan) setScan(query.data);
-
   const leadOn = () => (next ? router.replace(scansHref(next.split('.'))) : goBack());
-  if (scan) return <Scanned key={scan.receipt.id} scan={scan} onDone={leadOn} />;
   return (
-    <Screen title={t`Receipt`}>
-      <Loaded query={query}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title={t`This receipt is no longer in your books.`}
-            action={{ label: t`Go back`, onPress: goBack }}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <RecordScreen
+      query={query}
+      title={t`Receipt`}
+      missing={t`This receipt is no longer in your books.`}
+    >
+      {(scan) => <Scanned key={scan.receipt.id} scan={scan} onDone={leadOn} />}
+    </RecordScreen>
   );
 }
