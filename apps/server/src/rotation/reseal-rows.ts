@@ -9,7 +9,7 @@ const PAGES_AT_ONCE = 64;
 type SealedColumn = { table: string; column: string; pages: number };
 
 /** Asks the database, so that no feature has to list its own. Only sealed values are `bytea`. */
-export async function sealedColumns(db: Database) {
+async function sealedColumns(db: Database) {
   const { rows } = await db.execute<SealedColumn>(sql`
     select relname as table, attname as column,
       (pg_relation_size(attrelid) / current_setting('block_size')::int)::int as pages

@@ -1,0 +1,112 @@
+import * as accounts from '@mileage/core/accounts/api';
+import { cardPath } from '@mileage/core/card/api';
+import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
+import { noProgress } from '@mileage/core/progress';
+import { remove } from '@mileage/core/records/changes';
+import { range } from 'es-toolkit';
+import { strFromU8, unzipSync } from 'fflate';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { Unreachable } from '../../apps/mobile/src/api/client';
+import { everythingFile } from '../../apps/mobile/src/features/own-data/everything-file';
+import { bytesOf } from '../support/exports';
+import { everyRecord, offline, testPhone } from '../support/phone';
+import { expense } from '../support/records';
+import { TEST_PASSWORD } from '../support/server';
+import { markedOwner, startMarkingServer } from './marked-owner';
+import { dumpRows, leaks, mediaFiles } from './stored';
+
+const server = await startMarkingServer();
+afterAll(() => server.close());
+afterEach(() => vi.useRealTimers());
+
+/** These hold no more than keyed hashes and vendors' event ids, or nothing about any owner. */
+const OUTLIVES_OWNERS =
+  /keys_in_use|rate_limits|verifications|webhook_events|migrations|_private_tasks/;
+
+async function rowCounts() {
+  const { tables } = await dumpRows(server);
+  return Object.entries(tables)
+    .filter(([name]) => !OUTLIVES_OWNERS.test(name))
+    .map(([name, rows]) => `${name}: ${rows.length}`);
+}
+
+async function finishAllJobs() {
+  await server.worker.runPeriodic();
+  await server.runJobs(365 * DAY_MS);
+}
+
+const owner = await markedOwner(server);
+
+test('the download holds every record and file, also on a phone that had yet to sync', async () => {
+  await owner.write(...range(1100).map(() => expense(owner.businessId)));
+  await owner.write(remove('trips', (await owner.list('trips'))[0].id));
+  const phone = await testPhone(server, owner);
+  const clock = { now: Date.now, timeZone: () => 'UTC' };
+  const making = { progress: noProgress, onMissing: vi.fn() };
+  const download = () => bytesOf(everythingFile({ ...phone, clock, language: 'en' }, making));
+
+  const zip = unzipSync(await download());
+
+  const read = (path) => JSON.parse(strFromU8(zip[path]));
+  expect(await everyRecord((table) => read(`records/${table}.json`))).toEqual(
+    await everyRecord((table) => owner.list(table, { withDeleted: true })),
+  );
+  expect(Object.values(zip).map(Buffer.from)).toEqual(
+    expect.arrayContaining(owner.files.map(Buffer.from)),
+  );
+  expect(read('account.json')).toMatchObject({
+    user: { email: owner.user.email },
+    subscription: { willRenew: true },
+    banks: [{ id: owner.linkId }],
+  });
+  expect(making.onMissing).toHaveBeenCalledWith(0);
+
+  phone.link.fetch = offline;
+  await expect(download()).rejects.toThrow(Unreachable);
+});
+
+test('an old session can neither delete the account nor give it a password', async () => {
+  vi.setSystemTime(Date.now() + 11 * MINUTE_MS);
+  const { call } = owner;
+  await expect(call(accounts.deleteAccount, {})).rejects.toThrow('stale-sign-in');
+  await expect(call(accounts.setPassword, { password: TEST_PASSWORD })).rejects.toThrow(
+    'stale-sign-in',
+  );
+});
+
+test('deleting an account leaves no row, file or link of its own, and all of another’s', async () => {
+  await finishAllJobs();
+  const before = { rows: await rowCounts(), files: await mediaFiles(server) };
+  const leaver = await markedOwner(server);
+  await server.bank.postSamples(leaver.userId);
+
+  await leaver.call(accounts.deleteAccount, {});
+  await expect(leaver.call(accounts.currentSession, {})).rejects.toThrow('signed-out');
+  expect((await fetch(server.url + cardPath(leaver.slug))).status).toBe(404);
+  await server.runJobs();
+  expect(await mediaFiles(server)).toEqual(before.files);
+  await finishAllJobs();
+
+  const { rows, atVendors } = await dumpRows(server);
+  const { userId, businessId, account, user } = leaver;
+  expect(leaks(rows, [userId, businessId, account, user.email])).toEqual([]);
+  expect(await rowCounts()).toEqual(before.rows);
+  expect(leaks(atVendors, [userId]).filter((row) => row.startsWith('(bank'))).toEqual([
+    expect.stringContaining('"removed"'),
+  ]);
+  expect(await server.billing.subscriptionOf(userId)).toBeNull();
+});
+
+test('deleting a business leaves only its id, to tell phones', async () => {
+  const { userId, businessId, account, linkId } = owner;
+  await owner.phone.store.write([remove('businesses', businessId)]);
+  await owner.phone.syncUp();
+  await finishAllJobs();
+
+  const { rows, atVendors } = await dumpRows(server);
+  expect(leaks(rows, [businessId, account, linkId])).toEqual([
+    expect.stringMatching(/,businesses,.*,\)$/),
+  ]);
+  expect(leaks(atVendors, [userId]).join()).toContain('"removed"');
+  expect(await mediaFiles(server)).toEqual([]);
+});
