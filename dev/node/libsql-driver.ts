@@ -1,5 +1,6 @@
+import { zipObject } from 'es-toolkit';
 import Database from 'libsql';
-import type { SqlDriver } from '../../apps/mobile/src/db/sql-driver';
+import type { SqlDriver, SqlValue } from '../../apps/mobile/src/db/sql-driver';
 
 /** The phone's SQL driver for Node: tests, the simulation and benchmarks. */
 export function libsqlDriver(path = ':memory:'): SqlDriver {
@@ -13,6 +14,13 @@ export function libsqlDriver(path = ':memory:'): SqlDriver {
     return last.statement;
   }
 
+  // Rows come as arrays, as they do from expo-sqlite. libsql is slow to name each value itself.
+  function read(sql: string, params: SqlValue[]) {
+    const statement = database.prepare(sql).raw();
+    const names = statement.columns().map(({ name }) => name);
+    return statement.all(params).map((values) => zipObject(names, values as SqlValue[]) as never);
+  }
+
   const whileOpen = <Result>(work: () => Result) =>
     new Promise<Result>((resolve) => {
       // libsql would abort the process.
@@ -21,7 +29,7 @@ export function libsqlDriver(path = ':memory:'): SqlDriver {
     });
 
   return {
-    all: (sql, params = []) => whileOpen(() => database.prepare(sql).all(params) as never[]),
+    all: (sql, params = []) => whileOpen(() => read(sql, params)),
     run: (sql, params) =>
       whileOpen(() => void (params ? prepareWrite(sql).run(params) : database.exec(sql))),
     close: () => whileOpen(() => void database.close()),

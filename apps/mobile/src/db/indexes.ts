@@ -21,7 +21,7 @@ export const INDEXES: Record<string, string> = {
   transactions_booked: `transactions
     (businessId, ifnull(categoryKey, ''), amountCents > 0, date, amountCents, gstCents, qstCents)
     where deletedAt is null and splits is null and status = 'confirmed' and isBusiness = 1`,
-  transactions_by_trip: 'transactions (tripId)',
+  transactions_by_trip: 'transactions (tripId) where tripId is not null',
   advisor_messages_by_time: 'advisorMessages (businessId, deletedAt, createdAt)',
   // The tax-time list reads only what it will show.
   trips_without_purpose: `trips (businessId, day)

@@ -17,12 +17,12 @@ const second = {
   indexes: {},
   migrations: [[rename]],
 };
-const unsent = { id: 'a', _status: 'updated', _changed: 'text', _refusal: null };
+const unsent = { id: 'a', _status: 'updated', _changed: 'text', _refusal: null, _version: 0 };
 
 async function firstVersionFile() {
   const driver = libsqlDriver();
   await migrate(driver, first);
-  await driver.run(`insert into notes values ('a', 'updated', 'text', null, 'only copy')`);
+  await driver.run(`insert into notes values ('a', 'updated', 'text', null, 0, 'only copy')`);
   return driver;
 }
 

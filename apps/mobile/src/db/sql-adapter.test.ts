@@ -20,11 +20,11 @@ async function fleet(size) {
 }
 
 test('finds, filters, sorts, pages and counts a batch of several statements', async () => {
-  const vehicles = (await fleet(250)).reopen();
+  const vehicles = (await fleet(600)).reopen();
   const late = Q.where('defaultSince', Q.gte(95));
-  expect((await vehicles.find('v249'))._raw).toMatchObject({ name: 'Van 249', _status: 'created' });
-  await expect(vehicles.find('v250')).rejects.toThrow('not found');
-  expect(await vehicles.query(late).fetchCount()).toBe(155);
+  expect((await vehicles.find('v599'))._raw).toMatchObject({ name: 'Van 599', _status: 'created' });
+  await expect(vehicles.find('v600')).rejects.toThrow('not found');
+  expect(await vehicles.query(late).fetchCount()).toBe(505);
   expect(
     await vehicles.query(late, Q.sortBy('defaultSince'), Q.skip(4), Q.take(2)).fetchIds(),
   ).toEqual(['v99', 'v100']);

@@ -3,11 +3,29 @@ import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
 import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, partition } from 'es-toolkit';
 import { type SqlDriver, type SqlValue, toSqlValue } from './sql-driver';
 
 /** A call to SQLite crosses a thread, which costs far more than a row does. */
-const ROWS_PER_INSERT = 100;
+const ROWS_PER_INSERT = 250;
+
+type Values = Record<string, SqlValue | boolean>;
+
+/** Binding a value costs more than storing it, so one that all the rows share is bound once. */
+function upsertOf(table: string, columns: string[], raws: Values[]): [string, SqlValue[]] {
+  const [first = {}] = raws;
+  const [shared, others] = partition(columns, (name) =>
+    raws.every((raw) => raw[name] === first[name]),
+  );
+  const varying = ['id', ...others];
+  const params = shared.map((name) => toSqlValue(first[name] ?? null));
+  for (const raw of raws) for (const name of varying) params.push(toSqlValue(raw[name] ?? null));
+  const row = `(${varying.map(() => '?').join()})`;
+  const sql = `insert into "${table}" ("${[...shared, ...varying].join('","')}")
+    select ${'?, '.repeat(shared.length)} * from (values ${raws.map(() => row).join()}) where true
+    on conflict (id) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`).join()}`;
+  return [sql, params];
+}
 
 function answer<Value>(callback: ResultCallback<Value>, work: Promise<Value>) {
   work.then(
@@ -29,20 +47,10 @@ export function createSqlAdapter(driver: SqlDriver, schema: AppSchema): Database
     return driver.all<Result>(sql, params.map(toSqlValue));
   }
 
-  async function put(table: string, raws: Record<string, SqlValue | boolean>[]) {
+  async function put(table: string, raws: Values[]) {
     const columns = ['_status', '_changed', ...Object.keys(schema.tables[table]?.columns ?? {})];
-    const names = ['id', ...columns];
-    const placeholders = `(${names.map(() => '?').join()})`;
-    const assignments = columns.map((name) => `"${name}" = excluded."${name}"`).join();
-    for (const group of chunk(raws, ROWS_PER_INSERT)) {
-      const params: SqlValue[] = [];
-      for (const raw of group) for (const name of names) params.push(toSqlValue(raw[name] ?? null));
-      await driver.run(
-        `insert into "${table}" ("${names.join('","')}") values ${group.map(() => placeholders).join()}
-         on conflict (id) do update set ${assignments}`,
-        params,
-      );
-    }
+    for (const group of chunk(raws, ROWS_PER_INSERT))
+      await driver.run(...upsertOf(table, columns, group));
   }
 
   const runOnIds = (statement: string, ids: unknown[]) =>

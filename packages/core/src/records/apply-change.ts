@@ -2,7 +2,8 @@ import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 import type { Instant } from '../day';
 import type { Id } from '../id';
 import type { Change } from './changes';
-import { type Row, SCHEMAS } from './tables';
+import { parserOf } from './parsers';
+import type { Row } from './tables';
 
 /** A record of any table, for code that treats them all alike. */
 export type Fields = Record<string, unknown>;
@@ -27,12 +28,12 @@ export function applyChange(
   }
   if (!current) {
     if (change.action === 'update') throw new MissingRecord(`There is no ${id} in ${table}`);
-    return SCHEMAS[table].parse({ ...change.fields, id, createdAt: now });
+    return parserOf(table).parse({ ...change.fields, id, createdAt: now });
   }
   if (change.action === 'create') return current;
   const restored = change.action === 'upsert' && { deletedAt: null };
   const { createdAt } = current;
-  return SCHEMAS[table].parse({ ...current, ...restored, ...givenFields(change), id, createdAt });
+  return parserOf(table).parse({ ...current, ...restored, ...givenFields(change), id, createdAt });
 }
 
 export const changedFields = (before: Fields, after: Fields) =>

@@ -24,14 +24,14 @@ const RowKey = z.object({ table: Identifier, id: Id });
 // Tables and fields are checked row by row, later: either end may know some that the other doesn't.
 const TableRow = z.object({
   table: Identifier,
-  row: z.looseObject({ id: Id }),
+  row: z.unknown(),
   /** Counts the edits that the server has taken. Only a restored server's is behind a phone's. */
   version: z.int().nonnegative(),
 });
-export type TableRow = z.infer<typeof TableRow>;
 
 /** A whole row, in case the server lacks it, and the fields to set if it doesn't. */
 export const PushedRow = TableRow.extend({
+  row: z.looseObject({ id: Id }),
   version: z.uint32().default(0),
   changed: z.array(Identifier).max(200),
 });
@@ -44,7 +44,7 @@ export const PushAnswer = z.object({
 });
 export type PushAnswer = z.infer<typeof PushAnswer>;
 
-const areDistinct = (rows: TableRow[]) =>
+const areDistinct = (rows: PushedRow[]) =>
   new Set(rows.map(({ table, row }) => keyText(table, row.id))).size === rows.length;
 
 /** Applies once for each `id`. A repeat changes nothing and gets the first answer again. */

@@ -1,6 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import type { z } from 'zod';
 import { changedFields, type Fields } from '../records/apply-change';
+import { parserOf } from '../records/parsers';
 import { type Row, SCHEMAS, SERVER_OWNED, type TableName } from '../records/tables';
 import type { PushedRow, RowRefusal } from './api';
 
@@ -55,7 +56,7 @@ export function mergePushed(table: TableName, pushed: PushedRow, stored: Row | u
     !Object.hasOwn(shapeOf(table), field) && offered[field] !== null;
   if (Object.keys(offered).some(isUnknown)) return { reason: 'unsupported' };
 
-  const { data: row } = SCHEMAS[table].safeParse(
+  const { data: row } = parserOf(table).safeParse(
     stored ? { ...stored, ...offered, createdAt: stored.createdAt } : offered,
   );
   if (!row) return { reason: 'invalid' };

@@ -16,6 +16,7 @@ import { type Line, pairLines, periodOf } from '@mileage/core/matching/new-lines
 import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
 import type { Vehicle } from '@mileage/core/records/vehicle';
+import { memoize } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 
 type Table = 'transactions' | 'trips';
@@ -84,13 +85,27 @@ async function knownLines(reader: Reader, businessId: Id, accountId: Id, covered
   return pages.flat();
 }
 
+const drafters = new WeakMap<
+  StatementRow[],
+  { key: string; draft: ReturnType<typeof lineDrafter> }
+>();
+
+/** The preview counts what is new and the import looks again, but a row is drafted only once. */
+function drafterOf(rows: StatementRow[], ...to: Parameters<typeof lineDrafter>) {
+  const key = JSON.stringify(to);
+  const last = drafters.get(rows);
+  const draft = last?.key === key ? last.draft : memoize(lineDrafter(...to));
+  drafters.set(rows, { key, draft });
+  return draft;
+}
+
 async function newOfStatement(
   reader: Reader,
   business: Business,
   { rows, account }: Delivery & { kind: 'transactions' },
   progress: Progress,
 ): Promise<NewRecords> {
-  const draft = lineDrafter(business.id, account);
+  const draft = drafterOf(rows, business.id, account);
   const { drafts, seenIds, undoneIds } = await unseen(
     reader,
     'transactions',

@@ -1,9 +1,10 @@
-import { addDays, yearPeriod } from '@mileage/core/day';
+import { addDays, monthsOf, yearPeriod } from '@mileage/core/day';
 import type { Progress } from '@mileage/core/progress';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { likelyDuplicates } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { Q } from '@nozbe/watermelondb';
+import { uniqBy } from 'es-toolkit';
 import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import type { BooksYear } from './queries';
@@ -30,7 +31,11 @@ export async function findLikelyDuplicates(
 ) {
   const { from, to } = yearPeriod(year);
   const period = { from: addDays(from, -MATCH_WINDOW_DAYS), to: addDays(to, MATCH_WINDOW_DAYS) };
-  const entries = await readInBulk(reader, SUSPECTS, business.id, period, progress);
+  const suspects: Transaction[][] = [];
+  // A month at a time, so that a screen's reads and writes can go in between.
+  for (const month of monthsOf(period))
+    suspects.push(await readInBulk(reader, SUSPECTS, business.id, month, progress));
+  const entries = uniqBy(suspects.flat(), ({ id }) => id);
   const dismissals = await reader.list('matchDismissals', Q.where('businessId', business.id));
   const dismissedIds = new Set(dismissals.map(({ id }) => id));
   return likelyDuplicates({ business, year, entries, dismissedIds }, progress);

@@ -1,4 +1,5 @@
-import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
+import { parserOf } from '@mileage/core/records/parsers';
+import { type Row, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
 import { pick, union } from 'es-toolkit';
 import { editedColumns, type Raw, SYNCED, toRaw } from '../../db/columns';
@@ -25,7 +26,7 @@ async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
     const sent = pulled.filter((entry) => entry.table === table);
     if (sent.length === 0) continue;
     const rows = sent.flatMap(({ row, version }) => {
-      const { data } = SCHEMAS[table].safeParse(row);
+      const { data } = parserOf(table).safeParse(row);
       return data ? { row: data, version } : [];
     });
     const local = await tables.byId(

@@ -1,4 +1,9 @@
-import { categoriesOf, type EntryFilter, singlesOutEntries, within } from '@mileage/core/books/filter';
+import {
+  categoriesOf,
+  type EntryFilter,
+  singlesOutEntries,
+  within,
+} from '@mileage/core/books/filter';
 import { monthPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { CATEGORY_KEYS } from '@mileage/core/tax/categories';
@@ -7,11 +12,12 @@ import sql, { join, raw } from 'sql-template-tag';
 import { taxWithin } from '../../db/derived-entries';
 import { entriesIn, matchesFilter, oneOf } from './filter-sql';
 
-// Naming every group lets SQLite jump straight to the period within each.
+// Naming every group lets SQLite jump straight to the period within each. When it has to read
+// the entries themselves, it finds them faster in order of date.
 const sumsOfEntries = (businessId: Id, filter: EntryFilter, by?: 'merchant') =>
   sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
       sum(${raw(taxWithin('transactions'))}) as gstCents, ${raw(by ?? 'null')} as merchant
-    from ${entriesIn('booked', businessId, filter)}
+    from ${entriesIn(singlesOutEntries(filter) ? 'by_date' : 'booked', businessId, filter)}
       and splits is null and status = 'confirmed' and isBusiness = 1
       and ifnull(categoryKey, '') ${oneOf(['', ...(categoriesOf(filter) ?? CATEGORY_KEYS)])}
       and (amountCents > 0) in (0, 1)
@@ -39,7 +45,11 @@ function cutMonths({ from, to }: EntryFilter) {
 export function sumsOf(businessId: Id, filter: EntryFilter, by?: 'merchant') {
   if (by ?? singlesOutEntries(filter)) return sumsOfEntries(businessId, filter, by);
   const cut = cutMonths(filter);
-  const whole = sumsOfTallies(businessId, filter, cut.map(({ from }) => from));
+  const whole = sumsOfTallies(
+    businessId,
+    filter,
+    cut.map(({ from }) => from),
+  );
   const parts = cut.map((month) => sumsOfEntries(businessId, within(filter, month)));
   return join([whole, ...parts], ' union all ');
 }

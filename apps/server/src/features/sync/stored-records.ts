@@ -1,6 +1,7 @@
 import type { Id } from '@mileage/core/id';
 import type { Fields } from '@mileage/core/records/apply-change';
 import { keyText, type RecordKey } from '@mileage/core/records/references';
+import { parserOf } from '@mileage/core/records/parsers';
 import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { mapValues, omitBy, uniq } from 'es-toolkit';
@@ -96,7 +97,7 @@ export function toHeld(
 ): HeldRecord | null {
   if (!sealed) return null;
   const fields: Fields = unseal(shelf, key, sealed);
-  const row = SCHEMAS[key.table].parse(fields);
+  const row = parserOf(key.table).parse(fields);
   return { row, version, unknownFields: omitBy(fields, (_, name) => name in row) };
 }
 
