@@ -67,7 +67,8 @@ export function CardScreen() {
     <Screen
       title={t`Business card`}
       actions={card && <IconButton icon={Pencil} label={t`Edit the card`} onPress={openEditor} />}
-      footer={card !== undefined && <Button {...mainAction} />}
+      // Keyed, so that a tap on the next stage's button isn't lost while publishing winds up.
+      footer={card !== undefined && <Button key={mainAction.label} {...mainAction} />}
     >
       <Loaded query={query}>
         {() => <Beside card={<CardFace design={card ?? firstDesign(business)} />}>{body}</Beside>}
