@@ -8,7 +8,7 @@ jest.mock('expo-image-picker');
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const PHOTO = { uri: 'file:///cache/photo.heic', width: 3000, height: 4000 };
@@ -70,6 +70,12 @@ test('scales a large photo down to a JPEG, and leaves no copy', async () => {
   expect(editing.resize).toHaveBeenCalledWith({ width: 2122 });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(deleted).toEqual(['file:///cache/edited.jpg', PHOTO.uri]);
+});
+
+test('scales a logo down by its longer side, to a PNG', async () => {
+  await expoPictures.toPng(PHOTO, 1000);
+  expect(editing.resize).toHaveBeenCalledWith({ width: 750 });
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'png' }));
 });
 
 test('crops within the photo, however far a corner is dragged', async () => {

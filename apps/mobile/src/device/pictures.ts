@@ -14,5 +14,7 @@ export interface Pictures {
   recoverPhotos: () => Promise<Photo[]>;
   /** Cropped, upright, no larger than is kept, and without metadata. */
   toJpeg: (photo: Photo, crop: Crop) => Promise<Uint8Array>;
+  /** Keeps transparency, as a logo needs. No side is longer than `maxSide`. */
+  toPng: (photo: Photo, maxSide: number) => Promise<Uint8Array>;
   discard: (photo: Photo) => void;
 }

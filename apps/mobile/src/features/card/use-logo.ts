@@ -3,7 +3,6 @@ import { logoPath } from '@mileage/core/card/api';
 import type { Logo } from '@mileage/core/card/face';
 import { Id } from '@mileage/core/id';
 import { checkPictureSize, UPLOAD_TYPE } from '@mileage/core/receipts/api';
-import { WHOLE_PHOTO } from '@mileage/core/receipts/crop';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'react-native';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import { localSetting } from '../../db/store';
 import { useApi, useBooks, useBusiness, useDevice, useStore } from '../../runtime';
 import { syncOrThrow } from '../sync/sync-or-throw';
 
+const UPLOADED_SIDE = 1024;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 const KeptLogo = z.object({ id: Id, uri: z.string(), aspect: z.number() }).nullable();
@@ -59,7 +59,7 @@ export function usePickLogo() {
     if (!photo) return null;
     try {
       checkPictureSize(photo);
-      const body = new Uint8Array(await pictures.toJpeg(photo, WHOLE_PHOTO));
+      const body = new Uint8Array(await pictures.toPng(photo, UPLOADED_SIDE));
       const logoId = store.newId();
       await syncOrThrow(sync);
       await api.transfer(logoPath(businessId, logoId), {
