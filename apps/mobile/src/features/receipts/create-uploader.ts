@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Api, Unreachable } from '../../api/client';
 import type { Store } from '../../db/store';
 import type { Sync } from '../sync/create-sync';
+import { syncOrThrow } from '../sync/sync-or-throw';
 import { retryDelay, WHILE_IDLE_MS } from '../sync/delays';
 import { send, settle } from './deliver';
 import { type Destination, keepReceipt, unreadQueue, unsentQueue } from './waiting';
@@ -30,7 +31,7 @@ export function createUploader({ store, api, sync }: UploaderParts) {
     const [unsent] = await store.queued(unsentQueue, 1);
     if (!unsent && (await store.queued(unreadQueue, 1)).length === 0) return null;
     // Sync takes a receipt's record up ahead of its file, and brings its reading down.
-    if (!(await sync.now())) throw sync.state.getState().error;
+    await syncOrThrow(sync);
     state.setState({ isOffline: false });
     await settle(store);
     if (!unsent) return pollDelay(++polls);
