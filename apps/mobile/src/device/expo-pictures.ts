@@ -59,7 +59,10 @@ export const expoPictures: Pictures = {
 
   toJpeg(photo, crop) {
     const part = cropPixels(crop, photo);
-    return encode(photo, part, keptWidth(part), { format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return encode(photo, part, keptWidth(part), {
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
   },
 
   toPng(photo, maxSide) {
