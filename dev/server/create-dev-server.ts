@@ -13,7 +13,7 @@ import { MovableClock } from './movable-clock';
 import { addPanelRoutes } from './panel-routes';
 import { devPassIssuer } from './pass-issuer';
 import { addPremiumRoutes } from './premium-routes';
-import { addModelRoutes, createModelStandIn } from './stand-ins/advisor/model';
+import { addModelRoute, createModelStandIn } from './stand-ins/advisor/model';
 import { createBankStandIn } from './stand-ins/bank/bank';
 import { addPaymentRoutes } from './payment-routes';
 import { createBillingStandIn } from './stand-ins/billing';
@@ -71,7 +71,7 @@ export async function createDevServer({ onMail, ...options }: DevServerOptions) 
   await createStandInTable(server.services.db);
   addPremiumRoutes(server, standIns);
   addPaymentRoutes(server, standIns);
-  addModelRoutes(server, standIns.model);
+  addModelRoute(server, standIns.model);
   addPushRoute(server, standIns.push);
   addPanelRoutes(server, inbox, standIns.clock);
 

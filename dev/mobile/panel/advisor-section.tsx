@@ -12,7 +12,7 @@ const FAULTS = [
 export function AdvisorSection() {
   const { data, refetch } = useQuery({
     queryKey: ['model'],
-    queryFn: () => callDevServer<{ fault: string }>('/dev/model'),
+    queryFn: () => callDevServer<{ fault: string }>('/dev/model', {}),
   });
   return (
     <Section title="Advisor">

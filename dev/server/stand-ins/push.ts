@@ -1,6 +1,7 @@
 import type { Server } from '@mileage/server/create-server';
 import type { PushMessage, PushService } from '@mileage/server/features/alerts/push-service';
 import { z } from 'zod';
+import { controlRoutes } from '../control-routes';
 
 /** Holds each phone's messages until it collects them. */
 export function createPushStandIn() {
@@ -25,10 +26,5 @@ export function createPushStandIn() {
 const Phone = z.object({ token: z.string() });
 
 /** No push service reaches the app in a browser, so it asks here. */
-export function addPushRoute({ app }: Server, push: ReturnType<typeof createPushStandIn>) {
-  app.post<{ Body: z.infer<typeof Phone> }>(
-    '/dev/pushes',
-    { config: { isPublic: true, isUnlimited: true }, schema: { body: Phone } },
-    ({ body }) => push.collect(body.token),
-  );
-}
+export const addPushRoute = (server: Server, push: ReturnType<typeof createPushStandIn>) =>
+  void controlRoutes(server)('/dev/pushes', Phone, ({ token }) => push.collect(token));

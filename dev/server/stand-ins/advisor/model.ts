@@ -6,6 +6,7 @@ import type { Server } from '@mileage/server/create-server';
 import type { AdvisorModel, ChatMessage } from '@mileage/server/features/advisor/advisor-model';
 import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
+import { controlRoutes } from '../../control-routes';
 import type { Surroundings } from '../surroundings';
 import { type Reading, readQuestion } from './read-question';
 
@@ -54,10 +55,7 @@ export function createModelStandIn({ clock }: Pick<Surroundings, 'clock'>) {
 }
 
 /** Lets the dev panel make the stand-in misbehave. */
-export function addModelRoutes({ app }: Server, { conduct }: { conduct: Conduct }) {
-  const config = { isPublic: true, isUnlimited: true };
-  app.get('/dev/model', { config }, () => conduct);
-  app.post<{ Body: Conduct }>('/dev/model', { config, schema: { body: Conduct } }, ({ body }) =>
-    Object.assign(conduct, body),
+export const addModelRoute = (server: Server, { conduct }: { conduct: Conduct }) =>
+  void controlRoutes(server)('/dev/model', Conduct.partial(), (change) =>
+    Object.assign(conduct, change),
   );
-}

@@ -1,26 +1,20 @@
 import { isForeign } from '@mileage/core/bank/destinations';
 import type { HeldLine, IncomingLine } from '@mileage/core/bank/line';
 import { type NearbyBooks, reconcile } from '@mileage/core/bank/reconcile';
-import { circumstancesOf } from '@mileage/core/categorize/built-in';
 import { merchantCleaner } from '@mileage/core/categorize/merchant';
-import { createSuggester } from '@mileage/core/categorize/suggest';
 import type { Country } from '@mileage/core/country';
-import { addDays, type Day } from '@mileage/core/day';
-import type { Id } from '@mileage/core/id';
+import { addDays } from '@mileage/core/day';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { periodOf } from '@mileage/core/matching/new-lines';
 import { magnitude, ZERO } from '@mileage/core/money';
 import { update } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@mileage/core/records/fields';
-import { orderBy, uniq } from 'es-toolkit';
-import type { BooksReader } from '../sync/books';
+import { uniq } from 'es-toolkit';
+import { loadSuggester } from '../sync/load-suggester';
 import type { FeedLine } from './bank-feed';
 import type { FeedUpdate } from './fetch-update';
 import { forgetLines, heldLines, holdLines, linesOfOtherLinks } from './held-lines';
 import type { Link, LinkEdit } from './links';
-
-/** Enough for a first suggestion. The review queue suggests again, from all that the phone holds. */
-const REMEMBERED_DAYS = 60;
 
 /** The lines of the chosen accounts, in the terms of the books. */
 function incomingLines(lines: readonly FeedLine[], link: Link, country: Country): IncomingLine[] {
@@ -46,22 +40,6 @@ function incomingLines(lines: readonly FeedLine[], link: Link, country: Country)
       descriptor: line.descriptor.slice(0, MAX_NOTE_LENGTH),
       categoryKey: line.categoryKey,
     };
-  });
-}
-
-async function loadSuggester(books: BooksReader, businessId: Id, to: Day) {
-  const period = { from: addDays(to, -REMEMBERED_DAYS), to };
-  const recent = await books.list('transactions', { businessId, period });
-  const confirmed = recent.filter(
-    ({ status, source, splits }) => status === 'confirmed' && source !== 'payment' && !splits,
-  );
-  return createSuggester({
-    rules: await books.list('categoryRules', { businessId }),
-    confirmed: orderBy(confirmed, ['date'], ['desc']),
-    ...circumstancesOf(
-      await books.list('accounts', { businessId }),
-      await books.list('payments', { businessId }),
-    ),
   });
 }
 
