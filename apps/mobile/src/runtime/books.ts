@@ -27,6 +27,10 @@ export async function openBooks(userId: Id, { device, api, language, newId }: Bo
   const alerts = createAlertRegistration({ store, api, device });
   const uploader = createUploader({ store, api, sync });
   const tracking = createTracking({ userId, store, device, language });
+  // Onboarding asks to show notifications for trips, and that allows alerts too.
+  tracking.health.subscribe((health, before) => {
+    if (health.canWarn && !before.canWarn) void alerts.refresh();
+  });
 
   return {
     userId,
