@@ -36,7 +36,11 @@ test('Analyze works offline, from its empty state to a runway', async ({ phone }
   const month = formatDay(addDays(today, -70), 'en', 'month');
   const cashFlow = phone.role('group', 'Cash flow');
   const bar = phone.button(`Expenses, ${month}: $3,000.00`);
-  await bar.hover();
+  await cashFlow.getByRole('button', { name: 'Expenses, ' }).last().hover();
+  const { x, y, width, height } = await bar.boundingBox();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+  await phone.page.mouse.up();
   await expect(cashFlow.getByRole('status')).toContainText(`${month}Income$0.00Expenses$3,000.00`);
   await bar.click();
   await expect(phone.text('Landlord')).toBeVisible();
@@ -60,7 +64,11 @@ test('passing a limit sends an alert, whose tap opens that business’s spending
   const entry = entryFor(businessId);
   await phone.write([entry(0, -90, 'meals', 'Corner Diner'), entry(0, -500, 'rent', 'Landlord')]);
   await phone.go('/settings');
-  await phone.page.getByRole('switch', { name: 'Spending alerts' }).click();
+  const alerts = phone.page.getByRole('switch', { name: 'Spending alerts' });
+  for (const checked of [true, false]) {
+    await expect(alerts).toBeChecked({ checked });
+    await alerts.click();
+  }
   await phone.tap('Spending limits');
   await phone.tap('Add a limit');
   await phone.select('Category', 'Meals');

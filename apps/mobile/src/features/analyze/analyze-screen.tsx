@@ -146,5 +146,5 @@ export function AnalyzeScreen() {
 
 const styles = StyleSheet.create({
   choices: { columnGap: space.sm, marginTop: -space.sm, marginBottom: -space.md },
-  half: { flexGrow: 1, minWidth: '50%' },
+  half: { flexGrow: 1, minWidth: '50%', paddingRight: space.sm },
 });

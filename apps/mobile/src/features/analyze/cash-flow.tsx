@@ -12,7 +12,7 @@ import type { Analysis } from './queries';
 const WIDEST_BAR = 36;
 
 function barAt(index: number, amountCents: number, { x, y, columnWidth }: Geometry) {
-  const width = Math.min(WIDEST_BAR, 0.62 * columnWidth);
+  const width = Math.min(WIDEST_BAR, 0.7 * columnWidth);
   const [zero, end] = [y(0), y(amountCents)];
   return { x: x(index) - width / 2, y: Math.min(zero, end), width, height: Math.abs(end - zero) };
 }
@@ -67,7 +67,7 @@ export function CashFlow({ analysis: { step, columns } }: { analysis: Analysis }
           tone="accent"
           points={columns.map(({ profitCents }, index) => [x(index), y(profitCents)])}
           activeIndex={activeIndex}
-          stopRadius={Math.min(4, columnWidth / 6)}
+          columnWidth={columnWidth}
         />
       )}
     />

@@ -1,13 +1,14 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Burn, Cash, Outlook } from '@mileage/core/analysis/runway';
+import { magnitude } from '@mileage/core/money';
 import { useState } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, Column, Loaded, Screen, Section, Text, useFormat } from '../../ui';
 import { BalanceSheet } from './balance-sheet';
 import { getOutlook } from './queries';
 import { RunwayLine } from './runway-line';
-import { Result, Step } from './working';
+import { ENDLESS, Result, Step } from './working';
 
 function BurnRate({ period, months, incomeCents, expenseCents, monthlyCents }: Burn) {
   const { t } = useLingui();
@@ -15,10 +16,10 @@ function BurnRate({ period, months, incomeCents, expenseCents, monthlyCents }: B
   const first = format.day(period.from);
   return (
     <Section title={t`Burn rate`}>
-      <Result value={format.money(monthlyCents)} words={t`a month`} />
-      {monthlyCents < 0 && (
-        <Text variant="small" tone="muted">{t`Below zero: you earn more than you spend.`}</Text>
-      )}
+      <Result
+        value={format.money(monthlyCents)}
+        words={monthlyCents < 0 ? t`a month: you earn more than you spend` : t`a month`}
+      />
       <Step
         label={t`Expenses since ${first}`}
         value={format.money(expenseCents)}
@@ -40,7 +41,7 @@ function RunwayWorking({ burn, cash }: { burn: Burn; cash: Cash }) {
   const format = useFormat();
   const { balance, runwayMonths } = cash;
   const day = format.day(balance.day);
-  const amount = format.money(burn.otherMonthlyCents);
+  const amount = format.money(magnitude(burn.otherMonthlyCents));
   return (
     <Column gap="sm">
       {Number.isFinite(runwayMonths) ? (
@@ -49,7 +50,7 @@ function RunwayWorking({ burn, cash }: { burn: Burn; cash: Cash }) {
           words={t`${plural(runwayMonths, { one: 'month', other: 'months' })}`}
         />
       ) : (
-        <Result value="∞" words={t`while income covers expenses`} />
+        <Result value={ENDLESS} words={t`while income covers expenses`} />
       )}
       <RunwayLine {...cash} />
       <Column>
@@ -64,10 +65,11 @@ function RunwayWorking({ burn, cash }: { burn: Burn; cash: Cash }) {
         <Step sign="÷" label={t`Burn rate`} value={format.money(burn.monthlyCents)} />
       </Column>
       {burn.otherMonthlyCents !== 0 && (
-        <Text
-          variant="small"
-          tone="muted"
-        >{t`Draws, contributions, loans and equipment came to ${amount} a month. They change your cash, but aren’t part of the burn rate.`}</Text>
+        <Text variant="small" tone="muted">
+          {burn.otherMonthlyCents < 0
+            ? t`Draws, loans and equipment took out another ${amount} a month, which the burn rate doesn’t count.`
+            : t`Contributions, loans and equipment brought in another ${amount} a month, which the burn rate doesn’t count.`}
+        </Text>
       )}
     </Column>
   );

@@ -129,7 +129,7 @@ export function SpendingTrends({ analysis }: { analysis: Analysis }) {
             tone="accent"
             points={pointsIn(geometry)}
             activeIndex={activeIndex}
-            stopRadius={Math.min(4, geometry.columnWidth / 5)}
+            columnWidth={geometry.columnWidth}
           />
         </G>
       )}

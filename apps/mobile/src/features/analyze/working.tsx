@@ -30,16 +30,19 @@ export function Step({ sign, label, value, filter }: StepProps) {
   return filter ? <Touchable onPress={() => openEntries(filter)}>{line}</Touchable> : line;
 }
 
+/** The sign is half as tall as a digit, so it is set larger. */
+export const ENDLESS = '∞';
+
 /** What a sum comes to, with the words that follow it. */
 export function Result({ value, words }: { value: string; words: string }) {
   const styles = useStyles();
   return (
-    <Text tone="muted" style={styles.result}>
-      <Text variant="title" tabular>
-        {value}
-      </Text>{' '}
-      {words}
-    </Text>
+    <Row wrap align="baseline" accessible style={styles.result}>
+      <Text variant={value === ENDLESS ? 'figure' : 'title'} tabular>
+        {value}{' '}
+      </Text>
+      <Text tone="muted">{words}</Text>
+    </Row>
   );
 }
 
@@ -52,5 +55,5 @@ const useStyles = themedStyles((colors) => ({
   },
   sign: { minWidth: space.md },
   label: { flex: 1 },
-  result: { lineHeight: 37 },
+  result: { columnGap: space.xs },
 }));

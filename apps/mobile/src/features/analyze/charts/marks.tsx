@@ -1,4 +1,5 @@
 import { line } from 'd3-shape';
+import { clamp } from 'es-toolkit';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { type Tone, useColors } from '../../../ui';
 
@@ -6,28 +7,30 @@ export type Point = [x: number, y: number];
 
 export const DASHES = '5 4';
 
-export const pathThrough = (points: Point[]) => line()(points) ?? '';
+const pathThrough = (points: Point[]) => line()(points) ?? '';
 
 interface RouteLineProps {
   points: Point[];
   tone: Tone;
   /** This stop is drawn larger, as an interchange is. */
   activeIndex?: number;
-  stopRadius?: number;
+  /** In narrow columns the line is drawn finer, so that it hides no bar. */
+  columnWidth: number;
 }
 
 /** A line with a stop at each value, edged in paper as on a transit map so that it can cross bars. */
-export function RouteLine({ points, tone, activeIndex, stopRadius = 4 }: RouteLineProps) {
+export function RouteLine({ points, tone, activeIndex, columnWidth }: RouteLineProps) {
   const { paper, [tone]: color } = useColors();
   const path = pathThrough(points);
-  const radiusAt = (index: number) => (index === activeIndex ? stopRadius + 2 : stopRadius);
+  const weight = clamp(columnWidth / 8, 2, 4);
+  const radiusAt = (index: number) => (index === activeIndex ? 1.5 : 1) * weight;
   return (
     <G strokeLinejoin="round">
       {points.map(([x, y], index) => (
-        <Circle key={x} cx={x} cy={y} r={radiusAt(index) + 3} fill={paper} />
+        <Circle key={x} cx={x} cy={y} r={radiusAt(index) + 0.75 * weight} fill={paper} />
       ))}
-      <Path d={path} fill="none" stroke={paper} strokeWidth={7.5} />
-      <Path d={path} fill="none" stroke={color} strokeWidth={4} />
+      <Path d={path} fill="none" stroke={paper} strokeWidth={1.8 * weight} />
+      <Path d={path} fill="none" stroke={color} strokeWidth={weight} />
       {points.map(([x, y], index) => (
         <Circle
           key={x}
@@ -36,7 +39,7 @@ export function RouteLine({ points, tone, activeIndex, stopRadius = 4 }: RouteLi
           r={radiusAt(index)}
           fill={paper}
           stroke={color}
-          strokeWidth={3}
+          strokeWidth={0.75 * weight}
         />
       ))}
     </G>
@@ -70,7 +73,7 @@ const SPARK = { width: 56, height: 26, inset: 3 };
 
 /** The shape of a trend, small enough for a row. The row's chart has the values. */
 export function Sparkline({ values, tone }: { values: readonly number[]; tone: Tone }) {
-  const color = useColors()[tone];
+  const { hairline, [tone]: color } = useColors();
   const { width, height, inset } = SPARK;
   const [least, most] = [Math.min(0, ...values), Math.max(1, ...values)];
   const points = values.map((value, index): Point => [
@@ -79,6 +82,7 @@ export function Sparkline({ values, tone }: { values: readonly number[]; tone: T
   ]);
   return (
     <Svg aria-hidden width={width} height={height}>
+      <Line x2={width} y1={height - inset} y2={height - inset} stroke={hairline} />
       <Path
         d={pathThrough(points)}
         fill="none"

@@ -4,11 +4,12 @@ import { scaleLinear } from 'd3-scale';
 
 /** In cents. An axis reaches at least this far, so that its ticks are whole dollars. */
 const LEAST_REACH = 1000;
+const FINE_STEPS = 10;
 
-/** A scale for amounts in cents. It always includes zero, and ends on round figures. */
+/** A scale for amounts in cents. It always includes zero, and ends just past the largest. */
 export function moneyScale(amounts: readonly number[], range: [number, number], tickCount: number) {
   const domain = [Math.min(0, ...amounts), Math.max(LEAST_REACH, ...amounts)];
-  const scale = scaleLinear(domain, range).nice(tickCount);
+  const scale = scaleLinear(domain, range).nice(FINE_STEPS);
   return { position: (amount: number) => scale(amount), ticks: scale.ticks(tickCount) };
 }
 

@@ -12,6 +12,7 @@ import { openEntries, type Series, type Timeline, useColumnName } from './series
 
 /** Room for a stop, or half a label, at the top and the bottom. */
 const INSET = 10;
+const TICK_SPACING = 50;
 
 interface TimeChartProps extends Timeline {
   height: number;
@@ -42,9 +43,15 @@ export function TimeChart({
   const today = useToday();
   const [width, setWidth] = useState(0);
   const [touchedIndex, touch] = useState<number>();
+  // A browser ends a slide with a click on the bar where it began.
+  const [hasSlid, setHasSlid] = useState(false);
 
   const height = props.height * (useIsWide() ? 1.25 : 1);
-  const { position: y, ticks } = moneyScale(extent, [height - INSET, INSET], 4);
+  const { position: y, ticks } = moneyScale(
+    extent,
+    [height - INSET, INSET],
+    props.height / TICK_SPACING,
+  );
   const columnWidth = width / columns.length;
   const geometry = { width, columnWidth, y, x: (index: number) => (index + 0.5) * columnWidth };
   const latestIndex = columns.filter(({ period }) => period.from <= today).length - 1;
@@ -56,7 +63,10 @@ export function TimeChart({
     .activeOffsetX([-8, 8])
     .failOffsetY([-16, 16])
     .runOnJS(true)
-    .onUpdate(({ x }) => touch(Math.floor(x / columnWidth)));
+    .onUpdate(({ x }) => {
+      setHasSlid(true);
+      touch(Math.floor(x / columnWidth));
+    });
 
   return (
     <Column gap="md">
@@ -90,9 +100,9 @@ export function TimeChart({
                       aria-label={`${label}, ${nameOf(column.period)}: ${format.money(valueIn(column))}`}
                       onHoverIn={() => touch(index)}
                       onFocus={() => touch(index)}
-                      onPressIn={() => touch(index)}
+                      onPressIn={() => { setHasSlid(false); touch(index); }}
                       onLongPress={() => touch(index)}
-                      onPress={() => openEntries({ ...filter, ...column.period })}
+                      onPress={() => hasSlid || openEntries({ ...filter, ...column.period })}
                       style={place < targets.length - 1 ? { height: y(0) } : styles.rest}
                     />
                   ))}
