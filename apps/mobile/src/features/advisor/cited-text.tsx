@@ -25,6 +25,9 @@ export function openLink(link: Link) {
   }
 }
 
+/** A line may otherwise break between a sign and its amount. */
+const unbroken = (figure: string) => figure.replace(/^[−+]/, '$&\u2060');
+
 /** Words in which each figure opens the records behind it. */
 export function CitedText({ parts, small }: { parts: Part[]; small?: boolean }) {
   return (
@@ -39,7 +42,7 @@ export function CitedText({ parts, small }: { parts: Part[]; small?: boolean }) 
             onPress={() => openLink(link)}
             style={[styles.open, styles.citation]}
           >
-            {text}
+            {unbroken(text)}
           </Text>
         ) : (
           text

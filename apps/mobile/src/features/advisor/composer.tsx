@@ -44,7 +44,7 @@ export function Composer() {
           variant="primary"
           icon={ArrowUp}
           label={t`Ask`}
-          disabled={!isOnline || !draft.trim()}
+          disabled={!isOnline || pending !== undefined || !draft.trim()}
           onPress={send}
         />
       </Row>

@@ -45,7 +45,10 @@ function useProposalWords({ kind, before, after }: Proposal) {
     title: before.merchant ?? t`Transaction`,
     detail: `${format.day(before.date)} · ${format.money(before.amountCents)}`,
     before: { name: nameOf(before), note: isPending ? t`To review` : undefined },
-    after: { name: nameOf(after), note: isPending ? t`Confirmed` : undefined },
+    after: {
+      name: nameOf(after),
+      note: isPending ? t({ message: 'Confirmed', context: 'one transaction' }) : undefined,
+    },
   };
 }
 

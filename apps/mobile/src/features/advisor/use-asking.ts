@@ -54,21 +54,23 @@ export function useAsking() {
 
   async function ask(question: string) {
     if (!question || useAskings.getState()[businessId]?.pending) return;
+    // Asking a suggested question leaves what was being typed.
+    const draft = asking.draft.trim() === question ? '' : asking.draft;
     const request = new AbortController();
     function cancel() {
       request.abort();
-      set({ draft: question });
+      set({ draft: draft || question });
     }
     try {
-      set({ draft: '', pending: { question, cancel, stage: 'syncing' } });
+      set({ draft, pending: { question, cancel, stage: 'syncing' } });
       // The advisor reads the server's copy, which must hold what this phone shows.
       if (!(await sync.now())) throw sync.state.getState().error;
       if (request.signal.aborted) return;
-      set({ draft: '', pending: { question, cancel, stage: 'answering' } });
+      set({ draft, pending: { question, cancel, stage: 'answering' } });
       await answer(question, request.signal);
-      set({ draft: '' });
+      set({ draft });
     } catch (error) {
-      if (!request.signal.aborted) set({ draft: question, error });
+      if (!request.signal.aborted) set({ draft: draft || question, error });
     }
   }
 

@@ -72,6 +72,7 @@ export function advisorBooks(
     ),
     entry: async (id) => (await list('transactions', { ids: [id] }))[0],
     trip: async (id) => (await list('trips', { ids: [id] }))[0],
+    changedByBank: async () => (await list('bankChanges')).map((change) => change.transactionId),
     suggester: () => loadSuggester(reader, businessId, today),
 
     mileage: memoize(async (year: number) => {

@@ -92,7 +92,12 @@ export const findTrips = defineTool(
 );
 
 async function waitingEntries(desk: Desk) {
-  const pending = (await desk.books.entries()).filter(({ status }) => status === 'pending');
+  const [pending, confirmed] = partition(
+    await desk.books.entries(),
+    ({ status }) => status === 'pending',
+  );
+  const changed = new Set(await desk.books.changedByBank());
+  const count = pending.length + confirmed.filter(({ id }) => changed.has(id)).length;
   const suggest = await desk.books.suggester();
   const records = newestEntries(pending, REVIEWED_AT_ONCE).map((entry) => {
     const proposal = proposalFor(entry, suggest);
@@ -101,7 +106,7 @@ async function waitingEntries(desk: Desk) {
       : undefined;
     return { ...listedEntry(entry, desk), suggested };
   });
-  return { records, count: citeCount(pending.length, 'entries', { to: 'review' }, desk) };
+  return { records, count: citeCount(count, 'entries', { to: 'review' }, desk) };
 }
 
 async function waitingTrips(desk: Desk) {

@@ -27,6 +27,8 @@ export interface AdvisorBooks {
   mileage: (year: number) => Promise<MileageSummary>;
   /** The duplicate, join or transfer that an entry may be half of. */
   matchOf: (entry: Transaction) => Promise<Match | undefined>;
+  /** The entries that their bank has changed since they were imported. */
+  changedByBank: () => Promise<Id[]>;
   suggester: () => Promise<Suggester>;
   habits: () => Promise<Omit<Habits, 'history'>>;
 }

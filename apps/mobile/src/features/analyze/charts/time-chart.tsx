@@ -100,7 +100,10 @@ export function TimeChart({
                       aria-label={`${label}, ${nameOf(column.period)}: ${format.money(valueIn(column))}`}
                       onHoverIn={() => touch(index)}
                       onFocus={() => touch(index)}
-                      onPressIn={() => { setHasSlid(false); touch(index); }}
+                      onPressIn={() => {
+                        setHasSlid(false);
+                        touch(index);
+                      }}
                       onLongPress={() => touch(index)}
                       onPress={() => hasSlid || openEntries({ ...filter, ...column.period })}
                       style={place < targets.length - 1 ? { height: y(0) } : styles.rest}
