@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CardInput } from '@mileage/core/card/form';
 import { type Form, TextField } from '../../ui';
+import { EmailField } from '../accounts/form-parts';
 import { WebAddressField } from './web-address-field';
 
 export function DetailFields({ form }: { form: Pick<Form<CardInput, unknown>, 'field'> }) {
@@ -23,14 +24,7 @@ export function DetailFields({ form }: { form: Pick<Form<CardInput, unknown>, 'f
         {...phone}
         error={phone.error && t`Enter a number with its area code, such as (512) 555-0142.`}
       />
-      <TextField
-        label={t`Email`}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...form.field('email')}
-      />
+      <EmailField {...form.field('email')} />
       <WebAddressField label={t`Website`} {...form.field('website')} />
     </>
   );
