@@ -1,0 +1,29 @@
+import { sortBy } from 'es-toolkit';
+import type { Copy } from './model/model';
+
+export const MODELLED_TABLES = ['businesses', 'trips', 'transactions'] as const;
+
+/** The names of businesses and payments, by id. */
+export type Names = Map<string, string>;
+
+/** Not its id, which the product chooses: a record that doubled would have a second one. */
+function nameOf(row, names: Names): string {
+  if (row.paymentId) return `${names.get(row.paymentId)} ${row.categoryKey}`;
+  return row.name ?? row.startLabel ?? row.descriptor ?? row.merchant;
+}
+
+/** The product's records as the model reads them. Each also keeps its `row`, for steps to act on. */
+export function toCopy(rowsByTable, names: Names): Copy {
+  const copy: Copy = new Map();
+  for (const table of MODELLED_TABLES) {
+    for (const row of sortBy(rowsByTable[table], [(each) => nameOf(each, names), 'id'])) {
+      let name = nameOf(row, names);
+      while (copy.has(name)) name += ' again';
+      const isDeleted = row.deletedAt !== null;
+      const place =
+        table === 'businesses' ? { isErased: isDeleted } : { business: names.get(row.businessId) };
+      copy.set(name, { ...row, ...place, isDeleted, name, table, row });
+    }
+  }
+  return copy;
+}
