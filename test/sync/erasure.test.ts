@@ -100,3 +100,25 @@ test('a refused edit to a record that the server has erased can be discarded', a
   expect(b.sync.state.getState().unsynced).toBe(0);
   await settle();
 });
+
+test.each(['pushing', 'pulling'])(
+  'a record moved out too late survives, also on a phone that is %s a newer copy',
+  async (way) => {
+    const { owner, a, b, businessId, edit, entryOn, settle } = await twoPhones(server);
+    for (const note of ['one', 'two']) {
+      await edit(a, { note });
+      await a.syncUp();
+    }
+    const other = await addBusiness(b.store);
+    await edit(b, { businessId: other.businessId });
+    await server.services.books.edit(owner.user.id, ({ write }) =>
+      write([remove('businesses', businessId)]),
+    );
+    await b.syncUp();
+    const typed = way === 'pushing' ? { merchant: 'Typed' } : {};
+    await edit(a, typed);
+    expect((await a.syncUp()).unsynced).toBe(0);
+    await settle();
+    expect(await entryOn(a)).toMatchObject({ businessId: other.businessId, ...typed });
+  },
+);

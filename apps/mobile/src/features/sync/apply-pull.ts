@@ -1,3 +1,4 @@
+import type { Id } from '@mileage/core/id';
 import { parserOf } from '@mileage/core/records/parsers';
 import { type Row, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
@@ -10,8 +11,6 @@ import { eraseContents } from './erase-businesses';
 
 /** Columns edited here and not yet sent keep their values. The rest follow the server. */
 function merge(table: TableName, remote: Row, _version: number, local: Raw | undefined): Raw {
-  // A restored server has lost edits that this copy holds. Pushing it gives them back.
-  if (local && local._version > _version) return { ...local, _status: 'updated', _refusal: null };
   if (!local?._changed) return toRaw(table, remote, { ...SYNCED, _version });
   return {
     ...toRaw(table, remote, { ...local, _status: 'updated', _version }),
@@ -19,8 +18,17 @@ function merge(table: TableName, remote: Row, _version: number, local: Raw | und
   };
 }
 
+/**
+ * A copy that is ahead of the server's holds edits which a restore has lost, and pushing it gives
+ * them back. In an erased business it means only that another phone moved an older copy out.
+ */
+const keptIfAhead = (version: number, local: Raw | undefined, erasing: Id[]): Raw | undefined =>
+  local && local._version > version && erasing.every((id) => id !== local.businessId)
+    ? { ...local, _status: 'updated', _refusal: null }
+    : undefined;
+
 /** Returns whether it understood every row. Tables and fields that it doesn't know are left out. */
-async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
+async function saveRows(tables: RawTables, pulled: PulledPage['rows'], erasing: Id[]) {
   let understoodAll = true;
   for (const table of TABLE_NAMES) {
     const sent = pulled.filter((entry) => entry.table === table);
@@ -35,7 +43,10 @@ async function saveRows(tables: RawTables, pulled: PulledPage['rows']) {
     );
     await tables.put(
       table,
-      rows.map(({ row, version }) => merge(table, row, version, local.get(row.id))),
+      rows.map(({ row, version }) => {
+        const held = local.get(row.id);
+        return keptIfAhead(version, held, erasing) ?? merge(table, row, version, held);
+      }),
     );
     understoodAll &&= rows.length === sent.length;
   }
@@ -65,11 +76,11 @@ export const applyPull = (store: Store, page: PulledPage) =>
       await moveCursor(writer, { epoch: page.epoch, revision: 0 });
       return 'start-over';
     }
-    const understoodAll = await saveRows(tables, page.rows);
+    const erasing = union(cursor.erasing, idsIn(page.erased, 'businesses'));
+    const understoodAll = await saveRows(tables, page.rows, erasing);
     await eraseRows(tables, page.erased);
 
     // Until the last page, news may yet come that a record was moved out of an erased business.
-    const erasing = union(cursor.erasing, idsIn(page.erased, 'businesses'));
     const isTimeToErase = erasing.length > 0 && page.through >= page.latest;
     const hasErased = isTimeToErase && (await eraseContents(tables, erasing));
     const mustStartOver = isTimeToErase && !hasErased;

@@ -1,4 +1,4 @@
-import type { Id } from '@mileage/core/id';
+import { Id } from '@mileage/core/id';
 import { changedFields } from '@mileage/core/records/apply-change';
 import { isTableName, keyText, referencesOf } from '@mileage/core/records/references';
 import type { TableName } from '@mileage/core/records/tables';
@@ -27,13 +27,22 @@ interface Candidate extends Write {
   isNews: boolean;
 }
 
+const businessOf = ({ row }: PushedRow) => Id.safeParse(row.businessId).data ?? row.id;
+
+/**
+ * A copy that is ahead of ours holds edits which a restore from a backup has lost. In an erased
+ * business it means only that another phone moved an older copy out.
+ */
+const holdsLostEdits = (pushed: PushedRow, version: number, stored: KnownRecords) =>
+  pushed.version > version && stored.get(keyText('businesses', businessOf(pushed))) !== null;
+
 function merge(pushed: PushedRow, stored: KnownRecords): Candidate | { reason: RowRefusal } {
   const { table } = pushed;
   if (!isTableName(table)) return { reason: 'unsupported' };
   const held = stored.get(keyText(table, pushed.row.id));
   if (held === null) return { reason: 'business-deleted' };
-  // A copy that is ahead of ours holds edits which a restore from a backup has lost.
-  const lost = held && pushed.version > held.version ? editableFields(table, pushed.row) : [];
+  const lost =
+    held && holdsLostEdits(pushed, held.version, stored) ? editableFields(table, pushed.row) : [];
   const merged = mergePushed(
     table,
     { ...pushed, changed: [...pushed.changed, ...lost] },
@@ -82,7 +91,9 @@ export async function judgePush(shelf: Shelf, rows: PushedRow[]) {
   const refused: PushAnswer['refused'] = [];
   const stored = await loadRecords(
     shelf,
-    rows.map(({ row }) => row),
+    rows.flatMap((pushed) =>
+      pushed.version > 0 ? [pushed.row, { id: businessOf(pushed) }] : pushed.row,
+    ),
   );
   const candidates: Candidate[] = [];
   for (const pushed of rows) {
