@@ -54,13 +54,13 @@ async function runSeeds(cluster, first: number, runs: number) {
 }
 
 const { seed, runs } = readArguments();
-const cluster = await startCluster().catch(exitOnSetupProblem);
-const close = once(cluster.close);
+const starting = startCluster().catch(exitOnSetupProblem);
+const close = once(async () => (await starting).close());
 let isInterrupted = false;
-closeWithGrace(async ({ err }) => {
+closeWithGrace({ delay: false }, async ({ err }) => {
   isInterrupted = true;
+  console.error(err ?? 'Interrupted.');
   await close();
-  throw err ?? new Error('The simulation was interrupted.');
+  process.exit(1);
 });
-process.exitCode = (await runSeeds(cluster, seed, runs).finally(close)) ? 0 : 1;
-process.exit();
+process.exitCode = (await runSeeds(await starting, seed, runs).finally(close)) ? 0 : 1;
