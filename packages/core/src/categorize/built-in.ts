@@ -9,11 +9,13 @@ import type { Describable, Reason, Suggestion } from './suggestion';
 import {
   earningsWordIn,
   isCardPayment,
+  isDoubtfulSale,
   isOwnTransfer,
   isPlatform,
   isRefund,
   mayBeTransfer,
   mentionsPayment,
+  ownMoneyWordIn,
   processorIn,
 } from './wording';
 
@@ -76,6 +78,9 @@ function forDeposit(name: string, wording: string, { bookedProcessors }: Circums
   }
   const word = earningsWordIn(wording);
   if (word) return suggestion('other-income', { kind: 'word', word });
+  const ownWord = ownMoneyWordIn(wording);
+  if (ownWord) return suggestion('owner-contribution', { kind: 'word', word: ownWord });
+  if (isDoubtfulSale(wording) && !isPlatform(wording)) return null;
   // A café that pays the owner is a customer, but money from a chain or a lender is no sale.
   const known = isPlatform(wording) ? null : forPurchase(name, wording);
   return known?.reason.kind === 'merchant' || known?.categoryKey === 'loan'

@@ -89,12 +89,19 @@ describe('built-in knowledge', () => {
     ['UBER USA 6787 EDI PAYMNT', 'sales', 'deposit'],
     ['THE HOME DEPOT 6542', 'materials', 'merchant'],
     ['REFUND ELM HARDWARE', 'supplies', 'word'],
+    ['IRS TREAS 310 TAX REF', 'owner-contribution', 'word'],
+    ['CANADA CCB', 'owner-contribution', 'word'],
+    ['LINE OF CREDIT ADVANCE', 'loan', 'word'],
     ['INTEREST PAID', 'other-income', 'word'],
     ['SQUARE INC 261103P2', 'sales', 'net-payout'],
     ['STRIPE TRANSFER ST-A1B2C3', 'transfer', 'payout'],
   ])('money in from %s suggests %s', (descriptor, categoryKey, kind) => {
     const suggestion = builtInSuggestion(line(descriptor, 1000), { bookedProcessors: ['Stripe'] });
     expect(suggestion).toMatchObject({ categoryKey, reason: { kind } });
+  });
+
+  it.each(['ELM CORP PAYROLL', 'CASH BACK REWARD'])('leaves %s to the owner', (descriptor) => {
+    expect(builtInSuggestion(line(descriptor, 1000))).toBeNull();
   });
 
   it('takes money into a card for a refund, not a sale', () => {

@@ -63,8 +63,9 @@ export const TRADE_WORDS: Partial<Record<CategoryKey, string>> = {
     frais annuels, frais de service, frais d’utilisation, frais fixes, frais de forfait, frais de virement`,
   'processing-fees': 'processing fee, merchant fee, merchant services, frais de traitement',
   interest: 'interest, finance charge, intérêt, frais de crédit',
-  loan: 'loan, auto loan, auto finance, mortgage, prêt, hypothèque',
+  loan: `loan, auto loan, auto finance, motor cr~edit, line of credit, mortgage, prêt, hypothèque,
+    marge de crédit`,
   'sales-tax': 'sales tax, gst, hst, qst, tps, tvq',
   'owner-draw': `owner draw, owners draw, atm withdrawal, cash withdrawal, irs, usataxpymt, income tax,
-    estimated tax, retrait au guichet, retrait au ga, acompte provisionnel`,
+    estimated tax, tax instal~ment, tax installment, retrait au guichet, retrait au ga, acompte provisionnel`,
 };

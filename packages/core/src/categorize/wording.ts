@@ -48,7 +48,7 @@ const REFUND = anyOf(
 export const isRefund = (text: string) => REFUND.test(text);
 
 const DEPOSIT = anyOf(
-  'DEPOSIT, DEP, DEPOT, ZELLE, TRANSFER, VIREMENT, ACH, WIRE, PAYMENT, INV, INVOICE, MSP, DES, ORIG CO',
+  'DEPOSIT, DEP, ^DEPOT, ZELLE, TRANSFER, VIREMENT, ACH, WIRE, PAYMENT, INV, INVOICE, MSP, DES, ORIG CO',
 );
 export const isDeposit = (text: string) => DEPOSIT.test(text) && !isRefund(text);
 
@@ -60,6 +60,17 @@ export const isPlatform = (text: string) => PLATFORM.test(text);
 
 const EARNINGS = anyOf('INTEREST, INTERETS?, DIVIDEND, RISTOURNE');
 export const earningsWordIn = (text: string) => EARNINGS.exec(text)?.[0].toLowerCase();
+
+const OWN_MONEY = anyOf(`TAX REF, TAX REFUND, IRS TREAS, SSA TREAS, SOCIAL SECURITY, UNEMPLOYMENT,
+  CHILD SUPPORT, CANADA (?:RIT|CCB|CPP|OAS|EI|FED|PRO), REMB\\w* D?IMPOTS?, ALLOCATION FAMILLE`);
+
+/** Tax refunds and benefits are the owner's own money, wherever they land. */
+export const ownMoneyWordIn = (text: string) => OWN_MONEY.exec(text)?.[0].toLowerCase();
+
+const DOUBTFUL_SALE = anyOf('PAYROLL, PAIE, SALARY, SALAIRE, PENSION, CASH ?BACK, REWARDS?, ^(?:GST|TPS) CANADA');
+
+/** Money in that a guess of "sales" could put on a tax return by mistake. */
+export const isDoubtfulSale = (text: string) => DOUBTFUL_SALE.test(text);
 
 const PROCESSORS = listed(
   'Stripe, Square, PayPal, Venmo, Cash App, Shopify, Clover, Moneris, Helcim, SumUp, Zettle',
