@@ -36,6 +36,7 @@ function classColumnOf(text: Column[]) {
   return best && shareOf(best.filled, tripClassOf) >= 0.6 ? best : undefined;
 }
 
+const ONE_WAY = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
 const KILOMETRES = anyOf('\\d*KMS?, KILOMET\\w+');
 const MILES = anyOf('\\d*MI, MILES?, MILLES, MILLAS');
 
@@ -56,7 +57,7 @@ const isRewardMiles = (miles: Column | undefined, numbers: Column[]) =>
 export function guessLog(sheet: Sheet, columns: Column[]) {
   const numbers = holding(columns, 'numbers');
   const distances = {
-    distance: named('distance', numbers),
+    distance: named('distance', numbers.filter(({ header }) => !ONE_WAY.test(header))) ?? named('distance', numbers),
     personalDistance: named('personalDistance', numbers),
     startOdometer: named('startOdometer', numbers),
     endOdometer: named('endOdometer', numbers),

@@ -33,7 +33,7 @@ const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FORE
 const HEADINGS: Record<Role, Heading> = {
   date: heading(
     [
-      '(?:TRANS\\w*|PURCHASE|TRIP|START\\w*) DATE, DATE D\\w* (?:LA )?(?:TRANSACTION|LOPERATION)',
+      '(?:TRANS\\w*|PURCHASE|TRIP|START\\w*) (?:DATE|TIME), DATE D\\w* (?:LA )?(?:TRANSACTION|LOPERATION)',
       '^DATE$',
       'DATE, FECHA, DATETIME, TIMESTAMP, POSTED, CREATED, STARTED, DAY, JOUR, WHEN',
     ],

@@ -106,3 +106,11 @@ it.each([
   const { rows } = await readFile(`${header}\n11/16/2026,Repair,45210,45230,20`);
   expect(rows).toMatchObject([{ meters: expect.closeTo(20 * MILE), purpose: 'Repair' }]);
 });
+
+it.each([
+  ['date,distance_m', '12000'],
+  ['Date,One-way km,Round trip?,Total km', '6,Yes,12'],
+])('finds 12 km under %s', async (header, cells) => {
+  const { rows } = await readFile(`${header}\n2026-11-16,${cells}`, 'CA');
+  expect(rows).toMatchObject([{ meters: 12_000 }]);
+});

@@ -3,8 +3,10 @@ import { toMeters } from '../distance';
 import { type Cents, cents, ZERO } from '../money';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import type { Trip, TripClass } from '../records/trip';
+import { anyOf } from '../words';
 import { readMinute } from './date-cell';
 import { tripClassOf } from './guess-log';
+import { foldHeader } from './headings';
 import type { Mapping, Role } from './mapping';
 import { readAmount, readDistance } from './number-cell';
 import type { Progress } from '../progress';
@@ -30,7 +32,7 @@ export interface LogRow extends Pick<
 /** Longer than any drive, so a figure past it is an odometer reading or a slip. */
 const LONGEST_TRIP_METERS = 10_000_000;
 
-function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping) {
+function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping, metreColumns: boolean[]) {
   const cell = (role: Role) => cellAt(row, columns[role]);
   return {
     cell,
@@ -44,6 +46,7 @@ function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping) {
       if (!written) return NaN;
       // In a log of miles, an m could stand for either.
       if (written.unit === 'm') return unit === 'km' ? written.distance : NaN;
+      if (!written.unit && metreColumns[columns[role] ?? -1]) return written.distance;
       return toMeters(written.distance, written.unit ?? unit);
     },
   };
@@ -54,9 +57,11 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const usualClass: TripClass = /business|work|affaires/i.test(distanceHeader)
     ? 'business'
     : 'unclassified';
+  const inMetres = anyOf(mapping.unit === 'km' ? 'METERS, METRES, M$' : 'METERS, METRES');
+  const metreColumns = sheet.headers.map((header) => inMetres.test(foldHeader(header)));
 
   return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
-    const read = rowReader(row, mapping);
+    const read = rowReader(row, mapping, metreColumns);
     const personal = read.meters('personalDistance');
     const byOdometer = (read.meters('endOdometer') ?? NaN) - (read.meters('startOdometer') ?? NaN);
     const written = read.meters('distance') ?? (personal === null ? byOdometer : 0);
