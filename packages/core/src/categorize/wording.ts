@@ -67,7 +67,9 @@ const OWN_MONEY = anyOf(`TAX REF, TAX REFUND, IRS TREAS, SSA TREAS, SOCIAL SECUR
 /** Tax refunds and benefits are the owner's own money, wherever they land. */
 export const ownMoneyWordIn = (text: string) => OWN_MONEY.exec(text)?.[0].toLowerCase();
 
-const DOUBTFUL_SALE = anyOf('PAYROLL, PAIE, SALARY, SALAIRE, PENSION, CASH ?BACK, REWARDS?, ^(?:GST|TPS) CANADA');
+const DOUBTFUL_SALE = anyOf(
+  'PAYROLL, PAIE, SALARY, SALAIRE, PENSION, CASH ?BACK, REWARDS?, ^(?:GST|TPS) CANADA',
+);
 
 /** Money in that a guess of "sales" could put on a tax return by mistake. */
 export const isDoubtfulSale = (text: string) => DOUBTFUL_SALE.test(text);

@@ -57,7 +57,11 @@ const isRewardMiles = (miles: Column | undefined, numbers: Column[]) =>
 export function guessLog(sheet: Sheet, columns: Column[]) {
   const numbers = holding(columns, 'numbers');
   const distances = {
-    distance: named('distance', numbers.filter(({ header }) => !ONE_WAY.test(header))) ?? named('distance', numbers),
+    distance:
+      named(
+        'distance',
+        numbers.filter(({ header }) => !ONE_WAY.test(header)),
+      ) ?? named('distance', numbers),
     personalDistance: named('personalDistance', numbers),
     startOdometer: named('startOdometer', numbers),
     endOdometer: named('endOdometer', numbers),

@@ -32,7 +32,11 @@ export interface LogRow extends Pick<
 /** Longer than any drive, so a figure past it is an odometer reading or a slip. */
 const LONGEST_TRIP_METERS = 10_000_000;
 
-function rowReader(row: SheetRow, { columns, decimalMark, unit }: Mapping, metreColumns: boolean[]) {
+function rowReader(
+  row: SheetRow,
+  { columns, decimalMark, unit }: Mapping,
+  metreColumns: boolean[],
+) {
   const cell = (role: Role) => cellAt(row, columns[role]);
   return {
     cell,

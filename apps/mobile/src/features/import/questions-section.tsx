@@ -1,15 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
-import { monthPeriod } from '@mileage/core/day';
+import { type Day, monthPeriod, yearOf } from '@mileage/core/day';
 import type { Question } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
+import { uniq } from 'es-toolkit';
 import { useBusiness } from '../../runtime';
 import { NumberField, Section, SegmentedField, SelectField, Text, useFormat } from '../../ui';
 import { DecimalMarkField, type MappingProps, UnitField } from './mapping-sheet';
 
 const ALL_ACCOUNTS = '';
+
+/** `2026`, or `2025–2026` for twelve months that run across New Year. */
+const yearsUpTo = (yearEnd: Day) =>
+  uniq([monthPeriod(yearEnd, -11).from, yearEnd].map(yearOf)).join('–');
 
 function SignQuestion({ preview, mapping, onChange }: MappingProps & { preview: Preview }) {
   const { t } = useLingui();
@@ -64,7 +69,7 @@ function QuestionField({
           label={t`The dates have no year. When do they fall?`}
           options={question.choices.map((yearEnd) => ({
             value: yearEnd,
-            label: `${format.day(monthPeriod(yearEnd, -11).from)} – ${format.day(yearEnd)}`,
+            label: yearsUpTo(yearEnd),
           }))}
           value={mapping.yearEnd}
           onChange={(yearEnd) => yearEnd && onChange({ yearEnd })}
