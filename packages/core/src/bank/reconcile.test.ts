@@ -79,3 +79,8 @@ test('relinking adds just what was posted since the last link stopped', () =>
       expect(await countAdded(lines, { earlier })).toBe(lines.length - earlier.length);
     }),
   ));
+
+test('a purchase that posts after the last statement closed is not left out', async () => {
+  const lines = [line(-2, 1, 'ON THE STATEMENT', -100), line(-2, 3, 'POSTED SINCE', -200)];
+  expect(await countAdded(lines, {})).toBe(1);
+});

@@ -11,7 +11,7 @@ import { findTwins } from './twins';
 
 export interface BankUpdate {
   businessId: Id;
-  /** A new line from before this day is left out. */
+  /** A new line that was posted before this day is left out, as a statement leaves it out. */
   since: Day;
   /** Added or modified. */
   lines: readonly IncomingLine[];
@@ -91,7 +91,7 @@ export async function reconcile(
         changes.push(update('transactions', twinId, { bankTxnId: line.lineId }));
       changes.push(...withEntry(twinId, (_, open) => (open?.isRemoval ? dropQuestion(open) : [])));
     } else {
-      if (line.date < since) continue;
+      if ((line.postedOn ?? line.date) < since) continue;
       changes.push(newEntry(entryId, businessId, line, books.suggest));
     }
     held.push({ ...line, entryId });

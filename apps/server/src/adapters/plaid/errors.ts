@@ -13,6 +13,7 @@ const REASONS: Partial<Record<string, BankFeedError['reason']>> = {
   PASSWORD_RESET_REQUIRED: 'login',
   USER_PERMISSION_REVOKED: 'login',
   USER_SETUP_REQUIRED: 'login',
+  INSTITUTION_NO_LONGER_SUPPORTED: 'gone',
   ITEM_NOT_FOUND: 'gone',
 };
 
