@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mileage/core/day';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
+import { progressOf } from '@mileage/core/payments/state';
 import { createStripeProcessor } from '@mileage/server/adapters/stripe/stripe-processor';
 import { ForgedWebhook } from '@mileage/server/features/webhooks/delivery';
 import { http, HttpResponse } from 'msw';
@@ -8,7 +9,7 @@ import { pino } from 'pino';
 import { describe, expect, test } from 'vitest';
 import { createProcessorStandIn } from '../../dev/server/stand-ins/payments/processor';
 import { mockNetwork } from './network';
-import { STRIPE, STRIPE_API, stripeApi } from './stripe-api';
+import { movement, STRIPE, STRIPE_API, stripeApi } from './stripe-api';
 import { bareSurroundings } from './surroundings';
 
 const network = mockNetwork();
@@ -217,15 +218,53 @@ describe('Stripe alone', () => {
     expect(onPlatform.every(({ path }) => path.startsWith('/v2/core/'))).toBe(true);
   });
 
-  test('other events, modes and currencies are passed over', async () => {
+  test('other events and modes are passed over', async () => {
     const { port, account, state, announce } = await stripe();
-    const { id } = await port.createTap(account, TAP);
-    expect(await port.verifyWebhook(announce('payout.paid', { object: 'payout' }))).toBeNull();
+    await port.createTap(account, TAP);
+    expect(
+      await port.verifyWebhook(announce('customer.created', { object: 'customer' })),
+    ).toBeNull();
     expect(
       await port.verifyWebhook(announce('payment_intent.succeeded', state.intent, true)),
     ).toBeNull();
+  });
+
+  test('a payment in another currency counts for the dollars that it settles as', async () => {
+    const { port, account, state, world } = await stripe();
+    const { id } = await port.createTap(account, TAP);
     state.intent.currency = 'eur';
+    world.pay(id, 'succeeded');
     expect(await port.readPayment(account, id)).toBeNull();
+    state.charge.balance_transaction = movement(6400, 310);
+    expect(await port.readPayment(account, id)).toMatchObject({ amountCents: 6400, feeCents: 310 });
+  });
+
+  test('a refund that waits for funds shows as refunded, and moves nothing', async () => {
+    const { port, account, state, world } = await stripe();
+    const { id } = await port.createTap(account, TAP);
+    world.pay(id, 'succeeded');
+    const unfunded = { currency: 'usd', balance_transaction: null };
+    state.refunds.push(
+      { ...unfunded, amount: 2000, status: 'pending' },
+      { ...unfunded, amount: 700, status: 'canceled' },
+    );
+    const payment = await port.readPayment(account, id);
+    expect(progressOf(payment).refundedCents).toBe(2000);
+    expect(payment.refunds.flatMap(({ movements }) => movements)).toEqual([]);
+  });
+
+  test('the fees of an instant payout and a failed transfer are found, and no payment’s own', async () => {
+    const { port, account, state } = await stripe();
+    const begun = movement(20_000, 160, 'payment');
+    state.charge = { id: 'py_1', object: 'charge', balance_transaction: begun };
+    state.movements.push(
+      movement(5913, 175, 'charge'),
+      movement(-5913, 1500, 'adjustment'),
+      movement(-4000, 60, 'payout'),
+      begun,
+      { ...movement(-20_000, 400 - 160, 'payment_failure_refund'), source: state.charge },
+    );
+    expect(await port.feesSince(account, 0)).toMatchObject([{ feeCents: 60 }, { feeCents: 400 }]);
   });
 
   test.each([401, 429, 500])('an answer of %i is worth another try', async (status) => {

@@ -18,13 +18,14 @@ const listOf = (oldestFirst: unknown[]) => ({
   data: oldestFirst.toReversed(),
 });
 
-const movement = (
+export const movement = (
   amount: number,
   fee = 0,
   type = 'adjustment',
 ): Some<Stripe.BalanceTransaction> => ({
   id: newId('txn'),
   created: now(),
+  currency: 'usd',
   type,
   amount,
   fee,
@@ -125,6 +126,7 @@ export function stripeApi() {
         ? changeIntent({ status: 'canceled' })
         : refuse('payment_intent_unexpected_state'),
     ),
+    route('get', '/v1/charges/:id', () => state.charge),
     route('post', '/v1/charges/:id', (params) => {
       state.mailedTo.push(params.receipt_email);
       return state.charge;

@@ -74,6 +74,22 @@ test('a bank transfer stays pending, can fail, and is booked only when it arrive
   expect(await seller.ledger()).toEqual(['processing-fees -173', 'sales 20000', 'sales-tax 1650']);
 });
 
+test('an invoice that is reduced after a decline is booked for what was paid', async () => {
+  const seller = await testSeller(server);
+  const { payment } = await seller.send(await seller.draft());
+  await processor.pay(seller.account, payment, 'card', 'declined');
+  await server.runJobs();
+
+  await processor.pay(seller.account, payment, 'card');
+  const paid = await processor.readPayment(seller.account, payment);
+  vi.spyOn(processor, 'readPayment').mockResolvedValue({
+    ...paid,
+    amountCents: 10_825,
+    feeCents: 344,
+  });
+  expect(await seller.ledger()).toEqual(['processing-fees -344', 'sales 10000', 'sales-tax 825']);
+});
+
 test('one reminder goes out in a day, and a void invoice takes neither reminder nor payment', async () => {
   const seller = await testSeller(server);
   const invoice = await seller.send(await seller.draft());

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@mileage/core/api/refusal';
 import { totalsOf } from '@mileage/core/books/ledger';
 import { addDays, DAY_MS, dayAt, HOUR_MS, instantAt } from '@mileage/core/day';
 import { cancelTap, checkPayment, refundPayment, sendReceipt } from '@mileage/core/payments/api';
@@ -111,6 +112,16 @@ test('a repeated refund is made once, too large a one is refused, and a failed o
   await server.runJobs();
   expect(await sale.payment()).toMatchObject({ refundedCents: 0, hasFailedRefund: true });
   expect(totalsOf(await sale.list('transactions'), SHOP).profitCents).toBe(5325);
+});
+
+test('a refund that was made is not reported as a failure', async () => {
+  const sale = await openSale();
+  await sale.tap();
+  await server.runJobs();
+  vi.spyOn(processor, 'readPayment').mockRejectedValueOnce(new Refusal('vendor-down'));
+  await sale.refund(2000);
+  await server.runJobs();
+  expect(await sale.payment()).toMatchObject({ refundedCents: 2000 });
 });
 
 test('the sweep books what no webhook told of, and an abandoned tap is canceled', async () => {

@@ -87,7 +87,10 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         refuseUnless(payment.disputes.every(({ status }) => status === 'won'));
         refuseUnless(refundedOf(payment) + amountCents <= payment.amountCents);
         const moved = { id: newId('move'), at: clock.now(), feeCents: ZERO };
-        payment.refunds.push({ movements: [{ ...moved, amountCents: negate(amountCents) }] });
+        payment.refunds.push({
+          waitingCents: ZERO,
+          movements: [{ ...moved, amountCents: negate(amountCents) }],
+        });
         account.balanceCents -= amountCents;
         announce('payment', id);
       }),

@@ -12,6 +12,13 @@ export interface Movement {
   feeCents: Cents;
 }
 
+interface Refund {
+  /** Its amount while the balance is too low for it. It is promised, though nothing has moved. */
+  waitingCents: Cents;
+  /** One that fails has a second movement, which brings its money back. */
+  movements: Movement[];
+}
+
 /** What the processor says of a payment now. Its lists are oldest first, and only ever grow. */
 export interface PaymentState {
   /** After `declined` the customer may try again. */
@@ -20,8 +27,7 @@ export interface PaymentState {
   /** Set exactly when it has succeeded. */
   paidAt: Instant | null;
   feeCents: Cents | null;
-  /** A refund that fails has a second movement, which brings its money back. */
-  refunds: { movements: Movement[] }[];
+  refunds: Refund[];
   disputes: { status: DisputeStatus; movements: Movement[] }[];
 }
 
@@ -34,7 +40,12 @@ const STATUSES = {
 } as const;
 
 export const refundedOf = ({ refunds }: Pick<PaymentState, 'refunds'>) =>
-  negate(sumCents(refunds.flatMap(({ movements }) => movements.map((one) => one.amountCents))));
+  sumCents(
+    refunds.flatMap(({ waitingCents, movements }) => [
+      waitingCents,
+      ...movements.map(({ amountCents }) => negate(amountCents)),
+    ]),
+  );
 
 /** The fields of a payment's record that follow the processor. */
 export function progressOf(state: PaymentState) {

@@ -1,8 +1,7 @@
-import { cents } from '@mileage/core/money';
 import Stripe from 'stripe';
 import type { PaymentProcessor, ProcessorEvent } from '../../features/payments/processor';
 import { ForgedWebhook } from '../../features/webhooks/delivery';
-import { CURRENCY, fromSeconds, idOf, oldestFirst, on, PAGE, toSeconds } from './conventions';
+import { idOf, oldestFirst, on, PAGE, toSeconds } from './conventions';
 
 /** The webhook endpoint subscribes to these, as docs/settings.md says. Stripe lists 20 at most. */
 const EVENT_TYPES = [
@@ -27,9 +26,6 @@ type WatchedEvent = Extract<Stripe.Event, { type: (typeof EVENT_TYPES)[number] }
 
 const isWatched = (event: Stripe.Event): event is WatchedEvent =>
   EVENT_TYPES.some((type) => type === event.type);
-
-/** Billed apart from any charge, as the surcharges for invoices and Tap to Pay can be. */
-const FEE_TYPES: Stripe.BalanceTransaction.Type[] = ['stripe_fee', 'tax_fee'];
 
 function eventOf(event: Stripe.Event, account: string | undefined): ProcessorEvent | null {
   if (!account || !isWatched(event)) return null;
@@ -58,13 +54,5 @@ export const stripeEvents = (stripe: Stripe, webhookSecret: string, isLive: bool
       const wanted = { ...PAGE, types: EVENT_TYPES, created: { gte: toSeconds(since) } };
       const events = await oldestFirst(stripe.events.list(wanted, on(account)));
       return events.flatMap((event) => eventOf(event, account) ?? []);
-    },
-
-    async feesSince(account, since) {
-      const wanted = { ...PAGE, currency: CURRENCY, created: { gte: toSeconds(since) } };
-      const moved = await oldestFirst(stripe.balanceTransactions.list(wanted, on(account)));
-      return moved
-        .filter(({ type }) => FEE_TYPES.includes(type))
-        .map(({ id, created, net }) => ({ id, at: fromSeconds(created), feeCents: cents(-net) }));
     },
   }) satisfies Partial<PaymentProcessor>;

@@ -1,4 +1,4 @@
-import { cents, sumCents } from '@mileage/core/money';
+import { cents, sumCents, ZERO } from '@mileage/core/money';
 import type { Movement, PaymentState } from '@mileage/core/payments/state';
 import type { DisputeStatus } from '@mileage/core/records/payment';
 import { sortBy } from 'es-toolkit';
@@ -21,8 +21,11 @@ const movementOf = ({ id, created, amount, fee }: Stripe.BalanceTransaction): Mo
   feeCents: cents(fee),
 });
 
-/** A refund that waits for funds has moved nothing yet. */
+const isWaiting = ({ status, balance_transaction: moved }: Stripe.Refund) =>
+  !moved && status !== 'failed' && status !== 'canceled';
+
 const refundOf = (refund: Stripe.Refund) => ({
+  waitingCents: isWaiting(refund) && refund.currency === CURRENCY ? cents(refund.amount) : ZERO,
   movements: [refund.balance_transaction, refund.failure_balance_transaction]
     .flatMap((transaction) => expanded(transaction) ?? [])
     .map(movementOf),
@@ -82,10 +85,13 @@ export async function readPayment(
       on(account),
     ),
   ]);
-  if (intent.currency !== CURRENCY) return null;
   const [link] = links.data;
   const invoice = invoiceOf(link);
   const charge = expanded(intent.latest_charge);
+  const settlement = expanded(charge?.balance_transaction);
+  // A payment in another currency is worth the dollars that it settles as.
+  const converted = intent.currency === CURRENCY ? null : settlement;
+  if ((converted ?? intent).currency !== CURRENCY) return null;
   // A bank transfer's charge is dated days before its money comes. Its invoice has the true time.
   const paidSeconds = link ? link.status_transitions.paid_at : charge?.created;
 
@@ -98,10 +104,9 @@ export async function readPayment(
       ...nothingYet,
     };
   }
-  const settlement = expanded(charge?.balance_transaction);
   return {
     status: 'succeeded',
-    amountCents: cents(intent.amount_received),
+    amountCents: cents(converted?.amount ?? intent.amount_received),
     invoice,
     paidAt: fromSeconds(paidSeconds),
     feeCents: settlement && cents(settlement.fee),

@@ -5,6 +5,7 @@ import type { PaymentProcessor } from '../../features/payments/processor';
 import type { Log } from '../../log';
 import { VENDOR_TIMEOUT_MS } from '../../vendor';
 import { stripeAccounts } from './accounts';
+import { stripeBalance } from './balance';
 import { stripeEvents } from './events';
 import { stripeInvoices } from './invoices';
 import { stripePayments } from './payments';
@@ -38,6 +39,7 @@ export function createStripeProcessor({ secretKey, webhookSecret, log }: StripeS
     ...stripeAccounts(stripe),
     ...stripePayments(stripe),
     ...stripeInvoices(stripe),
+    ...stripeBalance(stripe),
     ...stripeEvents(stripe, webhookSecret, secretKey.includes('_live_')),
   };
   const refusing =

@@ -60,7 +60,10 @@ export function paymentRoutes(services: Services, { serve }: Router) {
     const [merchant, { processorId }] = await paymentOf(user.id, paymentId);
     const key = `refund:${paymentId}:${requestId}:${amountCents}`;
     await merchant.processor.refund(merchant.account, processorId, { key, amountCents });
-    await reconcilePayment(services, merchant, processorId);
+    // Told of a failure now, the owner would refund again. The refund's event will book it.
+    await reconcilePayment(services, merchant, processorId).catch((err: unknown) =>
+      services.log.warn({ err }, 'a refund was made but could not be read back'),
+    );
     return outcomeOf(user.id, paymentId);
   });
 }

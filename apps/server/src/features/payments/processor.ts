@@ -68,7 +68,7 @@ export interface PaymentProcessor {
   ): Promise<{ id: string; clientSecret: string }>;
   /** Does nothing to a payment that is past canceling. */
   cancelPayment(account: string, id: string): Promise<void>;
-  /** Null for one that isn't in US dollars. */
+  /** Null for one in another currency, until it has settled in US dollars. */
   readPayment(account: string, id: string): Promise<ProcessorPayment | null>;
   sendReceipt(account: string, id: string, email: string): Promise<void>;
   refund(account: string, id: string, refund: Once<{ amountCents: Cents }>): Promise<void>;

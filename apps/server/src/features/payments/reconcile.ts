@@ -76,8 +76,11 @@ export async function reconcilePayment(
     const invoice = await ownInvoice(books, merchant, state.invoice?.invoiceId);
     if (!known && !isWorthListing(state, invoice)) return;
     const identity = { id, processorId, businessId: merchant.businessId };
+    // Until it is paid, what an invoice asks for can change: by a credit note, or a part payment.
+    const isFixed = known && (known.kind === 'tap' || known.paidAt !== null);
     const payment = Payment.parse({
-      ...(known ?? { ...identity, ...originOf(state, invoice), createdAt: services.clock.now() }),
+      ...(known ?? { ...identity, createdAt: services.clock.now() }),
+      ...(!isFixed && originOf(state, invoice)),
       ...progressOf(state),
     });
     const isBeingPaid = state.status === 'processing';
