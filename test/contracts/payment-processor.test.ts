@@ -31,6 +31,7 @@ async function standIn() {
     dispute: (id) => port.openDispute(account, id),
     winDispute: (id) => port.closeDispute(account, id, 'won'),
     billFee: (fee) => port.billFee(account, fee),
+    payOut: () => port.payOut(account),
     lastDelivery: () => deliveries.at(-1),
     mailedTo,
   };
@@ -175,6 +176,18 @@ describe.each([
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'void' });
   });
 
+  test('a payout is announced, and gives its amount and its day at the bank', async () => {
+    const { port, account, world } = await start();
+    await world.pay((await port.createTap(account, TAP)).id, 'succeeded');
+    await world.payOut();
+    const { about, id } = (await port.eventsSince(account, 0)).at(-1);
+    expect(about).toBe('payout');
+    expect(await port.readPayout(account, id)).toEqual({
+      amountCents: 5913,
+      date: expect.stringMatching(/^\d{4}-\d\d-\d\d$/),
+    });
+  });
+
   test('an event names its payment, by webhook or by sweep, and an altered one is refused', async () => {
     const { port, account, world } = await start();
     const { id } = await port.createTap(account, TAP);
@@ -251,6 +264,13 @@ describe('Stripe alone', () => {
     const payment = await port.readPayment(account, id);
     expect(progressOf(payment).refundedCents).toBe(2000);
     expect(payment.refunds.flatMap(({ movements }) => movements)).toEqual([]);
+  });
+
+  test('a payout that fails after it was paid is no payout', async () => {
+    const { port, account, state, world } = await stripe();
+    world.payOut();
+    state.payout.status = 'failed';
+    expect(await port.readPayout(account, state.payout.id)).toBeNull();
   });
 
   test('the fees of an instant payout and a failed transfer are found, and no payment’s own', async () => {

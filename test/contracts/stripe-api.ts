@@ -52,6 +52,7 @@ export function stripeApi() {
     intent: {} as Some<Stripe.PaymentIntent>,
     charge: {} as Some<Stripe.Charge>,
     invoice: null as Some<Stripe.Invoice> | null,
+    payout: {} as Some<Stripe.Payout>,
     refunds: [] as Some<Stripe.Refund>[],
     disputes: [] as Some<Stripe.Dispute>[],
     movements: [movement(-100, 0, 'payout')],
@@ -169,6 +170,7 @@ export function stripeApi() {
     route('get', '/v1/invoice_payments', () =>
       listOf(state.invoice?.hosted_invoice_url ? [invoicePayment()] : []),
     ),
+    route('get', '/v1/payouts/:id', () => state.payout),
     route('get', '/v1/events', () => listOf(state.events)),
     route('get', '/v1/balance_transactions', () => listOf(state.movements)),
   ];
@@ -234,6 +236,17 @@ export function stripeApi() {
       state.disputes[0].balance_transactions.push(movement(state.intent.amount));
     },
     billFee: (fee: number) => state.movements.push(movement(-fee, 0, 'stripe_fee')),
+    payOut() {
+      state.payout = {
+        id: newId('po'),
+        object: 'payout',
+        amount: state.intent.amount,
+        currency: 'usd',
+        arrival_date: now(),
+        status: 'paid',
+      };
+      announce('payout.paid', state.payout);
+    },
     lastDelivery: () => announce('charge.updated', state.charge),
     mailedTo: state.mailedTo,
   };

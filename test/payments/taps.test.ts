@@ -37,8 +37,10 @@ async function afterPayout(sale) {
   const line = {
     amountCents: await processor.payOut(sale.account),
     merchant: null,
-    descriptor: 'STRIPE TRANSFER ST-X1',
+    descriptor: 'OAK AND AWL DEPOSIT',
+    date: dayAt(server.clock.now(), SHOP.timeZone),
   };
+  await server.runJobs();
   const phone = await testPhone(server, sale);
   await phone.syncUp();
   const { categoryKey } = (await loadSuggester(phone.store, sale.businessId))(line);

@@ -134,6 +134,7 @@ export async function markedOwner(server: TestServer) {
   const { receiptId, receiptPaths } = await sendReceipts(owner);
   const { accessToken, ...bank } = await linkBank(server, owner);
   const sales = await sell(owner);
+  await server.payments.payOut(seller.account);
   const card = await publishCard(owner);
   await chat(owner);
   for (const route of [requestSignInMail, requestPasswordReset])

@@ -34,5 +34,6 @@ export const INDEXES: Record<string, string> = {
   transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
   payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
   payments_by_invoice: 'payments (invoiceId)',
+  payouts_by_date: 'payouts (businessId, deletedAt, date)',
   invoices_by_status: 'invoices (businessId, deletedAt, status, createdAt)',
 };

@@ -8,6 +8,7 @@ import type {
   NewInvoice,
   ProcessorEvent,
   ProcessorInvoice,
+  ProcessorPayout,
 } from '@mileage/server/features/payments/processor';
 import type { Mailer } from '@mileage/server/mail/mailer';
 import pLimit from 'p-limit';
@@ -46,6 +47,7 @@ export interface Account {
   payments: HeldPayment[];
   invoices: HeldInvoice[];
   fees: AccountFee[];
+  payouts: Record<string, ProcessorPayout>;
   events: { at: Instant; event: ProcessorEvent }[];
   /** What each idempotency key was answered. */
   answers: Record<string, { result: unknown }>;
@@ -106,7 +108,14 @@ export function createAccounts({ db, clock, deliverWebhook }: Surroundings) {
     open: (id: string, name: string) =>
       inTurn(async () => {
         if (await state.get(id)) return;
-        const nothing = { payments: [], invoices: [], fees: [], events: [], answers: {} };
+        const nothing = {
+          payments: [],
+          invoices: [],
+          fees: [],
+          payouts: {},
+          events: [],
+          answers: {},
+        };
         const terms = { status: 'incomplete' as const, balanceCents: 0, holdsFeesBack: false };
         await state.set(id, { id, name, ...terms, ...nothing });
       }),

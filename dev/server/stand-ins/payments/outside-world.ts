@@ -1,3 +1,4 @@
+import { dayAt } from '@mileage/core/day';
 import { type Cents, cents, negate, percentOf, ZERO } from '@mileage/core/money';
 import { type Movement, refundedOf } from '@mileage/core/payments/state';
 import type { Clock } from '@mileage/server/clock';
@@ -127,8 +128,11 @@ export function outsideWorld({ change }: Accounts, clock: Clock) {
 
     /** Empties the balance, and gives what goes to the owner's bank. It can be negative. */
     payOut: (accountId: string) =>
-      change(accountId, (account) =>
-        negate(move(account, cents(-account.balanceCents)).amountCents),
-      ),
+      change(accountId, (account, announce) => {
+        const { id, at, amountCents: moved } = move(account, cents(-account.balanceCents));
+        account.payouts[id] = { date: dayAt(at, 'UTC'), amountCents: negate(moved) };
+        if (moved !== 0) announce('payout', id);
+        return negate(moved);
+      }),
   };
 }

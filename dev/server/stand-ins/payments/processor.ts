@@ -130,6 +130,7 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         : { invoiceId, status, url: invoiceUrl(account, id), payments: [payment] };
     },
 
+    readPayout: async (account, id) => (await read(account)).payouts[id] ?? null,
     eventsSince: async (account, since) =>
       (await read(account)).events.filter(({ at }) => at >= since).map(({ event }) => event),
     feesSince: async (account, since) => (await read(account)).fees.filter(({ at }) => at >= since),

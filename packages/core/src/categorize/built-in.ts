@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+import { type Day, dayAt } from '../day';
 import type { Id } from '../id';
 import type { Account } from '../records/account';
 import type { Payment } from '../records/payment';
@@ -5,6 +7,7 @@ import type { CategoryKey } from '../tax/categories';
 import { fold, wordsOf } from '../words';
 import { chainOf, tradeIn } from './knowledge';
 import { cleanMerchant } from './merchant';
+import { OWN_PROCESSOR } from './own-payouts';
 import type { Describable, Reason, Suggestion } from './suggestion';
 import {
   earningsWordIn,
@@ -23,38 +26,42 @@ import {
 export interface Circumstances {
   /** Processors whose sales are in the books, so that their payouts only move money. */
   bookedProcessors?: readonly string[];
+  /** The day of the first payment that the app took and booked. */
+  ownSalesFrom?: Day;
   /** Money into a card is a payment or a refund, never a sale. */
   cardAccountIds?: readonly Id[];
 }
 
-/** The processor behind the payments that the app takes and books itself. */
-const OWN_PROCESSOR = 'Stripe';
-
-/** Payments in any other state have entries in the books. */
-export const UNBOOKED_PAYMENTS: Payment['status'][] = ['pending', 'failed'];
-
-export const circumstancesOf = (
+export function circumstancesOf(
   accounts: readonly Account[],
   payments: readonly Payment[],
-): Circumstances => ({
-  cardAccountIds: accounts.filter(({ kind }) => kind === 'card').map(({ id }) => id),
-  bookedProcessors: [
-    ...accounts.flatMap(({ name }) => processorIn(fold(name)) ?? []),
-    ...(payments.some(({ status }) => !UNBOOKED_PAYMENTS.includes(status)) ? [OWN_PROCESSOR] : []),
-  ],
-});
+): Circumstances {
+  const firstPaidAt = minBy(
+    payments.flatMap(({ paidAt }) => paidAt ?? []),
+    Number,
+  );
+  return {
+    cardAccountIds: accounts.filter(({ kind }) => kind === 'card').map(({ id }) => id),
+    bookedProcessors: accounts.flatMap(({ name }) => processorIn(fold(name)) ?? []),
+    ownSalesFrom: firstPaidAt === undefined ? undefined : dayAt(firstPaidAt, 'UTC'),
+  };
+}
+
+/** An earlier payout is from another account at the processor, whose sales nobody has booked. */
+export const followsOwnSales = ({ date }: Describable, { ownSalesFrom }: Circumstances) =>
+  ownSalesFrom !== undefined && (date ?? ownSalesFrom) >= ownSalesFrom;
 
 /** When refunds outweigh sales, the processor draws the difference from the bank. */
-const isReversePayout = (wording: string, { bookedProcessors }: Circumstances) =>
-  bookedProcessors?.includes(OWN_PROCESSOR) &&
-  processorIn(wording) === OWN_PROCESSOR &&
-  mayBeTransfer(wording);
+const isReversePayout = (wording: string) =>
+  processorIn(wording) === OWN_PROCESSOR && mayBeTransfer(wording);
 
 const suggestion = (categoryKey: CategoryKey, reason: Reason): Suggestion => ({
   categoryKey,
   isBusiness: true,
   reason,
 });
+
+export const OWN_PAYOUT = suggestion('transfer', { kind: 'payout', processor: OWN_PROCESSOR });
 
 export const knownMerchantIn = (text: string) => chainOf(wordsOf(cleanMerchant(text) ?? ''));
 
@@ -69,10 +76,10 @@ function forPurchase(name: string, wording: string): Suggestion | null {
 export const categoryOfMerchant = (name: string) =>
   forPurchase(fold(cleanMerchant(name) ?? ''), fold(name))?.categoryKey ?? null;
 
-function forDeposit(name: string, wording: string, { bookedProcessors }: Circumstances) {
+function forDeposit(name: string, wording: string, bookedProcessors: readonly string[]) {
   const processor = processorIn(name);
   if (processor && name.startsWith(fold(processor))) {
-    return bookedProcessors?.includes(processor)
+    return bookedProcessors.includes(processor)
       ? suggestion('transfer', { kind: 'payout', processor })
       : suggestion('sales', { kind: 'net-payout', processor });
   }
@@ -90,9 +97,12 @@ function forDeposit(name: string, wording: string, { bookedProcessors }: Circums
 
 /** What general knowledge of merchants and bank wording suggests. */
 export function builtInSuggestion(
-  { merchant, descriptor, amountCents, accountId }: Describable,
+  entry: Describable,
   circumstances: Circumstances = {},
 ): Suggestion | null {
+  const { merchant, descriptor, amountCents, accountId } = entry;
+  const { bookedProcessors = [] } = circumstances;
+  const hasOwnSales = followsOwnSales(entry, circumstances);
   const name = fold(merchant ?? cleanMerchant(descriptor ?? '') ?? '');
   const wording = descriptor ? fold(descriptor) : name;
   const isMoneyIn = amountCents > 0;
@@ -101,13 +111,11 @@ export function builtInSuggestion(
   if (isCardPayment(wording) || (isCardCredit && mentionsPayment(wording))) {
     return suggestion('transfer', { kind: 'card-payment' });
   }
-  if (!isMoneyIn && isReversePayout(wording, circumstances)) {
-    return suggestion('transfer', { kind: 'payout', processor: OWN_PROCESSOR });
-  }
+  if (!isMoneyIn && hasOwnSales && isReversePayout(wording)) return OWN_PAYOUT;
   const isFromProcessor = isMoneyIn && processorIn(name) !== undefined;
   if (!isFromProcessor && isOwnTransfer(wording))
     return suggestion('transfer', { kind: 'transfer' });
   return isMoneyIn && !isCardCredit && !isRefund(wording)
-    ? forDeposit(name, wording, circumstances)
+    ? forDeposit(name, wording, bookedProcessors.concat(hasOwnSales ? OWN_PROCESSOR : []))
     : forPurchase(name, wording);
 }

@@ -2,11 +2,13 @@ import { memoize } from 'es-toolkit';
 import { derivedId, type Id } from '../id';
 import type { CategoryRule } from '../records/category-rule';
 import { type Change, upsert } from '../records/changes';
+import type { Payout } from '../records/payout';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold } from '../words';
-import { builtInSuggestion, type Circumstances } from './built-in';
+import { builtInSuggestion, type Circumstances, followsOwnSales, OWN_PAYOUT } from './built-in';
 import { merchantKey } from './merchant';
+import { payoutRecognizer } from './own-payouts';
 import type { Choice, Describable, Suggestion } from './suggestion';
 import { isDeposit, isPlatform, processorIn } from './wording';
 
@@ -19,6 +21,7 @@ export interface Experience extends Circumstances {
   rules: readonly Pick<CategoryRule, 'pattern' | 'categoryKey' | 'isBusiness'>[];
   /** Newest first. */
   confirmed: readonly Confirmation[];
+  payouts?: readonly Payout[];
 }
 
 export type Suggester = (entry: Describable) => Suggestion | null;
@@ -78,14 +81,26 @@ function fromHistory(confirmed: Experience['confirmed']): Suggester {
   };
 }
 
-/** Suggests from the owner's rules, then their confirmations, then built-in knowledge. */
-export function createSuggester({ rules, confirmed, ...circumstances }: Experience): Suggester {
+/** Suggests from the processor's payouts, then the owner's rules and confirmations, then general knowledge. */
+export function createSuggester({
+  rules,
+  confirmed,
+  payouts = [],
+  ...circumstances
+}: Experience): Suggester {
+  const isOwnPayout = payoutRecognizer(payouts);
   const byRule = fromRules(rules);
   const byHistory = fromHistory(confirmed);
   const builtIn = memoize((entry: Describable) => builtInSuggestion(entry, circumstances), {
     // Lines that differ only in their reference numbers get the same answer.
-    getCacheKey: ({ amountCents, accountId, merchant, descriptor }) =>
-      `${amountCents > 0} ${accountId} ${merchant}|${descriptor?.replace(/\d{4,}/g, '')}`,
+    getCacheKey: (entry) =>
+      [
+        entry.amountCents > 0,
+        followsOwnSales(entry, circumstances),
+        entry.accountId,
+        entry.merchant,
+        entry.descriptor?.replace(/\d{4,}/g, ''),
+      ].join('|'),
   });
   const byKnowledge: Suggester = (entry) => {
     const known = builtIn(entry);
@@ -97,10 +112,14 @@ export function createSuggester({ rules, confirmed, ...circumstances }: Experien
   };
   // Payouts that were confirmed as sales before the app booked those sales must not teach that now.
   const asPayout: Suggester = (entry) => {
-    const known = circumstances.bookedProcessors?.length ? builtIn(entry) : null;
+    const hasBookedSales = circumstances.ownSalesFrom ?? circumstances.bookedProcessors?.length;
+    const known = hasBookedSales ? builtIn(entry) : null;
     return known?.reason.kind === 'payout' ? known : null;
   };
-  return (entry) => byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKnowledge(entry);
+  return (entry) =>
+    isOwnPayout(entry)
+      ? OWN_PAYOUT
+      : (byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKnowledge(entry));
 }
 
 /** The other entries with this one's merchant, in which money moves the same way. */

@@ -3,7 +3,7 @@ import type { CategoryKey } from '../tax/categories';
 
 /** What a suggestion is made from. */
 export type Describable = Pick<Transaction, 'merchant' | 'amountCents'> &
-  Partial<Pick<Transaction, 'descriptor' | 'categoryKey' | 'accountId'>>;
+  Partial<Pick<Transaction, 'date' | 'descriptor' | 'categoryKey' | 'accountId'>>;
 
 export interface Choice {
   categoryKey: CategoryKey;

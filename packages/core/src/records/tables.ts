@@ -11,6 +11,7 @@ import { Invoice } from './invoice';
 import { MatchDismissal } from './match-dismissal';
 import { OwnRate } from './own-rate';
 import { Payment } from './payment';
+import { Payout } from './payout';
 import { Place } from './place';
 import { Receipt } from './receipt';
 import { Transaction } from './transaction';
@@ -31,6 +32,7 @@ export const SCHEMAS = {
   receipts: Receipt,
   invoices: Invoice,
   payments: Payment,
+  payouts: Payout,
   transactions: Transaction,
   categoryRules: CategoryRule,
   alertRules: AlertRule,
@@ -65,6 +67,7 @@ export const SERVER_OWNED: { [Table in TableName]?: 'all' | (keyof Row<Table>)[]
   receipts: ['ocrStatus', 'extracted'],
   invoices: ['status', 'number', 'processorId', 'sentAt', 'remindedOn', 'isBeingPaid'],
   payments: 'all',
+  payouts: 'all',
   cards: ['publicSlug', 'isPublished'],
   transactions: ['paymentId', 'bankTxnId'],
 };

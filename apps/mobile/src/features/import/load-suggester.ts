@@ -1,4 +1,4 @@
-import { circumstancesOf, UNBOOKED_PAYMENTS } from '@mileage/core/categorize/built-in';
+import { circumstancesOf } from '@mileage/core/categorize/built-in';
 import { type Confirmation, createSuggester } from '@mileage/core/categorize/suggest';
 import type { Id } from '@mileage/core/id';
 import { Q } from '@nozbe/watermelondb';
@@ -6,6 +6,11 @@ import type { Reader } from '../../db/store';
 
 /** About a year of a busy owner's entries. It bounds the work however large the books grow. */
 const REMEMBERED_CONFIRMATIONS = 2000;
+const REMEMBERED_PAYOUTS = 500;
+
+const FIRST_SALE = `select * from payments
+  where businessId = ? and deletedAt is null and paidAt is not null
+  order by ifnull(paidAt, createdAt) limit 1`;
 
 async function latestConfirmations(reader: Reader, businessId: Id): Promise<Confirmation[]> {
   const rows = await reader.sql<Omit<Confirmation, 'isBusiness'> & { isBusiness: number }>(
@@ -22,11 +27,12 @@ async function latestConfirmations(reader: Reader, businessId: Id): Promise<Conf
 /** A suggester that knows this business's rules, habits and accounts. */
 export async function loadSuggester(reader: Reader, businessId: Id) {
   const ofBusiness = Q.where('businessId', businessId);
-  const [rules, confirmed, accounts, payments] = await Promise.all([
+  const [rules, confirmed, accounts, payments, payouts] = await Promise.all([
     reader.list('categoryRules', ofBusiness),
     latestConfirmations(reader, businessId),
     reader.list('accounts', ofBusiness),
-    reader.list('payments', ofBusiness, Q.where('status', Q.notIn(UNBOOKED_PAYMENTS)), Q.take(1)),
+    reader.listWithDeleted('payments', Q.unsafeSqlQuery(FIRST_SALE, [businessId])),
+    reader.list('payouts', ofBusiness, Q.sortBy('date', Q.desc), Q.take(REMEMBERED_PAYOUTS)),
   ]);
-  return createSuggester({ rules, confirmed, ...circumstancesOf(accounts, payments) });
+  return createSuggester({ rules, confirmed, payouts, ...circumstancesOf(accounts, payments) });
 }

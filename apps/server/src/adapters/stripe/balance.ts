@@ -1,3 +1,4 @@
+import { dayAt } from '@mileage/core/day';
 import { cents } from '@mileage/core/money';
 import type { AccountFee } from '@mileage/core/payments/entries';
 import type Stripe from 'stripe';
@@ -45,6 +46,15 @@ export function stripeBalance(stripe: Stripe) {
   }
 
   return {
+    async readPayout(account, id) {
+      const payout = await stripe.payouts.retrieve(id, {}, on(account));
+      if (payout.currency !== CURRENCY || ['failed', 'canceled'].includes(payout.status))
+        return null;
+      // Stripe gives the day as its midnight in UTC.
+      const date = dayAt(fromSeconds(payout.arrival_date), 'UTC');
+      return { date, amountCents: cents(payout.amount) };
+    },
+
     async feesSince(account, since) {
       const created = { gte: toSeconds(since) };
       const wanted = { ...PAGE, currency: CURRENCY, created, expand: ['data.source'] };

@@ -20,6 +20,10 @@ const EVENT_TYPES = [
   'invoice_payment.paid',
   'invoice.paid',
   'invoice.voided',
+  'payout.created',
+  'payout.paid',
+  'payout.failed',
+  'payout.canceled',
 ] satisfies Stripe.Event['type'][];
 
 type WatchedEvent = Extract<Stripe.Event, { type: (typeof EVENT_TYPES)[number] }>;
@@ -30,7 +34,9 @@ const isWatched = (event: Stripe.Event): event is WatchedEvent =>
 function eventOf(event: Stripe.Event, account: string | undefined): ProcessorEvent | null {
   if (!account || !isWatched(event)) return null;
   const { object } = event.data;
-  if (object.object === 'invoice') return { account, about: 'invoice', id: object.id };
+  if (object.object === 'invoice' || object.object === 'payout') {
+    return { account, about: object.object, id: object.id };
+  }
   if (object.object === 'payment_intent') return { account, about: 'payment', id: object.id };
   const intent = (object.object === 'invoice_payment' ? object.payment : object).payment_intent;
   return intent ? { account, about: 'payment', id: idOf(intent) } : null;

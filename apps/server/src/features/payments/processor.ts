@@ -5,13 +5,14 @@ import type { Cents } from '@mileage/core/money';
 import type { AccountStatus } from '@mileage/core/payments/api';
 import type { AccountFee } from '@mileage/core/payments/entries';
 import type { PaymentState } from '@mileage/core/payments/state';
+import type { Payout } from '@mileage/core/records/payout';
 import { z } from 'zod';
 import type { VerifyWebhook } from '../webhooks/delivery';
 
 /** Says only what to read again, so the order and number of events don't matter. */
 export const ProcessorEvent = z.object({
   account: z.string(),
-  about: z.enum(['payment', 'invoice']),
+  about: z.enum(['payment', 'invoice', 'payout']),
   id: z.string(),
 });
 export type ProcessorEvent = z.infer<typeof ProcessorEvent>;
@@ -27,6 +28,8 @@ export interface ProcessorInvoice {
   url: string | null;
   payments: string[];
 }
+
+export type ProcessorPayout = Pick<Payout, 'date' | 'amountCents'>;
 
 export interface NewInvoice {
   invoiceId: Id;
@@ -80,6 +83,8 @@ export interface PaymentProcessor {
   voidInvoice(account: string, id: string): Promise<void>;
   readInvoice(account: string, id: string): Promise<ProcessorInvoice>;
 
+  /** Null for one that has failed, or isn't in US dollars. */
+  readPayout(account: string, id: string): Promise<ProcessorPayout | null>;
   eventsSince(account: string, since: Instant): Promise<ProcessorEvent[]>;
   feesSince(account: string, since: Instant): Promise<AccountFee[]>;
   verifyWebhook: VerifyWebhook<ProcessorEvent>;

@@ -1,8 +1,8 @@
-import type { Id } from '@mileage/core/id';
+import { derivedId, type Id } from '@mileage/core/id';
 import { cents, ZERO } from '@mileage/core/money';
 import { paymentEntries } from '@mileage/core/payments/entries';
 import { progressOf } from '@mileage/core/payments/state';
-import { update, upsert } from '@mileage/core/records/changes';
+import { remove, update, upsert } from '@mileage/core/records/changes';
 import type { Invoice } from '@mileage/core/records/invoice';
 import { Payment, paymentIdOf } from '@mileage/core/records/payment';
 import { and, eq, lt, sql } from 'drizzle-orm';
@@ -110,5 +110,21 @@ export async function reconcileInvoice(
   return state;
 }
 
+async function reconcilePayout(services: Services, merchant: Merchant, processorId: string) {
+  const { processor, account, businessId } = merchant;
+  const save = await beginReading(services, merchant, processorId);
+  const payout = await processor.readPayout(account, processorId);
+  const id = derivedId('payouts', processorId);
+  await save(({ write }) =>
+    write([payout ? upsert('payouts', { id, businessId, ...payout }) : remove('payouts', id)]),
+  );
+}
+
+const RECONCILERS = {
+  payment: reconcilePayment,
+  invoice: reconcileInvoice,
+  payout: reconcilePayout,
+};
+
 export const reconcile = (services: Services, merchant: Merchant, { about, id }: ProcessorEvent) =>
-  (about === 'payment' ? reconcilePayment : reconcileInvoice)(services, merchant, id);
+  RECONCILERS[about](services, merchant, id);
