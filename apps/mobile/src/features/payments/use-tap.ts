@@ -47,21 +47,24 @@ export function useTap() {
   const [tap, setTap] = useState<Tap>();
   const status = useServerStatus(tap);
 
-  async function read(next: Omit<Tap, 'outcome'>) {
+  async function read(next: Tap) {
     setTap({ ...next, outcome: 'reading' });
     const amountCents = saleTotals(next.sale).grossCents;
     let outcome: TapOutcome = 'not-read';
     try {
       outcome = await cardReader.collect(seller, { ...next, amountCents });
     } finally {
-      setTap({ ...next, outcome });
+      // A try that never reached the card's bank says nothing of an earlier one that had no answer.
+      const isInDoubt =
+        next.outcome === 'unknown' && outcome !== 'approved' && outcome !== 'declined';
+      setTap({ ...next, outcome: isInDoubt ? 'unknown' : outcome });
     }
   }
 
   async function charge(sale: Sale) {
     const requestId = derivedId(visitId, sale.saleCents, sale.taxPercent, sale.tipCents);
     const opened = await api.call(startTap, { businessId: seller.id, requestId, sale });
-    await read({ ...opened, sale, tries: 1 });
+    await read({ ...opened, sale, tries: 1, outcome: 'not-read' });
   }
 
   /** Resolves to false if the payment turns out to have gone through, or still might. */
