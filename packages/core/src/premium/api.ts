@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/route';
+import { COUNTRIES, type Country } from '../country';
 
 export const Plan = z.enum(['monthly', 'yearly']);
 export type Plan = z.infer<typeof Plan>;
@@ -26,6 +27,10 @@ export const Entitlement = z.object({
   features: z.object({ billing: z.boolean(), bank: z.boolean(), payments: z.boolean() }),
 });
 export type Entitlement = z.infer<typeof Entitlement>;
+
+/** A server that has none of Premium's features for this country must not take money for it. */
+export const isOnSale = ({ billing, bank, payments }: Entitlement['features'], country: Country) =>
+  billing && (bank || (payments && COUNTRIES[country].hasPayments));
 
 export const getEntitlement = defineRoute({
   method: 'GET',

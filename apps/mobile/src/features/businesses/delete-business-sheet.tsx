@@ -8,14 +8,14 @@ import { Button, Column, Notice, Sheet, Text, TextField } from '../../ui';
 
 interface DeleteBusinessSheetProps {
   business: Business;
-  counts: { transactions: number; trips: number };
+  counts: { transactions: number; trips: number; usesProcessor: boolean };
   onDelete: () => Promise<void>;
   onClose: () => void;
 }
 
 export function DeleteBusinessSheet({
   business,
-  counts: { transactions, trips },
+  counts: { transactions, trips, usesProcessor },
   onDelete,
   onClose,
 }: DeleteBusinessSheetProps) {
@@ -45,6 +45,9 @@ export function DeleteBusinessSheet({
         <Text>
           {t`This erases ${plural(transactions, { one: '# transaction', other: '# transactions' })}, ${plural(trips, { one: '# trip', other: '# trips' })} and everything else in its books, on every device. It can’t be undone.`}
         </Text>
+        {usesProcessor && (
+          <Text>{t`Your Stripe account stays, and customers can still pay the invoices you sent. Void any that you no longer want first.`}</Text>
+        )}
         <Notice
           tone="warning"
           message={t`Tax authorities can ask for these records years from now.`}

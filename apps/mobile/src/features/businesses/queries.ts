@@ -11,5 +11,11 @@ export async function recordCounts(reader: Reader, businessId: Id) {
     reader.count('payments', ofBusiness),
     reader.count('invoices', ofBusiness),
   ]);
-  return { transactions, trips, isEmpty: transactions + trips + payments + invoices === 0 };
+  const usesProcessor = payments + invoices > 0;
+  return {
+    transactions,
+    trips,
+    usesProcessor,
+    isEmpty: transactions + trips === 0 && !usesProcessor,
+  };
 }

@@ -35,6 +35,7 @@ export function PremiumGate({ feature, pitch, children }: PremiumGateProps) {
   if (!entitlement) return <Loading />;
   if (!entitlement.features[feature]) return <FeatureOff />;
   if (entitlement.isPremium) return children;
+  if (!entitlement.features.billing) return <FeatureOff />;
   return (
     <EmptyState
       icon={LockKeyholeOpen}

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { dayAt } from '@mileage/core/day';
-import type { Subscription } from '@mileage/core/premium/api';
+import { isOnSale, type Subscription } from '@mileage/core/premium/api';
 import type { AppStore } from '../../device/app-store';
-import { useDevice } from '../../runtime';
+import { useBusiness, useDevice } from '../../runtime';
 import { Button, Column, Loading, Notice, Screen, Tag, Text, useFormat } from '../../ui';
 import { Benefits } from './benefits';
 import { Paywall } from './paywall';
@@ -43,6 +43,7 @@ function ManageButton({ appStore }: { appStore: AppStore }) {
 export function PremiumScreen() {
   const { t } = useLingui();
   const { appStore } = useDevice();
+  const { country } = useBusiness();
   const entitlement = useEntitlement();
 
   if (entitlement?.isPremium && entitlement.subscription) {
@@ -53,7 +54,7 @@ export function PremiumScreen() {
       </Screen>
     );
   }
-  if (entitlement?.features.billing && appStore) {
+  if (entitlement && isOnSale(entitlement.features, country) && appStore) {
     return <Paywall appStore={appStore} entitlement={entitlement} />;
   }
   return <Screen title={t`Premium`}>{entitlement ? <FeatureOff /> : <Loading />}</Screen>;
