@@ -163,17 +163,17 @@ describe.each([
       invoice: { invoiceId: INVOICE.invoiceId, totalCents: 3248, taxCents: 248 },
     });
     await world.settle(payments[0], 'succeeded');
-    await port.voidInvoice(account, id);
+    await port.closeInvoice(account, id, 'void');
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'paid' });
     expect(await port.readPayment(account, payments[0])).toMatchObject({ status: 'succeeded' });
   });
 
-  test('an unpaid invoice can be voided', async () => {
+  test.each(['void', 'paid'])('an unpaid invoice can be closed as %s', async (status) => {
     const { port, account } = await start();
     const id = await port.draftInvoice(account, INVOICE);
     await port.sendInvoice(account, id, { key: 'mail' });
-    await port.voidInvoice(account, id);
-    expect(await port.readInvoice(account, id)).toMatchObject({ status: 'void' });
+    await port.closeInvoice(account, id, status);
+    expect(await port.readInvoice(account, id)).toMatchObject({ status });
   });
 
   test('a payout is announced, and gives its amount and its day at the bank', async () => {

@@ -167,6 +167,9 @@ export function stripeApi() {
       return state.invoice;
     }),
     route('post', '/v1/invoices/:id/void', () => changeInvoice({ status: 'void' })),
+    route('post', '/v1/invoices/:id/pay', (params) =>
+      params.paid_out_of_band === 'true' ? changeInvoice({ status: 'paid' }) : refuse('missing'),
+    ),
     route('get', '/v1/invoice_payments', () =>
       listOf(state.invoice?.hosted_invoice_url ? [invoicePayment()] : []),
     ),

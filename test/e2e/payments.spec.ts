@@ -105,6 +105,10 @@ test('a timed-out tap settles from events, and Tap to Pay says why it is off', a
   await phone.tap('Charge $9.74');
   await phone.tap('Time out');
   await expect(phone.text('Payment pending')).toBeVisible();
+  await phone.tap('Try again');
+  await expect(phone.button('Approve')).toBeVisible();
+  await phone.page.keyboard.press('Escape');
+  await expect(phone.text('Payment pending')).toBeVisible();
   await phone.inDevPanel(async () => {
     await phone.tap('Settle a pending payment');
     await phone.choose('No NFC');
@@ -115,7 +119,7 @@ test('a timed-out tap settles from events, and Tap to Pay says why it is off', a
   await expect(phone.button('Take a payment')).toBeDisabled();
 });
 
-test('an invoice is drafted offline, sent, paid on its page and booked', async ({
+test('an invoice is drafted offline, sent, paid on its page and booked, and the next is paid in cash', async ({
   phone,
   newPhone,
   backend,
@@ -154,6 +158,15 @@ test('an invoice is drafted offline, sent, paid on its page and booked', async (
   for (const line of [/Sales \+\$200\.00/, /Sales tax \+\$16\.50/, /fees −\$1\.73/]) {
     await expect(phone.button(line)).toBeVisible();
   }
+
+  await phone.tap('Back');
+  await phone.tap('Copy to a new draft');
+  await phone.tap('Send');
+  await phone.tap('Send the invoice');
+  await phone.tap('Mark as paid');
+  await phone.tap('It was paid');
+  await phone.tap('Enter the income');
+  await expect(phone.text('$216.50 was paid outside Stripe, and is in your books.')).toBeVisible();
 });
 
 test('a Canadian business has no payment screens', async ({ phone }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@mileage/core/day';
-import { getInvoiceLink, remindInvoice, voidInvoice } from '@mileage/core/invoices/api';
+import { closeInvoice, getInvoiceLink, remindInvoice } from '@mileage/core/invoices/api';
 import {
   createReaderToken,
   getPaymentAccount,
@@ -73,7 +73,7 @@ test('after Premium ends nothing new is asked of customers, but refunds and void
   await expect(stranger.call(startTap, inputFor(seller))).rejects.toThrow('not-found');
 
   expect(await seller.call(refundPayment, refund)).toEqual({ status: 'refunded' });
-  await seller.call(voidInvoice, { invoiceId });
+  await seller.call(closeInvoice, { invoiceId, as: 'void' });
 });
 
 test('no customer is mailed for an owner whose address is unconfirmed', async () => {

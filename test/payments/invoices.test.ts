@@ -1,16 +1,19 @@
 import { Refusal } from '@mileage/core/api/refusal';
+import { totalsOf } from '@mileage/core/books/ledger';
 import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
 import {
+  closeInvoice,
   getInvoiceLink,
   remindInvoice,
   sendInvoice,
   termsFingerprint,
-  voidInvoice,
 } from '@mileage/core/invoices/api';
+import { incomeEntry, paidElsewhere } from '@mileage/core/invoices/paid-elsewhere';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
+import { findMatches } from '@mileage/core/matching/find-matches';
 import { update } from '@mileage/core/records/changes';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { testSeller } from '../support/payments';
+import { SHOP, testSeller } from '../support/payments';
 import { testPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
 
@@ -63,7 +66,9 @@ test('a bank transfer stays pending, can fail, and is booked only when it arrive
   await processor.pay(seller.account, payment, 'transfer', 'processing');
   await server.passTime(3 * DAY_MS);
   expect(await seller.list('payments')).toMatchObject([{ status: 'pending' }]);
-  await expect(seller.call(voidInvoice, { invoiceId: id })).rejects.toThrow('invoice-changed');
+  await expect(seller.call(closeInvoice, { invoiceId: id, as: 'void' })).rejects.toThrow(
+    'invoice-changed',
+  );
 
   await processor.settle(seller.account, payment, 'declined');
   expect(await seller.ledger()).toEqual([]);
@@ -97,9 +102,28 @@ test('one reminder goes out in a day, and a void invoice takes neither reminder 
   await Promise.all([remind(), remind()]);
   expect(mailsFor(invoice)).toHaveLength(2);
 
-  await seller.call(voidInvoice, { invoiceId: invoice.id });
+  await seller.call(closeInvoice, { invoiceId: invoice.id, as: 'void' });
   await expect(remind()).rejects.toThrow('invoice-changed');
   expect(await processor.pay(seller.account, invoice.payment, 'card')).toBe('canceled');
+});
+
+test('an invoice paid by check can’t be paid again, and its income counts once beside the deposit', async () => {
+  const seller = await testSeller(server);
+  const { id, payment } = await seller.send(await seller.draft());
+  await seller.call(closeInvoice, { invoiceId: id, as: 'paid' });
+  expect(await processor.pay(seller.account, payment, 'card')).toBe('canceled');
+  expect(await seller.ledger()).toEqual([]);
+
+  const invoice = await seller.find('invoices', id);
+  const income = incomeEntry(invoice, paidElsewhere(invoice, []), '2026-03-02');
+  await seller.write(income, income);
+  const entries = await seller.list('transactions');
+  expect(Object.fromEntries(totalsOf(entries, SHOP).byCategory)).toEqual({
+    sales: 20_000,
+    'sales-tax': 1650,
+  });
+  const deposit = { ...entries[0], id, source: 'bank', merchant: 'Mobile Deposit', splits: null };
+  expect(findMatches([...entries, deposit], new Set())).toMatchObject([{ kind: 'join' }]);
 });
 
 test('an outage is waited out, and a refused invoice keeps its number for another try', async () => {

@@ -58,6 +58,7 @@ const OTHER_INPUT = {
   action: 'replace',
   after: 0,
   amountCents: 100,
+  as: 'void',
   choices: victim.choices,
   email: 'intruder@example.test',
   fingerprint: termsFingerprint(victim.invoice),

@@ -113,13 +113,13 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         const text = `${total} is due. Pay it online:\n\n${invoiceUrl(account, id)}`;
         await mail(invoice.customer.email, `Invoice ${invoice.number} from ${name}`, text);
       }),
-    voidInvoice: (account, id) =>
+    closeInvoice: (account, id, as) =>
       change(account, ({ invoices, payments }, announce) => {
         const invoice = withId(invoices, id);
         if (invoice.status !== 'sent') return;
         const payment = withId(payments, invoice.payment);
         refuseUnless(payment.status !== 'processing');
-        invoice.status = 'void';
+        invoice.status = as;
         payment.status = 'canceled';
         announce('invoice', id);
       }),

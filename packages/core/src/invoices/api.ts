@@ -27,10 +27,15 @@ export const remindInvoice = defineRoute({
   output: z.object({}),
 });
 
-export const voidInvoice = defineRoute({
+/** `paid` means by cash, check or any other way that the processor has no part in. */
+export const Closing = z.enum(['void', 'paid']);
+export type Closing = z.infer<typeof Closing>;
+
+/** Either way, the customer's page takes no payment afterwards. */
+export const closeInvoice = defineRoute({
   method: 'POST',
-  path: '/v1/invoices/void',
-  input: OfInvoice,
+  path: '/v1/invoices/close',
+  input: OfInvoice.extend({ as: Closing }),
   output: z.object({}),
 });
 

@@ -2,6 +2,7 @@ import type { Day } from '../day';
 import { sumCents } from '../money';
 import { canCharge } from '../payments/amounts';
 import type { Invoice, InvoiceTerms } from '../records/invoice';
+import type { Closing } from './api';
 import { invoiceTotals } from './totals';
 
 export const DEFAULT_DAYS_TO_PAY = 14;
@@ -21,7 +22,8 @@ export function invoiceStanding(invoice: Invoice, today: Day): InvoiceStanding {
 export const awaitsCustomer = ({ status, isBeingPaid }: Invoice) =>
   status === 'sent' && !isBeingPaid;
 
-export const canVoid = (invoice: Invoice) => invoice.status === 'unsent' || awaitsCustomer(invoice);
+export const canClose = (invoice: Invoice, as: Closing) =>
+  awaitsCustomer(invoice) || (as === 'void' && invoice.status === 'unsent');
 
 /** The fields that keep a draft from being sent. It can be saved as it is. */
 export function unsendableFields(terms: InvoiceTerms, today: Day) {

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays } from '@mileage/core/day';
-import { getInvoiceLink, remindInvoice, voidInvoice } from '@mileage/core/invoices/api';
-import { canVoid, DEFAULT_DAYS_TO_PAY } from '@mileage/core/invoices/standing';
+import { closeInvoice, getInvoiceLink, remindInvoice } from '@mileage/core/invoices/api';
+import { canClose, DEFAULT_DAYS_TO_PAY } from '@mileage/core/invoices/standing';
 import { create } from '@mileage/core/records/changes';
 import { type Invoice, InvoiceTerms } from '@mileage/core/records/invoice';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
@@ -57,7 +58,17 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
       confirmLabel: t`Void it`,
       cancelLabel: t`Keep the invoice`,
     });
-    if (isSure) await call(voidInvoice, { invoiceId });
+    if (isSure) await call(closeInvoice, { invoiceId, as: 'void' });
+  }
+
+  async function markPaid() {
+    const isSure = await confirm({
+      title: t`Paid another way?`,
+      message: t`Choose this after cash, a check or a direct transfer. The customer will no longer be able to pay online, and this can’t be undone.`,
+      confirmLabel: t`It was paid`,
+      variant: 'primary',
+    });
+    if (isSure) await call(closeInvoice, { invoiceId, as: 'paid' });
   }
 
   return (
@@ -74,7 +85,10 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
         />
       )}
       <ListRow icon={Copy} title={t`Copy to a new draft`} onPress={copy} />
-      {canVoid(invoice) && (
+      {canClose(invoice, 'paid') && (
+        <ListRow icon={Banknote} title={t`Mark as paid`} onPress={markPaid} />
+      )}
+      {canClose(invoice, 'void') && (
         <ListRow icon={Ban} tone="danger" title={t`Void the invoice`} onPress={makeVoid} />
       )}
     </Column>

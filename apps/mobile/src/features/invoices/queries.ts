@@ -1,5 +1,6 @@
 import type { Day } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import { incomeEntryId } from '@mileage/core/invoices/paid-elsewhere';
 import { receivables } from '@mileage/core/invoices/standing';
 import { Invoice } from '@mileage/core/records/invoice';
 import { Q } from '@nozbe/watermelondb';
@@ -49,3 +50,6 @@ export const recentCustomers = async (reader: Reader, businessId: Id) =>
 
 export const listInvoicePayments = (reader: Reader, invoiceId: Id) =>
   reader.list('payments', Q.where('invoiceId', invoiceId), Q.sortBy('createdAt'));
+
+export const isIncomeEntered = async (reader: Reader, invoiceId: Id) =>
+  (await reader.find('transactions', incomeEntryId(invoiceId))) !== null;

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { sendInvoice, termsFingerprint } from '@mileage/core/invoices/api';
+import { paidElsewhere } from '@mileage/core/invoices/paid-elsewhere';
 import { awaitsCustomer, invoiceNumber } from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import type { Invoice } from '@mileage/core/records/invoice';
@@ -8,6 +9,7 @@ import { useLive } from '../../runtime';
 import { Amount, Figure, Notice, Row, Screen, Section, Text, useFormat } from '../../ui';
 import { PaymentRow } from '../payments/payment-row';
 import { useEagerSync, useSyncedCall } from '../payments/use-synced-call';
+import { IncomeNotice } from './income-notice';
 import { InvoiceActions, RemindButton } from './invoice-actions';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceTag } from './invoice-row';
@@ -43,12 +45,8 @@ function InvoiceNotice({ invoice, payments }: { invoice: Invoice; payments: Paym
       />
     );
   }
-  if (invoice.status !== 'paid' || payments.some(({ paidAt }) => paidAt !== null)) return null;
-  return (
-    <Notice
-      message={t`This was marked as paid outside Stripe, so enter the income yourself unless your bank shows it.`}
-    />
-  );
+  const unbooked = paidElsewhere(invoice, payments);
+  return unbooked > 0 && <IncomeNotice invoice={invoice} amountCents={unbooked} />;
 }
 
 export function SentInvoice({ invoice }: { invoice: Invoice }) {

@@ -17,6 +17,8 @@ const STATUSES: Partial<Record<string, ProcessorInvoice['status']>> = {
   void: 'void',
 };
 
+const statusOf = ({ status }: Stripe.Invoice) => STATUSES[status ?? 'draft'] ?? 'draft';
+
 /** Gives amounts and not rates, so that Stripe's rounding can't make a total other than ours. */
 const linesOf = ({ lines, taxPercent }: NewInvoice): Stripe.InvoiceAddLinesParams.Line[] => {
   const rate = { display_name: 'Sales tax', inclusive: false, percentage: round(taxPercent, 4) };
@@ -74,10 +76,10 @@ export function stripeInvoices(stripe: Stripe) {
       await stripe.invoices.sendInvoice(id, {}, on(account, `${key}:send`));
     },
 
-    async voidInvoice(account, id) {
-      const { status } = await retrieve(account, id);
-      if (status && STATUSES[status] === 'sent')
-        await stripe.invoices.voidInvoice(id, {}, on(account));
+    async closeInvoice(account, id, as) {
+      if (statusOf(await retrieve(account, id)) !== 'sent') return;
+      if (as === 'void') await stripe.invoices.voidInvoice(id, {}, on(account));
+      else await stripe.invoices.pay(id, { paid_out_of_band: true }, on(account));
     },
 
     async readInvoice(account, id) {
@@ -87,7 +89,7 @@ export function stripeInvoices(stripe: Stripe) {
       );
       return {
         invoiceId: ownInvoiceId(invoice),
-        status: STATUSES[invoice.status ?? 'draft'] ?? 'draft',
+        status: statusOf(invoice),
         url: invoice.hosted_invoice_url ?? null,
         payments: links.flatMap(({ payment }) => payment.payment_intent ?? []).map(idOf),
       };

@@ -85,7 +85,10 @@ export async function readPayment(
       on(account),
     ),
   ]);
-  const [link] = links.data;
+  // An invoice that was closed meanwhile lets go of its payment, which may still succeed.
+  const link = links.data.find(
+    ({ status }) => status !== 'canceled' || intent.status !== 'succeeded',
+  );
   const invoice = invoiceOf(link);
   const charge = expanded(intent.latest_charge);
   const settlement = expanded(charge?.balance_transaction);

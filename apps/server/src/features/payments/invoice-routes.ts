@@ -2,12 +2,12 @@ import { Refusal } from '@mileage/core/api/refusal';
 import { dayAt } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import {
+  closeInvoice,
   getInvoiceLink,
   remindInvoice,
   sendInvoice,
-  voidInvoice,
 } from '@mileage/core/invoices/api';
-import { awaitsCustomer, canVoid } from '@mileage/core/invoices/standing';
+import { awaitsCustomer, canClose } from '@mileage/core/invoices/standing';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { requirePremium } from '../premium/entitlement';
@@ -46,17 +46,17 @@ export function invoiceRoutes(services: Services, { serve }: Router) {
     return {};
   });
 
-  serve(voidInvoice, async ({ input: { invoiceId }, user }) => {
+  serve(closeInvoice, async ({ input: { invoiceId, as }, user }) => {
     const { merchant, invoice, processorId } = await currentInvoice(user.id, invoiceId);
-    if (invoice.status === 'void') return {};
-    if (!canVoid(invoice)) throw new Refusal('invoice-changed');
+    if (invoice.status === as) return {};
+    if (!canClose(invoice, as)) throw new Refusal('invoice-changed');
     if (!processorId || invoice.status === 'unsent') {
-      await amendInvoice(services, merchant, invoice, { status: 'void' });
+      await amendInvoice(services, merchant, invoice, { status: as });
       return {};
     }
-    await merchant.processor.voidInvoice(merchant.account, processorId);
+    await merchant.processor.closeInvoice(merchant.account, processorId, as);
     const { status } = await reconcileInvoice(services, merchant, processorId);
-    if (status !== 'void') throw new Refusal('invoice-changed');
+    if (status !== as) throw new Refusal('invoice-changed');
     return {};
   });
 

@@ -1,5 +1,6 @@
 import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import type { Closing } from '@mileage/core/invoices/api';
 import type { InvoiceTotals } from '@mileage/core/invoices/totals';
 import type { Cents } from '@mileage/core/money';
 import type { AccountStatus } from '@mileage/core/payments/api';
@@ -80,7 +81,7 @@ export interface PaymentProcessor {
   /** Mails it, after making it final if it is a draft. */
   sendInvoice(account: string, id: string, mail: Once): Promise<void>;
   /** Does nothing unless it is waiting to be paid. */
-  voidInvoice(account: string, id: string): Promise<void>;
+  closeInvoice(account: string, id: string, as: Closing): Promise<void>;
   readInvoice(account: string, id: string): Promise<ProcessorInvoice>;
 
   /** Null for one that has failed, or isn't in US dollars. */
