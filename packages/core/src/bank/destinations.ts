@@ -12,6 +12,13 @@ export function usualFirstDay(today: Day): Day {
   return newYear < recently ? newYear : recently;
 }
 
+/** A bank that is linked again goes back as far as before, or a long pause would leave a gap. */
+export function likelyFirstDay(link: BankLink, links: readonly BankLink[], today: Day): Day {
+  const isOffered = ({ key }: BankAccount) => link.accounts.some((own) => own.key === key);
+  const earlier = links.find(({ since, accounts }) => since && accounts.some(isOffered));
+  return link.since ?? earlier?.since ?? usualFirstDay(today);
+}
+
 /** Books hold one currency. What doesn't name its own is taken to be in that one. */
 export const isForeign = (currency: string | null, country: Country) =>
   currency !== null && currency !== COUNTRIES[country].currency;

@@ -4,7 +4,7 @@ import {
   isForeign,
   likelyDestination,
   openDestinations,
-  usualFirstDay,
+  likelyFirstDay,
 } from '@mileage/core/bank/destinations';
 import type { Account } from '@mileage/core/records/account';
 import { useState } from 'react';
@@ -31,7 +31,7 @@ function AccountsForm({
   const { country } = useBusiness();
   const { choose } = useBankActions();
   const today = useToday();
-  const [since, setSince] = useState(link.since ?? usualFirstDay(today));
+  const [since, setSince] = useState(likelyFirstDay(link, links, today));
   const [given, setGiven] = useState<Record<string, Answer>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
