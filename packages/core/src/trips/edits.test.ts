@@ -137,3 +137,8 @@ test('a route is drawn north up, in its true proportions', () => {
     [190, 10],
   ]);
 });
+
+test('a drive that is merged into a slow journey stays beyond doubt', () => {
+  const legs = [aTrip({ isDoubtful: true }), aTrip({ at: '10:00' })];
+  expect(tripsAfter(legs, mergeTrips(...legs, []))).toMatchObject([{ isDoubtful: false }]);
+});

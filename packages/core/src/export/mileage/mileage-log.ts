@@ -2,6 +2,7 @@ import { isWithin, minuteAt } from '../../day';
 import { type Cents, cents } from '../../money';
 import { inBatches, type Progress } from '../../progress';
 import type { Place } from '../../records/place';
+import { isTimed } from '../../trips/entry';
 import type {
   LoggedTrip,
   MileageSummary,
@@ -86,7 +87,7 @@ export const stopIn = ({ places }: MileageLog, stop: Stop) =>
 
 /** Minutes after local midnight, or null for a trip that was entered without its times. */
 export const minuteOf = (trip: LoggedTrip, end: 'start' | 'end') =>
-  trip.startAt === trip.endAt ? null : minuteAt(trip[`${end}At`], trip.timeZone);
+  isTimed(trip) ? minuteAt(trip[`${end}At`], trip.timeZone) : null;
 
 export const countTripsToReview = ({ tripCounts }: MileageSummary) =>
   tripCounts.unclassified + tripCounts.estimate + tripCounts.doubtful + tripCounts.duplicate;
