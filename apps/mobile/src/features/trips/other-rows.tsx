@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { remove, update } from '@mileage/core/records/changes';
+import { type Change, remove, update } from '@mileage/core/records/changes';
 import { unitIn } from '@mileage/core/trips/mileage-year';
 import { router } from 'expo-router';
 import Square from 'lucide-react-native/icons/square';
@@ -36,48 +36,44 @@ export function SelectableRow({ listed, selection }: { listed: ListedTrip; selec
   );
 }
 
-/** It can't be swiped: marked personal to be rid of it, it could displace the business original. */
-export function DuplicateRow({ listed }: { listed: ListedTrip }) {
+/**
+ * A duplicate or a slow journey. It can't be swiped: marked personal to be rid of it, it would
+ * count as driven, and a duplicate could displace the business original.
+ */
+export function QuestionRow({ listed }: { listed: ListedTrip }) {
   const { t } = useLingui();
   const edit = useEdit();
-  const { id } = listed.trip;
+  const { id, standing } = listed.trip;
+  const answer = (label: string, change: Change, outcome: string) => ({
+    label,
+    onPress: () => edit([change], outcome),
+  });
+  const duplicate = {
+    reason: t`Another trip was recorded at the same time, so this one isn’t counted.`,
+    answers: [
+      answer(t`Delete this copy`, remove('trips', id), t`Copy deleted`),
+      answer(
+        t`It’s another drive`,
+        update('trips', id, { isDistinct: true }),
+        t`Both trips now count`,
+      ),
+    ],
+  };
+  const doubtful = {
+    reason: t`It never went faster than a bicycle, so it isn’t counted yet.`,
+    answers: [
+      answer(t`Log it`, update('trips', id, { isDoubtful: false }), t`Trip added`),
+      answer(t`Not a drive`, remove('trips', id), t`Left out of your log`),
+    ],
+  };
+  const { reason, answers } = standing === 'duplicate' ? duplicate : doubtful;
   return (
     <RowFrame
       face={<TripSummary listed={listed} />}
       onPress={() => router.navigate(`/trip/${id}`)}
-      answers={[
-        { label: t`Delete this copy`, onPress: () => edit([remove('trips', id)], t`Copy deleted`) },
-        {
-          label: t`It’s another drive`,
-          onPress: () => edit([update('trips', id, { isDistinct: true })], t`Both trips now count`),
-        },
-      ]}
+      answers={answers}
     >
-      <Text variant="small">{t`Another trip was recorded at the same time, so this one isn’t counted.`}</Text>
-    </RowFrame>
-  );
-}
-
-export function DoubtfulRow({ listed }: { listed: ListedTrip }) {
-  const { t } = useLingui();
-  const edit = useEdit();
-  const { id } = listed.trip;
-  return (
-    <RowFrame
-      face={<TripSummary listed={listed} />}
-      onPress={() => router.navigate(`/trip/${id}`)}
-      answers={[
-        {
-          label: t`Log it`,
-          onPress: () => edit([update('trips', id, { isDoubtful: false })], t`Trip added`),
-        },
-        {
-          label: t`Not a drive`,
-          onPress: () => edit([remove('trips', id)], t`Left out of your log`),
-        },
-      ]}
-    >
-      <Text variant="small">{t`It never went faster than a bicycle, so it isn’t counted yet.`}</Text>
+      <Text variant="small">{reason}</Text>
     </RowFrame>
   );
 }

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { isInQuestion } from '@mileage/core/trips/standing';
 import { useMemo } from 'react';
 import { EmptyState, VirtualList } from '../../ui';
 import { DayHeading } from './day-heading';
 import { keyOf, type ListItem, listItems } from './list-items';
-import { DoubtfulRow, DuplicateRow, GapRow, SelectableRow } from './other-rows';
+import { GapRow, QuestionRow, SelectableRow } from './other-rows';
 import type { TripsPage } from './queries';
 import { TripRow } from './trip-row';
 import { TripsHeader } from './trips-header';
@@ -24,8 +25,7 @@ export function TripList({ page, selection, onAdd, onMore }: TripListProps) {
   function renderItem(item: ListItem) {
     if (item.kind === 'day') return <DayHeading item={item} unit={unit} selection={selection} />;
     if (item.kind === 'gap') return <GapRow gap={item} page={page} />;
-    if (item.trip.standing === 'duplicate') return <DuplicateRow listed={item} />;
-    if (item.trip.standing === 'doubtful') return <DoubtfulRow listed={item} />;
+    if (isInQuestion(item.trip.standing)) return <QuestionRow listed={item} />;
     if (selection.trips.length > 0) return <SelectableRow listed={item} selection={selection} />;
     return (
       <TripRow
