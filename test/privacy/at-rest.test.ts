@@ -42,7 +42,7 @@ test('the search finds a secret however it is spelled', () => {
 
 test('no file in the media folder can be read', async () => {
   const files = (await mediaFiles(server)).map(
-    ({ path, bytes }) => path + bytes.toString('latin1'),
+    ({ path, content }) => path + content,
   );
   expect(files).toHaveLength(owner.files.length);
   expect(leaks(files, secrets)).toEqual([]);
