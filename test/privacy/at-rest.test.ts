@@ -41,9 +41,7 @@ test('the search finds a secret however it is spelled', () => {
 });
 
 test('no file in the media folder can be read', async () => {
-  const files = (await mediaFiles(server)).map(
-    ({ path, content }) => path + content,
-  );
+  const files = (await mediaFiles(server)).map(({ path, content }) => path + content);
   expect(files).toHaveLength(owner.files.length);
   expect(leaks(files, secrets)).toEqual([]);
 });

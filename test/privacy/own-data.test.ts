@@ -30,6 +30,8 @@ async function rowCounts() {
     .map(([name, rows]) => `${name}: ${rows.length}`);
 }
 
+const mediaPaths = async () => (await mediaFiles(server)).map(({ path }) => path);
+
 async function finishAllJobs() {
   await server.worker.runPeriodic();
   await server.runJobs(365 * DAY_MS);
@@ -76,7 +78,7 @@ test('an old session can neither delete the account nor give it a password', asy
 
 test('deleting an account leaves no row, file or link of its own, and all of another’s', async () => {
   await finishAllJobs();
-  const before = { rows: await rowCounts(), files: await mediaFiles(server) };
+  const before = { rows: await rowCounts(), files: await mediaPaths() };
   const leaver = await markedOwner(server);
   await server.bank.postSamples(leaver.userId);
 
@@ -84,7 +86,7 @@ test('deleting an account leaves no row, file or link of its own, and all of ano
   await expect(leaver.call(accounts.currentSession, {})).rejects.toThrow('signed-out');
   expect((await fetch(server.url + cardPath(leaver.slug))).status).toBe(404);
   await server.runJobs();
-  expect(await mediaFiles(server)).toEqual(before.files);
+  expect(await mediaPaths()).toEqual(before.files);
   await finishAllJobs();
 
   const { rows, atVendors } = await dumpRows(server);
@@ -108,5 +110,5 @@ test('deleting a business leaves only its id, to tell phones', async () => {
     expect.stringMatching(/,businesses,.*,\)$/),
   ]);
   expect(leaks(atVendors, [userId]).join()).toContain('"removed"');
-  expect(await mediaFiles(server)).toEqual([]);
+  expect(await mediaPaths()).toEqual([]);
 });

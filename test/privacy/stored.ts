@@ -21,7 +21,10 @@ export async function mediaFiles({ services: { mediaFolder } }: TestServer) {
   const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
   const paths = entries.filter((one) => one.isFile()).map((one) => join(one.parentPath, one.name));
   return Promise.all(
-    paths.map(async (path) => ({ path: relative(mediaFolder, path), content: await readFile(path, 'latin1') })),
+    paths.map(async (path) => ({
+      path: relative(mediaFolder, path),
+      content: await readFile(path, 'latin1'),
+    })),
   );
 }
 
