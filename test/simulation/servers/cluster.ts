@@ -68,7 +68,7 @@ export async function startCluster() {
       return rowCount > 0;
     },
 
-    /** The queue does this by itself, some hours after a server died with a job in hand. */
+    /** In production another server does this, a minute after one died with a job in hand. */
     releaseJobs: () =>
       pool.query(
         `select graphile_worker.force_unlock_workers(array_agg(locked_by))

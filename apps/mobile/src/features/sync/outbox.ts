@@ -69,14 +69,20 @@ export const stagePush = (store: Store) =>
     return staged;
   });
 
-async function takeBack(
-  tables: RawTables,
-  { table, row, changed, isNew }: StagedRow,
-  reason: string,
-) {
+/** The owner gave up this row's edits for the server's copy, and the server has erased that. */
+const isDiscardedAndGone = ({ isNew, changed, version }: StagedRow, reason: string) =>
+  !isNew &&
+  changed.length === 0 &&
+  version === 0 &&
+  ['missing-reference', 'business-deleted'].includes(reason);
+
+async function takeBack(tables: RawTables, staged: StagedRow, reason: string) {
+  const { table, row, changed, isNew } = staged;
   const raw = (await tables.byId(table, [row.id])).get(row.id);
   if (!raw) return;
   const wasEditedSince = raw._status !== 'synced';
+  if (!wasEditedSince && isDiscardedAndGone(staged, reason))
+    return tables.destroy(table, { id: [row.id] });
   await tables.mark(
     table,
     {

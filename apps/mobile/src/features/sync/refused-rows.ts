@@ -28,9 +28,7 @@ export async function releaseDependents(tables: RawTables, added: RecordKey[]) {
 export async function discardRefused(tables: RawTables, { table, id }: RecordKey) {
   const raw = (await tables.byId(table, [id])).get(id);
   if (!raw?._refusal) return;
-  // With no edits to offer, a row is refused only if the server lacks it.
-  const hasEdits = raw._changed !== '' || raw._version > 0;
-  if (raw._status === 'created' || !hasEdits) return tables.destroy(table, { id: [id] });
+  if (raw._status === 'created') return tables.destroy(table, { id: [id] });
   // Pushed with no edits, a row that differs from the server's makes the server send its own.
   await tables.mark(table, { ...WAITING, _changed: '', _version: 0 }, { id: [id] });
 }
