@@ -80,6 +80,27 @@ describe('with no model, the tools alone', async () => {
   });
 });
 
+test('all that waits is counted, and only the latest of it is offered', async () => {
+  const owner = await ownerOn(server);
+  const { store, businessId, entry } = owner;
+  const days = [9, 8, 7, 6, 5, 4].map((year) => `201${year}-03-01`);
+  const pending = days.map((day) => entry(day, -40, null, 'Chevron', { status: 'pending' }));
+  await store.write([
+    ...pending,
+    entry('2026-06-11', -31, 'supplies', 'Staples'),
+    ...days.slice(1).map((day) => drive({ businessId, day })),
+    drive({ businessId, day: '2026-06-02', class: 'personal' }),
+  ]);
+  const { text, proposals } = await owner.ask('Help me review');
+  expect(text).toMatch('You have 6 transactions to review and 5 trips to classify.');
+  expect(proposals.filter(({ kind }) => kind === 'entry').map(({ before }) => before.id)).toEqual(
+    pending.slice(0, 4).map(({ id }) => id),
+  );
+
+  await store.write([update('transactions', pending[0].id, { status: 'confirmed', isBusiness: false })]);
+  expect((await owner.ask('Help me review')).text).toMatch('5 transactions');
+});
+
 describe('a proposal', () => {
   /** The advisor proposes fuel for a pending entry, and business for a trip with a toll. */
   async function proposed() {

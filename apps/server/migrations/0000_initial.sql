@@ -147,6 +147,7 @@ CREATE TABLE "records" (
 	"day" text,
 	"payment_id" uuid,
 	"is_deleted" boolean NOT NULL,
+	"is_waiting" boolean NOT NULL,
 	"was_moved" boolean DEFAULT false NOT NULL,
 	"sealed" "bytea",
 	CONSTRAINT "records_user_id_id_table_name_pk" PRIMARY KEY("user_id","id","table_name")
@@ -203,5 +204,6 @@ CREATE INDEX "bank_lines_business_id_day_index" ON "bank_lines" USING btree ("bu
 CREATE INDEX "bank_links_user_id_index" ON "bank_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "records_business_id_table_name_day_index" ON "records" USING btree ("business_id","table_name","day");--> statement-breakpoint
+CREATE INDEX "records_business_id_table_name_index" ON "records" USING btree ("business_id","table_name") WHERE "records"."is_waiting";--> statement-breakpoint
 CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;--> statement-breakpoint
 CREATE INDEX "webhook_events_age" ON "webhook_events" USING btree ("received_at");

@@ -12,6 +12,7 @@ import { loadSuggester } from '../sync/load-suggester';
 
 const ALL_TIME = { from: Day.parse('0000-01-01'), to: Day.parse('9999-12-31') };
 const MONTHS_READ_APART = 24;
+const REMEMBERED_TRIPS = 200;
 /** A drive that two phones recorded can straddle New Year by this much. */
 const DRIVE_DAYS = 3;
 
@@ -53,6 +54,7 @@ export function advisorBooks(
   published: readonly PublishedRate[],
 ): AdvisorBooks {
   const businessId = business.id;
+  const waiting = { businessId, isWaiting: true };
   const list: BooksReader['list'] = (table, filter) =>
     reader.list(table, { ...filter, businessId });
   const entries = readingByMonth(
@@ -72,8 +74,22 @@ export function advisorBooks(
     ),
     entry: async (id) => (await list('transactions', { ids: [id] }))[0],
     trip: async (id) => (await list('trips', { ids: [id] }))[0],
-    changedByBank: async () => (await list('bankChanges')).map((change) => change.transactionId),
     suggester: () => loadSuggester(reader, businessId, today),
+
+    async entriesToReview(latest) {
+      // A confirmed entry that its bank has changed waits too.
+      const ids = (await list('bankChanges')).map((change) => change.transactionId);
+      const changed = await reader.count('transactions', { businessId, ids, isWaiting: false });
+      return {
+        count: changed + (await reader.count('transactions', waiting)),
+        latest: await list('transactions', { ...waiting, latest }),
+      };
+    },
+
+    tripsToClassify: async (latest) => ({
+      count: await reader.count('trips', waiting),
+      latest: await list('trips', { ...waiting, latest }),
+    }),
 
     mileage: memoize(async (year: number) => {
       const vehicles = await list('vehicles', { withDeleted: true });
@@ -100,6 +116,7 @@ export function advisorBooks(
       places: await list('places'),
       workHours: business.workHours,
       vehicleIds: [],
+      history: await list('trips', { isWaiting: false, latest: REMEMBERED_TRIPS }),
     }),
   };
 }

@@ -6,13 +6,13 @@ import { applyChange, changedFields } from '@mileage/core/records/apply-change';
 import type { Change } from '@mileage/core/records/changes';
 import { keyText, referencesOf } from '@mileage/core/records/references';
 import type { Row, TableName } from '@mileage/core/records/tables';
-import { between, eq } from 'drizzle-orm';
+import { and, between, desc, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { lockBooks } from './revisions';
 import { replacing, saveRecords, type Write, type WriteHooks } from './save-records';
-import { hasIdIn, loadRecords, selectRecords, type Shelf, toHeld } from './stored-records';
+import { hasIdIn, loadRecords, ownedBy, selectRecords, type Shelf, toHeld } from './stored-records';
 import { records } from './tables';
 
 export interface RecordFilter {
@@ -21,14 +21,20 @@ export interface RecordFilter {
   /** By a transaction's date or a trip's day. */
   period?: Period;
   paymentId?: Id;
+  /** Whether it is a pending transaction or an unclassified trip. */
+  isWaiting?: boolean;
   withDeleted?: boolean;
 }
+
+type ListFilter = RecordFilter & { latest?: number };
 
 export interface BooksReader {
   /** Null unless the record is this user's and not deleted. */
   find: <Table extends TableName>(table: Table, id: Id) => Promise<Row<Table> | null>;
-  /** In no particular order. */
-  list: <Table extends TableName>(table: Table, filter?: RecordFilter) => Promise<Row<Table>[]>;
+  /** In no particular order, unless only the `latest` so many are asked for. */
+  list: <Table extends TableName>(table: Table, filter?: ListFilter) => Promise<Row<Table>[]>;
+  /** Decrypts nothing. */
+  count: (table: TableName, filter: RecordFilter) => Promise<number>;
 }
 
 export interface BooksWriter extends BooksReader {
@@ -45,21 +51,32 @@ export interface Books {
   edit: <Result>(userId: string, work: (books: BooksWriter) => Promise<Result>) => Promise<Result>;
 }
 
+function matching(table: TableName, filter: RecordFilter) {
+  const { ids, businessId, period, paymentId, isWaiting, withDeleted } = filter;
+  return and(
+    eq(records.tableName, table),
+    ids && hasIdIn(ids),
+    businessId ? eq(records.businessId, businessId) : undefined,
+    period && between(records.day, period.from, period.to),
+    paymentId ? eq(records.paymentId, paymentId) : undefined,
+    isWaiting === undefined ? undefined : eq(records.isWaiting, isWaiting),
+    withDeleted ? undefined : eq(records.isDeleted, false),
+  );
+}
+
 function readerOf(shelf: Shelf): BooksReader {
-  async function list<Table extends TableName>(table: Table, filter: RecordFilter = {}) {
-    const { ids, businessId, period, paymentId, withDeleted } = filter;
-    const found = await selectRecords(
-      shelf,
-      eq(records.tableName, table),
-      ids && hasIdIn(ids),
-      businessId ? eq(records.businessId, businessId) : undefined,
-      period && between(records.day, period.from, period.to),
-      paymentId ? eq(records.paymentId, paymentId) : undefined,
-      withDeleted ? undefined : eq(records.isDeleted, false),
-    );
+  async function list<Table extends TableName>(table: Table, { latest, ...filter }: ListFilter = {}) {
+    const all = selectRecords(shelf, matching(table, filter));
+    const found = await (latest
+      ? all.orderBy(desc(records.day), desc(records.revision)).limit(latest)
+      : all);
     return found.flatMap((record) => toHeld(shelf, record)?.row ?? []) as Row<Table>[];
   }
-  return { list, find: async (table, id) => (await list(table, { ids: [id] }))[0] ?? null };
+  return {
+    list,
+    find: async (table, id) => (await list(table, { ids: [id] }))[0] ?? null,
+    count: (table, filter) => shelf.db.$count(records, ownedBy(shelf, matching(table, filter))),
+  };
 }
 
 async function resolveChanges(shelf: Shelf, changes: readonly Change[], now: number) {

@@ -82,6 +82,7 @@ export function toStored(
     day: 'date' in row ? row.date : 'day' in row ? row.day : null,
     paymentId: 'paymentId' in row ? row.paymentId : null,
     isDeleted: row.deletedAt !== null,
+    isWaiting: 'date' in row ? row.status === 'pending' : 'class' in row && row.class === 'unclassified',
     sealed: isErasure(table, row)
       ? null
       : keyring.seal(
@@ -117,13 +118,16 @@ export async function upsertRecords(
     sql`${sql.param(stored.map((record) => record[name]))}::${sql.raw(records[name].getSQLType())}[]`;
   await db.execute(sql`
     insert into ${records}
-      (user_id, table_name, id, version, business_id, day, payment_id, is_deleted, sealed, revision)
+      (user_id, table_name, id, version, business_id, day, payment_id, is_deleted, is_waiting,
+       sealed, revision)
     select ${userId}, *, ${afterRevision}::bigint + row_number() over () from unnest(
       ${column('tableName')}, ${column('id')}, ${column('version')}, ${column('businessId')},
-      ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('sealed')})
+      ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('isWaiting')},
+      ${column('sealed')})
     on conflict (user_id, id, table_name) do update set
       revision = excluded.revision, version = excluded.version,
       business_id = excluded.business_id, day = excluded.day,
-      payment_id = excluded.payment_id, is_deleted = excluded.is_deleted, sealed = excluded.sealed,
+      payment_id = excluded.payment_id, is_deleted = excluded.is_deleted,
+      is_waiting = excluded.is_waiting, sealed = excluded.sealed,
       was_moved = records.was_moved or records.business_id <> excluded.business_id`);
 }

@@ -1,7 +1,7 @@
 import type { TableName } from '@mileage/core/records/tables';
 import type { Transaction } from '@mileage/core/records/transaction';
 import type { PushAnswer } from '@mileage/core/sync/api';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -40,6 +40,8 @@ export const records = pgTable(
     day: text().$type<Transaction['date']>(),
     paymentId: uuid().$type<Transaction['paymentId']>(),
     isDeleted: boolean().notNull(),
+    /** A pending transaction or an unclassified trip. */
+    isWaiting: boolean().notNull(),
     /** It once belonged to another business. */
     wasMoved: boolean().notNull().default(false),
     /** The whole record as JSON. Null once erased: the row then stays only to tell phones so. */
@@ -49,6 +51,9 @@ export const records = pgTable(
     primaryKey({ columns: [record.userId, record.id, record.tableName] }),
     index().on(record.userId, record.revision),
     index().on(record.businessId, record.tableName, record.day),
+    index()
+      .on(record.businessId, record.tableName)
+      .where(sql`${record.isWaiting}`),
     index().on(record.paymentId).where(isNotNull(record.paymentId)),
   ],
 );

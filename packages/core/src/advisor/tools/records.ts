@@ -1,4 +1,4 @@
-import { orderBy, partition, pick } from 'es-toolkit';
+import { orderBy, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { proposalFor } from '../../books/review';
 import { formatDay, yearOf } from '../../day';
@@ -15,7 +15,6 @@ import { CategoryInput, isNamed } from './totals';
 
 const FOUND = 6;
 const REVIEWED_AT_ONCE = 4;
-const REMEMBERED_TRIPS = 200;
 
 export function entryLine(
   { id, merchant, date, amountCents }: Transaction,
@@ -52,10 +51,10 @@ function listedTrip(trip: Trip, { books, cite, say, language }: Desk): ListedRec
   };
 }
 
-const newestEntries = (entries: Transaction[], count: number) =>
-  orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, count);
-const newestTrips = (trips: Trip[], count: number) =>
-  orderBy(trips, ['startAt'], ['desc']).slice(0, count);
+const newestEntries = (entries: Transaction[]) =>
+  orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, FOUND);
+const newestTrips = (trips: Trip[]) =>
+  orderBy(trips, ['startAt'], ['desc']).slice(0, FOUND);
 
 function listing(records: ListedRecord[], period: string, { say }: Desk) {
   const lines = records.map(({ summary }) => summary);
@@ -73,7 +72,7 @@ export const findEntries = defineTool(
     const matching = (await desk.books.entries(period)).filter(
       (entry) => (!category || entry.categoryKey === category) && isNamed(entry.merchant, merchant),
     );
-    const records = newestEntries(matching, FOUND).map((entry) => listedEntry(entry, desk));
+    const records = newestEntries(matching).map((entry) => listedEntry(entry, desk));
     return listing(records, desk.cite.period(period), desk);
   },
 );
@@ -86,20 +85,15 @@ export const findTrips = defineTool(
     const matching = (await desk.books.trips(period)).filter(({ endLabel }) =>
       isNamed(endLabel, input.destination),
     );
-    const records = newestTrips(matching, FOUND).map((trip) => listedTrip(trip, desk));
+    const records = newestTrips(matching).map((trip) => listedTrip(trip, desk));
     return listing(records, desk.cite.period(period), desk);
   },
 );
 
 async function waitingEntries(desk: Desk) {
-  const [pending, confirmed] = partition(
-    await desk.books.entries(),
-    ({ status }) => status === 'pending',
-  );
-  const changed = new Set(await desk.books.changedByBank());
-  const count = pending.length + confirmed.filter(({ id }) => changed.has(id)).length;
+  const { count, latest } = await desk.books.entriesToReview(REVIEWED_AT_ONCE);
   const suggest = await desk.books.suggester();
-  const records = newestEntries(pending, REVIEWED_AT_ONCE).map((entry) => {
+  const records = newestEntries(latest).map((entry) => {
     const proposal = proposalFor(entry, suggest);
     const suggested = proposal
       ? { category: proposal.categoryKey, is_business: proposal.isBusiness }
@@ -111,21 +105,17 @@ async function waitingEntries(desk: Desk) {
 
 async function waitingTrips(desk: Desk) {
   const { books } = desk;
-  const [waiting, classified] = partition(
-    await books.trips(),
-    (trip) => trip.class === 'unclassified',
-  );
-  const habits = { ...(await books.habits()), history: newestTrips(classified, REMEMBERED_TRIPS) };
-  const newest = newestTrips(waiting, REVIEWED_AT_ONCE);
-  const records = newest.map((trip) => {
+  const { count, latest } = await books.tripsToClassify(REVIEWED_AT_ONCE);
+  const habits = await books.habits();
+  const records = newestTrips(latest).map((trip) => {
     const suggestion = suggestFor(trip, habits);
     return {
       ...listedTrip(trip, desk),
       suggested: suggestion ? pick(suggestion, ['use']) : undefined,
     };
   });
-  const link: Link = { to: 'trips-to-classify', year: yearOf(newest[0]?.day ?? books.today) };
-  return { records, count: citeCount(waiting.length, 'trips', link, desk) };
+  const link: Link = { to: 'trips-to-classify', year: yearOf(latest[0]?.day ?? books.today) };
+  return { records, count: citeCount(count, 'trips', link, desk) };
 }
 
 export const itemsToReview = defineTool(

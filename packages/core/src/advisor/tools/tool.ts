@@ -21,16 +21,17 @@ export interface AdvisorBooks {
   today: Day;
   /** Without a period, of all time. */
   entries: (period?: Period) => Promise<Transaction[]>;
-  trips: (period?: Period) => Promise<Trip[]>;
+  trips: (period: Period) => Promise<Trip[]>;
   entry: (id: Id) => Promise<Transaction | undefined>;
   trip: (id: Id) => Promise<Trip | undefined>;
   mileage: (year: number) => Promise<MileageSummary>;
   /** The duplicate, join or transfer that an entry may be half of. */
   matchOf: (entry: Transaction) => Promise<Match | undefined>;
-  /** The entries that their bank has changed since they were imported. */
-  changedByBank: () => Promise<Id[]>;
+  /** How many wait for the owner, and the latest of them. */
+  entriesToReview: (listed: number) => Promise<{ count: number; latest: Transaction[] }>;
+  tripsToClassify: (listed: number) => Promise<{ count: number; latest: Trip[] }>;
   suggester: () => Promise<Suggester>;
-  habits: () => Promise<Omit<Habits, 'history'>>;
+  habits: () => Promise<Habits>;
 }
 
 export interface Desk {
