@@ -10,6 +10,7 @@ import { create } from '@mileage/core/records/changes';
 import { create as createState } from 'zustand';
 import { useApi, useBooks, useBusiness, useToday } from '../../runtime';
 import { useFormat } from '../../ui';
+import { syncOrThrow } from '../sync/sync-or-throw';
 import { listMessages } from './queries';
 
 /** Longer than the server takes to give up, so that its reason arrives. */
@@ -64,7 +65,7 @@ export function useAsking() {
     try {
       set({ draft, pending: { question, cancel, stage: 'syncing' } });
       // The advisor reads the server's copy, which must hold what this phone shows.
-      if (!(await sync.now())) throw sync.state.getState().error;
+      await syncOrThrow(sync);
       if (request.signal.aborted) return;
       set({ draft, pending: { question, cancel, stage: 'answering' } });
       await answer(question, request.signal);

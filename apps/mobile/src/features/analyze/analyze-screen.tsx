@@ -12,17 +12,14 @@ import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import {
-  Amount,
   Chip,
   Column,
   EmptyState,
-  Figure,
   Loaded,
   ProgressBar,
   Row,
   space,
   Text,
-  Touchable,
   useFormat,
 } from '../../ui';
 import { AdvisorButton } from '../advisor/advisor-button';
@@ -30,10 +27,10 @@ import { TabScreen } from '../shell/tab-screen';
 import { PeriodFilter } from '../transactions/period-filter';
 import { firstBookedDay } from '../transactions/queries';
 import { CashFlow } from './cash-flow';
-import { openEntries } from './charts/series';
 import { IncomeSources } from './income-sources';
 import { OutlookSections } from './outlook';
 import { PerDistance } from './per-distance';
+import { ProfitSummary } from './profit-summary';
 import { type Analysis, getAnalysis } from './queries';
 import { SpendingTrends } from './spending-trends';
 
@@ -61,34 +58,7 @@ function Summary({ analysis: { period, totals } }: { analysis: Analysis }) {
   const { t } = useLingui();
   const format = useFormat();
   const [first, last] = [format.day(period.from), format.day(period.to)];
-  return (
-    <Column gap="sm">
-      <Figure label={t`Profit, ${first} – ${last}`}>
-        <Amount
-          variant="figure"
-          cents={totals.profitCents}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        />
-      </Figure>
-      <Row wrap>
-        <Touchable onPress={() => openEntries({ ...period, kind: 'income' })} style={styles.half}>
-          <Figure label={t`Income`}>
-            <Amount
-              variant="heading"
-              tone={totals.incomeCents > 0 ? 'income' : 'ink'}
-              cents={totals.incomeCents}
-            />
-          </Figure>
-        </Touchable>
-        <Touchable onPress={() => openEntries({ ...period, kind: 'expense' })} style={styles.half}>
-          <Figure label={t`Expenses`}>
-            <Amount variant="heading" cents={totals.expenseCents} />
-          </Figure>
-        </Touchable>
-      </Row>
-    </Column>
-  );
+  return <ProfitSummary label={t`Profit, ${first} – ${last}`} period={period} totals={totals} />;
 }
 
 function Charts({ firstDay, today }: { firstDay: Day; today: Day }) {
@@ -146,5 +116,4 @@ export function AnalyzeScreen() {
 
 const styles = StyleSheet.create({
   choices: { columnGap: space.sm, marginTop: -space.sm, marginBottom: -space.md },
-  half: { flexGrow: 1, minWidth: '50%', paddingRight: space.sm },
 });

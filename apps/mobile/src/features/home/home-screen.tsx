@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
-import { Button, EmptyState, Loaded, Row } from '../../ui';
+import { Button, Column, EmptyState, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
 import { AdvisorButton } from '../advisor/advisor-button';
 import { TaxReadiness } from '../readiness/tax-readiness';
@@ -52,7 +52,10 @@ export function HomeScreen() {
                 onPress={() => router.navigate('/scan')}
               />
             </Row>
-            <WaitingSection />
+            <Column>
+<WaitingSection />
+<StartShift />
+</Column>
             {years.map((year) => (
               <Fragment key={year}>
                 <YearSection year={year} />
@@ -62,7 +65,6 @@ export function HomeScreen() {
           </>
         )}
       </Loaded>
-      <StartShift />
     </TabScreen>
   );
 }

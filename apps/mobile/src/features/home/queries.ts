@@ -1,4 +1,4 @@
-import { type Day, monthPeriod, yearOf, yearPeriod } from '@mileage/core/day';
+import { type Day, yearOf, yearPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import type { Business } from '@mileage/core/records/business';
 import type { Reader } from '../../db/store';
@@ -13,9 +13,6 @@ export async function yearsOnHome(reader: Reader, businessId: Id, today: Day): P
   if (taxYear < year) return [taxYear, year];
   return (await hasRecords(reader, businessId)) ? [year] : [];
 }
-
-export const monthTotals = (reader: Reader, business: Business, today: Day) =>
-  entryTotals(reader, business, monthPeriod(today));
 
 export async function yearFigures(reader: Reader, business: Business, year: number) {
   const [totals, mileage] = await Promise.all([

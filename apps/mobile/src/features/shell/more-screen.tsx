@@ -33,9 +33,9 @@ export function MoreScreen() {
           detail={t`Transactions that arrive by themselves`}
           href="/banks"
         />
-        <PaymentsLink />
       </Section>
       <Section title={t`Your customers`}>
+        <PaymentsLink />
         <ListRow
           icon={IdCard}
           title={t`Business card`}
