@@ -60,7 +60,7 @@ test('acceptance 07: a Canadian business has no Payments, and exports by T2125 l
   await expect(phone.text('Payments')).toBeHidden();
 
   await phone.text('Exports').click();
-  await expect(phone.text('Confirmed entries, grouped by T2125 line')).toBeVisible();
+  await expect(phone.text('Confirmed transactions, grouped by T2125 line')).toBeVisible();
   await phone.go('/exports?year=2026');
   await phone.choose('CSV');
   await phone.role('switch', /For a spreadsheet set to French/).click();

@@ -49,7 +49,7 @@ export function useAccountChange() {
     return confirm({
       title: t`Erase the books on this phone?`,
       message: t`They belong to an earlier account that the server no longer has, so this may be the only copy. Export what you need first.`,
-      confirmLabel: t`Erase and start afresh`,
+      confirmLabel: t`Erase and start over`,
     });
   }
 

@@ -32,7 +32,7 @@ export function BankChangeQuestion({ change, entry }: { change: BankChange; entr
           grow
           variant="secondary"
           label={t`Keep mine`}
-          onPress={() => edit(dropQuestion(change), t`Entry kept as it was`)}
+          onPress={() => edit(dropQuestion(change), t`Transaction kept as it was`)}
         />
         <Button
           grow

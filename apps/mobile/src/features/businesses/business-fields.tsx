@@ -35,7 +35,7 @@ function RegistrationFields({ form }: { form: Form<BusinessInput, Fields> }) {
       {registration !== 'none' && (
         <DateField
           label={t`Registered since`}
-          hint={t`From this day, the GST, HST and QST that you enter stay out of your profit. Earlier entries don’t change.`}
+          hint={t`From this day, the GST, HST and QST that you enter stay out of your profit. Earlier transactions don’t change.`}
           {...form.field('registeredFrom')}
         />
       )}

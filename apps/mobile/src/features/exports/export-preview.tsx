@@ -29,14 +29,14 @@ export function YearPreview({ business, year }: PreviewProps) {
               <Text
                 variant="small"
                 tone="muted"
-              >{t`Confirmed entries, grouped by ${taxForm} line`}</Text>
+              >{t`Confirmed transactions, grouped by ${taxForm} line`}</Text>
             </Figure>
             {pendingCount > 0 && (
               <Notice
                 tone="warning"
                 message={t`${plural(pendingCount, {
-                  one: '# pending entry goes under “Needs review”, outside the totals.',
-                  other: '# pending entries go under “Needs review”, outside the totals.',
+                  one: '# pending transaction goes under “Needs review”, outside the totals.',
+                  other: '# pending transactions go under “Needs review”, outside the totals.',
                 })}`}
               />
             )}

@@ -82,7 +82,7 @@ function QuestionField({
     case 'sign':
       return <SignQuestion preview={preview} {...editing} />;
     case 'unit':
-      return <UnitField label={t`Are the distances in miles or kilometres?`} {...editing} />;
+      return <UnitField label={t`Are the distances in miles or kilometers?`} {...editing} />;
     case 'account':
       return (
         <SelectField

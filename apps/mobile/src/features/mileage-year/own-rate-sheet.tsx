@@ -39,10 +39,10 @@ export function OwnRateSheet({ year, unit, current, onClose }: OwnRateSheetProps
   );
   return (
     <Sheet title={t`Your own rate for ${year}`} onClose={onClose} footer={footer}>
-      <Text>{t`The app has no official rate for ${year}. Yours is labelled as your own, here and in exports, and gives way to the official one when that arrives.`}</Text>
+      <Text>{t`The app has no official rate for ${year}. Yours is labeled as your own, here and in exports, and gives way to the official one when that arrives.`}</Text>
       <NumberField
         autoFocus
-        label={unit === 'mi' ? t`Cents per mile` : t`Cents per kilometre`}
+        label={unit === 'mi' ? t`Cents per mile` : t`Cents per kilometer`}
         hint={t`In cents, such as 72.5.`}
         unit={`¢/${unit}`}
         {...form.field('centsPerUnit')}

@@ -25,7 +25,7 @@ export function FirstBusinessScreen() {
   const unnamedVehicle = t`My vehicle`;
   const countryHints = {
     US: t`US dollars, miles and Schedule C.`,
-    CA: t`Canadian dollars, kilometres and form T2125.`,
+    CA: t`Canadian dollars, kilometers and form T2125.`,
   };
 
   const save = () =>

@@ -21,7 +21,7 @@ function useMatchWords(kind: Match['kind']) {
       question: t`Already on your statement?`,
       effect: t`Joined, it counts once, with your date and the bank’s amount.`,
       accept: t`Join them`,
-      done: t`Joined into one entry`,
+      done: t`Joined into one transaction`,
     },
     transfer: {
       question: t`Between your own accounts?`,

@@ -82,7 +82,7 @@ export function RulesScreen() {
       title={t`Your rules`}
       footer={<Button label={t`Add a rule`} onPress={() => setEditing({})} />}
     >
-      <Text tone="muted">{t`A rule comes before every other suggestion. You still confirm each entry.`}</Text>
+      <Text tone="muted">{t`A rule comes before every other suggestion. You still confirm each transaction.`}</Text>
       <Loaded query={query}>
         {(rules) => (
           <Section title={business.name}>

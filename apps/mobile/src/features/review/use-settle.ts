@@ -39,7 +39,7 @@ function useOffers() {
       title: t`Already on your statement?`,
       message: t`Your bank shows ${merchant}, ${amount}, on ${day}. If that is the same one, join them so that it counts once.`,
       confirmLabel: t`Join them`,
-      accept: () => edit(acceptMatch(match), t`Joined into one entry`),
+      accept: () => edit(acceptMatch(match), t`Joined into one transaction`),
     };
   }
 
@@ -48,8 +48,8 @@ function useOffers() {
     return {
       title: t`Fix the others too?`,
       message: t`${plural(count, {
-        one: `# more entry from ${merchant} is waiting. Confirm it as “${category}”?`,
-        other: `# more entries from ${merchant} are waiting. Confirm them as “${category}”?`,
+        one: `# more transaction from ${merchant} is waiting. Confirm it as “${category}”?`,
+        other: `# more transactions from ${merchant} are waiting. Confirm them as “${category}”?`,
       })}`,
       confirmLabel: t`Confirm ${count} more`,
       accept: () => confirmEntries(similar.map(({ id }) => confirmAs(id, entry))),

@@ -25,7 +25,7 @@ function RecordingSection() {
         onChange={tracking.setPaused}
       />
       <SwitchField
-        label={t`Ask about slow journeys`}
+        label={t`Ask about slow trips`}
         hint={t`Off, bicycle rides are left out, and so are drives that are just as slow.`}
         value={useLive(getAsksAboutSlowJourneys).data ?? asksAboutSlowJourneys.fallback}
         onChange={(asks) => store.setLocal(asksAboutSlowJourneys, asks)}

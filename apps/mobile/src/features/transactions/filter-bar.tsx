@@ -83,7 +83,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
     { value: 'business', label: t`Business` },
     { value: 'personal', label: t`Personal` },
   ] as const;
-  const linked = filter.ids ? t`Selected entries` : filter.merchant;
+  const linked = filter.ids ? t`Selected transactions` : filter.merchant;
   return (
     <ScrollView
       horizontal

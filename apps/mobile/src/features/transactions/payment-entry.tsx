@@ -44,7 +44,7 @@ export function PaymentEntry({ entry }: { entry: Transaction }) {
       </Figure>
       <Notice
         icon={Lock}
-        message={t`A payment booked this entry, so only its note can change. To reverse it, refund the payment.`}
+        message={t`A payment booked this transaction, so only its note can change. To reverse it, refund the payment.`}
       />
       {entry.paymentId && (
         <ListRow title={t`See the payment`} href={paymentHref(entry.paymentId)} />

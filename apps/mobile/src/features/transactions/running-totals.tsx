@@ -22,7 +22,7 @@ export function RunningTotals({ filter, action }: { filter: EntryFilter; action?
       <Loaded query={query}>
         {(totals) => (
           <>
-            <Figure label={isNarrowed(filter) ? t`Business total of these entries` : profit}>
+            <Figure label={isNarrowed(filter) ? t`Business total of these transactions` : profit}>
               <Amount
                 variant="figure"
                 numberOfLines={1}

@@ -43,7 +43,7 @@ export function MissingTripScreen() {
   const { before } = useLocalSearchParams<{ before: string }>();
   const settled = (
     <Screen title={t`Missing trip`}>
-      <EmptyState icon={CircleCheck} title={t`Nothing is missing here any more.`} />
+      <EmptyState icon={CircleCheck} title={t`Nothing is missing here anymore.`} />
     </Screen>
   );
   return (

@@ -3,5 +3,5 @@ import type { DistanceUnit } from '@mileage/core/distance';
 
 export function useUnitNames(): Record<DistanceUnit, string> {
   const { t } = useLingui();
-  return { mi: t`Miles`, km: t`Kilometres` };
+  return { mi: t`Miles`, km: t`Kilometers` };
 }

@@ -20,7 +20,7 @@ const en = {
     reference:
       'Canada’s rate limits the allowances that employers pay and is no deduction for the self-employed, who claim actual costs in proportion to business use.',
   },
-  units: { mi: 'Distances in miles', km: 'Distances in kilometres' },
+  units: { mi: 'Distances in miles', km: 'Distances in kilometers' },
   methods: { mileage: 'Standard mileage rate', actual: 'Actual costs' },
   startTime: 'Start time',
   endTime: 'End time',
