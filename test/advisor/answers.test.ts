@@ -97,7 +97,9 @@ test('all that waits is counted, and only the latest of it is offered', async ()
     pending.slice(0, 4).map(({ id }) => id),
   );
 
-  await store.write([update('transactions', pending[0].id, { status: 'confirmed', isBusiness: false })]);
+  await store.write([
+    update('transactions', pending[0].id, { status: 'confirmed', isBusiness: false }),
+  ]);
   expect((await owner.ask('Help me review')).text).toMatch('5 transactions');
 });
 

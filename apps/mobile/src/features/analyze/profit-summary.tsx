@@ -23,7 +23,11 @@ export function ProfitSummary({ label, period, totals }: ProfitSummaryProps) {
       <Row wrap style={styles.halves}>
         <Touchable onPress={() => openEntries({ ...period, kind: 'income' })} style={styles.half}>
           <Figure label={t`Income`}>
-            <Amount variant="heading" tone={incomeCents > 0 ? 'income' : 'ink'} cents={incomeCents} />
+            <Amount
+              variant="heading"
+              tone={incomeCents > 0 ? 'income' : 'ink'}
+              cents={incomeCents}
+            />
           </Figure>
         </Touchable>
         <Touchable onPress={() => openEntries({ ...period, kind: 'expense' })} style={styles.half}>

@@ -53,9 +53,9 @@ export function HomeScreen() {
               />
             </Row>
             <Column>
-<WaitingSection />
-<StartShift />
-</Column>
+              <WaitingSection />
+              <StartShift />
+            </Column>
             {years.map((year) => (
               <Fragment key={year}>
                 <YearSection year={year} />

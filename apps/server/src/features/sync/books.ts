@@ -65,7 +65,10 @@ function matching(table: TableName, filter: RecordFilter) {
 }
 
 function readerOf(shelf: Shelf): BooksReader {
-  async function list<Table extends TableName>(table: Table, { latest, ...filter }: ListFilter = {}) {
+  async function list<Table extends TableName>(
+    table: Table,
+    { latest, ...filter }: ListFilter = {},
+  ) {
     const all = selectRecords(shelf, matching(table, filter));
     const found = await (latest
       ? all.orderBy(desc(records.day), desc(records.revision)).limit(latest)

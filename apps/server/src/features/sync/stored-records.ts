@@ -47,6 +47,9 @@ export const businessIdOf = (row: Row) => ('businessId' in row ? row.businessId 
 export const isErasure = (table: TableName, row: Row) =>
   table === 'businesses' && row.deletedAt !== null;
 
+const isWaiting = (table: TableName, row: Fields) =>
+  table === 'transactions' ? row.status === 'pending' : row.class === 'unclassified';
+
 export const ownedBy = ({ userId }: Shelf, ...conditions: (SQL | undefined)[]) =>
   and(eq(records.userId, userId), ...conditions);
 
@@ -82,7 +85,7 @@ export function toStored(
     day: 'date' in row ? row.date : 'day' in row ? row.day : null,
     paymentId: 'paymentId' in row ? row.paymentId : null,
     isDeleted: row.deletedAt !== null,
-    isWaiting: 'date' in row ? row.status === 'pending' : 'class' in row && row.class === 'unclassified',
+    isWaiting: isWaiting(table, row),
     sealed: isErasure(table, row)
       ? null
       : keyring.seal(

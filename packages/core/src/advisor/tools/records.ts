@@ -53,8 +53,7 @@ function listedTrip(trip: Trip, { books, cite, say, language }: Desk): ListedRec
 
 const newestEntries = (entries: Transaction[]) =>
   orderBy(entries, ['date', 'createdAt'], ['desc']).slice(0, FOUND);
-const newestTrips = (trips: Trip[]) =>
-  orderBy(trips, ['startAt'], ['desc']).slice(0, FOUND);
+const newestTrips = (trips: Trip[]) => orderBy(trips, ['startAt'], ['desc']).slice(0, FOUND);
 
 function listing(records: ListedRecord[], period: string, { say }: Desk) {
   const lines = records.map(({ summary }) => summary);
