@@ -3,22 +3,32 @@ import type { PassIssuer } from '@mileage/server/features/card/pass-issuer';
 import { once } from 'es-toolkit';
 import { generate } from 'selfsigned';
 
-const PASS_TYPE_ID = 'pass.test.mileage.card';
+const IDS = { passTypeIdentifier: 'pass.test.mileage.card', teamIdentifier: 'DEVELOPMNT' };
+const USER_ID_OID = '0.9.2342.19200300.100.1.1';
 
-/** Made with the first pass and never stored. OpenSSL verifies its passes, and an iPhone won't. */
-const throwAwayWallet = once(async () => {
+/** Certificates shaped as Apple's are. OpenSSL verifies their passes, and an iPhone won't. */
+export async function throwAwayCertificates(ids: typeof IDS) {
   const authority = await generate([{ name: 'commonName', value: 'Throw-away authority' }], {
     algorithm: 'sha256',
     extensions: [{ name: 'basicConstraints', cA: true, critical: true }],
   });
-  const signer = await generate([{ name: 'commonName', value: PASS_TYPE_ID }], {
+  const subject = [
+    { name: USER_ID_OID, value: ids.passTypeIdentifier },
+    { shortName: 'OU', value: ids.teamIdentifier },
+  ];
+  const signer = await generate(subject, {
     algorithm: 'sha256',
     extensions: [{ name: 'keyUsage', digitalSignature: true }],
     ca: { key: authority.private, cert: authority.cert },
   });
+  return { authority, signer };
+}
+
+/** Made with the first pass and never stored. */
+const throwAwayWallet = once(async () => {
+  const { authority, signer } = await throwAwayCertificates(IDS);
   return createAppleWallet({
-    passTypeIdentifier: PASS_TYPE_ID,
-    teamIdentifier: 'DEVELOPMNT',
+    ...IDS,
     certificates: { wwdr: authority.cert, signerCert: signer.cert, signerKey: signer.private },
   });
 });

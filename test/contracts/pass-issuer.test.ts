@@ -1,5 +1,5 @@
-import { createPublicKey } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createPublicKey, X509Certificate } from 'node:crypto';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cardContent } from '@mileage/core/card/content';
@@ -10,7 +10,8 @@ import { unzipSync, zipSync } from 'fflate';
 import { jwtVerify } from 'jose';
 import { http, HttpResponse } from 'msw';
 import { afterAll, describe, expect, test } from 'vitest';
-import { logoPicture, openssl, verifiedPass } from '../support/card';
+import { throwAwayCertificates } from '../../dev/server/pass-issuer';
+import { logoPicture, verifiedPass } from '../support/card';
 import { PRODUCTION_ENV } from '../support/production-env';
 import { mockNetwork } from './network';
 
@@ -19,13 +20,13 @@ const folder = mkdtempSync(join(tmpdir(), 'wallet-keys-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 const path = (name) => join(folder, name);
 
-const NEW_CERTIFICATE = 'req -x509 -newkey rsa:2048 -nodes';
-openssl(folder, `${NEW_CERTIFICATE} -subj /CN=Authority -keyout wwdr.key -out wwdr.pem`);
-openssl(
-  folder,
-  `${NEW_CERTIFICATE} -subj /UID=pass.example.card/CN=Pass/OU=TEAM123456 -CA wwdr.pem -CAkey wwdr.key -keyout pass.key -outform DER -out pass.cer`,
-);
-const privateKey = readFileSync(path('pass.key'), 'utf8');
+const IDS = { passTypeIdentifier: 'pass.example.card', teamIdentifier: 'TEAM123456' };
+const { authority, signer } = await throwAwayCertificates(IDS);
+const privateKey = signer.private;
+writeFileSync(path('wwdr.pem'), authority.cert);
+writeFileSync(path('wwdr.key'), authority.private);
+writeFileSync(path('pass.cer'), new X509Certificate(signer.cert).raw);
+writeFileSync(path('pass.key'), privateKey);
 const account = { client_email: 'wallet@project.example', private_key: privateKey };
 writeFileSync(path('google.json'), JSON.stringify(account));
 
@@ -67,11 +68,9 @@ test.each([
 
 test('an Apple pass is signed, with the certificate’s ids and the card’s colours and code', async () => {
   const bytes = await issuerWith(APPLE).apple.buildPass(CARD);
-  const authority = readFileSync(path('wwdr.pem'));
-  expect(verifiedPass(bytes, authority).pass).toMatchObject({
+  expect(verifiedPass(bytes, authority.cert).pass).toMatchObject({
     formatVersion: 1,
-    passTypeIdentifier: 'pass.example.card',
-    teamIdentifier: 'TEAM123456',
+    ...IDS,
     backgroundColor: 'rgb(242, 185, 47)',
     foregroundColor: 'rgb(16, 18, 22)',
     barcodes: [{ format: 'PKBarcodeFormatQR', message: CARD.url }],
@@ -80,7 +79,7 @@ test('an Apple pass is signed, with the certificate’s ids and the card’s col
 
   const files = unzipSync(bytes);
   const altered = Buffer.concat([files['manifest.json'], Buffer.from(' ')]);
-  expect(() => verifiedPass(zipSync({ ...files, 'manifest.json': altered }), authority)).toThrow(
+  expect(() => verifiedPass(zipSync({ ...files, 'manifest.json': altered }), authority.cert)).toThrow(
     /verif\w+ failure/i,
   );
 });

@@ -25,7 +25,8 @@ export async function decodeQr(picture: Uint8Array) {
 export const readVCard = (text: string) =>
   mapValues(vCardParser.parse(text), ([{ value }]) => value);
 
-export const openssl = (cwd: string, command: string) =>
+/** Keep to commands that macOS's LibreSSL has too: its older versions lack `cms`. */
+const openssl = (cwd: string, command: string) =>
   execFileSync('openssl', command.split(' '), { cwd, stdio: 'pipe' });
 
 /**
@@ -46,7 +47,7 @@ export function verifiedPass(bytes: Uint8Array, authority?: Uint8Array) {
     else openssl(folder, 'pkcs7 -inform DER -in signature -print_certs -out trusted');
     openssl(
       folder,
-      'cms -verify -binary -inform DER -in signature -content manifest -CAfile trusted -purpose any',
+      'smime -verify -binary -inform DER -in signature -content manifest -CAfile trusted -purpose any',
     );
   } finally {
     rmSync(folder, { recursive: true });
