@@ -26,7 +26,7 @@ const Settings = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   MEDIA_FOLDER: WritableFolder,
   RECEIPT_MODEL_FOLDER: z.string().optional(),
-  RECEIPT_READERS: z.coerce.number('must be a number').int().min(1).max(4).default(2),
+  RECEIPT_READERS: z.coerce.number('must be a number').int().min(1).max(4).default(1),
   HOST: z.string().default('localhost'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: Proxies.default(['loopback']),
