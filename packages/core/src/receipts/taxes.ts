@@ -1,3 +1,4 @@
+import { sum, sumBy, uniq } from 'es-toolkit';
 import type { Country } from '../country';
 import { cents } from '../money';
 import { type Figure, type Role, withRole } from './figures';
@@ -13,11 +14,15 @@ const GST_AND_HST_RATES = [0.05, 0.13, 0.14, 0.15];
 export function findTaxes(figures: Figure[], total: number, country: Country): Found<Taxes> {
   const sumOf = (role: Role) => {
     const printed = withRole(figures, role).filter((figure) => figure.cents <= total * MAX_SHARE);
+    // A hotel's bill taxes each night, then sums them.
+    const summed = printed.find((figure) => figure.row.words.includes('TOTAL'));
+    if (summed && 2 * summed.cents === sumBy(printed, (figure) => figure.cents))
+      return summed.cents;
     // A tax that comes again below the total is the same tax, but two equal ones above it are two.
     const end = figures.findIndex((figure) => figure.cents === total);
     const above = printed.filter((figure) => figures.indexOf(figure) < end);
     const amounts = (above.length ? above : printed).map((figure) => figure.cents);
-    return (above.length ? amounts : [...new Set(amounts)]).reduce((sum, each) => sum + each, 0);
+    return sum(above.length ? amounts : uniq(amounts));
   };
   const [qst, tip] = [sumOf('qst'), sumOf('tip')];
   let gst = sumOf('gst');

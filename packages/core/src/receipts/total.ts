@@ -14,6 +14,7 @@ const ARITHMETIC_WEIGHT = 3.5;
 /** More than any one kind of evidence gives. */
 const SURE_WEIGHT = 5.5;
 const MAX_ADDITIONS = 8;
+const MAX_CARD_MARKUP = 1.045;
 
 const TAXES: Role[] = ['gst', 'qst', 'tax'];
 const ADDITIONS: Role[] = [...TAXES, 'allTaxes', 'tip', 'discount', 'item'];
@@ -92,6 +93,14 @@ function finalSum(figures: Figure[], total: Found<number>): Found<number> {
     ...sums.filter(({ cents }) => tips.some((tip) => total.value + tip.cents === cents)),
   ].find((sum) => sum && sums.includes(sum) && sum.cents > total.value);
   if (larger) return finalSum(figures, { value: larger.cents, isSure: true });
+
+  // A bill may show a cash total and a dearer card total. The payment tells which it was.
+  const byCard = withRole(figures, 'paid').find(
+    ({ cents }) => cents > total.value && cents <= total.value * MAX_CARD_MARKUP,
+  );
+  if (byCard && withRole(figures, 'total').some(({ cents }) => cents === byCard.cents)) {
+    return finalSum(figures, { value: byCard.cents, isSure: false });
+  }
 
   const [tip] = tips;
   const isTipUnsummed =
