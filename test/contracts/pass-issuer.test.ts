@@ -79,9 +79,9 @@ test('an Apple pass is signed, with the certificate’s ids and the card’s col
 
   const files = unzipSync(bytes);
   const altered = Buffer.concat([files['manifest.json'], Buffer.from(' ')]);
-  expect(() => verifiedPass(zipSync({ ...files, 'manifest.json': altered }), authority.cert)).toThrow(
-    /verif\w+ failure/i,
-  );
+  expect(() =>
+    verifiedPass(zipSync({ ...files, 'manifest.json': altered }), authority.cert),
+  ).toThrow(/verif\w+ failure/i);
 });
 
 describe('Google Wallet', () => {

@@ -14,7 +14,7 @@ function boxesOf(receipt, slant = 0) {
       const width = text.length * 9;
       const x = columns.length === 1 ? 200 : index === 0 ? width / 2 : 400 - width / 2;
       const y = top - height / 2 + x * Math.tan(slant);
-      return { text, x, y, width, height, angle: slant, confidence: 0.99 };
+      return { text, x, y, width, height, angle: slant, confidence: height > 20 ? 0.97 : 0.99 };
     });
   });
 }
@@ -93,6 +93,12 @@ describe('the total', () => {
       'Room Charge | 140.00; Occupancy Tax | 21.00; Visa | -161.00; Balance | 0.00',
       16100,
     ],
+    ['is not the tax that it includes', 'Total includes GST of | 1.00; Total | 21.00', 2100],
+    [
+      'is the card price when a card paid',
+      'Subtotal | 20.00; Tax | 1.60; Cash Total | 21.60; Card Total | 22.46; Visa | 22.46',
+      2246,
+    ],
     ['has thousands', 'Total | $1,204.50', 120450],
     ['has French thousands', 'Montant total | 1 204,50 $', 120450],
     ['may be whole dollars', 'Parking; Total | $12', 1200],
@@ -154,6 +160,11 @@ test.each([
     'Sous-total | 20,00 $; T.P.S. | 1,00 $; T.V.Q. | 2,00 $; Total | 23,00 $; TPS: 1,00 $ | TVQ: 2,00 $',
     [100, 200, 0],
   ],
+  [
+    'CA',
+    'Room | 150.00; GST | 7.50; Room | 150.00; GST | 7.50; Total GST | 15.00; Total | 315.00',
+    [1500, 0, 0],
+  ],
   ['CA', 'Fuel | 56.50; Total | 56.50; HST included | 6.50', [650, 0, 0]],
   ['CA', 'Subtotal | 100.00; Tax | 13.00; Total | 113.00', [1300, 0, 0]],
 ])('taxes in %s: %s', (country, receipt, taxes) => {
@@ -205,6 +216,29 @@ test.each([
   [`${ADDRESS}; Total | 5.00; Tell us at www.autozonecares.com`, 'AutoZone'],
   [`Kestrel; ${ADDRESS}; Total | 5.00; facebook.com/k; Order on doordash.com`, 'Kestrel'],
   [`www.elmtavern.com; ${ADDRESS}`, 'Elm Tavern'],
+  [`HOME OF THE GIANT BURRITO; KESTREL; ${ADDRESS}`, 'Kestrel'],
+  [`Depuis 1952; LAVOIE; 12, rue Roy; Laval (Québec)`, 'Lavoie'],
+  [`^CARRY OUT; Kestrel; ${ADDRESS}`, 'Kestrel'],
+  ['PLACE FACE UP ON DASH; City of Kestrel; Lot 12; Paid | 4.00', 'City of Kestrel'],
+  ['--ORIGINAL--; MED# 4K12; DRIVER: 51234; Fare | 14.50', null],
+  [`TOTAL TIRE & LUBE; ${ADDRESS}`, 'Total Tire & Lube'],
+  [`#1182 KESTREL MARKET; ${ADDRESS}`, 'Kestrel Market'],
+  ['Kestrel - 418 Alder St; Austin, TX', 'Kestrel'],
+  ['Kestrel Cafe Tel: 512-555-0142', 'Kestrel Cafe'],
+  [`Kestrel 5th Ave; ${ADDRESS}`, 'Kestrel 5th Ave'],
+  ['418 ALDER ST; AUSTIN TX 78704; KESTREL PETROLEUM', 'Kestrel Petroleum'],
+  [`JKL HOLDINGS LLC; DBA KESTREL GRILL; ${ADDRESS}`, 'Kestrel Grill'],
+  [`kestrel; Union Square; ${ADDRESS}`, 'kestrel'],
+  [`K E S T R E L; ${ADDRESS}`, 'Kestrel'],
+  [`^JJ; Fish & Chicken; ${ADDRESS}`, 'JJ Fish & Chicken'],
+  [`^Kcstrol; Kestrel; ${ADDRESS}`, 'Kestrel'],
+  [`Michael's on Main; ${ADDRESS}; Total | 5.00; www.michaelsonmain.com`, "Michael's on Main"],
+  [`${ADDRESS}; Total | 5.00; www.kestrelcafe.com`, 'Kestrel Cafe'],
+  [
+    `Dana Roy | Room No. 214; 12 Oak Rd; Visa | -140.00; Kestrel Hotel; ${ADDRESS}`,
+    'Kestrel Hotel',
+  ],
+  [`Table 4; Dana; Soup | 5.00; Kestrel; ${ADDRESS}; Tip 18% | 0.90`, 'Kestrel'],
   [`KESTREL 4111 1111 1111 1111; ${ADDRESS}`, 'Kestrel'],
   [`SALES RECEIPT; ${ADDRESS}; Server: Dana; Soup | 5.00; Thank you for visiting us!`, null],
 ])('the merchant of: %s', (receipt, merchant) => expect(read(receipt).merchant).toBe(merchant));

@@ -1,11 +1,13 @@
 import { median } from 'es-toolkit';
 import { chainOf } from '../categorize/knowledge';
-import { wordsOf } from '../words';
-import { isAddress, letterhead, nameIn, trimmed } from './letterhead';
+import { anyOf, fold, wordsOf } from '../words';
+import { isAddress } from './address';
+import { GREETING, letterhead, nameIn, trimmed } from './letterhead';
 import {
   type Candidate,
   CHAIN_WEIGHT,
   describes,
+  isNameAndTrade,
   isOnlyTrade,
   isThirdParty,
   keyOf,
@@ -19,10 +21,21 @@ const MAX_TRADE_LENGTH = 20;
 const LEAVES_OPEN = /(?:&|\b(?:and|of|the|et|de|du|des|la|le|les|el|los|chez))$/i;
 const PICKS_UP = /^(?:&|and\b|et\b)/i;
 
+const SALES_TALK =
+  anyOf(`(?:SINCE|EST|ESTD|ESTABLISHED|DEPUIS) \\d+, OWNED, OPERATED, HOME OF, (?:BEST|FINEST) .* IN, VOTED, WORLD FAMOUS,
+  SERVING, PROUDLY, FREE, HIRING, APPLY, TODAY, HAVE, GET, WIN, JOIN, TRY, ASK, ENJOY, WHERE, WE, OUR, YOUR,
+  NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
+const EXCLAIMED = / .+ .+!$|^["“]/;
+const SITE = anyOf('MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE');
+
+const isSlogan = (name: string, row: Row) =>
+  SALES_TALK.test(fold(name)) || (EXCLAIMED.test(row.text) && keyOf(name) === keyOf(row.text));
+
 function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight: number) {
   const isClose = row.y - above.y < 0.9 * (row.height + above.height) && row.confidence > 0.85;
   const repeats = wordsOf(name).some((word) => word.length > 3 && keyOf(part).includes(word));
   if (!isClose || repeats || name.length + part.length > MAX_JOINED_LENGTH) return false;
+  if (isSlogan(name, above) !== isSlogan(part, row) || GREETING.test(row.text)) return false;
 
   const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
   const tellsTrade =
@@ -30,34 +43,47 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
     part.length <= MAX_TRADE_LENGTH &&
     wordsOf(part).length <= (describes(name) ? 1 : 3);
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
-  return isSameLogo || isOnlyTrade(name) || tellsTrade || isLinked;
+  return (
+    isSameLogo ||
+    isOnlyTrade(name) ||
+    (isOnlyTrade(part) && !describes(name)) ||
+    tellsTrade ||
+    isLinked
+  );
 }
+
+/** Too short for a name, but it may begin one: "EL" above "TORITO". */
+const initialsIn = (row: Row) =>
+  row.confidence > 0.95 ? /^\p{Lu}\p{L}$/u.exec(row.text)?.[0] : undefined;
 
 /** The name on the first of these lines, with the next ones if they carry it on. */
 function fullName(lines: Row[], usualHeight: number) {
   const rows: Row[] = [];
   let name = '';
   for (const row of lines) {
-    const [part, above] = [nameIn(row), rows.at(-1)];
+    const [part, above] = [nameIn(row) ?? (name ? undefined : initialsIn(row)), rows.at(-1)];
     if (!part || (above && !carriesOn(name, above, part, row, usualHeight))) break;
     const link = above?.text.endsWith('&') || row.text.startsWith('&') ? ' & ' : ' ';
     name = above ? name + link + part : part;
     rows.push(row);
   }
-  return { name, rows };
+  return { name: name.length > 2 ? name : '', rows };
 }
 
 /** From 0 for clear print. Handwriting and bits of a logo read badly. */
-function roughness(name: string, row: Row): number {
+function roughness(name: string, row: Row, isTop: boolean): number {
   const blur = Math.max(0, 0.95 - Math.max(...row.boxes.map((box) => box.confidence)));
-  const isScrap = keyOf(name).length < 4 || /^\p{Ll}/u.test(name) || isOnlyTrade(name);
-  return 15 * blur + (isScrap ? 2 : 0);
+  const isScrap = keyOf(name).length < 4 || isOnlyTrade(name);
+  // At the very top, lower case is a name's style. Further down, it is a piece of something.
+  const isPiece = !isTop && /^\p{Ll}/u.test(name);
+  return 15 * blur + (isScrap || isPiece ? 2 : 0);
 }
 
 function looks(name: string, row: Row, usualHeight: number): number {
   const size = Math.min(1.5, 2 * Math.log2(row.height / usualHeight));
-  const isSlogan = /[a-z]{4}[.!]$|^["“]/.test(row.text);
-  return size + (describes(name) ? 0.5 : 0) - (isSlogan ? 1 : 0) - roughness(name, row);
+  const isSentence = /[a-z]{4}\.$/.test(row.text);
+  const wording = isSlogan(name, row) ? -2.5 : isSentence ? -1 : describes(name) ? 0.5 : 0;
+  return size + wording;
 }
 
 /** Names at the top: the larger, the clearer and the nearer to the address, the likelier. */
@@ -87,8 +113,10 @@ export function* headings(rows: Row[]): Generator<Candidate> {
     }
 
     if (!found.name) continue;
-    const weight = place(index, found.rows.length) + looks(found.name, row, usualHeight);
-    yield { ...found, weight: weight - 1.3 * namesAbove };
-    if (roughness(found.name, row) < 0.5) namesAbove++;
+    const rough = roughness(found.name, row, index === 0);
+    const weight = place(index, found.rows.length) + looks(found.name, row, usualHeight) - rough;
+    const isBranch = namesAbove > 0 && SITE.test(fold(found.name)) && !isNameAndTrade(found.name);
+    yield { ...found, weight: weight - 1.3 * namesAbove - (isBranch ? 1.5 : 0) };
+    if (rough < 0.5 && !isSlogan(found.name, row)) namesAbove++;
   }
 }

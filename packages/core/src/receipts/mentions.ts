@@ -1,15 +1,25 @@
+import { takeWhile } from 'es-toolkit';
 import { chainOf, type Known, tradeIn } from '../categorize/knowledge';
 import { anyOf, wordsOf } from '../words';
+import { isAddress } from './address';
 import { hasAmount } from './figures';
-import { couldBeName, GREETING, isAddress, letterhead, nameIn, trimmed } from './letterhead';
-import { type Candidate, CHAIN_WEIGHT, describes, isThirdParty, keyOf } from './name-candidate';
+import { couldBeName, GREETING, letterhead, nameIn, trimmed } from './letterhead';
+import {
+  type Candidate,
+  CHAIN_WEIGHT,
+  describes,
+  isOnlyTrade,
+  isThirdParty,
+  keyOf,
+} from './name-candidate';
 import type { Row } from './rows';
 
 const WEB_NAME = /([a-z\d-]{2,40})\s?\.\s?(?:co[mn]|ca|net|org)\b/gi;
+const WEB_LEAD = /^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})/;
 const MAIL_HOSTS = anyOf('GMAIL, YAHOO, HOTMAIL, OUTLOOK, AOL, ICLOUD');
 const FOOT_ROWS = 6;
 
-/** The chain that a web name begins with, as `HOMEDEPOTSURVEY` does. */
+/** The chain that a web name begins with, as `AUTOZONECARES` does. */
 function chainIn(webName: string): Known | null {
   for (let length = webName.length; length >= Math.min(6, webName.length); length--) {
     const chain = chainOf([webName.slice(0, length)]);
@@ -18,9 +28,9 @@ function chainIn(webName: string): Known | null {
   return null;
 }
 
-/** `ELMTAVERN` gives `ELM TAVERN`. */
+/** `ELMTAVERN` gives `ELM TAVERN`. A shorter ending may be chance, as in `MARTINS`. */
 function spaced(webName: string): string {
-  for (let at = webName.length - 3; at >= 2; at--) {
+  for (let at = 2; at <= webName.length - 4; at++) {
     if (tradeIn([webName.slice(at)])) return `${webName.slice(0, at)} ${webName.slice(at)}`;
   }
   return webName;
@@ -28,14 +38,19 @@ function spaced(webName: string): string {
 
 function* webNames(rows: Row[]): Generator<Candidate> {
   const head = letterhead(rows);
+  const printedKeys = head.map((row) => keyOf(nameIn(row) ?? '')).filter((key) => key.length > 7);
   for (const row of rows) {
     for (const [, printed = ''] of row.text.matchAll(WEB_NAME)) {
-      const webName = keyOf(printed).replace(/^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})/, '');
+      const webName = keyOf(printed).replace(WEB_LEAD, '');
+      // The heading spells it better, and shows that the Pioneer Saloon is not Pioneer.
+      if (printedKeys.some((key) => webName.startsWith(key))) continue;
       const chain = chainIn(webName);
       if (chain && !isThirdParty(chain)) {
         yield { name: chain.name, rows: [row], weight: CHAIN_WEIGHT - 1 };
-      } else if (!chain && head.includes(row) && !MAIL_HOSTS.test(webName)) {
-        yield { name: spaced(webName), rows, weight: 2.5 };
+      } else if (!chain && webName && !MAIL_HOSTS.test(webName)) {
+        // At the foot it may be the till maker's, unless it tells a trade.
+        const name = spaced(webName);
+        if (head.includes(row) || name !== webName) yield { name, rows, weight: 2.5 };
       }
     }
   }
@@ -47,20 +62,25 @@ function* greetings(rows: Row[]): Generator<Candidate> {
     const source = greeted === '' ? rows[index + 1] : row;
     if (greeted === undefined || !source) continue;
     const name = trimmed((greeted || source.text).split(/[!,]|(?<=\w{4})\.\s|\stoday/i)[0] ?? '');
-    if (!couldBeName(name) || /^\p{Ll}/u.test(name)) continue;
+    if (!couldBeName(name) || /^(?:\p{Ll}|OUR |Our )/u.test(name)) continue;
     const isChain = chainOf(wordsOf(name)) !== null;
     yield { name, rows: [source], weight: isChain ? CHAIN_WEIGHT - 0.5 : 4.5 };
   }
 }
 
-/** A name at the foot, where taxis and Québec's restaurants print it. */
+/** A name at the foot, where taxis, hotels and Québec's restaurants print it. */
 function* signatures(rows: Row[]): Generator<Candidate> {
   const head = letterhead(rows);
-  const foot = rows.slice(-FOOT_ROWS).filter((row) => !head.includes(row));
-  for (const [index, row] of foot.entries()) {
-    const [name, below] = [nameIn(row), foot[index + 1]];
-    if (!name || foot.slice(index).some(hasAmount)) continue;
-    if (describes(name) || (below && isAddress(below))) yield { name, rows: [row], weight: 2 };
+  const isHeadless = !head.some(isAddress);
+  const body = rows.slice(head.length);
+  for (const [index, row] of body.entries()) {
+    const [name, below] = [nameIn(row), body.slice(index + 1)];
+    if (!name || isOnlyTrade(name)) continue;
+    const addressRows = takeWhile(below, (next) => isAddress(next) && !hasAmount(next)).length;
+    const isAtFoot = below.length < FOOT_ROWS && !below.some(hasAmount);
+    const signs = Math.min(addressRows, 2) + Number(describes(name));
+    if (signs > 1 && isHeadless) yield { name, rows: [row], weight: 3.8 };
+    else if (signs > 0 && isAtFoot) yield { name, rows: [row], weight: 2 };
   }
 }
 

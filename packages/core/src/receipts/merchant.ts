@@ -1,13 +1,16 @@
 import { distance } from 'fastest-levenshtein';
+import { chainOf } from '../categorize/knowledge';
 import { displayName } from '../categorize/merchant';
+import { wordsOf } from '../words';
+import { isAddress } from './address';
 import { headings } from './headings';
-import { isAddress } from './letterhead';
 import { mentions } from './mentions';
 import { type Candidate, describes, isOnlyTrade, keyOf } from './name-candidate';
 import type { Found } from './reading';
 import type { Row } from './rows';
 
 const [MIN_WEIGHT, SURE_WEIGHT] = [1.5, 4.5];
+const MAX_SLIPS = 4;
 
 /** A name that comes again, in a web address or a farewell, is the business's own. */
 function echo({ name, rows: own }: Candidate, rows: Row[]): number {
@@ -31,11 +34,20 @@ function completes(whole: Candidate, part: Candidate): boolean {
   return describes(whole.name) && !describes(part.name);
 }
 
+/** A logo's lettering is easily misread, so the same name in smaller, clearer print is spelt better. */
+function respells({ name, rows: [row] }: Candidate, logo: Candidate): boolean {
+  const [key, logoKey, [logoRow]] = [keyOf(name), keyOf(logo.name), logo.rows];
+  if (!row || !logoRow || chainOf(wordsOf(logo.name))) return false;
+  const isPlainer = row.height < logoRow.height && row.confidence > logoRow.confidence;
+  const isPart = key.includes(logoKey) || logoKey.includes(key);
+  return isPlainer && !isPart && distance(key, logoKey) <= Math.min(MAX_SLIPS, key.length / 3);
+}
+
 export function findMerchant(rows: Row[]): Found<string> | null {
   const [best, ...others] = [...headings(rows), ...mentions(rows)]
     .map((candidate) => ({ ...candidate, weight: candidate.weight + echo(candidate, rows) }))
     .sort((a, b) => b.weight - a.weight);
   if (!best || best.weight < MIN_WEIGHT) return null;
-  const whole = others.find((other) => completes(other, best));
+  const whole = others.find((other) => completes(other, best) || respells(other, best));
   return { value: displayName((whole ?? best).name), isSure: best.weight >= SURE_WEIGHT };
 }
