@@ -57,10 +57,11 @@ const { seed, runs } = readArguments();
 const starting = startCluster().catch(exitOnSetupProblem);
 const close = once(async () => (await starting).close());
 let isInterrupted = false;
-closeWithGrace({ delay: false }, async ({ err }) => {
+const interruption = closeWithGrace({ delay: false }, async ({ err }) => {
   isInterrupted = true;
   console.error(err ?? 'Interrupted.');
   await close();
   process.exit(1);
 });
 process.exitCode = (await runSeeds(await starting, seed, runs).finally(close)) ? 0 : 1;
+interruption.uninstall();
