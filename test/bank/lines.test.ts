@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { unlinkBank } from '@mileage/core/bank/api';
 import { acceptBankChange, dropQuestion } from '@mileage/core/bank/changes';
+import { DAY_MS } from '@mileage/core/day';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
 import { create, remove, update } from '@mileage/core/records/changes';
@@ -92,6 +93,7 @@ describe('lines', () => {
       kind: 'tap',
       processorId: 'pi_1',
       status: 'succeeded',
+      paidAt: server.clock.now() - 2 * DAY_MS,
     };
     await server.services.books.edit(userId, ({ write }) =>
       write([create('payments', { ...payment, grossCents: 5000, tipCents: 0, taxCents: 0 })]),

@@ -252,6 +252,17 @@ describe('Stripe alone', () => {
     expect(await port.readPayment(account, id)).toMatchObject({ amountCents: 6400, feeCents: 310 });
   });
 
+  test('a transfer that arrives after its invoice was closed still counts', async () => {
+    const { port, account, state, world } = await stripe();
+    await port.sendInvoice(account, await port.draftInvoice(account, INVOICE), { key: 'mail' });
+    world.pay(state.intent.id, 'succeeded');
+    state.invoice.status = 'void';
+    expect(await port.readPayment(account, state.intent.id)).toMatchObject({
+      status: 'succeeded',
+      invoice: { taxCents: 248 },
+    });
+  });
+
   test('a refund that waits for funds shows as refunded, and moves nothing', async () => {
     const { port, account, state, world } = await stripe();
     const { id } = await port.createTap(account, TAP);

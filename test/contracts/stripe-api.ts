@@ -100,6 +100,7 @@ export function stripeApi() {
 
   const invoicePayment = (): Some<Stripe.InvoicePayment> => ({
     invoice: state.invoice,
+    status: state.invoice.status === 'void' ? 'canceled' : state.invoice.status,
     payment: { type: 'payment_intent', payment_intent: state.intent.id },
     status_transitions: { paid_at: state.invoice.status === 'paid' ? now() : null },
   });

@@ -85,18 +85,17 @@ export async function readPayment(
       on(account),
     ),
   ]);
-  // An invoice that was closed meanwhile lets go of its payment, which may still succeed.
-  const link = links.data.find(
-    ({ status }) => status !== 'canceled' || intent.status !== 'succeeded',
-  );
+  const [link] = links.data;
   const invoice = invoiceOf(link);
   const charge = expanded(intent.latest_charge);
   const settlement = expanded(charge?.balance_transaction);
   // A payment in another currency is worth the dollars that it settles as.
   const converted = intent.currency === CURRENCY ? null : settlement;
   if ((converted ?? intent).currency !== CURRENCY) return null;
-  // A bank transfer's charge is dated days before its money comes. Its invoice has the true time.
-  const paidSeconds = link ? link.status_transitions.paid_at : charge?.created;
+  // A bank transfer's charge is dated days before its money comes. Its invoice has the true time,
+  // unless it was closed meanwhile.
+  const paidSeconds =
+    link && link.status !== 'canceled' ? link.status_transitions.paid_at : charge?.created;
 
   if (intent.status !== 'succeeded' || !paidSeconds) {
     const nothingYet = { paidAt: null, feeCents: null, refunds: [], disputes: [] };

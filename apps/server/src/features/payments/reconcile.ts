@@ -75,6 +75,7 @@ export async function reconcilePayment(
     const known = await books.find('payments', id);
     const invoice = await ownInvoice(books, merchant, state.invoice?.invoiceId);
     if (!known && !isWorthListing(state, invoice)) return;
+    // A booked payment reads as unpaid for a moment while it is being attached to an invoice.
     if (known?.paidAt && state.paidAt === null) return;
     const identity = { id, processorId, businessId: merchant.businessId };
     // Until it is paid, what an invoice asks for can change: by a credit note, or a part payment.
