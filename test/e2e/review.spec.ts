@@ -44,7 +44,7 @@ test('the queue explains, learns from a correction, asks about a pair and confir
   await expect(phone.text('Fix the others too?')).toBeVisible();
   await phone.tap('Confirm 1 more');
 
-  await phone.tap('Your rules');
+  await phone.tap('Category rules');
   await phone.tap('Add a rule');
   await phone.field('When the name has these words').fill('xylo');
   await phone.select('Suggest', 'Supplies');

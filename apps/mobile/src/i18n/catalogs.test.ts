@@ -34,3 +34,13 @@ test.each(catalogs.map((catalog) => [catalog.name ?? 'shared', catalog]))(
     }
   },
 );
+
+test('features agree on a message that they share, since the app merges their catalogs', async () => {
+  for (const locale of config.locales) {
+    const all = await Promise.all(catalogs.map((catalog) => catalog.read(locale)));
+    const merged = Object.assign({}, ...all);
+    for (const [id, { message, translation }] of all.flatMap(Object.entries)) {
+      expect.soft(translation, `${locale}: "${message}"`).toBe(merged[id].translation);
+    }
+  }
+});

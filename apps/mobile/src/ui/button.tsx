@@ -51,7 +51,11 @@ export function Button({
       style={[styles.button, !isInline && styles.block, styles[variant], grow && styles.grow]}
     >
       <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
-      <Text variant={isInline ? 'label' : 'strong'} tone={TONES[variant]} style={styles.label}>
+      <Text
+        variant={isInline ? 'label' : 'strong'}
+        tone={TONES[variant]}
+        style={[styles.label, !isInline && styles.centered]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -96,7 +100,8 @@ const useStyles = themedStyles((colors) => ({
   },
   block: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.xs },
   grow: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: size.rule, borderColor: colors.ink },
   danger: { borderWidth: size.rule, borderColor: colors.danger },

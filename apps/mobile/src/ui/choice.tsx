@@ -106,10 +106,10 @@ export function YearSwitch({ year, onChange, earliest = 1970, latest = 9999 }: Y
 
 const useStyles = themedStyles((colors) => ({
   segments: { backgroundColor: colors.wash, borderRadius: size.radius },
-  segment: { flexGrow: 1, paddingHorizontal: space.md, maxWidth: '100%' },
+  segment: { flexGrow: 1, paddingHorizontal: space.sm, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   chosen: { backgroundColor: colors.ink },
-  chipTarget: { maxWidth: '100%', backgroundColor: 'transparent' },
+  chipTarget: { maxWidth: '100%', paddingVertical: space.xs, backgroundColor: 'transparent' },
   chip: {
     minHeight: 36,
     paddingHorizontal: space.md,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { size, type Space, space, useColors } from './theme';
 
@@ -18,6 +19,16 @@ export function Row({ align = 'center', wrap, style, ...props }: FlexProps & { w
   return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+/** Words with something at their end, which drops below them if large text leaves them no room. */
+export function Beside({ end, style, children }: ViewProps & { end: ReactNode }) {
+  return (
+    <Row wrap justify="flex-end" style={[styles.beside, style]}>
+      <Column style={styles.words}>{children}</Column>
+      {end}
+    </Row>
+  );
+}
+
 /** The page's margins, and its greatest width on a desktop. */
 export function Page({ style, ...props }: FlexProps) {
   return <Column {...props} style={[styles.page, style]} />;
@@ -34,6 +45,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  beside: { columnGap: space.md, rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   page: {
     width: '100%',
     maxWidth: size.page,

@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type Glyph, Icon } from './icon';
-import { Column, Row } from './layout';
+import { Beside, Row } from './layout';
 import { Text } from './text';
 import { space, themedStyles, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -39,7 +39,7 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon ? <Icon icon={icon} tone={tone} /> : leading}
-      <Column grow>
+      <Beside end={trailing} style={styles.words}>
         <Text variant="strong" tone={tone} numberOfLines={3}>
           {title}
         </Text>
@@ -50,8 +50,7 @@ export function ListRow({
         ) : (
           detail
         )}
-      </Column>
-      {trailing}
+      </Beside>
       {href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />}
     </Row>
   );
@@ -70,5 +69,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
+  words: { flex: 1 },
   bleed: { marginHorizontal: -space.sm, paddingHorizontal: space.sm },
 }));

@@ -88,7 +88,7 @@ export function Screen({ title, actions, ...frame }: ScreenProps) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: { minHeight: 60, marginHorizontal: -space.md },
   content: { paddingTop: space.sm, paddingBottom: 3 * space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },

@@ -17,7 +17,7 @@ export function Section({ title, action, gap, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={title} style={styles.section}>
-      <Row gap="lg" justify="space-between" style={styles.header}>
+      <Row wrap justify="space-between" style={styles.header}>
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
@@ -42,6 +42,6 @@ export function Figure({ label, children }: { label: string; children: ReactNode
 
 const useStyles = themedStyles((colors) => ({
   section: { borderTopWidth: size.rule, borderColor: colors.ink },
-  header: { minHeight: size.target },
+  header: { minHeight: size.target, columnGap: space.lg },
   title: { flexShrink: 1, paddingVertical: space.sm },
 }));

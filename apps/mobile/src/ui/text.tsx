@@ -8,12 +8,18 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
+/** Display sizes are large already. Doubled, one word would no longer fit across a phone. */
+export const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
+  figure: 1.3,
+  title: 1.3,
+  heading: 1.6,
+};
+
 export function Text({ variant = 'body', tone = 'ink', tabular, style, ...props }: TextProps) {
   const color = useColors()[tone];
   return (
     <NativeText
-      // Display sizes are large already. Doubled, a figure would no longer fit across a phone.
-      maxFontSizeMultiplier={variant === 'figure' || variant === 'title' ? 1.3 : undefined}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...props}
       style={[typography[variant], { color }, tabular && styles.tabular, style]}
     />

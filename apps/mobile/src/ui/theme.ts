@@ -49,7 +49,15 @@ export type Signal = 'accent' | 'income' | 'warning' | 'danger';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
 
-export const size = { target: 48, radius: 4, rule: 2, page: 760, sidebar: 248, wide: 900 } as const;
+export const size = {
+  target: 48,
+  radius: 4,
+  rule: 2,
+  phone: 360,
+  page: 760,
+  sidebar: 248,
+  wide: 900,
+} as const;
 
 export const FONTS = {
   regular: 'Archivo_400Regular',

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { getAdvisor, MAX_TURN_LENGTH } from '@mileage/core/advisor/api';
 import { Refusal } from '@mileage/core/api/refusal';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { errorMessage } from '../../api/error-message';
 import { useIsOnline, useRemote } from '../../runtime';
 import { Column, IconButton, Notice, Row, Text, TextBox } from '../../ui';
+import { NeedsConnection } from '../sync/needs-connection';
 import { useAsking } from './use-asking';
 
 export function Composer() {
@@ -17,15 +17,11 @@ export function Composer() {
   const send = () => void ask(draft.trim());
   return (
     <>
-      {isOnline ? (
-        problem !== undefined && <Notice tone="danger" message={errorMessage(problem)} />
-      ) : (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          title={t`Needs connection`}
-          message={t`You can still read earlier answers and apply their suggestions.`}
-        />
+      <NeedsConnection
+        message={t`You can still read earlier answers and apply their suggestions.`}
+      />
+      {isOnline && problem !== undefined && (
+        <Notice tone="danger" message={errorMessage(problem)} />
       )}
       <Row gap="sm">
         <Column grow>

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { monthPeriod } from '@mileage/core/day';
 import type { AlertRule } from '@mileage/core/records/alert-rule';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Screen, Section, useFormat } from '../../ui';
@@ -19,9 +18,7 @@ export function LimitsScreen() {
   return (
     <Screen
       title={t`Spending limits`}
-      footer={
-        <Button icon={Plus} label={t`Add a limit`} onPress={() => setEditing({ rule: null })} />
-      }
+      footer={<Button label={t`Add a limit`} onPress={() => setEditing({ rule: null })} />}
     >
       <AlertsSwitch />
       <Loaded query={query}>

@@ -57,7 +57,7 @@ export function IncomeSources({ analysis }: { analysis: Analysis }) {
                 onPress={() => openEntries({ ...period, kind: 'income', merchant })}
                 style={styles.source}
               >
-                <Row gap="sm" style={styles.words}>
+                <Row wrap style={styles.words}>
                   <Text variant="label" numberOfLines={2} style={styles.name}>
                     {merchant ?? (bars.length > 1 ? t`Everyone else` : t`No payer named`)}
                   </Text>
@@ -99,8 +99,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.ink,
   },
   source: { gap: space.xs, paddingVertical: space.sm, borderRadius: 0 },
-  words: { paddingLeft: space.sm },
-  name: { flex: 1 },
+  words: { columnGap: space.sm, paddingLeft: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   bar: { height: 16, backgroundColor: colors.income },
   rest: { backgroundColor: colors.muted },
   axis: { height: space.xl },

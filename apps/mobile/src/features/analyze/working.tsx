@@ -1,5 +1,5 @@
 import type { EntryFilter } from '@mileage/core/books/filter';
-import { Row, size, space, Text, themedStyles, Touchable } from '../../ui';
+import { Beside, Row, size, space, Text, themedStyles, Touchable } from '../../ui';
 import { openEntries } from './charts/series';
 
 interface StepProps {
@@ -14,17 +14,19 @@ interface StepProps {
 /** One line of a sum, set out as on paper. */
 export function Step({ sign, label, value, filter }: StepProps) {
   const styles = useStyles();
+  const figure = (
+    <Text variant="label" tone={filter ? 'accent' : 'ink'} tabular>
+      {value}
+    </Text>
+  );
   const line = (
     <Row gap="sm" style={styles.step}>
       <Text variant="strong" tone="muted" style={styles.sign}>
         {sign}
       </Text>
-      <Text variant={sign === '=' ? 'label' : 'small'} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="label" tone={filter ? 'accent' : 'ink'} tabular>
-        {value}
-      </Text>
+      <Beside end={figure} style={styles.label}>
+        <Text variant={sign === '=' ? 'label' : 'small'}>{label}</Text>
+      </Beside>
     </Row>
   );
   return filter ? <Touchable onPress={() => openEntries(filter)}>{line}</Touchable> : line;
@@ -55,5 +57,5 @@ const useStyles = themedStyles((colors) => ({
   },
   sign: { minWidth: space.md },
   label: { flex: 1 },
-  result: { columnGap: space.xs },
+  result: { columnGap: space.xs, marginBottom: space.sm },
 }));

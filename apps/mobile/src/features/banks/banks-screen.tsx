@@ -2,12 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { BankLink } from '@mileage/core/bank/api';
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button, EmptyState, Loaded, Screen } from '../../ui';
 import { FeatureOff, openPaywall } from '../premium/premium-gate';
 import { useEntitlement } from '../premium/use-entitlement';
 import { ReviewLink } from '../review/review-link';
+import { NeedsConnection } from '../sync/needs-connection';
 import { AccountsSheet } from './accounts-sheet';
 import { LinkSection } from './link-section';
 import { TrialNotice } from './trial-notice';
@@ -39,7 +39,6 @@ export function BanksScreen() {
       <Button label={t`See Premium plans`} onPress={openPaywall} />
     ) : (
       <Button
-        icon={Plus}
         variant={hasLinks ? 'secondary' : 'primary'}
         label={hasLinks ? t`Link another bank` : t`Link a bank`}
         onPress={linkBank}
@@ -50,6 +49,7 @@ export function BanksScreen() {
       <Loaded query={query}>
         {({ access, links }) => (
           <>
+            <NeedsConnection />
             {!hasLinks && (
               <EmptyState
                 icon={Landmark}

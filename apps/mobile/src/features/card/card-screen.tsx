@@ -19,7 +19,7 @@ function Invitation() {
   const { t } = useLingui();
   return (
     <Column gap="xs">
-      <Text variant="heading">{t`A card that you never run out of`}</Text>
+      <Text variant="heading">{t`Never run out of cards.`}</Text>
       <Text tone="muted">
         {t`Customers scan it to call you, write to you or save you as a contact. They need no app. Nothing is public until you publish it.`}
       </Text>

@@ -30,7 +30,7 @@ export function CodeScreen() {
         {(card) => {
           if (!card || !url) {
             const action = { label: t`Go back`, onPress: goBack };
-            return <EmptyState title={t`Publish your card to get its QR code`} action={action} />;
+            return <EmptyState title={t`Publish your card to get its QR code.`} action={action} />;
           }
           const { name, company, title, palette } = cardContent(card, business);
           return (

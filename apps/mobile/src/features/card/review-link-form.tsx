@@ -27,7 +27,7 @@ export function ReviewLinkForm({ onDone }: { onDone: () => void }) {
   return (
     <Screen title={t`Review QR`} footer={footer}>
       <Column gap="xs">
-        <Text variant="heading">{t`Turn happy customers into reviews`}</Text>
+        <Text variant="heading">{t`Turn happy customers into reviews.`}</Text>
         <Text tone="muted">
           {t`One scan takes them to your review page. Show the code on your phone, or print it for a counter or a van.`}
         </Text>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../runtime';
 import {
+  Beside,
   Button,
   type ButtonProps,
   Column,
@@ -40,6 +41,13 @@ export function YearEstimate({ summary, onYearChange, action }: YearEstimateProp
       ? [t`Business distance`, distance]
       : [estimateName(summary), format.money(estimateCents)];
 
+  const rateButton = unpublished && (
+    <Button
+      variant="quiet"
+      label={unpublished.rate ? t`Change rate` : t`Enter a rate`}
+      onPress={() => setIsEnteringRate(true)}
+    />
+  );
   return (
     <Column>
       <Row justify="space-between" wrap style={styles.top}>
@@ -56,30 +64,21 @@ export function YearEstimate({ summary, onYearChange, action }: YearEstimateProp
         </Column>
         {action && <Button variant="quiet" {...action} />}
       </Row>
-      <Row gap="lg" style={styles.basis}>
-        <Column grow>
-          <Text variant="small" tabular>
-            {estimateCents === null
-              ? t`${share} business use`
-              : t`${distance} · ${share} business use`}
+      <Beside end={rateButton} style={styles.basis}>
+        <Text variant="small" tabular>
+          {estimateCents === null
+            ? t`${share} business use`
+            : t`${distance} · ${share} business use`}
+        </Text>
+        <Text variant="small" tone={estimateCents === null ? 'warning' : 'muted'}>
+          {yearRateWords(summary, format)}
+        </Text>
+        {summary.sharedTierMeters > 0 && (
+          <Text variant="small" tone="muted">
+            {t`The higher rate is shared with your other businesses.`}
           </Text>
-          <Text variant="small" tone={estimateCents === null ? 'warning' : 'muted'}>
-            {yearRateWords(summary, format)}
-          </Text>
-          {summary.sharedTierMeters > 0 && (
-            <Text variant="small" tone="muted">
-              {t`The higher rate is shared with your other businesses.`}
-            </Text>
-          )}
-        </Column>
-        {unpublished && (
-          <Button
-            variant="quiet"
-            label={unpublished.rate ? t`Change rate` : t`Enter a rate`}
-            onPress={() => setIsEnteringRate(true)}
-          />
         )}
-      </Row>
+      </Beside>
       {isEnteringRate && (
         <OwnRateSheet
           year={year}

@@ -9,6 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useSession } from '../../runtime';
 import { Button, ListRow, Notice, Screen, Section, Text } from '../../ui';
+import { NeedsConnection } from '../sync/needs-connection';
 import { ConfirmDeletionSheet } from './confirm-deletion-sheet';
 
 export function DeleteAccountScreen() {
@@ -26,6 +27,7 @@ export function DeleteAccountScreen() {
         />
       }
     >
+      <NeedsConnection />
       <Text>{t`This erases the account of ${email}. It can’t be undone.`}</Text>
       <Notice
         tone="warning"

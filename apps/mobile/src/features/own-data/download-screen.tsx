@@ -7,6 +7,7 @@ import { useStore as useZustand } from 'zustand';
 import { useApi, useBooks, useDevice } from '../../runtime';
 import { ListRow, Notice, Screen, Section, Text, useFormat } from '../../ui';
 import { ShareFileButton } from '../exports/export-button';
+import { NeedsConnection } from '../sync/needs-connection';
 import { everythingFile } from './everything-file';
 
 export function DownloadScreen() {
@@ -30,6 +31,7 @@ export function DownloadScreen() {
         />
       }
     >
+      <NeedsConnection />
       <Text>{t`One file with all that we keep for you. It needs a connection, and it isn’t encrypted, so keep it somewhere safe.`}</Text>
       {needsUpdate && (
         <Notice

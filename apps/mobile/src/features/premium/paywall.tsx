@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import type { AppStore } from '../../device/app-store';
 import { useBooks } from '../../runtime';
-import { Button, Column, Loaded, Notice, Row, Screen, Section, space, Text } from '../../ui';
+import { Button, Column, Loaded, Row, Screen, Section, space, Text } from '../../ui';
+import { NeedsConnection } from '../sync/needs-connection';
 import { Benefits } from './benefits';
 import { PlanChoice } from './plan-choice';
 import { usePurchase } from './use-purchase';
@@ -44,10 +45,7 @@ export function Paywall({
       <Text variant="title">{t`Let your books fill themselves in.`}</Text>
       <Section title={t`Choose a plan`}>
         {query.isPaused && !query.data ? (
-          <Notice
-            tone="warning"
-            message={t`This needs a connection. Try again when you’re online.`}
-          />
+          <NeedsConnection />
         ) : (
           <Loaded query={query}>
             {(offers) => <PlanChoice offers={offers} value={offer?.plan} onChange={setPlan} />}

@@ -3,7 +3,17 @@ import { waive } from '@mileage/core/readiness/waive';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { router } from 'expo-router';
 import { useEdit, useStore } from '../../runtime';
-import { Amount, Button, type ButtonProps, Column, ListRow, Row, Text, useFormat } from '../../ui';
+import {
+  Amount,
+  Beside,
+  Button,
+  type ButtonProps,
+  Column,
+  ListRow,
+  Row,
+  Text,
+  useFormat,
+} from '../../ui';
 import { chosenBusiness } from '../businesses/current';
 import { attachHref } from '../receipts/links';
 import { ProposedMatch } from '../review/proposed-match';
@@ -18,10 +28,9 @@ function QuestionedEntry({ entry, answers }: { entry: Transaction; answers: Butt
   const [title, day] = [words.title(entry), format.day(entry.date)];
   const detail = (
     <Column>
-      <Row justify="space-between" gap="sm" wrap>
+      <Beside end={<Amount signed cents={entry.amountCents} />}>
         <Text variant="small" tone="muted">{`${day} · ${words.category(entry)}`}</Text>
-        <Amount signed cents={entry.amountCents} />
-      </Row>
+      </Beside>
       <Row justify="space-between" wrap>
         {answers.map((answer) => (
           <Button

@@ -5,6 +5,7 @@ import { confirmProposals } from '@mileage/core/books/review';
 import { partition } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
 import { useBusiness, useLive } from '../../runtime';
 import {
@@ -13,6 +14,7 @@ import {
   EmptyState,
   Figure,
   goBack,
+  IconButton,
   Loaded,
   Screen,
   Section,
@@ -55,7 +57,7 @@ function Items({ items, bankChanges }: Awaited<ReturnType<typeof reviewPage>>) {
         tone="income"
         title={t`Nothing to review`}
         message={t`Scanned receipts and imported lines wait here until you confirm them.`}
-        action={{ label: t`Done`, variant: 'secondary', onPress: goBack }}
+        action={{ label: t`Done`, onPress: goBack }}
       />
     );
   }
@@ -93,9 +95,9 @@ export function ReviewScreen() {
     <Screen
       title={t`Review queue`}
       actions={
-        <Button
-          variant="plain"
-          label={t`Your rules`}
+        <IconButton
+          icon={Tags}
+          label={t`Category rules`}
           onPress={() => router.push('/review/rules')}
         />
       }

@@ -79,14 +79,19 @@ export function RulesScreen() {
   const [editing, setEditing] = useState<{ rule?: CategoryRule }>();
   return (
     <Screen
-      title={t`Your rules`}
+      title={t`Category rules`}
       footer={<Button label={t`Add a rule`} onPress={() => setEditing({})} />}
     >
       <Text tone="muted">{t`A rule comes before every other suggestion. You still confirm each transaction.`}</Text>
       <Loaded query={query}>
         {(rules) => (
           <Section title={business.name}>
-            {rules.length === 0 && <EmptyState title={t`No rules yet`} />}
+            {rules.length === 0 && (
+              <EmptyState
+                title={t`No rules yet`}
+                message={t`Add one for a merchant that always belongs in the same category.`}
+              />
+            )}
             {rules.map((rule) => (
               <ListRow
                 key={rule.id}

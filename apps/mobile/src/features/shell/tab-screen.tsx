@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, ScreenFrame, type ScreenProps, size, space, Text, useIsWide } from '../../ui';
 import { BusinessSwitcher } from '../businesses/business-switcher';
 import { SyncBadge } from '../sync/sync-badge';
 
 /** One of the five tabs. It names the current business above its title. */
 export function TabScreen({ title, actions, ...frame }: ScreenProps) {
+  const isSmallPhone = useWindowDimensions().width < size.phone;
   const header = (
     <>
       <Row gap="md" justify="space-between">
@@ -17,7 +18,7 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.title}
+          style={[styles.title, isSmallPhone && styles.smallTitle]}
         >
           {title}
         </Text>
@@ -31,4 +32,5 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
 const styles = StyleSheet.create({
   titleRow: { minHeight: size.target, marginBottom: space.sm },
   title: { flex: 1 },
+  smallTitle: { fontSize: 28 },
 });

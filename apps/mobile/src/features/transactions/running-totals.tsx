@@ -32,7 +32,10 @@ export function RunningTotals({ filter, action }: { filter: EntryFilter; action?
             </Figure>
             <Row wrap style={styles.sides}>
               <Figure label={t`Income`}>
-                <Amount tone="income" cents={totals.incomeCents} />
+                <Amount
+                  tone={totals.incomeCents > 0 ? 'income' : 'ink'}
+                  cents={totals.incomeCents}
+                />
               </Figure>
               <Figure label={t`Expenses`}>
                 <Amount cents={totals.expenseCents} />

@@ -3,9 +3,8 @@ import { upsert } from '@mileage/core/records/changes';
 import type { Vehicle } from '@mileage/core/records/vehicle';
 import { editedFields, entryOf } from '@mileage/core/trips/entry';
 import { useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEdit, useLive } from '../../runtime';
-import { Button, EmptyState, Loaded, Screen, Text, useLeave } from '../../ui';
+import { Button, RecordScreen, Screen, Text, useLeave } from '../../ui';
 import { dismissGap, type Gap } from '../trips/gaps';
 import { getOffer } from './queries';
 import { HowFarFields, WhereAndWhenFields, WhyFields } from './trip-fields';
@@ -41,14 +40,13 @@ function OfferForm({ gap, vehicles }: { gap: Gap; vehicles: Vehicle[] }) {
 export function MissingTripScreen() {
   const { t } = useLingui();
   const { before } = useLocalSearchParams<{ before: string }>();
-  const settled = (
-    <Screen title={t`Missing trip`}>
-      <EmptyState icon={CircleCheck} title={t`Nothing is missing here anymore.`} />
-    </Screen>
-  );
   return (
-    <Loaded query={useLive(getOffer, before)}>
-      {(offer) => (offer ? <OfferForm {...offer} /> : settled)}
-    </Loaded>
+    <RecordScreen
+      query={useLive(getOffer, before)}
+      title={t`Missing trip`}
+      missing={t`Nothing is missing here anymore.`}
+    >
+      {(offer) => <OfferForm {...offer} />}
+    </RecordScreen>
   );
 }

@@ -7,16 +7,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useBusiness, useEdit, useLive } from '../../runtime';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Loaded,
-  Notice,
-  Screen,
-  Section,
-  useLeave,
-} from '../../ui';
+import { Button, IconButton, Notice, RecordScreen, Screen, Section, useLeave } from '../../ui';
 import { PlaceButton } from '../places/place-button';
 import { CostsSection } from './costs-section';
 import { getTripDetail, type TripDetail } from './queries';
@@ -77,16 +68,12 @@ export function TripScreen() {
   const { t } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Loaded query={useLive(getTripDetail, id)}>
-      {(detail) =>
-        detail ? (
-          <TripEditor key={detail.trip.id} detail={detail} />
-        ) : (
-          <Screen title={t`Trip`}>
-            <EmptyState icon={Trash} title={t`This trip is no longer in your log.`} />
-          </Screen>
-        )
-      }
-    </Loaded>
+    <RecordScreen
+      query={useLive(getTripDetail, id)}
+      title={t`Trip`}
+      missing={t`This trip is no longer in your log.`}
+    >
+      {(detail) => <TripEditor key={detail.trip.id} detail={detail} />}
+    </RecordScreen>
   );
 }

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
+import { MOST_GROWTH } from '../text';
 import { space, themedStyles, typography, useColors } from '../theme';
 import { Field, type FieldProps, useFieldBox } from './field';
 
@@ -48,6 +49,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
+        maxFontSizeMultiplier={large ? MOST_GROWTH.figure : undefined}
         placeholderTextColor={useColors().muted}
         style={[
           large ? typography.figure : typography.body,
