@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,6 +10,7 @@ import { connectDatabase } from '@mileage/server/db/database';
 import { createLog } from '@mileage/server/log';
 import { DatabaseUrl, SmtpUrl } from '@mileage/server/setting-types';
 import { noop } from 'es-toolkit';
+import { generate } from 'selfsigned';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { DATABASE_URL, siblingDatabase } from '../../dev/server/postgres';
@@ -18,13 +18,17 @@ import { DATABASE_URL, siblingDatabase } from '../../dev/server/postgres';
 const folder = mkdtempSync(join(tmpdir(), 'mileage-tls-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-function certificateFor(host) {
-  const [keyFile, file] = ['key', 'crt'].map((kind) => join(folder, `${host}.${kind}`));
-  const request = `req -x509 -newkey rsa:2048 -nodes -subj /CN=${host}`.split(' ');
-  execFileSync('openssl', [...request, '-keyout', keyFile, '-out', file], { stdio: 'ignore' });
-  return { file, key: readFileSync(keyFile), cert: readFileSync(file, 'utf8') };
+async function certificateFor(host) {
+  const { private: key, cert } = await generate([{ name: 'commonName', value: host }], {
+    algorithm: 'sha256',
+    extensions: [{ name: 'basicConstraints', cA: true }],
+  });
+  const file = join(folder, `${host}.crt`);
+  writeFileSync(file, cert);
+  return { file, key, cert };
 }
-const [ours, anothers] = ['localhost', 'elsewhere.example.test'].map(certificateFor);
+const ours = await certificateFor('localhost');
+const anothers = await certificateFor('elsewhere.example.test');
 
 /** What production makes of an address on another host, then pointed at the test's own listener. */
 async function asIfRemote(setting, address, listener, query) {
