@@ -239,6 +239,8 @@ test.each([
     'Kestrel Hotel',
   ],
   [`Table 4; Dana; Soup | 5.00; Kestrel; ${ADDRESS}; Tip 18% | 0.90`, 'Kestrel'],
+  [`${ADDRESS}; Total | 5.00; Join Kestrel Rewards; kestrel.com`, 'Kestrel'],
+  [`${ADDRESS}; Total | 5.00; opinions.com`, null],
   [`KESTREL 4111 1111 1111 1111; ${ADDRESS}`, 'Kestrel'],
   [`SALES RECEIPT; ${ADDRESS}; Server: Dana; Soup | 5.00; Thank you for visiting us!`, null],
 ])('the merchant of: %s', (receipt, merchant) => expect(read(receipt).merchant).toBe(merchant));

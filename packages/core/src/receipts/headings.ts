@@ -22,14 +22,21 @@ const LEAVES_OPEN = /(?:&|\b(?:and|of|the|et|de|du|des|la|le|les|el|los|chez))$/
 const PICKS_UP = /^(?:&|and\b|et\b)/i;
 
 const SALES_TALK =
-  anyOf(`(?:SINCE|EST|ESTD|ESTABLISHED|DEPUIS) \\d+, OWNED, OPERATED, HOME OF, (?:BEST|FINEST) .* IN, VOTED, WORLD FAMOUS,
-  SERVING, PROUDLY, FREE, HIRING, APPLY, TODAY, HAVE, GET, WIN, JOIN, TRY, ASK, ENJOY, WHERE, WE, OUR, YOUR,
-  NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
+  anyOf(`(?:SINCE|EST|ESTD|ESTABLISHED|DEPUIS) \\d+, OWNED, OPERATED, HOME OF, (?:BEST|FINEST) .* IN,
+  VOTED, WORLD FAMOUS, SERVING, PROUDLY, FREE, HIRING, APPLY, TODAY, HAVE, GET, WIN, JOIN, TRY, ASK, ENJOY,
+  WHERE, WE, OUR, YOUR, NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
 const EXCLAIMED = / .+ .+!$|^["“]/;
 const SITE = anyOf('MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE');
 
 const isSlogan = (name: string, row: Row) =>
   SALES_TALK.test(fold(name)) || (EXCLAIMED.test(row.text) && keyOf(name) === keyOf(row.text));
+
+/** Whether a line adds the trade to the name above it. */
+function tellsTrade(part: string, name: string): boolean {
+  if (describes(name)) return describes(part) && wordsOf(part).length === 1;
+  const isShort = part.length <= MAX_TRADE_LENGTH && wordsOf(part).length <= 3;
+  return isOnlyTrade(part) || (isShort && describes(part));
+}
 
 function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight: number) {
   const isClose = row.y - above.y < 0.9 * (row.height + above.height) && row.confidence > 0.85;
@@ -38,18 +45,8 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
   if (isSlogan(name, above) !== isSlogan(part, row) || GREETING.test(row.text)) return false;
 
   const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
-  const tellsTrade =
-    describes(part) &&
-    part.length <= MAX_TRADE_LENGTH &&
-    wordsOf(part).length <= (describes(name) ? 1 : 3);
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
-  return (
-    isSameLogo ||
-    isOnlyTrade(name) ||
-    (isOnlyTrade(part) && !describes(name)) ||
-    tellsTrade ||
-    isLinked
-  );
+  return isSameLogo || isLinked || isOnlyTrade(name) || tellsTrade(part, name);
 }
 
 /** Too short for a name, but it may begin one: "EL" above "TORITO". */

@@ -16,7 +16,9 @@ import type { Row } from './rows';
 
 const WEB_NAME = /([a-z\d-]{2,40})\s?\.\s?(?:co[mn]|ca|net|org)\b/gi;
 const WEB_LEAD = /^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})/;
-const MAIL_HOSTS = anyOf('GMAIL, YAHOO, HOTMAIL, OUTLOOK, AOL, ICLOUD');
+const OTHERS_SITES =
+  anyOf(`GMAIL, YAHOO, HOTMAIL, OUTLOOK, AOL, ICLOUD, GOOGLE, TWITTER, TRIPADVISOR,
+  OPENTABLE, CLOVER, TOUCHBISTRO`);
 const FOOT_ROWS = 6;
 
 /** The chain that a web name begins with, as `AUTOZONECARES` does. */
@@ -38,22 +40,31 @@ function spaced(webName: string): string {
 
 function* webNames(rows: Row[]): Generator<Candidate> {
   const head = letterhead(rows);
-  const printedKeys = head.map((row) => keyOf(nameIn(row) ?? '')).filter((key) => key.length > 7);
-  for (const row of rows) {
+  const headingKeys = head.map((row) => keyOf(nameIn(row) ?? ''));
+  const webRows = rows.filter((row) => row.text.match(WEB_NAME));
+  for (const row of webRows) {
     for (const [, printed = ''] of row.text.matchAll(WEB_NAME)) {
       const webName = keyOf(printed).replace(WEB_LEAD, '');
-      // The heading spells it better, and shows that the Pioneer Saloon is not Pioneer.
-      if (printedKeys.some((key) => webName.startsWith(key))) continue;
       const chain = chainIn(webName);
-      if (chain && !isThirdParty(chain)) {
+      if (chain) {
+        // The heading may show that the Pioneer Saloon is not Pioneer.
+        const isLonger = (key: string) => key.length > keyOf(chain.name).length;
+        const isAnother = headingKeys.some((key) => isLonger(key) && webName.startsWith(key));
+        if (isAnother || isThirdParty(chain)) continue;
         yield { name: chain.name, rows: [row], weight: CHAIN_WEIGHT - 1 };
-      } else if (!chain && webName && !MAIL_HOSTS.test(webName)) {
-        // At the foot it may be the till maker's, unless it tells a trade.
+      } else if (webName && !OTHERS_SITES.test(webName)) {
         const name = spaced(webName);
-        if (head.includes(row) || name !== webName) yield { name, rows, weight: 2.5 };
+        const isOwn = head.includes(row) || name !== webName;
+        // Any other may be a pollster's, so it counts only if the text repeats it.
+        yield isOwn ? { name, rows, weight: 2.5 } : { name, rows: webRows, weight: -0.5 };
       }
     }
   }
+}
+
+function isSeller(name: string): boolean {
+  const chain = chainOf(wordsOf(name));
+  return chain !== null && !isThirdParty(chain);
 }
 
 function* greetings(rows: Row[]): Generator<Candidate> {
@@ -78,7 +89,7 @@ function* signatures(rows: Row[]): Generator<Candidate> {
     if (!name || isOnlyTrade(name)) continue;
     const addressRows = takeWhile(below, (next) => isAddress(next) && !hasAmount(next)).length;
     const isAtFoot = below.length < FOOT_ROWS && !below.some(hasAmount);
-    const signs = Math.min(addressRows, 2) + Number(describes(name));
+    const signs = Math.min(addressRows, 2) + Number(describes(name) || isSeller(name));
     if (signs > 1 && isHeadless) yield { name, rows: [row], weight: 3.8 };
     else if (signs > 0 && isAtFoot) yield { name, rows: [row], weight: 2 };
   }
