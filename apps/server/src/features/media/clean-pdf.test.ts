@@ -45,3 +45,8 @@ test('a photo that was compressed again loses its tags and keeps its pixels', as
   const [before, after] = await Promise.all([photo, kept].map((it) => sharp(it).raw().toBuffer()));
   expect(after.equals(before)).toBe(true);
 });
+
+test('a PDF with more such photos than any receipt has is refused', async () => {
+  const photo = '1 0 obj<</Filter[/FlateDecode/DCTDecode]>>stream\nx\nendstream\n';
+  await expect(cleanPdf(Buffer.from(photo.repeat(501)))).rejects.toThrow('file-too-large');
+});

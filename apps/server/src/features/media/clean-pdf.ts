@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { constants, deflate, inflate } from 'node:zlib';
+import { Refusal } from '@mileage/core/api/refusal';
 
 const STREAM = /(>>\s{0,8}stream\r?\n)([^]*?)(?=\r?\n?endstream|$)/g;
 const XMP_STREAM = /\/Subtype\s*\/XML\b/;
@@ -10,7 +11,7 @@ const XMP_LOCATION = /:(?:GPS\w|Location|City\b)/;
 const PHOTO_METADATA = /\xff[\xe1\xed][^]{2}(?:Exif\0|http:\/\/ns\.adobe\.com\/|Photoshop 3)/g;
 /** A JPEG hardly compresses, so a stream that grows more than this holds none. */
 const MAX_GROWTH = 10;
-const MIN_PHOTO_BYTES = 200;
+const MAX_DEFLATED_PHOTOS = 500;
 
 /** Each stream's dictionary and data, as views of the file. */
 function* streamsOf(pdf: Buffer) {
@@ -37,7 +38,6 @@ function blankPhotoMetadata(bytes: Buffer): boolean {
 }
 
 async function cleanDeflatedPhoto(data: Buffer) {
-  if (data.length < MIN_PHOTO_BYTES) return;
   const limit = { maxOutputLength: data.length * MAX_GROWTH };
   const photo = await promisify(inflate)(data, limit).catch(() => null);
   if (!photo || !blankPhotoMetadata(photo)) return;
@@ -59,11 +59,14 @@ function cleanXmp(dictionary: Buffer, data: Buffer) {
  */
 export async function cleanPdf(bytes: Uint8Array): Promise<Buffer> {
   const pdf = Buffer.from(bytes);
+  const deflatedPhotos = [];
   for (const { dictionary, data } of streamsOf(pdf)) {
     const entries = dictionary.toString('latin1');
     if (XMP_STREAM.test(entries)) cleanXmp(dictionary, data);
-    else if (DEFLATED_PHOTO.test(entries)) await cleanDeflatedPhoto(data);
+    else if (DEFLATED_PHOTO.test(entries)) deflatedPhotos.push(data);
   }
+  if (deflatedPhotos.length > MAX_DEFLATED_PHOTOS) throw new Refusal('file-too-large');
+  for (const photo of deflatedPhotos) await cleanDeflatedPhoto(photo);
   blankPhotoMetadata(pdf);
   return pdf;
 }
