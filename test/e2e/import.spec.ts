@@ -65,5 +65,7 @@ test('a statement is checked, imported once and undone, and a mileage log follow
   await phone.tap('Import 2 trips');
   await expect(phone.text('2 trips imported')).toBeVisible();
   expect(await phone.list('trips')).toMatchObject([{ vehicleId }, { vehicleId }]);
+  await phone.tap('See trips');
+  await expect(phone.text('Orr Dental')).toBeVisible();
   await phone.sync();
 });

@@ -1,20 +1,23 @@
 import { useRuntime } from '@mileage/mobile/src/runtime';
 import { Button, Section, Text } from '@mileage/mobile/src/ui';
+import { View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { DEMO_PASSWORD, openDemoBooks } from '../open-demo-books';
 
 const useEmail = () => useStore(useRuntime().account.state, ({ session }) => session?.user.email);
 
 /** Shows only while nobody is signed in, so that it can't take the place of someone's books. */
-export function DemoButton() {
+export function DemoButton({ style }: ViewProps) {
   const runtime = useRuntime();
   if (useEmail() !== undefined) return null;
   return (
-    <Button
-      variant="secondary"
-      label="Open the demo books"
-      onPress={() => openDemoBooks(runtime)}
-    />
+    <View style={style}>
+      <Button
+        variant="secondary"
+        label="Open the demo books"
+        onPress={() => openDemoBooks(runtime)}
+      />
+    </View>
   );
 }
 

@@ -48,7 +48,7 @@ function Frame({ App }: { App: ComponentType }) {
       </View>
       <Column grow style={!isBeside && styles.belowStrip}>
         <App />
-        {!isBeside && !isUnfolded && <DemoButton />}
+        {!isBeside && !isUnfolded && <DemoButton style={styles.demo} />}
       </Column>
     </View>
   );
@@ -74,6 +74,7 @@ const useStyles = themedStyles((colors) => ({
   beside: { width: PANEL_WIDTH, borderLeftWidth: 1, borderColor: colors.muted },
   above: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   unfolded: { bottom: 0 },
+  demo: { paddingHorizontal: space.margin, paddingVertical: space.sm },
   belowStrip: { marginTop: STRIP_HEIGHT },
   strip: {
     height: STRIP_HEIGHT,

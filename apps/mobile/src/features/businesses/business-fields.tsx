@@ -18,7 +18,7 @@ import {
 import { useCountryNames } from './use-country-names';
 import { useTimeZones } from './use-time-zones';
 
-function RegistrationFields({ form }: { form: Form<BusinessInput, Fields> }) {
+export function RegistrationFields({ form }: { form: Form<BusinessInput, Fields> }) {
   const { t } = useLingui();
   const { registration } = form.values;
   return (
@@ -82,12 +82,14 @@ export function BusinessFields({
       )}
       <Section title={t`Sales tax`} gap="lg">
         {isCanadian && <RegistrationFields form={form} />}
-        <NumberField
-          label={t`Rate that you charge`}
-          unit="%"
-          placeholder="0"
-          {...form.field('salesTaxPercent')}
-        />
+        {COUNTRIES[country].hasPayments && (
+          <NumberField
+            label={t`Rate that you charge`}
+            unit="%"
+            placeholder="0"
+            {...form.field('salesTaxPercent')}
+          />
+        )}
       </Section>
       <Section title={t`Address`} gap="lg">
         <TextField label={t`Street`} autoComplete="street-address" {...form.field('street')} />

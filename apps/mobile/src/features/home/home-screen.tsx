@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
-import { Button, Column, EmptyState, Loaded, Row } from '../../ui';
+import { Button, Column, EmptyState, ListRow, Loaded, Row } from '../../ui';
 import { ExpiredSessionNotice } from '../accounts/account-section';
 import { AdvisorButton } from '../advisor/advisor-button';
 import { TaxReadiness } from '../readiness/tax-readiness';
@@ -55,6 +56,14 @@ export function HomeScreen() {
             <Column>
               <WaitingSection />
               <StartShift />
+              {years.length === 0 && (
+                <ListRow
+                  icon={FileUp}
+                  title={t`Bring in your past records`}
+                  detail={t`Bank statements and mileage logs`}
+                  href="/import"
+                />
+              )}
             </Column>
             {years.map((year) => (
               <Fragment key={year}>

@@ -10,6 +10,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useBusiness, useDevice, useStore, useToday } from '../../runtime';
 import { Button, Column, ListRow, Notice, Screen, showToast, Text } from '../../ui';
+import { revealTrip } from '../trips/filter';
 import { AccountsSection } from './accounts-section';
 import { HistorySection } from './history-section';
 import type { ImportResult } from './import-file';
@@ -18,9 +19,13 @@ import { undoImport } from './undo-import';
 import { useProgress } from './use-progress';
 import { useLimitWords } from './words';
 
-function ResultNotice({ tripCount, transactionCount }: ImportResult) {
+function ResultNotice({ tripCount, transactionCount, lastTripDay }: ImportResult) {
   const { t } = useLingui();
   const review = { label: t`Review them`, onPress: () => router.navigate('/review') };
+  function seeTrips() {
+    if (lastTripDay) revealTrip(lastTripDay, false);
+    router.dismissTo('/trips');
+  }
   if (tripCount === 0) {
     return (
       <Notice
@@ -40,7 +45,7 @@ function ResultNotice({ tripCount, transactionCount }: ImportResult) {
           ? t`Parking and tolls from the log are waiting in the review queue.`
           : t`Your mileage log is up to date.`
       }
-      actions={[{ label: t`See trips`, onPress: () => router.navigate('/trips') }]}
+      actions={[{ label: t`See trips`, onPress: seeTrips }]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@mileage/core/day';
 import { derivedId, type Id } from '@mileage/core/id';
 import { withSuggestion } from '@mileage/core/import/drafts';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
@@ -6,7 +7,7 @@ import { inBatches, type Progress, stage, noProgress } from '@mileage/core/progr
 import type { Business } from '@mileage/core/records/business';
 import { type Change, create, update, upsert } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
-import { chunk } from 'es-toolkit';
+import { chunk, maxBy } from 'es-toolkit';
 import type { Store, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
 import { importedAmong } from './imported-records';
@@ -18,6 +19,7 @@ export interface ImportResult {
   importId: Id | null;
   transactionCount: number;
   tripCount: number;
+  lastTripDay?: Day;
 }
 
 /** How much of an import's time goes to finding what is new. */
@@ -107,5 +109,5 @@ export async function importFile(
     const rowCount = Math.min(saved, trips.length || lines.length);
     await writer.write([upsert('imports', { ...fileImport, rowCount }), ...changes]);
   });
-  return { importId, ...counts };
+  return { importId, ...counts, lastTripDay: maxBy(trips, ({ startAt }) => startAt)?.day };
 }

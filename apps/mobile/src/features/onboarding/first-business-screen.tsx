@@ -1,15 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
+import { BusinessForm, businessValuesOf } from '@mileage/core/books/business-form';
 import { Country } from '@mileage/core/country';
-import { Name } from '@mileage/core/records/fields';
+import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
 import { getLocales } from 'expo-localization';
-import { z } from 'zod';
+import { useState } from 'react';
 import { useDevice, useStore } from '../../runtime';
 import { Button, SegmentedField, StepScreen, TextField, useForm } from '../../ui';
 import { useAccountChange } from '../accounts/use-account-change';
+import { RegistrationFields } from '../businesses/business-fields';
 import { startBusiness } from '../businesses/start-business';
 import { useCountryNames } from '../businesses/use-country-names';
-
-const FirstBusiness = z.object({ name: Name, country: Country, vehicleName: Name.nullable() });
 
 export function FirstBusinessScreen() {
   const { t } = useLingui();
@@ -17,11 +17,9 @@ export function FirstBusinessScreen() {
   const { clock } = useDevice();
   const { signOut } = useAccountChange();
   const countryNames = useCountryNames();
-  const form = useForm(FirstBusiness, {
-    name: null,
-    country: Country.catch('US').parse(getLocales()[0].regionCode),
-    vehicleName: null,
-  });
+  const country = Country.catch('US').parse(getLocales()[0].regionCode);
+  const form = useForm(BusinessForm, businessValuesOf({ country, timeZone: clock.timeZone() }));
+  const [vehicleName, setVehicleName] = useState('');
   const unnamedVehicle = t`My vehicle`;
   const countryHints = {
     US: t`US dollars, miles and Schedule C.`,
@@ -29,13 +27,7 @@ export function FirstBusinessScreen() {
   };
 
   const save = () =>
-    form.submit(({ vehicleName, ...business }) =>
-      startBusiness(
-        store,
-        { ...business, timeZone: clock.timeZone() },
-        vehicleName ?? unnamedVehicle,
-      ),
-    );
+    form.submit((business) => startBusiness(store, business, vehicleName.trim() || unnamedVehicle));
 
   return (
     <StepScreen
@@ -49,12 +41,15 @@ export function FirstBusinessScreen() {
         hint={countryHints[form.values.country ?? 'US']}
         {...form.field('country')}
       />
+      {form.values.country === 'CA' && <RegistrationFields form={form} />}
       <TextField
         label={t`Vehicle`}
         placeholder={unnamedVehicle}
         hint={t`Its name goes on your mileage log.`}
         autoCapitalize="words"
-        {...form.field('vehicleName')}
+        maxLength={MAX_NAME_LENGTH}
+        value={vehicleName}
+        onChange={setVehicleName}
       />
       <Button label={t`Continue`} onPress={save} />
       <Button variant="quiet" label={t`Sign out`} onPress={signOut} />

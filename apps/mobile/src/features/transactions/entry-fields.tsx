@@ -30,7 +30,10 @@ function TypeChoice({ form }: { form: EntryForm }) {
   const isNeither = role === 'outside' || role === 'refund';
   const options = [
     { value: 'out', label: isNeither ? t`Money out` : t`Expense` },
-    { value: 'in', label: isNeither ? t`Money in` : t`Income` },
+    {
+      value: 'in',
+      label: isNeither ? t`Money in` : t({ message: 'Income', context: 'one transaction' }),
+    },
   ] as const;
   return <Segmented label={t`Type`} options={options} {...form.field('direction')} />;
 }
