@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { DateTime, IANAZone } from 'luxon';
 import { z } from 'zod';
 import { type Language, perLanguage } from './language';
@@ -22,8 +23,17 @@ export const DAY_MS = 24 * HOUR_MS;
 
 // Days are counted on UTC's calendar, where daylight saving never shortens one.
 const utcDay = (ms: number) => new Date(ms).toISOString().slice(0, 10) as Day;
-const wallClock = (instant: Instant, timeZone: string) =>
-  instant + IANAZone.create(timeZone).offset(instant) * MINUTE_MS;
+
+const offsetsByDay = memoize((timeZone: string) =>
+  memoize((day: number) => IANAZone.create(timeZone).offset(day * DAY_MS)),
+);
+
+// Intl is slow to give an offset, so it is asked about the moment itself only when clocks change.
+function wallClock(instant: Instant, timeZone: string) {
+  const [offsetOn, day] = [offsetsByDay(timeZone), Math.floor(instant / DAY_MS)];
+  const isSteady = offsetOn(day) === offsetOn(day + 1);
+  return instant + (isSteady ? offsetOn(day) : IANAZone.create(timeZone).offset(instant)) * MINUTE_MS;
+}
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 

@@ -1,6 +1,23 @@
 import { memoize, sumBy } from 'es-toolkit';
 import { create, type GlyphRun } from 'fontkit';
 
+/** pdfkit scales the positions in place, then asks for their width. */
+class Layout {
+  readonly glyphs: GlyphRun['glyphs'] = [];
+  readonly positions: GlyphRun['positions'] = [];
+
+  append(run: GlyphRun) {
+    this.glyphs.push(...run.glyphs);
+    for (const { xAdvance, yAdvance, xOffset, yOffset } of run.positions) {
+      this.positions.push({ xAdvance, yAdvance, xOffset, yOffset });
+    }
+  }
+
+  get advanceWidth() {
+    return sumBy(this.positions, (position) => position.xAdvance);
+  }
+}
+
 /**
  * Opens a font that sets tabular digits, and remembers its own layouts in place of pdfkit, whose
  * cache would keep every amount and reference: hundreds of megabytes in a long report. Such words
@@ -13,23 +30,9 @@ export function openFont(bytes: Uint8Array) {
   const layoutOf = memoize((piece: string) => layOut(piece, ['tnum']));
 
   function layout(word: string) {
-    const glyphs: GlyphRun['glyphs'] = [];
-    const positions: GlyphRun['positions'] = [];
-    for (const piece of /\d/.test(word) ? word : [word]) {
-      const run = layoutOf(piece);
-      glyphs.push(...run.glyphs);
-      // pdfkit scales the positions in place, then asks for their width.
-      for (const { xAdvance, yAdvance, xOffset, yOffset } of run.positions) {
-        positions.push({ xAdvance, yAdvance, xOffset, yOffset });
-      }
-    }
-    return {
-      glyphs,
-      positions,
-      get advanceWidth() {
-        return sumBy(positions, (position) => position.xAdvance);
-      },
-    };
+    const whole = new Layout();
+    for (const piece of /\d/.test(word) ? word : [word]) whole.append(layoutOf(piece));
+    return whole;
   }
   return Object.assign(font, { layout });
 }
