@@ -17,18 +17,23 @@ const PHONE_ONLY_TABLES = [
 
 const definition = ({ name, kind }: Column) => `"${name}" ${AFFINITY[kind]}`;
 
-async function extendTable(driver: SqlDriver, table: string, columns: Column[]) {
-  const present = await driver.all<{ name: string }>('select name from pragma_table_info(?)', [
-    table,
-  ]);
-  if (present.length === 0) {
+async function presentColumns(driver: SqlDriver) {
+  const tables = await driver.all<{ name: string; columns: string }>(
+    `select name, (select group_concat(name) from pragma_table_info(tbl_name)) as columns
+     from sqlite_master where type = 'table'`,
+  );
+  return new Map(tables.map(({ name, columns }) => [name, columns.split(',')]));
+}
+
+async function extendTable(driver: SqlDriver, table: string, columns: Column[], present?: string[]) {
+  if (!present) {
     return driver.run(
       `create table "${table}" (id text primary key not null, _status text not null,
        _changed text not null, _refusal text, _version integer, ${columns.map(definition).join(', ')})`,
     );
   }
   for (const column of columns) {
-    if (present.some(({ name }) => name === column.name)) continue;
+    if (present.includes(column.name)) continue;
     await driver.run(`alter table "${table}" add ${definition(column)}`);
     const fallback = encode(column, column.field.parse(undefined));
     if (fallback !== null)
@@ -64,8 +69,9 @@ export const migrate = (driver: SqlDriver, layout: Layout) =>
 
     const steps = found === 0 ? PHONE_ONLY_TABLES : layout.migrations.slice(found - 1).flat();
     for (const step of steps) await driver.run(step);
+    const present = await presentColumns(driver);
     for (const [table, columns] of Object.entries(layout.tables)) {
-      await extendTable(driver, table, columns);
+      await extendTable(driver, table, columns, present.get(table));
     }
     await matchIndexes(driver, layout);
     await matchDerived(driver, layout.derived ?? []);

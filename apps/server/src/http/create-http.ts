@@ -3,7 +3,6 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { Refusal } from '@mileage/core/api/refusal';
-import { round } from 'es-toolkit';
 import {
   fastify,
   LogController,
@@ -97,7 +96,7 @@ function guardRoutes(app: FastifyInstance, { limiter, authenticate }: HttpOption
 /** Names the route's pattern, because the address itself can hold a token. */
 function logRequests(app: FastifyInstance) {
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    const ms = round(elapsedTime, 1);
+    const ms = Math.round(elapsedTime);
     log.info({ method, route: routeOptions.url, status: statusCode, ms }, 'request');
     done();
   });

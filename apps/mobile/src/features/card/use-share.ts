@@ -1,16 +1,14 @@
 import type { ReviewCard, SignFormat } from '@mileage/core/card/review-card';
 import { useBusiness, useDevice } from '../../runtime';
-
-// The libraries that make the files are large, so they load when first wanted.
-const makers = () => import('./files');
+import { loadMakers } from '../exports/pdf/load-makers';
 
 export function useShare() {
   const { files, clock } = useDevice();
   const business = useBusiness();
   return {
     code: async (url: string, title: string) =>
-      files.share((await makers()).codeFile(url, business.name, title)),
+      files.share((await loadMakers()).codeFile(url, business.name, title)),
     sign: async (card: ReviewCard, format: SignFormat) =>
-      files.share((await makers()).signFile({ ...card, format, createdAt: clock.now() })),
+      files.share((await loadMakers()).signFile({ ...card, format, createdAt: clock.now() })),
   };
 }

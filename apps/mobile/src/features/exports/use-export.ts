@@ -3,6 +3,7 @@ import { useApi, useDevice, useStore } from '../../runtime';
 import { useFormat } from '../../ui';
 import { fetchReceiptFile } from '../receipts/files';
 import { archiveFile } from './archive-file';
+import { loadMakers } from './pdf/load-makers';
 import { reportFile, type ReportRequest } from './report-file';
 import type { MakeFile } from './use-file-sharing';
 
@@ -10,9 +11,8 @@ export interface ExportChoice extends Omit<ReportRequest, 'kind' | 'language' | 
   kind: ReportRequest['kind'] | 'archive';
 }
 
-// pdfkit and its fonts are large, so they load with the first PDF.
 const writePdf: WritePdf = async (document, output) =>
-  (await import('./pdf/pdf-writer')).writePdf(document, output);
+  (await loadMakers()).writePdf(document, output);
 
 export function useExport({ kind, ...choice }: ExportChoice): MakeFile {
   const store = useStore();

@@ -5,9 +5,12 @@ import { sumBy } from 'es-toolkit';
 import { IS_REFUSED, IS_UNSYNCED } from '../../db/columns';
 import type { Reader } from '../../db/store';
 import { outbox } from './outbox';
-import type { RefusedRow } from './refused-rows';
 
 const MAX_LISTED = 50;
+
+export interface RefusedRow extends RecordKey {
+  reason: RowRefusal;
+}
 
 /** What this phone holds and the server doesn't. */
 export interface Backlog {
@@ -29,7 +32,7 @@ const REFUSED = `${fromEveryTable('id, _refusal as reason', IS_REFUSED)} limit $
 // A newer server may give a reason that this version has no words for.
 const KnownReason = RowRefusal.catch('invalid');
 
-async function listRefused(reader: Reader): Promise<RefusedRow[]> {
+export async function listRefused(reader: Reader): Promise<RefusedRow[]> {
   const rows = await reader.sql<RecordKey & { reason: string }>(TABLE_NAMES, REFUSED);
   return rows.map((row) => ({ ...row, reason: KnownReason.parse(row.reason) }));
 }

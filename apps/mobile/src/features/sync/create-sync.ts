@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, Unreachable } from '../../api/client';
 import type { RawTables } from '../../db/raw-tables';
-import type { Store, Topic } from '../../db/store';
+import type { Reader, Store, Topic } from '../../db/store';
 import { readBacklog } from './backlog';
 import { cursorSetting } from './cursor';
 import { AFTER_WRITE_MS, retryDelay, WHILE_IDLE_MS } from './delays';
@@ -113,10 +113,10 @@ export function createSync(parts: SyncParts): Sync {
     if (hasWaitingRows()) syncIn(AFTER_WRITE_MS);
   }
 
-  async function syncAfter(work: (tables: RawTables) => Promise<void>) {
+  async function syncAfter(work: (reader: Reader, tables: RawTables) => Promise<void>) {
     // The store keeps calls in order. Asking for the round right away lets `stop` cancel it.
     const [, gotThrough] = await Promise.all([
-      store.transaction((_, tables) => work(tables)),
+      store.transaction(work),
       now(),
     ]);
     return gotThrough;
@@ -131,7 +131,7 @@ export function createSync(parts: SyncParts): Sync {
       if (isInView || hasWaitingRows()) void now();
     },
     retryRefused: () => syncAfter(releaseAll),
-    discard: (row) => syncAfter((tables) => discardRefused(tables, row)),
+    discard: (row) => syncAfter((_, tables) => discardRefused(tables, row)),
     start() {
       if (stopListening) return;
       stopListening = store.subscribe((changed) => void afterWrite(changed).catch(reportFailure));

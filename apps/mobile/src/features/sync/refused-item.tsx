@@ -9,7 +9,7 @@ import type { Reader } from '../../db/store';
 import { useBooks, useLive } from '../../runtime';
 import { Button, Column, confirm, ListRow, Row, Text, useFormat } from '../../ui';
 import { kindOf, particularsOf } from './record-summary';
-import type { RefusedRow } from './refused-rows';
+import type { RefusedRow } from './backlog';
 
 const REASONS: Record<RowRefusal, MessageDescriptor> = {
   invalid: msg`One of its values isn’t allowed.`,

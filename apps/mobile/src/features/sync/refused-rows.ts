@@ -1,16 +1,15 @@
 import { LINKS, type RecordKey } from '@mileage/core/records/references';
 import { TABLE_NAMES } from '@mileage/core/records/tables';
-import type { RowRefusal } from '@mileage/core/sync/api';
 import type { RawTables } from '../../db/raw-tables';
-
-export interface RefusedRow extends RecordKey {
-  reason: RowRefusal;
-}
+import type { Reader } from '../../db/store';
+import { listRefused } from './backlog';
 
 const WAITING = { _refusal: null };
 
 /** Puts every refused row back in line. */
-export async function releaseAll(tables: RawTables) {
+export async function releaseAll(reader: Reader, tables: RawTables) {
+  // The first screen waits for this, and there is seldom any.
+  if ((await listRefused(reader)).length === 0) return;
   for (const table of TABLE_NAMES) await tables.markRefused(table, WAITING);
 }
 

@@ -1,0 +1,2 @@
+export { codeFile, signFile } from '../../card/files';
+export { writePdf } from './pdf-writer';
