@@ -11,7 +11,8 @@ export function spawnExpo(project: URL, args: string[], env: Record<string, stri
   const expo = createRequire(project).resolve('expo/bin/cli');
   return spawn(process.execPath, [expo, ...args], {
     cwd: project,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // Standard output is left to the caller's own results.
+    stdio: ['ignore', process.stderr, 'inherit'],
     env: {
       ...process.env,
       BROWSER: 'none',

@@ -1,7 +1,7 @@
 import { Day } from '@mileage/core/day';
 import type { Trade } from './trade';
 
-const contractor: Trade = {
+export const contractor: Trade = {
   business: {
     name: 'Bluebonnet Home Repair',
     country: 'US',

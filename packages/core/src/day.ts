@@ -32,7 +32,9 @@ const offsetsByDay = memoize((timeZone: string) =>
 function wallClock(instant: Instant, timeZone: string) {
   const [offsetOn, day] = [offsetsByDay(timeZone), Math.floor(instant / DAY_MS)];
   const isSteady = offsetOn(day) === offsetOn(day + 1);
-  return instant + (isSteady ? offsetOn(day) : IANAZone.create(timeZone).offset(instant)) * MINUTE_MS;
+  return (
+    instant + (isSteady ? offsetOn(day) : IANAZone.create(timeZone).offset(instant)) * MINUTE_MS
+  );
 }
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));

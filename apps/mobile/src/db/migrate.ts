@@ -25,7 +25,12 @@ async function presentColumns(driver: SqlDriver) {
   return new Map(tables.map(({ name, columns }) => [name, columns.split(',')]));
 }
 
-async function extendTable(driver: SqlDriver, table: string, columns: Column[], present?: string[]) {
+async function extendTable(
+  driver: SqlDriver,
+  table: string,
+  columns: Column[],
+  present?: string[],
+) {
   if (!present) {
     return driver.run(
       `create table "${table}" (id text primary key not null, _status text not null,

@@ -26,7 +26,11 @@ async function unreviewedIn(reader: Reader, business: Business, month: Period) {
 
 /** Each limit with the month's spending against it. The one on all spending comes first. */
 export async function listLimits(reader: Reader, business: Business, month: Period) {
-  const rules = await reader.list('alertRules', Q.where('businessId', business.id), Q.sortBy('categoryKey'));
+  const rules = await reader.list(
+    'alertRules',
+    Q.where('businessId', business.id),
+    Q.sortBy('categoryKey'),
+  );
   if (rules.length === 0) return [];
   const [confirmed, unreviewed] = await Promise.all([
     entryTotals(reader, business, month),

@@ -115,10 +115,7 @@ export function createSync(parts: SyncParts): Sync {
 
   async function syncAfter(work: (reader: Reader, tables: RawTables) => Promise<void>) {
     // The store keeps calls in order. Asking for the round right away lets `stop` cancel it.
-    const [, gotThrough] = await Promise.all([
-      store.transaction(work),
-      now(),
-    ]);
+    const [, gotThrough] = await Promise.all([store.transaction(work), now()]);
     return gotThrough;
   }
 
