@@ -139,5 +139,16 @@ function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
   return best && best.fit >= GOOD_FIT ? best.layout : (layouts[0] ?? {});
 }
 
+/** With no headers and no withdrawals, only an empty column before the deposits shows what they are. */
+function withEmptyDebits(layout: AmountColumns, columns: Column[]): AmountColumns {
+  const { amount, balance } = layout;
+  if (!amount || amount.header || amount.filled.some((cell) => /[-(a-z]/i.test(cell)))
+    return layout;
+  const emptyAt = (offset: number) =>
+    holding(columns, 'nothing').find(({ index }) => index === amount.index + offset);
+  const moneyOut = emptyAt(-1);
+  return moneyOut && !emptyAt(1) && !balance ? { moneyOut, moneyIn: amount } : layout;
+}
+
 export const guessAmounts = (columns: Column[], mark: DecimalMark, currency: string) =>
-  byHeaders(columns, mark, currency) ?? byContent(columns, mark);
+  byHeaders(columns, mark, currency) ?? withEmptyDebits(byContent(columns, mark), columns);

@@ -1,10 +1,11 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, zip } from 'es-toolkit';
 import type { DistanceUnit } from '../distance';
 import type { TripClass } from '../records/trip';
 import { anyOf, fold } from '../words';
 import { readMinute } from './date-cell';
-import { SELLER_HEADER } from './headings';
+import { ODOMETER_HEADER, SELLER_HEADER } from './headings';
 import type { Question } from './mapping';
+import { type DecimalMark, readDistance } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
@@ -53,18 +54,50 @@ const isRewardMiles = (miles: Column | undefined, numbers: Column[]) =>
     named('moneyOut', numbers) ??
     named('amount', numbers)?.filled.some((cell) => /[-(]/.test(cell)));
 
-/** The columns and unit of a mileage log, or null if no column holds distances. */
-export function guessLog(sheet: Sheet, columns: Column[]) {
-  const numbers = holding(columns, 'numbers');
-  const distances = {
-    distance:
-      named(
-        'distance',
-        numbers.filter(({ header }) => !ONE_WAY.test(header)),
-      ) ?? named('distance', numbers),
-    personalDistance: named('personalDistance', numbers),
+/** An odometer's readings are large, and a trip adds little to them. */
+function areReadings(start: Column, end: Column, mark: DecimalMark) {
+  const figures = ({ cells }: Column) => cells.map((cell) => readDistance(cell, mark)?.distance);
+  const isTrip = ([from = NaN, to = NaN]: (number | undefined)[]) =>
+    from >= 1000 && to > from && to < from * 1.25;
+  return shareOf(zip(figures(start), figures(end)), isTrip) >= 0.7;
+}
+
+function odometersOf(numbers: Column[], mark: DecimalMark) {
+  const candidates = numbers.filter(({ header }) => ODOMETER_HEADER.test(header));
+  for (const startOdometer of candidates) {
+    const endOdometer = numbers[numbers.indexOf(startOdometer) + 1];
+    if (endOdometer && areReadings(startOdometer, endOdometer, mark))
+      return { startOdometer, endOdometer };
+  }
+  return {
     startOdometer: named('startOdometer', numbers),
     endOdometer: named('endOdometer', numbers),
+  };
+}
+
+function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
+  const whole = lengths.filter(({ header }) => !ONE_WAY.test(header));
+  const namesUnit = (cell: string) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? '');
+  return (
+    named('distance', whole) ??
+    named('distance', lengths) ??
+    lengths.find(({ header, filled }) => !ODOMETER_HEADER.test(header) && filled.every(namesUnit))
+  );
+}
+
+/** An `m` may stand for miles, but not over figures in the thousands. */
+const isInMetres = ({ header, filled }: Column) =>
+  /\bM$/.test(header) && shareOf(filled, (cell) => /^\d{4,}\b/.test(cell)) > 0.5;
+
+/** The columns and unit of a mileage log, or null if no column holds distances. */
+export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
+  const numbers = holding(columns, 'numbers');
+  const odometers = odometersOf(numbers, mark);
+  const lengths = numbers.filter((column) => !Object.values(odometers).includes(column));
+  const distances = {
+    distance: distanceColumnOf(lengths, mark),
+    personalDistance: named('personalDistance', lengths),
+    ...odometers,
   };
   if (!distances.distance && !(distances.startOdometer && distances.endOdometer)) return null;
 
@@ -92,6 +125,7 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     filled.some((cell) => readMinute(cell) !== null),
   );
   const unit = unitIn([
+    distances.distance && isInMetres(distances.distance) ? 'km' : '',
     distances.distance?.filled[0] ?? '',
     text.find(({ header }) => /\bUNITE?S?\b/.test(header))?.filled[0] ?? '',
     ...Object.values(distances).map((column) => column?.header ?? ''),

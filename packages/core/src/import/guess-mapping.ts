@@ -30,7 +30,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const others = profile.filter((column) => column !== date);
 
   const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
-  const log = guessLog(sheet, others);
+  const log = guessLog(sheet, others, shownMark ?? '.');
   const guess = log ?? guessStatement(sheet, others, shownMark ?? '.', currency);
   const columns: Partial<Record<Role, Column>> = { date, ...guess.columns };
 

@@ -26,12 +26,27 @@ interface SignGuess {
 const surely = (isSignReversed: boolean): SignGuess => ({ isSignReversed, isSure: true });
 
 /** Headers, a type column or marks in the cells may say outright which way money went. */
-function stated({ amount, moneyOut, moneyIn, direction, mark }: Evidence): SignGuess | null {
+function stated({
+  amount,
+  moneyOut,
+  moneyIn,
+  direction,
+  mark,
+  listsSales,
+  isCard,
+}: Evidence): SignGuess | null {
   const isNamed =
     rankAs('moneyOut', moneyOut?.header ?? '') >= 0 ||
     rankAs('moneyIn', moneyIn?.header ?? '') >= 0;
   if (isNamed) return surely(false);
   if (direction) {
+    // Among the owner's own sales, a sale is money in and a refund is money out.
+    if (
+      listsSales &&
+      !isCard &&
+      direction.filled.every((cell) => /^(?:sale|charge|payment|refund)$/i.test(cell))
+    )
+      return { isSignReversed: true, isSure: false };
     // A column that only ever says Credit or Sale may name the card, or the owner's own sales.
     const isSure = direction.filled.some((cell) => !/^(?:credit|sale|payment)$/i.test(cell));
     return { isSignReversed: false, isSure: isSure || new Set(direction.filled).size > 1 };

@@ -3,7 +3,7 @@ import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessSign } from './guess-sign';
-import { currencyInHeader, SALES_HEADER, SELLER_HEADER } from './headings';
+import { currencyInHeader, SALES_HEADER, SELLER_HEADER, TILL_HEADER } from './headings';
 import type { Question } from './mapping';
 import type { DecimalMark } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
@@ -42,14 +42,17 @@ const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
   amount !== undefined &&
   shareOf(centsIn(amount, mark), (value) => value !== null && value < 0) === 0;
 
+const directionCount = ({ filled }: Column) =>
+  new Set(filled.map(directionOfType).filter(Boolean)).size;
+
 /** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
 function typeColumnOf(text: Column[]): Column | undefined {
   const tells = (cell: string) =>
     cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
   return sortBy(
-    text.filter(({ filled }) => shareOf(filled, tells) >= 0.7),
+    text.filter(({ header, filled }) => !TILL_HEADER.test(header) && shareOf(filled, tells) >= 0.7),
     [
-      ({ filled }) => -new Set(filled.map(directionOfType).filter(Boolean)).size,
+      (column) => -directionCount(column),
       ({ filled }) => -shareOf(filled, (cell) => DEBIT_OR_CREDIT.test(cell)),
     ],
   )[0];
@@ -81,21 +84,26 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
 
   const amounts = guessAmounts(rest, mark, home);
   const wording = wordingColumns(holding(rest, 'text'));
+  const lacksSigns = isUnsigned(amounts.amount, mark) && !amounts.fee;
+  const needsWording = lacksSigns && !isSignedByBalance(amounts, mark);
   const type = typeColumnOf(
-    holding(rest, 'text').filter((column) => column !== wording.description),
+    holding(rest, 'text').filter(
+      (column) => column !== wording.description || (needsWording && directionCount(column) === 2),
+    ),
   );
-  const direction = isUnsigned(amounts.amount, mark) && !amounts.fee ? type : undefined;
+  const direction = lacksSigns ? type : undefined;
   const descriptions = (wording.description?.cells ?? []).map(
     (cell, row) => `${cell} ${wording.detail?.cells[row] ?? ''}`,
   );
+  const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
+  const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !amounts.balance;
   const isCard = sheet.declared
     ? sheet.declared.accountKind === 'card'
-    : columns.some(({ header }) => CARD_HEADER.test(header)) ||
+    : (hasHeader(CARD_HEADER) && !takesCards) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
   const category = text.find(({ header }) => /^CATEGOR/.test(header));
-  const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
-  const listsSales = hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER);
+  const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
   const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
   const { isSignReversed, isSure } =
     sheet.declared || signsFollowBalance

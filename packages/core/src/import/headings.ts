@@ -13,14 +13,15 @@ const heading = (names: string[], not?: string): Heading => ({
 });
 
 const START = 'START|STARTED|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|OUT';
-const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|ARRIVEE|FIN|FINAL|IN';
+const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|[DL]?ARRIVEE|FIN|FINAL|IN';
 const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
 const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
 const TIME = 'TIME|HEURE|HORA|DATE|AT';
 const both = (a: string, b: string) => `(?:${a})\\b.*\\b(?:${b}), (?:${b})\\b.*\\b(?:${a})`;
 
 const NOT_DISTANCE = `${START.replace('|OUT', '')}, ${END.replace(/\|IN$/, '')}, ODO\\w*, RATE, TAUX,
-  VALUE, VALEUR, PER, AMOUNT, DEDUCTION, UNIT, CUMUL\\w*, YTD, EARNED, REWARDS?, AIR MILES`;
+  VALUE, VALEUR, PER, AMOUNT, DEDUCTION, UNIT, CUMUL\\w*, YTD, TO DATE, RUNNING,
+  EARNED, REWARDS?, AIR MILES`;
 const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
 const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
   PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, DR`;
@@ -33,8 +34,9 @@ const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FORE
 const HEADINGS: Record<Role, Heading> = {
   date: heading(
     [
-      '(?:TRANS\\w*|PURCHASE|TRIP|START\\w*) (?:DATE|TIME), DATE D\\w* (?:LA )?(?:TRANSACTION|LOPERATION)',
+      '(?:TRANS\\w*|PURCHASE|TRIP) (?:DATE|TIME), DATE D\\w* (?:LA )?(?:TRANSACTION|LOPERATION)',
       '^DATE$',
+      'START\\w* (?:DATE|TIME)',
       'DATE, FECHA, DATETIME, TIMESTAMP, POSTED, CREATED, STARTED, DAY, JOUR, WHEN',
     ],
     'DUE, END, STATEMENT',
@@ -49,7 +51,7 @@ const HEADINGS: Record<Role, Heading> = {
     'CATEGORY, CITY, STATE, PROVINCE, COUNTRY, ZIP, POSTAL, ADDRESS, CODE, ID, TYPE',
   ),
   payer: heading(['^(?:FROM|PAYER|SENDER|SOURCE NAME)$']),
-  detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?'], 'CATEGORY'),
+  detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?', 'DETAILS?'], 'CATEGORY'),
   amount: heading(
     [
       'GROSS, BRUT',
@@ -69,7 +71,7 @@ const HEADINGS: Record<Role, Heading> = {
   ),
   status: heading(
     ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
-    'ADDRESS, RECEIPT, APPROVAL, REVIEW',
+    'ADDRESS, RECEIPT, APPROVAL, REVIEW, PAYOUT',
   ),
   currency: heading(
     ['CURRENCY, DEVISE, MONEDA, CCY'],
@@ -91,11 +93,11 @@ const HEADINGS: Record<Role, Heading> = {
     'DISTANCE',
   ),
   from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICKUP, ${START}`], NOT_PLACE),
-  to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, DARRIVEE, ${END}`], NOT_PLACE),
+  to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, ${END}`], NOT_PLACE),
   class: heading(['CATEGORY, CATEGORIE, CLASS\\w*, TYPE']),
   purpose: heading(['PURPOSE, REASON, MOTIF, BUT, OBJET, RAISON, MOTIVO, PROPOSITO']),
   startTime: heading([both(START, 'TIME|HEURE|HORA'), '^(?:TIME|HEURE|HORA|START|STARTED)$']),
-  endTime: heading([both(`${END}|DARRIVEE`, TIME), '^(?:END|ENDED|STOP)']),
+  endTime: heading([both(END, TIME), '^(?:END|ENDED|STOP)']),
   vehicle: heading(['VEHICLE, VEHICULE, VEHICULO, CAR'], 'TYPE'),
   parking: heading(['PARKING, STATIONNEMENT']),
   tolls: heading(['TOLLS?, PEAGES?']),
@@ -121,7 +123,10 @@ export function isHeading(cell: string) {
 /** `Amount (CAD)` is in that currency, whatever another column says the purchase was made in. */
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
+export const ODOMETER_HEADER = anyOf(ODOMETER);
 export const SELLER_HEADER = anyOf('MERCHANT, PAYEE, VENDOR, SUPPLIER, MARCHAND, FOURNISSEUR');
+/** Only the side that takes cards speaks of these. */
+export const TILL_HEADER = anyOf('BATCH, TENDER, CARD BRAND');
 export const SALES_HEADER = anyOf(
   'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?',
 );

@@ -93,6 +93,12 @@ it('leaves a trip unclassified when the log doesn’t say, and lists bad distanc
   ]);
 });
 
+it('takes thousands under an m for metres, even where miles are usual', async () => {
+  expect((await readFile('date,distance_m\n2026-11-16,4200')).rows).toMatchObject([
+    { meters: 4200 },
+  ]);
+});
+
 it('reads an m as metres among kilometres, and won’t guess among miles', async () => {
   const log = (unit) => `Date,To,Distance\n2026-11-16,Shop,2 ${unit}\n2026-11-17,Bank,850 m`;
   expect((await readFile(log('km'))).rows).toMatchObject([{ meters: 2000 }, { meters: 850 }]);
@@ -110,6 +116,10 @@ it.each([
 it.each([
   ['date,distance_m', '12000'],
   ['Date,One-way km,Round trip?,Total km', '6,Yes,12'],
+  ['Date,Opening KMs,Closing KMs', '45210,45222'],
+  ['Date,Km au départ,Km à l’arrivée,Km parcourus', '45210,45222,12'],
+  ['Date,Number of km,Distance to date', '12,340'],
+  ['', 'Home,Shop,12 km'],
 ])('finds 12 km under %s', async (header, cells) => {
   const { rows } = await readFile(`${header}\n2026-11-16,${cells}`, 'CA');
   expect(rows).toMatchObject([{ meters: 12_000 }]);

@@ -36,7 +36,8 @@ export function readAmount(cell: string, mark: DecimalMark): WrittenAmount | nul
   // Spreadsheets leave 12.3400000001 behind, but 1.234 is no amount of money.
   if (size > MAX_CENTS || Math.abs(exact - size) > 0.001) return null;
   return {
-    cents: /[-(]/.test(before + after) ? 0 - size : size,
+    // A program that puts a minus before every amount leaves two before a credit.
+    cents: /[-(]/.test(before + after) && before !== '--' ? 0 - size : size,
     direction: suffix ? (suffix.toUpperCase() === 'CR' ? 1 : -1) : null,
   };
 }

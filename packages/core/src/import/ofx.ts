@@ -1,4 +1,4 @@
-import { unescape } from 'es-toolkit';
+import { escape, unescape } from 'es-toolkit';
 import { inBatches, type Progress } from '../progress';
 import { checkRowCount, ROWS_PER_BATCH } from './limits';
 import type { Sheet, SheetRow } from './sheet';
@@ -16,11 +16,14 @@ const withCharacters = (text: string) =>
       .replace(/&#([1-9]\d{1,3});/g, (_, code: string) => String.fromCharCode(Number(code))),
   );
 
+const withoutCdata = (text: string) =>
+  text.replace(/<!\[CDATA\[(.{0,500}?)\]\]>/g, (_, value: string) => escape(value));
+
 // In both of OFX's forms, a value runs from its tag to the next. Reading just that takes the unclosed
 // and empty tags that banks write, on which parsers that build the whole tree fail or stall.
 function fieldReader(text: string) {
   const fields = new Map<string, string>();
-  for (const [, tag = '', value = ''] of text.matchAll(/<(\w+)>([^<]*)/g)) {
+  for (const [, tag = '', value = ''] of withoutCdata(text).matchAll(/<(\w+)>([^<]*)/g)) {
     if (!fields.has(tag.toUpperCase())) fields.set(tag.toUpperCase(), value);
   }
   return (tag: string) => withCharacters(fields.get(tag)?.trim() ?? '');

@@ -255,6 +255,22 @@ it.each([
     2026-11-03,Fuel card top-up,,,,- $42.50
     2026-11-16,Payment,Repair,Orr Dental,Ana,+ $1200.00`,
   ],
+  [
+    'unsigned amounts whose wording is their type',
+    `Date,Type Description,Amount,Text
+    2026-11-03,ACH Debit Received,42.50,ELM FUEL
+    2026-11-16,Incoming Wire,1200.00,ORR DENTAL`,
+  ],
+  [
+    'a weekday after the date, and a doubled minus',
+    `11/03/2026  Tue,ELM FUEL,-42.50
+    11/16/2026  Mon,ORR DENTAL,--1200.00`,
+  ],
+  [
+    'OFX names in CDATA',
+    `<OFX><STMTRS><STMTTRN><DTPOSTED>20261103<TRNAMT>-42.50<NAME><![CDATA[<ELM> FUEL]]>
+    <STMTTRN><DTPOSTED>20261116<TRNAMT>1200<NAME><![CDATA[ORR & CO]]></OFX>`,
+  ],
 ])('reads %s', async (_, file) => {
   expect((await readFile(file)).rows).toMatchObject([
     { date: '2026-11-03', amountCents: -4250, description: expect.stringMatching(/fuel/i) },
@@ -264,6 +280,23 @@ it.each([
 
 it.each([
   ['a list by customer is income', 'Date,Client,Amount\n2026-11-03,Moss Cafe,42.50', 4250],
+  ['an empty debit column shows deposits', '2026-11-03,ORR DENTAL,,42.50', 4250],
+  ['an empty credit column shows charges', '2026-11-03,ORR DENTAL,,42.50,', -4250],
+  [
+    'a till’s sale is money in',
+    'Date,Type,Cardholder,Amount,Batch\n2026-11-03,Sale,Ana Orr,42.50,7',
+    4250,
+  ],
+  [
+    'a till’s refund is money out',
+    'Date,Type,Cardholder,Amount,Batch\n2026-11-03,Refund,Ana Rivera,42.50,7',
+    -4250,
+  ],
+  [
+    'a sale counts before its payout',
+    'Date,Customer,Payout Status,Amount\n2026-11-03,Orr,pending,42.50',
+    4250,
+  ],
   ['a shop named Depot is no deposit', '2026-11-03,HOME DEPOT 7012,42.50', -4250],
 ])('%s', async (_, file, amountCents) => {
   expect((await readFile(file)).rows).toMatchObject([{ amountCents }]);
