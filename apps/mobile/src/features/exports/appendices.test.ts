@@ -12,6 +12,8 @@ async function pdfWith(entries, fields = {}) {
   return (await pdfPages(await exportReport(store, { business, format: 'pdf' }))).join(' ');
 }
 
+const sectionAndAmount = (row) => [row.Section, row.Amount + row['Pending amount']].join(' ');
+
 test('the 1099-K holds the tip and the tax, whatever was refunded or paid in fees', async () => {
   const paymentId = randomUUID();
   const booked = [
@@ -63,6 +65,23 @@ test('contractors, missing receipts and likely duplicates are listed', async () 
   expect(pdf).toMatch(/Needs review .*Likely duplicates .*Ruiz .*Ruiz/i);
 });
 
+test('the CSV lists likely duplicates for review, each naming the other and adding to no sum', async () => {
+  const { store, business } = await testStore();
+  const twin = () => expense(business.id, { merchant: 'Elm Fuel', amountCents: -5000 });
+  await store.write([twin(), twin()]);
+
+  const rows = csvRows(await exportReport(store, { business }));
+  expect(rows.map(sectionAndAmount)).toEqual([
+    'Expenses -50.00',
+    'Expenses -50.00',
+    'Needs review ',
+    'Needs review ',
+  ]);
+  expect(Object.values(rows[2]).join()).toContain(
+    `duplicate of record ${rows[3]['Record ID'].slice(0, 8)}`,
+  );
+});
+
 test('what a bank has changed since it was confirmed needs review, and still counts once', async () => {
   const { store, business, businessId } = await testStore();
   for (const [fields, isRemoval] of [
@@ -85,7 +104,7 @@ test('what a bank has changed since it was confirmed needs review, and still cou
   }
 
   const rows = csvRows(await exportReport(store, { business }));
-  const amounts = rows.map((row) => [row.Section, row.Amount + row['Pending amount']].join(' '));
+  const amounts = rows.map(sectionAndAmount);
   expect(amounts).toEqual(['Expenses -50.00', 'Expenses -50.00', 'Needs review ', 'Needs review ']);
   const pdf = (await pdfPages(await exportReport(store, { business, format: 'pdf' }))).join(' ');
   expect(pdf).toMatch(/Needs review .*Moss Cafe .*now shows −\$60\.00 on 2026-03-15/);

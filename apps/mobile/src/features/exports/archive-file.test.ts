@@ -1,5 +1,6 @@
 import { Refusal } from '@mileage/core/api/refusal';
 import { create } from '@mileage/core/records/changes';
+import { uniqBy } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { csvRows, pdfPages } from '../../../../../test/support/export-files';
@@ -43,7 +44,9 @@ test('holds the four reports, and each row finds its own receipt', async () => {
   ]);
   const files = await archive();
 
-  const rows = csvRows(files['Rivera-Plumbing_2026_Year-records.csv']);
+  const listed = csvRows(files['Rivera-Plumbing_2026_Year-records.csv']);
+  // The twins are listed again as likely duplicates.
+  const rows = uniqBy(listed, (row) => row['Record ID']);
   const pdf = (await pdfPages(files['Rivera-Plumbing_2026_Year-records.pdf'])).join();
   expect(rows).toHaveLength(5);
   for (const row of rows) {

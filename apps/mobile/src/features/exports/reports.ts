@@ -33,13 +33,11 @@ export async function readYearReport(
 ) {
   const books = await getYearBooks(reader, request, stage(progress, 0, 0.6));
   const records = await yearRecords(books, stage(progress, 0.6, 1));
+  const duplicates = await findLikelyDuplicates(reader, request, stage(progress, 1, 1));
   return {
     books,
-    csv: (output: Output) => writeCsv(yearCsv(records), request.dialect, output),
-    pdf: async (output: Output) => {
-      const duplicates = await findLikelyDuplicates(reader, request, stage(output.progress, 0, 0));
-      await writePdf(yearDocument(records, duplicates), output);
-    },
+    csv: (output: Output) => writeCsv(yearCsv(records, duplicates), request.dialect, output),
+    pdf: (output: Output) => writePdf(yearDocument(records, duplicates), output),
   };
 }
 

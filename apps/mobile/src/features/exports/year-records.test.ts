@@ -47,7 +47,13 @@ test('confirmed business entries are grouped by line, and a pending one needs re
 });
 
 test('meals show as paid and as limited, and their halves add up to half the total', async () => {
-  const books = await booksWith(Array(4).fill({ categoryKey: 'meals', amountCents: -1001 }));
+  const books = await booksWith(
+    [1, 2, 3, 4].map((month) => ({
+      date: `2026-0${month}-14`,
+      categoryKey: 'meals',
+      amountCents: -1001,
+    })),
+  );
   expect(columns(await rowsOf(books), 'For the form').flat()).toEqual([
     '-5.01',
     '-5.00',

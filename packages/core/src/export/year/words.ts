@@ -53,6 +53,8 @@ const en = {
   outsideDetail: 'Entries outside profit',
   outsideNote: 'Money that moved without being earned or spent. Money in is positive.',
   pendingNote: 'These entries await the owner’s confirmation and are in no total.',
+  likelyDuplicate: (reference: string) =>
+    `Counted as confirmed, but a likely duplicate of record ${reference}`,
   bankRemoved: 'Counted as confirmed, but the bank no longer lists it',
   bankChanged: (amount: string, day: string) =>
     `Counted as confirmed, but the bank now shows ${amount} on ${day}`,
@@ -113,6 +115,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
       'Sommes qui ont circulé sans être gagnées ni dépensées. Les entrées d’argent sont positives.',
     pendingNote:
       'Ces opérations attendent la confirmation du propriétaire et n’entrent dans aucun total.',
+    likelyDuplicate: (reference) =>
+      `Comptée telle que confirmée, mais doublon probable de l’opération ${reference}`,
     bankRemoved: 'Comptée telle que confirmée, mais la banque ne l’affiche plus',
     bankChanged: (amount, day) =>
       `Comptée telle que confirmée, mais la banque indique maintenant ${amount} le ${day}`,
@@ -171,6 +175,8 @@ export const YEAR_WORDS: Translated<typeof en> = {
       'Dinero que se movió sin ganarse ni gastarse. Las entradas de dinero son positivas.',
     pendingNote:
       'Estos movimientos esperan la confirmación del propietario y no entran en ningún total.',
+    likelyDuplicate: (reference) =>
+      `Cuenta tal como se confirmó, pero es un duplicado probable del movimiento ${reference}`,
     bankRemoved: 'Cuenta tal como se confirmó, pero el banco ya no lo muestra',
     bankChanged: (amount, day) =>
       `Cuenta tal como se confirmó, pero el banco ahora indica ${amount} el ${day}`,

@@ -1,5 +1,6 @@
 import { COUNTRIES } from '../../country';
 import type { Day } from '../../day';
+import type { Match } from '../../matching/match';
 import type { Cents } from '../../money';
 import { categoryName } from '../../tax/categories';
 import type { FormLine } from '../../tax/form';
@@ -7,7 +8,7 @@ import type { CellFormats, CsvColumn, CsvTable } from '../csv';
 import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import { joined } from '../pdf/document';
-import { type Entry, payeeOf, receiptFileName } from './entry';
+import { type Entry, payeeOf, receiptFileName, referenceOf } from './entry';
 import { bankRemark, claimRemark, originalRemark, treatmentRemark } from './remarks';
 import { shareOf, taxesOf } from './taxes';
 import { YEAR_WORDS } from './words';
@@ -29,7 +30,10 @@ interface CsvRow {
   posted?: PostedRow;
 }
 
-function* reviewRows({ pending, changedByBank, language }: YearRecords): Generator<CsvRow> {
+function* reviewRows(
+  { pending, changedByBank, language }: YearRecords,
+  duplicates: readonly Match[],
+): Generator<CsvRow> {
   const rowOf = (entry: Entry, remark: string | null, pendingCents?: Cents): CsvRow => ({
     section: YEAR_WORDS[language].needsReview,
     category: categoryName(entry.categoryKey, language),
@@ -43,9 +47,14 @@ function* reviewRows({ pending, changedByBank, language }: YearRecords): Generat
     yield rowOf(entry, originalRemark(entry, language), entry.amountCents);
   // These have their amounts in the rows above.
   for (const { entry, change } of changedByBank) yield rowOf(entry, bankRemark(change, language));
+  const { likelyDuplicate } = YEAR_WORDS[language];
+  for (const [first, second] of duplicates.map((match) => match.entries)) {
+    yield rowOf(first, likelyDuplicate(referenceOf(second)));
+    yield rowOf(second, likelyDuplicate(referenceOf(first)));
+  }
 }
 
-function* csvRows(records: YearRecords): Generator<CsvRow> {
+function* csvRows(records: YearRecords, duplicates: readonly Match[]): Generator<CsvRow> {
   const { language } = records;
   const words = YEAR_WORDS[language];
   const postedRow = (posted: PostedRow, line?: FormLine): CsvRow => ({
@@ -80,7 +89,7 @@ function* csvRows(records: YearRecords): Generator<CsvRow> {
     for (const { rows } of categories) for (const row of rows) yield postedRow(row, line);
   }
   for (const { rows } of records.outsideProfit) for (const row of rows) yield postedRow(row);
-  yield* reviewRows(records);
+  yield* reviewRows(records, duplicates);
 }
 
 function csvColumns(
@@ -120,8 +129,8 @@ function csvColumns(
   ];
 }
 
-export const yearCsv = (records: YearRecords): CsvTable<CsvRow> => ({
+export const yearCsv = (records: YearRecords, duplicates: readonly Match[]): CsvTable<CsvRow> => ({
   columns: (formats) => csvColumns(records, formats),
-  rows: csvRows(records),
+  rows: csvRows(records, duplicates),
   rowCount: records.entries.length,
 });
