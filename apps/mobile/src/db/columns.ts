@@ -73,8 +73,13 @@ export function toRaw(table: TableName, row: Row, standing: SyncStanding): Raw {
   return raw;
 }
 
+// Filling in a copy is several times faster than adding fields to an empty object.
+const BLANK_ROWS = mapValues(SCHEMAS, ({ shape }) =>
+  Object.fromEntries(Object.keys(shape).map((name) => [name, null])),
+);
+
 export function toRow<Table extends TableName>(table: Table, raw: Raw): Row<Table> {
-  const row: Fields = { id: raw.id };
+  const row: Fields = { ...BLANK_ROWS[table], id: raw.id };
   for (const column of COLUMNS[table]) row[column.name] = decode(column, raw[column.name]);
   return row as Row<Table>;
 }

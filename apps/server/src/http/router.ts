@@ -2,7 +2,7 @@ import type { User } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
 import type { Route } from '@mileage/core/api/route';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface SignedInUser extends Omit<User, 'hasPassword'> {
   sessionId: string;
@@ -49,7 +49,7 @@ export function createRouter(app: FastifyInstance): Router {
     <Caller>(isPublic: boolean, callerOf: (request: FastifyRequest) => Caller): Serve<Caller> =>
     ({ method, path, input, output }, handle, options) => {
       const schema: FastifySchema = {
-        [method === 'GET' ? 'querystring' : 'body']: input,
+        [method === 'GET' ? 'querystring' : 'body']: z.compile(input),
         response: { 200: output },
         security: isPublic ? [] : [{ session: [] }],
       };

@@ -6,8 +6,8 @@ export interface PageLimits {
 /** Proxies commonly allow this much. */
 export const MAX_PUSH_BYTES = 1024 * 1024;
 
-/** In characters of JSON, which take up to three bytes each. */
-export const PUSH_PAGE: PageLimits = { rows: 500, size: 320_000 };
+/** In bytes of JSON. */
+export const PUSH_PAGE: PageLimits = { rows: 1000, size: 800_000 };
 
 /** In stored bytes. */
 export const PULL_PAGE: PageLimits = { rows: 2000, size: 1_500_000 };

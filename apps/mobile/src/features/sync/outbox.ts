@@ -1,3 +1,4 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Id } from '@mileage/core/id';
 import { keyText } from '@mileage/core/records/references';
 import { TABLE_NAMES } from '@mileage/core/records/tables';
@@ -22,7 +23,7 @@ export type StagedPush = z.infer<typeof StagedPush>;
  * The push whose answer hasn't come. It is sent again as it is, under the same id, so a retry can
  * never overwrite what another phone wrote after the first attempt.
  */
-export const outbox = localSetting('sync.outbox', StagedPush.nullable(), null);
+export const outbox = localSetting('sync.outbox', z.compile(StagedPush.nullable()), null);
 
 const lastAnsweredId = localSetting('sync.lastAnsweredId', Id.nullable(), null);
 
@@ -52,7 +53,7 @@ async function nextPage(tables: RawTables): Promise<StagedRow[]> {
       });
     }
   }
-  return firstPage(rows, PUSH_PAGE, (row) => JSON.stringify(row).length);
+  return firstPage(rows, PUSH_PAGE, (row) => utf8fromString(JSON.stringify(row)).length);
 }
 
 /** Moves a page of edits into the outbox. An edit made from now on marks its row afresh. */

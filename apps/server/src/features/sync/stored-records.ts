@@ -39,8 +39,8 @@ const NULL_BY_DEFAULT = mapValues(SCHEMAS, ({ shape }) => {
 });
 
 /** Leaves out the nulls that parsing puts back. They are a third of a typical record. */
-const toJson = (table: TableName, row: Fields) =>
-  JSON.stringify(omitBy(row, (value, name) => value === null && NULL_BY_DEFAULT[table].has(name)));
+const withoutNulls = (table: TableName, row: Fields) =>
+  omitBy(row, (value, name) => value === null && NULL_BY_DEFAULT[table].has(name));
 
 export const businessIdOf = (row: Row) => ('businessId' in row ? row.businessId : row.id);
 
@@ -89,7 +89,7 @@ export function toStored(
     sealed: isErasure(table, row)
       ? null
       : keyring.seal(
-          toJson(table, { ...unknownFields, ...row }),
+          JSON.stringify(Object.assign(withoutNulls(table, row), unknownFields)),
           sealContext(userId, { table, id }),
         ),
   };

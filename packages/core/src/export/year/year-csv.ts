@@ -123,7 +123,7 @@ function csvColumns(
     taxColumn(words.taxIncluded, 'includedCents'),
     [words.note, ({ entry }) => text(entry?.note)],
     [words.remark, (row) => text(row.remark)],
-    [words.account, ({ entry }) => text(entry?.accountId && accountNames.get(entry.accountId))],
+    [words.account, ({ entry }) => label(entry?.accountId && accountNames.get(entry.accountId))],
     [words.receipt, ({ entry }) => text(entry && receiptFileName(entry, receiptFormats))],
     [words.id, ({ entry }) => entry?.id ?? ''],
   ];
