@@ -9,5 +9,9 @@ module.exports = function metroConfig(projectRoot) {
   config.resolver.assetExts.push('wasm');
   config.resolver.sourceExts.push('po');
   config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+  // A module runs when it is first used, so start-up pays only for what the first screen needs.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return config;
 };

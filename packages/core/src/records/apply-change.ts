@@ -37,4 +37,6 @@ export function applyChange(
 }
 
 export const changedFields = (before: Fields, after: Fields) =>
-  Object.keys(after).filter((field) => before[field] !== after[field] && !isEqual(before[field], after[field]));
+  Object.keys(after).filter(
+    (field) => before[field] !== after[field] && !isEqual(before[field], after[field]),
+  );
