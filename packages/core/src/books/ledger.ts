@@ -32,7 +32,7 @@ export interface Posting {
 
 const ALL_TIME: Period = { from: yearPeriod(1000).from, to: yearPeriod(9999).to };
 
-const registeredPeriod = ({ country, taxRegistration }: TaxStanding): Period | null =>
+export const registeredPeriod = ({ country, taxRegistration }: TaxStanding): Period | null =>
   country === 'CA' && taxRegistration
     ? { from: taxRegistration.from, to: taxRegistration.to ?? ALL_TIME.to }
     : null;

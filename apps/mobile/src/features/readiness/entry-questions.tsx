@@ -22,7 +22,13 @@ import { type BooksYear, listExpensesWithoutReceipt, listFuelWithoutDrive } from
 import { QuestionList, usePagedQuestion } from './question-list';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
-function QuestionedEntry({ entry, answers }: { entry: Transaction; answers: ButtonProps[] }) {
+export function QuestionedEntry({
+  entry,
+  answers,
+}: {
+  entry: Transaction;
+  answers: ButtonProps[];
+}) {
   const format = useFormat();
   const words = useEntryWords();
   const [title, day] = [words.title(entry), format.day(entry.date)];

@@ -3,6 +3,7 @@ import { noProgress } from '@mileage/core/progress';
 import { lacksReceipt } from '@mileage/core/readiness/receipts';
 import { waive } from '@mileage/core/readiness/waive';
 import { create } from '@mileage/core/records/changes';
+import { CANADIAN_SALES_TAXES, includeTax } from '@mileage/core/tax/canadian-sales-tax';
 import { expect, test } from 'vitest';
 import { businessTrip, expense } from '../../../../../test/support/records';
 import { addBusiness, testStore } from '../../../../../test/support/store';
@@ -11,6 +12,7 @@ import {
   getQuestions,
   listExpensesWithoutReceipt,
   listFuelWithoutDrive,
+  listSalesWithoutTax,
   listTripsWithoutPurpose,
   MAX_COUNTED,
 } from './queries';
@@ -136,4 +138,32 @@ test('money that counts twice is found, even across New Year, until the owner an
   expect(found.map((match) => match.entries[0].merchant)).toEqual(['Staples', 'Home Depot']);
   await store.write([...dismissMatch(found[0]), ...acceptMatch(found[1])]);
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
+});
+
+test('a registrant’s sales are asked for their tax, until it is marked or waived', async () => {
+  const { store, business, businessId } = await testStore({ country: 'CA' });
+  const taxRegistration = { from: '2026-03-01', to: null };
+  const books = { business: { ...business, taxRegistration }, year: 2026 };
+  const sale = (date, fields = {}) =>
+    expense(businessId, { date, categoryKey: 'sales', amountCents: 344_925, ...fields });
+  await store.write([
+    sale('2026-02-28'),
+    sale('2026-03-01'),
+    sale('2026-03-02', { categoryKey: null, splits: halves('sales', 'tips') }),
+    sale('2026-03-03', { gstCents: 15_000 }),
+    sale('2026-03-04', { status: 'pending' }),
+    sale('2027-01-01'),
+  ]);
+  expect(await getQuestions(store, { business, year: 2026 }, TODAY)).toMatchObject({ tax: 0 });
+  const sales = await listSalesWithoutTax(store, books, 50);
+  expect(sales.map(({ date }) => date)).toEqual(['2026-03-01', '2026-03-02']);
+
+  const quebec = CANADIAN_SALES_TAXES.find(({ qst }) => qst > 0);
+  await store.write([includeTax(sales[0], quebec), waive('tax', sales[1])]);
+  expect(await store.find('transactions', sales[0].id)).toMatchObject({
+    amountCents: 344_925,
+    gstCents: 15_000,
+    qstCents: 29_925,
+  });
+  expect(await listSalesWithoutTax(store, books, 50)).toEqual([]);
 });

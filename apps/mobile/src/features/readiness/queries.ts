@@ -1,8 +1,10 @@
+import { type Direction, registeredPeriod } from '@mileage/core/books/ledger';
 import { type Day, yearPeriod } from '@mileage/core/day';
 import { lacksReading } from '@mileage/core/readiness/odometer';
 import { CATEGORIES_WITH_RECEIPTS, RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
 import type { Business } from '@mileage/core/records/business';
 import type { Waiver } from '@mileage/core/records/waiver';
+import type { CategoryKey } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
@@ -52,17 +54,31 @@ function daysWithoutDrive({ business, year }: BooksYear) {
       where businessId = ${business.id} and deletedAt is null and trips.day = calendar.day)`;
 }
 
+/** Entries that post to a category, whole or in part, on some days. Each kind has its own index. */
+const isBookedAs = (books: BooksYear, key: CategoryKey, direction: Direction, onDays: Sql) => {
+  const isWanted = sql`${isConfirmedIn(books)} and (amountCents > 0) = ${Number(direction === 'in')} and ${onDays}`;
+  return sql`rowid in (
+    select rowid from transactions indexed by transactions_booked
+    where ${isWanted} and splits is null and isBusiness = 1 and ifnull(categoryKey, '') = ${key}
+    union all
+    select rowid from transactions indexed by transactions_split
+    where ${isWanted} and splits is not null and ${postsTo([key])})`;
+};
+
 function fuelWithoutDrive(books: BooksYear) {
   const isUndriven = sql`date in (${daysWithoutDrive(books)})`;
-  return sql`transactions where rowid in (
-      select rowid from transactions indexed by transactions_booked
-      where ${isConfirmedIn(books)} and splits is null and isBusiness = 1
-        and ifnull(categoryKey, '') = 'vehicle-fuel' and (amountCents > 0) = 0 and ${isUndriven}
-      union all
-      select rowid from transactions indexed by transactions_split
-      where ${isConfirmedIn(books)} and splits is not null
-        and ${isUndriven} and amountCents < 0 and ${postsTo(['vehicle-fuel'])}
-    ) and ${isNotWaived('fuel')}
+  return sql`transactions
+    where ${isBookedAs(books, 'vehicle-fuel', 'out', isUndriven)} and ${isNotWaived('fuel')}
+    order by date`;
+}
+
+function salesWithoutTax(books: BooksYear) {
+  const registered = registeredPeriod(books.business);
+  if (!registered) return sql`transactions where false`;
+  const isTaxable = sql`date ${withinYear(books)} and date between ${registered.from} and ${registered.to}`;
+  return sql`transactions
+    where ${isBookedAs(books, 'sales', 'in', isTaxable)}
+      and gstCents + qstCents = 0 and ${isNotWaived('tax')}
     order by date`;
 }
 
@@ -87,6 +103,7 @@ const lister =
 export const listTripsWithoutPurpose = lister('trips', 'startAt', tripsWithoutPurpose);
 export const listExpensesWithoutReceipt = lister('transactions', 'date', expensesWithoutReceipt);
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
+export const listSalesWithoutTax = lister('transactions', 'date', salesWithoutTax);
 
 /** Only vehicles that were driven in the year need its readings. */
 async function listVehiclesWithoutReading(
@@ -124,6 +141,7 @@ export async function getQuestions(reader: Reader, books: BooksYear, today: Day)
     purpose: await count(tripsWithoutPurpose),
     receipt: await count(expensesWithoutReceipt),
     fuel: await count(fuelWithoutDrive),
+    tax: await count(salesWithoutTax),
     vehicles: await listVehiclesWithoutReading(reader, books, today),
   };
 }

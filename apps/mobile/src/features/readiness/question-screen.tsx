@@ -3,12 +3,14 @@ import { Loaded } from '../../ui';
 import { useBooksYear } from '../exports/use-books-year';
 import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questions';
 import { PurposeQuestion } from './purpose-question';
+import { SalesTaxQuestion } from './sales-tax-question';
 import { Question } from './use-question-words';
 
 const SCREENS = {
   purpose: PurposeQuestion,
   receipt: ReceiptQuestion,
   fuel: FuelQuestion,
+  tax: SalesTaxQuestion,
   duplicate: DuplicateQuestion,
 };
 

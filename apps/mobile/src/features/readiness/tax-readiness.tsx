@@ -39,7 +39,7 @@ function Questions(books: BooksYear) {
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ purpose, receipt, fuel, vehicles }) => (
+      {({ purpose, receipt, fuel, tax, vehicles }) => (
         <>
           <QuestionRow question="purpose" count={purpose} books={books} />
           {vehicles.map((vehicle) => (
@@ -47,9 +47,10 @@ function Questions(books: BooksYear) {
           ))}
           <QuestionRow question="receipt" count={receipt} books={books} />
           <QuestionRow question="fuel" count={fuel} books={books} />
+          <QuestionRow question="tax" count={tax} books={books} />
           <Loaded query={duplicates}>
             {({ length }) =>
-              purpose + receipt + fuel + vehicles.length + length > 0 ? (
+              purpose + receipt + fuel + tax + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
                 <ListRow

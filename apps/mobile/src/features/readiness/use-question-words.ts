@@ -3,7 +3,7 @@ import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
 import { z } from 'zod';
 import { useFormat } from '../../ui';
 
-export const Question = z.enum(['purpose', 'receipt', 'fuel', 'duplicate']);
+export const Question = z.enum(['purpose', 'receipt', 'fuel', 'tax', 'duplicate']);
 export type Question = z.infer<typeof Question>;
 
 /** What an auditor would question, and why. */
@@ -22,6 +22,10 @@ export function useQuestionWords(): Record<Question, { title: string; why: strin
     fuel: {
       title: t`Fuel on a day with no drive`,
       why: t`A trip may be missing from your log.`,
+    },
+    tax: {
+      title: t`Sales with no GST or HST`,
+      why: t`Tax that you collected counts as income until you mark it.`,
     },
     duplicate: {
       title: t`Likely duplicates`,
