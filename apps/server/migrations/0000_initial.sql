@@ -202,7 +202,7 @@ CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("i
 CREATE INDEX "bank_lines_link_id_line_id_index" ON "bank_lines" USING btree ("link_id","line_id");--> statement-breakpoint
 CREATE INDEX "bank_lines_business_id_day_index" ON "bank_lines" USING btree ("business_id","day");--> statement-breakpoint
 CREATE INDEX "bank_links_user_id_index" ON "bank_links" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision") WHERE "records"."revision" > 0;--> statement-breakpoint
 CREATE INDEX "records_business_id_table_name_day_index" ON "records" USING btree ("business_id","table_name","day");--> statement-breakpoint
 CREATE INDEX "records_business_id_table_name_index" ON "records" USING btree ("business_id","table_name") WHERE "records"."is_waiting";--> statement-breakpoint
 CREATE INDEX "records_payment_id_index" ON "records" USING btree ("payment_id") WHERE "records"."payment_id" is not null;--> statement-breakpoint

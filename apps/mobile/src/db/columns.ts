@@ -65,18 +65,21 @@ function decode({ kind }: Column, value: SqlValue = null): unknown {
   return kind === 'boolean' ? value === 1 : value;
 }
 
+// Filling in a copy is several times faster than adding fields to an empty object.
+const blanks = (...extra: (keyof SyncStanding)[]) =>
+  mapValues(SCHEMAS, ({ shape }) =>
+    Object.fromEntries([...Object.keys(shape), ...extra].map((name) => [name, null])),
+  );
+const BLANK_ROWS = blanks();
+const BLANK_RAWS = blanks('_status', '_changed', '_refusal', '_version');
+
 export function toRaw(table: TableName, row: Row, standing: SyncStanding): Raw {
   const { _status, _changed, _refusal, _version } = standing;
-  const raw: Raw = { id: row.id, _status, _changed, _refusal, _version };
+  const raw: Raw = { ...BLANK_RAWS[table], id: row.id, _status, _changed, _refusal, _version };
   const fields: Fields = row;
   for (const column of COLUMNS[table]) raw[column.name] = encode(column, fields[column.name]);
   return raw;
 }
-
-// Filling in a copy is several times faster than adding fields to an empty object.
-const BLANK_ROWS = mapValues(SCHEMAS, ({ shape }) =>
-  Object.fromEntries(Object.keys(shape).map((name) => [name, null])),
-);
 
 export function toRow<Table extends TableName>(table: Table, raw: Raw): Row<Table> {
   const row: Fields = { ...BLANK_ROWS[table], id: raw.id };

@@ -2,7 +2,7 @@ import type { Id } from '@mileage/core/id';
 import type { Fields } from '@mileage/core/records/apply-change';
 import { keyText, type RecordKey } from '@mileage/core/records/references';
 import { parserOf } from '@mileage/core/records/parsers';
-import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
+import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { mapValues, omitBy, uniq } from 'es-toolkit';
 import type { z } from 'zod';
@@ -105,9 +105,29 @@ export function toHeld(
   return { row, version, unknownFields: omitBy(fields, (_, name) => name in row) };
 }
 
+/**
+ * Looks each id up in the index. Given a long list, PostgreSQL would read all of the user's records
+ * for every page of a large push. The limit, which no id reaches, keeps it from joining that way.
+ */
+function selectEach(shelf: Shelf, ids: Id[]) {
+  const held = selectRecords(shelf, sql`${records.id} = wanted`)
+    .limit(TABLE_NAMES.length)
+    .as('held');
+  return shelf.db
+    .select({
+      table: held.table,
+      id: held.id,
+      revision: held.revision,
+      version: held.version,
+      sealed: held.sealed,
+    })
+    .from(sql`unnest(${sql.param(ids)}::uuid[]) wanted`)
+    .crossJoinLateral(held);
+}
+
 export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<KnownRecords> {
   if (keys.length === 0) return new Map();
-  const found = await selectRecords(shelf, hasIdIn(uniq(keys.map(({ id }) => id))));
+  const found = await selectEach(shelf, uniq(keys.map(({ id }) => id)));
   return new Map(found.map((record) => [keyText(record.table, record.id), toHeld(shelf, record)]));
 }
 

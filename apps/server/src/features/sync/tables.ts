@@ -49,7 +49,10 @@ export const records = pgTable(
   },
   (record) => [
     primaryKey({ columns: [record.userId, record.id, record.tableName] }),
-    index().on(record.userId, record.revision),
+    // True of every row. It keeps PostgreSQL from using this index to find a new user's id.
+    index()
+      .on(record.userId, record.revision)
+      .where(sql`${record.revision} > 0`),
     index().on(record.businessId, record.tableName, record.day),
     index()
       .on(record.businessId, record.tableName)
