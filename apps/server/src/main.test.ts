@@ -64,7 +64,7 @@ test('the build migrates, serves, mails from its worker, reads a receipt and sto
   const scan = await receiptPdf(receiptPhoto(fuelReceipt('2026-03-14')));
   await uploader.add(scan, { businessId, scannedOn: '2026-03-15' });
   await expect
-    .poll(() => phone.store.list('transactions'), PATIENTLY)
+    .poll(() => phone.sync.now().then(() => phone.store.list('transactions')), PATIENTLY)
     .toMatchObject([{ amountCents: -4840 }]);
 
   server.kill('SIGTERM');
