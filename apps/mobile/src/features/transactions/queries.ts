@@ -6,7 +6,7 @@ import {
   type Totals,
   totalsOf,
 } from '@mileage/core/books/ledger';
-import { monthsOf, type Period } from '@mileage/core/day';
+import type { Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { ZERO } from '@mileage/core/money';
 import { Q } from '@nozbe/watermelondb';
@@ -105,15 +105,6 @@ export async function firstBookedDay(reader: Reader, businessId: Id) {
   const [oldest] = await selectEntries(reader, sql`select * from ${booked} order by date limit 1`);
   return oldest?.date ?? null;
 }
-
-/** The totals of each month of `period`, oldest first, empty months included. */
-export const monthlyTotals = (reader: Reader, business: Books, period: Period) =>
-  Promise.all(
-    monthsOf(period).map(async (month) => ({
-      month,
-      ...(await entryTotals(reader, business, month)),
-    })),
-  );
 
 /** The merchants of recent entries, the most frequent first. */
 export async function recentMerchants(reader: Reader, businessId: Id) {

@@ -37,8 +37,7 @@ const listUnlinkedCosts = (reader: Reader, { businessId, day }: Trip) =>
     Q.where('date', Q.gte(day)),
     Q.where('date', Q.lte(addDays(day, POSTING_DAYS))),
     Q.where('categoryKey', 'parking-tolls'),
-    // The plus keeps SQLite off the index of `tripId`, under whose null nearly every row stands.
-    Q.unsafeSqlExpr('+tripId is null'),
+    Q.where('tripId', null),
     Q.sortBy('date'),
     Q.take(OFFERED_COSTS),
   );

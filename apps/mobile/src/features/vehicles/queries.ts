@@ -7,6 +7,7 @@ export const listVehicles = (reader: Reader, businessId: Id) =>
 
 /** A vehicle that the log or the books name must stay, or those records would lose it. */
 export async function isVehicleInUse(reader: Reader, vehicleId: Id) {
-  const naming = Q.where('vehicleId', vehicleId);
-  return (await reader.count('trips', naming)) + (await reader.count('transactions', naming)) > 0;
+  const isNamedIn = async (table: 'trips' | 'transactions') =>
+    (await reader.list(table, Q.where('vehicleId', vehicleId), Q.take(1))).length > 0;
+  return (await isNamedIn('trips')) || isNamedIn('transactions');
 }
