@@ -1,5 +1,7 @@
 import { confirmVerification, signUp } from '@mileage/core/accounts/api';
+import { refreshEntitlement } from '@mileage/core/premium/api';
 import { chosenBusiness } from '@mileage/mobile/src/features/businesses/current';
+import { checkEntitlement } from '@mileage/mobile/src/features/premium/entitlement';
 import type { Runtime } from '@mileage/mobile/src/runtime/runtime';
 import { retry } from 'es-toolkit';
 import { demoBooks } from '../demo/demo-books';
@@ -32,6 +34,7 @@ export async function openDemoBooks(runtime: Runtime) {
     userId: books.userId,
     plan: 'yearly',
   });
+  await checkEntitlement(runtime.api, books.store, refreshEntitlement);
   const businesses = demoBooks(runtime.device.clock.now(), books.store.newId);
   await books.store.transaction(async (writer) => {
     await writer.write(businesses.flatMap(({ changes }) => changes));
