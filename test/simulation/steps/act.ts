@@ -45,5 +45,7 @@ export const undoLast: Step = async (_, phone) => {
     ...mapValues(makes, () => ({ isDeleted: true })),
     ...mapValues(edits, (fields, name) => pick(before.get(name), uneditedSince(fields, name))),
   };
-  await act(phone, 'undo', { sets: pickBy(reversed, (_, name) => copy.has(name)) }, undo);
+  const hasAHome = ({ business }, name) =>
+    copy.has(name) && (!business || copy.get(business)?.isDeleted === false);
+  await act(phone, 'undo', { sets: pickBy(reversed, hasAHome) }, undo);
 };

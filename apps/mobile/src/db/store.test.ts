@@ -2,7 +2,7 @@ import { remove, update, upsert } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { expense, testStore } from '../../../../test/support/store';
+import { addBusiness, expense, testStore } from '../../../../test/support/store';
 import { localQueue, localSetting } from './store';
 
 const volume = localSetting('volume', z.int(), 3);
@@ -70,6 +70,17 @@ test('undo restores only the fields that its write changed', async () => {
   expect(await store.find('transactions', id)).toMatchObject({ note: 'first', merchant: 'Later' });
   await undoCreate();
   expect(await store.count('transactions')).toBe(0);
+});
+
+test('undo does not move a record back into a deleted business', async () => {
+  const { store, businessId } = await testStore();
+  const other = await addBusiness(store);
+  const id = store.newId();
+  await store.write([expense(businessId, { id })]);
+  const undo = await store.write([update('transactions', id, { businessId: other.businessId })]);
+  await store.write([remove('businesses', businessId)]);
+  await undo();
+  expect(await store.find('transactions', id)).toMatchObject({ businessId: other.businessId });
 });
 
 test('sql sums in order, and cannot write', async () => {

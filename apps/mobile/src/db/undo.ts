@@ -1,3 +1,4 @@
+import type { Id } from '@mileage/core/id';
 import type { Fields } from '@mileage/core/records/apply-change';
 import { type Change, remove } from '@mileage/core/records/changes';
 import type { RecordKey } from '@mileage/core/records/references';
@@ -14,6 +15,10 @@ export interface Effect extends RecordKey {
 /** Two phones that delete one record agree, whatever their clocks say. */
 const isStill = (field: string, now: unknown, written: unknown) =>
   field === 'deletedAt' ? (now === null) === (written === null) : isEqual(now, written);
+
+async function isBusinessGone(tables: RawTables, id: Id) {
+  return (await tables.byId('businesses', [id])).get(id)?.deletedAt !== null;
+}
 
 /** The changes that take back `latestFirst`. A field that has been edited again keeps its value. */
 export async function reversalOf(tables: RawTables, latestFirst: Effect[]): Promise<Change[]> {
@@ -32,6 +37,8 @@ export async function reversalOf(tables: RawTables, latestFirst: Effect[]): Prom
         const fields = pickBy(edit.before, (_, field) =>
           isStill(field, row[field], edit.after[field]),
         );
+        // Moving it back into a deleted business would lose it.
+        if ('businessId' in fields && (await isBusinessGone(tables, fields.businessId as Id))) continue;
         Object.assign(row, fields);
         changes.push({ action: 'update', table, id, fields });
       } else {
