@@ -38,7 +38,8 @@ export async function reversalOf(tables: RawTables, latestFirst: Effect[]): Prom
           isStill(field, row[field], edit.after[field]),
         );
         // Moving it back into a deleted business would lose it.
-        if ('businessId' in fields && (await isBusinessGone(tables, fields.businessId as Id))) continue;
+        if ('businessId' in fields && (await isBusinessGone(tables, fields.businessId as Id)))
+          continue;
         Object.assign(row, fields);
         changes.push({ action: 'update', table, id, fields });
       } else {

@@ -4,7 +4,7 @@ export * from './button';
 export * from './choice';
 export { confirm } from './confirm';
 export * from './fields/date-field';
-export { Field, type FieldLabels, type FieldProps, PickerField } from './fields/field';
+export { Field, type FieldProps } from './fields/field';
 export * from './fields/number-field';
 export * from './fields/select-field';
 export * from './fields/switch-field';

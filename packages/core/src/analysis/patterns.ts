@@ -10,7 +10,6 @@ const CADENCES = [
   { cadence: 'weekly', least: 6, most: 8 },
   { cadence: 'monthly', least: 26, most: 35 },
 ] as const;
-export type Cadence = (typeof CADENCES)[number]['cadence'];
 
 const CHARGES_FOR_A_PATTERN = 3;
 const PRICE_TOLERANCE = 0.25;

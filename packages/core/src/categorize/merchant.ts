@@ -107,9 +107,6 @@ export function isSameMerchantKey(a: string, b: string) {
   return shorter.length >= SHORTEST_CUT_NAME ? longer.startsWith(shorter) : a === b && a !== '';
 }
 
-export const isSameMerchant = (a: string | null, b: string | null) =>
-  isSameMerchantKey(merchantKey(a ?? ''), merchantKey(b ?? ''));
-
 /** A name as the business prints it, fit to show: `MCDONALDS RESTAURANT 4410` gives `McDonald’s Restaurant`. */
 export function displayName(printed: string): string {
   const name = printed.replace(LEGAL_FORM, '').slice(0, MAX_NAME_LENGTH / 2);

@@ -95,5 +95,3 @@ export function createAccount({ secrets, language, ...connection }: AccountParts
     },
   };
 }
-
-export type Account = ReturnType<typeof createAccount>;
