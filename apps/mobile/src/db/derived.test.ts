@@ -41,7 +41,7 @@ const someTrip = fc
   .map(aTrip);
 
 const pulled = (store, page) =>
-  applyPull(store, { rows: [], erased: [], epoch: 0, through: 1, latest: 1, ...page });
+  applyPull(store, { rows: [], erased: [], epoch: 0, through: 1, latest: 1, ...page }, 0);
 
 const WRITES = {
   save: (store, trip) => store.write([upsert('trips', trip)]),

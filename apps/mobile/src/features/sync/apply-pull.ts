@@ -1,3 +1,4 @@
+import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { parserOf } from '@mileage/core/records/parsers';
 import { type Row, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
@@ -67,7 +68,7 @@ async function offerEverythingAgain(tables: RawTables) {
 }
 
 /** Saves the page that follows the cursor, and moves the cursor on or back to the start. */
-export const applyPull = (store: Store, page: PulledPage) =>
+export const applyPull = (store: Store, page: PulledPage, now: Instant) =>
   store.transaction(async (writer, tables): Promise<'saved' | 'start-over'> => {
     const cursor = await readCursor(writer);
     const wasServerRestored = page.epoch !== cursor.epoch || page.latest < cursor.revision;
@@ -80,14 +81,16 @@ export const applyPull = (store: Store, page: PulledPage) =>
     const understoodAll = await saveRows(tables, page.rows, erasing);
     await eraseRows(tables, page.erased);
 
+    const isLastPage = page.through >= page.latest;
     // Until the last page, news may yet come that a record was moved out of an erased business.
-    const isTimeToErase = erasing.length > 0 && page.through >= page.latest;
+    const isTimeToErase = erasing.length > 0 && isLastPage;
     const hasErased = isTimeToErase && (await eraseContents(tables, erasing));
     const mustStartOver = isTimeToErase && !hasErased;
     await moveCursor(writer, {
       revision: mustStartOver ? 0 : page.through,
       hasSkipped: cursor.hasSkipped || !understoodAll,
       erasing: hasErased ? [] : erasing,
+      caughtUpAt: isLastPage && !mustStartOver ? now : cursor.caughtUpAt,
     });
     return mustStartOver ? 'start-over' : 'saved';
   });

@@ -64,6 +64,7 @@ export function createSync(parts: SyncParts): Sync {
       needsUpdate: cursor.hasSkipped,
       ...news,
     });
+    return backlog;
   }
 
   const reportFailure = (error: unknown) => state.setState({ phase: phaseAfter(error), error });
@@ -77,9 +78,10 @@ export function createSync(parts: SyncParts): Sync {
   async function round(signal: AbortSignal) {
     try {
       // A retry leaves the trouble on show, so that the badge doesn't flicker while offline.
-      await publish(failures === 0 ? { phase: 'syncing' } : {});
+      const { unsynced, refusedCount } = await publish(failures === 0 ? { phase: 'syncing' } : {});
       await exchangeChanges({
         ...parts,
+        waiting: unsynced - refusedCount,
         signal,
         onProgress: (progress) => state.setState({ phase: 'syncing', progress }),
       });

@@ -5,8 +5,7 @@ import { noop } from 'es-toolkit';
 import type { Api } from '../../api/client';
 import type { Store } from '../../db/store';
 import { applyPull } from './apply-pull';
-import { readBacklog } from './backlog';
-import { moveCursor, readCursor } from './cursor';
+import { readCursor } from './cursor';
 import { outbox, settlePush, type StagedPush, stagePush } from './outbox';
 
 /** A full page on a rural connection takes longer than an ordinary call may. */
@@ -22,6 +21,8 @@ interface Exchange {
   store: Store;
   api: Pick<Api, 'call'>;
   now: () => Instant;
+  /** How many rows there were to send when the round began. */
+  waiting: number;
   signal: AbortSignal;
   onProgress: (progress: Progress) => void;
 }
@@ -40,25 +41,25 @@ async function send({ api, signal }: Exchange, staged: StagedPush): Promise<Push
 
 /** Returns whether the last answer showed that there is nothing to pull. */
 async function pushAll(exchange: Exchange) {
-  const { store, onProgress } = exchange;
-  const { unsynced, refusedCount } = await readBacklog(store);
-  const waiting = unsynced - refusedCount;
+  const { store, now, waiting, onProgress } = exchange;
   let isCaughtUp = false;
   // Later edits wait for the next round, or a steady stream of them would keep the pull from running.
   for (let sent = 0; sent < waiting;) {
     const unanswered = await store.local(outbox);
     const staged = unanswered ?? (await stagePush(store));
     if (!staged) break;
-    const hasMovedCursor = await settlePush(store, staged, await send(exchange, staged));
-    // A repeated push gets its first answer, which may be old.
-    isCaughtUp = hasMovedCursor && !unanswered;
+    const answer = await send(exchange, staged);
     sent += staged.rows.length;
+    // A repeated push gets its first answer, which may be old.
+    const mayEndRound = sent >= waiting && !unanswered;
+    const hasMovedCursor = await settlePush(store, staged, answer, mayEndRound ? now() : null);
+    isCaughtUp = mayEndRound && hasMovedCursor;
     if (sent < waiting) onProgress({ direction: 'up', fraction: sent / waiting });
   }
   return isCaughtUp;
 }
 
-async function pullAll({ store, api, signal, onProgress }: Exchange) {
+async function pullAll({ store, api, now, signal, onProgress }: Exchange) {
   const pageAfter = (after: number) =>
     api.call(pull, { after }, { signal, timeoutMs: PAGE_TIMEOUT_MS });
   let start = (await readCursor(store)).revision;
@@ -68,7 +69,7 @@ async function pullAll({ store, api, signal, onProgress }: Exchange) {
     // The next page travels while this one is saved. If it fails, the `await` above throws.
     coming = page.through < page.latest ? pageAfter(page.through) : null;
     coming?.catch(noop);
-    if ((await applyPull(store, page)) === 'start-over') {
+    if ((await applyPull(store, page, now())) === 'start-over') {
       start = 0;
       coming = pageAfter(start);
     } else if (coming) {
@@ -79,8 +80,6 @@ async function pullAll({ store, api, signal, onProgress }: Exchange) {
 
 /** One round. The outbox is empty before the pull, which would take its rows for unedited ones. */
 export async function exchangeChanges(exchange: Exchange) {
-  const { store, now } = exchange;
   const isCaughtUp = await pushAll(exchange);
   if (!isCaughtUp) await pullAll(exchange);
-  await store.transaction((writer) => moveCursor(writer, { caughtUpAt: now() }));
 }

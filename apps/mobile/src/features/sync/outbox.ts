@@ -1,7 +1,8 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
+import type { Instant } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { keyText } from '@mileage/core/records/references';
-import { TABLE_NAMES } from '@mileage/core/records/tables';
+import { TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import { type PushAnswer, PushedRow } from '@mileage/core/sync/api';
 import { firstPage, PUSH_PAGE } from '@mileage/core/sync/pages';
 import { Q } from '@nozbe/watermelondb';
@@ -9,7 +10,7 @@ import { groupBy, union } from 'es-toolkit';
 import { z } from 'zod';
 import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
-import { localSetting, type Store } from '../../db/store';
+import { localSetting, type Reader, type Store } from '../../db/store';
 import { moveCursor, readCursor } from './cursor';
 import { releaseDependents } from './refused-rows';
 
@@ -38,11 +39,19 @@ const SENDING_ORDER = [
   { table: 'businesses' as const, only: [Q.where('deletedAt', Q.notEq(null))] },
 ];
 
-async function nextPage(tables: RawTables): Promise<StagedRow[]> {
+const TABLES_WITH_EDITS = TABLE_NAMES.map(
+  (table) =>
+    `select '${table}' as name where exists (select 1 from "${table}" where ${IS_UNSYNCED})`,
+).join(' union all ');
+
+async function nextPage(reader: Reader, tables: RawTables): Promise<StagedRow[]> {
+  // Most tables have none, and one call to SQLite costs far less than one for each.
+  const edited = await reader.sql<{ name: TableName }>(TABLE_NAMES, TABLES_WITH_EDITS);
   const rows: StagedRow[] = [];
   for (const { table, only } of SENDING_ORDER) {
     const room = PUSH_PAGE.rows - rows.length;
     if (room === 0) break;
+    if (!edited.some(({ name }) => name === table)) continue;
     for (const raw of await tables.select(table, ...IS_WAITING, ...only, Q.take(room))) {
       rows.push({
         table,
@@ -59,7 +68,7 @@ async function nextPage(tables: RawTables): Promise<StagedRow[]> {
 /** Moves a page of edits into the outbox. An edit made from now on marks its row afresh. */
 export const stagePush = (store: Store) =>
   store.transaction(async (writer, tables): Promise<StagedPush | null> => {
-    const rows = await nextPage(tables);
+    const rows = await nextPage(writer, tables);
     if (rows.length === 0) return null;
     for (const table of new Set(rows.map((staged) => staged.table))) {
       const ids = rows.filter((staged) => staged.table === table).map(({ row }) => row.id);
@@ -106,9 +115,15 @@ async function countEdits(tables: RawTables, accepted: StagedRow[]) {
 
 /**
  * Empties the outbox, and gives refused rows their edits back with the reason. Returns whether the
- * cursor could pass over this push, which it can when nobody else wrote before it.
+ * cursor could pass over this push, which it can when nobody else wrote before it. Only then does it
+ * take `caughtUpAt`.
  */
-export const settlePush = (store: Store, { id, rows }: StagedPush, { refused, echo }: PushAnswer) =>
+export const settlePush = (
+  store: Store,
+  { id, rows }: StagedPush,
+  { refused, echo }: PushAnswer,
+  caughtUpAt: Instant | null,
+) =>
   store.transaction(async (writer, tables) => {
     const reasons = new Map(refused.map(({ table, id, reason }) => [keyText(table, id), reason]));
     const accepted: StagedRow[] = [];
@@ -125,6 +140,10 @@ export const settlePush = (store: Store, { id, rows }: StagedPush, { refused, ec
 
     const cursor = await readCursor(writer);
     const followsCursor = echo?.epoch === cursor.epoch && echo.after === cursor.revision;
-    if (followsCursor) await moveCursor(writer, { revision: echo.through });
+    if (followsCursor)
+      await moveCursor(writer, {
+        revision: echo.through,
+        caughtUpAt: caughtUpAt ?? cursor.caughtUpAt,
+      });
     return followsCursor;
   });
