@@ -16,7 +16,8 @@ test('opens the text and bytes that it sealed', () => {
 });
 
 test('equal values look different once sealed', () => {
-  expect(keyring.seal('Shell', 'row')).not.toEqual(keyring.seal('Shell', 'row'));
+  const sealed = Array.from({ length: 1000 }, () => keyring.seal('Shell', 'row').toString('hex'));
+  expect(new Set(sealed).size).toBe(sealed.length);
 });
 
 test('refuses a value that was moved, changed or cut short', () => {

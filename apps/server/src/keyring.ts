@@ -7,6 +7,7 @@ export const KEY_ID_BYTES = 4;
 // digest so that keys can be rotated without knowing what each value is.
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
+const NONCES_PER_DRAW = 256;
 const DIGEST_BYTES = 16;
 const TAG_BYTES = 16;
 const DIGEST_AT = KEY_ID_BYTES + NONCE_BYTES;
@@ -32,6 +33,15 @@ const digest = (value: string | Uint8Array, bytes: number) =>
 
 const contextDigestIn = (sealed: Buffer) => sealed.subarray(DIGEST_AT, HEADER_BYTES);
 
+/** Drawing many random nonces costs about as much as drawing one. Each is handed out once. */
+function* randomNonces(): Generator<Buffer, never> {
+  for (;;) {
+    const drawn = randomBytes(NONCE_BYTES * NONCES_PER_DRAW);
+    for (let at = 0; at < drawn.length; at += NONCE_BYTES)
+      yield drawn.subarray(at, at + NONCE_BYTES);
+  }
+}
+
 /** The first key seals. The others still open what they sealed. */
 export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
   const keys = secrets.map((secret) => ({
@@ -42,9 +52,10 @@ export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
   if (!current) throw new Error('The keyring needs at least one key.');
   const keysById = new Map(keys.map(({ id, key }) => [id.readUInt32BE(), key]));
   const otherKeyIds = keys.map(({ id }) => id).filter((id) => !id.equals(current.id));
+  const nonces = randomNonces();
 
   const encrypt = (plain: string | Uint8Array, contextDigest: Buffer) => {
-    const nonce = randomBytes(NONCE_BYTES);
+    const nonce = nonces.next().value;
     const cipher = createCipheriv(CIPHER, current.key, nonce).setAAD(contextDigest);
     const body = [cipher.update(plain), cipher.final(), cipher.getAuthTag()];
     return Buffer.concat([current.id, nonce, contextDigest, ...body]);

@@ -49,11 +49,15 @@ export function editableFields(table: TableName, row: Fields) {
  * the fields that the phone edited, so edits to different fields both survive, and a second phone
  * that makes the same row undoes nothing.
  */
-export function mergePushed(table: TableName, pushed: PushedRow, stored: Row | undefined): Merge {
+export function mergePushed(
+  table: TableName,
+  pushed: Pick<PushedRow, 'row' | 'changed'>,
+  stored: Row | undefined,
+): Merge {
   const offered: Fields = stored ? pick(pushed.row, pushed.changed) : pushed.row;
+  const shape = shapeOf(table);
   // Dropping what a newer app wrote would lose it. Refused, it waits there for a newer server.
-  const isUnknown = (field: string) =>
-    !Object.hasOwn(shapeOf(table), field) && offered[field] !== null;
+  const isUnknown = (field: string) => !Object.hasOwn(shape, field) && offered[field] !== null;
   if (Object.keys(offered).some(isUnknown)) return { reason: 'unsupported' };
 
   const { data: row } = parserOf(table).safeParse(

@@ -45,16 +45,17 @@ function merge(pushed: PushedRow, stored: KnownRecords): Candidate | { reason: R
     held && holdsLostEdits(pushed, held.version, stored) ? editableFields(table, pushed.row) : [];
   const merged = mergePushed(
     table,
-    { ...pushed, changed: [...pushed.changed, ...lost] },
+    { row: pushed.row, changed: [...pushed.changed, ...lost] },
     held?.row,
   );
   if ('reason' in merged) return merged;
-  const isAsSent =
-    !isErasure(table, merged.row) && changedFields(merged.row, pushed.row).length === 0;
+  const { row, changed } = merged;
+  const isAsSent = !isErasure(table, row) && changedFields(row, pushed.row).length === 0;
   const version = Math.max(held?.version ?? 0, pushed.version) + Math.sign(pushed.changed.length);
   // An unchanged row is stamped again if the phone's copy differs, so that its pull corrects it.
-  const isNews = merged.changed.length > 0 || version !== held?.version || !isAsSent;
-  return { ...merged, ...replacing(held), table, version, isAsSent, isNews };
+  const isNews = changed.length > 0 || version !== held?.version || !isAsSent;
+  const { before, unknownFields } = replacing(held);
+  return { table, row, changed, before, unknownFields, version, isAsSent, isNews };
 }
 
 const linksOf = ({ table, row, changed }: Candidate) => referencesOf(table, row, changed);
