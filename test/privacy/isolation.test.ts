@@ -32,6 +32,7 @@ const PUBLIC = [
   'GET /c/:slug/icon.png',
   'GET /c/:slug/contact.vcf',
   'GET /c/:slug/card.pkpass',
+  'GET /c/:slug/google-wallet',
   'GET /fonts/archivo-600.woff2',
   'GET /payments',
   'GET /payments/onboarding',

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { Refusal } from '@mileage/core/api/refusal';
-import { CARD_FILES, cardPath } from '@mileage/core/card/api';
+import { CARD_FILES, cardPath, type Wallet } from '@mileage/core/card/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { networkOf } from '../../http/rate-limits';
 import { beginRefusal } from '../../http/refusals';
@@ -67,20 +67,19 @@ export const publicRoutes = (services: Services) => async (app: FastifyInstance)
     reply.type('text/vcard; charset=utf-8').send(await vCardOf(card)),
   );
 
-  const { apple, google } = passes;
-  const servePass = (file: string, answer: Answer) =>
-    serve(file, async (card, reply, request) => {
-      await limiter.spend('passesPerIp', networkOf(request.ip));
-      return answer(card, reply, request);
-    });
-  if (apple) {
-    servePass(CARD_FILES.apple, async (card, reply) =>
-      reply.type('application/vnd.apple.pkpass').send(await apple.buildPass(card)),
-    );
+  // Served with or without a wallet's keys, so that every server has the same routes.
+  async function walletFor<Name extends Wallet>(name: Name, { ip }: FastifyRequest) {
+    const wallet = passes[name];
+    if (!wallet) throw new Refusal('not-found');
+    await limiter.spend('passesPerIp', networkOf(ip));
+    return wallet;
   }
-  if (google) {
-    servePass(CARD_FILES.google, async (card, reply) =>
-      reply.redirect(await google.saveLink(card)),
-    );
-  }
+  serve(CARD_FILES.apple, async (card, reply, request) => {
+    const wallet = await walletFor('apple', request);
+    return reply.type('application/vnd.apple.pkpass').send(await wallet.buildPass(card));
+  });
+  serve(CARD_FILES.google, async (card, reply, request) => {
+    const wallet = await walletFor('google', request);
+    return reply.redirect(await wallet.saveLink(card));
+  });
 };
