@@ -89,11 +89,7 @@ export async function addDemoPayments(
   owner: { userId: string; businessId: Id },
 ) {
   const business = await requireBusiness(services, owner.userId, owner.businessId);
-  const account = await openAccount(
-    services,
-    { id: owner.userId, email: 'demo@example.com' },
-    business,
-  );
+  const account = await openAccount(services, owner.userId, business);
   await inThePast(services, 0).payments.finishOnboarding(account, 'active');
   for (const job of INVOICES) await addInvoice(inThePast(services, job.daysAgo), account, job);
   for (const tap of TAPS) await addTap(inThePast(services, tap.daysAgo), account, tap);

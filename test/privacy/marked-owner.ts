@@ -151,6 +151,6 @@ export async function markedOwner(server: TestServer) {
     filePaths,
     /** As the server gives them back. */
     files: await Promise.all(filePaths.map((path) => owner.transfer(path))),
-    secrets: [...MARKS, TEST_PASSWORD, owner.token, accessToken, card.slug],
+    secrets: [...MARKS, TEST_PASSWORD, owner.user.email, owner.token, accessToken, card.slug],
   };
 }

@@ -10,6 +10,7 @@ import { ZodError } from 'zod';
 import { createRecorder } from '../../apps/mobile/src/features/tracking/recorder';
 import { libsqlDriver } from '../../dev/node/libsql-driver';
 import manifest from '../../package.json' with { type: 'json' };
+import { dumpRows, leaks } from '../privacy/stored';
 import { createTestDatabase } from '../support/database';
 import { everyRecord, testPhone } from '../support/phone';
 import { startTestServer, TEST_PASSWORD } from '../support/server';
@@ -56,7 +57,8 @@ describe.each(versions)('what version %s stored', (version) => {
     const { email, id } = expected.owner.user;
     expect(await seenOnServer(server, expected.owner)).toMatchObject(expected.server);
     const session = await server.client().call(signIn, { email, password: TEST_PASSWORD });
-    expect(session.user.id).toBe(id);
+    expect(session.user).toMatchObject({ id, email });
+    expect(leaks((await dumpRows(server)).rows, [email])).toEqual([]);
   });
 
   test('opens whole on the phone', async () => {

@@ -1,10 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
-import { connectDatabase } from './db/database';
+import { connectDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createAuth } from './features/accounts/auth';
 import { createAuthenticator } from './features/accounts/authenticate';
+import { openEmailVault } from './features/accounts/email-vault';
 import type { FeatureParts } from './features/feature';
 import { FEATURES } from './features/features';
 import { createMediaStore } from './features/media/media-store';
@@ -33,16 +34,19 @@ export interface Server {
 /** Migrates the database and builds the server. The caller then starts `app` and `worker`. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { db, pool } = connectDatabase(options.databaseUrl, options.log);
-  const keyring = createKeyring(options.keys.encryption);
-  try {
-    await migrateDatabase(pool, MIGRATIONS_FOLDER);
-    await registerKeyring(db, keyring);
-  } catch (error) {
+  return buildServer(options, db, pool).catch(async (error: unknown) => {
     await pool.end();
     throw error;
-  }
+  });
+}
 
-  const { services, features } = createFeatures({ ...options, db, keyring }, pool);
+async function buildServer(options: ServerOptions, db: Database, pool: Pool): Promise<Server> {
+  const keyring = createKeyring(options.keys.encryption);
+  await migrateDatabase(pool, MIGRATIONS_FOLDER);
+  await registerKeyring(db, keyring);
+  const emails = await openEmailVault(db, keyring);
+
+  const { services, features } = createFeatures({ ...options, db, keyring, emails }, pool);
   const { app, routes } = await createHttp({
     ...services,
     authenticate: createAuthenticator(services),
@@ -66,7 +70,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   return { app, worker, services, routes, close };
 }
 
-function createFeatures(options: ServerOptions & Pick<Services, 'db' | 'keyring'>, pool: Pool) {
+function createFeatures(
+  options: ServerOptions & Pick<Services, 'db' | 'keyring' | 'emails'>,
+  pool: Pool,
+) {
   const { keys, keyring, rateLimits } = options;
   const writeHooks: WriteHooks = {
     async afterWrite(tx, event) {

@@ -2,6 +2,7 @@ import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import type { Clock } from './clock';
 import type { Database, DatabaseTransaction } from './db/database';
 import type { Auth } from './features/accounts/auth';
+import type { EmailVault } from './features/accounts/email-vault';
 import type { AdvisorModel } from './features/advisor/advisor-model';
 import type { PushService } from './features/alerts/push-service';
 import type { BankFeed } from './features/bank/bank-feed';
@@ -71,6 +72,7 @@ export interface Services extends ServerOptions {
   keyring: Keyring;
   limiter: Limiter;
   auth: Auth;
+  emails: EmailVault;
   media: MediaStore;
   /** Tells every feature. Call it in the transaction that deletes the rows, before they go. */
   erasure: Erasure;

@@ -39,8 +39,8 @@ export async function startCluster() {
 
     async addUser() {
       const id = randomUUID();
-      const email = `${id}@example.test`;
-      await db.insert(users).values({ id, email, emailVerified: true, language: 'en' });
+      const hidden = { email: `${id}@alias.invalid`, sealedEmail: '' };
+      await db.insert(users).values({ id, ...hidden, emailVerified: true, language: 'en' });
       return id;
     },
 

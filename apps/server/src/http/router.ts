@@ -4,7 +4,7 @@ import type { Route } from '@mileage/core/api/route';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 
-export interface SignedInUser extends Omit<User, 'hasPassword'> {
+export interface SignedInUser extends Omit<User, 'email' | 'hasPassword'> {
   sessionId: string;
   /** When this session began, by the system's clock. */
   signedInAt: Date;

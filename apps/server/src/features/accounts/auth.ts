@@ -8,28 +8,26 @@ import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../../db/database';
 import { fingerprint } from '../../fingerprint';
-import type { Keyring } from '../../keyring';
-import type { ServerOptions } from '../../services';
+import type { ServerOptions, Services } from '../../services';
 import { LIFETIME_MINUTES, type Purpose } from './links';
 import { sendAccountMail } from './mail';
 import { credentials, sessions, users, verifications } from './tables';
-import { findUser } from './users';
+import { getUser } from './users';
 
 const DAY_SECONDS = 24 * 60 * 60;
 export const SESSION_SECONDS = { expiresIn: 90 * DAY_SECONDS, updateAge: DAY_SECONDS };
 const TRIES_FOR_A_CODE = 5;
 
 /** None of better-auth's own HTTP routes is served: ours call it. */
-export function createAuth(services: ServerOptions & { db: Database; keyring: Keyring }) {
+export function createAuth(services: ServerOptions & Pick<Services, 'db' | 'keyring' | 'emails'>) {
   const { db, keys, log, publicUrl } = services;
 
   const mailLink =
     (purpose: Purpose) =>
-    async ({ user: { email }, token: secret }: { user: { email: string }; token: string }) => {
-      const user = await findUser(db, email);
-      if (user) await sendAccountMail(services, purpose, user.language, { email, secret });
+    async ({ user, token: secret }: { user: { id: string }; token: string }) => {
+      const { email, language } = await getUser(services, user.id);
+      await sendAccountMail(services, purpose, language, { email, secret });
     };
 
   return betterAuth({
@@ -40,7 +38,12 @@ export function createAuth(services: ServerOptions & { db: Database; keyring: Ke
       transaction: true,
       schema: { user: users, session: sessions, account: credentials, verification: verifications },
     }),
-    user: { additionalFields: { language: { type: [...LANGUAGES], required: true } } },
+    user: {
+      additionalFields: {
+        language: { type: [...LANGUAGES], required: true },
+        sealedEmail: { type: 'string', required: true },
+      },
+    },
     session: SESSION_SECONDS,
     verification: { storeIdentifier: 'hashed' },
     emailAndPassword: {

@@ -35,15 +35,16 @@ export async function queueAccountMail(
 
 export const accountMailHandler = (services: Services) =>
   handleJob(accountMail, async ({ purpose, sealedEmail, language }) => {
-    const { auth, keyring } = services;
+    const { auth, emails, keyring } = services;
     const email = keyring.open(Buffer.from(sealedEmail, 'base64'), accountMail.name).toString();
+    const body = { email: emails.aliasOf(email) };
     switch (purpose) {
       case 'verify':
-        return auth.api.sendVerificationEmail({ body: { email } });
+        return auth.api.sendVerificationEmail({ body });
       case 'reset':
-        return auth.api.requestPasswordReset({ body: { email } });
+        return auth.api.requestPasswordReset({ body });
       case 'sign-in': {
-        const secret = await auth.api.createVerificationOTP({ body: { email, type: purpose } });
+        const secret = await auth.api.createVerificationOTP({ body: { ...body, type: purpose } });
         return sendAccountMail(services, purpose, language, { email, secret });
       }
     }

@@ -9,21 +9,22 @@ import { openLinkToken } from './links';
 import { queueAccountMail } from './mail-job';
 import { requireFreshSignIn, sessionOf } from './sessions';
 import { users } from './tables';
+import { getUser } from './users';
 
 /** What a signed-in user does with their account. */
 export function sessionRoutes({ serve }: Router, services: Services) {
   const { auth, db, keyring } = services;
 
-  serve(api.currentSession, ({ request }) => sessionOf(db, request));
+  serve(api.currentSession, ({ request }) => sessionOf(services, request));
 
   serve(api.requestVerification, async ({ user }) => {
-    await queueAccountMail(services, 'verify', user);
+    await queueAccountMail(services, 'verify', await getUser(services, user.id));
     return {};
   });
 
   serve(api.confirmVerification, async ({ input, user }) => {
     const { email, secret } = openLinkToken(keyring, 'verify', input.token);
-    if (email !== user.email) throw new Refusal('link-expired');
+    if (email !== (await getUser(services, user.id)).email) throw new Refusal('link-expired');
     await refusingAs('link-expired', auth.api.verifyEmail({ query: { token: secret } }));
     return {};
   });
@@ -33,12 +34,12 @@ export function sessionRoutes({ serve }: Router, services: Services) {
     requireFreshSignIn(user);
     const call = { body: { newPassword: input.password }, headers: sessionHeaders(request) };
     await refusingAs('invalid-input', auth.api.setPassword(call));
-    return sessionOf(db, request);
+    return sessionOf(services, request);
   });
 
   serve(api.setLanguage, async ({ input, user, request }) => {
     await db.update(users).set(input).where(eq(users.id, user.id));
-    return sessionOf(db, request);
+    return sessionOf(services, request);
   });
 
   serve(api.deleteAccount, async ({ user }) => {

@@ -2,9 +2,9 @@ import type { Session } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
 import { MINUTE_MS } from '@mileage/core/day';
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../../db/database';
 import { type SignedInUser, userOf } from '../../http/router';
-import { findUser } from './users';
+import type { Services } from '../../services';
+import { getUser } from './users';
 
 const FRESH_FOR_MS = 10 * MINUTE_MS;
 
@@ -14,18 +14,19 @@ export function requireFreshSignIn({ signedInAt }: SignedInUser) {
 }
 
 async function describeSession(
-  db: Database,
-  email: string,
+  services: Services,
+  userId: string,
   token?: string | null,
 ): Promise<Session> {
-  const user = await findUser(db, email);
-  if (!user || !token) throw new Refusal('signed-out');
-  return { token, user };
+  if (!token) throw new Refusal('signed-out');
+  return { token, user: await getUser(services, userId) };
 }
 
 /** The session that better-auth has just begun. Only its headers hold the signed token. */
-export const newSession = (db: Database, email: string, { headers }: { headers: Headers }) =>
-  describeSession(db, email, headers.get('set-auth-token'));
+export const newSession = (
+  services: Services,
+  { headers, response }: { headers: Headers; response: { user: { id: string } } },
+) => describeSession(services, response.user.id, headers.get('set-auth-token'));
 
-export const sessionOf = (db: Database, request: FastifyRequest) =>
-  describeSession(db, userOf(request).email, request.headers.authorization?.split(' ').at(-1));
+export const sessionOf = (services: Services, request: FastifyRequest) =>
+  describeSession(services, userOf(request).id, request.headers.authorization?.split(' ').at(-1));

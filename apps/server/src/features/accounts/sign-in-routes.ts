@@ -11,7 +11,7 @@ import { findUser } from './users';
 
 /** The ways in, which anyone can try. */
 export function signInRoutes({ servePublic }: Router, services: Services) {
-  const { auth, db, keyring, limiter } = services;
+  const { auth, emails, keyring, limiter } = services;
 
   const serveLimited: Router['servePublic'] = (route, handle) =>
     servePublic(route, async (call) => {
@@ -19,26 +19,28 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
       return handle(call);
     });
 
-  async function signInWithPassword(body: { email: string; password: string }) {
-    return newSession(db, body.email, await auth.api.signInEmail({ body, returnHeaders: true }));
+  async function signInWithPassword({ email, password }: { email: string; password: string }) {
+    const body = { email: emails.aliasOf(email), password };
+    return newSession(services, await auth.api.signInEmail({ body, returnHeaders: true }));
   }
 
   async function signInByMail({ email, secret }: Proof, language: Language) {
-    const before = await findUser(db, email);
-    const body = { email, otp: secret, language };
+    const before = await findUser(services, email);
+    const body = { ...emails.hide(email), otp: secret, language };
     const answer = await auth.api.signInEmailOTP({ body, returnHeaders: true });
-    const { token, user } = await newSession(db, email, answer);
+    const { token, user } = await newSession(services, answer);
     return { token, user, wasPasswordCleared: before?.hasPassword === true && !user.hasPassword };
   }
 
   serveLimited(api.signUp, async ({ input, request }) => {
     await limiter.spend('signUpsPerIp', networkOf(request.ip));
+    const body = { ...input, ...emails.hide(input.email), name: '' };
     const answer = await refusingAs(
       'email-taken',
-      auth.api.signUpEmail({ body: { ...input, name: '' }, returnHeaders: true }),
+      auth.api.signUpEmail({ body, returnHeaders: true }),
     );
     await queueAccountMail(services, 'verify', input);
-    return newSession(db, input.email, answer);
+    return newSession(services, answer);
   });
 
   serveLimited(api.signIn, async ({ input }) => {

@@ -1,8 +1,15 @@
 import { LANGUAGES } from '@mileage/core/language';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, sealed, sealedAsText } from '../../db/columns';
 
-// These four tables have the columns that better-auth expects, also those that we leave empty.
+/** Keys that the server makes for itself. */
+export const secrets = pgTable('secrets', {
+  name: text().primaryKey(),
+  sealed: sealed().notNull(),
+});
+
+// The other tables have the columns that better-auth expects, also those that we leave empty.
 
 const identity = () => ({
   id: uuid().primaryKey().defaultRandom(),
@@ -10,14 +17,20 @@ const identity = () => ({
   updatedAt: instant().notNull().defaultNow(),
 });
 
-export const users = pgTable('users', {
-  ...identity(),
-  email: text().notNull().unique(),
-  emailVerified: boolean().notNull().default(false),
-  language: text({ enum: LANGUAGES }).notNull(),
-  name: text().notNull().default(''),
-  image: text(),
-});
+export const users = pgTable(
+  'users',
+  {
+    ...identity(),
+    /** Not the address, but its alias from `EmailVault`. */
+    email: text().notNull().unique(),
+    sealedEmail: sealedAsText(),
+    emailVerified: boolean().notNull().default(false),
+    language: text({ enum: LANGUAGES }).notNull(),
+    name: text().notNull().default(''),
+    image: text(),
+  },
+  (table) => [check('users_email_is_sealed', sql`${table.sealedEmail} is not null`)],
+);
 
 /** The column for a row that belongs to a user and is deleted with them. */
 export const ownerId = () =>

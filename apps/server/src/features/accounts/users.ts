@@ -1,23 +1,35 @@
 import type { User } from '@mileage/core/accounts/api';
-import { eq, isNotNull } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import { Refusal } from '@mileage/core/api/refusal';
+import { eq, isNotNull, type SQL } from 'drizzle-orm';
+import type { Services } from '../../services';
 import { credentials, users } from './tables';
+
+type Directory = Pick<Services, 'db' | 'emails'>;
 
 export const USER_COLUMNS = {
   id: users.id,
-  email: users.email,
   language: users.language,
   isVerified: users.emailVerified,
 };
 
-export async function findUser(db: Database, email: string): Promise<User | undefined> {
+async function userWhere({ db, emails }: Directory, condition: SQL): Promise<User | undefined> {
   const [user] = await db
     .select({
       ...USER_COLUMNS,
+      email: { email: users.email, sealedEmail: users.sealedEmail },
       hasPassword: isNotNull(credentials.password).mapWith(Boolean),
     })
     .from(users)
     .leftJoin(credentials, eq(credentials.userId, users.id))
-    .where(eq(users.email, email));
+    .where(condition);
+  return user && { ...user, email: emails.reveal(user.email) };
+}
+
+export const findUser = (directory: Directory, email: string) =>
+  userWhere(directory, eq(users.email, directory.emails.aliasOf(email)));
+
+export async function getUser(directory: Directory, id: string) {
+  const user = await userWhere(directory, eq(users.id, id));
+  if (!user) throw new Refusal('signed-out');
   return user;
 }

@@ -11,6 +11,7 @@ import { noticeAsHtml } from '../../mail/notice';
 import type { Services } from '../../services';
 import { required } from '../../vendor';
 import { APP_SCHEME } from '../accounts/link-page';
+import { getUser } from '../accounts/users';
 import { requirePremium } from '../premium/entitlement';
 import { merchantOfAccount, merchantOfBusiness, requireBusiness } from './merchant';
 import { paymentAccounts } from './tables';
@@ -47,11 +48,12 @@ const RETURN_WORDS: Translated<Record<'title' | 'lead' | 'button' | 'footnote', 
 /** The business's account at the processor, which is made the first time. */
 export async function openAccount(
   services: Services,
-  { id: userId, email }: { id: string; email: string },
+  userId: string,
   { id: businessId, name }: Business,
 ) {
   const merchant = await merchantOfBusiness(services, userId, businessId);
   if (merchant) return merchant.account;
+  const { email } = await getUser(services, userId);
   const key = derivedId('account', userId, businessId, name, email);
   const account = await required(services.payments).createAccount({ key, name, email });
   await services.books.edit(userId, async ({ find, tx }) => {
@@ -86,7 +88,7 @@ export function onboardingRoutes(services: Services, { serve, app }: Router) {
   serve(startOnboarding, async ({ input: { businessId }, user }) => {
     const business = await requireBusiness(services, user.id, businessId);
     await requirePremium(services, user.id);
-    const account = await openAccount(services, user, business);
+    const account = await openAccount(services, user.id, business);
     return { url: await linkFor({ account, until: clock.now() + HOUR_MS }) };
   });
 
