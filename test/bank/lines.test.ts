@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { unlinkBank } from '@mileage/core/bank/api';
 import { acceptBankChange, dropQuestion } from '@mileage/core/bank/changes';
-import { DAY_MS } from '@mileage/core/day';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
 import { create, remove, update } from '@mileage/core/records/changes';
@@ -87,16 +86,14 @@ describe('lines', () => {
     await store.write([confirm(before)]);
     await settle();
 
-    const payment = {
-      id: randomUUID(),
-      businessId,
-      kind: 'tap',
-      processorId: 'pi_1',
-      status: 'succeeded',
-      paidAt: server.clock.now() - 2 * DAY_MS,
-    };
+    // The second is of another business that shares the bank account.
+    const [{ date }, otherId] = [before, randomUUID()];
     await server.services.books.edit(userId, ({ write }) =>
-      write([create('payments', { ...payment, grossCents: 5000, tipCents: 0, taxCents: 0 })]),
+      write([
+        create('businesses', { id: otherId, name: 'Sideline', country: 'US', timeZone: 'UTC' }),
+        create('payouts', { businessId, date, amountCents: -1200 }),
+        create('payouts', { businessId: otherId, date, amountCents: 4860 }),
+      ]),
     );
     const descriptor = 'STRIPE TRANSFER ST-B2';
     await post({ descriptor, amountCents: 4860 }, { descriptor, amountCents: -1200 });

@@ -1,8 +1,5 @@
-import { minBy } from 'es-toolkit';
-import { type Day, dayAt } from '../day';
 import type { Id } from '../id';
 import type { Account } from '../records/account';
-import type { Payment } from '../records/payment';
 import type { CategoryKey } from '../tax/categories';
 import { fold, wordsOf } from '../words';
 import { chainOf, tradeIn } from './knowledge';
@@ -16,7 +13,6 @@ import {
   isOwnTransfer,
   isPlatform,
   isRefund,
-  mayBeTransfer,
   mentionsPayment,
   ownMoneyWordIn,
   processorIn,
@@ -26,34 +22,14 @@ import {
 export interface Circumstances {
   /** Processors whose sales are in the books, so that their payouts only move money. */
   bookedProcessors?: readonly string[];
-  /** The day of the first payment that the app took and booked. */
-  ownSalesFrom?: Day;
   /** Money into a card is a payment or a refund, never a sale. */
   cardAccountIds?: readonly Id[];
 }
 
-export function circumstancesOf(
-  accounts: readonly Account[],
-  payments: readonly Payment[],
-): Circumstances {
-  const firstPaidAt = minBy(
-    payments.flatMap(({ paidAt }) => paidAt ?? []),
-    Number,
-  );
-  return {
-    cardAccountIds: accounts.filter(({ kind }) => kind === 'card').map(({ id }) => id),
-    bookedProcessors: accounts.flatMap(({ name }) => processorIn(fold(name)) ?? []),
-    ownSalesFrom: firstPaidAt === undefined ? undefined : dayAt(firstPaidAt, 'UTC'),
-  };
-}
-
-/** An earlier payout is from another account at the processor, whose sales nobody has booked. */
-export const followsOwnSales = ({ date }: Describable, { ownSalesFrom }: Circumstances) =>
-  ownSalesFrom !== undefined && (date ?? ownSalesFrom) >= ownSalesFrom;
-
-/** When refunds outweigh sales, the processor draws the difference from the bank. */
-const isReversePayout = (wording: string) =>
-  processorIn(wording) === OWN_PROCESSOR && mayBeTransfer(wording);
+export const circumstancesOf = (accounts: readonly Account[]): Circumstances => ({
+  cardAccountIds: accounts.filter(({ kind }) => kind === 'card').map(({ id }) => id),
+  bookedProcessors: accounts.flatMap(({ name }) => processorIn(fold(name)) ?? []),
+});
 
 const suggestion = (categoryKey: CategoryKey, reason: Reason): Suggestion => ({
   categoryKey,
@@ -102,7 +78,6 @@ export function builtInSuggestion(
 ): Suggestion | null {
   const { merchant, descriptor, amountCents, accountId } = entry;
   const { bookedProcessors = [] } = circumstances;
-  const hasOwnSales = followsOwnSales(entry, circumstances);
   const name = fold(merchant ?? cleanMerchant(descriptor ?? '') ?? '');
   const wording = descriptor ? fold(descriptor) : name;
   const isMoneyIn = amountCents > 0;
@@ -111,11 +86,10 @@ export function builtInSuggestion(
   if (isCardPayment(wording) || (isCardCredit && mentionsPayment(wording))) {
     return suggestion('transfer', { kind: 'card-payment' });
   }
-  if (!isMoneyIn && hasOwnSales && isReversePayout(wording)) return OWN_PAYOUT;
   const isFromProcessor = isMoneyIn && processorIn(name) !== undefined;
   if (!isFromProcessor && isOwnTransfer(wording))
     return suggestion('transfer', { kind: 'transfer' });
   return isMoneyIn && !isCardCredit && !isRefund(wording)
-    ? forDeposit(name, wording, bookedProcessors.concat(hasOwnSales ? OWN_PROCESSOR : []))
+    ? forDeposit(name, wording, bookedProcessors)
     : forPurchase(name, wording);
 }

@@ -9,19 +9,27 @@ export const OWN_PROCESSOR = 'Stripe';
 
 /** Some banks credit a deposit early, and a long weekend makes it late. */
 const ARRIVAL_DAYS = 4;
+/** With the processor's mark as well as the amount, even one that the bank held back is plain. */
+const MARKED_ARRIVAL_DAYS = 14;
 
 /** Its name, or the reference that it gives every payout. */
 const PROCESSORS_MARK = /\bSTRIPE\b|\bST (?:[A-Z]\d){4}/;
 
-/** A customer may well pay the same round sum in the same week, but hardly the same cents. */
-const isTelling = ({ amountCents, descriptor, merchant }: Describable) =>
-  amountCents % 100 !== 0 || PROCESSORS_MARK.test(fold(descriptor ?? merchant ?? ''));
+function isArrivalOf({ date: due }: Pick<Payout, 'date'>, line: Describable) {
+  const { date, amountCents, descriptor, merchant } = line;
+  const daysOff = date ? Math.abs(daysBetween(due, date)) : Infinity;
+  if (PROCESSORS_MARK.test(fold(descriptor ?? merchant ?? '')))
+    return daysOff <= MARKED_ARRIVAL_DAYS;
+  // A customer may well pay the same round sum in the same week, but hardly the same cents.
+  return amountCents % 100 !== 0 && daysOff <= ARRIVAL_DAYS;
+}
 
-/** Knows a payout by its amount and day, since banks word it in many ways and owners can rename it. */
+/**
+ * Knows a payout by its amount and day. Its wording can't tell: banks word it in many ways, and a
+ * deposit from the owner's other account at the processor reads the same.
+ */
 export function payoutRecognizer(payouts: readonly Pick<Payout, 'date' | 'amountCents'>[]) {
   const byAmount = groupBy(payouts, ({ amountCents }) => amountCents);
   return (line: Describable) =>
-    (byAmount[line.amountCents] ?? []).some(
-      ({ date }) => line.date && Math.abs(daysBetween(date, line.date)) <= ARRIVAL_DAYS,
-    ) && isTelling(line);
+    (byAmount[line.amountCents] ?? []).some((payout) => isArrivalOf(payout, line));
 }

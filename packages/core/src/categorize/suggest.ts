@@ -6,7 +6,7 @@ import type { Payout } from '../records/payout';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold } from '../words';
-import { builtInSuggestion, type Circumstances, followsOwnSales, OWN_PAYOUT } from './built-in';
+import { builtInSuggestion, type Circumstances, OWN_PAYOUT } from './built-in';
 import { merchantKey } from './merchant';
 import { payoutRecognizer } from './own-payouts';
 import type { Choice, Describable, Suggestion } from './suggestion';
@@ -21,6 +21,7 @@ export interface Experience extends Circumstances {
   rules: readonly Pick<CategoryRule, 'pattern' | 'categoryKey' | 'isBusiness'>[];
   /** Newest first. */
   confirmed: readonly Confirmation[];
+  /** Those of all the owner's businesses, which may share a bank account. */
   payouts?: readonly Payout[];
 }
 
@@ -96,7 +97,6 @@ export function createSuggester({
     getCacheKey: (entry) =>
       [
         entry.amountCents > 0,
-        followsOwnSales(entry, circumstances),
         entry.accountId,
         entry.merchant,
         entry.descriptor?.replace(/\d{4,}/g, ''),
@@ -110,11 +110,13 @@ export function createSuggester({
       ? { categoryKey, isBusiness: true, reason: { kind: 'prefilled' } }
       : known;
   };
-  // Payouts that were confirmed as sales before the app booked those sales must not teach that now.
+  // Whether one payout's sales were booked says nothing of the next, so habits don't decide these.
   const asPayout: Suggester = (entry) => {
-    const hasBookedSales = circumstances.ownSalesFrom ?? circumstances.bookedProcessors?.length;
-    const known = hasBookedSales ? builtIn(entry) : null;
-    return known?.reason.kind === 'payout' ? known : null;
+    const known = entry.amountCents > 0 ? builtIn(entry) : null;
+    if (known?.reason.kind === 'payout') return known;
+    const wouldHideSales =
+      known?.reason.kind === 'net-payout' && byHistory(entry)?.categoryKey === 'transfer';
+    return wouldHideSales ? known : null;
   };
   return (entry) =>
     isOwnPayout(entry)

@@ -6,11 +6,7 @@ import type { Reader } from '../../db/store';
 
 /** About a year of a busy owner's entries. It bounds the work however large the books grow. */
 const REMEMBERED_CONFIRMATIONS = 2000;
-const REMEMBERED_PAYOUTS = 500;
-
-const FIRST_SALE = `select * from payments
-  where businessId = ? and deletedAt is null and paidAt is not null
-  order by ifnull(paidAt, createdAt) limit 1`;
+const REMEMBERED_PAYOUTS = 1000;
 
 async function latestConfirmations(reader: Reader, businessId: Id): Promise<Confirmation[]> {
   const rows = await reader.sql<Omit<Confirmation, 'isBusiness'> & { isBusiness: number }>(
@@ -27,12 +23,11 @@ async function latestConfirmations(reader: Reader, businessId: Id): Promise<Conf
 /** A suggester that knows this business's rules, habits and accounts. */
 export async function loadSuggester(reader: Reader, businessId: Id) {
   const ofBusiness = Q.where('businessId', businessId);
-  const [rules, confirmed, accounts, payments, payouts] = await Promise.all([
+  const [rules, confirmed, accounts, payouts] = await Promise.all([
     reader.list('categoryRules', ofBusiness),
     latestConfirmations(reader, businessId),
     reader.list('accounts', ofBusiness),
-    reader.listWithDeleted('payments', Q.unsafeSqlQuery(FIRST_SALE, [businessId])),
-    reader.list('payouts', ofBusiness, Q.sortBy('date', Q.desc), Q.take(REMEMBERED_PAYOUTS)),
+    reader.list('payouts', Q.sortBy('date', Q.desc), Q.take(REMEMBERED_PAYOUTS)),
   ]);
-  return createSuggester({ rules, confirmed, payouts, ...circumstancesOf(accounts, payments) });
+  return createSuggester({ rules, confirmed, payouts, ...circumstancesOf(accounts) });
 }

@@ -17,10 +17,7 @@ export async function loadSuggester(books: BooksReader, businessId: Id, to: Day)
   return createSuggester({
     rules: await books.list('categoryRules', { businessId }),
     confirmed: orderBy(confirmed, ['date'], ['desc']),
-    payouts: await books.list('payouts', { businessId }),
-    ...circumstancesOf(
-      await books.list('accounts', { businessId }),
-      await books.list('payments', { businessId }),
-    ),
+    payouts: await books.list('payouts'),
+    ...circumstancesOf(await books.list('accounts', { businessId })),
   });
 }
