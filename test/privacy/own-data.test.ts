@@ -2,13 +2,17 @@ import * as accounts from '@mileage/core/accounts/api';
 import { cardPath } from '@mileage/core/card/api';
 import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
 import { noProgress } from '@mileage/core/progress';
-import { remove } from '@mileage/core/records/changes';
-import { range } from 'es-toolkit';
+import { create, remove } from '@mileage/core/records/changes';
+import { users } from '@mileage/server/features/accounts/tables';
+import { records, revisionCounters } from '@mileage/server/features/sync/tables';
+import { inArray } from 'drizzle-orm';
+import { mapAsync, range } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { Unreachable } from '../../apps/mobile/src/api/client';
 import { everythingFile } from '../../apps/mobile/src/features/own-data/everything-file';
 import { bytesOf } from '../support/exports';
+import { premiumOwner, SHOP } from '../support/payments';
 import { everyRecord, offline, testPhone } from '../support/phone';
 import { expense } from '../support/records';
 import { TEST_PASSWORD } from '../support/server';
@@ -30,7 +34,9 @@ async function rowCounts() {
     .map(([name, rows]) => `${name}: ${rows.length}`);
 }
 
-const mediaPaths = async () => (await mediaFiles(server)).map(({ path }) => path);
+/** The list of erased owners is made of empty files. */
+const mediaPaths = async () =>
+  (await mediaFiles(server)).filter(({ content }) => content).map(({ path }) => path);
 
 async function finishAllJobs() {
   await server.worker.runPeriodic();
@@ -111,4 +117,29 @@ test('deleting a business leaves only its id, to tell phones', async () => {
   ]);
   expect(leaks(atVendors, [userId]).join()).toContain('"removed"');
   expect(await mediaPaths()).toEqual([]);
+});
+
+test('an account and a business that a restore brings back are erased again at the next start', async () => {
+  const [leaver, stayer] = [await premiumOwner(server), await premiumOwner(server)];
+  await stayer.write(create('businesses', { ...SHOP, name: 'Kept' }));
+  const { db, databaseUrl, mediaFolder } = server.services;
+  const isTheirs = (table) => inArray(table.userId ?? table.id, [leaver.userId, stayer.userId]);
+  const backup = await mapAsync([users, revisionCounters, records], async (table) => ({
+    table,
+    rows: await db.select().from(table).where(isTheirs(table)),
+  }));
+  await leaver.call(accounts.deleteAccount, {});
+  await stayer.write(remove('businesses', stayer.businessId));
+  await server.runJobs();
+
+  await db.delete(users).where(isTheirs(users));
+  for (const { table, rows } of backup) await db.insert(table).values(rows);
+  expect(await stayer.list('businesses')).toHaveLength(2);
+  await (await startMarkingServer({ databaseUrl, mediaFolder })).close();
+  await server.runJobs();
+
+  expect(await db.select().from(users).where(isTheirs(users))).toMatchObject([
+    { id: stayer.userId },
+  ]);
+  expect(await stayer.list('businesses')).toMatchObject([{ name: 'Kept' }]);
 });

@@ -47,6 +47,7 @@ async function buildServer(options: ServerOptions, db: Database, pool: Pool): Pr
   const emails = await openEmailVault(db, keyring);
 
   const { services, features } = createFeatures({ ...options, db, keyring, emails }, pool);
+  for (const feature of features) await feature.start?.();
   const { app, routes } = await createHttp({
     ...services,
     authenticate: createAuthenticator(services),

@@ -7,6 +7,8 @@ export interface FeatureParts extends Partial<Erasure & WriteHooks> {
   routes?: (router: Router) => void | Promise<void>;
   jobs?: JobHandler[];
   periodicJobs?: PeriodicJob[];
+  /** Called at start-up, before the first request and job. */
+  start?: () => Promise<void>;
   /** Called at shutdown, after the last request and job. */
   close?: () => Promise<void>;
 }
