@@ -45,7 +45,8 @@ async function stripe() {
   return { ...api, port, account: await port.createAccount(newOwner()) };
 }
 
-const TAP = { key: 'tap', amountCents: 5913 };
+const PARTS = { taxCents: 413, tipCents: 500 };
+const TAP = { key: 'tap', description: 'Shelves', grossCents: 5913, ...PARTS };
 const INVOICE = {
   key: 'invoice',
   invoiceId: randomUUID(),
@@ -93,7 +94,12 @@ describe.each([
     const tap = await port.createTap(account, TAP);
     const read = () => port.readPayment(account, tap.id);
     expect(await port.createTap(account, TAP)).toEqual(tap);
-    expect(await read()).toMatchObject({ status: 'awaiting', amountCents: 5913, invoice: null });
+    expect(await read()).toMatchObject({
+      status: 'awaiting',
+      amountCents: 5913,
+      invoice: null,
+      tap: PARTS,
+    });
     await world.pay(tap.id, 'declined');
     expect(await read()).toMatchObject({ status: 'declined', paidAt: null });
     await expect(port.sendReceipt(account, tap.id, 'a@example.test')).rejects.toThrow(
@@ -145,6 +151,7 @@ describe.each([
     const { port, account, world } = await start();
     const id = await port.draftInvoice(account, INVOICE);
     expect(await port.draftInvoice(account, INVOICE)).toBe(id);
+    expect(await port.latestInvoiceNumbers(account)).toEqual(['INV-0001']);
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'draft', url: null });
     for (const key of ['invoice', 'invoice', 'reminder'])
       await port.sendInvoice(account, id, { key });
@@ -160,6 +167,7 @@ describe.each([
     expect(await port.readPayment(account, payments[0])).toMatchObject({
       status: 'processing',
       amountCents: 3248,
+      tap: null,
       invoice: { invoiceId: INVOICE.invoiceId, totalCents: 3248, taxCents: 248 },
     });
     await world.settle(payments[0], 'succeeded');
@@ -221,6 +229,8 @@ describe('Stripe alone', () => {
       amount: '5913',
       currency: 'usd',
       allowed_payment_method_types: ['card_present'],
+      description: 'Shelves',
+      metadata: { taxCents: '413', tipCents: '500' },
     });
     expect(sent('/v1/invoices').payment_settings.payment_method_types).toEqual([
       'card',

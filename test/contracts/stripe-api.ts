@@ -72,7 +72,7 @@ export function stripeApi() {
       return HttpResponse.json(answers.get(key));
     });
 
-  function openIntent(amount: number) {
+  function openIntent(amount: number, metadata = {}) {
     const id = newId('pi');
     const status = 'requires_payment_method';
     state.intent = {
@@ -82,6 +82,7 @@ export function stripeApi() {
       currency: 'usd',
       amount,
       status,
+      metadata,
     };
     return state.intent;
   }
@@ -121,7 +122,9 @@ export function stripeApi() {
     route('post', '/v1/terminal/connection_tokens', (): Some<Stripe.Terminal.ConnectionToken> => ({
       secret: newId('pst'),
     })),
-    route('post', '/v1/payment_intents', ({ amount }) => openIntent(Number(amount))),
+    route('post', '/v1/payment_intents', ({ amount, metadata }) =>
+      openIntent(Number(amount), metadata),
+    ),
     route('get', '/v1/payment_intents/:id', () => state.intent),
     route('post', '/v1/payment_intents/:id/cancel', () =>
       state.intent.status === 'requires_payment_method'
@@ -147,8 +150,9 @@ export function stripeApi() {
       id: newId('cus'),
       email: (customerEmail = email),
     })),
-    route('post', '/v1/invoices', ({ metadata }) =>
-      changeInvoice({ id: newId('in'), object: 'invoice', status: 'draft', metadata }),
+    route('get', '/v1/invoices', () => listOf(state.invoice ? [state.invoice] : [])),
+    route('post', '/v1/invoices', ({ metadata, number }) =>
+      changeInvoice({ id: newId('in'), object: 'invoice', status: 'draft', metadata, number }),
     ),
     route('post', '/v1/invoices/:id/add_lines', ({ lines }) => {
       const sum = (amounts: string[]) => sumBy(amounts, Number);

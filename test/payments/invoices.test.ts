@@ -12,6 +12,7 @@ import { incomeEntry, paidElsewhere } from '@mileage/core/invoices/paid-elsewher
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { update } from '@mileage/core/records/changes';
+import { paymentAccounts } from '@mileage/server/features/payments/tables';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { SHOP, testSeller } from '../support/payments';
 import { testPhone } from '../support/phone';
@@ -58,6 +59,13 @@ test('invoices sent at once, and twice, are numbered in sequence and mailed once
   ]);
   expect(drafts.map((one) => mailsFor(one).length)).toEqual([1, 1, 1]);
   expect(await seller.list('payments')).toEqual([]);
+});
+
+test('a number isn’t given twice when a restore has set the count back', async () => {
+  const seller = await testSeller(server);
+  await seller.send(await seller.draft());
+  await server.db.update(paymentAccounts).set({ lastInvoiceNumber: 0 });
+  expect(await seller.send(await seller.draft())).toMatchObject({ number: 2 });
 });
 
 test('a bank transfer stays pending, can fail, and is booked only when it arrives', async () => {

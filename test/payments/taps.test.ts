@@ -4,6 +4,8 @@ import { totalsOf } from '@mileage/core/books/ledger';
 import { addDays, DAY_MS, dayAt, HOUR_MS, instantAt } from '@mileage/core/day';
 import { cancelTap, checkPayment, refundPayment, sendReceipt } from '@mileage/core/payments/api';
 import { remove } from '@mileage/core/records/changes';
+import { records } from '@mileage/server/features/sync/tables';
+import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { loadSuggester } from '../../apps/mobile/src/features/import/load-suggester';
@@ -153,8 +155,17 @@ test('a receipt is mailed only for a payment that went through', async () => {
   await sale.tap();
   await sale.call(sendReceipt, request);
   await server.runJobs();
-  expect(server.inbox.mails.find(({ to }) => to === request.email).text).toContain('$59.13');
+  expect(server.inbox.mails.find(({ to }) => to === request.email).text).toContain(
+    'Sale $50.00 + Sales tax $4.13 + Tip $5.00',
+  );
   expect(await sale.payment()).toMatchObject({ receiptEmail: request.email });
+});
+
+test('a tap whose record a restore has lost is booked again with its tax and tip apart', async () => {
+  const sale = await openSale();
+  await server.db.delete(records).where(eq(records.id, sale.paymentId));
+  await sale.tap();
+  expect(await sale.ledger()).toEqual(BOOKED);
 });
 
 test('events for a deleted business are dropped', async () => {

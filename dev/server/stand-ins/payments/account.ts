@@ -8,6 +8,7 @@ import type {
   NewInvoice,
   ProcessorEvent,
   ProcessorInvoice,
+  ProcessorPayment,
   ProcessorPayout,
 } from '@mileage/server/features/payments/processor';
 import type { Mailer } from '@mileage/server/mail/mailer';
@@ -27,6 +28,8 @@ export type Method = 'tap' | 'card' | 'transfer';
 export interface HeldPayment extends PaymentState {
   id: string;
   method: Method;
+  tap?: ProcessorPayment['tap'];
+  description?: string;
 }
 
 export interface HeldInvoice extends NewInvoice, Pick<ProcessorInvoice, 'status'> {

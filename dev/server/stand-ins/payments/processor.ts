@@ -1,5 +1,5 @@
 import { derivedId } from '@mileage/core/id';
-import { type Cents, formatMoney, negate, sumCents, ZERO } from '@mileage/core/money';
+import { formatMoney, negate, sumCents, ZERO } from '@mileage/core/money';
 import { canCharge } from '@mileage/core/payments/amounts';
 import { refundedOf } from '@mileage/core/payments/state';
 import { type PaymentProcessor, ProcessorEvent } from '@mileage/server/features/payments/processor';
@@ -9,7 +9,7 @@ import { verifySignedEvent } from '../signed-event';
 import {
   type Account,
   createAccounts,
-  type Method,
+  type HeldPayment,
   newId,
   type ProcessorSurroundings,
   refuseUnless,
@@ -18,11 +18,14 @@ import {
 import { outsideWorld } from './outside-world';
 import { pagePath } from './page';
 
-function addPayment(account: Account, method: Method, amountCents: Cents) {
-  refuseUnless(canCharge(amountCents));
+function addPayment(
+  account: Account,
+  payment: Pick<HeldPayment, 'method' | 'amountCents' | 'description' | 'tap'>,
+) {
+  refuseUnless(canCharge(payment.amountCents));
   const id = newId('pay');
   const nothingYet = { paidAt: null, feeCents: null, refunds: [], disputes: [] };
-  account.payments.push({ id, method, amountCents, status: 'awaiting', ...nothingYet });
+  account.payments.push({ id, status: 'awaiting', ...payment, ...nothingYet });
   return id;
 }
 
@@ -53,9 +56,9 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
 
     createLocation: (account, { key }) => changeOnce(account, key, () => newId('location')),
     readerToken: async (account) => `reader_${(await read(account)).id}`,
-    createTap: (accountId, { key, amountCents }) =>
+    createTap: (accountId, { key, description, grossCents: amountCents, ...tap }) =>
       changeOnce(accountId, key, (account) => {
-        const id = addPayment(account, 'tap', amountCents);
+        const id = addPayment(account, { method: 'tap', amountCents, description, tap });
         return { id, clientSecret: `${accountId}/${id}` };
       }),
     cancelPayment: (account, id) =>
@@ -67,7 +70,7 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
       }),
     async readPayment(account, id) {
       const { payments, invoices } = await read(account);
-      const state = omit(withId(payments, id), ['id', 'method']);
+      const state = { tap: null, ...omit(withId(payments, id), ['id', 'method', 'description']) };
       const invoice = invoices.find(({ payment }) => payment === id);
       if (!invoice) return { ...state, invoice: null };
       const taxCents = sumCents(invoice.lines.map((line) => line.taxCents));
@@ -76,9 +79,10 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
     },
     async sendReceipt(account, id, email) {
       const { name, payments } = await read(account);
-      const { status, amountCents } = withId(payments, id);
+      const { status, amountCents, description = '' } = withId(payments, id);
       refuseUnless(status === 'succeeded');
-      await mail(email, `Your receipt from ${name}`, `You paid ${formatMoney(amountCents, 'en')}.`);
+      const text = `You paid ${formatMoney(amountCents, 'en')}.\n\n${description}`;
+      await mail(email, `Your receipt from ${name}`, text);
     },
     refund: (accountId, id, { key, amountCents }) =>
       changeOnce(accountId, key, (account, announce) => {
@@ -95,12 +99,14 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         announce('payment', id);
       }),
 
+    latestInvoiceNumbers: async (account) =>
+      (await read(account)).invoices.map(({ number }) => number),
     draftInvoice: (accountId, { key, ...invoice }) =>
       changeOnce(accountId, key, (account) => {
         refuseUnless(invoice.dueAt > clock.now());
         const id = newId('invoice');
         const total = sumCents(invoice.lines.flatMap((line) => [line.amountCents, line.taxCents]));
-        const payment = addPayment(account, 'card', total);
+        const payment = addPayment(account, { method: 'card', amountCents: total });
         account.invoices.push({ ...invoice, id, payment, status: 'draft' });
         return id;
       }),

@@ -10,6 +10,10 @@ export const DEFAULT_DAYS_TO_PAY = 14;
 /** The prefix keeps a spreadsheet from dropping the zeros. */
 export const invoiceNumber = (number: number) => `INV-${String(number).padStart(4, '0')}`;
 
+/** The highest of those that `invoiceNumber` could have written, or 0. */
+export const highestInvoiceNumber = (texts: string[]) =>
+  Math.max(0, ...texts.map((text) => Number(/^INV-(\d{4,7})$/.exec(text)?.[1] ?? 0)));
+
 export type InvoiceStanding = Invoice['status'] | 'being-paid' | 'overdue';
 
 /** `today` is the business's own day. */

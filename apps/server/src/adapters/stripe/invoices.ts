@@ -45,6 +45,11 @@ export function stripeInvoices(stripe: Stripe) {
   const retrieve = (account: string, id: string) => stripe.invoices.retrieve(id, {}, on(account));
 
   return {
+    async latestInvoiceNumbers(account) {
+      const { data } = await stripe.invoices.list(PAGE, on(account));
+      return data.flatMap(({ number }) => number ?? []);
+    },
+
     async draftInvoice(account, { key, ...invoice }) {
       const { takesTransfers } = await readAccount(stripe, account);
       const { id } = await stripe.invoices.create(

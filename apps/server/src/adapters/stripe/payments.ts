@@ -24,9 +24,15 @@ export const stripePayments = (stripe: Stripe) =>
     readerToken: async (account) =>
       (await stripe.terminal.connectionTokens.create({}, on(account))).secret,
 
-    async createTap(account, { key, amountCents }) {
+    async createTap(account, { key, description, grossCents, taxCents, tipCents }) {
       const { id, client_secret: clientSecret } = await stripe.paymentIntents.create(
-        { amount: amountCents, currency: CURRENCY, allowed_payment_method_types: ['card_present'] },
+        {
+          amount: grossCents,
+          currency: CURRENCY,
+          allowed_payment_method_types: ['card_present'],
+          description,
+          metadata: { taxCents, tipCents },
+        },
         on(account, key),
       );
       if (!clientSecret) throw new Error('Stripe gave no client secret');

@@ -1,8 +1,10 @@
 import { cents, sumCents, ZERO } from '@mileage/core/money';
 import type { Movement, PaymentState } from '@mileage/core/payments/state';
+import { UnsignedCents } from '@mileage/core/records/fields';
 import type { DisputeStatus } from '@mileage/core/records/payment';
 import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
+import { z } from 'zod';
 import type { ProcessorPayment } from '../../features/payments/processor';
 import {
   CURRENCY,
@@ -13,6 +15,9 @@ import {
   ownInvoiceId,
   PAGE,
 } from './conventions';
+
+const CentsAsText = z.string().transform(Number).pipe(UnsignedCents);
+const TapMetadata = z.object({ taxCents: CentsAsText, tipCents: CentsAsText });
 
 const movementOf = ({ id, created, amount, fee }: Stripe.BalanceTransaction): Movement => ({
   id,
@@ -87,6 +92,7 @@ export async function readPayment(
   ]);
   const [link] = links.data;
   const invoice = invoiceOf(link);
+  const tap = TapMetadata.safeParse(intent.metadata).data ?? null;
   const charge = expanded(intent.latest_charge);
   const settlement = expanded(charge?.balance_transaction);
   // A payment in another currency is worth the dollars that it settles as.
@@ -103,6 +109,7 @@ export async function readPayment(
       status: unpaidStatus(intent),
       amountCents: cents(intent.amount),
       invoice,
+      tap,
       ...nothingYet,
     };
   }
@@ -110,6 +117,7 @@ export async function readPayment(
     status: 'succeeded',
     amountCents: cents(converted?.amount ?? intent.amount_received),
     invoice,
+    tap,
     paidAt: fromSeconds(paidSeconds),
     feeCents: settlement && cents(settlement.fee),
     ...(await readReversals(stripe, account, id)),

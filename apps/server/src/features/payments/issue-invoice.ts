@@ -2,7 +2,11 @@ import { Refusal } from '@mileage/core/api/refusal';
 import { dayAt, instantAt } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { termsFingerprint } from '@mileage/core/invoices/api';
-import { invoiceNumber, unsendableFields } from '@mileage/core/invoices/standing';
+import {
+  highestInvoiceNumber,
+  invoiceNumber,
+  unsendableFields,
+} from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { type Patch, update } from '@mileage/core/records/changes';
 import type { Invoice } from '@mileage/core/records/invoice';
@@ -25,32 +29,37 @@ export const issueInvoiceJob = defineJob({
   maxAttempts: 8,
 });
 
-async function nextNumber(tx: DatabaseTransaction, account: string) {
+async function nextNumber(tx: DatabaseTransaction, account: string, highestGiven: number) {
   const [row] = await tx
     .update(paymentAccounts)
-    .set({ lastInvoiceNumber: sql`${paymentAccounts.lastInvoiceNumber} + 1` })
+    .set({
+      lastInvoiceNumber: sql`greatest(${paymentAccounts.lastInvoiceNumber}, ${highestGiven}) + 1`,
+    })
     .where(isAccount(account))
     .returning();
   return row?.lastInvoiceNumber;
 }
 
 /** Freezes the invoice, numbers it and queues its mail, all or none, so no number is skipped. */
-export const queueInvoice = (
+export async function queueInvoice(
   { books, clock }: Services,
-  { userId, account, business }: Merchant,
+  { userId, account, business, processor }: Merchant,
   { invoiceId, fingerprint }: { invoiceId: Id; fingerprint: Id },
-) =>
-  books.edit(userId, async ({ find, write, tx }) => {
+) {
+  // Our own count goes back with a restore from a backup.
+  const highestGiven = highestInvoiceNumber(await processor.latestInvoiceNumbers(account));
+  await books.edit(userId, async ({ find, write, tx }) => {
     const invoice = await find('invoices', invoiceId);
     if (!invoice || termsFingerprint(invoice) !== fingerprint) throw new Refusal('invoice-changed');
     if (invoice.status !== 'draft' && invoice.status !== 'unsent') return;
     const sentAt = clock.now();
     const [wanting] = unsendableFields(invoice, dayAt(sentAt, business.timeZone));
     if (wanting) throw new Refusal(wanting === 'dueDate' ? 'due-date-passed' : 'invalid-input');
-    const number = invoice.number ?? (await nextNumber(tx, account));
+    const number = invoice.number ?? (await nextNumber(tx, account, highestGiven));
     await write([update('invoices', invoiceId, { status: 'sending', number, sentAt })]);
     await enqueue(tx, issueInvoiceJob, { account, invoiceId });
   });
+}
 
 /** Changes the invoice unless its status has moved on since it was read. */
 export const amendInvoice = (

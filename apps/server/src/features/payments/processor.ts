@@ -3,6 +3,7 @@ import type { Id } from '@mileage/core/id';
 import type { Closing } from '@mileage/core/invoices/api';
 import type { InvoiceTotals } from '@mileage/core/invoices/totals';
 import type { Cents } from '@mileage/core/money';
+import type { Charged } from '@mileage/core/payments/amounts';
 import type { AccountStatus } from '@mileage/core/payments/api';
 import type { AccountFee } from '@mileage/core/payments/entries';
 import type { PaymentState } from '@mileage/core/payments/state';
@@ -21,6 +22,8 @@ export type ProcessorEvent = z.infer<typeof ProcessorEvent>;
 export interface ProcessorPayment extends PaymentState {
   /** `invoiceId` is null for an invoice that was written on the processor's own site. */
   invoice: { invoiceId: Id | null; totalCents: Cents; taxCents: Cents } | null;
+  /** What `createTap` was told, which outlasts a loss of our own record. */
+  tap: Omit<Charged, 'grossCents'> | null;
 }
 
 export interface ProcessorInvoice {
@@ -66,9 +69,10 @@ export interface PaymentProcessor {
 
   createLocation(account: string, place: Once<Place>): Promise<string>;
   readerToken(account: string): Promise<string>;
+  /** The description is printed on the customer's receipt. */
   createTap(
     account: string,
-    tap: Once<{ amountCents: Cents }>,
+    tap: Once<Charged & { description: string }>,
   ): Promise<{ id: string; clientSecret: string }>;
   /** Does nothing to a payment that is past canceling. */
   cancelPayment(account: string, id: string): Promise<void>;
@@ -77,6 +81,8 @@ export interface PaymentProcessor {
   sendReceipt(account: string, id: string, email: string): Promise<void>;
   refund(account: string, id: string, refund: Once<{ amountCents: Cents }>): Promise<void>;
 
+  /** Those of the account's newest invoices, whoever wrote them. */
+  latestInvoiceNumbers(account: string): Promise<string[]>;
   draftInvoice(account: string, invoice: Once<NewInvoice>): Promise<string>;
   /** Mails it, after making it final if it is a draft. */
   sendInvoice(account: string, id: string, mail: Once): Promise<void>;

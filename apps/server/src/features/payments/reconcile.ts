@@ -43,8 +43,12 @@ async function ownInvoice({ find }: BooksReader, { businessId }: Merchant, id?: 
   return invoice?.businessId === businessId ? invoice : null;
 }
 
-/** What we know of a payment that didn't begin as a tap. */
-function originOf({ amountCents, invoice: billed }: ProcessorPayment, invoice: Invoice | null) {
+/** What the processor knows of how a payment began. */
+function originOf(
+  { amountCents, invoice: billed, tap }: ProcessorPayment,
+  invoice: Invoice | null,
+) {
+  if (tap) return { kind: 'tap', grossCents: amountCents, ...tap };
   // An invoice can be paid in parts, each with its share of the tax.
   const taxShare = billed?.totalCents ? billed.taxCents / billed.totalCents : 0;
   return {

@@ -1,7 +1,8 @@
 import { Refusal } from '@mileage/core/api/refusal';
 import { MINUTE_MS } from '@mileage/core/day';
 import { derivedId, type Id } from '@mileage/core/id';
-import { type Sale, saleTotals } from '@mileage/core/payments/amounts';
+import { formatMoney } from '@mileage/core/money';
+import { type Charged, type Sale, saleTotals, saleWithin } from '@mileage/core/payments/amounts';
 import { create } from '@mileage/core/records/changes';
 import { paymentIdOf } from '@mileage/core/records/payment';
 import { z } from 'zod';
@@ -31,6 +32,17 @@ async function locationOf({ db }: Services, merchant: Merchant) {
   return locationId;
 }
 
+/** The processor's receipt has only the total, and many states want sales tax stated apart. */
+const itemized = (charged: Charged) =>
+  Object.entries({
+    Sale: saleWithin(charged),
+    'Sales tax': charged.taxCents,
+    Tip: charged.tipCents,
+  })
+    .filter(([, amount]) => amount > 0)
+    .map(([part, amount]) => `${part} ${formatMoney(amount, 'en')}`)
+    .join(' + ');
+
 /** The record holds the sale's parts before the phone gets the secret that lets it be paid. */
 export async function openTap(services: Services, merchant: Merchant, requestId: Id, sale: Sale) {
   const { account, processor, businessId, userId } = merchant;
@@ -38,7 +50,8 @@ export async function openTap(services: Services, merchant: Merchant, requestId:
   const charged = saleTotals(sale);
   const { id: processorId, clientSecret } = await processor.createTap(account, {
     key: `tap:${requestId}`,
-    amountCents: charged.grossCents,
+    description: itemized(charged),
+    ...charged,
   });
   const id = paymentIdOf(processorId);
   await services.books.edit(userId, async ({ write, tx }) => {
