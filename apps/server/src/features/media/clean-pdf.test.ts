@@ -2,6 +2,7 @@ import { deflateSync, inflateSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { cleanPdf } from './clean-pdf';
+import { PDF_FILTERS } from './pdf-filters';
 
 /** What becomes of one stream's dictionary and data. */
 async function cleaned(entries, data) {
@@ -33,13 +34,32 @@ test('other XMP stays, so that a signed invoice stays valid', async () => {
   expect((await cleaned(XMP, packet)).data.toString()).toBe(packet);
 });
 
-test('a photo that was compressed again loses its tags and keeps its pixels', async () => {
-  const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'teal' } })
-    .withExif({ IFD0: { ImageDescription: 'Austin' } })
-    .jpeg()
-    .toBuffer();
-  const { data } = await cleaned('/Filter [/FlateDecode /DCTDecode]', deflateSync(photo));
-  const kept = inflateSync(data);
+const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'teal' } })
+  .withExif({ IFD0: { ImageDescription: 'Austin' }, IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
+  .jpeg()
+  .toBuffer();
+const ascii85 = PDF_FILTERS.get('ASCII85Decode');
+const inLines = (text) => text.toString().replace(/.{60}(?!>)/g, '$&\n');
+
+// Python's `base64.a85encode` wrote these.
+test.each([
+  ['Receipt', ';Is?LBlJ.~>'],
+  ['\0\0\0\0Total\0\0\0\0', 'z<,ZkeC]FG8!!~>'],
+])('%j is written and read in ASCII85', (bytes, text) => {
+  expect(ascii85.encode(Buffer.from(bytes)).toString()).toBe(text);
+  expect(ascii85.decode(Buffer.from(text)).toString()).toBe(bytes);
+});
+
+test.each([
+  ['/FlateDecode', deflateSync, inflateSync],
+  ['/ASCII85Decode', (it) => inLines(ascii85.encode(it)), ascii85.decode],
+  [
+    '/ASCIIHexDecode /FlateDecode',
+    (it) => inLines(`${deflateSync(it).toString('hex')}>`),
+    (it) => inflateSync(Buffer.from(it.toString(), 'hex')),
+  ],
+])('a photo behind %s loses its tags and keeps its pixels', async (filters, wrap, unwrap) => {
+  const kept = unwrap((await cleaned(`/Filter [ ${filters} /DCTDecode ]`, wrap(photo))).data);
 
   expect([photo.includes('Austin'), kept.includes('Austin')]).toEqual([true, false]);
   const [before, after] = await Promise.all([photo, kept].map((it) => sharp(it).raw().toBuffer()));

@@ -1,17 +1,18 @@
-import { promisify } from 'node:util';
-import { constants, deflate, inflate } from 'node:zlib';
 import { Refusal } from '@mileage/core/api/refusal';
+import { type Filter, PDF_FILTERS } from './pdf-filters';
 
 const STREAM = /(>>\s{0,8}stream\r?\n)([^]*?)(?=\r?\n?endstream|$)/g;
 const XMP_STREAM = /\/Subtype\s*\/XML\b/;
-const DEFLATED_PHOTO = /\/FlateDecode\s*\/DCTDecode/;
+const WRAPPED_PHOTO = /\[\s*(?:\/(ASCII\w{2,3}Decode)\s*)?(?:\/(FlateDecode)\s*)?\/DCTDecode/;
 const FILTER = /\/Filter\s*(?:\/\w+|\[[\s/\w]{0,80}\])/;
 const XMP_LOCATION = /:(?:GPS\w|Location|City\b)/;
 /** A JPEG's segment of Exif, XMP or IPTC: a marker, two bytes of length, then a signature. */
 const PHOTO_METADATA = /\xff[\xe1\xed][^]{2}(?:Exif\0|http:\/\/ns\.adobe\.com\/|Photoshop 3)/g;
+/** Exif's pointer to its GPS tags, in either byte order. */
+const EXIF_POSITION = ['88250004', '25880400'];
 /** A JPEG hardly compresses, so a stream that grows more than this holds none. */
 const MAX_GROWTH = 10;
-const MAX_DEFLATED_PHOTOS = 500;
+const MAX_WRAPPED_PHOTOS = 500;
 
 /** Each stream's dictionary and data, as views of the file. */
 function* streamsOf(pdf: Buffer) {
@@ -37,12 +38,18 @@ function blankPhotoMetadata(bytes: Buffer): boolean {
   return blankedTo > 0;
 }
 
-async function cleanDeflatedPhoto(data: Buffer) {
-  const limit = { maxOutputLength: data.length * MAX_GROWTH };
-  const photo = await promisify(inflate)(data, limit).catch(() => null);
-  if (!photo || !blankPhotoMetadata(photo)) return;
-  const cleaned = await promisify(deflate)(photo, { level: constants.Z_BEST_COMPRESSION });
-  if (cleaned.length <= data.length) data.fill(0).set(cleaned);
+const namesPlace = (photo: Buffer) =>
+  EXIF_POSITION.some((tag) => photo.includes(tag, 0, 'hex')) ||
+  XMP_LOCATION.test(photo.toString('latin1'));
+
+async function cleanWrappedPhoto(data: Buffer, filters: Filter[]) {
+  let photo = data;
+  for (const { decode } of filters) photo = await decode(photo, data.length * MAX_GROWTH);
+  const wasLocated = namesPlace(photo);
+  if (!blankPhotoMetadata(photo)) return;
+  for (const { encode } of filters.toReversed()) photo = await encode(photo);
+  if (photo.length <= data.length) data.fill(' ').set(photo);
+  else if (wasLocated) throw new Refusal('unsupported-file');
 }
 
 /** XMP stays only if it can be seen to name no place, which compressed or encrypted XMP can't. */
@@ -59,14 +66,17 @@ function cleanXmp(dictionary: Buffer, data: Buffer) {
  */
 export async function cleanPdf(bytes: Uint8Array): Promise<Buffer> {
   const pdf = Buffer.from(bytes);
-  const deflatedPhotos = [];
+  const wrappedPhotos = [];
   for (const { dictionary, data } of streamsOf(pdf)) {
     const entries = dictionary.toString('latin1');
+    const filters = (WRAPPED_PHOTO.exec(entries) ?? []).flatMap(
+      (name) => PDF_FILTERS.get(name) ?? [],
+    );
     if (XMP_STREAM.test(entries)) cleanXmp(dictionary, data);
-    else if (DEFLATED_PHOTO.test(entries)) deflatedPhotos.push(data);
+    else if (filters.length > 0) wrappedPhotos.push({ data, filters });
   }
-  if (deflatedPhotos.length > MAX_DEFLATED_PHOTOS) throw new Refusal('file-too-large');
-  for (const photo of deflatedPhotos) await cleanDeflatedPhoto(photo);
+  if (wrappedPhotos.length > MAX_WRAPPED_PHOTOS) throw new Refusal('file-too-large');
+  for (const { data, filters } of wrappedPhotos) await cleanWrappedPhoto(data, filters);
   blankPhotoMetadata(pdf);
   return pdf;
 }
