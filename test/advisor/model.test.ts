@@ -39,12 +39,13 @@ const calls = (name: string, input: object | string) => () => {
   });
 };
 const MAY_MEALS = calls('totals', { period: 'last_month', category: 'meals' });
+const ANSWER = 'Not much.\n\nMeals, May 2026: $42.00.';
 
 const lastResult = ({ messages }) =>
   JSON.parse(messages.findLast(({ role }) => role === 'tool').content);
 const citesLastFigure = (body) => {
-  const [token] = lastResult(body).findings[0].match(/\{f\d+(?=: \$)/);
-  return completion({ content: `<think>About 40.</think>Meals came to ${token}}.` });
+  const [token] = lastResult(body).findings[0].match(/\{s\d+/);
+  return completion({ content: `<think>About 40.</think>Not much. ${token}}` });
 };
 
 /** The model takes these turns, and repeats the last. Returns what it is sent. */
@@ -63,13 +64,12 @@ test('a tool call is answered from the books, and its figure becomes a citation'
   const sent = modelThat(MAY_MEALS, citesLastFigure);
   const answer = await owner.ask('What did meals cost?');
 
-  expect(answer).toMatchObject({ text: 'Meals came to $42.00.', isFiguresOnly: false });
-  expect(answer.parts[1].link.params).toMatchObject({
+  expect(answer).toMatchObject({ text: ANSWER, isFiguresOnly: false });
+  expect(answer.parts.find(({ text }) => text === '$42.00').link.params).toMatchObject({
     from: '2026-05-01',
     to: '2026-05-31',
     category: 'meals',
   });
-  expect(answer.sources).toHaveLength(1);
   expect(sent[0].model).toBe('small');
   expect(sent[0].request.headers.get('authorization')).toBe('Bearer key');
   expect(sent[0].messages[0].content).toContain('$42.00');
@@ -82,7 +82,7 @@ test.each([
   ['a tool that doesn’t exist', calls('delete_transaction', { id: lunch.id })],
 ])('after a call with %s, the model is told and can go on', async (_, mistake) => {
   const sent = modelThat(mistake, MAY_MEALS, citesLastFigure);
-  expect((await owner.ask('Meals?')).text).toBe('Meals came to $42.00.');
+  expect((await owner.ask('Meals?')).text).toBe(ANSWER);
   expect(lastResult(sent[1])).toEqual({ findings: [], error: expect.any(String) });
   expect(JSON.parse(sent[1].messages[2].tool_calls[0].function.arguments)).toBeTypeOf('object');
 });
@@ -97,10 +97,13 @@ test.each([
   await expect(owner.ask('Meals?')).rejects.toThrow('model-broken');
 });
 
-test('an invented figure gets one more try', async () => {
-  const sent = modelThat(MAY_MEALS, says('Meals came to $57.'), citesLastFigure);
-  expect((await owner.ask('Meals?')).text).toBe('Meals came to $42.00.');
-  expect(sent[2].messages.at(-1).content).toContain('$57');
+test.each([
+  ['an invented figure', 'Meals came to $57.', '$57'],
+  ['a true figure under a wrong label', 'Fuel came to $42.00.', '$42'],
+])('%s gets one more try', async (_, mistake, figure) => {
+  const sent = modelThat(MAY_MEALS, says(mistake), citesLastFigure);
+  expect((await owner.ask('Meals?')).text).toBe(ANSWER);
+  expect(sent[2].messages.at(-1).content).toContain(figure);
 });
 
 test('after a second invented figure, only the computed figures are shown', async () => {

@@ -5,7 +5,6 @@ import { formatDay, monthPeriod, type Period, yearOf, yearPeriod } from '../day'
 import type { Language } from '../language';
 import { type Cents, formatMoney } from '../money';
 import type { Link, Part } from '../records/advisor-message';
-import { tokenFor } from './citations';
 import { strayFigures } from './prose';
 
 export const entriesLink = (filter: EntryFilter): Link => ({
@@ -19,25 +18,27 @@ function periodName({ from, to }: Period, language: Language) {
   return `${formatDay(from, language)} – ${formatDay(to, language)}`;
 }
 
-/** Every figure that code has computed for one question. Each method returns the token that cites it. */
+/** Every figure that code has computed for one question. A sentence holds each as a placeholder. */
 export function createFacts(language: Language) {
-  const all: Part[] = [];
-
-  function text(words: string, link: Link) {
-    const fact = { text: words, link };
-    const known = all.findIndex((other) => isEqual(other, fact));
-    return tokenFor(known >= 0 ? known : all.push(fact) - 1, words);
-  }
+  const facts: Part[] = [];
+  const text = (words: string, link: Link) => `{${facts.push({ text: words, link }) - 1}}`;
 
   return {
-    all: all as readonly Part[],
+    /** A sentence, with a citation for each of its placeholders. */
+    partsOf: (sentence: string) =>
+      sentence
+        .split(/\{(\d+)\}/)
+        .flatMap((piece, index): Part | [] =>
+          index % 2 === 0 ? { text: piece, link: null } : (facts[Number(piece)] ?? []),
+        )
+        .filter((part) => part.text),
     text,
     money: (amount: Cents, link: Link) => text(formatMoney(amount, language), link),
     /** A sum of the confirmed business entries that pass `filter`. */
     total: (amount: Cents, filter: EntryFilter) =>
       text(formatMoney(amount, language), entriesLink(filter)),
     period: (period: Period) => text(periodName(period, language), entriesLink(period)),
-    /** Someone else's words. They can't close their token, and are quoted if they could pass for a figure. */
+    /** Someone else's words. They can't end their statement, and are quoted if they could pass for a figure. */
     name(name: string, link: Link) {
       const inert = name.replace(/[{}\s]+/g, ' ');
       return text(strayFigures(inert, language).length > 0 ? `“${inert}”` : inert, link);

@@ -72,10 +72,6 @@ export const isFigureWord = (plain: string) =>
 export const isOneMeasure = (before: string, plain: string) =>
   INDEFINITE.test(before) && MEASURE.test(plain);
 
-/** After a citation, these would turn it into another figure. "An", "mi" and "par" are also small words. */
-export const isAddedMeasure = (plain: string) =>
-  MEASURE.test(plain) && !/^(?:an|mi|par)$/i.test(plain);
-
 /** Ordinary phrases that only look like a numeral or a month. These match the text as written. */
 export const LOOK_ALIKES: Translated<RegExp> = {
   en: new RegExp(

@@ -2,16 +2,10 @@ import { uniq } from 'es-toolkit';
 import { monthPeriod } from '../day';
 import type { Id } from '../id';
 import type { Language, Translated } from '../language';
-import {
-  type Answer,
-  MAX_PROPOSALS,
-  MAX_SOURCES,
-  plainText,
-  type Proposal,
-} from '../records/advisor-message';
+import { type Answer, MAX_PROPOSALS, type Part, type Proposal } from '../records/advisor-message';
 import { MAX_NOTE_LENGTH } from '../records/fields';
-import { citationReader } from './citations';
 import { createFacts } from './facts';
+import { createStatements } from './statements';
 import { type AdvisorBooks, refused, type ToolResult, totalsIn } from './tools/tool';
 import { isToolName, TOOLS } from './tools/tools';
 import { profitFinding } from './tools/totals';
@@ -20,21 +14,29 @@ import { es } from './wording/es';
 import { fr } from './wording/fr';
 
 const WORDING: Translated<Wording> = { en, fr, es };
+const MAX_FINDINGS_SHOWN = 40;
 
 /** The work on one question: it runs the tools, and is the only source of an answer. */
 export async function openInquiry(books: AdvisorBooks, language: Language) {
   const cite = createFacts(language);
   const desk = { books, language, cite, say: WORDING[language] };
+  const statements = createStatements(language);
+  const state = (finding: string) => statements.add(cite.partsOf(finding));
   const overview: string[] = [];
   for (const month of [monthPeriod(books.today), monthPeriod(books.today, -1)]) {
-    overview.push(profitFinding(month, await totalsIn(month, books), desk));
+    overview.push(state(profitFinding(month, await totalsIn(month, books), desk)));
   }
   const found = new Set<string>();
   const proposals = new Map<Id, Proposal>();
-  const reader = () => citationReader(cite.all, language);
+  const answer = (parts: Part[], isFiguresOnly: boolean): Answer => ({
+    parts,
+    sources: [],
+    proposals: [...proposals.values()],
+    isFiguresOnly,
+  });
 
   return {
-    /** The figures that the model starts with. */
+    /** The statements that the model starts with. */
     overview,
 
     async run(name: string, input: unknown): Promise<ToolResult> {
@@ -42,33 +44,24 @@ export async function openInquiry(books: AdvisorBooks, language: Language) {
       const { proposal, ...result } = await TOOLS[name].run(input, desk);
       if (proposal && proposals.size >= MAX_PROPOSALS) return refused('That is enough proposals.');
       if (proposal) proposals.set(proposal.before.id, proposal);
-      for (const finding of result.findings) found.add(finding);
-      return result;
+      const findings = result.findings.map(state);
+      for (const finding of findings) found.add(finding);
+      const records = result.records?.map((it) => ({ ...it, summary: state(it.summary) }));
+      return { ...result, findings, records };
     },
 
     /** What the model wrote as an answer, or else what keeps it from being one. */
     check(written: string): Answer | { strays: string[] } {
       if (written.length > MAX_NOTE_LENGTH) return { strays: [] };
-      const read = reader();
-      const { parts, strays } = read(written);
+      const { parts, strays } = statements.read(written);
       if (strays.length > 0 || parts.length === 0) return { strays: uniq(strays) };
-      const sources = uniq([...found, ...overview])
-        .map((finding) => read(finding).parts)
-        .filter((source) => source.some((part) => parts.includes(part)))
-        .filter((source) => !plainText(parts).includes(plainText(source)));
-      return {
-        parts,
-        sources: sources.slice(0, MAX_SOURCES),
-        proposals: [...proposals.values()],
-        isFiguresOnly: false,
-      };
+      return answer(parts, false);
     },
 
-    /** What the tools found, in code's own sentences. */
+    /** What the tools found, and nothing else. */
     findings(): Answer {
-      const findings = found.size > 0 ? [...found].slice(0, MAX_SOURCES) : overview;
-      const { parts } = reader()(findings.join('\n\n'));
-      return { parts, sources: [], proposals: [...proposals.values()], isFiguresOnly: true };
+      const findings = found.size > 0 ? [...found].slice(0, MAX_FINDINGS_SHOWN) : overview;
+      return answer(statements.read(findings.join('')).parts, true);
     },
   };
 }

@@ -1,18 +1,12 @@
 import type { Language } from '../language';
 import { fold } from '../words';
-import { isAddedMeasure, isFigureWord, isOneMeasure, LOOK_ALIKES } from './figure-words';
-
-/** Stands for a citation in the text that is checked. */
-export const SLOT = '\uFFFC';
+import { isFigureWord, isOneMeasure, LOOK_ALIKES } from './figure-words';
 
 /**
  * Prose may hold only Latin letters and plain punctuation. That shuts out the digits of every
  * script, currency and percent signs, fractions, emoji, look-alike letters and invisible marks.
  */
-const OUTSIDE_ALPHABET =
-  /[^A-Za-zÀ-ÏÑ-ÖÙ-Üà-ïñ-öù-üŒœÿ \n\u00a0\u202f.,;:!?¿¡'’"“”«»()•…—–/&\uFFFC-]+/g;
-/** A sign, a suffix or another citation against a citation would change what it says. */
-const TOUCHING_SLOT = /[\p{L}–-]\uFFFC|\uFFFC\p{L}|\uFFFC[.,/]?\uFFFC/gu;
+const OUTSIDE_ALPHABET = /[^A-Za-zÀ-ÏÑ-ÖÙ-Üà-ïñ-öù-üŒœÿ \n\u00a0\u202f.,;:!?¿¡'’"“”«»()•…—–/&-]+/g;
 const ROMAN_NUMERAL = /(?<![\p{L}&-])(?:[IVXLCDM]{2,}|[VX])(?!\p{L})/gu;
 const SPELLED_OUT = /(?<![\p{L}'’])(?:\p{L}[ .-]+){3,}\p{L}(?![\p{L}'’])/gu;
 const TOKEN = /\p{L}+|[^\s-]|\n/gu;
@@ -23,18 +17,13 @@ const tokensOf = (text: string) => (text.match(TOKEN) ?? []).map((token) => fold
 
 function measuresIn(prose: string) {
   const tokens = tokensOf(prose);
-  return tokens.filter((token, index) => {
-    const before = tokens[index - 1] ?? '';
-    if (before === SLOT) return isAddedMeasure(token);
-    // "$40 a month" is a rate, and its only figure is the cited one.
-    return tokens[index - 2] !== SLOT && isOneMeasure(before, token);
-  });
+  return tokens.filter((token, index) => isOneMeasure(tokens[index - 1] ?? '', token));
 }
 
-/** Whatever states a number, an amount, a percentage or a date in prose, outside its citations. */
+/** Whatever states a number, an amount, a percentage or a date in prose. */
 export function strayFigures(text: string, language: Language): string[] {
   const prose = text.normalize('NFC');
-  const marks = [OUTSIDE_ALPHABET, TOUCHING_SLOT, ROMAN_NUMERAL, SPELLED_OUT].flatMap(
+  const marks = [OUTSIDE_ALPHABET, ROMAN_NUMERAL, SPELLED_OUT].flatMap(
     (pattern) => prose.match(pattern) ?? [],
   );
   const words = tokensOf(prose.replace(LOOK_ALIKES[language], ' ')).filter(

@@ -5,7 +5,7 @@ import { Transaction } from './transaction';
 import { Trip } from './trip';
 
 export const MAX_PROPOSALS = 10;
-export const MAX_SOURCES = 40;
+const MAX_SOURCES = 40;
 
 /** Where the records behind a figure are. */
 export const Link = z.discriminatedUnion('to', [
@@ -40,7 +40,7 @@ export type Proposal = z.infer<typeof Proposal>;
 
 export const Answer = z.object({
   parts: z.array(Part).max(4000),
-  /** The sentences in which code stated the cited figures, so that a wrong label can be seen. */
+  /** Only in answers from 1.0.0, whose model could put a figure in a sentence of its own. */
   sources: z.array(z.array(Part)).max(MAX_SOURCES).default([]),
   proposals: z.array(Proposal).max(MAX_PROPOSALS).default([]),
   /** The model's words could not be trusted, so `parts` holds only what code computed. */

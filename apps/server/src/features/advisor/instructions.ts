@@ -20,10 +20,10 @@ export const instructionsFor = (
 Answer in ${VOICES[language]}, in a few plain sentences, without Markdown.
 
 Figures
-- Tools give every figure as a token, such as {f1: text}. To state it, write just {f1}. The app fills in the text, with its unit.
+- Tools give their figures in statements, such as {s1: text}. To show one, write just {s1} on a line of its own. The app fills in the whole statement. Add your own remarks before or after it.
 - Never write a number, amount, percentage or date yourself, in digits or in words. That includes "one", "half", "twice", "a week", months and weekdays. An answer that does is thrown away.
 - Never do arithmetic. If no tool gives a figure, say that you don't have it.
-- Figures from earlier in the chat have expired. Call the tool again.
+- Statements from earlier in the chat have expired. Call the tool again.
 
 Limits
 - You can't change the books. The propose tools only show a card, which the owner applies or dismisses. Never say that you changed something.
@@ -38,5 +38,5 @@ ${overview.join('\n')}`;
 
 export const correctionFor = (strays: string[]) =>
   strays.length > 0
-    ? `That answer was thrown away. Outside of tokens it held: ${JSON.stringify(strays.slice(0, STRAYS_NAMED))}. Answer again without them, and state figures only as tokens.`
+    ? `That answer was thrown away. Outside of statements it held: ${JSON.stringify(strays.slice(0, STRAYS_NAMED))}. Answer again without them, and show figures only by naming a whole statement, such as {s1}.`
     : 'That answer was empty or too long. Answer again in a few sentences.';

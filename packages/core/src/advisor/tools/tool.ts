@@ -51,7 +51,7 @@ export interface ListedRecord {
 }
 
 export interface ToolResult {
-  /** Sentences in the owner's language, with a token for each figure. */
+  /** Sentences in the owner's language, each true whatever stands around it. */
   findings: string[];
   records?: ListedRecord[];
   proposal?: Proposal;

@@ -68,7 +68,7 @@ export const totals = defineTool(
     const largest = rankCategories(sums, 'expense')
       .slice(0, LISTED)
       .map(({ key }) => say.item(categoryName(key, language), amountOf(key)));
-    return { findings: [profit, ...headed(say.largestExpenses, largest)] };
+    return { findings: [profit, ...headed(say.largestExpenses(cite.period(period)), largest)] };
   },
 );
 

@@ -18,7 +18,7 @@ export const en = {
     `${name}, ${period}: ${amount} in all, including:`,
   totals: (period: string, income: string, expenses: string, profit: string) =>
     `For ${period}, your income is ${income} and your expenses are ${expenses}, for a profit of ${profit}.`,
-  largestExpenses: 'The largest expenses:',
+  largestExpenses: (period: string) => `The largest expenses for ${period}:`,
   comparing: (later: string, earlier: string) => `${later} compared with ${earlier}:`,
   compared: (later: string, earlier: string, change: string) =>
     `${later} against ${earlier}, a change of ${change}`,

@@ -15,7 +15,7 @@ export const es: Wording = {
   including: (name, period, amount) => `${name}, ${period}: ${amount} en total, que incluyen:`,
   totals: (period, income, expenses, profit) =>
     `En ${period}, tus ingresos son de ${income} y tus gastos de ${expenses}, con una ganancia de ${profit}.`,
-  largestExpenses: 'Los mayores gastos:',
+  largestExpenses: (period) => `Los mayores gastos de ${period}:`,
   comparing: (later, earlier) => `En ${later}, frente a ${earlier}:`,
   compared: (later, earlier, change) => `${later} frente a ${earlier}, un cambio de ${change}`,
   unfinished: (period) => `El período en curso (${period}) aún no termina.`,

@@ -18,7 +18,7 @@ export const fr: Wording = {
   including: (name, period, amount) => `${name}, ${period}\u00a0: ${amount} en tout, dont\u00a0:`,
   totals: (period, income, expenses, profit) =>
     `Pour ${period}, vos revenus sont de ${income} et vos dépenses de ${expenses}, soit un bénéfice de ${profit}.`,
-  largestExpenses: 'Les principales dépenses\u00a0:',
+  largestExpenses: (period) => `Principales dépenses, ${period}\u00a0:`,
   comparing: (later, earlier) => `Pour ${later}, par rapport à ${earlier}\u00a0:`,
   compared: (later, earlier, change) => `${later} contre ${earlier}, un écart de ${change}`,
   unfinished: (period) => `La période en cours (${period}) n’est pas terminée.`,
