@@ -8,9 +8,13 @@ export const RECEIPT_THRESHOLD = cents(7500);
 
 /** A statement, a contract or the payroll proves these. */
 const PROVEN_OTHERWISE: CategoryKey[] = [
+  'bad-debts',
   'bank-fees',
   'interest',
+  'mortgage-interest',
+  'pension-plans',
   'processing-fees',
+  'production-wages',
   'rent',
   'vehicle-lease',
   'vehicle-loan-interest',

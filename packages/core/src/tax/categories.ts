@@ -24,6 +24,7 @@ const CATEGORIES = {
   'other-income': income('Other income', 'Autres revenus', 'Otros ingresos'),
 
   advertising: expense('Advertising', 'Publicité', 'Publicidad'),
+  'bad-debts': expense('Bad debts', 'Créances irrécouvrables', 'Deudas incobrables'),
   'bank-fees': expense('Bank fees', 'Frais bancaires', 'Comisiones bancarias'),
   'contract-labor': expense('Contractors', 'Sous-traitance', 'Contratistas'),
   education: expense('Training', 'Formation', 'Capacitación'),
@@ -49,11 +50,21 @@ const CATEGORIES = {
   ),
   meals: expense('Meals', 'Repas', 'Comidas'),
   memberships: expense('Dues and memberships', 'Cotisations', 'Cuotas y membresías'),
+  'mortgage-interest': expense(
+    'Mortgage interest',
+    'Intérêts hypothécaires',
+    'Intereses hipotecarios',
+  ),
   office: expense('Office expenses', 'Frais de bureau', 'Gastos de oficina'),
   'parking-tolls': expense(
     'Parking and tolls',
     'Stationnement et péages',
     'Estacionamiento y peajes',
+  ),
+  'pension-plans': expense(
+    'Employee pension plans',
+    'Régimes de retraite des employés',
+    'Planes de jubilación para empleados',
   ),
   'phone-internet': expense('Phone and internet', 'Téléphone et Internet', 'Teléfono e internet'),
   'processing-fees': expense(
@@ -61,6 +72,7 @@ const CATEGORIES = {
     'Commissions et frais de traitement',
     'Comisiones y cargos de procesamiento',
   ),
+  'production-wages': expense('Production wages', 'Main-d’œuvre directe', 'Mano de obra directa'),
   'professional-fees': expense(
     'Legal and accounting',
     'Honoraires professionnels',

@@ -26,6 +26,8 @@ test.each([
   ['interest', 2026, '16c'],
   ['vehicle-loan-interest', 2025, '16b'],
   ['vehicle-loan-interest', 2026, '16b'],
+  ['mortgage-interest', 2026, '16a'],
+  ['pension-plans', 2026, '19'],
 ] as const)('Schedule C takes %s of %i on line %s', (key, year, code) => {
   expect(formLineOf(key, 'US', year).code).toBe(code);
 });

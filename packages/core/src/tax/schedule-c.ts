@@ -33,6 +33,11 @@ export const scheduleC = (year: number): FormLine[] => [
     es: 'Otros ingresos',
   }),
   costOfGoodsLine('36', ['materials'], { en: 'Purchases', fr: 'Achats', es: 'Compras' }),
+  costOfGoodsLine('37', ['production-wages'], {
+    en: 'Cost of labor',
+    fr: 'Coût de la main-d’œuvre',
+    es: 'Costo de mano de obra',
+  }),
   expenseLine('8', ['advertising'], { en: 'Advertising', fr: 'Publicité', es: 'Publicidad' }),
   expenseLine(
     '9',
@@ -69,6 +74,11 @@ export const scheduleC = (year: number): FormLine[] => [
     fr: 'Assurances (sauf maladie)',
     es: 'Seguros (que no sean de salud)',
   }),
+  expenseLine('16a', ['mortgage-interest'], {
+    en: 'Mortgage interest',
+    fr: 'Intérêts hypothécaires',
+    es: 'Intereses hipotecarios',
+  }),
   ...interestLines(year),
   expenseLine('17', ['professional-fees'], {
     en: 'Legal and professional services',
@@ -79,6 +89,11 @@ export const scheduleC = (year: number): FormLine[] => [
     en: 'Office expense',
     fr: 'Frais de bureau',
     es: 'Gastos de oficina',
+  }),
+  expenseLine('19', ['pension-plans'], {
+    en: 'Pension and profit-sharing plans',
+    fr: 'Régimes de retraite et de participation aux bénéfices',
+    es: 'Planes de pensión y de participación en las ganancias',
   }),
   expenseLine('20a', ['equipment-rental', 'vehicle-lease'], {
     en: 'Rent: vehicles, machinery and equipment',
@@ -116,6 +131,7 @@ export const scheduleC = (year: number): FormLine[] => [
   expenseLine(
     year >= 2025 ? '27b' : '27a',
     [
+      'bad-debts',
       'bank-fees',
       'education',
       'equipment-fuel',

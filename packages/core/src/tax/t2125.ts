@@ -17,6 +17,11 @@ export const T2125: FormLine[] = [
     fr: 'Achats de l’année',
     es: 'Compras del año',
   }),
+  costOfGoodsLine('8340', ['production-wages'], {
+    en: 'Direct wage costs',
+    fr: 'Frais de main-d’œuvre directe',
+    es: 'Costos de mano de obra directa',
+  }),
   costOfGoodsLine('8360', ['contract-labor'], {
     en: 'Subcontracts',
     fr: 'Contrats de sous-traitance',
@@ -28,8 +33,13 @@ export const T2125: FormLine[] = [
     fr: 'Repas et frais de représentation',
     es: 'Comidas y entretenimiento',
   }),
+  expenseLine('8590', ['bad-debts'], {
+    en: 'Bad debts',
+    fr: 'Créances irrécouvrables',
+    es: 'Deudas incobrables',
+  }),
   expenseLine('8690', ['insurance'], { en: 'Insurance', fr: 'Assurances', es: 'Seguros' }),
-  expenseLine('8710', ['interest', 'bank-fees'], {
+  expenseLine('8710', ['interest', 'mortgage-interest', 'bank-fees'], {
     en: 'Interest and bank charges',
     fr: 'Intérêts et frais bancaires',
     es: 'Intereses y comisiones bancarias',
@@ -65,7 +75,7 @@ export const T2125: FormLine[] = [
     fr: 'Réparations et entretien',
     es: 'Reparaciones y mantenimiento',
   }),
-  expenseLine('9060', ['wages', 'employee-benefits'], {
+  expenseLine('9060', ['wages', 'employee-benefits', 'pension-plans'], {
     en: 'Salaries, wages and benefits',
     fr: 'Salaires, traitements et avantages',
     es: 'Sueldos, salarios y beneficios',
