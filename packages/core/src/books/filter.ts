@@ -8,7 +8,7 @@ import { Transaction } from '../records/transaction';
 import { CATEGORY_KEYS, CategoryKey, categoryKind } from '../tax/categories';
 import { CATCH_ALL, type Totals, totalsOfCategories } from './ledger';
 
-const MAX_IDS = 500;
+export const MAX_IDS = 500;
 
 /** A link can hold anything, so a criterion that makes no sense is left out. */
 const criterion = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);

@@ -1,9 +1,10 @@
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import { noProgress } from '@mileage/core/progress';
 import { lacksReceipt } from '@mileage/core/readiness/receipts';
+import { settleTax, taxOfGroup } from '@mileage/core/readiness/sales-tax';
 import { waive } from '@mileage/core/readiness/waive';
 import { create } from '@mileage/core/records/changes';
-import { CANADIAN_SALES_TAXES, includeTax } from '@mileage/core/tax/canadian-sales-tax';
+import { NO_TAX, salesTaxIn } from '@mileage/core/tax/canadian-sales-tax';
 import { expect, test } from 'vitest';
 import { businessTrip, expense } from '../../../../../test/support/records';
 import { addBusiness, testStore } from '../../../../../test/support/store';
@@ -12,7 +13,7 @@ import {
   getQuestions,
   listExpensesWithoutReceipt,
   listFuelWithoutDrive,
-  listSalesWithoutTax,
+  listTaxGroups,
   listTripsWithoutPurpose,
   MAX_COUNTED,
 } from './queries';
@@ -140,30 +141,69 @@ test('money that counts twice is found, even across New Year, until the owner an
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
 });
 
-test('a registrant’s sales are asked for their tax, until it is marked or waived', async () => {
-  const { store, business, businessId } = await testStore({ country: 'CA' });
+async function registrantInQuebec() {
+  const { store, business, businessId } = await testStore({ country: 'CA', region: 'QC' });
   const taxRegistration = { from: '2026-03-01', to: null };
   const books = { business: { ...business, taxRegistration }, year: 2026 };
-  const sale = (date, fields = {}) =>
-    expense(businessId, { date, categoryKey: 'sales', amountCents: 344_925, ...fields });
+  const entry = (merchant, categoryKey, amountCents, fields = {}) =>
+    expense(businessId, { date: '2026-06-01', merchant, categoryKey, amountCents, ...fields });
+  return { store, business, books, entry };
+}
+
+test('a registrant’s sales are asked for their tax, until it is marked or waived', async () => {
+  const { store, business, books, entry } = await registrantInQuebec();
+  const sale = (date, fields = {}) => entry(null, 'sales', 344_925, { date, ...fields });
   await store.write([
     sale('2026-02-28'),
     sale('2026-03-01'),
     sale('2026-03-02', { categoryKey: null, splits: halves('sales', 'tips') }),
     sale('2026-03-03', { gstCents: 15_000 }),
     sale('2026-03-04', { status: 'pending' }),
+    sale('2026-03-05', { splits: ['sales', 'sales-tax'].map((key) => halves(key, null)[0]) }),
     sale('2027-01-01'),
   ]);
   expect(await getQuestions(store, { business, year: 2026 }, TODAY)).toMatchObject({ tax: 0 });
-  const sales = await listSalesWithoutTax(store, books, 50);
-  expect(sales.map(({ date }) => date)).toEqual(['2026-03-01', '2026-03-02']);
+  const sales = await listTaxGroups(store, books, 'sales');
+  expect(sales.map(({ entries }) => entries[0].date)).toEqual(['2026-03-01', '2026-03-02']);
 
-  const quebec = CANADIAN_SALES_TAXES.find(({ qst }) => qst > 0);
-  await store.write([includeTax(sales[0], quebec), waive('tax', sales[1])]);
+  await store.write([...settleTax(sales[0], sales[0].suggestion), ...settleTax(sales[1], NO_TAX)]);
   expect(await store.find('transactions', sales[0].id)).toMatchObject({
     amountCents: 344_925,
     gstCents: 15_000,
     qstCents: 29_925,
   });
-  expect(await listSalesWithoutTax(store, books, 50)).toEqual([]);
+  expect(await listTaxGroups(store, books, 'sales')).toEqual([]);
+});
+
+test('purchases are asked by merchant, and each answer is suggested the next time', async () => {
+  const { store, books, entry } = await registrantInQuebec();
+  const monthly = () => [
+    entry('Host', 'software', -22_600),
+    entry('Farm', 'materials', -20_000),
+    entry('Vidéotron', 'phone-internet', -11_498),
+  ];
+  const suggested = (groups) => groups.map(({ suggestion }) => suggestion?.name);
+  await store.write([
+    ...monthly(),
+    entry('vidéotron', 'phone-internet', -2300),
+    entry('Vidéotron', 'phone-internet', 1150),
+    entry('Diner', 'meals', -3000, { original: { amountCents: 2200, currency: 'USD' } }),
+    entry('Insurer', 'insurance', -50_000),
+    entry('Visa', 'transfer', -50_000),
+  ]);
+  expect(await getQuestions(store, books, TODAY)).toMatchObject({ tax: 0, taxPaid: 6 });
+  const groups = await listTaxGroups(store, books, 'purchases');
+  expect(suggested(groups)).toEqual([undefined, 'gst-and-qst', 'gst-and-qst', undefined]);
+  expect(taxOfGroup(groups[2], groups[2].suggestion)).toBe(1498 + 300 - 150);
+
+  const answers = [salesTaxIn('ON', TODAY), NO_TAX, groups[2].suggestion, NO_TAX];
+  await store.write([
+    ...groups.flatMap((group, at) => settleTax(group, answers[at])),
+    ...monthly(),
+  ]);
+  expect(suggested(await listTaxGroups(store, books, 'purchases'))).toEqual([
+    'hst',
+    'none',
+    'gst-and-qst',
+  ]);
 });

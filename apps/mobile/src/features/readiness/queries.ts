@@ -1,15 +1,23 @@
-import { type Direction, registeredPeriod } from '@mileage/core/books/ledger';
+import { MAX_IDS } from '@mileage/core/books/filter';
+import { registeredPeriod } from '@mileage/core/books/ledger';
 import { type Day, yearPeriod } from '@mileage/core/day';
 import { lacksReading } from '@mileage/core/readiness/odometer';
 import { CATEGORIES_WITH_RECEIPTS, RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
+import {
+  type Precedent,
+  TAXABLE,
+  taxGroups,
+  type TaxSide,
+} from '@mileage/core/readiness/sales-tax';
 import type { Business } from '@mileage/core/records/business';
 import type { Waiver } from '@mileage/core/records/waiver';
 import type { CategoryKey } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import { uniq } from 'es-toolkit';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
 import type { Reader } from '../../db/store';
-import { postsTo } from '../transactions/filter-sql';
+import { oneOf, postsTo } from '../transactions/filter-sql';
 
 export interface BooksYear {
   business: Business;
@@ -54,33 +62,33 @@ function daysWithoutDrive({ business, year }: BooksYear) {
       where businessId = ${business.id} and deletedAt is null and trips.day = calendar.day)`;
 }
 
-/** Entries that post to a category, whole or in part, on some days. Each kind has its own index. */
-const isBookedAs = (books: BooksYear, key: CategoryKey, direction: Direction, onDays: Sql) => {
-  const isWanted = sql`${isConfirmedIn(books)} and (amountCents > 0) = ${Number(direction === 'in')} and ${onDays}`;
-  return sql`rowid in (
+/** Wanted entries that post to these categories, whole or in part. Each kind has its own index. */
+const isBookedAs = (books: BooksYear, keys: CategoryKey[], isWanted: Sql) =>
+  sql`rowid in (
     select rowid from transactions indexed by transactions_booked
-    where ${isWanted} and splits is null and isBusiness = 1 and ifnull(categoryKey, '') = ${key}
+    where ${isConfirmedIn(books)} and ${isWanted}
+      and splits is null and isBusiness = 1 and ifnull(categoryKey, '') in (${join(keys)})
     union all
     select rowid from transactions indexed by transactions_split
-    where ${isWanted} and splits is not null and ${postsTo([key])})`;
-};
+    where ${isConfirmedIn(books)} and ${isWanted} and splits is not null and ${postsTo(keys)})`;
 
 function fuelWithoutDrive(books: BooksYear) {
-  const isUndriven = sql`date in (${daysWithoutDrive(books)})`;
+  const isUndriven = sql`(amountCents > 0) = 0 and date in (${daysWithoutDrive(books)})`;
   return sql`transactions
-    where ${isBookedAs(books, 'vehicle-fuel', 'out', isUndriven)} and ${isNotWaived('fuel')}
+    where ${isBookedAs(books, ['vehicle-fuel'], isUndriven)} and ${isNotWaived('fuel')}
     order by date`;
 }
 
-function salesWithoutTax(books: BooksYear) {
+/** An entry with a part under sales tax has had its tax taken out already. */
+const withoutTax = (side: TaxSide) => (books: BooksYear) => {
   const registered = registeredPeriod(books.business);
   if (!registered) return sql`transactions where false`;
-  const isTaxable = sql`date ${withinYear(books)} and date between ${registered.from} and ${registered.to}`;
+  const isUntaxed = sql`(amountCents > 0) in (0, 1) and date ${withinYear(books)}
+    and date between ${registered.from} and ${registered.to} and gstCents + qstCents = 0`;
   return sql`transactions
-    where ${isBookedAs(books, 'sales', 'in', isTaxable)}
-      and gstCents + qstCents = 0 and ${isNotWaived('tax')}
-    order by date`;
-}
+    where ${isBookedAs(books, TAXABLE[side], isUntaxed)}
+      and not ${postsTo(['sales-tax'])} and ${isNotWaived('tax')}`;
+};
 
 const select = <Result>(reader: Reader, query: Sql) =>
   reader.sql<Result>(['trips', 'transactions', 'waivers'], query.sql, query.values as SqlValue[]);
@@ -103,7 +111,19 @@ const lister =
 export const listTripsWithoutPurpose = lister('trips', 'startAt', tripsWithoutPurpose);
 export const listExpensesWithoutReceipt = lister('transactions', 'date', expensesWithoutReceipt);
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
-export const listSalesWithoutTax = lister('transactions', 'date', salesWithoutTax);
+
+export async function listTaxGroups(reader: Reader, books: BooksYear, side: TaxSide) {
+  const byMerchant = () => sql`${withoutTax(side)(books)} order by merchant collate nocase`;
+  const entries = await lister('transactions', 'date', byMerchant)(reader, books, MAX_IDS);
+  const isSettled = sql`merchant collate nocase ${oneOf(uniq(entries.map(({ merchant }) => merchant)))}
+    and original is null and (gstCents + qstCents > 0 or not ${isNotWaived('tax')})`;
+  const precedents = await select<Precedent>(
+    reader,
+    sql`select merchant, amountCents, gstCents, qstCents, max(date) from transactions
+      where ${isBookedAs(books, TAXABLE[side], isSettled)} group by merchant collate nocase`,
+  );
+  return taxGroups(entries, precedents, books.business);
+}
 
 /** Only vehicles that were driven in the year need its readings. */
 async function listVehiclesWithoutReading(
@@ -141,7 +161,8 @@ export async function getQuestions(reader: Reader, books: BooksYear, today: Day)
     purpose: await count(tripsWithoutPurpose),
     receipt: await count(expensesWithoutReceipt),
     fuel: await count(fuelWithoutDrive),
-    tax: await count(salesWithoutTax),
+    tax: await count(withoutTax('sales')),
+    taxPaid: await count(withoutTax('purchases')),
     vehicles: await listVehiclesWithoutReading(reader, books, today),
   };
 }

@@ -3,14 +3,15 @@ import { Loaded } from '../../ui';
 import { useBooksYear } from '../exports/use-books-year';
 import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questions';
 import { PurposeQuestion } from './purpose-question';
-import { SalesTaxQuestion } from './sales-tax-question';
+import { TaxCollectedQuestion, TaxPaidQuestion } from './sales-tax-question';
 import { Question } from './use-question-words';
 
 const SCREENS = {
   purpose: PurposeQuestion,
   receipt: ReceiptQuestion,
   fuel: FuelQuestion,
-  tax: SalesTaxQuestion,
+  tax: TaxCollectedQuestion,
+  'tax-paid': TaxPaidQuestion,
   duplicate: DuplicateQuestion,
 };
 

@@ -1,68 +1,137 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { waive } from '@mileage/core/readiness/waive';
-import type { Transaction } from '@mileage/core/records/transaction';
 import {
-  CANADIAN_SALES_TAXES,
-  type CanadianSalesTax,
-  includeTax,
-} from '@mileage/core/tax/canadian-sales-tax';
+  settleTax,
+  type TaxGroup,
+  taxOfGroup,
+  type TaxSide,
+} from '@mileage/core/readiness/sales-tax';
+import type { Change } from '@mileage/core/records/changes';
+import { NO_TAX } from '@mileage/core/tax/canadian-sales-tax';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useEdit } from '../../runtime';
-import { Button, OptionSheet, showError, useFormat } from '../../ui';
-import { QuestionedEntry } from './entry-questions';
-import { type BooksYear, listSalesWithoutTax } from './queries';
-import { QuestionList, usePagedQuestion } from './question-list';
+import { useEdit, useLive } from '../../runtime';
+import {
+  Amount,
+  Beside,
+  Button,
+  Chip,
+  Column,
+  IconButton,
+  OptionSheet,
+  Row,
+  Rule,
+  showError,
+  space,
+  Text,
+  useFormat,
+} from '../../ui';
+import { entriesHref, entryHref } from '../transactions/links';
+import { useEntryWords } from '../transactions/use-entry-words';
+import { useTaxOptions } from '../transactions/use-tax-options';
+import { type BooksYear, listTaxGroups } from './queries';
+import { QuestionList } from './question-list';
 
-function RateSheet({ sales, onClose }: { sales: Transaction[]; onClose: () => void }) {
+function useSave() {
   const { t } = useLingui();
   const edit = useEdit();
-  const format = useFormat();
-  const names = { gst: t`GST`, 'gst-and-qst': t`GST and QST`, hst: t`HST` };
-  const options = CANADIAN_SALES_TAXES.map((value) => ({
-    value,
-    label: `${names[value.name]} · ${format.rate(value.gst + value.qst)}`,
-  }));
+  return (changes: Change[]) => {
+    const count = changes.length;
+    return edit(
+      changes,
+      t`${plural(count, { one: '# transaction updated', other: '# transactions updated' })}`,
+    );
+  };
+}
 
-  function include(tax: CanadianSalesTax) {
-    const changes = sales.map((sale) => includeTax(sale, tax));
-    edit(changes, t`Tax taken out of your income`).catch(showError);
-  }
+function GroupRow({ group }: { group: TaxGroup }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const words = useEntryWords();
+  const taxes = useTaxOptions();
+  const save = useSave();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { entries, totalCents, suggestion } = group;
+  const [first] = entries;
+  const [name, count] = [words.title(first), entries.length];
+  const when =
+    count > 1
+      ? t`${plural(count, { one: '# transaction', other: '# transactions' })}`
+      : format.day(first.date);
+  const tax = suggestion && suggestion !== NO_TAX && format.money(taxOfGroup(group, suggestion));
+  const href = count > 1 ? entriesHref({ ids: entries.map(({ id }) => id) }) : entryHref(first.id);
 
   return (
-    <OptionSheet
-      title={t`Which tax did you charge?`}
-      options={options}
-      value={null}
-      onChange={include}
-      onClose={onClose}
-    />
+    <Column role="group" aria-label={name} gap="sm" style={{ paddingTop: space.md }}>
+      <Column>
+        <Beside end={<Amount signed cents={totalCents} />}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+        </Beside>
+        <Beside
+          end={tax && <Text variant="small" tone="muted" tabular>{t`${tax} of it is tax`}</Text>}
+        >
+          <Text variant="small" tone="muted">{`${when} · ${words.category(first)}`}</Text>
+        </Beside>
+      </Column>
+      <Row gap="sm">
+        <Row grow>
+          <Chip
+            label={suggestion ? taxes.label(suggestion) : t`Choose the tax`}
+            icon={ChevronDown}
+            onPress={() => setIsChoosing(true)}
+          />
+        </Row>
+        <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={() => router.push(href)} />
+        <IconButton
+          variant="secondary"
+          icon={Check}
+          label={t`Confirm ${name}`}
+          disabled={!suggestion}
+          onPress={() => suggestion && save(settleTax(group, suggestion))}
+        />
+      </Row>
+      <Rule />
+      {isChoosing && (
+        <OptionSheet
+          title={name}
+          options={taxes.options}
+          value={suggestion}
+          onChange={(chosen) => void save(settleTax(group, chosen)).catch(showError)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Column>
   );
 }
 
-/** A bank's line shows only what was paid, so a registrant's tax would pass for income. */
-export function SalesTaxQuestion(books: BooksYear) {
+/** A bank's line shows only what was paid, so a registrant's tax would count in the profit. */
+function TaxQuestion({ side, books }: { side: TaxSide; books: BooksYear }) {
   const { t } = useLingui();
-  const edit = useEdit();
-  const list = usePagedQuestion(listSalesWithoutTax, books);
-  const [chosen, choose] = useState<Transaction[]>();
-  const count = list.query.data?.length ?? 0;
-  const answersFor = (sale: Transaction) => [
-    { label: t`Tax is included`, onPress: () => choose([sale]) },
-    { label: t`I charged none`, onPress: () => edit([waive('tax', sale)], t`Taken off the list`) },
-  ];
+  const save = useSave();
+  const query = useLive(listTaxGroups, books, side);
+  const suggested = (query.data ?? []).flatMap((group) =>
+    group.suggestion ? [settleTax(group, group.suggestion)] : [],
+  );
+  const count = suggested.length;
   const footer = count > 1 && (
     <Button
-      label={t`${plural(count, { one: '# sale includes tax', other: 'All # include tax' })}`}
-      onPress={() => choose(list.query.data)}
+      label={t`${plural(count, { one: 'Confirm # suggestion', other: 'Confirm all # suggestions' })}`}
+      onPress={() => save(suggested.flat())}
     />
   );
   return (
-    <>
-      <QuestionList question="tax" {...list} footer={footer}>
-        {(sale) => <QuestionedEntry entry={sale} answers={answersFor(sale)} />}
-      </QuestionList>
-      {chosen && <RateSheet sales={chosen} onClose={() => choose(undefined)} />}
-    </>
+    <QuestionList question={side === 'sales' ? 'tax' : 'tax-paid'} query={query} footer={footer}>
+      {(group) => <GroupRow group={group} />}
+    </QuestionList>
   );
 }
+
+export const TaxCollectedQuestion = (books: BooksYear) => (
+  <TaxQuestion side="sales" books={books} />
+);
+export const TaxPaidQuestion = (books: BooksYear) => <TaxQuestion side="purchases" books={books} />;

@@ -39,7 +39,7 @@ function Questions(books: BooksYear) {
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ purpose, receipt, fuel, tax, vehicles }) => (
+      {({ purpose, receipt, fuel, tax, taxPaid, vehicles }) => (
         <>
           <QuestionRow question="purpose" count={purpose} books={books} />
           {vehicles.map((vehicle) => (
@@ -48,9 +48,10 @@ function Questions(books: BooksYear) {
           <QuestionRow question="receipt" count={receipt} books={books} />
           <QuestionRow question="fuel" count={fuel} books={books} />
           <QuestionRow question="tax" count={tax} books={books} />
+          <QuestionRow question="tax-paid" count={taxPaid} books={books} />
           <Loaded query={duplicates}>
             {({ length }) =>
-              purpose + receipt + fuel + tax + vehicles.length + length > 0 ? (
+              purpose + receipt + fuel + tax + taxPaid + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
                 <ListRow

@@ -3,7 +3,7 @@ import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
 import { z } from 'zod';
 import { useFormat } from '../../ui';
 
-export const Question = z.enum(['purpose', 'receipt', 'fuel', 'tax', 'duplicate']);
+export const Question = z.enum(['purpose', 'receipt', 'fuel', 'tax', 'tax-paid', 'duplicate']);
 export type Question = z.infer<typeof Question>;
 
 /** What an auditor would question, and why. */
@@ -24,8 +24,12 @@ export function useQuestionWords(): Record<Question, { title: string; why: strin
       why: t`A trip may be missing from your log.`,
     },
     tax: {
-      title: t`Sales with no GST or HST`,
+      title: t`Sales with no tax marked`,
       why: t`Tax that you collected counts as income until you mark it.`,
+    },
+    'tax-paid': {
+      title: t`Purchases with no tax marked`,
+      why: t`Mark the tax that you paid, to claim it back.`,
     },
     duplicate: {
       title: t`Likely duplicates`,

@@ -8,6 +8,11 @@ import { type FieldProps, type Option, SelectField, useFormat } from '../../ui';
 function useCategoryNotes(): Partial<Record<CategoryKey, string>> {
   const { t } = useLingui();
   return {
+    'bad-debts': t`A sale that is in your income, but will never be paid`,
+    'home-office': t`Your home’s rent, mortgage interest, power, heat and insurance`,
+    'mortgage-interest': t`On business premises, not on your home`,
+    'pension-plans': t`Your own retirement savings are an owner’s draw`,
+    'production-wages': t`Paid to employees who make what you sell`,
     transfer: t`Card payments, payouts and moves between your own accounts`,
     'owner-draw': t`Money you take out for yourself, your income tax included`,
     'owner-contribution': t`Your own money, put into the business`,

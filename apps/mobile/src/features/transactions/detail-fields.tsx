@@ -1,10 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { recoversTax } from '@mileage/core/books/ledger';
-import { Day } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { AmountField, Button, Column, Section, Text, TextField } from '../../ui';
+import { AmountField, Button, Column, Section, TextField } from '../../ui';
+import { CanadianTaxAmounts } from './recoverable-tax-fields';
 import type { EntryForm } from './use-entry-form';
 
 /** True from the first time that `isNeeded` is, so a field doesn't vanish while it is retyped. */
@@ -49,25 +48,12 @@ export function TaxFields({
   const { gstCents, qstCents, otherTaxCents } = form.values;
   const hasCanadianTax = gstCents !== null || qstCents !== null;
   const [isCanadian] = useOnceNeeded(business.country === 'CA' || hasCanadianTax);
-  const day = Day.safeParse(form.values.date).data;
-  const isRegistered = day !== undefined && recoversTax(business, day);
-  const isNeeded = isRegistered || hasCanadianTax || otherTaxCents !== null;
   return (
-    <Extra title={t`Tax in the amount`} isNeeded={isNeeded}>
+    <Extra title={t`Tax in the amount`} isNeeded={hasCanadianTax || otherTaxCents !== null}>
       {isCanadian ? (
-        <>
-          <AmountField label={t`GST or HST`} warning={warning} {...form.field('gstCents')} />
-          <AmountField label={t`QST`} {...form.field('qstCents')} />
-          <AmountField label={t`PST or other sales tax`} {...form.field('otherTaxCents')} />
-        </>
+        <CanadianTaxAmounts form={form} warning={warning} />
       ) : (
         <AmountField label={t`Sales tax`} warning={warning} {...form.field('otherTaxCents')} />
-      )}
-      {isRegistered && (
-        <Text
-          variant="small"
-          tone="muted"
-        >{t`You are registered, so GST, HST and QST stay out of your profit.`}</Text>
       )}
     </Extra>
   );

@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { roleOf } from '@mileage/core/books/category-role';
+import { recoversTax } from '@mileage/core/books/ledger';
+import { Day } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import { salesTaxIn } from '@mileage/core/tax/canadian-sales-tax';
 import { isVehicleCost } from '@mileage/core/tax/treatment';
 import { useBusiness, useBusinesses, useLive, useToday } from '../../runtime';
 import { AmountField, DateField, Segmented, SelectField, TextField } from '../../ui';
@@ -9,6 +12,7 @@ import { listVehicles } from '../vehicles/queries';
 import { CategoryField } from './category-field';
 import { ForeignFields, TaxFields } from './detail-fields';
 import { MerchantField } from './merchant-field';
+import { RecoverableTaxFields } from './recoverable-tax-fields';
 import { SharingFields } from './sharing-fields';
 import type { EntryForm } from './use-entry-form';
 
@@ -99,7 +103,8 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
   const direction = form.values.direction ?? 'out';
   const doubtOn = (field: Doubt) =>
     doubtful.includes(field) ? t`Check this against the receipt.` : undefined;
-  const isFuture = (form.values.date ?? today) > today;
+  const day = Day.safeParse(form.values.date).data ?? today;
+  const isRegistered = recoversTax(business, day);
   return (
     <>
       <TypeChoice form={form} />
@@ -110,6 +115,14 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
         warning={doubtOn('amount')}
         {...form.field('amountCents')}
       />
+      {isRegistered && (
+        <RecoverableTaxFields
+          key={business.id}
+          form={form}
+          usual={salesTaxIn(business.region, day)}
+          warning={doubtOn('taxes')}
+        />
+      )}
       <MerchantField
         label={direction === 'in' ? t`Received from` : t`Merchant`}
         businessId={business.id}
@@ -124,7 +137,7 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
       />
       <DateField
         label={t`Date`}
-        warning={isFuture ? t`This date is in the future.` : doubtOn('date')}
+        warning={day > today ? t`This date is in the future.` : doubtOn('date')}
         {...form.field('date')}
       />
       {isMovable && <BusinessField form={form} />}
@@ -132,7 +145,7 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
       <SharingFields form={form} direction={direction} />
       <TextField label={t`Note`} multiline {...form.field('note')} />
 
-      <TaxFields form={form} business={business} warning={doubtOn('taxes')} />
+      {!isRegistered && <TaxFields form={form} business={business} warning={doubtOn('taxes')} />}
       <ForeignFields form={form} />
     </>
   );

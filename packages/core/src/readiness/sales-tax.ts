@@ -1,0 +1,112 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { type Cents, cents, sumCents } from '../money';
+import type { Business } from '../records/business';
+import { update } from '../records/changes';
+import type { Transaction } from '../records/transaction';
+import {
+  type CanadianSalesTax,
+  NO_TAX,
+  rateBehind,
+  salesTaxIn,
+  type TaxAmounts,
+  taxesWithin,
+} from '../tax/canadian-sales-tax';
+import type { CategoryKey } from '../tax/categories';
+import { waive } from './waive';
+
+const SALES: CategoryKey[] = ['sales', 'customer-refunds'];
+
+const USUALLY_TAXED: CategoryKey[] = [
+  'entertainment',
+  'equipment',
+  'equipment-fuel',
+  'equipment-rental',
+  'materials',
+  'meals',
+  'office',
+  'phone-internet',
+  'professional-fees',
+  'repairs',
+  'shipping',
+  'supplies',
+  'utilities',
+  'vehicle-fuel',
+  'vehicle-lease',
+  'vehicle-maintenance',
+];
+
+/** Often exempt, or bought abroad or from a small supplier. Insurance, interest, wages and the like never bear tax. */
+const SOMETIMES_TAXED: CategoryKey[] = [
+  'advertising',
+  'contract-labor',
+  'education',
+  'home-office',
+  'memberships',
+  'other-expenses',
+  'parking-tolls',
+  'processing-fees',
+  'rent',
+  'software',
+  'travel',
+];
+
+/** The categories in which a registrant is asked about an entry that shows no tax. */
+export const TAXABLE = { sales: SALES, purchases: [...USUALLY_TAXED, ...SOMETIMES_TAXED] };
+export type TaxSide = keyof typeof TAXABLE;
+
+const SUGGESTED = new Set<CategoryKey | null>([...SALES, ...USUALLY_TAXED]);
+
+/** A merchant's latest entry whose tax, or lack of it, is settled. */
+export type Precedent = TaxAmounts & Pick<Transaction, 'merchant' | 'amountCents'>;
+
+/** Entries that one answer settles. */
+export interface TaxGroup {
+  id: string;
+  entries: [Transaction, ...Transaction[]];
+  totalCents: Cents;
+  suggestion: CanadianSalesTax | null;
+}
+
+const nameOf = ({ merchant }: Precedent) => merchant?.toLowerCase();
+
+function suggestionFor(entry: Transaction, { region }: Business, precedent?: Precedent) {
+  if (entry.original) return null;
+  const parts = (entry.splits ?? [entry]).filter((part) => part.isBusiness);
+  const isUsual = parts.every((part) => SUGGESTED.has(part.categoryKey));
+  const before = precedent && rateBehind(precedent.amountCents, precedent);
+  if (before && (isUsual || parts.length === 1)) return before;
+  return isUsual && region ? salesTaxIn(region, entry.date) : null;
+}
+
+/** Gathers entries by merchant and category, the largest totals first. */
+export function taxGroups(entries: Transaction[], precedents: Precedent[], business: Business) {
+  const settled = new Map(precedents.map((precedent) => [nameOf(precedent), precedent]));
+  const suggest = (entry: Transaction) =>
+    suggestionFor(entry, business, settled.get(nameOf(entry)));
+  const alike = groupBy(entries, (entry) =>
+    JSON.stringify([nameOf(entry) ?? entry.id, entry.categoryKey, suggest(entry)]),
+  );
+  const groups = Object.values(alike).flatMap(([first, ...others]): TaxGroup[] => {
+    if (!first) return [];
+    const totalCents = sumCents([first, ...others].map((entry) => entry.amountCents));
+    return [{ id: first.id, entries: [first, ...others], totalCents, suggestion: suggest(first) }];
+  });
+  return sortBy(groups, [(group) => -Math.abs(group.totalCents)]);
+}
+
+/** The tax that an answer would mark, less that of any refunds. */
+export function taxOfGroup({ entries }: TaxGroup, tax: CanadianSalesTax) {
+  const signed = entries.map(({ amountCents }) => {
+    const { gstCents, qstCents } = taxesWithin(amountCents, tax);
+    return cents(Math.sign(amountCents) * (gstCents + qstCents));
+  });
+  return cents(Math.abs(sumCents(signed)));
+}
+
+/** Marks the tax within each amount. The amounts themselves stay. */
+export const settleTax = ({ entries }: TaxGroup, tax: CanadianSalesTax) =>
+  entries.map((entry) =>
+    tax === NO_TAX
+      ? waive('tax', entry)
+      : update('transactions', entry.id, taxesWithin(entry.amountCents, tax)),
+  );
