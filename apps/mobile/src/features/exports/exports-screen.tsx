@@ -3,10 +3,12 @@ import { yearOf } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useBusinesses, useToday } from '../../runtime';
+import { useStore as useZustand } from 'zustand';
+import { useBooks, useBusinesses, useToday } from '../../runtime';
 import {
   Column,
   Loaded,
+  Notice,
   Row,
   Screen,
   Segmented,
@@ -92,11 +94,18 @@ export function ExportsScreen() {
     format: 'pdf',
     dialect: 'standard',
   });
+  const needsUpdate = useZustand(useBooks().sync.state, (state) => state.needsUpdate);
   const Preview = PREVIEWS[options.kind];
   const footer = year.data && <ExportButton choice={{ ...options, business, year: year.data }} />;
 
   return (
     <Screen title={t`Exports`} footer={footer}>
+      {needsUpdate && (
+        <Notice
+          tone="warning"
+          message={t`Update the app first. This version would leave out records that a newer one made.`}
+        />
+      )}
       <Loaded query={year}>
         {(year) => (
           <>
