@@ -1,7 +1,9 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, omit, sortBy } from 'es-toolkit';
 import { type Cents, cents, sumCents } from '../money';
+import type { Reading } from '../receipts/reading';
 import type { Business } from '../records/business';
 import { update } from '../records/changes';
+import type { Receipt } from '../records/receipt';
 import type { Transaction } from '../records/transaction';
 import {
   type CanadianSalesTax,
@@ -59,12 +61,15 @@ const SUGGESTED = new Set<CategoryKey | null>([...SALES, ...USUALLY_TAXED]);
 /** A merchant's latest entry whose tax, or lack of it, is settled. */
 export type Precedent = TaxAmounts & Pick<Transaction, 'merchant' | 'amountCents'>;
 
+/** A rate, or the taxes that the entry's own receipt shows. */
+export type TaxAnswer = CanadianSalesTax | ({ name: 'printed' } & TaxAmounts);
+
 /** Entries that one answer settles. */
 export interface TaxGroup {
   id: string;
   entries: [Transaction, ...Transaction[]];
   totalCents: Cents;
-  suggestion: CanadianSalesTax | null;
+  suggestion: TaxAnswer | null;
 }
 
 const nameOf = ({ merchant }: Precedent) => merchant?.toLowerCase();
@@ -78,10 +83,24 @@ function suggestionFor(entry: Transaction, { region }: Business, precedent?: Pre
   return isUsual && region ? salesTaxIn(region, entry.date) : null;
 }
 
+function printedOn(reading?: Reading | null): TaxAnswer | null {
+  if (reading?.currency !== 'CAD' || reading.doubtful.includes('taxes')) return null;
+  const { gstCents, qstCents } = reading;
+  return gstCents + qstCents > 0 ? { name: 'printed', gstCents, qstCents } : null;
+}
+
+interface Evidence {
+  business: Business;
+  precedents: Precedent[];
+  receipts: Receipt[];
+}
+
 /** Gathers entries by merchant and category, the largest totals first. */
-export function taxGroups(entries: Transaction[], precedents: Precedent[], business: Business) {
+export function taxGroups(entries: Transaction[], { business, precedents, receipts }: Evidence) {
   const settled = new Map(precedents.map((precedent) => [nameOf(precedent), precedent]));
+  const readings = new Map(receipts.map(({ id, extracted }) => [id, extracted]));
   const suggest = (entry: Transaction) =>
+    printedOn(entry.receiptId ? readings.get(entry.receiptId) : null) ??
     suggestionFor(entry, business, settled.get(nameOf(entry)));
   const alike = groupBy(entries, (entry) =>
     JSON.stringify([nameOf(entry) ?? entry.id, entry.categoryKey, suggest(entry)]),
@@ -94,19 +113,22 @@ export function taxGroups(entries: Transaction[], precedents: Precedent[], busin
   return sortBy(groups, [(group) => -Math.abs(group.totalCents)]);
 }
 
+const taxesFor = (total: Cents, answer: TaxAnswer): TaxAmounts =>
+  answer.name === 'printed' ? omit(answer, ['name']) : taxesWithin(total, answer);
+
 /** The tax that an answer would mark, less that of any refunds. */
-export function taxOfGroup({ entries }: TaxGroup, tax: CanadianSalesTax) {
+export function taxOfGroup({ entries }: TaxGroup, tax: TaxAnswer) {
   const signed = entries.map(({ amountCents }) => {
-    const { gstCents, qstCents } = taxesWithin(amountCents, tax);
+    const { gstCents, qstCents } = taxesFor(amountCents, tax);
     return cents(Math.sign(amountCents) * (gstCents + qstCents));
   });
   return cents(Math.abs(sumCents(signed)));
 }
 
 /** Marks the tax within each amount. The amounts themselves stay. */
-export const settleTax = ({ entries }: TaxGroup, tax: CanadianSalesTax) =>
+export const settleTax = ({ entries }: TaxGroup, tax: TaxAnswer) =>
   entries.map((entry) =>
     tax === NO_TAX
       ? waive('tax', entry)
-      : update('transactions', entry.id, taxesWithin(entry.amountCents, tax)),
+      : update('transactions', entry.id, taxesFor(entry.amountCents, tax)),
   );

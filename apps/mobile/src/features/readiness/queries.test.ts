@@ -3,6 +3,7 @@ import { noProgress } from '@mileage/core/progress';
 import { lacksReceipt } from '@mileage/core/readiness/receipts';
 import { settleTax, taxOfGroup } from '@mileage/core/readiness/sales-tax';
 import { waive } from '@mileage/core/readiness/waive';
+import { extractReading } from '@mileage/core/receipts/extract';
 import { create } from '@mileage/core/records/changes';
 import { NO_TAX, salesTaxIn } from '@mileage/core/tax/canadian-sales-tax';
 import { expect, test } from 'vitest';
@@ -173,6 +174,20 @@ test('a registrant’s sales are asked for their tax, until it is marked or waiv
     qstCents: 29_925,
   });
   expect(await listTaxGroups(store, books, 'sales')).toEqual([]);
+});
+
+test('an attached receipt’s own taxes are suggested before any rate', async () => {
+  const { store, books, entry } = await registrantInQuebec();
+  const taxes = { gstCents: 100, qstCents: 200 };
+  const extracted = { ...extractReading([], { country: 'CA', today: TODAY }), ...taxes };
+  const receiptId = store.newId();
+  await store.write([
+    create('receipts', { id: receiptId, businessId: books.business.id, extracted }),
+    entry('Grocer', 'supplies', -9000, { receiptId }),
+  ]);
+  const [group] = await listTaxGroups(store, books, 'purchases');
+  await store.write(settleTax(group, group.suggestion));
+  expect(await store.list('transactions')).toMatchObject([taxes]);
 });
 
 test('purchases are asked by merchant, and each answer is suggested the next time', async () => {

@@ -122,7 +122,9 @@ export async function listTaxGroups(reader: Reader, books: BooksYear, side: TaxS
     sql`select merchant, amountCents, gstCents, qstCents, max(date) from transactions
       where ${isBookedAs(books, TAXABLE[side], isSettled)} group by merchant collate nocase`,
   );
-  return taxGroups(entries, precedents, books.business);
+  const receiptIds = entries.flatMap(({ receiptId }) => receiptId ?? []);
+  const receipts = await reader.list('receipts', Q.where('id', Q.oneOf(receiptIds)));
+  return taxGroups(entries, { business: books.business, precedents, receipts });
 }
 
 /** Only vehicles that were driven in the year need its readings. */

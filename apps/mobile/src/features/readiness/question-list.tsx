@@ -26,6 +26,7 @@ interface QuestionListProps<Item> {
   question: Question;
   query: ComponentProps<typeof Loaded<Item[]>>['query'];
   onEndReached?: () => void;
+  notice?: ReactNode;
   footer?: ReactNode;
   children: (item: Item) => ReactNode;
 }
@@ -35,6 +36,7 @@ export function QuestionList<Item extends { id: string }>({
   question,
   query,
   onEndReached,
+  notice,
   footer,
   children,
 }: QuestionListProps<Item>) {
@@ -57,7 +59,14 @@ export function QuestionList<Item extends { id: string }>({
             keyExtractor={(item) => item.id}
             renderItem={children}
             onEndReached={onEndReached}
-            header={items.length > 0 && <Text tone="muted">{why}</Text>}
+            header={
+              items.length > 0 && (
+                <>
+                  <Text tone="muted">{why}</Text>
+                  {notice}
+                </>
+              )
+            }
             empty={done}
           />
         )}

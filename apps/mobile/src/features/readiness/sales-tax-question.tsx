@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import {
   settleTax,
+  type TaxAnswer,
   type TaxGroup,
   taxOfGroup,
   type TaxSide,
@@ -21,6 +22,7 @@ import {
   Chip,
   Column,
   IconButton,
+  Notice,
   OptionSheet,
   Row,
   Rule,
@@ -62,6 +64,8 @@ function GroupRow({ group }: { group: TaxGroup }) {
       ? t`${plural(count, { one: '# transaction', other: '# transactions' })}`
       : format.day(first.date);
   const tax = suggestion && suggestion !== NO_TAX && format.money(taxOfGroup(group, suggestion));
+  const labelOf = (answer: TaxAnswer) =>
+    answer.name === 'printed' ? t`As on the receipt` : taxes.label(answer);
   const href = count > 1 ? entriesHref({ ids: entries.map(({ id }) => id) }) : entryHref(first.id);
 
   return (
@@ -81,7 +85,7 @@ function GroupRow({ group }: { group: TaxGroup }) {
       <Row gap="sm">
         <Row grow>
           <Chip
-            label={suggestion ? taxes.label(suggestion) : t`Choose the tax`}
+            label={suggestion ? labelOf(suggestion) : t`Choose the tax`}
             icon={ChevronDown}
             onPress={() => setIsChoosing(true)}
           />
@@ -97,7 +101,7 @@ function GroupRow({ group }: { group: TaxGroup }) {
       </Row>
       <Rule />
       {isChoosing && (
-        <OptionSheet
+        <OptionSheet<TaxAnswer>
           title={name}
           options={taxes.options}
           value={suggestion}
@@ -118,6 +122,15 @@ function TaxQuestion({ side, books }: { side: TaxSide; books: BooksYear }) {
     group.suggestion ? [settleTax(group, group.suggestion)] : [],
   );
   const count = suggested.length;
+  const { id, region } = books.business;
+  const notice = !region && (
+    <Notice
+      message={t`Say which province you are in, and its tax is suggested here.`}
+      actions={[
+        { label: t`Choose the province`, onPress: () => router.push(`/settings/business/${id}`) },
+      ]}
+    />
+  );
   const footer = count > 1 && (
     <Button
       label={t`${plural(count, { one: 'Confirm # suggestion', other: 'Confirm all # suggestions' })}`}
@@ -125,7 +138,12 @@ function TaxQuestion({ side, books }: { side: TaxSide; books: BooksYear }) {
     />
   );
   return (
-    <QuestionList question={side === 'sales' ? 'tax' : 'tax-paid'} query={query} footer={footer}>
+    <QuestionList
+      question={side === 'sales' ? 'tax' : 'tax-paid'}
+      query={query}
+      notice={notice}
+      footer={footer}
+    >
       {(group) => <GroupRow group={group} />}
     </QuestionList>
   );
