@@ -24,6 +24,10 @@ export function proposalFor(entry: Undecided, suggest: Suggester): Proposal | nu
 export const isSameDecision = (a: Decision, b: Decision | null) =>
   a.categoryKey === b?.categoryKey && a.isBusiness === b.isBusiness;
 
+/** Its receipt couldn't be read, or gave only a total in another currency. */
+export const lacksAmount = ({ amountCents, original, source }: Transaction) =>
+  amountCents === 0 || (source === 'receipt' && Math.abs(amountCents) === original?.amountCents);
+
 export interface EntryItem {
   id: Id;
   kind: 'entry';
@@ -47,7 +51,7 @@ export function reviewItems(
       id: entry.id,
       kind: 'entry',
       entry,
-      proposal: entry.amountCents === 0 ? null : proposalFor(entry, suggest),
+      proposal: lacksAmount(entry) ? null : proposalFor(entry, suggest),
     }));
   return [...matches, ...single];
 }

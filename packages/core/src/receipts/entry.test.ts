@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { reviewItems } from '../books/review';
 import { readFields } from './entry';
 import { extractReading } from './extract';
 
@@ -18,6 +19,13 @@ test('a foreign receipt keeps its own amount, and none of its taxes', () => {
     amountCents: -1130,
     original: { amountCents: 1130, currency: 'CAD' },
   });
+});
+
+test('a foreign total can’t be confirmed in bulk until it is converted', () => {
+  const entry = { ...fieldsOf({ totalCents: 1130 }, 'US'), source: 'receipt', status: 'pending' };
+  const meals = { categoryKey: 'meals' };
+  const items = reviewItems([entry, { ...entry, amountCents: -830 }], [], () => meals);
+  expect(items.map(({ proposal }) => proposal)).toEqual([null, meals]);
 });
 
 test('what wasn’t read is left alone', () => expect(fieldsOf({})).toEqual({}));

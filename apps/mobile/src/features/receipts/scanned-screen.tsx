@@ -30,9 +30,6 @@ const READING_PATIENCE_MS = 20_000;
 function ReadingStatus({ scan: { receipt, entry } }: { scan: Scan }) {
   const { t } = useLingui();
   const canRead = useCanRead();
-  const currency = entry?.original?.currency;
-  if (currency)
-    return <Notice message={t`This receipt is in ${currency}. Enter what your bank charged.`} />;
   if (receipt.extracted?.totalCents || entry?.amountCents) return null;
   if (entry)
     return (

@@ -105,6 +105,8 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
     doubtful.includes(field) ? t`Check this against the receipt.` : undefined;
   const day = Day.safeParse(form.values.date).data ?? today;
   const isRegistered = recoversTax(business, day);
+  const { amountCents, originalCents, originalCurrency: currency } = form.values;
+  const isUnconverted = currency !== null && amountCents !== null && amountCents === originalCents;
   return (
     <>
       <TypeChoice form={form} />
@@ -112,7 +114,11 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
         large
         label={t`Amount`}
         autoFocus={opensOnAmount}
-        warning={doubtOn('amount')}
+        warning={
+          isUnconverted
+            ? t`This is still in ${currency}. Enter what your bank charged.`
+            : doubtOn('amount')
+        }
         {...form.field('amountCents')}
       />
       {isRegistered && (

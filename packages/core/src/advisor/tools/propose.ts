@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSameDecision } from '../../books/review';
+import { isSameDecision, lacksAmount } from '../../books/review';
 import { Id } from '../../id';
 import { EntrySnapshot, ProposedUse, TripSnapshot } from '../../records/advisor-message';
 import type { Transaction } from '../../records/transaction';
@@ -14,7 +14,7 @@ const NO_CHANGE = 'The record is like that already.';
 async function obstacleTo(entry: Transaction, books: AdvisorBooks) {
   if (entry.paymentId) return 'The entries of a payment can’t be changed.';
   if (entry.splits) return 'It is split into parts, so the owner must edit it.';
-  if (entry.amountCents === 0) return 'It has no amount yet, so the owner must edit it.';
+  if (lacksAmount(entry)) return 'It has no amount yet, so the owner must edit it.';
   if (entry.status === 'pending' && (await books.matchOf(entry))) {
     return 'It may be a duplicate or half of a transfer. The owner must settle that in the review queue.';
   }
