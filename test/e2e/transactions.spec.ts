@@ -50,10 +50,11 @@ test('a split and a refund add up, and the list searches, filters, pages and und
   await phone.openTab('Transactions');
 
   await phone.tap('Add a transaction');
+  await phone.choose('GST');
   await phone.field('Amount').fill('1 050,00');
+  await expect(phone.text('$1,000.00 before tax · GST $50.00')).toBeVisible();
   await phone.field('Merchant').fill('Xylo Works');
   await phone.select('Category', 'Supplies');
-  await phone.field('GST or HST').fill('50');
   await phone.tap('Split into parts');
   await phone.tap('Save');
   await expect(phone.text('Give each part an amount, or remove it.')).toBeVisible();
@@ -77,6 +78,18 @@ test('a split and a refund add up, and the list searches, filters, pages and und
   await expect(expenses).toContainText('−$30.00');
   await phone.tap('Undo');
   await expect(expenses).toContainText('$770.00');
+
+  await phone
+    .button(/Market stall/)
+    .first()
+    .click();
+  await phone.choose('Both');
+  await phone.field('Business share').fill('50');
+  await phone.page.getByRole('switch', { name: 'Change 68 more like it' }).click();
+  await phone.tap('Save');
+  await expect(phone.page.getByRole('figure').filter({ hasText: 'Income' })).toContainText(
+    '$355.00',
+  );
 
   await phone.page.getByRole('searchbox').fill('cafe depot');
   await expect(phone.button(/Café Dépôt/)).toBeVisible();

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { bookLike } from '@mileage/core/books/alike';
 import {
   type EntryFields as Fields,
   fieldsOf,
@@ -14,6 +15,7 @@ import { useBusiness, useEdit, useStore, useToday } from '../../runtime';
 import { Button, Column, IconButton, Row, Screen, showToast, useIsWide, useLeave } from '../../ui';
 import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
+import { useAlikeEntries } from './use-alike-entries';
 import { useEntryForm } from './use-entry-form';
 
 interface EntryEditorProps {
@@ -55,6 +57,7 @@ export function EntryEditor({
   const [id] = useState(() => (entry ?? draft)?.id ?? store.newId());
   const start = opened ?? { ...defaults, ...draft };
   const { form, proposal } = useEntryForm(start, reading);
+  const alike = useAlikeEntries(opened, form);
   const leave = useLeave(form.isDirty);
   const isBeside = useIsWide() && picture !== undefined;
 
@@ -64,7 +67,8 @@ export function EntryEditor({
       : upsert('transactions', { ...defaults, ...draft, ...fields, id, status });
     if (status === 'pending') return edit([change], t`Saved for review`);
     const message = t`Transaction saved`;
-    if (opened?.status === 'confirmed') return edit([change], message);
+    if (opened?.status === 'confirmed')
+      return edit([change, ...bookLike(fields, alike.accepted)], message);
     const isCorrection = opened !== undefined && !isSameDecision(fields, proposal);
     return settle({ id, change, message, isCorrection });
   }
@@ -81,7 +85,7 @@ export function EntryEditor({
     if (opened || (await onDiscard?.())) leave(onSaved);
   }
 
-  const footer = (
+  const buttons = (
     <Row gap="sm" align="stretch">
       {opened?.status !== 'confirmed' && (
         <Button grow variant="secondary" label={t`Review later`} onPress={() => save('pending')} />
@@ -100,7 +104,12 @@ export function EntryEditor({
       actions={
         (opened ?? onDiscard) && <IconButton icon={Trash} label={t`Delete`} onPress={discard} />
       }
-      footer={footer}
+      footer={
+        <>
+          {alike.offer}
+          {buttons}
+        </>
+      }
     >
       <Column gap="xl" style={isBeside && { flexDirection: 'row' }}>
         {picture !== undefined && <Column grow={isBeside}>{picture}</Column>}
