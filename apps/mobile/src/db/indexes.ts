@@ -12,15 +12,11 @@ export const INDEXES: Record<string, string> = {
   transactions_by_date: 'transactions (businessId, deletedAt, date, createdAt)',
   transactions_pending: `transactions (businessId, date, createdAt)
     where deletedAt is null and status = 'pending'`,
-  // Finds the latest confirmations without passing a long queue of pending entries.
-  transactions_confirmed: `transactions (businessId, deletedAt, status, date)
+  // In order of date, as entries arrive, which keeps it cheap to fill.
+  transactions_confirmed: `transactions (businessId, deletedAt, status, date, categoryKey, amountCents)
     where status = 'confirmed'`,
   transactions_split: `transactions (businessId, date)
     where deletedAt is null and splits is not null`,
-  // Holds all that a total needs, already in groups, so summing reads no row and sorts nothing.
-  transactions_booked: `transactions
-    (businessId, ifnull(categoryKey, ''), amountCents > 0, date, amountCents, gstCents, qstCents)
-    where deletedAt is null and splits is null and status = 'confirmed' and isBusiness = 1`,
   transactions_by_trip: 'transactions (tripId) where tripId is not null',
   advisor_messages_by_time: 'advisorMessages (businessId, deletedAt, createdAt)',
   // The tax-time list reads only what it will show.
@@ -29,8 +25,6 @@ export const INDEXES: Record<string, string> = {
   transactions_without_receipt: `transactions (businessId, date)
     where deletedAt is null and status = 'confirmed'
       and receiptId is null and amountCents <= -${RECEIPT_THRESHOLD}`,
-  transactions_by_amount: `transactions (businessId, amountCents, date, source, importId)
-    where deletedAt is null and status = 'confirmed'`,
   transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
   payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
   payments_by_invoice: 'payments (invoiceId)',

@@ -1,13 +1,28 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { postingsOf, type TaxStanding } from '../books/ledger';
-import { yearOf } from '../day';
+import { daysBetween, yearOf } from '../day';
 import { inBatches, type Progress } from '../progress';
 import type { Id } from '../id';
-import { findMatches } from '../matching/find-matches';
+import { findMatches, MATCH_WINDOW_DAYS } from '../matching/find-matches';
 import type { Match } from '../matching/match';
 import type { Transaction } from '../records/transaction';
 
 const AMOUNTS_PER_BATCH = 50;
+
+/** Those that have another of their amount near enough to be a copy. `entries` is in date order. */
+export function withEqualsNearby<Entry extends Pick<Transaction, 'date' | 'amountCents'>>(
+  entries: readonly Entry[],
+) {
+  const latest = new Map<number, Entry>();
+  const found = new Set<Entry>();
+  for (const entry of entries) {
+    const before = latest.get(entry.amountCents);
+    if (before && daysBetween(before.date, entry.date) <= MATCH_WINDOW_DAYS)
+      found.add(before).add(entry);
+    latest.set(entry.amountCents, entry);
+  }
+  return [...found];
+}
 
 interface Suspects {
   business: TaxStanding;

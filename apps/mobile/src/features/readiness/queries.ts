@@ -65,9 +65,9 @@ function daysWithoutDrive({ business, year }: BooksYear) {
 /** Wanted entries that post to these categories, whole or in part. Each kind has its own index. */
 const isBookedAs = (books: BooksYear, keys: CategoryKey[], isWanted: Sql) =>
   sql`rowid in (
-    select rowid from transactions indexed by transactions_booked
+    select rowid from transactions indexed by transactions_confirmed
     where ${isConfirmedIn(books)} and ${isWanted}
-      and splits is null and isBusiness = 1 and ifnull(categoryKey, '') in (${join(keys)})
+      and splits is null and isBusiness = 1 and categoryKey in (${join(keys)})
     union all
     select rowid from transactions indexed by transactions_split
     where ${isConfirmedIn(books)} and ${isWanted} and splits is not null and ${postsTo(keys)})`;

@@ -1,27 +1,17 @@
-import {
-  categoriesOf,
-  type EntryFilter,
-  singlesOutEntries,
-  within,
-} from '@mileage/core/books/filter';
+import { type EntryFilter, singlesOutEntries, within } from '@mileage/core/books/filter';
 import { monthPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { CATEGORY_KEYS } from '@mileage/core/tax/categories';
 import { compact, uniqBy } from 'es-toolkit';
 import sql, { join, raw } from 'sql-template-tag';
 import { taxWithin } from '../../db/derived-entries';
 import { entriesIn, matchesFilter, oneOf } from './filter-sql';
 
-// Naming every group lets SQLite jump straight to the period within each. When it has to read
-// the entries themselves, it finds them faster in order of date.
 const sumsOfEntries = (businessId: Id, filter: EntryFilter, by?: 'merchant') =>
-  sql`select nullif(ifnull(categoryKey, ''), '') as categoryKey, sum(amountCents) as amountCents,
+  sql`select categoryKey, sum(amountCents) as amountCents,
       sum(${raw(taxWithin('transactions'))}) as gstCents, ${raw(by ?? 'null')} as merchant
-    from ${entriesIn(singlesOutEntries(filter) ? 'by_date' : 'booked', businessId, filter)}
-      and splits is null and status = 'confirmed' and isBusiness = 1
-      and ifnull(categoryKey, '') ${oneOf(['', ...(categoriesOf(filter) ?? CATEGORY_KEYS)])}
-      and (amountCents > 0) in (0, 1)
-    group by ifnull(categoryKey, ''), amountCents > 0 ${raw(by ? `, ${by}` : '')}`;
+    from ${entriesIn('confirmed', businessId, filter)}
+      and splits is null and status = 'confirmed' and isBusiness
+    group by categoryKey, amountCents > 0 ${raw(by ? `, ${by}` : '')}`;
 
 // Each tally poses as one entry on the first of its month, so that the same filter applies.
 const sumsOfTallies = (businessId: Id, filter: EntryFilter, exceptMonths: string[]) =>
