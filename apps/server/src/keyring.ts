@@ -28,8 +28,9 @@ export interface Keyring {
   readonly otherKeyIds: Buffer[];
 }
 
+// By way of text, because that takes a small buffer from Node's pool and is twice as fast.
 const digest = (value: string | Uint8Array, bytes: number) =>
-  hash('sha256', value, 'buffer').subarray(0, bytes);
+  Buffer.from(hash('sha256', value).slice(0, 2 * bytes), 'hex');
 
 const contextDigestIn = (sealed: Buffer) => sealed.subarray(DIGEST_AT, HEADER_BYTES);
 
@@ -69,7 +70,10 @@ export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
       .setAAD(contextDigestIn(sealed))
       .setAuthTag(sealed.subarray(-TAG_BYTES));
     const ciphertext = sealed.subarray(HEADER_BYTES, -TAG_BYTES);
-    return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+    const plain = decipher.update(ciphertext);
+    // GCM holds nothing back: this only checks the tag.
+    decipher.final();
+    return plain;
   };
 
   return {

@@ -1,7 +1,8 @@
 import { Refusal } from '@mileage/core/api/refusal';
+import { memoize } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { fingerprint } from '../fingerprint';
 
 /** How often one user, IP address or mail address may do each thing. */
@@ -36,22 +37,29 @@ export class TooManyRequests extends Refusal {
   }
 }
 
-/** Counts in PostgreSQL, so that the limits hold across servers. */
+/** These shield the database from a flood, so counting them must not cost it a write. */
+const ON_EACH_SERVER: (keyof RateLimits)[] = ['requestsPerUser', 'publicRequestsPerIp'];
+
+/** Counts the other limits in PostgreSQL, so that they hold across servers. */
 export function createLimiter(pool: Pool, secret: string, limits: RateLimits): Limiter {
+  const counterOf = memoize((limit: keyof RateLimits) => {
+    const { times, minutes } = limits[limit];
+    const allowance = { keyPrefix: limit, points: times, duration: minutes * 60 };
+    return ON_EACH_SERVER.includes(limit)
+      ? new RateLimiterMemory(allowance)
+      : new RateLimiterPostgres({
+          ...allowance,
+          storeClient: pool,
+          storeType: 'pool',
+          tableName: 'rate_limits',
+          tableCreated: true,
+          clearExpiredByTimeout: false,
+        });
+  });
   return {
     async spend(limit, subject) {
-      const counter = new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
-        tableName: 'rate_limits',
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: limit,
-        points: limits[limit].times,
-        duration: limits[limit].minutes * 60,
-      });
       try {
-        await counter.consume(fingerprint(secret, limit, subject));
+        await counterOf(limit).consume(fingerprint(secret, limit, subject));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new TooManyRequests(Math.ceil(error.msBeforeNext / 1000));

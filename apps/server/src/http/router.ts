@@ -27,11 +27,16 @@ export function userOf(request: FastifyRequest): SignedInUser {
   return request.user;
 }
 
+/** An answer that is JSON already. It is sent as it is, unchecked. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 type Serve<Caller> = <Input extends z.ZodType, Output extends z.ZodType>(
   route: Route<Input, Output>,
   handle: (
     call: Caller & { input: z.output<Input>; request: FastifyRequest },
-  ) => z.output<Output> | Promise<z.output<Output>>,
+  ) => z.output<Output> | Promise<z.output<Output> | JsonText>,
   options?: { bodyLimit?: number },
 ) => void;
 
@@ -58,11 +63,14 @@ export function createRouter(app: FastifyInstance): Router {
         url: path,
         config: { isPublic },
         schema,
-        handler: async (request) => {
+        handler: async (request, reply) => {
           const parsed = (method === 'GET' ? request.query : request.body) as z.output<
             typeof input
           >;
-          return handle({ ...callerOf(request), input: parsed, request });
+          const answer = await handle({ ...callerOf(request), input: parsed, request });
+          return answer instanceof JsonText
+            ? reply.type('application/json').send(answer.text)
+            : answer;
         },
         ...options,
       });

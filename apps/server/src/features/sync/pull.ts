@@ -1,11 +1,12 @@
 import type { PulledPage } from '@mileage/core/sync/api';
 import { firstPage, PULL_PAGE } from '@mileage/core/sync/pages';
 import { gt } from 'drizzle-orm';
+import { JsonText } from '../../http/router';
 import { readCounter } from './revisions';
 import { selectRecords, type Shelf, unseal } from './stored-records';
 import { records } from './tables';
 
-export async function pullPage(shelf: Shelf, after: number): Promise<PulledPage> {
+export async function pullPage(shelf: Shelf, after: number) {
   // Read first: every revision up to the counter's is committed, so the next query can't miss one.
   const { epoch, revision } = await readCounter(shelf);
   const newer =
@@ -17,13 +18,17 @@ export async function pullPage(shelf: Shelf, after: number): Promise<PulledPage>
   const page = firstPage(newer, PULL_PAGE, ({ sealed }) => sealed?.length ?? 0);
   const latest = Math.max(revision, newer.at(-1)?.revision ?? 0);
 
-  return {
-    rows: page.flatMap(({ sealed, version, ...key }) =>
-      sealed ? { table: key.table, row: unseal(shelf, key, sealed), version } : [],
-    ),
+  const rest: Omit<PulledPage, 'rows'> = {
     erased: page.filter(({ sealed }) => !sealed).map(({ table, id }) => ({ table, id })),
     epoch,
     through: page.at(-1)?.revision ?? latest,
     latest,
   };
+  // Parsing each record only to write it out again would take as long as decrypting it.
+  const rows = page.flatMap((record) => {
+    const { table, version, sealed } = record;
+    if (!sealed) return [];
+    return `{"table":"${table}","version":${version},"row":${unseal(shelf, record, sealed)}}`;
+  });
+  return new JsonText(`{"rows":[${rows.join()}],${JSON.stringify(rest).slice(1)}`);
 }

@@ -67,9 +67,9 @@ export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) 
     .from(records)
     .where(ownedBy(shelf, ...conditions));
 
-/** The record as it was stored. Parsing it fills in empty fields, and those added since. */
+/** The record's JSON as it was stored. Its schema fills in empty fields, and those added since. */
 export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
-  JSON.parse(keyring.open(sealed, sealContext(userId, key)).toString()) as { id: string };
+  keyring.open(sealed, sealContext(userId, key)).toString();
 
 export function toStored(
   { keyring, userId }: Shelf,
@@ -100,7 +100,7 @@ export function toHeld(
   { sealed, version, ...key }: Awaited<ReturnType<typeof selectRecords>>[number],
 ): HeldRecord | null {
   if (!sealed) return null;
-  const fields: Fields = unseal(shelf, key, sealed);
+  const fields = JSON.parse(unseal(shelf, key, sealed)) as Fields;
   const row = parserOf(key.table).parse(fields);
   return { row, version, unknownFields: omitBy(fields, (_, name) => name in row) };
 }
