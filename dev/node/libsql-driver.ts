@@ -1,25 +1,19 @@
-import { zipObject } from 'es-toolkit';
+import { once, zipObject } from 'es-toolkit';
 import Database from 'libsql';
-import type { SqlDriver, SqlValue } from '../../apps/mobile/src/db/sql-driver';
+import { preparedDriver, type Statement } from '../../apps/mobile/src/db/prepared-driver';
+import type { SqlValue } from '../../apps/mobile/src/db/sql-driver';
+
+// Rows come as arrays, as they do from expo-sqlite. libsql is slow to name each value itself.
+function rowsOf(statement: Database.Statement, params: SqlValue[]) {
+  const names = once(() => statement.columns().map(({ name }) => name));
+  const rows = statement.raw().all(params) as SqlValue[][];
+  return rows.map((values) => zipObject(names(), values));
+}
 
 /** The phone's SQL driver for Node: tests, the simulation and benchmarks. */
-export function libsqlDriver(path = ':memory:'): SqlDriver {
+export function libsqlDriver(path = ':memory:') {
   const database = new Database(path);
   database.exec('pragma journal_mode = wal');
-
-  // A bulk write repeats one long statement, which takes longer to prepare than to run.
-  let last: { sql: string; statement: Database.Statement } | undefined;
-  function prepareWrite(sql: string) {
-    if (last?.sql !== sql) last = { sql, statement: database.prepare(sql) };
-    return last.statement;
-  }
-
-  // Rows come as arrays, as they do from expo-sqlite. libsql is slow to name each value itself.
-  function read(sql: string, params: SqlValue[]) {
-    const statement = database.prepare(sql).raw();
-    const names = statement.columns().map(({ name }) => name);
-    return statement.all(params).map((values) => zipObject(names, values as SqlValue[]) as never);
-  }
 
   const whileOpen = <Result>(work: () => Result) =>
     new Promise<Result>((resolve) => {
@@ -28,10 +22,16 @@ export function libsqlDriver(path = ':memory:'): SqlDriver {
       resolve(work());
     });
 
-  return {
-    all: (sql, params = []) => whileOpen(() => read(sql, params)),
-    run: (sql, params) =>
-      whileOpen(() => void (params ? prepareWrite(sql).run(params) : database.exec(sql))),
-    close: () => whileOpen(() => void database.close()),
-  };
+  const adapt = (statement: Database.Statement): Statement => ({
+    all: (params) => whileOpen(() => rowsOf(statement, params)),
+    run: (params) => whileOpen(() => statement.run(params)),
+    // libsql leaves that to the garbage collector.
+    finalize: () => Promise.resolve(),
+  });
+
+  return preparedDriver({
+    exec: (sql) => whileOpen(() => database.exec(sql)),
+    prepare: (sql) => whileOpen(() => adapt(database.prepare(sql))),
+    close: () => whileOpen(() => database.close()),
+  });
 }

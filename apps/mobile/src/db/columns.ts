@@ -25,7 +25,19 @@ export interface SyncStanding extends SyncMarks {
   _version: number;
 }
 
-/** A record as SQLite holds it. */
+export const STANDING_COLUMNS = [
+  { name: '_status', kind: 'string' },
+  { name: '_changed', kind: 'string' },
+  { name: '_refusal', kind: 'string' },
+  { name: '_version', kind: 'number' },
+] as const;
+
+export interface Held {
+  row: Row;
+  standing: SyncStanding;
+}
+
+/** A record and its standing, as SQLite holds them. */
 export type Raw = SyncStanding & { id: Id } & Record<string, SqlValue>;
 
 export const SYNCED: SyncMarks = { _status: 'synced', _changed: '', _refusal: null };
@@ -51,7 +63,7 @@ export const columnsOf = ({ shape }: { shape: Record<string, z.ZodType> }): Colu
 
 export const COLUMNS: Record<TableName, Column[]> = mapValues(SCHEMAS, columnsOf);
 
-export function encode({ kind }: Column, value: unknown): SqlValue {
+export function encode({ kind }: Pick<Column, 'kind'>, value: unknown): SqlValue {
   if (value === null) return null;
   if (kind === 'json') return JSON.stringify(value);
   // SQLite's bindings end a text at its first NUL, which would lose the rest.
@@ -66,20 +78,9 @@ function decode({ kind }: Column, value: SqlValue = null): unknown {
 }
 
 // Filling in a copy is several times faster than adding fields to an empty object.
-const blanks = (...extra: (keyof SyncStanding)[]) =>
-  mapValues(SCHEMAS, ({ shape }) =>
-    Object.fromEntries([...Object.keys(shape), ...extra].map((name) => [name, null])),
-  );
-const BLANK_ROWS = blanks();
-const BLANK_RAWS = blanks('_status', '_changed', '_refusal', '_version');
-
-export function toRaw(table: TableName, row: Row, standing: SyncStanding): Raw {
-  const { _status, _changed, _refusal, _version } = standing;
-  const raw: Raw = { ...BLANK_RAWS[table], id: row.id, _status, _changed, _refusal, _version };
-  const fields: Fields = row;
-  for (const column of COLUMNS[table]) raw[column.name] = encode(column, fields[column.name]);
-  return raw;
-}
+const BLANK_ROWS = mapValues(SCHEMAS, ({ shape }) =>
+  Object.fromEntries(Object.keys(shape).map((name) => [name, null])),
+);
 
 export function toRow<Table extends TableName>(table: Table, raw: Raw): Row<Table> {
   const row: Fields = { ...BLANK_ROWS[table], id: raw.id };

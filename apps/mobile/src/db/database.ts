@@ -1,5 +1,5 @@
 import { appSchema, Database, Model, tableSchema } from '@nozbe/watermelondb';
-import type { Column } from './columns';
+import { type Column, STANDING_COLUMNS } from './columns';
 import { LAYOUT, versionOf } from './layout';
 import { createSqlAdapter } from './sql-adapter';
 import type { SqlDriver } from './sql-driver';
@@ -10,10 +10,8 @@ const columnSchema = ({ name, kind }: Pick<Column, 'name' | 'kind'>) => ({
   isOptional: true,
 });
 
-const SYNC_COLUMNS = [
-  { name: '_refusal', kind: 'string' },
-  { name: '_version', kind: 'number' },
-] as const;
+// The library adds these two to every table itself.
+const SYNC_COLUMNS = STANDING_COLUMNS.filter(({ name }) => !['_status', '_changed'].includes(name));
 
 const schema = appSchema({
   version: versionOf(LAYOUT),

@@ -20,9 +20,9 @@ interface StoreParts {
 
 /**
  * Ids are random, so a large import touches index pages all over the file. With the default cache
- * of 2 MB it would write and read each many times. This one grows to 64 MB only if it is used.
+ * of 2 MB and log of 4 MB, it would write each many times. These grow only if they are used.
  */
-const PRAGMAS = ['cache_size = -65536', 'temp_store = memory'];
+const PRAGMAS = ['cache_size = -65536', 'wal_autocheckpoint = 4000', 'temp_store = memory'];
 
 type Method = (...args: never[]) => Promise<unknown>;
 
@@ -87,21 +87,27 @@ export async function openStore({ driver, now, newId }: StoreParts): Promise<Sto
     },
   };
 
-  const transaction: Store['transaction'] = (work) =>
-    inTurn(async () => {
-      changed.clear();
-      const result = await atomically(driver, () => work({ ...reads, ...writes }, tables));
-      const topics = new Set(changed);
-      // Apart from this call, so that a listener's failure can't make a saved write look failed.
-      if (topics.size > 0) listeners.forEach((listener) => queueMicrotask(() => listener(topics)));
-      return result;
-    });
+  const committing =
+    (synchronous: 'full' | 'normal'): Store['transaction'] =>
+    (work) =>
+      inTurn(async () => {
+        changed.clear();
+        await driver.run(`pragma synchronous = ${synchronous}`);
+        const result = await atomically(driver, () => work({ ...reads, ...writes }, tables));
+        const topics = new Set(changed);
+        // Apart from this call, so that a listener's failure can't make a saved write look failed.
+        if (topics.size > 0)
+          listeners.forEach((listener) => queueMicrotask(() => listener(topics)));
+        return result;
+      });
+  const transaction = committing('full');
 
   return {
     ...through(inTurn, reads),
     ...through(transaction, writes),
     newId,
     transaction,
+    repeatable: committing('normal'),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -1,8 +1,9 @@
 import type { Id } from '@mileage/core/id';
 import type { TableName } from '@mileage/core/records/tables';
 import { type Database, Q } from '@nozbe/watermelondb';
-import { IS_REFUSED, type Raw, type SyncStanding } from './columns';
+import { type Held, IS_REFUSED, type Raw, type SyncStanding, toRow } from './columns';
 import type { SqlDriver } from './sql-driver';
+import { upsert } from './upsert';
 
 /** Picks the rows in which each of these columns holds one of its ids. */
 type Match = Record<string, Id[]>;
@@ -10,8 +11,8 @@ type Match = Record<string, Id[]>;
 /** Rows with their sync marks, unvalidated. Only the store itself and sync work at this level. */
 export interface RawTables {
   select(table: TableName, ...clauses: Q.Clause[]): Promise<Raw[]>;
-  byId(table: TableName, ids: Id[]): Promise<Map<Id, Raw>>;
-  put(table: TableName, raws: Raw[]): Promise<void>;
+  byId(table: TableName, ids: Id[]): Promise<Map<Id, Held>>;
+  put(table: TableName, records: Held[]): Promise<void>;
   destroy(table: TableName, match: Match): Promise<void>;
   /** Marks are no part of a record, so subscribers aren't told. */
   mark(table: TableName, marks: Partial<SyncStanding>, match?: Match): Promise<void>;
@@ -46,11 +47,11 @@ export function createRawTables(
     async byId(table, id) {
       const sql = `select * from "${table}" where ${where({ id })}`;
       const raws = await select(table, Q.unsafeSqlQuery(sql, paramsOf({ id })));
-      return new Map(raws.map((raw) => [raw.id, raw]));
+      return new Map(raws.map((raw) => [raw.id, { row: toRow(table, raw), standing: raw }]));
     },
-    async put(table, raws) {
-      if (raws.length === 0) return;
-      await database.adapter.batch(raws.map((raw) => ['update', table, raw]));
+    async put(table, records) {
+      if (records.length === 0) return;
+      await upsert(driver, table, records);
       onChange(table);
     },
     async destroy(table, match) {

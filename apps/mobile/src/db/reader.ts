@@ -1,3 +1,4 @@
+import type { Row } from '@mileage/core/records/tables';
 import { type Database, Q } from '@nozbe/watermelondb';
 import { toRow } from './columns';
 import type { RawTables } from './raw-tables';
@@ -13,8 +14,8 @@ export function createReader(database: Database, driver: SqlDriver, tables: RawT
 
   return {
     async find(table, id) {
-      const raw = (await tables.byId(table, [id])).get(id);
-      return raw?.deletedAt === null ? toRow(table, raw) : null;
+      const row = (await tables.byId(table, [id])).get(id)?.row;
+      return row?.deletedAt === null ? (row as Row<typeof table>) : null;
     },
     list: (table, ...clauses) => listWithDeleted(table, IS_LIVE, ...clauses),
     listWithDeleted,

@@ -1,56 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { create } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { libsqlDriver } from '../../../../dev/node/libsql-driver';
 import { createDatabase } from './database';
-import { LAYOUT } from './layout';
-import { migrate } from './migrate';
+import { openStore } from './open-store';
 
-/** WatermelonDB's own models write the vehicles. `reopen` reads past its cache. */
-async function fleet(size) {
+/** Vehicles with these names, as WatermelonDB's own models see them. */
+async function fleet(names) {
   const driver = libsqlDriver();
-  await migrate(driver, LAYOUT);
-  const database = createDatabase(driver);
-  const vehicles = Array.from({ length: size }, (_, index) =>
-    database
-      .get('vehicles')
-      .prepareCreateFromDirtyRaw({ id: `v${index}`, name: `Van ${index}`, defaultSince: index }),
+  const store = await openStore({ driver, now: Date.now, newId: randomUUID });
+  const [businessId, ...ids] = range(names.length + 1).map(() => randomUUID());
+  await store.write(
+    names.map((name, index) =>
+      create('vehicles', { id: ids[index], businessId, name, unit: 'mi', defaultSince: index }),
+    ),
   );
-  await database.write(() => database.batch(vehicles));
-  return { database, vehicles, reopen: () => createDatabase(driver).get('vehicles') };
+  const database = createDatabase(driver);
+  return { database, ids, vehicles: database.get('vehicles') };
 }
 
-test('finds, filters, sorts, pages and counts a batch of several statements', async () => {
-  const vehicles = (await fleet(600)).reopen();
+test('finds, filters, sorts, pages and counts a write of several statements', async () => {
+  const { vehicles, ids } = await fleet(range(600).map((index) => `Van ${index}`));
   const late = Q.where('defaultSince', Q.gte(95));
-  expect((await vehicles.find('v599'))._raw).toMatchObject({ name: 'Van 599', _status: 'created' });
-  await expect(vehicles.find('v600')).rejects.toThrow('not found');
+  expect((await vehicles.find(ids[599]))._raw).toMatchObject({
+    name: 'Van 599',
+    _status: 'created',
+  });
+  await expect(vehicles.find(randomUUID())).rejects.toThrow('not found');
   expect(await vehicles.query(late).fetchCount()).toBe(505);
   expect(
     await vehicles.query(late, Q.sortBy('defaultSince'), Q.skip(4), Q.take(2)).fetchIds(),
-  ).toEqual(['v99', 'v100']);
+  ).toEqual(ids.slice(99, 101));
+});
+
+test('a query gives the same answer after hundreds of others have taken its place', async () => {
+  const names = range(300).map((index) => `Van ${index}`);
+  const { vehicles, ids } = await fleet(names);
+  const found = [];
+  for (const name of [...names, ...names])
+    found.push(...(await vehicles.query(Q.where('name', name)).fetchIds()));
+  expect(found).toEqual([...ids, ...ids]);
 });
 
 test('text that looks like SQL stays text', async () => {
-  const { database, vehicles, reopen } = await fleet(2);
   const name = `x' or 1=1; -- ? "`;
-  await database.write(() => vehicles[1].update((vehicle) => vehicle._setRaw('name', name)));
-  const found = await reopen().query(Q.where('name', name)).fetch();
-  expect(found.map(({ id }) => id)).toEqual(['v1']);
+  const { vehicles, ids } = await fleet(['Van', name]);
+  expect(await vehicles.query(Q.where('name', name)).fetchIds()).toEqual([ids[1]]);
 });
 
-test('marks, lists and destroys deleted records', async () => {
-  const { database, vehicles, reopen } = await fleet(3);
-  await database.write(() =>
-    database.batch(vehicles[0].prepareMarkAsDeleted(), vehicles[1].prepareDestroyPermanently()),
-  );
-  expect(await reopen().query().fetchIds()).toEqual(['v2']);
-  expect(await database.adapter.getDeletedRecords('vehicles')).toEqual(['v0']);
-  await database.adapter.destroyDeletedRecords('vehicles', ['v0']);
-  expect(await database.adapter.getDeletedRecords('vehicles')).toEqual([]);
-});
-
-test('refuses to wipe', async () => {
-  const { database, reopen } = await fleet(1);
+test('refuses to wipe, or to write behind the back of the store', async () => {
+  const { database, vehicles, ids } = await fleet(['Van']);
+  const van = await vehicles.find(ids[0]);
   await expect(database.adapter.unsafeResetDatabase()).rejects.toThrow('does not allow');
-  expect(await reopen().query().fetchCount()).toBe(1);
+  await expect(database.write(() => van.destroyPermanently())).rejects.toThrow('does not allow');
+  expect(await vehicles.query().fetchCount()).toBe(1);
 });

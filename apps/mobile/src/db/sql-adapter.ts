@@ -1,31 +1,9 @@
 import type { AppSchema, RawRecord } from '@nozbe/watermelondb';
 import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
-import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
-import { chunk, groupBy, partition } from 'es-toolkit';
-import { type SqlDriver, type SqlValue, toSqlValue } from './sql-driver';
-
-/** A call to SQLite crosses a thread, which costs far more than a row does. */
-const ROWS_PER_INSERT = 250;
-
-type Values = Record<string, SqlValue | boolean>;
-
-/** Binding a value costs more than storing it, so one that all the rows share is bound once. */
-function upsertOf(table: string, columns: string[], raws: Values[]): [string, SqlValue[]] {
-  const [first = {}] = raws;
-  const [shared, others] = partition(columns, (name) =>
-    raws.every((raw) => raw[name] === first[name]),
-  );
-  const varying = ['id', ...others];
-  const params = shared.map((name) => toSqlValue(first[name] ?? null));
-  for (const raw of raws) for (const name of varying) params.push(toSqlValue(raw[name] ?? null));
-  const row = `(${varying.map(() => '?').join()})`;
-  const sql = `insert into "${table}" ("${[...shared, ...varying].join('","')}")
-    select ${'?, '.repeat(shared.length)} * from (values ${raws.map(() => row).join()}) where true
-    on conflict (id) do update set ${columns.map((name) => `"${name}" = excluded."${name}"`).join()}`;
-  return [sql, params];
-}
+import { type SqlDriver, toSqlValue } from './sql-driver';
 
 function answer<Value>(callback: ResultCallback<Value>, work: Promise<Value>) {
   work.then(
@@ -45,26 +23,6 @@ export function createSqlAdapter(driver: SqlDriver, schema: AppSchema): Database
   function select<Result = RawRecord>(query: SerializedQuery, countMode = false) {
     const [sql, params] = encodeQuery(query, countMode);
     return driver.all<Result>(sql, params.map(toSqlValue));
-  }
-
-  async function put(table: string, raws: Values[]) {
-    const columns = ['_status', '_changed', ...Object.keys(schema.tables[table]?.columns ?? {})];
-    for (const group of chunk(raws, ROWS_PER_INSERT))
-      await driver.run(...upsertOf(table, columns, group));
-  }
-
-  const runOnIds = (statement: string, ids: unknown[]) =>
-    driver.run(`${statement} where id in (select value from json_each(?))`, [JSON.stringify(ids)]);
-  const destroy = (table: string, ids: unknown[]) => runOnIds(`delete from "${table}"`, ids);
-  const markAsDeleted = (table: string, ids: unknown[]) =>
-    runOnIds(`update "${table}" set _status = 'deleted'`, ids);
-  const operators = { create: put, update: put, markAsDeleted, destroyPermanently: destroy };
-
-  async function batch(operations: BatchOperation[]) {
-    for (const alike of Object.values(groupBy(operations, ([type, table]) => `${type} ${table}`))) {
-      const [type, table] = alike[0] as BatchOperation;
-      await operators[type](table, alike.map(([, , subject]) => subject) as never[]);
-    }
   }
 
   const first = async <Result>(rows: Promise<Result[]>) => (await rows)[0];
@@ -87,15 +45,15 @@ export function createSqlAdapter(driver: SqlDriver, schema: AppSchema): Database
     queryIds: (query, done) => answer(done, idsOf(select(query))),
     unsafeQueryRaw: (query, done) => answer(done, select(query)),
     count: (query, done) => answer(done, count(query)),
-    batch: (operations, done) => answer(done, batch(operations)),
-    getDeletedRecords: (table, done) =>
-      answer(done, idsOf(driver.all(`select id from "${table}" where _status = 'deleted'`))),
-    destroyDeletedRecords: (table, ids, done) => answer(done, destroy(table, ids)),
     getLocal: (key, done) => answer(done, getLocal(key)),
     setLocal: (key, value, done) =>
       answer(done, driver.run('replace into local_storage values (?, ?)', [key, value])),
     removeLocal: (key, done) =>
       answer(done, driver.run('delete from local_storage where key = ?', [key])),
+    // Records change only through the store, which validates them and tells its subscribers.
+    batch: (_operations, done) => refuse(done, 'writes by models'),
+    getDeletedRecords: (_table, done) => refuse(done, 'tombstones'),
+    destroyDeletedRecords: (_table, _ids, done) => refuse(done, 'tombstones'),
     // The phone may hold a trip's only copy.
     unsafeResetDatabase: (done) => refuse(done, 'a reset'),
     unsafeExecute: (_work, done) => refuse(done, 'untracked statements'),

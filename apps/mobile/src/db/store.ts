@@ -82,6 +82,11 @@ export interface Store extends Writer {
   transaction: <Result>(
     work: (writer: Writer, raw: RawTables) => Promise<Result>,
   ) => Promise<Result>;
+  /**
+   * A transaction that doesn't wait for the disk, for what the server can say again. A power cut
+   * may undo it, but only as a whole, and never once an ordinary one has followed.
+   */
+  repeatable: Store['transaction'];
   /** Calls `listener` after each commit that changed something. Returns how to stop. */
   subscribe: (listener: (changed: ReadonlySet<Topic>) => void) => () => void;
   /** Lets waiting calls finish first. */

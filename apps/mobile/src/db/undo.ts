@@ -4,7 +4,6 @@ import { type Change, remove } from '@mileage/core/records/changes';
 import type { RecordKey } from '@mileage/core/records/references';
 import type { TableName } from '@mileage/core/records/tables';
 import { groupBy, isEqual, pickBy } from 'es-toolkit';
-import { toRow } from './columns';
 import type { RawTables } from './raw-tables';
 
 /** What one change did to one record. With no `edit`, it made the record. */
@@ -17,7 +16,7 @@ const isStill = (field: string, now: unknown, written: unknown) =>
   field === 'deletedAt' ? (now === null) === (written === null) : isEqual(now, written);
 
 async function isBusinessGone(tables: RawTables, id: Id) {
-  return (await tables.byId('businesses', [id])).get(id)?.deletedAt !== null;
+  return (await tables.byId('businesses', [id])).get(id)?.row.deletedAt !== null;
 }
 
 /** The changes that take back `latestFirst`. A field that has been edited again keeps its value. */
@@ -27,7 +26,7 @@ export async function reversalOf(tables: RawTables, latestFirst: Effect[]): Prom
     const table = name as TableName;
     const ids = effects.map(({ id }) => id);
     const rows = new Map<string, Fields>();
-    for (const [id, raw] of await tables.byId(table, ids)) rows.set(id, toRow(table, raw));
+    for (const [id, { row }] of await tables.byId(table, ids)) rows.set(id, row);
 
     for (const { id, edit } of effects) {
       const row = rows.get(id);

@@ -9,7 +9,7 @@ import {
 import type { Change } from '@mileage/core/records/changes';
 import type { TableName } from '@mileage/core/records/tables';
 import { chunk, groupBy, pick, union } from 'es-toolkit';
-import { editedColumns, type Raw, type SyncStanding, toRaw, toRow } from './columns';
+import { editedColumns, type Held, type SyncStanding } from './columns';
 import type { RawTables } from './raw-tables';
 import type { Effect } from './undo';
 
@@ -23,11 +23,11 @@ function marksOfNew(change: Change): SyncStanding {
   return { _status: 'created', _changed: insisted.join(), _refusal: null, _version: 0 };
 }
 
-const marksOfEdited = (raw: Raw, columns: string[]): SyncStanding => ({
-  _status: raw._status === 'created' ? 'created' : 'updated',
-  _changed: union(editedColumns(raw), columns).join(),
+const marksOfEdited = ({ standing }: Held, columns: string[]): SyncStanding => ({
+  _status: standing._status === 'created' ? 'created' : 'updated',
+  _changed: union(editedColumns(standing), columns).join(),
   _refusal: null,
-  _version: raw._version,
+  _version: standing._version,
 });
 
 async function writeToTable(
@@ -40,22 +40,21 @@ async function writeToTable(
     table,
     changes.map(({ id }) => id),
   );
-  const written = new Map<Id, Raw>();
+  const written = new Map<Id, Held>();
   const effects: Effect[] = [];
   for (const change of changes) {
     const { id } = change;
-    const raw = written.get(id) ?? stored.get(id);
-    const before = raw && toRow(table, raw);
-    const after = applyChange(change, before, now);
-    if (!after || after === before) continue;
-    if (raw && before) {
-      const columns = changedFields(before, after);
+    const before = written.get(id) ?? stored.get(id);
+    const row = applyChange(change, before?.row, now);
+    if (!row || row === before?.row) continue;
+    if (before) {
+      const columns = changedFields(before.row, row);
       if (columns.length === 0) continue;
-      written.set(id, toRaw(table, after, marksOfEdited(raw, columns)));
-      const edited = (row: Fields) => pick(row, columns);
-      effects.push({ table, id, edit: { before: edited(before), after: edited(after) } });
+      written.set(id, { row, standing: marksOfEdited(before, columns) });
+      const edited = (fields: Fields) => pick(fields, columns);
+      effects.push({ table, id, edit: { before: edited(before.row), after: edited(row) } });
     } else {
-      written.set(id, toRaw(table, after, marksOfNew(change)));
+      written.set(id, { row, standing: marksOfNew(change) });
       effects.push({ table, id, edit: null });
     }
   }

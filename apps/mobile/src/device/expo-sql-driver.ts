@@ -1,10 +1,16 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { SqlDriver } from '../db/sql-driver';
+import { preparedDriver } from '../db/prepared-driver';
 
-export const expoSqlDriver = (database: SQLiteDatabase): SqlDriver => ({
-  all: (sql, params = []) => database.getAllAsync(sql, params),
-  // `execAsync` crosses to SQLite's thread once, and `runAsync` three times.
-  run: async (sql, params) =>
-    void (await (params ? database.runAsync(sql, params) : database.execAsync(sql))),
-  close: () => database.closeAsync(),
-});
+export const expoSqlDriver = (database: SQLiteDatabase) =>
+  preparedDriver({
+    exec: (sql) => database.execAsync(sql),
+    async prepare(sql) {
+      const statement = await database.prepareAsync(sql);
+      return {
+        all: async (params) => (await statement.executeAsync(params)).getAllAsync(),
+        run: (params) => statement.executeAsync(params),
+        finalize: () => statement.finalizeAsync(),
+      };
+    },
+    close: () => database.closeAsync(),
+  });

@@ -1,21 +1,22 @@
 import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import type { Fields } from '@mileage/core/records/apply-change';
 import { parserOf } from '@mileage/core/records/parsers';
-import { type Row, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
+import { TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
-import { pick, union } from 'es-toolkit';
-import { editedColumns, type Raw, SYNCED, toRaw } from '../../db/columns';
+import { groupBy, memoize, pick, union } from 'es-toolkit';
+import { editedColumns, type Held, SYNCED } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
 import { moveCursor, readCursor } from './cursor';
 import { eraseContents } from './erase-businesses';
 
 /** Columns edited here and not yet sent keep their values. The rest follow the server. */
-function merge(table: TableName, remote: Row, _version: number, local: Raw | undefined): Raw {
-  if (!local?._changed) return toRaw(table, remote, { ...SYNCED, _version });
+function merge(remote: Held, { row, standing }: Held): Held {
+  if (!standing._changed) return remote;
   return {
-    ...toRaw(table, remote, { ...local, _status: 'updated', _version }),
-    ...pick(local, editedColumns(local)),
+    row: { ...remote.row, ...pick(row as Fields, editedColumns(standing)) },
+    standing: { ...standing, _status: 'updated', _version: remote.standing._version },
   };
 }
 
@@ -23,33 +24,44 @@ function merge(table: TableName, remote: Row, _version: number, local: Raw | und
  * A copy that is ahead of the server's holds edits which a restore has lost, and pushing it gives
  * them back. In an erased business it means only that another phone moved an older copy out.
  */
-const keptIfAhead = (version: number, local: Raw | undefined, erasing: Id[]): Raw | undefined =>
-  local && local._version > version && erasing.every((id) => id !== local.businessId)
-    ? { ...local, _status: 'updated', _refusal: null }
-    : undefined;
+function keptIfAhead(remote: Held, { row, standing }: Held, erasing: Id[]): Held | null {
+  const isErased = 'businessId' in row && erasing.includes(row.businessId);
+  return standing._version > remote.standing._version && !isErased
+    ? { row, standing: { ...standing, _status: 'updated', _refusal: null } }
+    : null;
+}
+
+function understood(table: TableName, sent: PulledPage['rows']) {
+  const parser = parserOf(table);
+  const standingAt = memoize((_version: number) => ({ ...SYNCED, _version }));
+  const records: Held[] = [];
+  for (const { row, version } of sent) {
+    const { data } = parser.safeParse(row);
+    if (data) records.push({ row: data, standing: standingAt(version) });
+  }
+  return records;
+}
 
 /** Returns whether it understood every row. Tables and fields that it doesn't know are left out. */
 async function saveRows(tables: RawTables, pulled: PulledPage['rows'], erasing: Id[]) {
+  const byTable = groupBy(pulled, ({ table }) => table);
   let understoodAll = true;
   for (const table of TABLE_NAMES) {
-    const sent = pulled.filter((entry) => entry.table === table);
-    if (sent.length === 0) continue;
-    const rows = sent.flatMap(({ row, version }) => {
-      const { data } = parserOf(table).safeParse(row);
-      return data ? { row: data, version } : [];
-    });
-    const local = await tables.byId(
+    const sent = byTable[table];
+    if (!sent) continue;
+    const remotes = understood(table, sent);
+    const locals = await tables.byId(
       table,
-      rows.map(({ row }) => row.id),
+      remotes.map(({ row }) => row.id),
     );
     await tables.put(
       table,
-      rows.map(({ row, version }) => {
-        const held = local.get(row.id);
-        return keptIfAhead(version, held, erasing) ?? merge(table, row, version, held);
+      remotes.map((remote) => {
+        const local = locals.get(remote.row.id);
+        return local ? (keptIfAhead(remote, local, erasing) ?? merge(remote, local)) : remote;
       }),
     );
-    understoodAll &&= rows.length === sent.length;
+    understoodAll &&= remotes.length === sent.length;
   }
   return understoodAll;
 }
@@ -69,7 +81,7 @@ async function offerEverythingAgain(tables: RawTables) {
 
 /** Saves the page that follows the cursor, and moves the cursor on or back to the start. */
 export const applyPull = (store: Store, page: PulledPage, now: Instant) =>
-  store.transaction(async (writer, tables): Promise<'saved' | 'start-over'> => {
+  store.repeatable(async (writer, tables): Promise<'saved' | 'start-over'> => {
     const cursor = await readCursor(writer);
     const wasServerRestored = page.epoch !== cursor.epoch || page.latest < cursor.revision;
     if (wasServerRestored) {

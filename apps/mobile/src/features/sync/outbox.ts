@@ -88,16 +88,16 @@ const isDiscardedAndGone = ({ isNew, changed, version }: StagedRow, reason: stri
 
 async function takeBack(tables: RawTables, staged: StagedRow, reason: string) {
   const { table, row, changed, isNew } = staged;
-  const raw = (await tables.byId(table, [row.id])).get(row.id);
-  if (!raw) return;
-  const wasEditedSince = raw._status !== 'synced';
+  const standing = (await tables.byId(table, [row.id])).get(row.id)?.standing;
+  if (!standing) return;
+  const wasEditedSince = standing._status !== 'synced';
   if (!wasEditedSince && isDiscardedAndGone(staged, reason))
     return tables.destroy(table, { id: [row.id] });
   await tables.mark(
     table,
     {
       _status: isNew ? 'created' : 'updated',
-      _changed: union(changed, editedColumns(raw)).join(),
+      _changed: union(changed, editedColumns(standing)).join(),
       _refusal: wasEditedSince ? null : reason,
     },
     { id: [row.id] },
@@ -124,7 +124,7 @@ export const settlePush = (
   { refused, echo }: PushAnswer,
   caughtUpAt: Instant | null,
 ) =>
-  store.transaction(async (writer, tables) => {
+  store.repeatable(async (writer, tables) => {
     const reasons = new Map(refused.map(({ table, id, reason }) => [keyText(table, id), reason]));
     const accepted: StagedRow[] = [];
     for (const staged of rows) {

@@ -25,9 +25,9 @@ export async function releaseDependents(tables: RawTables, added: RecordKey[]) {
 
 /** Gives up a refused edit. A row that the server doesn't have goes altogether. */
 export async function discardRefused(tables: RawTables, { table, id }: RecordKey) {
-  const raw = (await tables.byId(table, [id])).get(id);
-  if (!raw?._refusal) return;
-  if (raw._status === 'created') return tables.destroy(table, { id: [id] });
+  const standing = (await tables.byId(table, [id])).get(id)?.standing;
+  if (!standing?._refusal) return;
+  if (standing._status === 'created') return tables.destroy(table, { id: [id] });
   // Pushed with no edits, a row that differs from the server's makes the server send its own.
   await tables.mark(table, { ...WAITING, _changed: '', _version: 0 }, { id: [id] });
 }
