@@ -92,9 +92,18 @@ export const requestVerification = defineRoute({
   output: Nothing,
 });
 
+/** Mails a link to the new address, which takes over once that is confirmed. Needs a fresh sign-in. */
+export const requestEmailChange = defineRoute({
+  method: 'POST',
+  path: '/v1/accounts/email',
+  input: z.object({ email: Email }),
+  output: Nothing,
+});
+
 /**
  * Needs that account's session. Otherwise a stranger could sign up with someone's address, and a
- * tap on the mail would make the stranger's password permanent. Refuses with `link-expired`.
+ * tap on the mail would make the stranger's password permanent. Refuses with `link-expired`, or with
+ * `email-taken` a change to another account's address.
  */
 export const confirmVerification = defineRoute({
   method: 'POST',

@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { requestPasswordReset, requestVerification } from '@mileage/core/accounts/api';
 import { router } from 'expo-router';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
 import { useApi, useSession } from '../../runtime';
 import { ListRow, Notice, Section, showToast } from '../../ui';
+import { ChangeEmailSheet } from './change-email-sheet';
 import { useAccountChange } from './use-account-change';
 
 function useLinkMail() {
@@ -23,14 +26,22 @@ function useLinkMail() {
 export function UnverifiedNotice() {
   const { t } = useLingui();
   const { sendVerification } = useLinkMail();
-  if (useSession().user.isVerified) return null;
+  const { email, isVerified } = useSession().user;
+  const [isChanging, setIsChanging] = useState(false);
+  if (isVerified) return null;
   return (
-    <Notice
-      tone="warning"
-      title={t`Confirm your email address`}
-      message={t`Open the link that we sent you. Until then we can’t email your customers for you.`}
-      actions={[{ label: t`Send the link again`, onPress: sendVerification }]}
-    />
+    <>
+      <Notice
+        tone="warning"
+        title={t`Confirm your email address`}
+        message={t`Open the link that we sent to ${email}. Until then we can’t email your customers for you.`}
+        actions={[
+          { label: t`Send the link again`, onPress: sendVerification },
+          { label: t`Wrong address?`, onPress: () => setIsChanging(true) },
+        ]}
+      />
+      {isChanging && <ChangeEmailSheet onClose={() => setIsChanging(false)} />}
+    </>
   );
 }
 
@@ -52,6 +63,7 @@ export function AccountSection() {
   const { email, isVerified, hasPassword } = useSession().user;
   const { sendPasswordReset } = useLinkMail();
   const { signOut } = useAccountChange();
+  const [isChanging, setIsChanging] = useState(false);
   return (
     <Section title={t`Account`}>
       <ListRow
@@ -59,6 +71,7 @@ export function AccountSection() {
         title={email}
         detail={isVerified ? t`Address confirmed` : t`Address not confirmed`}
       />
+      <ListRow icon={AtSign} title={t`Change email address`} onPress={() => setIsChanging(true)} />
       <ListRow
         icon={KeyRound}
         title={hasPassword ? t`Change password` : t`Set a password`}
@@ -66,6 +79,7 @@ export function AccountSection() {
         onPress={sendPasswordReset}
       />
       <ListRow icon={LogOut} title={t`Sign out`} onPress={signOut} />
+      {isChanging && <ChangeEmailSheet onClose={() => setIsChanging(false)} />}
     </Section>
   );
 }

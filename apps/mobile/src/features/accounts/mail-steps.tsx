@@ -20,14 +20,14 @@ interface SessionProps {
   onSession: (session: NewSession) => Promise<unknown>;
 }
 
-function AddressForm({
+export function AddressForm({
   email,
   label,
   send,
 }: {
   email: string | null;
   label: string;
-  send: (email: string) => Promise<void>;
+  send: (email: string) => unknown;
 }) {
   const form = useForm(requestPasswordReset.input, { email });
   const submit = useSubmit(() => form.submit((values) => send(values.email)));

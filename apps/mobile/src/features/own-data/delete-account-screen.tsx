@@ -8,13 +8,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useSession } from '../../runtime';
-import { Button, ListRow, Notice, Screen, Section, Text } from '../../ui';
+import { Button, ListRow, Notice, Screen, Section, Sheet, Text } from '../../ui';
+import { FreshSignIn } from '../accounts/fresh-sign-in';
+import { useAccountChange } from '../accounts/use-account-change';
 import { NeedsConnection } from '../sync/needs-connection';
-import { ConfirmDeletionSheet } from './confirm-deletion-sheet';
 
 export function DeleteAccountScreen() {
   const { t } = useLingui();
   const { email } = useSession().user;
+  const { deleteAccount } = useAccountChange();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen
@@ -69,7 +71,15 @@ export function DeleteAccountScreen() {
           detail={t`Sign out there to erase them`}
         />
       </Section>
-      {isConfirming && <ConfirmDeletionSheet onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <Sheet title={t`Sign in to delete`} onClose={() => setIsConfirming(false)}>
+          <FreshSignIn
+            reason={t`Show that ${email} is yours, and the account is erased at once.`}
+            button={{ label: t`Delete for good`, variant: 'danger' }}
+            onSession={deleteAccount}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -200,6 +200,39 @@ describe('verification', () => {
   });
 });
 
+describe('a change of address', () => {
+  async function linkFor(owner, email) {
+    await owner.call(api.requestEmailChange, { email });
+    return (await mailsTo(email))[0];
+  }
+
+  test('takes effect once its link is opened, and ends the old address’s links', async () => {
+    const [owner, email] = [await server.signUp(), newEmail()];
+    const [oldLink] = await mailsTo(owner.user.email);
+    const oldReset = await resetMail(owner.user.email);
+    const link = await linkFor(owner, email);
+    expect((await sessionFor(owner.token)).user).toEqual(owner.user);
+
+    await owner.call(api.confirmVerification, link);
+
+    const { user } = await call(api.signIn, { email, password: TEST_PASSWORD });
+    expect(user).toEqual({ ...owner.user, email, isVerified: true });
+    await expect(owner.call(api.confirmVerification, oldLink)).rejects.toThrow('link-expired');
+    await expect(reset(oldReset)).rejects.toThrow('link-expired');
+    expect((await byLink(await signInMail(owner.user.email))).user.id).not.toBe(user.id);
+  });
+
+  test('needs a fresh sign-in, and tells only its reader that an address is taken', async () => {
+    const [owner, other] = [await server.signUp(), await server.signUp()];
+    await server.runJobs();
+    const link = await linkFor(owner, other.user.email);
+    await expect(other.call(api.confirmVerification, link)).rejects.toThrow('link-expired');
+    await expect(owner.call(api.confirmVerification, link)).rejects.toThrow('email-taken');
+    wait(11 * MINUTE);
+    await expect(linkFor(owner, newEmail())).rejects.toThrow('stale-sign-in');
+  });
+});
+
 describe('password reset', () => {
   test('replaces the password, and ends other sessions and every reset link', async () => {
     const { token, user } = await server.signUp();

@@ -10,7 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { fingerprint } from '../../fingerprint';
 import type { ServerOptions, Services } from '../../services';
-import { LIFETIME_MINUTES, type Purpose } from './links';
+import { LIFETIME_MINUTES } from './links';
 import { sendAccountMail } from './mail';
 import { credentials, sessions, users, verifications } from './tables';
 import { getUser } from './users';
@@ -22,13 +22,6 @@ const TRIES_FOR_A_CODE = 5;
 /** None of better-auth's own HTTP routes is served: ours call it. */
 export function createAuth(services: ServerOptions & Pick<Services, 'db' | 'keyring' | 'emails'>) {
   const { db, keys, log, publicUrl } = services;
-
-  const mailLink =
-    (purpose: Purpose) =>
-    async ({ user, token: secret }: { user: { id: string }; token: string }) => {
-      const { email, language } = await getUser(services, user.id);
-      await sendAccountMail(services, purpose, language, { email, secret });
-    };
 
   return betterAuth({
     baseURL: publicUrl,
@@ -52,16 +45,15 @@ export function createAuth(services: ServerOptions & Pick<Services, 'db' | 'keyr
       maxPasswordLength: PASSWORD_LENGTH.max,
       resetPasswordTokenExpiresIn: LIFETIME_MINUTES.reset * 60,
       revokeSessionsOnPasswordReset: true,
-      sendResetPassword: mailLink('reset'),
+      async sendResetPassword({ user, token: secret }) {
+        const { email, language } = await getUser(services, user.id);
+        await sendAccountMail(services, 'reset', language, { email, secret });
+      },
       // A reset proves the address, and ends the account's other reset links.
       async onPasswordReset({ user }) {
         await db.update(users).set({ emailVerified: true }).where(eq(users.id, user.id));
         await db.delete(verifications).where(eq(verifications.value, user.id));
       },
-    },
-    emailVerification: {
-      expiresIn: LIFETIME_MINUTES.verify * 60,
-      sendVerificationEmail: mailLink('verify'),
     },
     plugins: [
       bearer({ requireSignature: true }),

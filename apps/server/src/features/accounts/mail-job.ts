@@ -5,6 +5,8 @@ import { defineJob, enqueue, handleJob } from '../../jobs/job';
 import type { Services } from '../../services';
 import type { Purpose } from './links';
 import { sendAccountMail } from './mail';
+import { findUser, findUserById } from './users';
+import { mailVerification } from './verification';
 
 /**
  * The job makes the secret as it sends it, so the queue holds none. It also looks the account up,
@@ -16,6 +18,8 @@ const accountMail = defineJob({
     purpose: MailedLink.shape.purpose,
     sealedEmail: z.base64(),
     language: Language.default('en'),
+    /** The user who wants to change to this address. */
+    claimantId: z.uuid().optional(),
   }),
   maxAttempts: 6,
   // Someone is watching their inbox.
@@ -26,21 +30,25 @@ const accountMail = defineJob({
 export async function queueAccountMail(
   { db, keyring, limiter }: Services,
   purpose: Purpose,
-  { email, language }: { email: string; language?: Language },
+  { email, language, claimantId }: { email: string; language?: Language; claimantId?: string },
 ) {
   await limiter.spend('mailsPerEmail', `${purpose}:${email}`);
   const sealedEmail = keyring.seal(email, accountMail.name).toString('base64');
-  await enqueue(db, accountMail, { purpose, sealedEmail, language });
+  await enqueue(db, accountMail, { purpose, sealedEmail, language, claimantId });
 }
 
 export const accountMailHandler = (services: Services) =>
-  handleJob(accountMail, async ({ purpose, sealedEmail, language }) => {
+  handleJob(accountMail, async ({ purpose, sealedEmail, language, claimantId }) => {
     const { auth, emails, keyring } = services;
     const email = keyring.open(Buffer.from(sealedEmail, 'base64'), accountMail.name).toString();
     const body = { email: emails.aliasOf(email) };
     switch (purpose) {
-      case 'verify':
-        return auth.api.sendVerificationEmail({ body });
+      case 'verify': {
+        const user = await (claimantId
+          ? findUserById(services, claimantId)
+          : findUser(services, email));
+        return user && mailVerification(services, user, email);
+      }
       case 'reset':
         return auth.api.requestPasswordReset({ body });
       case 'sign-in': {

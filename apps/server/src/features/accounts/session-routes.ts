@@ -1,19 +1,18 @@
 import * as api from '@mileage/core/accounts/api';
-import { Refusal } from '@mileage/core/api/refusal';
 import { eq } from 'drizzle-orm';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
 import { refusingAs, sessionHeaders } from './auth';
 import { deleteUser } from './delete-user';
-import { openLinkToken } from './links';
 import { queueAccountMail } from './mail-job';
 import { requireFreshSignIn, sessionOf } from './sessions';
 import { users } from './tables';
 import { getUser } from './users';
+import { confirmAddress } from './verification';
 
 /** What a signed-in user does with their account. */
 export function sessionRoutes({ serve }: Router, services: Services) {
-  const { auth, db, keyring } = services;
+  const { auth, db, limiter } = services;
 
   serve(api.currentSession, ({ request }) => sessionOf(services, request));
 
@@ -22,10 +21,15 @@ export function sessionRoutes({ serve }: Router, services: Services) {
     return {};
   });
 
+  serve(api.requestEmailChange, async ({ input: { email }, user }) => {
+    requireFreshSignIn(user);
+    await limiter.spend('mailsPerEmail', `change:${user.id}`);
+    await queueAccountMail(services, 'verify', { email, claimantId: user.id });
+    return {};
+  });
+
   serve(api.confirmVerification, async ({ input, user }) => {
-    const { email, secret } = openLinkToken(keyring, 'verify', input.token);
-    if (email !== (await getUser(services, user.id)).email) throw new Refusal('link-expired');
-    await refusingAs('link-expired', auth.api.verifyEmail({ query: { token: secret } }));
+    await confirmAddress(services, user.id, input.token);
     return {};
   });
 

@@ -28,8 +28,11 @@ async function userWhere({ db, emails }: Directory, condition: SQL): Promise<Use
 export const findUser = (directory: Directory, email: string) =>
   userWhere(directory, eq(users.email, directory.emails.aliasOf(email)));
 
+export const findUserById = (directory: Directory, id: string) =>
+  userWhere(directory, eq(users.id, id));
+
 export async function getUser(directory: Directory, id: string) {
-  const user = await userWhere(directory, eq(users.id, id));
+  const user = await findUserById(directory, id);
   if (!user) throw new Refusal('signed-out');
   return user;
 }
