@@ -1,4 +1,5 @@
-import type { Suggester } from '../categorize/suggest';
+import { groupBy, sortBy } from 'es-toolkit';
+import { habitKey, type Suggester } from '../categorize/suggest';
 import type { Describable, Reason } from '../categorize/suggestion';
 import type { Id } from '../id';
 import type { Match } from '../matching/match';
@@ -21,8 +22,12 @@ export function proposalFor(entry: Undecided, suggest: Suggester): Proposal | nu
   return isOwnDecision ? { categoryKey, isBusiness, reason: { kind: 'own' } } : suggest(entry);
 }
 
+/** A personal entry counts nowhere, whatever its category. */
+const outcomeOf = ({ categoryKey, isBusiness }: Decision) =>
+  isBusiness ? categoryKey : 'personal';
+
 export const isSameDecision = (a: Decision, b: Decision | null) =>
-  a.categoryKey === b?.categoryKey && a.isBusiness === b.isBusiness;
+  b !== null && outcomeOf(a) === outcomeOf(b);
 
 /** Its receipt couldn't be read, or gave only a total in another currency. */
 export const lacksAmount = ({ amountCents, original, source }: Transaction) =>
@@ -54,6 +59,28 @@ export function reviewItems(
       proposal: lacksAmount(entry) ? null : proposalFor(entry, suggest),
     }));
   return [...matches, ...single];
+}
+
+/** Items that one answer settles. */
+export type Alike<Item extends ReviewItem> = [Item, ...Item[]];
+
+/** Null for what needs a look of its own: a possible duplicate, a receipt, a split, a check. */
+function likenessOf(item: ReviewItem): string | null {
+  const payeeOf = ({ merchant, amountCents }: Transaction) => habitKey(merchant, amountCents > 0);
+  if (item.kind === 'transfer') {
+    return item.entries.flatMap((entry) => [entry.accountId, payeeOf(entry) ?? entry.id]).join();
+  }
+  if (item.kind !== 'entry') return null;
+  const { entry, proposal } = item;
+  if (entry.receiptId || entry.splits || entry.amountCents === 0) return null;
+  const payee = payeeOf(entry) ?? (entry.tripId && 'trip');
+  return payee && `${payee} ${proposal && outcomeOf(proposal)}`;
+}
+
+/** Gathers the items with one merchant and one proposal. The largest groups come first. */
+export function groupAlike(items: readonly ReviewItem[]) {
+  const groups = Object.values(groupBy(items, (item) => likenessOf(item) ?? item.id));
+  return sortBy(groups as Alike<ReviewItem>[], [({ length }) => -length]);
 }
 
 export const confirmAs = (id: Id, { categoryKey, isBusiness }: Decision): Change =>

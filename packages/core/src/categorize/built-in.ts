@@ -2,13 +2,15 @@ import type { Id } from '../id';
 import type { Account } from '../records/account';
 import type { CategoryKey } from '../tax/categories';
 import { fold, wordsOf } from '../words';
-import { chainOf, tradeIn } from './knowledge';
+import { chainOf, type Known, tradeIn } from './knowledge';
 import { cleanMerchant } from './merchant';
 import { OWN_PROCESSOR } from './own-payouts';
-import type { Describable, Reason, Suggestion } from './suggestion';
+import { type Describable, isBareLine, type Reason, type Suggestion } from './suggestion';
 import {
   earningsWordIn,
+  isBetweenPeople,
   isCardPayment,
+  isDirectDeposit,
   isDoubtfulSale,
   isOwnTransfer,
   isPlatform,
@@ -41,18 +43,31 @@ export const OWN_PAYOUT = suggestion('transfer', { kind: 'payout', processor: OW
 
 export const knownMerchantIn = (text: string) => chainOf(wordsOf(cleanMerchant(text) ?? ''));
 
-function forPurchase(name: string, wording: string): Suggestion | null {
+function sellerOf(name: string, wording: string): (Known & { reason: Reason }) | null {
   const words = name.split(' ');
   const chain = chainOf(words);
-  if (chain) return suggestion(chain.categoryKey, { kind: 'merchant', name: chain.name });
+  if (chain) return { ...chain, reason: { kind: 'merchant', name: chain.name } };
   const trade = tradeIn(words) ?? tradeIn(wording.split(' '));
-  return trade && suggestion(trade.categoryKey, { kind: 'word', word: trade.name });
+  return trade && { ...trade, reason: { kind: 'word', word: trade.name } };
+}
+
+function forPurchase(name: string, wording: string, entry: Describable): Suggestion | null {
+  const seller = sellerOf(name, wording);
+  if (!seller) return null;
+  return seller.isHousehold && isBareLine(entry)
+    ? { categoryKey: seller.categoryKey, isBusiness: false, reason: { kind: 'household' } }
+    : suggestion(seller.categoryKey, seller.reason);
 }
 
 export const categoryOfMerchant = (name: string) =>
-  forPurchase(fold(cleanMerchant(name) ?? ''), fold(name))?.categoryKey ?? null;
+  sellerOf(fold(cleanMerchant(name) ?? ''), fold(name))?.categoryKey ?? null;
 
-function forDeposit(name: string, wording: string, bookedProcessors: readonly string[]) {
+function forDeposit(
+  name: string,
+  wording: string,
+  entry: Describable,
+  bookedProcessors: readonly string[],
+) {
   const processor = processorIn(name);
   if (processor && name.startsWith(fold(processor))) {
     return bookedProcessors.includes(processor)
@@ -63,11 +78,18 @@ function forDeposit(name: string, wording: string, bookedProcessors: readonly st
   if (word) return suggestion('other-income', { kind: 'word', word });
   const ownWord = ownMoneyWordIn(wording);
   if (ownWord) return suggestion('owner-contribution', { kind: 'word', word: ownWord });
-  if (isDoubtfulSale(wording) && !isPlatform(wording)) return null;
+  const seller = sellerOf(name, wording);
+  // A customer may be called Ross or Bell.
+  const isChain = seller?.reason.kind === 'merchant' && !isBetweenPeople(wording);
+  const isStore = isChain && (seller.categoryKey === 'supplies' || seller.isHousehold);
+  // A store refunds to the card. What it sends by direct deposit is pay, as for deliveries.
+  if (isPlatform(wording) || (isStore && isDirectDeposit(wording) && !isDoubtfulSale(wording))) {
+    return suggestion('sales', { kind: 'platform' });
+  }
+  if (isDoubtfulSale(wording)) return null;
   // A café that pays the owner is a customer, but money from a chain or a lender is no sale.
-  const known = isPlatform(wording) ? null : forPurchase(name, wording);
-  return known?.reason.kind === 'merchant' || known?.categoryKey === 'loan'
-    ? known
+  return isChain || seller?.categoryKey === 'loan'
+    ? forPurchase(name, wording, entry)
     : suggestion('sales', { kind: 'deposit' });
 }
 
@@ -90,6 +112,6 @@ export function builtInSuggestion(
   if (!isFromProcessor && isOwnTransfer(wording))
     return suggestion('transfer', { kind: 'transfer' });
   return isMoneyIn && !isCardCredit && !isRefund(wording)
-    ? forDeposit(name, wording, bookedProcessors)
-    : forPurchase(name, wording);
+    ? forDeposit(name, wording, entry, bookedProcessors)
+    : forPurchase(name, wording, entry);
 }

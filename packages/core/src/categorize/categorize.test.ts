@@ -29,6 +29,8 @@ describe('a merchant’s name', () => {
     ['THE HOME DEPOT 6542 DENVER CO', 'The Home Depot'],
     ['UBER   *EATS HELP.UBER.COM CA', 'Uber Eats'],
     ['7-ELEVEN 32145', '7-Eleven'],
+    ['Payment to Elm card ending in 8812 12/24', 'Payment to Elm card'],
+    ['IRS  USATAXPYMT 2706', 'IRS'],
     ['ELM LUMBER CO', 'Elm Lumber Co'],
     ['THE CORNER STORE 114', 'The Corner Store'],
     ['SHELL BEACH CAFE', 'Shell Beach Cafe'],
@@ -49,6 +51,7 @@ describe('built-in knowledge', () => {
   it.each([
     ['SHELL OIL 57444', 'vehicle-fuel'],
     ['COSTCO GAS #0123', 'vehicle-fuel'],
+    ['H-E-B GAS/CARWASH #451', 'vehicle-fuel'],
     ['COSTCO WHSE #0123', 'supplies'],
     ['CANADIAN TIRE #45', 'supplies'],
     ['DELTA AIR 0062345678', 'travel'],
@@ -86,7 +89,12 @@ describe('built-in knowledge', () => {
     ['TRANSFER FROM ELM STUDIO CONF# 123', 'sales', 'deposit'],
     ['Zelle payment from MOSS CAFE', 'sales', 'deposit'],
     ['Zelle payment from SAM LEE for "thank you"', 'sales', 'deposit'],
-    ['UBER USA 6787 EDI PAYMNT', 'sales', 'deposit'],
+    ['UBER USA 6787 EDI PAYMNT', 'sales', 'platform'],
+    ['AMAZON.COM SERVI PMT 0042 PPD ID: 9000000001', 'sales', 'platform'],
+    ['AMAZON MKTPL*2K4AB19Z0', 'supplies', 'merchant'],
+    ['WAL-MART #1234 DES MOINES IA', 'supplies', 'merchant'],
+    ['Zelle payment from BELL 2041', 'sales', 'deposit'],
+    ['Zelle payment from ELM MARKET', 'sales', 'deposit'],
     ['THE HOME DEPOT 6542', 'materials', 'merchant'],
     ['REFUND ELM HARDWARE', 'supplies', 'word'],
     ['IRS TREAS 310 TAX REF', 'owner-contribution', 'word'],
@@ -103,6 +111,29 @@ describe('built-in knowledge', () => {
   it.each(['ELM CORP PAYROLL', 'CASH BACK REWARD'])('leaves %s to the owner', (descriptor) => {
     expect(builtInSuggestion(line(descriptor, 1000))).toBeNull();
   });
+
+  it.each([
+    ['KROGER #0412', false],
+    ['ELM SUPERMARKET', false],
+    ['PHARMACIE CÔTÉ', false],
+    ['ELM COURT APARTMENTS RENT', false],
+    ['NETFLIX.COM', false],
+    ['KROGER FUEL #0412', true],
+    ['MARKET STREET CAFE', true],
+    ['ELM BARBER SUPPLY', true],
+  ])('%s on a statement is for the business: %s', (descriptor, isBusiness) => {
+    expect(builtInSuggestion(line(descriptor)).isBusiness).toBe(isBusiness);
+  });
+
+  it.each([{ descriptor: null }, { receiptId: 'receipt' }])(
+    'takes a grocer that the owner typed or scanned for supplies',
+    (origin) => {
+      expect(builtInSuggestion({ ...line('KROGER'), ...origin })).toMatchObject({
+        categoryKey: 'supplies',
+        isBusiness: true,
+      });
+    },
+  );
 
   it('takes money into a card for a refund, not a sale', () => {
     const refund = { ...line('ELM OFFICE SUPPLY', 3499), accountId: 'visa' };
@@ -141,6 +172,19 @@ describe('a suggester', () => {
       reason: { kind: 'history', merchant: 'Moss Cafe', count: 1 },
     });
     expect(suggest(line('ZORBLE 0042')).isBusiness).toBe(false);
+  });
+
+  it('learns that a kind of merchant is personal, unless others of it are business', () => {
+    const personal = ['WENDYS', 'STARBUCKS', 'ELM DINER', 'KROGER', 'TARGET', 'WALMART'].map(
+      (name) => confirmedAs(name, null, false),
+    );
+    const isBusiness = (name, ...others) =>
+      createSuggester({ rules: [], confirmed: [...personal, ...others] })(line(name)).isBusiness;
+    expect(isBusiness('ORR TAQUERIA')).toBe(false);
+    expect(isBusiness('ORR HARDWARE')).toBe(true);
+    expect(
+      isBusiness('ORR TAQUERIA', confirmedAs('IHOP', 'meals'), confirmedAs('KFC', 'meals')),
+    ).toBe(true);
   });
 
   it('learns nothing about one check from another', () => {

@@ -1,14 +1,16 @@
 import type { CategoryKey } from '../tax/categories';
 
+export type Vocabulary = Partial<Record<CategoryKey, string>>;
+
 /**
  * US and Canadian chains, by what a small business usually buys there. Other spellings follow the
  * proper name after `|`. A `?` marks a spelling that unrelated businesses share.
  */
-export const CHAINS: Partial<Record<CategoryKey, string>> = {
+export const CHAINS: Vocabulary = {
   'vehicle-fuel': `Shell?|Shell Oil|Shell Service, Chevron, Exxon|ExxonMobil, Mobil?, BP?, Amoco,
     Texaco, Sunoco, Valero, Citgo, Marathon?|Marathon Petro, Phillips 66, Conoco, Arco?, Sinclair?,
     Gulf?, 76?, Speedway?, Circle K, 7-Eleven, Wawa, Sheetz, QuikTrip|QT?, Kwik Trip|Kwik Star,
-    RaceTrac, Casey’s?|Caseys General, Murphy USA|Murphy Express, Pilot?|Pilot Travel, Flying J,
+    RaceTrac, Casey’s?|Caseys General, Murphy USA|Murphy Express|Murphy?, Pilot?|Pilot Travel, Flying J,
     Love’s?|Loves Travel, TravelCenters, Buc-ee’s, Maverik, Kum & Go, Cumberland Farms, GetGo,
     Royal Farms, Thorntons, ampm, Petro-Canada|Petrocan, Esso, Husky?, Ultramar, Irving?|Irving Oil,
     Pioneer?, Couche-Tard, Harnois, Crevier, Sonic Énergie, Fas Gas, Petro-T, MacEwen, Centex,
@@ -55,12 +57,8 @@ export const CHAINS: Partial<Record<CategoryKey, string>> = {
   supplies: `Amazon|AMZN, Walmart|WM Supercenter, Target?, Costco, Sam’s Club, BJ’s Wholesale, eBay,
     Ace Hardware, True Value, Harbor Freight, Tractor Supply, Northern Tool, Grainger, Fastenal, Uline,
     McMaster-Carr, Dollar Tree, Dollar General, Family Dollar, Michaels?, Hobby Lobby, IKEA, Temu,
-    AliExpress, Sally Beauty, Cintas, Walgreens, CVS, Kroger, Safeway, Publix, Albertsons, Aldi, H-E-B,
-    Meijer, Trader Joe’s, Whole Foods|WholeFds, Canadian Tire|Cdn Tire, Home Hardware, Princess Auto,
-    Dollarama, Giant Tiger, Shoppers Drug Mart, Pharmaprix, Jean Coutu, London Drugs, Loblaws, Sobeys,
-    Food Lion, Fred Meyer, Giant Eagle, Harris Teeter, Hy-Vee, Rite Aid, ShopRite, Smart & Final,
-    Stop & Shop, Wegmans, WinCo, Winn-Dixie, Big Lots, Five Below, Save-On-Foods, Food Basics,
-    No Frills, Real Canadian Superstore, IGA?, Provigo, Maxi?, Super C`,
+    AliExpress, Sally Beauty, Cintas, Canadian Tire|Cdn Tire, Home Hardware, Princess Auto, Dollarama,
+    Giant Tiger, Smart & Final, Big Lots, Five Below`,
   office: `Staples, Bureau en Gros, Office Depot, OfficeMax, Quill?, Grand & Toy, FedEx Office,
     Best Buy, Micro Center, Canada Computers, Newegg, Apple Store`,
   shipping: `USPS, UPS, FedEx, DHL, Canada Post|CPC SCP, Postes Canada, Purolator, Canpar, Stamps.com,
@@ -92,6 +90,19 @@ export const CHAINS: Partial<Record<CategoryKey, string>> = {
   wages: 'Gusto?, ADP, Paychex, Wagepoint, Nethris, Ceridian',
   education: 'Udemy, Coursera, Skillshare, Pluralsight, MasterClass',
   entertainment: 'Ticketmaster, StubHub, Live Nation, Cineplex, AMC?, Cinemark, Topgolf',
+};
+
+/** Chains that mostly sell to households, by what a purchase is if it was for the business after all. */
+export const HOUSEHOLD_CHAINS: Vocabulary = {
+  supplies: `Kroger, Safeway, Publix, Albertsons, Aldi, Lidl, H-E-B, Meijer, Trader Joe’s, Sprouts,
+    Whole Foods|WholeFds, Food Lion, Fred Meyer, Giant Eagle, Harris Teeter, Hy-Vee, ShopRite, Wegmans,
+    Stop & Shop, WinCo, Winn-Dixie, Ralphs?, Vons, Randalls?, Tom Thumb?, Jewel-Osco, King Soopers,
+    Hannaford, Stater Bros, Piggly Wiggly, Price Chopper, Save A Lot, Food 4 Less, Instacart|Maplebear,
+    Loblaws, Sobeys, Save-On-Foods, Food Basics, FreshCo, No Frills, Real Canadian Superstore, IGA?,
+    Provigo, Maxi?, Super C, Walgreens, CVS, Rite Aid, Shoppers Drug Mart, Rexall, London Drugs,
+    Pharmaprix, Jean Coutu, Familiprix, Uniprix`,
   'owner-draw': `Netflix, Spotify, Hulu, Disney Plus, HBO Max, Crave?, Peacock?, PlayStation, Nintendo,
-    Planet Fitness, GoodLife, Éconofitness, LCBO, SAQ`,
+    Planet Fitness, GoodLife, Éconofitness, LCBO, SAQ, Total Wine, Petco, PetSmart, Chewy?, Mondou,
+    Great Clips, Supercuts, Sephora, Ulta, Ross?, TJ Maxx, Marshalls?, Kohl’s, Macy’s, Nordstrom,
+    Old Navy, Shein, Winners?`,
 };

@@ -1,12 +1,14 @@
 import { range } from 'es-toolkit';
 import { CATEGORY_KEYS, type CategoryKey } from '../tax/categories';
 import { listed, wordsOf } from '../words';
-import { CHAINS } from './chains';
-import { TRADE_WORDS } from './trade-words';
+import { CHAINS, HOUSEHOLD_CHAINS, type Vocabulary } from './chains';
+import { HOUSEHOLD_TRADE_WORDS, TRADE_WORDS } from './trade-words';
 
 export interface Known {
   name: string;
   categoryKey: CategoryKey;
+  /** Most of what is bought there is personal. */
+  isHousehold: boolean;
 }
 
 type Index = Map<string, Known & { isShared: boolean }>;
@@ -28,22 +30,25 @@ function withCuts(spelling: string) {
 }
 
 // Banks add and drop spaces freely, so phrases are looked up without them.
-function indexOf(vocabulary: Partial<Record<CategoryKey, string>>): Index {
+function indexOf(vocabulary: Vocabulary, { isHousehold = false } = {}): Index {
   const index: Index = new Map();
   for (const categoryKey of CATEGORY_KEYS) {
     for (const item of listed(vocabulary[categoryKey] ?? '').filter(Boolean)) {
       const name = item.replace(/[?|].*|~/, '');
       for (const spelling of item.split('|').flatMap(withCuts)) {
         const key = withoutArticle(wordsOf(spelling)).join('');
-        index.set(key, { name, categoryKey, isShared: spelling.endsWith('?') });
+        index.set(key, { name, categoryKey, isHousehold, isShared: spelling.endsWith('?') });
       }
     }
   }
   return index;
 }
 
-const chains = indexOf(CHAINS);
-const trades = indexOf(TRADE_WORDS);
+const chains = new Map([...indexOf(CHAINS), ...indexOf(HOUSEHOLD_CHAINS, { isHousehold: true })]);
+const trades = new Map([
+  ...indexOf(TRADE_WORDS),
+  ...indexOf(HOUSEHOLD_TRADE_WORDS, { isHousehold: true }),
+]);
 for (const [key, trade] of [...trades]) if (!trades.has(`${key}S`)) trades.set(`${key}S`, trade);
 
 function longestAt(index: Index, words: string[], start: number) {
@@ -76,16 +81,17 @@ export function tradeIn(words: string[]): Known | null {
   return best?.known ?? gluedTrade(words[0] ?? '');
 }
 
+const isFuelWord = (word: string) => trades.get(word)?.categoryKey === 'vehicle-fuel';
+
 /** The chain that a name begins with. Shell Beach Café is not Shell, nor Costco Gas a store. */
 export function chainOf(nameWords: string[]): Known | null {
   const words = withoutArticle(nameWords);
   const found = longestAt(chains, words, 0);
   if (!found) return null;
-  const { name, categoryKey, isShared } = found.known;
+  const { isShared, ...chain } = found.known;
   const rest = words.slice(found.length).filter((word) => !FILLER.has(word) && !/\d/.test(word));
-  const trade = tradeIn(rest)?.categoryKey;
   const isChain = isShared
-    ? rest.length === 0 || trade === categoryKey
-    : trade !== 'vehicle-fuel' || categoryKey !== 'supplies';
-  return isChain ? { name, categoryKey } : null;
+    ? rest.length === 0 || tradeIn(rest)?.categoryKey === chain.categoryKey
+    : chain.categoryKey !== 'supplies' || !rest.some(isFuelWord);
+  return isChain ? chain : null;
 }

@@ -67,10 +67,13 @@ function withoutPlace(text: string) {
   return townWords.length === 0 || tradeIn(townWords) ? text : name;
 }
 
-const capitalized = (word: string) =>
-  /[AEIOUYÀ-Ý]|^(?:ST|MR|DR)$/.test(word) ? word.charAt(0) + word.slice(1).toLowerCase() : word;
+/** A word without a vowel, and a few with one. */
+const INITIALS = /^(?!(?:ST|MR|DR)$)(?:[^AEIOUYÀ-Ý]+|ATM|CRA|IRS|USA)$/;
 
-/** Only names in capitals are recased. A word without a vowel is taken for initials. */
+const capitalized = (word: string) =>
+  INITIALS.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase();
+
+/** Only names in capitals are recased. */
 const recased = (name: string) =>
   name === name.toUpperCase() ? name.replace(/\p{L}[\p{L}'’]*/gu, capitalized) : name;
 
@@ -81,7 +84,7 @@ function nameFrom(stem: string): string | null {
   const name = withoutPlace(stem)
     .replace(LEGAL_FORM, '')
     .replace(/[\s*_]+/g, ' ')
-    .replace(/[ ,:/-]+$/, '')
+    .replace(/(?: ending(?: in)?| \.+|[ ,:/-])+$/i, '')
     .trim();
   return chainOf(wordsOf(name))?.name ?? (recased(name).slice(0, MAX_NAME_LENGTH) || null);
 }

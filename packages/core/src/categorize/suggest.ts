@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { countBy, memoize, once, partition } from 'es-toolkit';
 import { derivedId, type Id } from '../id';
 import type { CategoryRule } from '../records/category-rule';
 import { type Change, upsert } from '../records/changes';
@@ -6,10 +6,10 @@ import type { Payout } from '../records/payout';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold } from '../words';
-import { builtInSuggestion, type Circumstances, OWN_PAYOUT } from './built-in';
+import { builtInSuggestion, categoryOfMerchant, type Circumstances, OWN_PAYOUT } from './built-in';
 import { merchantKey } from './merchant';
 import { payoutRecognizer } from './own-payouts';
-import type { Choice, Describable, Suggestion } from './suggestion';
+import { type Choice, type Describable, isBareLine, type Suggestion } from './suggestion';
 import { isDeposit, isPlatform, processorIn } from './wording';
 
 export type Confirmation = Pick<
@@ -46,14 +46,18 @@ function fromRules(rules: Experience['rules']): Suggester {
 /** These name a way to pay, not who was paid, so one says nothing about the next. */
 const NO_PAYEE = /^(?:CHECK|CHEQUE|(?:INTERAC|SEND)?ETRANSFER|VIREMENTINTERAC|ZELLE)?\d*$/;
 
-function habitKey(merchant: string | null, isMoneyIn: boolean) {
+/** Equal for entries with one merchant in which money moves one way. Null if there is no telling. */
+export function habitKey(merchant: string | null, isMoneyIn: boolean) {
   const key = merchantKey(merchant ?? '');
   return NO_PAYEE.test(key) ? null : `${isMoneyIn ? '+' : '-'}${key}`;
 }
 
+type Habit = Choice & { merchant: string; count: number };
+type Habits = Map<string | null, Habit>;
+
 /** The latest confirmation decides, so that one correction teaches the next. */
-function fromHistory(confirmed: Experience['confirmed']): Suggester {
-  const habits = new Map<string | null, Choice & { merchant: string; count: number }>();
+function habitsIn(confirmed: Experience['confirmed']): Habits {
+  const habits: Habits = new Map();
   for (const { merchant, amountCents, categoryKey, isBusiness } of confirmed) {
     const key = habitKey(merchant, amountCents > 0);
     const chosen = categoryKey ?? (isBusiness ? null : 'owner-draw');
@@ -62,6 +66,10 @@ function fromHistory(confirmed: Experience['confirmed']): Suggester {
     if (!habit) habits.set(key, { categoryKey: chosen, isBusiness, merchant, count: 1 });
     else if (habit.categoryKey === chosen && habit.isBusiness === isBusiness) habit.count++;
   }
+  return habits;
+}
+
+function fromHistory(habits: Habits): Suggester {
   if (habits.size === 0) return () => null;
 
   function refundedHabit({ merchant, descriptor }: Describable) {
@@ -82,6 +90,26 @@ function fromHistory(confirmed: Experience['confirmed']): Suggester {
   };
 }
 
+const PERSONAL_MERCHANTS_TO_ONE = 3;
+
+/** An owner who calls three restaurants personal will say so of the fourth. */
+function personalCategoriesIn(habits: Habits): Set<string> {
+  const purchases = [...habits].flatMap(([key, habit]) => (key?.startsWith('-') ? habit : []));
+  const [business, personal] = partition(purchases, ({ isBusiness }) => isBusiness);
+  const tally = (some: Habit[]) =>
+    countBy(some, ({ merchant }): string => categoryOfMerchant(merchant) ?? '');
+  // Supplies come from every kind of shop, so a grocer says nothing of a hardware store.
+  const candidates = Object.entries(tally(personal)).filter(
+    ([key, count]) => key && key !== 'supplies' && count >= PERSONAL_MERCHANTS_TO_ONE,
+  );
+  const against = candidates.length > 0 ? tally(business) : {};
+  return new Set(
+    candidates.flatMap(([key, count]) =>
+      count >= PERSONAL_MERCHANTS_TO_ONE * (against[key] ?? 0) ? key : [],
+    ),
+  );
+}
+
 /** Suggests from the processor's payouts, then the owner's rules and confirmations, then general knowledge. */
 export function createSuggester({
   rules,
@@ -91,12 +119,15 @@ export function createSuggester({
 }: Experience): Suggester {
   const isOwnPayout = payoutRecognizer(payouts);
   const byRule = fromRules(rules);
-  const byHistory = fromHistory(confirmed);
+  const habits = habitsIn(confirmed);
+  const byHistory = fromHistory(habits);
+  const personalCategories = once(() => personalCategoriesIn(habits));
   const builtIn = memoize((entry: Describable) => builtInSuggestion(entry, circumstances), {
     // Lines that differ only in their reference numbers get the same answer.
     getCacheKey: (entry) =>
       [
         entry.amountCents > 0,
+        isBareLine(entry),
         entry.accountId,
         entry.merchant,
         entry.descriptor?.replace(/\d{4,}/g, ''),
@@ -110,6 +141,14 @@ export function createSuggester({
       ? { categoryKey, isBusiness: true, reason: { kind: 'prefilled' } }
       : known;
   };
+  const byKindOfMerchant: Suggester = (entry) => {
+    const known = byKnowledge(entry);
+    if (!known?.isBusiness || entry.amountCents > 0 || !isBareLine(entry)) return known;
+    const { categoryKey } = known;
+    return personalCategories().has(categoryKey)
+      ? { categoryKey, isBusiness: false, reason: { kind: 'personal-category', categoryKey } }
+      : known;
+  };
   // Whether one payout's sales were booked says nothing of the next, so habits don't decide these.
   const asPayout: Suggester = (entry) => {
     const known = entry.amountCents > 0 ? builtIn(entry) : null;
@@ -121,7 +160,16 @@ export function createSuggester({
   return (entry) =>
     isOwnPayout(entry)
       ? OWN_PAYOUT
-      : (byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKnowledge(entry));
+      : (byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKindOfMerchant(entry));
+}
+
+/**
+ * The category that a line is stored with while it waits. One that seems personal gets none:
+ * stored as personal, it would pass for the owner's own decision and outrank their corrections.
+ */
+export function waitingCategory(line: Describable, suggest: Suggester) {
+  const suggestion = suggest(line);
+  return suggestion?.isBusiness ? suggestion.categoryKey : (line.categoryKey ?? null);
 }
 
 /** The other entries with this one's merchant, in which money moves the same way. */

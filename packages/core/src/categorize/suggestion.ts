@@ -3,7 +3,10 @@ import type { CategoryKey } from '../tax/categories';
 
 /** What a suggestion is made from. */
 export type Describable = Pick<Transaction, 'merchant' | 'amountCents'> &
-  Partial<Pick<Transaction, 'date' | 'descriptor' | 'categoryKey' | 'accountId'>>;
+  Partial<Pick<Transaction, 'date' | 'descriptor' | 'categoryKey' | 'accountId' | 'receiptId'>>;
+
+/** A statement lists the owner's whole life. What they type or scan, they mean for the business. */
+export const isBareLine = ({ descriptor, receiptId }: Describable) => !!descriptor && !receiptId;
 
 export interface Choice {
   categoryKey: CategoryKey;
@@ -14,6 +17,10 @@ export interface Choice {
 export type Reason =
   | { kind: 'rule'; pattern: string }
   | { kind: 'history'; merchant: string; count: number }
+  /** The owner keeps marking other merchants of this category as personal. */
+  | { kind: 'personal-category'; categoryKey: CategoryKey }
+  /** A grocer, a pharmacy, a gym. */
+  | { kind: 'household' }
   | { kind: 'merchant'; name: string }
   | { kind: 'word'; word: string }
   /** The sales behind it are in the books already. */
@@ -22,6 +29,7 @@ export type Reason =
   | { kind: 'net-payout'; processor: string }
   | { kind: 'card-payment' }
   | { kind: 'transfer' }
+  | { kind: 'platform' }
   | { kind: 'deposit' }
   /** The entry came with this category, from its receipt or its bank. */
   | { kind: 'prefilled' };

@@ -1,11 +1,12 @@
-import type { CategoryKey } from '../tax/categories';
+import type { Vocabulary } from './chains';
 
 /**
  * Words that tell a merchant's trade or a charge's nature: English first, then French. Banks cut
  * names short, and a word still tells when it is cut anywhere after its `~`.
  */
-export const TRADE_WORDS: Partial<Record<CategoryKey, string>> = {
-  'vehicle-fuel': `fuel, gas, gas bar, gas station, gasoline, diesel, petro, petroleum, truck stop,
+export const TRADE_WORDS: Vocabulary = {
+  'vehicle-fuel': `fuel, gas, gas bar, gas station, gas car wash,
+    gasoline, diesel, petro, petroleum, truck stop,
     travel plaza, ev charging, essence, carburant, pétrole, station-service`,
   'equipment-fuel': 'propane',
   'vehicle-maintenance': `auto pa~rts, auto c~are, auto repair, auto service, auto body, auto glass,
@@ -29,9 +30,8 @@ export const TRADE_WORDS: Partial<Record<CategoryKey, string>> = {
   materials: `lumber, building supply, building supplies, building materials, building centre,
     plumbing supply, electric supply, electrical supply, roofing supply, paint, concrete, drywall,
     flooring, tile, steel, nursery, matériaux, bois, peinture, béton, pépinière, grossiste`,
-  supplies: `hardw~are, supply, supplies, restaurant supply, tool, janitorial, packaging, uniform, market,
-    supermarket, grocery, pharm~acy, quinca~illerie, fournitures, outil, outillage, emballage, marché,
-    épicerie, dépanneur, pharmacie`,
+  supplies: `hardw~are, supply, supplies, restaurant supply, tool, janitorial, packaging, uniform,
+    quinca~illerie, fournitures, outil, outillage, emballage`,
   office: `office su~pply, office supplies, office products, stationery, print, printing, toner,
     papeterie, imprimerie, fournitures de bureau`,
   shipping: `shipping, postage, post office, postal, courier, freight, livraison, messagerie,
@@ -68,4 +68,14 @@ export const TRADE_WORDS: Partial<Record<CategoryKey, string>> = {
   'sales-tax': 'sales tax, gst, hst, qst, tps, tvq',
   'owner-draw': `owner draw, owners draw, atm withdrawal, cash withdrawal, irs, usataxpymt, income tax,
     estimated tax, tax instal~ment, tax installment, retrait au guichet, retrait au ga, acompte provisionnel`,
+};
+
+/** Trades that mostly serve households, by what a purchase is if it was for the business after all. */
+export const HOUSEHOLD_TRADE_WORDS: Vocabulary = {
+  supplies: `market, supermarket, grocer~y, pharm~acy, marché, supermarché, épicerie, dépanneur,
+    pharmacie, supermercado`,
+  rent: 'apartments, apartment rent|apartments rent',
+  'owner-draw': `barber, barbershop, fitness, gym, liquor, dentist, urgent care, veterinary,
+    animal hospital, daycare, child care, child support, health insurance, life insurance,
+    coiffure, dentiste, vétérinaire, garderie, assurance vie`,
 };

@@ -47,13 +47,23 @@ const REFUND = anyOf(
 );
 export const isRefund = (text: string) => REFUND.test(text);
 
-const DEPOSIT = anyOf(
-  'DEPOSIT, DEP, ^DEPOT, ZELLE, TRANSFER, VIREMENT, ACH, WIRE, PAYMENT, INV, INVOICE, MSP, DES, ORIG CO',
+const DIRECT_DEPOSIT = anyOf(
+  'DIRECT DEP, DIRECT DEPOSIT, ACH, PPD, CCD, EDI, MSP, DES .* ID, ORIG CO',
 );
-export const isDeposit = (text: string) => DEPOSIT.test(text) && !isRefund(text);
+export const isDirectDeposit = (text: string) => DIRECT_DEPOSIT.test(text);
 
-const PLATFORM = anyOf(`UBER, LYFT, DOORDASH, GRUBHUB, INSTACART, SKIPTHEDISHES, SHIPT, AMAZON FLEX,
-  AIRBNB, VRBO, TURO, ETSY, EBAY, UPWORK, FIVERR, TASKRABBIT, THUMBTACK, ROVER, ADSENSE`);
+const DEPOSIT = anyOf(
+  'DEPOSIT, DEP, ^DEPOT, ZELLE, TRANSFER, VIREMENT, WIRE, PAYMENT, INV, INVOICE',
+);
+export const isDeposit = (text: string) =>
+  (DEPOSIT.test(text) || isDirectDeposit(text)) && !isRefund(text);
+
+const BETWEEN_PEOPLE = anyOf('ZELLE, E TRANSFER, E TFR, VIREMENT INTERAC');
+export const isBetweenPeople = (text: string) => BETWEEN_PEOPLE.test(text);
+
+const PLATFORM =
+  anyOf(`UBER, LYFT, DOORDASH, GRUBHUB, INSTACART, MAPLEBEAR, SKIPTHEDISHES, SHIPT, AMAZON FLEX,
+  SPARK DRIVER, ROADIE, GOPUFF, AIRBNB, VRBO, TURO, ETSY, EBAY, UPWORK, FIVERR, TASKRABBIT, THUMBTACK, ROVER, ADSENSE`);
 
 /** Platforms that owners both buy from and earn through. */
 export const isPlatform = (text: string) => PLATFORM.test(text);

@@ -1,5 +1,5 @@
 import { merchantCleaner } from '../categorize/merchant';
-import type { Suggester } from '../categorize/suggest';
+import { type Suggester, waitingCategory } from '../categorize/suggest';
 import { type Day, instantAt, MINUTE_MS } from '../day';
 import { derivedId, type Id } from '../id';
 import { negate } from '../money';
@@ -67,11 +67,8 @@ export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'
   };
 }
 
-export function withSuggestion(line: LineDraft, suggest: Suggester): LineDraft {
-  const suggestion = line.categoryKey ? null : suggest(line);
-  if (!suggestion) return line;
-  return { ...line, categoryKey: suggestion.categoryKey, isBusiness: suggestion.isBusiness };
-}
+export const withSuggestion = (line: LineDraft, suggest: Suggester): LineDraft =>
+  line.categoryKey ? line : { ...line, categoryKey: waitingCategory(line, suggest) };
 
 const NOON = 12 * 60;
 const DAY_MINUTES = 24 * 60;

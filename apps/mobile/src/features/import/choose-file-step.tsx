@@ -10,6 +10,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useBusiness, useDevice, useStore, useToday } from '../../runtime';
 import { Button, Column, ListRow, Notice, Screen, showToast, Text } from '../../ui';
+import { BY_MERCHANT_HREF } from '../review/links';
 import { revealTrip } from '../trips/filter';
 import { AccountsSection } from './accounts-section';
 import { HistorySection } from './history-section';
@@ -21,7 +22,7 @@ import { useLimitWords } from './words';
 
 function ResultNotice({ tripCount, transactionCount, lastTripDay }: ImportResult) {
   const { t } = useLingui();
-  const review = { label: t`Review them`, onPress: () => router.navigate('/review') };
+  const review = { label: t`Review them`, onPress: () => router.navigate(BY_MERCHANT_HREF) };
   function seeTrips() {
     if (lastTripDay) revealTrip(lastTripDay, false);
     router.dismissTo('/trips');

@@ -21,7 +21,10 @@ export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
   const isNameFree = accounts.every((other) => other.name !== usualName);
   const form = useForm(AccountInput, { name: isNameFree ? usualName : null, kind });
   // Without evidence the owner chooses: a statement in the wrong account would be counted again.
-  const [choice, setChoice] = useState(accounts.length === 0 ? NEW_ACCOUNT : file.accountId);
+  const isFirstOfKind = accounts.every((other) => other.kind !== kind);
+  const [choice, setChoice] = useState(
+    accounts.find(({ id }) => id === file.accountId)?.id ?? (isFirstOfKind ? NEW_ACCOUNT : null),
+  );
   const [isMissed, setIsMissed] = useState(false);
 
   const name = form.values.name ?? '';

@@ -1,14 +1,19 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { directionOf } from '@mileage/core/books/ledger';
 import {
+  type Alike,
   confirmAs,
+  confirmProposals,
   type Decision,
   type EntryItem,
   isSameDecision,
 } from '@mileage/core/books/review';
+import { sumCents } from '@mileage/core/money';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -30,19 +35,16 @@ import { useCategoryOptions } from '../transactions/category-field';
 import { entryHref } from '../transactions/links';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { FeeSheet } from './fee-sheet';
-import { useConfirm } from './use-confirm';
+import { reviewHref } from './links';
+import { confirmedWords, useConfirm } from './use-confirm';
 import { useReasonWords } from './use-reason-words';
 import { useSettle } from './use-settle';
 
 /** Choosing here confirms the entry, so a correction takes two taps. */
-function CategorySheet({
-  item: { id, entry, proposal },
-  onClose,
-}: {
-  item: EntryItem;
-  onClose: () => void;
-}) {
+function CategorySheet({ items, onClose }: { items: Alike<EntryItem>; onClose: () => void }) {
   const { t } = useLingui();
+  const [{ id, entry, proposal }, ...others] = items;
+  const count = items.length;
   const settle = useSettle();
 
   function decide(decision: Decision) {
@@ -51,14 +53,15 @@ function CategorySheet({
     settle({
       id,
       change: confirmAs(id, decision),
-      message: t`Transaction confirmed`,
+      others: others.map((other) => confirmAs(other.id, decision)),
+      message: confirmedWords(count),
       isCorrection,
     }).catch(showError);
   }
 
   return (
     <OptionSheet
-      title={t`Confirm as`}
+      title={count > 1 ? t`Confirm all ${count} as` : t`Confirm as`}
       options={useCategoryOptions(directionOf(entry.amountCents))}
       value={proposal?.isBusiness ? proposal.categoryKey : null}
       onChange={(categoryKey) => decide({ categoryKey, isBusiness: true })}
@@ -74,19 +77,27 @@ function CategorySheet({
   );
 }
 
-/** A pending entry, with its suggested category and the reason for it. */
-export function PendingEntry({ item }: { item: EntryItem }) {
+/** A pending entry or several like it, with the suggested category and the reason for it. */
+export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
   const { t } = useLingui();
   const format = useFormat();
   const words = useEntryWords();
   const reasonWords = useReasonWords();
   const confirmEntries = useConfirm();
   const [sheet, setSheet] = useState<'category' | 'fee'>();
-  const { id, entry, proposal } = item;
+  const [{ id, entry, proposal }] = items;
+  const count = items.length;
+  const total = sumCents(items.map((item) => item.entry.amountCents));
+  const day = format.day((items.at(-1)?.entry ?? entry).date);
+  const when =
+    count > 1
+      ? t`${plural(count, { one: `# transaction since ${day}`, other: `# transactions since ${day}` })}`
+      : day;
   const name = words.title(entry);
   const isUnread = entry.amountCents === 0;
   const missing = isUnread ? t`Fill in the amount` : t`Choose a category`;
   const openEditor = () => router.push(entryHref(id));
+  const showAll = () => router.push(reviewHref(items.map((item) => item.id)));
   const closeSheet = () => setSheet(undefined);
 
   return (
@@ -96,11 +107,11 @@ export function PendingEntry({ item }: { item: EntryItem }) {
           <Text variant="strong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
-          {!isUnread && <Amount signed cents={entry.amountCents} />}
+          {!isUnread && <Amount signed cents={total} />}
         </Row>
         <Text variant="small" tone="muted">
-          {format.day(entry.date)}
-          {proposal && ` · ${reasonWords(proposal.reason)}`}
+          {when}
+          {proposal && ` · ${reasonWords(proposal)}`}
         </Text>
       </Column>
       <Row gap="sm">
@@ -111,20 +122,28 @@ export function PendingEntry({ item }: { item: EntryItem }) {
             onPress={isUnread || entry.splits ? openEditor : () => setSheet('category')}
           />
           {proposal?.reason.kind === 'net-payout' && (
-            <Button variant="quiet" label={t`Add the fee`} onPress={() => setSheet('fee')} />
+            <Button
+              variant="quiet"
+              label={t`Add the fee`}
+              onPress={count > 1 ? showAll : () => setSheet('fee')}
+            />
           )}
         </Row>
-        <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={openEditor} />
+        {count > 1 ? (
+          <IconButton icon={List} label={t`Review ${name} one by one`} onPress={showAll} />
+        ) : (
+          <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={openEditor} />
+        )}
         <IconButton
           variant="secondary"
           icon={Check}
           label={t`Confirm ${name}`}
           disabled={!proposal}
-          onPress={() => proposal && confirmEntries([confirmAs(id, proposal)])}
+          onPress={() => confirmEntries(confirmProposals(items))}
         />
       </Row>
       <Rule />
-      {sheet === 'category' && <CategorySheet item={item} onClose={closeSheet} />}
+      {sheet === 'category' && <CategorySheet items={items} onClose={closeSheet} />}
       {sheet === 'fee' && <FeeSheet payout={entry} onClose={closeSheet} />}
     </Column>
   );

@@ -1,12 +1,15 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Match } from '@mileage/core/matching/match';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import type { Transaction } from '@mileage/core/records/transaction';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useEdit, useLive } from '../../runtime';
 import { Button, Row, Section, space, Text, useFormat } from '../../ui';
 import { listAccounts } from '../import/queries';
 import { EntryRow } from '../transactions/entry-row';
+import { reviewHref } from './links';
 
 function useMatchWords(kind: Match['kind']) {
   const { t } = useLingui();
@@ -32,13 +35,23 @@ function useMatchWords(kind: Match['kind']) {
   }[kind];
 }
 
+interface ProposedMatchProps {
+  match: Match;
+  /** Pairs like it, which get the same answer. */
+  others?: Match[];
+}
+
 /** Two entries that may be one movement of money. Nothing changes until the owner answers. */
-export function ProposedMatch({ match }: { match: Match }) {
+export function ProposedMatch({ match, others = [] }: ProposedMatchProps) {
   const { t } = useLingui();
   const format = useFormat();
   const edit = useEdit();
   const { question, effect, accept, done } = useMatchWords(match.kind);
   const accounts = useLive(listAccounts, match.entries[0].businessId).data;
+  const all = [match, ...others];
+  const count = others.length;
+  const showAll = () =>
+    router.push(reviewHref(all.flatMap(({ entries }) => entries.map(({ id }) => id))));
 
   const originOf = ({ accountId, source }: Transaction) =>
     accounts?.find(({ id }) => id === accountId)?.name ??
@@ -57,6 +70,15 @@ export function ProposedMatch({ match }: { match: Match }) {
           detail={`${format.day(entry.date)} · ${originOf(entry)}`}
         />
       ))}
+      {count > 0 && (
+        <Row>
+          <Button
+            variant="quiet"
+            label={t`${plural(count, { one: 'And # more pair like it', other: 'And # more pairs like it' })}`}
+            onPress={showAll}
+          />
+        </Row>
+      )}
       <Text variant="small" tone="muted" style={styles.effect}>
         {effect}
       </Text>
@@ -65,9 +87,9 @@ export function ProposedMatch({ match }: { match: Match }) {
           grow
           variant="secondary"
           label={t`They’re separate`}
-          onPress={() => edit(dismissMatch(match), t`Kept separate`)}
+          onPress={() => edit(all.flatMap(dismissMatch), t`Kept separate`)}
         />
-        <Button grow label={accept} onPress={() => edit(acceptMatch(match), done)} />
+        <Button grow label={accept} onPress={() => edit(all.flatMap(acceptMatch), done)} />
       </Row>
     </Section>
   );

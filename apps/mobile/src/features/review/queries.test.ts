@@ -6,7 +6,7 @@ import { create } from '@mileage/core/records/changes';
 import { expect, test } from 'vitest';
 import { expense, testStore } from '../../../../../test/support/store';
 import { entryTotals, pendingCount } from '../transactions/queries';
-import { listRules, reviewPage, similarPending } from './queries';
+import { listRules, merchantPage, reviewPage, similarPending } from './queries';
 import { saveCorrection } from './save-correction';
 
 const [BANK, CARD] = [derivedId('bank'), derivedId('card')];
@@ -89,6 +89,25 @@ test.each([
     expect(await items()).toMatchObject([{ kind: 'entry' }]);
   },
 );
+
+test('by merchant, only what one answer can settle goes together', async () => {
+  const monthly = (merchant, amountCents, fields = {}) =>
+    [1, 2].map((month) => line(merchant, amountCents, { date: `2026-0${month}-10`, ...fields }));
+  const { store, businessId } = await queueOf([
+    ...monthly('Shell', -4000),
+    line('SHELL', -4100),
+    line('Shell', 500),
+    line('Shell', -4200),
+    { merchant: 'Shell', amountCents: -4200 },
+    ...monthly('Check', -900),
+    ...monthly('Payment to Visa card', -10_000, { accountId: BANK }),
+    ...monthly('Payment thank you', 10_000),
+  ]);
+  const { groups } = await merchantPage(store, businessId, 20);
+  expect(
+    groups.map((group) => `${group.length} ${group[0].entry?.merchant ?? group[0].kind}`),
+  ).toEqual(['3 SHELL', '2 transfer', '1 join', '1 Shell', '1 Check', '1 Check']);
+});
 
 test('a link can ask about two entries that are both confirmed', async () => {
   const { items } = await queueOf([

@@ -1,4 +1,5 @@
-import { reviewItems } from '@mileage/core/books/review';
+import type { EntryFilter } from '@mileage/core/books/filter';
+import { type Alike, groupAlike, type ReviewItem, reviewItems } from '@mileage/core/books/review';
 import { similarEntries } from '@mileage/core/categorize/suggest';
 import { addDays } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
@@ -18,7 +19,10 @@ import { matchesSearch } from '../transactions/search-sql';
 const MAX_NEIGHBOURS = 2000;
 const MAX_RECEIPT_NAMES = 50;
 const MAX_SIMILAR = 500;
+const MAX_GROUPED = 1000;
+const NEIGHBOURS_PER_ENTRY = 20;
 
+const PENDING: EntryFilter = { status: 'pending' };
 const WINDOW = range(-MATCH_WINDOW_DAYS, MATCH_WINDOW_DAYS + 1);
 
 /** Enough of a name to find its other spellings in SQL. Core then decides which are the same. */
@@ -38,10 +42,11 @@ function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transact
     sql`descriptor is null and ifnull(receiptId, original) is not null`,
     ...uniq(receiptNames).slice(0, MAX_RECEIPT_NAMES).map(matchesSearch),
   ];
+  const limit = Math.max(MAX_NEIGHBOURS, NEIGHBOURS_PER_ENTRY * entries.length);
   return selectEntries(
     reader,
     sql`select * from transactions where ${matchesFilter(businessId, {})}
-      and date ${oneOf(uniq(days))} and (${join(likenesses, ' or ')}) limit ${MAX_NEIGHBOURS}`,
+      and date ${oneOf(uniq(days))} and (${join(likenesses, ' or ')}) limit ${limit}`,
   );
 }
 
@@ -58,23 +63,45 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
   );
 }
 
+async function itemsAbout(reader: Reader, businessId: Id, filter: EntryFilter, limit: number) {
+  const [entries, suggest] = await Promise.all([
+    listEntries(reader, businessId, filter, limit),
+    loadSuggester(reader, businessId),
+  ]);
+  return reviewItems(entries, await matchesOf(reader, businessId, entries), suggest);
+}
+
+type BankChanges = Awaited<ReturnType<typeof listBankChanges>>;
+
+function pageOf(allGroups: Alike<ReviewItem>[], bankChanges: BankChanges, limit: number) {
+  const groups = allGroups.slice(0, limit);
+  return {
+    groups,
+    items: groups.flat(),
+    bankChanges: bankChanges.slice(0, limit),
+    hasMore: Math.max(allGroups.length, bankChanges.length) > limit,
+  };
+}
+
+export type ReviewPage = ReturnType<typeof pageOf>;
+
 /** The newest pending entries or, given `ids`, whatever there is to ask about those. */
 export async function reviewPage(reader: Reader, businessId: Id, limit: number, ids?: Id[]) {
   // An item can hold two entries, and one item more tells whether there are more.
-  const enough = 2 * limit + 1;
-  const [entries, suggest] = await Promise.all([
-    ids
-      ? listEntries(reader, businessId, { ids }, ids.length)
-      : listEntries(reader, businessId, { status: 'pending' }, enough),
-    loadSuggester(reader, businessId),
-  ]);
-  const items = reviewItems(entries, await matchesOf(reader, businessId, entries), suggest);
+  const enough = ids?.length ?? 2 * limit + 1;
+  const items = await itemsAbout(reader, businessId, ids ? { ids } : PENDING, enough);
   const bankChanges = ids ? [] : await listBankChanges(reader, businessId);
-  return {
-    items: items.slice(0, limit),
-    bankChanges: bankChanges.slice(0, limit),
-    hasMore: Math.max(items.length, bankChanges.length) > limit,
-  };
+  return pageOf(
+    items.map((item) => [item]),
+    bankChanges,
+    limit,
+  );
+}
+
+/** The newest pending entries, gathered so that a year of one merchant takes one answer. */
+export async function merchantPage(reader: Reader, businessId: Id, limit: number) {
+  const items = await itemsAbout(reader, businessId, PENDING, MAX_GROUPED);
+  return pageOf(groupAlike(items), await listBankChanges(reader, businessId), limit);
 }
 
 /** Pending entries, and confirmed ones that their bank has since changed. */

@@ -1,12 +1,19 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { EntryFilter } from '@mileage/core/books/filter';
-import { confirmProposals } from '@mileage/core/books/review';
-import { partition } from 'es-toolkit';
+import {
+  type Alike,
+  confirmProposals,
+  type EntryItem,
+  type ReviewItem,
+} from '@mileage/core/books/review';
+import type { Id } from '@mileage/core/id';
+import type { Match } from '@mileage/core/matching/match';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState } from 'react';
+import type { Reader } from '../../db/store';
 import { useBusiness, useLive } from '../../runtime';
 import {
   Button,
@@ -18,39 +25,60 @@ import {
   Loaded,
   Screen,
   Section,
+  Segmented,
   Text,
   useFormat,
 } from '../../ui';
 import { BankChangeQuestion } from '../banks/bank-change-question';
 import { PendingEntry } from './pending-entry';
 import { ProposedMatch } from './proposed-match';
-import { reviewCount, reviewPage } from './queries';
+import { merchantPage, reviewCount, type ReviewPage, reviewPage } from './queries';
 import { useConfirm } from './use-confirm';
 
 /** More come only when asked for, so "confirm all" covers no more than the owner can look over. */
 const PAGE_SIZE = 20;
 
-function Waiting() {
+type Order = 'date' | 'merchant';
+
+const readPage = (reader: Reader, businessId: Id, order: Order, limit: number, ids?: Id[]) =>
+  order === 'merchant'
+    ? merchantPage(reader, businessId, limit)
+    : reviewPage(reader, businessId, limit, ids);
+
+const areEntries = (group: Alike<ReviewItem>): group is Alike<EntryItem> =>
+  group[0].kind === 'entry';
+const areMatches = (group: Alike<ReviewItem>): group is Alike<Match> => !areEntries(group);
+
+function Waiting({ order, onOrder }: { order: Order; onOrder: (order: Order) => void }) {
   const { t } = useLingui();
   const format = useFormat();
   const count = useLive(reviewCount, useBusiness().id).data;
   if (!count) return null;
+  const orders = [
+    { value: 'date', label: t`By date` },
+    { value: 'merchant', label: t`By merchant` },
+  ] as const;
   return (
-    <Column>
-      <Figure label={t`Waiting for you`}>
-        <Text variant="figure" tabular>
-          {format.decimal(count)}
-        </Text>
-      </Figure>
-      <Text tone="muted">{t`Nothing counts until you confirm it.`}</Text>
+    <Column gap="lg">
+      <Column>
+        <Figure label={t`Waiting for you`}>
+          <Text variant="figure" tabular>
+            {format.decimal(count)}
+          </Text>
+        </Figure>
+        <Text tone="muted">{t`Nothing counts until you confirm it.`}</Text>
+      </Column>
+      {(count > PAGE_SIZE || order === 'merchant') && (
+        <Segmented label={t`How to list them`} options={orders} value={order} onChange={onOrder} />
+      )}
     </Column>
   );
 }
 
-function Items({ items, bankChanges }: Awaited<ReturnType<typeof reviewPage>>) {
+function Items({ groups, bankChanges }: ReviewPage) {
   const { t } = useLingui();
-  const [entries, matches] = partition(items, (item) => item.kind === 'entry');
-  if (items.length + bankChanges.length === 0) {
+  const entries = groups.filter(areEntries);
+  if (groups.length + bankChanges.length === 0) {
     return (
       <EmptyState
         icon={CircleCheck}
@@ -66,13 +94,13 @@ function Items({ items, bankChanges }: Awaited<ReturnType<typeof reviewPage>>) {
       {bankChanges.map((question) => (
         <BankChangeQuestion key={question.change.id} {...question} />
       ))}
-      {matches.map((match) => (
-        <ProposedMatch key={match.id} match={match} />
+      {groups.filter(areMatches).map(([match, ...others]) => (
+        <ProposedMatch key={match.id} match={match} others={others} />
       ))}
       {entries.length > 0 && (
         <Section title={t`Suggestions`}>
-          {entries.map((item) => (
-            <PendingEntry key={item.id} item={item} />
+          {entries.map((items) => (
+            <PendingEntry key={items[0].id} items={items} />
           ))}
         </Section>
       )}
@@ -84,9 +112,11 @@ function Items({ items, bankChanges }: Awaited<ReturnType<typeof reviewPage>>) {
 export function ReviewScreen() {
   const { t } = useLingui();
   const confirmEntries = useConfirm();
-  const { ids } = EntryFilter.parse(useLocalSearchParams());
+  const params = useLocalSearchParams();
+  const { ids } = EntryFilter.parse(params);
+  const [order, setOrder] = useState<Order>(params.by === 'merchant' ? 'merchant' : 'date');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLive(reviewPage, useBusiness().id, limit, ids);
+  const query = useLive(readPage, useBusiness().id, order, limit, ids);
   const confirmations = confirmProposals(query.data?.items ?? []);
   const count = confirmations.length;
   const confirmAll = t`${plural(count, { one: 'Confirm # suggestion', other: 'Confirm all # suggestions' })}`;
@@ -105,7 +135,7 @@ export function ReviewScreen() {
         count > 0 && <Button label={confirmAll} onPress={() => confirmEntries(confirmations)} />
       }
     >
-      {!ids && <Waiting />}
+      {!ids && <Waiting order={order} onOrder={setOrder} />}
       <Loaded query={query}>{(page) => <Items {...page} />}</Loaded>
       {query.data?.hasMore && (
         <Button

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { ruleFor } from '@mileage/core/categorize/suggest';
 import { CategoryRule } from '@mileage/core/records/category-rule';
 import { remove } from '@mileage/core/records/changes';
+import type { CategoryKey } from '@mileage/core/tax/categories';
 import { useState } from 'react';
 import { useBusiness, useEdit, useLive } from '../../runtime';
 import {
@@ -10,11 +11,11 @@ import {
   EmptyState,
   ListRow,
   Loaded,
+  type Option,
   Screen,
   Section,
   SelectField,
   Sheet,
-  SwitchField,
   Text,
   TextField,
   useForm,
@@ -23,15 +24,26 @@ import { useCategoryOptions } from '../transactions/category-field';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { listRules } from './queries';
 
+const PERSONAL = 'personal';
+
 const RuleFields = CategoryRule.pick({ pattern: true, categoryKey: true, isBusiness: true });
 
 function RuleSheet({ rule, onClose }: { rule?: CategoryRule; onClose: () => void }) {
   const { t } = useLingui();
   const edit = useEdit();
   const business = useBusiness();
-  const categories = useCategoryOptions();
+  const options: Option<CategoryKey | typeof PERSONAL>[] = [
+    { value: PERSONAL, label: t`Personal` },
+    ...useCategoryOptions(),
+  ];
   const form = useForm(RuleFields, rule ?? { pattern: null, categoryKey: null, isBusiness: true });
   const removal = rule ? [remove('categoryRules', rule.id)] : [];
+
+  const category = form.field('categoryKey');
+  function choose(choice: CategoryKey | typeof PERSONAL | null) {
+    form.field('isBusiness').onChange(choice !== PERSONAL);
+    category.onChange(choice === PERSONAL ? 'owner-draw' : choice);
+  }
 
   // A rule's id comes from its words, so an edit replaces it.
   const save = () =>
@@ -60,11 +72,12 @@ function RuleSheet({ rule, onClose }: { rule?: CategoryRule; onClose: () => void
           autoCorrect={false}
           {...form.field('pattern')}
         />
-        <SelectField label={t`Suggest`} options={categories} {...form.field('categoryKey')} />
-        <SwitchField
-          label={t`Personal`}
-          value={!form.values.isBusiness}
-          onChange={(isPersonal) => form.field('isBusiness').onChange(!isPersonal)}
+        <SelectField
+          label={t`Suggest`}
+          options={options}
+          value={form.values.isBusiness ? category.value : PERSONAL}
+          error={category.error}
+          onChange={choose}
         />
       </Column>
     </Sheet>

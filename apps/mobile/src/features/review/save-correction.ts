@@ -15,9 +15,9 @@ async function lessonOf(reader: Reader, id: Id): Promise<Change[]> {
   return isUnheard ? [ruleFor(businessId, merchant, { categoryKey, isBusiness })] : [];
 }
 
-/** Saves a change that overrules the suggestion for entry `id`, so that the next suggestion follows it. */
-export async function saveCorrection(store: Store, id: Id, change: Change): Promise<Undo> {
-  const undoChange = await store.write([change]);
+/** Saves changes that overrule the suggestion for entry `id`, so that the next suggestion follows it. */
+export async function saveCorrection(store: Store, id: Id, ...changes: Change[]): Promise<Undo> {
+  const undoChange = await store.write(changes);
   const undoLesson = await store.write(await lessonOf(store, id));
   return () => undoLesson().then(undoChange);
 }

@@ -17,6 +17,8 @@ interface Settlement {
   id: Id;
   /** Confirms the entry. */
   change: Change;
+  /** Confirm the other entries of its group. */
+  others?: Change[];
   message: string;
   /** The owner chose something other than what was suggested. */
   isCorrection: boolean;
@@ -82,8 +84,11 @@ export function useSettle() {
   }
 
   return async (settlement: Settlement) => {
-    const { id, change, message, isCorrection } = settlement;
-    const undo = await (isCorrection ? saveCorrection(store, id, change) : store.write([change]));
+    const { id, change, others = [], message, isCorrection } = settlement;
+    const changes = [change, ...others];
+    const undo = await (isCorrection
+      ? saveCorrection(store, id, ...changes)
+      : store.write(changes));
     // The question covers the offer to undo, so that is shown again afterwards.
     const announce = () => showToast({ message, undo });
     announce();
