@@ -1,9 +1,9 @@
-import { type Change, create, type Patch, update } from '../records/changes';
+import { type Change, create, type Draft, type Patch, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 import type { Trip } from '../records/trip';
 import { defaultVehicle, type Vehicle } from '../records/vehicle';
 import { tripUse, type Use } from './standing';
-import { between, endOf, startOf } from './stops';
+import { between, endOf, type Ends, startOf } from './stops';
 
 /** Parking and tolls are business expenses on a business trip only, and not on a commute. */
 export const costMark = (use: Use) =>
@@ -32,7 +32,7 @@ export const linkCost = (trip: Trip, cost: Transaction) =>
   });
 
 /** The same way back. Nobody recorded it, so it has no route or times; it sorts next in its day. */
-export const addReturnTrip = (trip: Trip) =>
+export const addReturnTrip = (trip: Draft<'trips'> & Ends) =>
   create('trips', {
     ...between(endOf(trip), startOf(trip)),
     businessId: trip.businessId,

@@ -116,12 +116,16 @@ function fieldsOf(entry: TripEntry, timeZone: string) {
   };
 }
 
-export const manualTrip = (entry: TripEntry, businessId: Id, timeZone: string): Draft<'trips'> => ({
-  ...fieldsOf(entry, timeZone),
-  businessId,
-  timeZone,
-  source: 'manual',
-});
+const NOWHERE = { startLat: null, startLng: null, endLat: null, endLng: null };
+
+export const manualTrip = (entry: TripEntry, businessId: Id, timeZone: string) =>
+  ({
+    ...NOWHERE,
+    ...fieldsOf(entry, timeZone),
+    businessId,
+    timeZone,
+    source: 'manual',
+  }) satisfies Draft<'trips'>;
 
 /**
  * Only what the owner changed. The rest keeps its recorded precision, and whatever sync or the

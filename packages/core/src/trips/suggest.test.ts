@@ -45,6 +45,18 @@ describe('a repeated route', () => {
     });
   });
 
+  test('is known by its names in a log without positions', () => {
+    const named = (startLabel, endLabel) => ({
+      startLabel,
+      endLabel,
+      startLat: null,
+      endLat: null,
+    });
+    const history = [aTrip({ ...named('Home', 'Depot'), class: 'business' })];
+    expect(suggest(named('Depot', 'Home'), { history }).use).toBe('business');
+    expect(suggest(named('Gym', 'Home'), { history })).toBeNull();
+  });
+
   test('follows the majority, and is silent on a tie', () => {
     expect(suggest(route, { history: past('personal', 'business', 'business') }).use).toBe(
       'business',

@@ -5,7 +5,7 @@ import type { Trip } from '../records/trip';
 import type { WorkHours } from '../records/work-hours';
 import { isTimed } from './entry';
 import { type Classification, tripUse, type Use } from './standing';
-import { endOf, type Ends, isSameSpot, placeAt, startOf } from './stops';
+import { endOf, type Ends, isSameSpot, placeAt, startOf, type Stop } from './stops';
 
 /** Habits change, so only a route's latest trips have a say. */
 const TRIPS_WITH_A_SAY = 5;
@@ -31,16 +31,20 @@ export interface Habits {
   vehicleIds: readonly Id[];
 }
 
+/** A trip from another app's log has names, and no points. */
+const isSameStop = (a: Stop, b: Stop) =>
+  a.point && b.point ? isSameSpot(a.point, b.point) : a.label !== null && a.label === b.label;
+
 function fromRoute(trip: Trip, history: Habits['history'], leastCount: number): Suggestion | null {
-  const [start, end] = [startOf(trip).point, endOf(trip).point];
+  const [start, end] = [startOf(trip), endOf(trip)];
   // The ends of a round trip say nothing of where it went.
-  if (isSameSpot(start, end)) return null;
+  if (isSameStop(start, end)) return null;
   const alike = history
     .filter((past) => {
-      const [from, to] = [startOf(past).point, endOf(past).point];
+      const [from, to] = [startOf(past), endOf(past)];
       return (
-        (isSameSpot(from, start) && isSameSpot(to, end)) ||
-        (isSameSpot(from, end) && isSameSpot(to, start))
+        (isSameStop(from, start) && isSameStop(to, end)) ||
+        (isSameStop(from, end) && isSameStop(to, start))
       );
     })
     .slice(0, TRIPS_WITH_A_SAY);

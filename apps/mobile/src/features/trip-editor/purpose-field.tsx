@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { uniq } from 'es-toolkit';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useBusiness, useLive } from '../../runtime';
-import { Chip, Column, type FieldProps, space, TextField } from '../../ui';
+import { Chip, Column, type FieldProps, TextField } from '../../ui';
+import { Offers } from './offers';
 import { listRecentPurposes } from './queries';
 
 /** Offers the recent purposes, narrowed by what has been typed. */
@@ -15,12 +15,7 @@ export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
   return (
     <Column>
       <TextField label={t`Purpose`} {...field} />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.offers}
-      >
+      <Offers>
         {offered.map((purpose) => (
           <Chip
             key={purpose}
@@ -29,9 +24,7 @@ export function PurposeField(field: Omit<FieldProps<string>, 'label'>) {
             onPress={() => field.onChange(purpose)}
           />
         ))}
-      </ScrollView>
+      </Offers>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ offers: { columnGap: space.sm } });

@@ -26,6 +26,24 @@ export async function listRecentPurposes(reader: Reader, businessId: Id) {
   return rows.map((row) => row.purpose);
 }
 
+export type UsualTrip = Pick<Trip, 'id' | 'meters' | 'purpose' | 'class' | 'isCommute'> &
+  Record<'startLabel' | 'endLabel', string>;
+
+/** The latest trip on each recent route, the most driven route first. */
+export async function listUsualTrips(reader: Reader, businessId: Id): Promise<UsualTrip[]> {
+  // Beside max(), SQLite takes the other columns from the row that has it.
+  const rows = await reader.sql<Omit<UsualTrip, 'isCommute'> & { isCommute: number }>(
+    ['trips'],
+    `select id, startLabel, endLabel, meters, purpose, class, isCommute, max(startAt) as latest from (
+       select * from trips where businessId = ? and deletedAt is null
+       order by day desc, startAt desc limit ?
+     ) where startLabel <> endLabel and class <> 'unclassified' and not isEstimate
+     group by startLabel, endLabel order by count(*) desc, latest desc`,
+    [businessId, RECENT_TRIPS],
+  );
+  return rows.map((row) => ({ ...row, isCommute: row.isCommute === 1 }));
+}
+
 /** A toll can take this long to reach a bank statement. */
 const POSTING_DAYS = 5;
 const OFFERED_COSTS = 3;

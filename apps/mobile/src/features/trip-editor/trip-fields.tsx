@@ -31,9 +31,10 @@ interface WhereAndWhenFieldsProps {
   form: TripForm;
   atStart?: ReactNode;
   atEnd?: ReactNode;
+  underEnds?: ReactNode;
 }
 
-export function WhereAndWhenFields({ form, atStart, atEnd }: WhereAndWhenFieldsProps) {
+export function WhereAndWhenFields({ form, atStart, atEnd, underEnds }: WhereAndWhenFieldsProps) {
   const { t } = useLingui();
   return (
     <Column gap="lg">
@@ -47,6 +48,7 @@ export function WhereAndWhenFields({ form, atStart, atEnd }: WhereAndWhenFieldsP
         trailing={atEnd}
         {...form.field('endLabel')}
       />
+      {underEnds}
       <DateField label={t`Date`} {...form.field('day')} />
       <SideBySide>
         <TimeField
@@ -125,7 +127,9 @@ export function HowFarFields({ form, vehicles, offersOdometer, wasEstimate }: Ho
           onChange={(isChecked) => estimate.onChange(!isChecked)}
         />
       )}
-      <VehicleField vehicles={vehicles} {...form.field('vehicleId')} />
+      {vehicles.some(({ id }) => id !== form.values.vehicleId) && (
+        <VehicleField vehicles={vehicles} {...form.field('vehicleId')} />
+      )}
     </Column>
   );
 }
