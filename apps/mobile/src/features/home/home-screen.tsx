@@ -14,14 +14,16 @@ import { TabScreen } from '../shell/tab-screen';
 import { RunningShift, StartShift } from '../tracking/shift-control';
 import { TrackingHealth } from '../tracking/tracking-health';
 import { MonthSummary } from './month-summary';
-import { yearsOnHome } from './queries';
+import { areBooksNew, yearsOnHome } from './queries';
 import { WaitingSection } from './waiting-section';
 import { YearSection } from './year-section';
 
 export function HomeScreen() {
   const { t } = useLingui();
   const business = useBusiness();
-  const query = useLive(yearsOnHome, business.id, useToday());
+  const today = useToday();
+  const query = useLive(yearsOnHome, business.id, today);
+  const isNew = useLive(areBooksNew, business.id, today).data;
   return (
     <TabScreen title={t`Home`} actions={<AdvisorButton />}>
       <ExpiredSessionNotice />
@@ -56,7 +58,7 @@ export function HomeScreen() {
             <Column>
               <WaitingSection />
               <StartShift />
-              {years.length === 0 && (
+              {isNew && (
                 <ListRow
                   icon={FileUp}
                   title={t`Bring in your past records`}

@@ -7,35 +7,35 @@ import type { Trip } from '@mileage/core/records/trip';
 import { endOf, startOf } from '@mileage/core/trips/stops';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useEdit } from '../../runtime';
+import { useEdit, useLive } from '../../runtime';
 import { Button, ListRow, Sheet, SwitchField, Text, useForm, useFormat } from '../../ui';
 import { PurposeField } from '../trip-editor/purpose-field';
 import { stopName } from '../trips/names';
-import { type BooksYear, listTripsWithoutPurpose } from './queries';
+import { type BooksYear, listDestinationsWithoutPurpose, listTripsWithoutPurpose } from './queries';
 import { QuestionList, usePagedQuestion } from './question-list';
 
-const Answer = z.object({ purpose: Name, includesOthers: z.boolean() });
+const Answer = z.object({ purpose: Name, includesPlace: z.boolean(), includesAll: z.boolean() });
 
 const routeOf = (trip: Trip) => `${stopName(startOf(trip))} → ${stopName(endOf(trip))}`;
 
 interface PurposeSheetProps {
   trip: Trip;
-  listed: Trip[];
+  books: BooksYear;
   onClose: () => void;
 }
 
-function PurposeSheet({ trip, listed, onClose }: PurposeSheetProps) {
+function PurposeSheet({ trip, books, onClose }: PurposeSheetProps) {
   const { t } = useLingui();
   const edit = useEdit();
-  const form = useForm(Answer, { purpose: null, includesOthers: false });
-  const others = listed.filter(
-    ({ id, endLabel }) => id !== trip.id && endLabel && endLabel === trip.endLabel,
-  );
-  const count = others.length;
+  const form = useForm(Answer, { purpose: null, includesPlace: false, includesAll: false });
+  const all = useLive(listDestinationsWithoutPurpose, books).data ?? [];
+  const others = all.filter(({ id }) => id !== trip.id);
+  const toPlace = others.filter(({ endLabel }) => endLabel && endLabel === trip.endLabel);
+  const [count, otherCount] = [toPlace.length, others.length];
 
   const save = () =>
-    form.submit(async ({ purpose, includesOthers }) => {
-      const trips = includesOthers ? [trip, ...others] : [trip];
+    form.submit(async ({ purpose, includesPlace, includesAll }) => {
+      const trips = [trip, ...(includesAll ? others : includesPlace ? toPlace : [])];
       await edit(
         trips.map(({ id }) => update('trips', id, { purpose })),
         t`Purpose saved`,
@@ -50,10 +50,17 @@ function PurposeSheet({ trip, listed, onClose }: PurposeSheetProps) {
       footer={<Button label={t`Save`} onPress={save} />}
     >
       <PurposeField {...form.field('purpose')} />
-      {count > 0 && (
+      {count > 0 && !form.values.includesAll && (
         <SwitchField
           label={t`${plural(count, { one: 'Also for # other trip to this place', other: 'Also for # other trips to this place' })}`}
-          {...form.field('includesOthers')}
+          {...form.field('includesPlace')}
+        />
+      )}
+      {otherCount > count && (
+        <SwitchField
+          label={t`${plural(otherCount, { one: 'Also for # other trip with no purpose', other: 'Also for all # other trips with no purpose' })}`}
+          hint={t`Only if it is true of every one.`}
+          {...form.field('includesAll')}
         />
       )}
     </Sheet>
@@ -80,9 +87,7 @@ export function PurposeQuestion(books: BooksYear) {
           />
         )}
       </QuestionList>
-      {open && (
-        <PurposeSheet trip={open} listed={paged.query.data ?? []} onClose={() => setOpen(null)} />
-      )}
+      {open && <PurposeSheet trip={open} books={books} onClose={() => setOpen(null)} />}
     </>
   );
 }

@@ -46,6 +46,23 @@ test('only this year’s business trips need a purpose, and counting them stops 
   expect(await getQuestions(store, books, TODAY)).toMatchObject({ purpose: MAX_COUNTED });
 });
 
+test('a year isn’t finished while its own trips or entries wait', async () => {
+  const books = await booksOf2026();
+  const { store, businessId } = books;
+  const waitingIn = (year) => [
+    businessTrip(books, `${year}-01-01`, 1000, { class: 'unclassified' }),
+    expense(businessId, { date: `${year}-01-01`, status: 'pending' }),
+  ];
+  const isAnyWaiting = async () => (await getQuestions(store, books, TODAY)).isAnyWaiting;
+  await store.write(waitingIn(2027));
+  expect(await isAnyWaiting()).toBe(false);
+  for (const change of waitingIn(2026)) {
+    const undo = await store.write([change]);
+    expect(await isAnyWaiting()).toBe(true);
+    await undo();
+  }
+});
+
 test('a driven vehicle needs both readings, the closing one only after the year', async () => {
   const books = await booksOf2026();
   const { store, businessId, vehicleId } = books;

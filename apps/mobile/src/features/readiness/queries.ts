@@ -10,6 +10,7 @@ import {
   type TaxSide,
 } from '@mileage/core/readiness/sales-tax';
 import type { Business } from '@mileage/core/records/business';
+import type { Trip } from '@mileage/core/records/trip';
 import type { Waiver } from '@mileage/core/records/waiver';
 import type { CategoryKey } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
@@ -17,7 +18,7 @@ import { uniq } from 'es-toolkit';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
 import type { Reader } from '../../db/store';
-import { oneOf, postsTo } from '../transactions/filter-sql';
+import { entriesIn, oneOf, postsTo } from '../transactions/filter-sql';
 
 export interface BooksYear {
   business: Business;
@@ -39,6 +40,13 @@ const tripsWithoutPurpose = (books: BooksYear) =>
     where businessId = ${books.business.id} and day ${withinYear(books)}
       and deletedAt is null and class = 'business' and isCommute = 0 and purpose is null
     order by day`;
+
+const unclassifiedTrips = (books: BooksYear) =>
+  sql`trips where businessId = ${books.business.id} and day ${withinYear(books)}
+    and deletedAt is null and class = 'unclassified'`;
+
+const pendingEntries = ({ business, year }: BooksYear) =>
+  entriesIn('pending', business.id, { status: 'pending', ...yearPeriod(year) });
 
 const isConfirmedIn = ({ business }: BooksYear) =>
   sql`businessId = ${business.id} and deletedAt is null and status = 'confirmed'`;
@@ -127,6 +135,13 @@ export async function listTaxGroups(reader: Reader, books: BooksYear, side: TaxS
   return taxGroups(entries, { business: books.business, precedents, receipts });
 }
 
+/** All of them, however few the screen has listed so far. */
+export const listDestinationsWithoutPurpose = (reader: Reader, books: BooksYear) =>
+  select<Pick<Trip, 'id' | 'endLabel'>>(
+    reader,
+    sql`select id, endLabel from ${tripsWithoutPurpose(books)}`,
+  );
+
 /** Only vehicles that were driven in the year need its readings. */
 async function listVehiclesWithoutReading(
   reader: Reader,
@@ -160,6 +175,7 @@ export async function getQuestions(reader: Reader, books: BooksYear, today: Day)
     return (await select<{ count: number }>(reader, counting))[0]?.count ?? 0;
   }
   return {
+    isAnyWaiting: (await count(unclassifiedTrips)) + (await count(pendingEntries)) > 0,
     purpose: await count(tripsWithoutPurpose),
     receipt: await count(expensesWithoutReceipt),
     fuel: await count(fuelWithoutDrive),

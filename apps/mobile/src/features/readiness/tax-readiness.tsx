@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { yearPeriod } from '@mileage/core/day';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useLive, useToday } from '../../runtime';
 import { ListRow, Loaded, Section, Tag } from '../../ui';
 import { hasRecords } from '../exports/tax-year';
@@ -9,37 +10,53 @@ import { OdometerRow } from './odometer-row';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 import { type Question, useQuestionWords } from './use-question-words';
 
-function QuestionRow({
-  question,
-  count,
-  books,
-}: {
+interface QuestionRowProps {
   question: Question;
   count: number;
   books: BooksYear;
-}) {
+}
+
+function QuestionRow({ question, count, books }: QuestionRowProps) {
   const { title, why } = useQuestionWords()[question];
   if (count === 0) return null;
+  const label = count < MAX_COUNTED ? `${count}` : `${MAX_COUNTED - 1}+`;
   const params = { question, businessId: books.business.id, year: books.year };
   return (
     <ListRow
       title={title}
       detail={why}
-      trailing={
-        <Tag tone="warning" label={count < MAX_COUNTED ? `${count}` : `${MAX_COUNTED - 1}+`} />
-      }
+      trailing={<Tag tone="warning" label={label} />}
       href={{ pathname: '/tax-time/[question]', params }}
     />
   );
 }
 
-function Questions(books: BooksYear) {
+/** The questions are about what is confirmed, so a year isn't ready while more of it waits. */
+function Verdict({ isAnyWaiting }: { isAnyWaiting: boolean }) {
   const { t } = useLingui();
+  return isAnyWaiting ? (
+    <ListRow
+      icon={Hourglass}
+      tone="warning"
+      title={t`Not finished yet`}
+      detail={t`Classify the year’s trips and review its transactions, or they won’t count.`}
+    />
+  ) : (
+    <ListRow
+      icon={CircleCheck}
+      tone="income"
+      title={t`Nothing to fix`}
+      detail={t`Purposes, odometer readings, receipts and fuel are in order, with no duplicates.`}
+    />
+  );
+}
+
+function Questions(books: BooksYear) {
   const questions = useLive(getQuestions, books, useToday());
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ purpose, receipt, fuel, tax, taxPaid, vehicles }) => (
+      {({ purpose, receipt, fuel, tax, taxPaid, vehicles, isAnyWaiting }) => (
         <>
           <QuestionRow question="purpose" count={purpose} books={books} />
           {vehicles.map((vehicle) => (
@@ -54,12 +71,7 @@ function Questions(books: BooksYear) {
               purpose + receipt + fuel + tax + taxPaid + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
-                <ListRow
-                  icon={CircleCheck}
-                  tone="income"
-                  title={t`Nothing to fix`}
-                  detail={t`Purposes, odometer readings, receipts and fuel are in order, with no duplicates.`}
-                />
+                <Verdict isAnyWaiting={isAnyWaiting} />
               )
             }
           </Loaded>
