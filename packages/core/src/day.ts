@@ -97,8 +97,11 @@ const DAY_FORMATS = {
   shortMonth: utcFormat({ month: 'short' }),
 };
 
-export const formatDay = (day: Day, language: Language, style: keyof typeof DAY_FORMATS = 'full') =>
-  DAY_FORMATS[style](language).format(Date.parse(day));
+export function formatDay(day: Day, language: Language, style: keyof typeof DAY_FORMATS = 'full') {
+  const text = DAY_FORMATS[style](language).format(Date.parse(day));
+  // French writes the first of a month as an ordinal, which `Intl` doesn't.
+  return language === 'fr' ? text.replace(/\b1\b/, '1er') : text;
+}
 
 const timeFormat = utcFormat({ hour: 'numeric', minute: '2-digit' });
 
