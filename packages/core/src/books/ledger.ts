@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { addDays, type Day, isWithin, type Period, yearPeriod } from '../day';
+import { addDays, type Day, isWithin, type Period, yearOf, yearPeriod } from '../day';
 import { allocate, type Cents, cents, negate, sumCents } from '../money';
 import type { Business } from '../records/business';
 import type { Transaction } from '../records/transaction';
@@ -40,6 +40,11 @@ export const registeredPeriod = ({ country, taxRegistration }: TaxStanding): Per
 export function recoversTax(business: TaxStanding, day: Day) {
   const period = registeredPeriod(business);
   return period !== null && isWithin(day, period);
+}
+
+export function isRegisteredIn(business: TaxStanding, year: number) {
+  const period = registeredPeriod(business);
+  return period !== null && yearOf(period.from) <= year && year <= yearOf(period.to);
 }
 
 /** All time, cut where a registration begins or ends. Entries may be summed only within a part. */

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { isRegisteredIn } from '@mileage/core/books/ledger';
 import { yearOf } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -20,6 +21,7 @@ import {
 import { TaxReadiness } from '../readiness/tax-readiness';
 import { ExportButton } from './export-button';
 import { ArchivePreview, MileagePreview, YearPreview } from './export-preview';
+import { SalesTaxSection } from './sales-tax-section';
 import { useBooksYear } from './use-books-year';
 import type { ExportChoice } from './use-export';
 
@@ -125,6 +127,7 @@ export function ExportsScreen() {
               <FormatFields options={options} onChange={setOptions} />
             </Column>
             <TaxReadiness business={business} year={year} />
+            {isRegisteredIn(business, year) && <SalesTaxSection business={business} year={year} />}
             <Text
               variant="small"
               tone="muted"

@@ -21,7 +21,7 @@ type Books = TaxStanding & { id: Id };
 /** Merchants are completed from this many of the latest entries. */
 const RECENT_ENTRIES = 1000;
 
-const select = <Result>(reader: Reader, query: Sql) =>
+export const select = <Result>(reader: Reader, query: Sql) =>
   reader.sql<Result>(['transactions'], query.sql, query.values as SqlValue[]);
 
 export const selectEntries = (reader: Reader, query: Sql) =>
@@ -48,6 +48,14 @@ export async function pendingCount(reader: Reader, businessId: Id) {
   return row?.count ?? 0;
 }
 
+/** Lets a sum of unsplit business entries pass for one. */
+export const AS_BOOKED = {
+  isBusiness: true,
+  splits: null,
+  status: 'confirmed',
+  deletedAt: null,
+} as const;
+
 type NamedEntry = LedgerEntry & { merchant: string | null };
 
 /** A period's unsplit business entries, summed into one for each category and direction, and `by` if given. */
@@ -65,10 +73,7 @@ async function foldedEntries(
     ...sum,
     date: period.from,
     qstCents: ZERO,
-    isBusiness: true,
-    splits: null,
-    status: 'confirmed',
-    deletedAt: null,
+    ...AS_BOOKED,
   }));
 }
 

@@ -1,0 +1,40 @@
+import { quartersOf } from '@mileage/core/tax/sales-tax-summary';
+import { expect, test } from 'vitest';
+import { expense, testStore } from '../../../../../test/support/store';
+import { getSalesTax } from './sales-tax';
+
+test('a quarter’s taxes are summed by what limits their credit', async () => {
+  const taxRegistration = { from: '2026-04-15', to: null };
+  const { store, business, businessId } = await testStore({ country: 'CA', taxRegistration });
+  const taxed = (categoryKey, amountCents, fields = {}) =>
+    expense(businessId, {
+      date: '2026-06-30',
+      categoryKey,
+      amountCents,
+      gstCents: 500,
+      qstCents: 998,
+      ...fields,
+    });
+  const half = (isBusiness) => ({ weight: 1, categoryKey: 'phone-internet', isBusiness });
+  await store.write([
+    ...['04-14', '04-15', '05-01', '06-30', '07-01'].map((day) =>
+      taxed('sales', 11_498, { date: `2026-${day}` }),
+    ),
+    taxed('customer-refunds', -11_498),
+    taxed('equipment', -11_498),
+    taxed(null, -11_498, { splits: [half(true), half(false)] }),
+    taxed('meals', -11_498),
+    taxed('meals', -11_498, { isBusiness: false }),
+    taxed('vehicle-fuel', -11_498, { status: 'pending' }),
+    taxed('sales-tax', -1498),
+  ]);
+  expect(await getSalesTax(store, business, quartersOf(2026)[1])).toEqual({
+    incomeCents: 20_000,
+    lines: [
+      { source: 'sales', gstCents: 1000, qstCents: 1996 },
+      { source: 'purchases', gstCents: 750, qstCents: 1497 },
+      { source: 'meals', gstCents: 500, qstCents: 998 },
+    ],
+    remittedCents: 1498,
+  });
+});
