@@ -52,7 +52,7 @@ test('a split and a refund add up, and the list searches, filters, pages and und
   await phone.tap('Add a transaction');
   await phone.choose('GST');
   await phone.field('Amount').fill('1 050,00');
-  await expect(phone.text('$1,000.00 before tax · GST $50.00')).toBeVisible();
+  await expect(phone.text('$1,000.00 before tax · GST or HST $50.00')).toBeVisible();
   await phone.field('Merchant').fill('Xylo Works');
   await phone.select('Category', 'Supplies');
   await phone.tap('Split into parts');

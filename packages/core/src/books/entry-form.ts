@@ -47,7 +47,7 @@ const EntryValues = z.object({
 export type EntryValues = z.output<typeof EntryValues>;
 export type EntryInput = z.input<typeof EntryValues>;
 
-const TAXES = ['gstCents', 'qstCents', 'otherTaxCents'] as const;
+export const TAXES = ['gstCents', 'qstCents', 'otherTaxCents'] as const;
 
 function taxProblem(values: EntryValues) {
   const entered = TAXES.filter((name) => values[name]);

@@ -81,7 +81,7 @@ const isBookedAs = (books: BooksYear, keys: CategoryKey[], isWanted: Sql) =>
     where ${isConfirmedIn(books)} and ${isWanted} and splits is not null and ${postsTo(keys)})`;
 
 function fuelWithoutDrive(books: BooksYear) {
-  const isUndriven = sql`(amountCents > 0) = 0 and date in (${daysWithoutDrive(books)})`;
+  const isUndriven = sql`amountCents < 0 and date in (${daysWithoutDrive(books)})`;
   return sql`transactions
     where ${isBookedAs(books, ['vehicle-fuel'], isUndriven)} and ${isNotWaived('fuel')}
     order by date`;
@@ -91,7 +91,7 @@ function fuelWithoutDrive(books: BooksYear) {
 const withoutTax = (side: TaxSide) => (books: BooksYear) => {
   const registered = registeredPeriod(books.business);
   if (!registered) return sql`transactions where false`;
-  const isUntaxed = sql`(amountCents > 0) in (0, 1) and date ${withinYear(books)}
+  const isUntaxed = sql`date ${withinYear(books)}
     and date between ${registered.from} and ${registered.to} and gstCents + qstCents = 0`;
   return sql`transactions
     where ${isBookedAs(books, TAXABLE[side], isUntaxed)}

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { TAXES } from '@mileage/core/books/entry-form';
 import { cents } from '@mileage/core/money';
 import {
   type CanadianSalesTax,
@@ -8,7 +9,7 @@ import {
 } from '@mileage/core/tax/canadian-sales-tax';
 import { compact } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AmountField, Chip, Row, SegmentedField, useFormat } from '../../ui';
+import { AmountField, Button, Chip, Row, SegmentedField, space, useFormat } from '../../ui';
 import type { EntryForm } from './use-entry-form';
 import { useTaxOptions } from './use-tax-options';
 
@@ -39,13 +40,15 @@ export function RecoverableTaxFields({
   const { t } = useLingui();
   const format = useFormat();
   const taxes = useTaxOptions();
-  const typed = (name: 'amountCents' | 'gstCents' | 'qstCents') => cents(form.values[name] || 0);
-  const [total, gstCents, qstCents] = [typed('amountCents'), typed('gstCents'), typed('qstCents')];
+  const typed = (amount: number | null) => cents(amount || 0);
+  const { values } = form;
+  const [total, otherCents] = [typed(values.amountCents), typed(values.otherTaxCents)];
+  const [gstCents, qstCents] = [typed(values.gstCents), typed(values.qstCents)];
   const [chosen, choose] = useState<TaxChoice>();
-  const found = !form.values.otherTaxCents && rateBehind(total, { gstCents, qstCents });
+  const found = otherCents === 0 && rateBehind(total, { gstCents, qstCents });
   const shown = chosen ?? (found === usual || found === NO_TAX ? found : 'other');
-  // Once in view, the amounts stay while they are retyped.
-  if (shown === 'other' && !chosen) choose(shown);
+  const priceCents = cents(total - gstCents - qstCents - otherCents);
+  const error = TAXES.map((name) => form.field(name).error).find(Boolean);
 
   function fillIn(rate: CanadianSalesTax) {
     const within = taxesWithin(total, rate);
@@ -58,11 +61,12 @@ export function RecoverableTaxFields({
     if (chosen && chosen !== 'other') followAmount(chosen);
   }, [chosen, total]);
 
-  const price = format.money(cents(total - gstCents - qstCents));
+  const price = format.money(priceCents);
   const working = compact([
-    t`${price} before tax`,
-    `${usual.name === 'hst' ? t`HST` : t`GST`} ${format.money(gstCents)}`,
+    priceCents > 0 && t`${price} before tax`,
+    gstCents > 0 && `${qstCents > 0 ? t`GST` : t`GST or HST`} ${format.money(gstCents)}`,
     qstCents > 0 && `${t`QST`} ${format.money(qstCents)}`,
+    otherCents > 0 && `${t`PST or other sales tax`} ${format.money(otherCents)}`,
   ]);
   return (
     <>
@@ -73,14 +77,20 @@ export function RecoverableTaxFields({
           { value: usual, label: taxes.name(usual) },
           { value: 'other', label: t({ message: 'Other', context: 'tax' }) },
         ]}
-        hint={shown === usual && total > 0 ? working.join(' · ') : undefined}
+        hint={priceCents !== total ? working.join(' · ') : undefined}
+        error={chosen === 'other' ? undefined : error}
         warning={warning}
         value={shown}
         onChange={choose}
       />
-      {shown === 'other' && (
+      {shown === 'other' && !chosen && (
+        <Row style={{ marginVertical: -space.md }}>
+          <Button variant="quiet" label={t`Edit the taxes`} onPress={() => choose('other')} />
+        </Row>
+      )}
+      {chosen === 'other' && (
         <>
-          <Row gap="sm" wrap>
+          <Row wrap style={{ columnGap: space.sm }}>
             {taxes.options
               .filter(({ value }) => value !== usual && value !== NO_TAX)
               .map(({ value, label }) => (
