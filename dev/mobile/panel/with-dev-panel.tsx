@@ -40,7 +40,7 @@ function Frame({ App }: { App: ComponentType }) {
           onPress={() => setIsUnfolded(!isUnfolded)}
           style={styles.strip}
         >
-          <Text variant="caption" tone="paper">
+          <Text variant="caption" tone="paper" maxFontSizeMultiplier={1}>
             Dev panel{isBeside ? '' : isUnfolded ? ' ↑' : ' ↓'}
           </Text>
         </Pressable>

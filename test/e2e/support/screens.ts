@@ -66,9 +66,11 @@ export async function everyPath(phone: Phone): Promise<string[]> {
 /** Waits until nothing is loading and the page has stopped changing. */
 export const settle = ({ page }: Phone) =>
   page.evaluate(async (stillMs) => {
+    // A tab that was left while it loaded goes on only when it is back in view.
     const isLoading = () =>
-      [...document.querySelectorAll('[role=progressbar] svg')].some((spinner) =>
-        spinner.checkVisibility(),
+      [...document.querySelectorAll('[role=progressbar] svg')].some(
+        (spinner) =>
+          spinner.checkVisibility() && !spinner.closest('[aria-hidden=true] [role=main]'),
       );
     let before;
     while (isLoading() || before !== document.body.innerHTML) {

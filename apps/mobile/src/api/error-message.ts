@@ -1,6 +1,7 @@
 import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { Refusal, type RefusalCode } from '@mileage/core/api/refusal';
+import { onlineManager } from '@tanstack/react-query';
 import { Unreachable } from './client';
 
 const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
@@ -36,7 +37,9 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
 export function errorMessage(error: unknown): string {
   if (error instanceof Refusal) return i18n._(REFUSALS[error.code]);
   if (error instanceof Unreachable) {
-    return i18n._(msg`This needs a connection. Try again when you’re online.`);
+    return onlineManager.isOnline()
+      ? i18n._(msg`The server isn’t answering. Check your connection, or try again in a moment.`)
+      : i18n._(msg`This needs a connection. Try again when you’re online.`);
   }
   return i18n._(msg`That didn’t work. Try again.`);
 }

@@ -6,11 +6,13 @@ import { I18nProvider } from '@lingui/react';
 import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { SchemeContext } from './theme';
+import { useSystemTextScale } from './text-size';
+import { SchemeContext, TextScaleContext } from './theme';
 
-/** Provides the fonts, the colour scheme and the language. */
+/** Provides the fonts, the text size, the colour scheme and the language. */
 export function Appearance({ children }: { children: ReactNode }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const textScale = useSystemTextScale();
   const [areFontsLoaded, fontError] = useFonts({
     Archivo_400Regular,
     Archivo_600SemiBold,
@@ -19,7 +21,9 @@ export function Appearance({ children }: { children: ReactNode }) {
   if (!areFontsLoaded && !fontError) return null;
   return (
     <SchemeContext value={scheme}>
-      <I18nProvider i18n={i18n}>{children}</I18nProvider>
+      <TextScaleContext value={textScale}>
+        <I18nProvider i18n={i18n}>{children}</I18nProvider>
+      </TextScaleContext>
     </SchemeContext>
   );
 }

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
-import { size, space, themedStyles, type Tone, useColors } from './theme';
+import { size, space, themedStyles, type Tone, useColors, useIsTextLarge } from './theme';
 import { Touchable } from './touchable';
 import { useAction } from './use-action';
 
@@ -42,6 +42,7 @@ export function Button({
   const { run, ...action } = useAction(onPress);
   const isBusy = busy || action.isBusy;
   const isInline = variant === 'quiet' || variant === 'plain';
+  const shownIcon = useIsTextLarge() ? undefined : icon;
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -50,7 +51,7 @@ export function Button({
       onPress={run}
       style={[styles.button, !isInline && styles.block, styles[variant], grow && styles.grow]}
     >
-      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
+      <ButtonIcon icon={shownIcon} tone={TONES[variant]} isBusy={isBusy} />
       <Text
         variant={isInline ? 'label' : 'strong'}
         tone={TONES[variant]}
@@ -100,7 +101,7 @@ const useStyles = themedStyles((colors) => ({
   },
   block: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.xs },
   grow: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: size.rule, borderColor: colors.ink },

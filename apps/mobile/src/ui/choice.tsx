@@ -65,7 +65,7 @@ export function Chip({ label, spokenLabel, onPress, selected, icon }: ChipProps)
   return (
     <Touchable aria-label={spokenLabel ?? label} onPress={onPress} style={styles.chipTarget}>
       <Row gap="xs" style={[styles.chip, selected && styles.chosen]}>
-        <Text variant="label" tone={tone} numberOfLines={2} style={styles.chipLabel}>
+        <Text variant="label" tone={tone} numberOfLines={3} style={styles.chipLabel}>
           {label}
         </Text>
         {icon && <Icon icon={icon} tone={tone} size={16} />}

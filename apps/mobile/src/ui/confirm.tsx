@@ -1,4 +1,4 @@
-import { useLingui } from '@lingui/react/macro';
+import { t } from '@lingui/core/macro';
 import { create } from 'zustand';
 import { Button } from './button';
 import { SheetFrame } from './sheet-frame';
@@ -30,8 +30,15 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+export const confirmDiscard = () =>
+  confirm({
+    title: t`Discard your changes?`,
+    message: t`What you entered here hasn’t been saved.`,
+    confirmLabel: t`Discard`,
+    cancelLabel: t`Keep editing`,
+  });
+
 export function ConfirmSheet() {
-  const { t } = useLingui();
   const { question } = useQuestion();
   if (!question) return null;
   const {

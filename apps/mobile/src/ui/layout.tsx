@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { size, type Space, space, useColors } from './theme';
+import { size, type Space, space, useColors, useTextScale } from './theme';
 
 interface FlexProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
@@ -19,11 +20,14 @@ export function Row({ align = 'center', wrap, style, ...props }: FlexProps & { w
   return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+const LEAST_FOR_WORDS = 140;
+
 /** Words with something at their end, which drops below them if large text leaves them no room. */
 export function Beside({ end, style, children }: ViewProps & { end: ReactNode }) {
+  const flexBasis = LEAST_FOR_WORDS * useTextScale();
   return (
     <Row wrap justify="flex-end" style={[styles.beside, style]}>
-      <Column style={styles.words}>{children}</Column>
+      <Column style={[styles.words, { flexBasis }]}>{children}</Column>
       {end}
     </Row>
   );
@@ -46,7 +50,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   beside: { columnGap: space.md, rowGap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1 },
   page: {
     width: '100%',
     maxWidth: size.page,

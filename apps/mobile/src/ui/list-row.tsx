@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type Glyph, Icon } from './icon';
 import { Beside, Row } from './layout';
 import { Text } from './text';
-import { space, themedStyles, type Tone } from './theme';
+import { space, themedStyles, type Tone, useIsTextLarge } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
 import { useAction } from './use-action';
 
@@ -35,12 +35,13 @@ export function ListRow({
   ...touchable
 }: ListRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { run } = useAction(href ? () => router.navigate(href) : onPress);
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon ? <Icon icon={icon} tone={tone} /> : leading}
+      {icon && !isTextLarge ? <Icon icon={icon} tone={tone} /> : leading}
       <Beside end={trailing} style={styles.words}>
-        <Text variant="strong" tone={tone} numberOfLines={3}>
+        <Text variant="strong" tone={tone} numberOfLines={isTextLarge ? 6 : 3}>
           {title}
         </Text>
         {typeof detail === 'string' ? (

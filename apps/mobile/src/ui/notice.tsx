@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from './button';
 import { type Glyph, Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { type Signal, size, space, useColors } from './theme';
+import { type Signal, size, space, useColors, useIsTextLarge } from './theme';
 
 const ICONS: Record<Signal, Glyph> = {
   accent: Info,
@@ -33,15 +33,15 @@ export function Notice({
   actions = [],
 }: NoticeProps) {
   const backgroundColor = useColors()[`${tone}Wash`];
+  const isStacked = useIsTextLarge();
   return (
-    <Row
+    <Column
       role={tone === 'danger' ? 'alert' : 'note'}
-      gap="md"
-      align="flex-start"
-      style={[styles.notice, { backgroundColor }]}
+      gap={isStacked ? 'xs' : 'md'}
+      style={[styles.notice, !isStacked && styles.inRow, { backgroundColor }]}
     >
       <Icon icon={icon} tone={tone} size={20} />
-      <Column grow>
+      <Column grow={!isStacked}>
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="small">{message}</Text>
         {actions.length > 0 && (
@@ -52,7 +52,7 @@ export function Notice({
           </Row>
         )}
       </Column>
-    </Row>
+    </Column>
   );
 }
 
@@ -70,6 +70,7 @@ export function Tag({ label, tone }: { label: string; tone?: Signal }) {
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: size.radius },
+  inRow: { flexDirection: 'row' },
   actions: { columnGap: space.xl, marginBottom: -space.md },
-  tag: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 2 },
+  tag: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 2, borderRadius: 2 },
 });

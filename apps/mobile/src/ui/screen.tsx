@@ -2,12 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Page, Row } from './layout';
+import { FailedReadsNotice } from './failed-reads';
+import { Column, Page, Row } from './layout';
+import { Scroller } from './scroller';
+import { Loading } from './states';
 import { Text } from './text';
-import { space, themedStyles } from './theme';
+import { BAR_GROWTH, space, themedStyles, useIsShort } from './theme';
 
 /** A screen opened by a link has nothing behind it, so back leads home. */
 export function goBack() {
@@ -35,6 +38,7 @@ export function ScreenFrame({
 }: ScreenFrameProps) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const isFooterFixed = !useIsShort() || !scroll;
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
@@ -45,22 +49,35 @@ export function ScreenFrame({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.fill, safeArea]}>
         <Page>{header}</Page>
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
-            <Page gap="xl" style={styles.content}>
-              {children}
-            </Page>
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? (
+        <FailedReadsNotice />
+        <View style={styles.fill}>
+          {scroll ? (
+            <Scroller>
+              <Page gap="xl" style={styles.content}>
+                {children}
+                {footer && !isFooterFixed ? <Column gap="sm">{footer}</Column> : null}
+              </Page>
+            </Scroller>
+          ) : (
+            children
+          )}
+        </View>
+        {footer && isFooterFixed ? (
           <View style={styles.footer}>
             <Page gap="sm">{footer}</Page>
           </View>
         ) : null}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+/** Stands in for a screen until it is known which to show. */
+export function LoadingScreen() {
+  return (
+    <ScreenFrame>
+      <Loading />
+    </ScreenFrame>
   );
 }
 
@@ -77,7 +94,7 @@ export function Screen({ title, actions, ...frame }: ScreenProps) {
   const header = (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ArrowLeft} label={t`Back`} onPress={goBack} />
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={BAR_GROWTH} style={styles.fill}>
         {title}
       </Text>
       {actions}
@@ -89,7 +106,7 @@ export function Screen({ title, actions, ...frame }: ScreenProps) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   fill: { flex: 1, minWidth: 0 },
-  header: { minHeight: 60, marginHorizontal: -space.md },
+  header: { minHeight: 60, paddingVertical: space.xs, marginHorizontal: -space.md },
   content: { paddingTop: space.sm, paddingBottom: 3 * space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { Scroller } from './scroller';
 import { Text } from './text';
-import { space, themedStyles, useIsWide } from './theme';
+import { BAR_GROWTH, space, themedStyles, useIsShort, useIsWide } from './theme';
 
 export interface SheetProps {
   title: string;
@@ -24,6 +25,21 @@ function useRise() {
   return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 }
 
+/** No `Pressable`, which a browser would give the focus to as the sheet opens. */
+function Outside({ onPress }: { onPress: () => void }) {
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => {
+        // A browser would go on to click whatever lies under the finger.
+        event.preventDefault();
+        onPress();
+      }}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /** Rises from the bottom of a phone, and stands in the middle of a wide window. */
 export function SheetFrame({
   title,
@@ -38,6 +54,12 @@ export function SheetFrame({
   const { top, bottom } = useSafeAreaInsets();
   const justifyContent = useIsWide() ? 'center' : 'flex-end';
   const rise = useRise();
+  const isShort = useIsShort();
+  const actions = footer ? (
+    <Column gap="sm" style={styles.part}>
+      {footer}
+    </Column>
+  ) : null;
   return (
     <Modal
       transparent
@@ -50,25 +72,27 @@ export function SheetFrame({
         behavior="padding"
         style={[styles.backdrop, { justifyContent, paddingTop: top + space.xxl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Outside onPress={onClose} />
         <Animated.View style={[styles.sheet, { paddingBottom: bottom + space.lg }, rise]}>
           <Row style={styles.heading}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={BAR_GROWTH}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t`Close`} onPress={onClose} />
           </Row>
           {header ? <Column style={styles.part}>{header}</Column> : null}
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <Scroller>
             <Column gap="lg" style={styles.part}>
               {children}
             </Column>
-          </ScrollView>
-          {footer ? (
-            <Column gap="sm" style={styles.part}>
-              {footer}
-            </Column>
-          ) : null}
+            {isShort && actions}
+          </Scroller>
+          {!isShort && actions}
         </Animated.View>
         {above}
       </KeyboardAvoidingView>

@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from './choice';
+import { confirmDiscard } from './confirm';
 import { SearchField } from './fields/text-field';
+import { TypingContext } from './fields/typing';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
 import { Overlays } from './overlays';
@@ -11,9 +13,17 @@ import { SheetFrame, type SheetProps } from './sheet-frame';
 import { Text } from './text';
 import { space } from './theme';
 
-/** Open while it is mounted. */
-export function Sheet(props: SheetProps) {
-  return <SheetFrame {...props} above={<Overlays />} />;
+/** Open while it is mounted. Once something is typed in it, it asks before it is dismissed. */
+export function Sheet({ onClose, ...frame }: SheetProps) {
+  const [hasTyping, noteTyping] = useReducer(() => true, false);
+  async function dismiss() {
+    if (!hasTyping || (await confirmDiscard())) onClose();
+  }
+  return (
+    <TypingContext value={noteTyping}>
+      <SheetFrame {...frame} onClose={() => void dismiss()} above={<Overlays />} />
+    </TypingContext>
+  );
 }
 
 const SEARCH_FROM_OPTIONS = 12;
@@ -51,7 +61,7 @@ export function OptionSheet<const Value>({
     <Sheet title={title} onClose={onClose} header={header} footer={footer}>
       <View role="radiogroup" aria-label={title}>
         {shown.map((option, index) => (
-          <Fragment key={String(option.value)}>
+          <Fragment key={index}>
             {option.group !== shown[index - 1]?.group && (
               <Text variant="caption" tone="muted" style={styles.group}>
                 {option.group}

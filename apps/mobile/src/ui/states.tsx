@@ -1,8 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Unreachable } from '../api/client';
 import { errorMessage } from '../api/error-message';
 import { Button, type ButtonProps } from './button';
+import { useFailedReads } from './failed-reads';
 import { type Glyph, Icon } from './icon';
 import { Column } from './layout';
 import { Notice } from './notice';
@@ -32,17 +35,30 @@ export function EmptyState({ title, message, icon, tone, action }: EmptyStatePro
   );
 }
 
+/** Most reads end sooner, and a spinner would only flash. */
+const PATIENCE_MS = 250;
+
 export function Loading() {
   const { t } = useLingui();
+  const [opacity, setOpacity] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpacity(1), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (useFailedReads(({ retries }) => retries.length > 0)) return null;
   return (
-    <ActivityIndicator aria-label={t`Loading`} color={useColors().muted} style={styles.state} />
+    <ActivityIndicator
+      aria-label={t`Loading`}
+      color={useColors().muted}
+      style={[styles.state, { opacity }]}
+    />
   );
 }
 
 export interface Loadable<Data> {
   data: Data | undefined;
-  error: unknown;
-  refetch: () => unknown;
+  error?: unknown;
+  refetch?: () => unknown;
 }
 
 /** Shows a query's loading and error states, and its data once there is some. */
@@ -58,9 +74,11 @@ export function Loaded<Data>({
   if (!query.error) return <Loading />;
   return (
     <Notice
-      tone="danger"
+      {...(query.error instanceof Unreachable
+        ? { tone: 'warning', icon: WifiOff }
+        : { tone: 'danger' })}
       message={errorMessage(query.error)}
-      actions={[{ label: t`Try again`, onPress: query.refetch }]}
+      actions={[{ label: t`Try again`, onPress: () => query.refetch?.() }]}
     />
   );
 }

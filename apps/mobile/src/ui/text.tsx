@@ -1,27 +1,40 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { type TextVariant, type Tone, typography, useColors } from './theme';
+import { FittedText } from './fitted-text';
+import {
+  MOST_GROWTH,
+  type TextVariant,
+  type Tone,
+  typeStyle,
+  typography,
+  useColors,
+} from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   /** Gives every digit the same width, so that figures line up in columns. */
   tabular?: boolean;
+  /** Keeps to one line, and shrinks until it fits. A leading figure always does. */
+  fitted?: boolean;
 }
 
-/** Display sizes are large already. Doubled, one word would no longer fit across a phone. */
-export const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
-  figure: 1.3,
-  title: 1.3,
-  heading: 1.6,
-};
-
-export function Text({ variant = 'body', tone = 'ink', tabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  tabular,
+  fitted = variant === 'figure',
+  maxFontSizeMultiplier: mostGrowth,
+  style,
+  ...props
+}: TextProps) {
   const color = useColors()[tone];
+  const Words = fitted ? FittedText : NativeText;
+  const type = mostGrowth ? typeStyle(variant, mostGrowth) : typography[variant];
   return (
-    <NativeText
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+    <Words
       {...props}
-      style={[typography[variant], { color }, tabular && styles.tabular, style]}
+      maxFontSizeMultiplier={mostGrowth ?? MOST_GROWTH[variant]}
+      style={[type, { color }, tabular && styles.tabular, style]}
     />
   );
 }

@@ -1,5 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { scalable } from './text-size';
 
 const light = {
   paper: '#FFFFFF',
@@ -53,10 +55,10 @@ export const size = {
   target: 48,
   radius: 4,
   rule: 2,
-  phone: 360,
   page: 760,
   sidebar: 248,
   wide: 900,
+  short: 440,
 } as const;
 
 export const FONTS = {
@@ -65,17 +67,48 @@ export const FONTS = {
   heavy: 'Archivo_800ExtraBold',
 } as const;
 
-export const typography = StyleSheet.create({
-  figure: { fontFamily: FONTS.heavy, fontSize: 44, lineHeight: 50, letterSpacing: -1.4 },
-  title: { fontFamily: FONTS.heavy, fontSize: 32, lineHeight: 37, letterSpacing: -0.9 },
+interface TypeStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight?: number;
+  letterSpacing?: number;
+}
+
+// The first two may shrink to fit. With a line height, iOS would shrink them for no reason.
+const TYPE_STYLES = {
+  figure: { fontFamily: FONTS.heavy, fontSize: 44, letterSpacing: -1.4 },
+  title: { fontFamily: FONTS.heavy, fontSize: 32, letterSpacing: -0.9 },
   heading: { fontFamily: FONTS.heavy, fontSize: 22, lineHeight: 27, letterSpacing: -0.4 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 23 },
   strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 23 },
   small: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
   label: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17 },
-});
-export type TextVariant = keyof typeof typography;
+} satisfies Record<string, TypeStyle>;
+export type TextVariant = keyof typeof TYPE_STYLES;
+
+/** Display sizes are large already. Doubled, one word would no longer fit across a phone. */
+export const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
+  figure: 1.3,
+  title: 1.25,
+  heading: 1.6,
+};
+
+/** For words in a bar that never scrolls away, which would otherwise crowd the content out. */
+export const BAR_GROWTH = 1.15;
+
+export function typeStyle(variant: TextVariant, mostGrowth = MOST_GROWTH[variant]): TypeStyle {
+  const { fontSize, lineHeight, ...face }: TypeStyle = TYPE_STYLES[variant];
+  return {
+    ...face,
+    fontSize: scalable(fontSize, mostGrowth),
+    lineHeight: lineHeight && scalable(lineHeight, mostGrowth),
+  };
+}
+
+export const typography = StyleSheet.create(
+  mapValues(TYPE_STYLES, (_, variant) => typeStyle(variant)),
+);
 
 export const SchemeContext = createContext<keyof typeof PALETTES>('light');
 
@@ -92,3 +125,14 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 export const useIsWide = () => useWindowDimensions().width >= size.wide;
+
+export const TextScaleContext = createContext(1);
+
+/** How many times its usual size the owner has set the text to be. */
+export const useTextScale = () => use(TextScaleContext);
+
+/** Large text needs the whole line, so icons that only decorate give way to it. */
+export const useIsTextLarge = () => useTextScale() >= 1.5;
+
+/** So few lines fit in the window that a fixed footer would leave no room for the rest. */
+export const useIsShort = () => useWindowDimensions().height / useTextScale() < size.short;

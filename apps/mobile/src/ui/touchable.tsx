@@ -1,9 +1,27 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { size, themedStyles } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
+
+// In a browser, Space presses only buttons. It should press switches, options and tabs too.
+const SPACE_PRESSES = Platform.select({
+  web: {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== ' ' || event.target !== event.currentTarget) return;
+      event.preventDefault();
+      if (!event.repeat) event.currentTarget.click();
+    },
+  },
+});
 
 /** The base of everything that can be tapped: thumb-sized, and visibly pressed. */
 export function Touchable({ role = 'button', style, disabled, ...props }: TouchableProps) {
@@ -11,6 +29,7 @@ export function Touchable({ role = 'button', style, disabled, ...props }: Toucha
   return (
     <Pressable
       {...props}
+      {...(role !== 'button' && SPACE_PRESSES)}
       role={role}
       disabled={disabled}
       style={({ pressed, hovered }) => [

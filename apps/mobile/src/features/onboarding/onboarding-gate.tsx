@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useBooks, useLive } from '../../runtime';
-import { Loaded } from '../../ui';
+import { LoadingScreen } from '../../ui';
 import { BusinessContext } from '../businesses/business-context';
 import { TrackingPermissionStep } from '../tracking/permission-step';
 import { FirstBusinessScreen } from './first-business-screen';
@@ -15,19 +15,12 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
     sync.state,
     ({ phase, hasDownloaded }) => phase !== 'starting' && !hasDownloaded,
   );
-  const progress = useLive(onboardingProgress);
+  const progress = useLive(onboardingProgress).data;
   if (isDownloading) return <FirstDownloadScreen />;
-  return (
-    <Loaded query={progress}>
-      {({ businesses, hasAsked }) => {
-        if (!businesses) return <FirstBusinessScreen />;
-        if (!hasAsked) {
-          return (
-            <TrackingPermissionStep onDone={() => store.setLocal(werePermissionsAsked, true)} />
-          );
-        }
-        return <BusinessContext value={businesses}>{children}</BusinessContext>;
-      }}
-    </Loaded>
-  );
+  if (!progress) return <LoadingScreen />;
+  if (!progress.businesses) return <FirstBusinessScreen />;
+  if (!progress.hasAsked) {
+    return <TrackingPermissionStep onDone={() => store.setLocal(werePermissionsAsked, true)} />;
+  }
+  return <BusinessContext value={progress.businesses}>{children}</BusinessContext>;
 }

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { BooksContext, SessionContext, useRuntime } from '../../runtime/context';
-import { Column, Loading, Row, useIsWide } from '../../ui';
+import { Column, LoadingScreen, Row, useIsWide } from '../../ui';
 import { ClearedPasswordScreen } from '../accounts/cleared-password-screen';
 import { SignInScreen } from '../accounts/sign-in-screen';
 import { OnboardingGate } from '../onboarding/onboarding-gate';
@@ -40,7 +40,7 @@ export function BooksLayout() {
   const session = useStore(runtime.account.state, (state) => state.session);
   const books = useStore(runtime.state, (state) => state.books);
   if (!session) return <SignInScreen />;
-  if (!books) return <Loading />;
+  if (!books) return <LoadingScreen />;
   return (
     <SessionContext value={session}>
       <BooksContext value={books}>

@@ -7,9 +7,10 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  BAR_GROWTH,
   Column,
   Icon,
   RouteMark,
@@ -20,6 +21,7 @@ import {
   Touchable,
   useIsWide,
 } from '../../ui';
+import { scalable } from '../../ui/text-size';
 
 function useDestinations() {
   const { t } = useLingui();
@@ -43,11 +45,11 @@ function useDestinations() {
   }));
 }
 
-function TabBar() {
+/** The five tabs, along the bottom of a phone or down the side of a wide window. */
+function TabList({ isSide, style }: { isSide?: boolean } & Pick<ViewProps, 'style'>) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: bottom }]}>
+    <View role="tablist" style={style}>
       {useDestinations().map(({ label, icon, isCurrent, open }) => {
         const tone = isCurrent ? 'accent' : 'muted';
         return (
@@ -56,15 +58,15 @@ function TabBar() {
             role="tab"
             aria-selected={isCurrent}
             onPress={open}
-            style={[styles.tab, isCurrent && styles.current]}
+            style={[isSide ? styles.link : styles.tab, isCurrent && styles.current]}
           >
             <Icon icon={icon} tone={tone} />
             <Text
-              variant="caption"
+              variant={isSide ? 'strong' : 'caption'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.tabLabel}
+              maxFontSizeMultiplier={BAR_GROWTH}
+              style={!isSide && styles.tabLabel}
             >
               {label}
             </Text>
@@ -76,12 +78,14 @@ function TabBar() {
 }
 
 export function TabsLayout() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      tabBar={() => !isWide && <TabBar />}
+      tabBar={() => !isWide && <TabList style={[styles.tabBar, { paddingBottom: bottom }]} />}
     />
   );
 }
@@ -93,27 +97,11 @@ export function Sidebar() {
     <Column gap="xl" style={[styles.sidebar, { paddingTop: top + space.xl, marginLeft: left }]}>
       <Column gap="md" style={styles.brand}>
         <RouteMark width={77} />
-        <Text variant="heading">Mileage Bookkeeping</Text>
+        <Text variant="heading" maxFontSizeMultiplier={BAR_GROWTH}>
+          Mileage Bookkeeping
+        </Text>
       </Column>
-      <View role="tablist">
-        {useDestinations().map(({ label, icon, isCurrent, open }) => {
-          const tone = isCurrent ? 'accent' : 'ink';
-          return (
-            <Touchable
-              key={label}
-              role="tab"
-              aria-selected={isCurrent}
-              onPress={open}
-              style={[styles.link, isCurrent && styles.current]}
-            >
-              <Icon icon={icon} tone={tone} />
-              <Text variant="strong" tone={tone}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
+      <TabList isSide />
     </Column>
   );
 }
@@ -135,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 3,
     borderColor: 'transparent',
   },
-  tabLabel: { fontSize: 12 },
+  tabLabel: { fontSize: scalable(12, BAR_GROWTH) },
   current: { borderColor: colors.accent },
   sidebar: { width: size.sidebar, borderRightWidth: 1, borderColor: colors.hairline },
   brand: { paddingHorizontal: space.xl },

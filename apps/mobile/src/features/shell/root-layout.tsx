@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime';
-import { Button, Loading, SchemeContext, ScreenFrame, StepScreen, useColors } from '../../ui';
+import { Button, LoadingScreen, SchemeContext, StepScreen, useColors } from '../../ui';
 import { Overlays } from '../../ui/overlays';
 import { FocusedScreenGuard } from '../screen-guard/focused-screen-guard';
 
@@ -14,11 +14,7 @@ function Routes() {
   const runtime = useRuntime();
   switch (useStore(runtime.state, ({ status }) => status)) {
     case 'starting':
-      return (
-        <ScreenFrame>
-          <Loading />
-        </ScreenFrame>
-      );
+      return <LoadingScreen />;
     case 'failed':
       return (
         <StepScreen

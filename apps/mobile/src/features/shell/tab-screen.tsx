@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Row, ScreenFrame, type ScreenProps, size, space, Text, useIsWide } from '../../ui';
 import { BusinessSwitcher } from '../businesses/business-switcher';
 import { SyncBadge } from '../sync/sync-badge';
 
 /** One of the five tabs. It names the current business above its title. */
 export function TabScreen({ title, actions, ...frame }: ScreenProps) {
-  const isSmallPhone = useWindowDimensions().width < size.phone;
   const header = (
     <>
       <Row gap="md" justify="space-between">
@@ -13,13 +12,7 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
         <SyncBadge />
       </Row>
       <Row style={styles.titleRow}>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={[styles.title, isSmallPhone && styles.smallTitle]}
-        >
+        <Text role="heading" variant="title" fitted style={styles.title}>
           {title}
         </Text>
         {actions}
@@ -31,6 +24,5 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
 
 const styles = StyleSheet.create({
   titleRow: { minHeight: size.target, marginBottom: space.sm },
-  title: { flex: 1 },
-  smallTitle: { fontSize: 28 },
+  title: { flex: 1, marginRight: space.xs },
 });

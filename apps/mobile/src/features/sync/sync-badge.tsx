@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useBooks } from '../../runtime';
-import { Icon, Row, space, Text, Touchable } from '../../ui';
+import { BAR_GROWTH, Icon, Row, space, Text, Touchable } from '../../ui';
 import { STATUSES, statusOf } from './sync-status';
 
 /** Only an icon while all is well. */
@@ -21,7 +21,12 @@ export function SyncBadge() {
     >
       <Row gap="xs" justify="flex-end">
         {!isWell && (
-          <Text variant="caption" tone={tone} numberOfLines={2} style={styles.label}>
+          <Text
+            variant="caption"
+            tone={tone}
+            maxFontSizeMultiplier={BAR_GROWTH}
+            style={styles.label}
+          >
             {status}
           </Text>
         )}

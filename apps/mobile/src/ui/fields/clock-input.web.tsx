@@ -1,5 +1,6 @@
 import { use, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { scalable } from '../text-size';
 import { FONTS, SchemeContext, size, useColors } from '../theme';
 import type { ClockInputProps } from './clock-input';
 import { Field, useFieldBox } from './field';
@@ -45,5 +46,7 @@ const INPUT_STYLE = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: `17px ${FONTS.regular}`,
+  fontFamily: FONTS.regular,
+  // The browser's picker can't wrap or scroll.
+  fontSize: scalable(17, 1.6),
 };

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
+import type { View } from 'react-native';
 import { type Glyph, Icon } from '../icon';
 import { Column } from '../layout';
+import { RevealContext } from '../scroller';
 import { Text } from '../text';
 import { size, space, themedStyles } from '../theme';
 import { Touchable } from '../touchable';
+import { useAttempts } from './attempts';
 
 export interface FieldLabels {
   label: string;
@@ -18,6 +21,18 @@ export interface FieldProps<Value> extends FieldLabels {
   onChange: (value: Value) => void;
 }
 
+/** Gives the ref of a field, which scrolls into view when its error stops a save. */
+function useRevealedError(error: string | undefined) {
+  const field = useRef<View>(null);
+  const reveal = use(RevealContext);
+  const { count } = useAttempts();
+  const onAttempt = useEffectEvent(() => {
+    if (error && field.current) reveal(field.current);
+  });
+  useEffect(() => onAttempt(), [count]);
+  return field;
+}
+
 /** A control between its label and its hint, warning or error. */
 export function Field({
   label,
@@ -26,9 +41,10 @@ export function Field({
   error,
   children,
 }: FieldLabels & { children: ReactNode }) {
+  const ref = useRevealedError(error);
   const note = error ?? warning ?? hint;
   return (
-    <Column gap="xs">
+    <Column ref={ref} gap="xs">
       <Text aria-hidden variant="label">
         {label}
       </Text>
@@ -83,7 +99,7 @@ export function PickerField({
         onPress={onPress}
         style={box}
       >
-        <Text tone={text === undefined ? 'muted' : 'ink'} numberOfLines={2} style={styles.value}>
+        <Text tone={text === undefined ? 'muted' : 'ink'} style={styles.value}>
           {text ?? placeholder}
         </Text>
         <Icon icon={icon} tone="muted" size={20} />
@@ -109,5 +125,5 @@ const useStyles = themedStyles((colors) => ({
   active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   doubtful: { borderColor: colors.warning, backgroundColor: colors.warningWash },
   invalid: { borderColor: colors.danger },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: space.xs },
 }));

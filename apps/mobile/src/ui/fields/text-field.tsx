@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
-import { MOST_GROWTH } from '../text';
-import { space, themedStyles, typography, useColors } from '../theme';
+import { MOST_GROWTH, space, themedStyles, typography, useColors } from '../theme';
 import { Field, type FieldProps, useFieldBox } from './field';
+import { TypingContext } from './typing';
 
 export interface TextFieldProps
   extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
@@ -62,10 +62,17 @@ export function TextBox({
   );
 }
 
-export function TextField({ hint, ...box }: TextFieldProps) {
+export function TextField({ hint, onChange, ...box }: TextFieldProps) {
+  const noteTyping = use(TypingContext);
   return (
     <Field label={box.label} hint={hint} warning={box.warning} error={box.error}>
-      <TextBox {...box} />
+      <TextBox
+        {...box}
+        onChange={(text) => {
+          noteTyping();
+          onChange(text);
+        }}
+      />
     </Field>
   );
 }

@@ -4,6 +4,7 @@ import { editedFields } from '@mileage/core/books/edited-fields';
 import { useState } from 'react';
 import { type FieldValues, useForm as useHookForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
+import { noteAttempt } from './attempts';
 
 /** Words for the rules that schemas in core state without any. A rule's own message wins. */
 function issueMessage(issue: z.core.$ZodRawIssue): string {
@@ -82,8 +83,13 @@ export function useForm<Input extends FieldValues, Output extends object>(
       const { data: unedited } = schema.safeParse(opened);
       return unedited ? editedFields(unedited, parsed) : parsed;
     },
-    setError: (name, message) => form.setError(name, { message }),
-    submit: async (save, onInvalid) =>
-      void (await form.handleSubmit((parsed) => save(parsed), onInvalid)()),
+    setError(name, message) {
+      form.setError(name, { message });
+      noteAttempt();
+    },
+    async submit(save, onInvalid) {
+      await form.handleSubmit((parsed) => save(parsed), onInvalid)();
+      noteAttempt();
+    },
   };
 }
