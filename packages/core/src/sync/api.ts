@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/route';
 import { Id } from '../id';
+import type { Fields } from '../records/apply-change';
 import { keyText } from '../records/references';
 import { PUSH_PAGE } from './pages';
 
@@ -29,9 +30,15 @@ const TableRow = z.object({
   version: z.int().nonnegative(),
 });
 
+// Unlike a loose object's schema, this doesn't copy the row, which took a tenth of a large push.
+const Identified = z.compile(z.object({ id: Id }));
+const AnyRow = z
+  .custom<Fields & { id: Id }>((row) => Identified.safeParse(row).success)
+  .meta({ type: 'object', required: ['id'] });
+
 /** A whole row, in case the server lacks it, and the fields to set if it doesn't. */
 export const PushedRow = TableRow.extend({
-  row: z.looseObject({ id: Id }),
+  row: AnyRow,
   version: z.uint32().default(0),
   changed: z.array(Identifier).max(200),
 });

@@ -1,7 +1,6 @@
 import type { RecordKey } from '@mileage/core/records/references';
 import { TABLE_NAMES } from '@mileage/core/records/tables';
 import { RowRefusal } from '@mileage/core/sync/api';
-import { sumBy } from 'es-toolkit';
 import { IS_REFUSED, IS_UNSYNCED } from '../../db/columns';
 import type { Reader } from '../../db/store';
 import { outbox } from './outbox';
@@ -26,7 +25,8 @@ const fromEveryTable = (columns: string, condition: string) =>
     (table) => `select '${table}' as "table", ${columns} from "${table}" where ${condition}`,
   ).join(' union all ');
 
-const COUNTS = fromEveryTable('count(*) as unsynced, count(_refusal) as refused', IS_UNSYNCED);
+const COUNTS = `select count(*) as marked, count(_refusal) as refusedCount
+  from (${fromEveryTable('_refusal', IS_UNSYNCED)})`;
 const REFUSED = `${fromEveryTable('id, _refusal as reason', IS_REFUSED)} limit ${MAX_LISTED}`;
 
 // A newer server may give a reason that this version has no words for.
@@ -39,13 +39,13 @@ export async function listRefused(reader: Reader): Promise<RefusedRow[]> {
 
 export async function readBacklog(reader: Reader): Promise<Backlog> {
   // Asked together, so that no row can move into the outbox between the two and count twice.
-  const [counts, staged] = await Promise.all([
-    reader.sql<{ unsynced: number; refused: number }>(TABLE_NAMES, COUNTS),
+  const [[counts], staged] = await Promise.all([
+    reader.sql<{ marked: number; refusedCount: number }>(TABLE_NAMES, COUNTS),
     reader.local(outbox),
   ]);
-  const refusedCount = sumBy(counts, ({ refused }) => refused);
+  const { marked = 0, refusedCount = 0 } = counts ?? {};
   return {
-    unsynced: sumBy(counts, ({ unsynced }) => unsynced) + (staged?.rows.length ?? 0),
+    unsynced: marked + (staged?.rows.length ?? 0),
     refusedCount,
     refused: refusedCount > 0 ? await listRefused(reader) : [],
   };

@@ -50,7 +50,8 @@ export const alerts: Feature = (services) => {
             : table === 'alertRules' || (table === 'businesses' && before),
         );
         for (const businessId of new Set(relevant.map(({ row }) => businessIdOf(row)))) {
-          await enqueueCheck(tx, { userId, businessId, month: month.from });
+          const limitCount = await books.read(userId, tx).count('alertRules', { businessId });
+          if (limitCount > 0) await enqueueCheck(tx, { userId, businessId, month: month.from });
         }
       }
     },

@@ -1,20 +1,22 @@
 import type { PulledPage } from '@mileage/core/sync/api';
 import { firstPage, PULL_PAGE } from '@mileage/core/sync/pages';
-import { gt } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
+import { builtOnce } from '../../db/built-once';
 import { JsonText } from '../../http/router';
 import { readCounter } from './revisions';
-import { selectRecords, type Shelf, unseal } from './stored-records';
+import { anyOwner, selectRecords, type Shelf, unseal } from './stored-records';
 import { records } from './tables';
+
+const selectNewer = builtOnce((db) =>
+  selectRecords(anyOwner(db), gt(records.revision, sql.placeholder('after')))
+    .orderBy(records.revision)
+    .limit(PULL_PAGE.rows),
+);
 
 export async function pullPage(shelf: Shelf, after: number) {
   // Read first: every revision up to the counter's is committed, so the next query can't miss one.
   const { epoch, revision } = await readCounter(shelf);
-  const newer =
-    revision > after
-      ? await selectRecords(shelf, gt(records.revision, after))
-          .orderBy(records.revision)
-          .limit(PULL_PAGE.rows)
-      : [];
+  const newer = revision > after ? await selectNewer(shelf.db, { userId: shelf.userId, after }) : [];
   const page = firstPage(newer, PULL_PAGE, ({ sealed }) => sealed?.length ?? 0);
   const latest = Math.max(revision, newer.at(-1)?.revision ?? 0);
 

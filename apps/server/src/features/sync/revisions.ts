@@ -1,30 +1,32 @@
 import { eq, sql } from 'drizzle-orm';
+import { builtOnce } from '../../db/built-once';
 import type { DatabaseTransaction } from '../../db/database';
 import type { Shelf } from './stored-records';
 import { revisionCounters } from './tables';
 
 const UNUSED = { epoch: 0, revision: 0 };
 
-export async function readCounter({ db, userId }: Shelf) {
-  const [counter] = await db
-    .select()
-    .from(revisionCounters)
-    .where(eq(revisionCounters.userId, userId));
-  return counter ?? UNUSED;
-}
+const selectCounter = builtOnce((db) =>
+  db.select().from(revisionCounters).where(eq(revisionCounters.userId, sql.placeholder('userId'))),
+);
 
-/** Moves the user's counter on by `count`, and keeps other writers out until the commit. */
-export async function takeRevisions({ db, userId }: Shelf<DatabaseTransaction>, count: number) {
-  const [counter] = await db
+const advanceCounter = builtOnce((db) =>
+  db
     .insert(revisionCounters)
-    .values({ userId, revision: count })
+    .values({ userId: sql.placeholder('userId'), revision: sql.placeholder('count') })
     .onConflictDoUpdate({
       target: revisionCounters.userId,
-      set: { revision: sql`${revisionCounters.revision} + ${count}` },
+      set: { revision: sql`${revisionCounters.revision} + excluded.revision` },
     })
-    .returning();
-  return counter ?? UNUSED;
-}
+    .returning(),
+);
+
+export const readCounter = async ({ db, userId }: Shelf) =>
+  (await selectCounter(db, { userId }))[0] ?? UNUSED;
+
+/** Moves the user's counter on by `count`, and keeps other writers out until the commit. */
+export const takeRevisions = async ({ db, userId }: Shelf<DatabaseTransaction>, count: number) =>
+  (await advanceCounter(db, { userId, count }))[0] ?? UNUSED;
 
 /** Every writer starts with this, so that what it reads stays true until it commits. */
 export const lockBooks = (shelf: Shelf<DatabaseTransaction>) => takeRevisions(shelf, 0);

@@ -3,9 +3,10 @@ import type { Fields } from '@mileage/core/records/apply-change';
 import { keyText, type RecordKey } from '@mileage/core/records/references';
 import { parserOf } from '@mileage/core/records/parsers';
 import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { mapValues, omitBy, uniq } from 'es-toolkit';
 import type { z } from 'zod';
+import { builtOnce } from '../../db/built-once';
 import type { Database } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { records } from './tables';
@@ -50,13 +51,21 @@ export const isErasure = (table: TableName, row: Row) =>
 const isWaiting = (table: TableName, row: Fields) =>
   table === 'transactions' ? row.status === 'pending' : row.class === 'unclassified';
 
-export const ownedBy = ({ userId }: Shelf, ...conditions: (SQL | undefined)[]) =>
+interface Owner {
+  db: Database;
+  userId: string | Placeholder;
+}
+
+/** Stands for the shelf in a query that is built once, and then run with a `userId`. */
+export const anyOwner = (db: Database): Owner => ({ db, userId: sql.placeholder('userId') });
+
+export const ownedBy = ({ userId }: Owner, ...conditions: (SQL | undefined)[]) =>
   and(eq(records.userId, userId), ...conditions);
 
 export const hasIdIn = (ids: Id[]) => sql`${records.id} = any(${sql.param(ids)})`;
 
-export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) =>
-  shelf.db
+export const selectRecords = (owner: Owner, ...conditions: (SQL | undefined)[]) =>
+  owner.db
     .select({
       table: records.tableName,
       id: records.id,
@@ -65,7 +74,7 @@ export const selectRecords = (shelf: Shelf, ...conditions: (SQL | undefined)[]) 
       sealed: records.sealed,
     })
     .from(records)
-    .where(ownedBy(shelf, ...conditions));
+    .where(ownedBy(owner, ...conditions));
 
 /** The record's JSON as it was stored. Its schema fills in empty fields, and those added since. */
 export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
@@ -109,11 +118,11 @@ export function toHeld(
  * Looks each id up in the index. Given a long list, PostgreSQL would read all of the user's records
  * for every page of a large push. The limit, which no id reaches, keeps it from joining that way.
  */
-function selectEach(shelf: Shelf, ids: Id[]) {
-  const held = selectRecords(shelf, sql`${records.id} = wanted`)
+const selectEach = builtOnce((db) => {
+  const held = selectRecords(anyOwner(db), sql`${records.id} = wanted`)
     .limit(TABLE_NAMES.length)
     .as('held');
-  return shelf.db
+  return db
     .select({
       table: held.table,
       id: held.id,
@@ -121,13 +130,14 @@ function selectEach(shelf: Shelf, ids: Id[]) {
       version: held.version,
       sealed: held.sealed,
     })
-    .from(sql`unnest(${sql.param(ids)}::uuid[]) wanted`)
+    .from(sql`unnest(${sql.placeholder('ids')}::uuid[]) wanted`)
     .crossJoinLateral(held);
-}
+});
 
 export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<KnownRecords> {
   if (keys.length === 0) return new Map();
-  const found = await selectEach(shelf, uniq(keys.map(({ id }) => id)));
+  const ids = uniq(keys.map(({ id }) => id));
+  const found = await selectEach(shelf.db, { userId: shelf.userId, ids });
   return new Map(found.map((record) => [keyText(record.table, record.id), toHeld(shelf, record)]));
 }
 
