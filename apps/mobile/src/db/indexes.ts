@@ -13,7 +13,7 @@ export const INDEXES: Record<string, string> = {
   transactions_pending: `transactions (businessId, date, createdAt)
     where deletedAt is null and status = 'pending'`,
   // In order of date, as entries arrive, which keeps it cheap to fill.
-  transactions_confirmed: `transactions (businessId, deletedAt, status, date, categoryKey, amountCents)
+  transactions_confirmed: `transactions (businessId, deletedAt, status, date, categoryKey)
     where status = 'confirmed'`,
   transactions_split: `transactions (businessId, date)
     where deletedAt is null and splits is not null`,

@@ -24,8 +24,6 @@ export function jsonRow<Table extends DatedTable>(table: Table, ...unwanted: (ke
 
 export interface BulkRead<Packed, Result> {
   table: DatedTable;
-  /** SQL that narrows the rows. */
-  where?: string;
   /** SQL for one row as JSON. */
   pack: string;
   unpack: (packed: Packed, day: Day) => Result;
@@ -38,7 +36,7 @@ export interface BulkRead<Packed, Result> {
  */
 export async function readInBulk<Packed, Result>(
   reader: Reader,
-  { table, where = 'true', pack, unpack }: BulkRead<Packed, Result>,
+  { table, pack, unpack }: BulkRead<Packed, Result>,
   businessId: Id,
   { from, to }: Period,
   progress?: Progress,
@@ -47,7 +45,7 @@ export async function readInBulk<Packed, Result>(
   const days = await reader.sql<{ day: Day; json: string }>(
     [table],
     `select ${column} as day, '[' || group_concat(${pack}) || ']' as json from ${table}
-     where businessId = ? and deletedAt is null and ${column} between ? and ? and ${where}
+     where businessId = ? and deletedAt is null and ${column} between ? and ?
      group by ${column} order by ${column}`,
     [businessId, from, to],
   );

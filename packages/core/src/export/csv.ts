@@ -29,8 +29,10 @@ function cellFormats(dialect: CsvDialect) {
     /** For text that many rows repeat. */
     label: memoize(text),
     amount: (amount?: Cents | null) => (amount == null ? '' : plainAmount(amount, decimalMark)),
-    number: (value: number | null | undefined, decimals: number) =>
-      value == null ? '' : String(round(value, decimals)).replace('.', decimalMark),
+    number: (value: number | null | undefined, decimals: number) => {
+      if (value == null || Number.isInteger(value)) return String(value ?? '');
+      return String(round(value, decimals)).replace('.', decimalMark);
+    },
   };
 }
 export type CellFormats = ReturnType<typeof cellFormats>;

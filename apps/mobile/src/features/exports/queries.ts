@@ -1,19 +1,16 @@
 import { postingsOf } from '@mileage/core/books/ledger';
-import { yearOf, yearPeriod } from '@mileage/core/day';
-import type { Progress } from '@mileage/core/progress';
+import { isWithin, yearOf, yearPeriod } from '@mileage/core/day';
 import type { ReportHead } from '@mileage/core/export/report';
-import type { ReceiptFormats } from '@mileage/core/export/year/entry';
+import type { Entry, ReceiptFormats } from '@mileage/core/export/year/entry';
 import type { YearBooks } from '@mileage/core/export/year/year-records';
 import type { Id } from '@mileage/core/id';
 import type { Business } from '@mileage/core/records/business';
 import type { Receipt } from '@mileage/core/records/receipt';
 import { Q } from '@nozbe/watermelondb';
-import { readInBulk } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import { listBankChanges } from '../banks/queries';
 import { getMileageSummary } from '../mileage-year/queries';
 import { entryTotals } from '../transactions/queries';
-import { PACKED_ENTRIES } from './packed-entries';
 
 async function getReceiptFormats(reader: Reader, businessId: Id): Promise<ReceiptFormats> {
   const formats = await reader.sql<{ format: Receipt['format']; ids: string }>(
@@ -36,8 +33,9 @@ const listChangedByBank = async (reader: Reader, { business, year }: ReportHead)
 export async function getYearBooks(
   reader: Reader,
   head: ReportHead,
-  progress: Progress,
+  around: readonly Entry[],
 ): Promise<YearBooks> {
+  const period = yearPeriod(head.year);
   const accounts = await reader.listWithDeleted(
     'accounts',
     Q.where('businessId', head.business.id),
@@ -48,13 +46,7 @@ export async function getYearBooks(
     receiptFormats: await getReceiptFormats(reader, head.business.id),
     changedByBank: await listChangedByBank(reader, head),
     mileage: await getMileageSummary(reader, head.business, head.year),
-    entries: await readInBulk(
-      reader,
-      PACKED_ENTRIES,
-      head.business.id,
-      yearPeriod(head.year),
-      progress,
-    ),
+    entries: around.filter(({ date }) => isWithin(date, period)),
   };
 }
 

@@ -12,7 +12,8 @@ import { yearRecords } from '@mileage/core/export/year/year-records';
 import type { Reader } from '../../db/store';
 import { getMileageYear } from '../mileage-year/queries';
 import { listPlaces } from '../places/queries';
-import { findLikelyDuplicates } from '../readiness/duplicates';
+import { findDuplicatesAmong } from '../readiness/duplicates';
+import { listEntriesAround } from '../transactions/entries-around';
 import { getYearBooks } from './queries';
 
 export interface ExportRequest extends ReportHead {
@@ -31,9 +32,11 @@ export async function readYearReport(
   request: ExportRequest,
   { reader, writePdf, progress }: ReportTools,
 ) {
-  const books = await getYearBooks(reader, request, stage(progress, 0, 0.6));
+  const { business, year } = request;
+  const around = await listEntriesAround(reader, business.id, year, stage(progress, 0, 0.6));
+  const books = await getYearBooks(reader, request, around);
   const records = await yearRecords(books, stage(progress, 0.6, 1));
-  const duplicates = await findLikelyDuplicates(reader, request, stage(progress, 1, 1));
+  const duplicates = await findDuplicatesAmong(reader, request, around, stage(progress, 1, 1));
   return {
     books,
     csv: (output: Output) => writeCsv(yearCsv(records, duplicates), request.dialect, output),

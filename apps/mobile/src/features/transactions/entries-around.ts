@@ -1,6 +1,11 @@
+import { addDays, yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
+import type { Id } from '@mileage/core/id';
+import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { ZERO } from '@mileage/core/money';
-import { type BulkRead, jsonRow } from '../../db/read-in-bulk';
+import type { Progress } from '@mileage/core/progress';
+import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
+import type { Reader } from '../../db/store';
 
 type PlainEntry = [
   Entry['id'],
@@ -13,7 +18,7 @@ type PlainEntry = [
 ];
 
 /** Most entries use few of their fields. Those travel as a short array, which halves the time. */
-export const PACKED_ENTRIES: BulkRead<PlainEntry | Entry, Entry> = {
+const PACKED_ENTRIES: BulkRead<PlainEntry | Entry, Entry> = {
   table: 'transactions',
   pack: `iif(
     isBusiness and merchant is not null and gstCents + qstCents + otherTaxCents = 0
@@ -45,3 +50,10 @@ export const PACKED_ENTRIES: BulkRead<PlainEntry | Entry, Entry> = {
         }
       : packed,
 };
+
+/** A year's entries, oldest first, with those just outside it: a copy may lie across New Year. */
+export function listEntriesAround(reader: Reader, businessId: Id, year: number, progress: Progress) {
+  const { from, to } = yearPeriod(year);
+  const period = { from: addDays(from, -MATCH_WINDOW_DAYS), to: addDays(to, MATCH_WINDOW_DAYS) };
+  return readInBulk(reader, PACKED_ENTRIES, businessId, period, progress);
+}
