@@ -62,5 +62,9 @@ test('one moment falls in different years in different zones', () => {
 
 test('a day is written as itself', () => {
   expect(formatDay('2027-01-01', 'en')).toBe('Jan 1, 2027');
+  expect(['01', '21'].map((day) => formatDay(`2027-05-${day}`, 'fr', 'short'))).toEqual([
+    '1er mai',
+    '21 mai',
+  ]);
   expect(formatDay('2027-01-01', 'fr', 'month')).toBe('janvier 2027');
 });

@@ -1,4 +1,5 @@
-import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '../tax/categories';
+import type { Language } from '../language';
+import { categoriesByName, type CategoryKey, categoryKind } from '../tax/categories';
 import type { Direction, LedgerEntry } from './ledger';
 
 const ROLES = ['income', 'expense', 'outside', 'refund'] as const;
@@ -13,8 +14,10 @@ export function roleOf(key: CategoryKey, direction?: Direction): CategoryRole {
 }
 
 /** Every category, with those that suit money moving this way first. */
-export const categoriesFor = (direction?: Direction) =>
-  ROLES.flatMap((role) => CATEGORY_KEYS.filter((key) => roleOf(key, direction) === role));
+export const categoriesFor = (language: Language, direction?: Direction) =>
+  ROLES.flatMap((role) =>
+    categoriesByName(language).filter((key) => roleOf(key, direction) === role),
+  );
 
 /** Whether all of an entry is personal, or only moves money. */
 export const isOutsideProfit = (entry: LedgerEntry) =>

@@ -1,5 +1,6 @@
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
-import type { Language, Translated } from '../language';
+import { type Language, LOCALES, type Translated } from '../language';
 
 /** `outside` is money that moves without being earned or spent, so it never reaches profit. */
 export type CategoryKind = 'income' | 'expense' | 'outside';
@@ -142,3 +143,10 @@ export const categoryKind = (key: CategoryKey) => CATEGORIES[key].kind;
 
 export const categoryName = (key: CategoryKey | null, language: Language) =>
   (key ? CATEGORIES[key].name : UNCATEGORIZED)[language];
+
+/** Every category, in that language's alphabetical order. */
+export const categoriesByName = memoize((language: Language) =>
+  [...CATEGORY_KEYS].sort((a, b) =>
+    categoryName(a, language).localeCompare(categoryName(b, language), LOCALES[language]),
+  ),
+);

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { AlertRule, alertRuleId } from '@mileage/core/records/alert-rule';
 import { type Change, remove, upsert } from '@mileage/core/records/changes';
-import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '@mileage/core/tax/categories';
+import { categoriesByName, type CategoryKey, categoryKind } from '@mileage/core/tax/categories';
 import { useBusiness, useEdit } from '../../runtime';
 import { AmountField, Button, SelectField, Sheet, useForm, useFormat } from '../../ui';
 
 const LimitForm = AlertRule.pick({ categoryKey: true, monthlyLimitCents: true });
-
-const SCOPES = [null, ...CATEGORY_KEYS.filter((key) => categoryKind(key) === 'expense')];
 
 export function useLimitName() {
   const { t } = useLingui();
@@ -27,7 +25,12 @@ export function LimitSheet({ rule, rules, onClose }: LimitSheetProps) {
   const edit = useEdit();
   const nameOf = useLimitName();
   const businessId = useBusiness().id;
-  const free = SCOPES.filter((key) => !rules.some(({ categoryKey }) => categoryKey === key));
+  const expenses = categoriesByName(useFormat().language).filter(
+    (key) => categoryKind(key) === 'expense',
+  );
+  const free = [null, ...expenses].filter(
+    (key) => !rules.some(({ categoryKey }) => categoryKey === key),
+  );
   const form = useForm(
     LimitForm,
     rule ?? { categoryKey: free[0] ?? null, monthlyLimitCents: null },

@@ -2,9 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { categoriesFor, type CategoryRole, roleOf } from '@mileage/core/books/category-role';
 import type { Direction } from '@mileage/core/books/ledger';
 import type { CategoryKey } from '@mileage/core/tax/categories';
+import { union } from 'es-toolkit';
+import { useBusiness, useLive } from '../../runtime';
 import { type FieldProps, type Option, SelectField, useFormat } from '../../ui';
+import { usualCategories } from './queries';
 
-/** What belongs in the categories that are most often misused. */
+/** What belongs in the categories that are often misused, or searched for by another word. */
 function useCategoryNotes(): Partial<Record<CategoryKey, string>> {
   const { t } = useLingui();
   return {
@@ -13,6 +16,8 @@ function useCategoryNotes(): Partial<Record<CategoryKey, string>> {
     'mortgage-interest': t`On business premises, not on your home`,
     'pension-plans': t`Your own retirement savings are an owner’s draw`,
     'production-wages': t`Paid to employees who make what you sell`,
+    travel: t`Flights, hotels, trains and taxis`,
+    'vehicle-fuel': t`Gas, diesel and charging`,
     transfer: t`Card payments, payouts and moves between your own accounts`,
     'owner-draw': t`Money you take out for yourself, your income tax included`,
     'owner-contribution': t`Your own money, put into the business`,
@@ -32,11 +37,12 @@ export function useCategoryOptions(direction?: Direction): Option<CategoryKey>[]
     outside: t`Outside profit`,
     refund: direction === 'in' ? t`Refund of an expense` : t`Refund of income`,
   };
-  return categoriesFor(direction).map((key) => ({
+  const { data: usual = [] } = useLive(usualCategories, useBusiness().id, direction ?? 'out');
+  return union(usual, categoriesFor(format.language, direction)).map((key) => ({
     value: key,
     label: format.category(key),
     detail: notes[key],
-    group: groups[roleOf(key, direction)],
+    group: usual.includes(key) ? t`Most used` : groups[roleOf(key, direction)],
   }));
 }
 

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { EntryFilter } from '@mileage/core/books/filter';
-import { CATEGORY_KEYS, categoryKind } from '@mileage/core/tax/categories';
+import { categoriesByName, categoryKind } from '@mileage/core/tax/categories';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -56,11 +56,13 @@ function useCategoryFilters(): Option<string>[] {
     { value: 'none', label: format.category(null) },
     ...kinds.flatMap((kind) => [
       kind,
-      ...CATEGORY_KEYS.filter((key) => categoryKind(key) === kind.value).map((key) => ({
-        ...kind,
-        value: key,
-        label: format.category(key),
-      })),
+      ...categoriesByName(format.language)
+        .filter((key) => categoryKind(key) === kind.value)
+        .map((key) => ({
+          ...kind,
+          value: key,
+          label: format.category(key),
+        })),
     ]),
   ];
 }

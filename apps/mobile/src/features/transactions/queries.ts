@@ -1,5 +1,6 @@
 import { type EntryFilter, matchingTotals, within } from '@mileage/core/books/filter';
 import {
+  type Direction,
   type LedgerEntry,
   taxPeriods,
   type TaxStanding,
@@ -9,6 +10,7 @@ import {
 import type { Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { ZERO } from '@mileage/core/money';
+import type { CategoryKey } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
@@ -18,8 +20,9 @@ import { sumsOf } from './sums-sql';
 
 type Books = TaxStanding & { id: Id };
 
-/** Merchants are completed from this many of the latest entries. */
+/** Merchants and categories are offered from this many of the latest entries. */
 const RECENT_ENTRIES = 1000;
+const USUAL_CATEGORIES = 5;
 
 export const select = <Result>(reader: Reader, query: Sql) =>
   reader.sql<Result>(['transactions'], query.sql, query.values as SqlValue[]);
@@ -111,14 +114,27 @@ export async function firstBookedDay(reader: Reader, businessId: Id) {
   return oldest?.date ?? null;
 }
 
-/** The merchants of recent entries, the most frequent first. */
-export async function recentMerchants(reader: Reader, businessId: Id) {
-  const rows = await select<{ merchant: string }>(
+/** The values of a column in recent entries, the most frequent first. */
+async function recentValues<Value>(reader: Reader, businessId: Id, column: Sql) {
+  const rows = await select<{ value: Value }>(
     reader,
-    sql`select merchant from (
-        select merchant from ${entriesIn('by_date', businessId, {})}
+    sql`select value from (
+        select ${column} as value from ${entriesIn('by_date', businessId, {})}
         order by date desc limit ${RECENT_ENTRIES})
-      where merchant is not null group by merchant order by count(*) desc`,
+      where value is not null group by value order by count(*) desc`,
   );
-  return rows.map(({ merchant }) => merchant);
+  return rows.map(({ value }) => value);
+}
+
+export const recentMerchants = (reader: Reader, businessId: Id) =>
+  recentValues<string>(reader, businessId, sql`merchant`);
+
+export async function usualCategories(reader: Reader, businessId: Id, direction: Direction) {
+  const isAlike = sql`status = 'confirmed' and isBusiness and (amountCents > 0) = ${Number(direction === 'in')}`;
+  const keys = await recentValues<CategoryKey>(
+    reader,
+    businessId,
+    sql`iif(${isAlike}, categoryKey, null)`,
+  );
+  return keys.slice(0, USUAL_CATEGORIES);
 }
