@@ -1,12 +1,18 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { allocate, type Cents, cents, magnitude } from '../money';
+import { update } from '../records/changes';
 import { MAX_SPLIT_PARTS, type SplitPart, type Transaction } from '../records/transaction';
 import { CategoryKey } from '../tax/categories';
 
 /** A percentage is stored as weights in hundredths of a percent. */
 const WEIGHT_PER_PERCENT = 100;
 const WHOLE_WEIGHT = 100 * WEIGHT_PER_PERCENT;
+
+export const BusinessPercent = z
+  .number()
+  .min(1 / WEIGHT_PER_PERCENT)
+  .max(100 - 1 / WEIGHT_PER_PERCENT);
 
 /** A number field that may be blank or hold nonsense while it is out of use. */
 const TypedNumber = z.number().or(z.nan()).nullable();
@@ -44,8 +50,7 @@ export const remainderOf = (amount: number, parts: readonly Part[]) =>
 
 export function sharingProblem(sharing: Sharing, amount: Cents) {
   const { parts } = sharing;
-  const weight = businessWeight(sharing);
-  if (isByPercent(sharing) && (weight <= 0 || weight >= WHOLE_WEIGHT)) {
+  if (isByPercent(sharing) && !BusinessPercent.safeParse(sharing.businessPercent).success) {
     return { field: 'businessPercent', problem: 'percent-out-of-range' } as const;
   }
   if (parts.some((part) => centsOf(part) <= 0)) {
@@ -82,6 +87,16 @@ export function splitFieldsOf(sharing: Sharing, amount: Cents): SplitFields {
   const isBusiness = splits?.some((part) => part.isBusiness) ?? sharing.use === 'business';
   return { categoryKey: sharing.categoryKey, isBusiness, splits };
 }
+
+export const shareByPercent = (
+  { id, categoryKey, amountCents }: Transaction,
+  businessPercent: number,
+) =>
+  update(
+    'transactions',
+    id,
+    splitFieldsOf({ categoryKey, use: 'mixed', businessPercent, parts: [] }, amountCents),
+  );
 
 /** The business percentage that these parts stand for, if they stand for one. */
 export function businessPercentOf([business, personal, ...others]: readonly SplitPart[]) {

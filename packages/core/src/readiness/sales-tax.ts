@@ -75,7 +75,7 @@ export interface TaxGroup {
 const nameOf = ({ merchant }: Precedent) => merchant?.toLowerCase();
 
 function suggestionFor(entry: Transaction, { region }: Business, precedent?: Precedent) {
-  if (entry.original) return null;
+  if (entry.original) return NO_TAX;
   const parts = (entry.splits ?? [entry]).filter((part) => part.isBusiness);
   const isUsual = parts.every((part) => SUGGESTED.has(part.categoryKey));
   const before = precedent && rateBehind(precedent.amountCents, precedent);

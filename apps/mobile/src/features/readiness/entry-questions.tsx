@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { waive } from '@mileage/core/readiness/waive';
 import type { Transaction } from '@mileage/core/records/transaction';
+import type { Waiver } from '@mileage/core/records/waiver';
 import { router } from 'expo-router';
-import { useEdit, useStore } from '../../runtime';
+import { useEdit, usePaged, useStore } from '../../runtime';
 import {
   Amount,
   Beside,
@@ -19,16 +20,10 @@ import { attachHref } from '../receipts/links';
 import { ProposedMatch } from '../review/proposed-match';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { type BooksYear, listExpensesWithoutReceipt, listFuelWithoutDrive } from './queries';
-import { QuestionList, usePagedQuestion } from './question-list';
+import { QuestionList } from './question-list';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
-export function QuestionedEntry({
-  entry,
-  answers,
-}: {
-  entry: Transaction;
-  answers: ButtonProps[];
-}) {
+function QuestionedEntry({ entry, answers }: { entry: Transaction; answers: ButtonProps[] }) {
   const format = useFormat();
   const words = useEntryWords();
   const [title, day] = [words.title(entry), format.day(entry.date)];
@@ -52,26 +47,58 @@ export function QuestionedEntry({
   return <ListRow title={title} detail={detail} />;
 }
 
-export function ReceiptQuestion(books: BooksYear) {
+interface WaivableProps {
+  question: Waiver['question'];
+  list: ReturnType<typeof usePaged<[BooksYear], Transaction>>;
+  fixLabel: string;
+  onFix: (entry: Transaction) => unknown;
+  waiveLabel: string;
+}
+
+/** Entries that are each fixed, or else taken off the list. */
+export function Waivable({ question, list, fixLabel, onFix, waiveLabel }: WaivableProps) {
   const { t } = useLingui();
   const edit = useEdit();
+  const listed = list.query.data ?? [];
+  const count = listed.length;
+  const takeOff = (entries: Transaction[]) =>
+    edit(
+      entries.map((entry) => waive(question, entry)),
+      t`Taken off the list`,
+    );
   const answersFor = (entry: Transaction) => [
-    { label: t`Attach a receipt`, onPress: () => router.push(attachHref(entry)) },
-    {
-      label: t`I have none`,
-      onPress: () => edit([waive('receipt', entry)], t`Taken off the list`),
-    },
+    { label: fixLabel, onPress: () => onFix(entry) },
+    { label: waiveLabel, onPress: () => takeOff([entry]) },
   ];
+  const footer = count > 1 && (
+    <Button
+      variant="secondary"
+      label={t`Take these ${count} off the list`}
+      onPress={() => takeOff(listed)}
+    />
+  );
   return (
-    <QuestionList question="receipt" {...usePagedQuestion(listExpensesWithoutReceipt, books)}>
+    <QuestionList question={question} {...list} footer={footer}>
       {(entry) => <QuestionedEntry entry={entry} answers={answersFor(entry)} />}
     </QuestionList>
   );
 }
 
+export function ReceiptQuestion(books: BooksYear) {
+  const { t } = useLingui();
+  return (
+    <Waivable
+      question="receipt"
+      list={usePaged(listExpensesWithoutReceipt, books)}
+      fixLabel={t`Attach a receipt`}
+      onFix={(entry) => router.push(attachHref(entry))}
+      waiveLabel={t`I have none`}
+    />
+  );
+}
+
 export function FuelQuestion(books: BooksYear) {
   const { t } = useLingui();
-  const edit = useEdit();
   const store = useStore();
 
   async function addTrip({ businessId, date }: Transaction) {
@@ -80,17 +107,14 @@ export function FuelQuestion(books: BooksYear) {
     router.push({ pathname: '/trip/new', params: { day: date } });
   }
 
-  const answersFor = (entry: Transaction) => [
-    { label: t`Add the trip`, onPress: () => addTrip(entry) },
-    {
-      label: t`No trip to add`,
-      onPress: () => edit([waive('fuel', entry)], t`Taken off the list`),
-    },
-  ];
   return (
-    <QuestionList question="fuel" {...usePagedQuestion(listFuelWithoutDrive, books)}>
-      {(entry) => <QuestionedEntry entry={entry} answers={answersFor(entry)} />}
-    </QuestionList>
+    <Waivable
+      question="fuel"
+      list={usePaged(listFuelWithoutDrive, books)}
+      fixLabel={t`Add the trip`}
+      onFix={addTrip}
+      waiveLabel={t`No trip to add`}
+    />
   );
 }
 

@@ -7,12 +7,12 @@ import type { Trip } from '@mileage/core/records/trip';
 import { endOf, startOf } from '@mileage/core/trips/stops';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useEdit, useLive } from '../../runtime';
+import { useEdit, usePaged, useLive } from '../../runtime';
 import { Button, ListRow, Sheet, SwitchField, Text, useForm, useFormat } from '../../ui';
 import { PurposeField } from '../trip-editor/purpose-field';
 import { stopName } from '../trips/names';
 import { type BooksYear, listDestinationsWithoutPurpose, listTripsWithoutPurpose } from './queries';
-import { QuestionList, usePagedQuestion } from './question-list';
+import { QuestionList } from './question-list';
 
 const Answer = z.object({ purpose: Name, includesPlace: z.boolean(), includesAll: z.boolean() });
 
@@ -69,7 +69,7 @@ function PurposeSheet({ trip, books, onClose }: PurposeSheetProps) {
 
 export function PurposeQuestion(books: BooksYear) {
   const format = useFormat();
-  const paged = usePagedQuestion(listTripsWithoutPurpose, books);
+  const paged = usePaged(listTripsWithoutPurpose, books);
   const [open, setOpen] = useState<Trip | null>(null);
   return (
     <>

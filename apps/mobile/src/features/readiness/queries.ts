@@ -87,6 +87,12 @@ function fuelWithoutDrive(books: BooksYear) {
     order by date`;
 }
 
+const wholeHomeCosts = (books: BooksYear) =>
+  sql`transactions indexed by transactions_confirmed
+    where ${isConfirmedIn(books)} and date ${withinYear(books)}
+      and categoryKey = 'home-office' and splits is null and isBusiness and ${isNotWaived('home')}
+    order by date`;
+
 /** An entry with a part under sales tax has had its tax taken out already. */
 const withoutTax = (side: TaxSide) => (books: BooksYear) => {
   const registered = registeredPeriod(books.business);
@@ -118,6 +124,7 @@ const lister =
 
 export const listTripsWithoutPurpose = lister('trips', 'startAt', tripsWithoutPurpose);
 export const listExpensesWithoutReceipt = lister('transactions', 'date', expensesWithoutReceipt);
+export const listWholeHomeCosts = lister('transactions', 'date', wholeHomeCosts);
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
 
 export async function listTaxGroups(reader: Reader, books: BooksYear, side: TaxSide) {
@@ -176,11 +183,12 @@ export async function getQuestions(reader: Reader, books: BooksYear, today: Day)
   }
   return {
     isAnyWaiting: (await count(unclassifiedTrips)) + (await count(pendingEntries)) > 0,
+    tax: await count(withoutTax('sales')),
+    'tax-paid': await count(withoutTax('purchases')),
+    home: await count(wholeHomeCosts),
     purpose: await count(tripsWithoutPurpose),
     receipt: await count(expensesWithoutReceipt),
     fuel: await count(fuelWithoutDrive),
-    tax: await count(withoutTax('sales')),
-    taxPaid: await count(withoutTax('purchases')),
     vehicles: await listVehiclesWithoutReading(reader, books, today),
   };
 }

@@ -1,31 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ComponentProps, type ReactNode, useState } from 'react';
-import type { Reader } from '../../db/store';
-import { useLive } from '../../runtime';
+import { type ComponentProps, type ReactNode } from 'react';
 import { EmptyState, goBack, Loaded, Screen, Text, VirtualList } from '../../ui';
-import type { BooksYear } from './queries';
 import { type Question, useQuestionWords } from './use-question-words';
-
-const PAGE_SIZE = 50;
-
-/** Reads a question's records a page at a time. Spread the result on `QuestionList`. */
-export function usePagedQuestion<Item>(
-  list: (reader: Reader, books: BooksYear, limit: number) => Promise<Item[]>,
-  books: BooksYear,
-) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLive(list, books, limit);
-  function onEndReached() {
-    if (query.data?.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-  return { query, onEndReached };
-}
 
 interface QuestionListProps<Item> {
   question: Question;
   query: ComponentProps<typeof Loaded<Item[]>>['query'];
-  onEndReached?: () => void;
+  loadMore?: () => void;
   notice?: ReactNode;
   footer?: ReactNode;
   children: (item: Item) => ReactNode;
@@ -35,7 +17,7 @@ interface QuestionListProps<Item> {
 export function QuestionList<Item extends { id: string }>({
   question,
   query,
-  onEndReached,
+  loadMore,
   notice,
   footer,
   children,
@@ -58,7 +40,7 @@ export function QuestionList<Item extends { id: string }>({
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={children}
-            onEndReached={onEndReached}
+            onEndReached={loadMore}
             header={
               items.length > 0 && (
                 <>

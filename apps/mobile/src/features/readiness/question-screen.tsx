@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { Loaded } from '../../ui';
 import { useBooksYear } from '../exports/use-books-year';
 import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questions';
+import { HomeQuestion } from './home-question';
 import { PurposeQuestion } from './purpose-question';
 import { TaxCollectedQuestion, TaxPaidQuestion } from './sales-tax-question';
 import { Question } from './use-question-words';
@@ -12,6 +13,7 @@ const SCREENS = {
   fuel: FuelQuestion,
   tax: TaxCollectedQuestion,
   'tax-paid': TaxPaidQuestion,
+  home: HomeQuestion,
   duplicate: DuplicateQuestion,
 };
 

@@ -38,15 +38,9 @@ import { type BooksYear, listTaxGroups } from './queries';
 import { QuestionList } from './question-list';
 
 function useSave() {
-  const { t } = useLingui();
   const edit = useEdit();
-  return (changes: Change[]) => {
-    const count = changes.length;
-    return edit(
-      changes,
-      t`${plural(count, { one: '# transaction updated', other: '# transactions updated' })}`,
-    );
-  };
+  const words = useEntryWords();
+  return (changes: Change[]) => edit(changes, words.updated(changes.length));
 }
 
 function GroupRow({ group }: { group: TaxGroup }) {
@@ -63,9 +57,10 @@ function GroupRow({ group }: { group: TaxGroup }) {
     count > 1
       ? t`${plural(count, { one: '# transaction', other: '# transactions' })}`
       : format.day(first.date);
-  const tax = suggestion && suggestion !== NO_TAX && format.money(taxOfGroup(group, suggestion));
-  const labelOf = (answer: TaxAnswer) =>
-    answer.name === 'printed' ? t`As on the receipt` : taxes.label(answer);
+  function labelOf(answer: TaxAnswer) {
+    const taxName = answer.name === 'printed' ? t`As on the receipt` : taxes.name(answer);
+    return answer === NO_TAX ? taxName : `${taxName} · ${format.money(taxOfGroup(group, answer))}`;
+  }
   const href = count > 1 ? entriesHref({ ids: entries.map(({ id }) => id) }) : entryHref(first.id);
 
   return (
@@ -76,11 +71,7 @@ function GroupRow({ group }: { group: TaxGroup }) {
             {name}
           </Text>
         </Beside>
-        <Beside
-          end={tax && <Text variant="small" tone="muted" tabular>{t`${tax} of it is tax`}</Text>}
-        >
-          <Text variant="small" tone="muted">{`${when} · ${words.category(first)}`}</Text>
-        </Beside>
+        <Text variant="small" tone="muted">{`${when} · ${words.category(first)}`}</Text>
       </Column>
       <Row gap="sm">
         <Row grow>

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { yearPeriod } from '@mileage/core/day';
+import { sum } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useLive, useToday } from '../../runtime';
@@ -8,13 +9,15 @@ import { hasRecords } from '../exports/tax-year';
 import { type BooksYear, getQuestions, MAX_COUNTED } from './queries';
 import { OdometerRow } from './odometer-row';
 import { useLikelyDuplicates } from './use-likely-duplicates';
-import { type Question, useQuestionWords } from './use-question-words';
+import { Question, useQuestionWords } from './use-question-words';
 
 interface QuestionRowProps {
   question: Question;
   count: number;
   books: BooksYear;
 }
+
+const COUNTED = Question.exclude(['duplicate']).options;
 
 function QuestionRow({ question, count, books }: QuestionRowProps) {
   const { title, why } = useQuestionWords()[question];
@@ -56,19 +59,22 @@ function Questions(books: BooksYear) {
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ purpose, receipt, fuel, tax, taxPaid, vehicles, isAnyWaiting }) => (
+      {({ vehicles, ...counts }) => (
         <>
-          <QuestionRow question="purpose" count={purpose} books={books} />
+          {COUNTED.map((question) => (
+            <QuestionRow
+              key={question}
+              question={question}
+              count={counts[question]}
+              books={books}
+            />
+          ))}
           {vehicles.map((vehicle) => (
             <OdometerRow key={vehicle.id} vehicle={vehicle} {...books} />
           ))}
-          <QuestionRow question="receipt" count={receipt} books={books} />
-          <QuestionRow question="fuel" count={fuel} books={books} />
-          <QuestionRow question="tax" count={tax} books={books} />
-          <QuestionRow question="tax-paid" count={taxPaid} books={books} />
           <Loaded query={duplicates}>
             {({ length }) =>
-              purpose + receipt + fuel + tax + taxPaid + vehicles.length + length > 0 ? (
+              sum(Object.values(counts)) + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
                 <Verdict isAnyWaiting={isAnyWaiting} />

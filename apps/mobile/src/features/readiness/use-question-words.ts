@@ -3,7 +3,16 @@ import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
 import { z } from 'zod';
 import { useFormat } from '../../ui';
 
-export const Question = z.enum(['purpose', 'receipt', 'fuel', 'tax', 'tax-paid', 'duplicate']);
+/** Those that change the year's profit the most come first. */
+export const Question = z.enum([
+  'tax',
+  'tax-paid',
+  'home',
+  'purpose',
+  'receipt',
+  'fuel',
+  'duplicate',
+]);
 export type Question = z.infer<typeof Question>;
 
 /** What an auditor would question, and why. */
@@ -30,6 +39,10 @@ export function useQuestionWords(): Record<Question, { title: string; why: strin
     'tax-paid': {
       title: t`Purchases with no tax marked`,
       why: t`Mark the tax that you paid, to claim it back.`,
+    },
+    home: {
+      title: t`Home costs counted in full`,
+      why: t`Only your workspace’s share is a business expense.`,
     },
     duplicate: {
       title: t`Likely duplicates`,

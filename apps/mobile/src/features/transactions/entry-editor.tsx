@@ -17,6 +17,7 @@ import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
 import { useAlikeEntries } from './use-alike-entries';
 import { useEntryForm } from './use-entry-form';
+import { useEntryWords } from './use-entry-words';
 
 interface EntryEditorProps {
   title: string;
@@ -51,6 +52,7 @@ export function EntryEditor({
   const { t } = useLingui();
   const store = useStore();
   const edit = useEdit();
+  const words = useEntryWords();
   const settle = useSettle();
   const defaults = { businessId: useBusiness().id, date: useToday(), source: 'manual' } as const;
   const [opened] = useState(entry);
@@ -67,8 +69,9 @@ export function EntryEditor({
       : upsert('transactions', { ...defaults, ...draft, ...fields, id, status });
     if (status === 'pending') return edit([change], t`Saved for review`);
     const message = t`Transaction saved`;
-    if (opened?.status === 'confirmed')
-      return edit([change, ...bookLike(fields, alike.accepted)], message);
+    const others = bookLike(fields, alike.accepted);
+    if (others.length > 0) return edit([change, ...others], words.updated(others.length + 1));
+    if (opened?.status === 'confirmed') return edit([change], message);
     const isCorrection = opened !== undefined && !isSameDecision(fields, proposal);
     return settle({ id, change, message, isCorrection });
   }

@@ -13,6 +13,7 @@ export function EntryRow({ entry, detail }: { entry: Transaction; detail?: strin
   const { t } = useLingui();
   const format = useFormat();
   const words = useEntryWords();
+  const day = format.day(entry.date, 'short');
   const figure = (
     <Column align="flex-end">
       <Amount
@@ -37,7 +38,7 @@ export function EntryRow({ entry, detail }: { entry: Transaction; detail?: strin
   return (
     <ListRow
       title={words.title(entry)}
-      detail={detail ?? `${format.day(entry.date, 'short')} · ${words.category(entry)}`}
+      detail={detail ?? (entry.isBusiness ? `${day} · ${words.category(entry)}` : day)}
       trailing={figure}
       onPress={() => router.push(entryHref(entry.id))}
     />

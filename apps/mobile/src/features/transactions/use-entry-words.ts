@@ -27,5 +27,8 @@ export function useEntryWords() {
   const decision = (entry: Pick<Transaction, 'categoryKey' | 'splits' | 'isBusiness'>) =>
     entry.isBusiness ? category(entry) : t`Personal`;
 
-  return { category, decision, title };
+  const updated = (count: number) =>
+    t`${plural(count, { one: '# transaction updated', other: '# transactions updated' })}`;
+
+  return { category, decision, title, updated };
 }

@@ -1,14 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
-import { CANADIAN_SALES_TAXES, type CanadianSalesTax } from '@mileage/core/tax/canadian-sales-tax';
+import { REGIONS } from '@mileage/core/regions';
+import {
+  CANADIAN_SALES_TAXES,
+  type CanadianSalesTax,
+  salesTaxIn,
+} from '@mileage/core/tax/canadian-sales-tax';
+import { useToday } from '../../runtime';
 import { useFormat } from '../../ui';
 
 export function useTaxOptions() {
   const { t } = useLingui();
   const format = useFormat();
   const names = { gst: t`GST`, 'gst-and-qst': t`GST and QST`, hst: t`HST`, none: t`No tax` };
-  const name = (tax: CanadianSalesTax) => names[tax.name];
-  const label = (tax: CanadianSalesTax) =>
-    tax.gst > 0 ? `${name(tax)} · ${format.rate(tax.gst + tax.qst)}` : name(tax);
-  const options = CANADIAN_SALES_TAXES.map((value) => ({ value, label: label(value) }));
-  return { name, label, options };
+  const today = useToday();
+  const provincesWith = (tax: CanadianSalesTax) =>
+    Object.entries(REGIONS.CA)
+      .flatMap(([code, name]) => (salesTaxIn(code, today) === tax ? name[format.language] : []))
+      .join(', ') || undefined;
+  const name = (tax: CanadianSalesTax) =>
+    tax.name === 'hst' ? `${names.hst} ${format.rate(tax.gst)}` : names[tax.name];
+  return {
+    name,
+    options: CANADIAN_SALES_TAXES.map((value) => ({
+      value,
+      label: name(value),
+      detail: provincesWith(value),
+    })),
+  };
 }
