@@ -59,7 +59,7 @@ function Questions(books: BooksYear) {
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ vehicles, ...counts }) => (
+      {({ vehicles, isAnyWaiting, ...counts }) => (
         <>
           {COUNTED.map((question) => (
             <QuestionRow
