@@ -13,8 +13,9 @@ const MONTHS = listed(`JANUARY JANVIER ENERO, FEBRUARY FEVRIER FEBRERO, MARCH MA
 
 const LONGEST_DATE = 60;
 const TIME = /(?:^|[\sT,])(\d\d?)(?::|\s?h\s?)(\d\d)(?::\d\d(?:\.\d+)?)?\s?(?:([AP])\.?\s?M)?/i;
+const LEADING_TIME = /^\d\d?(?::\d\d)+ ?(?:[AP]M)?[ ,]+/i;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:T?\d{4,6}(?:\.\d+)?)?\s?(?:\[.*|Z)?$/;
-const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d?)(?: +\p{L}{3})?$/u;
+const NUMERIC = /^(?:\p{L}+\.?,? )?(\d{1,4})[-/.] ?(\d\d?)[-/.'] ?(\d{4}|\d\d?)(?: +\p{L}{3})?$/u;
 const REMARK = / (?:as of .*|\(.*\))$/i;
 const MONTH_FIRST = /^(?:[A-Z]+ )?([A-Z]{3,10}) ?(\d\d?)(?:ST|ND|RD|TH)? (\d{4}|\d\d)(?: AT)?$/;
 const DAY_FIRST =
@@ -57,8 +58,9 @@ function fullDay(text: string, order: DateOrder): Day | null {
  */
 export function readDay(cell: string, order: DateOrder, yearEnd: Day | null = null): Day | null {
   if (cell.length > LONGEST_DATE) return null;
-  const timeAt = cell.search(TIME);
-  const untimed = timeAt < 0 ? cell : cell.slice(0, timeAt).replace(/[\s,-]+$/, '');
+  const dated = cell.replace(LEADING_TIME, '');
+  const timeAt = dated.search(TIME);
+  const untimed = timeAt < 0 ? dated : dated.slice(0, timeAt).replace(/[\s,-]+$/, '');
   const text = untimed.replace(REMARK, '');
   if (!yearEnd || !YEARLESS.test(text)) return fullDay(text, order);
   const dayIn = (year: number) => fullDay(`${text}/${year}`, order === 'dmy' ? order : 'mdy');

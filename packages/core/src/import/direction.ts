@@ -6,18 +6,23 @@ import type { Direction } from './number-cell';
 
 const TYPE_IN =
   anyOf(`CREDIT(?! CARD), CRDT, CR, ^CT?$, DEPOSIT, DEP, DIRECTDEP, ^DEPOT, REFUND, RETURN,
-  INCOME, INCOMING, ^IN$, MONEY IN, (?<!DEBIT )RECEIVED, RECU, REVENU, REMBOURSEMENT, ABONO`);
+  INCOME(?! TAX), INCOMING, ^IN$, MONEY IN, (?<!DEBIT )RECEIVED, RECU, REMBOURSEMENT, ABONO,
+  INGRESOS?, REVENUE?S?, EARNINGS?`);
 const TYPE_OUT =
   anyOf(`DEBIT, DBIT, DR, DB, ^DT?$, WITHDRAWAL, ^W ?DL?$, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
   FRAIS, CHECK, CHEQUE, CH[KQ], POS, ATM, EXPENSE, ^OUT$, OUTGOING, MONEY OUT, SENT, ENVOYE,
-  DEPENSE, CARGO`);
+  DEPENSE, CARGO, GASTO, EGRESO`);
 
-/** What a cell such as `Debit` or `CR` says. */
+/** What a cell such as `Debit`, `CR` or `+` says. */
 export function directionOfType(cell: string): Direction | null {
+  if (cell === '+' || cell === '-') return cell === '+' ? 1 : -1;
   const type = fold(cell);
   if (TYPE_IN.test(type)) return 1;
   return TYPE_OUT.test(type) ? -1 : null;
 }
+
+const INCOME = /\b(?:INCOME|REVENUE?S?|EARNINGS|INGRESOS?)$/;
+export const isIncomeCategory = (cell: string) => INCOME.test(fold(cell));
 
 /** A payment leaves a bank account, and arrives on a card. */
 export const isPaymentType = (cell: string) => /\b(?:PAYMENT|PAIEMENT)\b/.test(fold(cell));

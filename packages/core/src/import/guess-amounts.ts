@@ -1,5 +1,7 @@
 import { maxBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
+import { totalsAmong } from './guess-total';
+import { PAYMENTS_HEADER, rankAs } from './headings';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -41,7 +43,10 @@ function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
   const fee = named('fee', columns);
   if (!fee) return {};
   const fees = centsIn(fee, mark);
-  const nets = columns.filter(({ header }) => /\bNET\b/.test(header));
+  const hasGross = columns.some(({ header }) => /\bGROSS\b/.test(header));
+  const nets = columns.filter(
+    ({ header }) => /\bNET\b/.test(header) || (hasGross && /^(?:AMOUNT|PAYOUT)$/.test(header)),
+  );
   const differsByFee = (gross: Column, net: Column) =>
     shareOf(
       zip(centsIn(gross, mark), centsIn(net, mark), fees),
@@ -59,14 +64,14 @@ function takeTurns(left: Column, right: Column, mark: DecimalMark) {
   return shareOf(rows, ([a, b]) => !a !== !b) > 0.75 && rows.every(([a, b]) => !a || !b);
 }
 
-const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
+export const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 
 /** The other direction may be called anything. "Payments" is whichever way `side` is not. */
 const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMark) =>
   side &&
-  without(columns, side).find(
+  without([...totalsAmong(columns, mark), ...columns], side).find(
     (column) =>
-      /^(?:PAYMENT|PAIEMENT)S?\b/.test(column.header) ||
+      PAYMENTS_HEADER.test(column.header) ||
       (centsIn(side, mark).some(Boolean) &&
         isWrittenAsMoney(column) &&
         takeTurns(side, column, mark)),
@@ -82,7 +87,16 @@ const totalWithTax = (columns: Column[]) =>
       )
     : undefined;
 
-function byHeaders(columns: Column[], mark: DecimalMark, currency: string): AmountColumns | null {
+/** Arithmetic chooses between headers that could each name the amount, and speaks where none does. */
+function amountAmong(columns: Column[], mark: DecimalMark) {
+  const inUse = columns.filter((column) => shareOf(centsIn(column, mark), Boolean) > 0.5);
+  const headed = named('amount', inUse) ?? named('amount', columns);
+  if (headed && rankAs('amount', headed.header) === 0) return headed;
+  const totals = totalsAmong(columns, mark).filter(({ header }) => header !== '');
+  return named('amount', totals) ?? headed ?? totals[0];
+}
+
+function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
@@ -100,8 +114,8 @@ function byHeaders(columns: Column[], mark: DecimalMark, currency: string): Amou
       : { moneyOut, moneyIn, balance };
   }
 
-  const atHome = filled.filter(({ header }) => header.includes(currency));
-  const amount = named('amount', atHome) ?? totalWithTax(filled) ?? named('amount', filled);
+  const atHome = filled.filter(({ header }) => currency && header.includes(currency));
+  const amount = named('amount', atHome) ?? totalWithTax(filled) ?? amountAmong(filled, mark);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
   return { amount, balance, ...grossAndFee(filled, mark) };
 }
@@ -150,5 +164,5 @@ function withEmptyDebits(layout: AmountColumns, columns: Column[]): AmountColumn
   return moneyOut && !emptyAt(1) && !balance ? { moneyOut, moneyIn: amount } : layout;
 }
 
-export const guessAmounts = (columns: Column[], mark: DecimalMark, currency: string) =>
+export const guessAmounts = (columns: Column[], mark: DecimalMark, currency?: string) =>
   byHeaders(columns, mark, currency) ?? withEmptyDebits(byContent(columns, mark), columns);

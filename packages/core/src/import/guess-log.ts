@@ -1,43 +1,18 @@
-import { maxBy, zip } from 'es-toolkit';
+import { compact, without, zip } from 'es-toolkit';
 import type { DistanceUnit } from '../distance';
-import type { TripClass } from '../records/trip';
 import { anyOf, fold } from '../words';
 import { readMinute } from './date-cell';
-import { ODOMETER_HEADER, SELLER_HEADER } from './headings';
+import { totalsAmong } from './guess-total';
+import { ODOMETER_HEADER, ONE_WAY_HEADER, rankAs, SELLER_HEADER } from './headings';
 import type { Question } from './mapping';
 import { type DecimalMark, readDistance } from './number-cell';
-import { type Column, holding, named, shareOf } from './profile';
+import { type Column, holding, named, shareOf, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
+import { classColumnOf, tripClassOf } from './trip-class';
 
-const CLASS_WORDS: [TripClass, RegExp][] = [
-  [
-    'business',
-    /^(?:BUSINESS|WORK|AFFAIRES?|TRAVAIL|PROFESSIONNEL|NEGOCIOS?|TRABAJO|B|YES|Y|OUI|TRUE)$/,
-  ],
-  [
-    'personal',
-    /^(?:PERSON\w+|PRIV\w+|COMMUT\w+|MEDICAL|CHARITY|MOVING)(?: OTHER)?$|^(?:P|NO|N|NON|FALSE)$/,
-  ],
-  ['unclassified', /^(?:UNCLASSIFIED|UNCATEGORIZED|UNREVIEWED|NON CLASSE)$/],
-];
-
-export function tripClassOf(cell: string): TripClass | null {
-  const word = fold(cell);
-  return CLASS_WORDS.find(([, pattern]) => pattern.test(word))?.[0] ?? null;
-}
-
-function classColumnOf(text: Column[]) {
-  // A yes or a no tells the class only under a header that asks about business.
-  const candidates = text.filter(
-    ({ header, filled }) =>
-      /BUSINESS|AFFAIRES/.test(header) ||
-      !/^(?:YES|NON?|Y|N|OUI|TRUE|FALSE)$/i.test(filled[0] ?? ''),
-  );
-  const best = maxBy(candidates, ({ filled }) => filled.filter(tripClassOf).length);
-  return best && shareOf(best.filled, tripClassOf) >= 0.6 ? best : undefined;
-}
-
-const ONE_WAY = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
+const NO_PLACE = anyOf(
+  'DRIVER, DAY, WEEKDAY, STATUS, TYPE, ID, UNITS?, ROUND TRIP, DURATION, APP, PLATFORM',
+);
 const KILOMETRES = anyOf('\\d*KMS?, KILOMET\\w+');
 const MILES = anyOf('\\d*MI, MILES?, MILLES, MILLAS');
 
@@ -62,8 +37,14 @@ function areReadings(start: Column, end: Column, mark: DecimalMark) {
   return shareOf(zip(figures(start), figures(end)), isTrip) >= 0.7;
 }
 
+const BARE_READING = /^\d{2,3},?\d{3}(?:\.\d)?$/;
+
 function odometersOf(numbers: Column[], mark: DecimalMark) {
-  const candidates = numbers.filter(({ header }) => ODOMETER_HEADER.test(header));
+  const candidates = numbers.filter(
+    ({ header, filled }) =>
+      ODOMETER_HEADER.test(header) ||
+      (/^(?:OUT|FROM)?$/.test(header) && filled.every((cell) => BARE_READING.test(cell))),
+  );
   for (const startOdometer of candidates) {
     const endOdometer = numbers[numbers.indexOf(startOdometer) + 1];
     if (endOdometer && areReadings(startOdometer, endOdometer, mark))
@@ -76,10 +57,10 @@ function odometersOf(numbers: Column[], mark: DecimalMark) {
 }
 
 function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
-  const whole = lengths.filter(({ header }) => !ONE_WAY.test(header));
+  const whole = lengths.filter(({ header }) => !ONE_WAY_HEADER.test(header));
   const namesUnit = (cell: string) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? '');
   return (
-    named('distance', whole) ??
+    named('distance', [...totalsAmong(whole, mark), ...whole]) ??
     named('distance', lengths) ??
     lengths.find(({ header, filled }) => !ODOMETER_HEADER.test(header) && filled.every(namesUnit))
   );
@@ -89,37 +70,43 @@ function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
 const isInMetres = ({ header, filled }: Column) =>
   /\bM$/.test(header) && shareOf(filled, (cell) => /^\d{4,}\b/.test(cell)) > 0.5;
 
+/** Whatever it is called, the column with the most to say tells where a trip went. */
+function wordingColumns(text: Column[]) {
+  const [from, to, purpose, vehicle, detail] = (
+    ['from', 'to', 'purpose', 'vehicle', 'detail'] as const
+  ).map((role) => named(role, text));
+  const unclaimed = without(text, ...compact([from, purpose, vehicle, detail])).filter(
+    ({ header, filled }) => new Set(filled).size > 1 && !NO_PLACE.test(header),
+  );
+  return { from, to: to ?? wordiestOf(unclaimed)[0], purpose, vehicle, detail };
+}
+
 /** The columns and unit of a mileage log, or null if no column holds distances. */
 export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
-  const numbers = holding(columns, 'numbers');
+  const tripClass = classColumnOf(columns);
+  const others = columns.filter((column) => column !== tripClass);
+  const numbers = holding(others, 'numbers');
   const odometers = odometersOf(numbers, mark);
   const lengths = numbers.filter((column) => !Object.values(odometers).includes(column));
+  // Beside odometer readings, a column called just Business holds distances.
+  const ofClass = (wanted: string) =>
+    odometers.endOdometer &&
+    lengths.find(({ header }) => !/COMMUT/.test(header) && tripClassOf(header) === wanted);
   const distances = {
-    distance: distanceColumnOf(lengths, mark),
-    personalDistance: named('personalDistance', lengths),
+    distance: distanceColumnOf(lengths, mark) ?? ofClass('business'),
+    personalDistance: named('personalDistance', lengths) ?? ofClass('personal'),
     ...odometers,
   };
   if (!distances.distance && !(distances.startOdometer && distances.endOdometer)) return null;
 
-  const tripClass = classColumnOf(holding(columns, 'text'));
-  const text = holding(columns, 'text').filter((column) => column !== tripClass);
-  const journey = {
-    class: tripClass,
-    from: named('from', text),
-    to: named('to', text),
-    purpose: named('purpose', text),
-    vehicle: named('vehicle', text),
-  };
-  if (!Object.values(journey).some(Boolean) && isRewardMiles(distances.distance, numbers))
-    return null;
+  const text = holding(others, 'text');
+  const journey = wordingColumns(text);
+  const hasEnds = journey.from ?? text.find(({ header }) => rankAs('to', header) === 0);
+  const isJourney = hasEnds ?? tripClass ?? journey.purpose ?? journey.vehicle;
+  if (!isJourney && isRewardMiles(distances.distance, numbers)) return null;
   // A fuel card's statement gives the distance between fills.
-  if (
-    !journey.from &&
-    !journey.to &&
-    text.some(({ header }) => SELLER_HEADER.test(header)) &&
-    named('amount', numbers)
-  )
-    return null;
+  const hasSeller = text.some(({ header }) => SELLER_HEADER.test(header));
+  if (!hasEnds && hasSeller && named('amount', numbers)) return null;
 
   const timed = holding(columns, 'times', 'dates').filter(({ filled }) =>
     filled.some((cell) => readMinute(cell) !== null),
@@ -137,7 +124,7 @@ export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
     columns: {
       ...distances,
       ...journey,
-      detail: named('detail', text),
+      class: tripClass,
       startTime: named('startTime', timed),
       endTime: named('endTime', timed),
       parking: named('parking', numbers),

@@ -7,6 +7,7 @@ import { guessYearEnds } from './guess-year';
 import type { Mapping, Question, Role, Setting } from './mapping';
 import { type DecimalMark, decimalMarkOf } from './number-cell';
 import { type Column, holding, profileOf } from './profile';
+import { seemsToShareDates, withSharedDates } from './shared-dates';
 import type { Sheet } from './sheet';
 
 export interface Guess {
@@ -27,7 +28,11 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today)
       : null;
   const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
-  const others = profile.filter((column) => column !== date);
+  const sharesDates = !!date && seemsToShareDates(sheet, date.index);
+  const sharingQuestions: Question[] = sharesDates ? [{ topic: 'shared-dates' }] : [];
+  const others = (sharesDates ? profileOf(withSharedDates(sheet, date.index)) : profile).filter(
+    ({ index }) => index !== date?.index,
+  );
 
   const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
   const log = guessLog(sheet, others, shownMark ?? '.');
@@ -48,6 +53,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       columns: mapValues(columns, (column) => column?.index),
       dateOrder: dates.dateOrder,
       yearEnd: yearEnds?.[0] ?? null,
+      sharesDates,
       decimalMark: shownMark ?? likelyMark,
       isSignReversed: false,
       signsFollowBalance: false,
@@ -57,6 +63,12 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       rates: {},
       ...guess.settings,
     },
-    questions: [...dates.questions, ...yearQuestions, ...markQuestions, ...guess.questions],
+    questions: [
+      ...dates.questions,
+      ...yearQuestions,
+      ...sharingQuestions,
+      ...markQuestions,
+      ...guess.questions,
+    ],
   };
 }

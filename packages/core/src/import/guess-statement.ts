@@ -1,12 +1,12 @@
-import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
-import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
+import { CARD_BILL_RECEIVED, directionOfType, isIncomeCategory, isPaymentType } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessSign } from './guess-sign';
 import { currencyInHeader, SALES_HEADER, SELLER_HEADER, TILL_HEADER } from './headings';
 import type { Question } from './mapping';
 import type { DecimalMark } from './number-cell';
-import { type Column, holding, named, shareOf } from './profile';
+import { type Column, holding, named, shareOf, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
 
 const CARD_HEADER = anyOf(
@@ -15,18 +15,6 @@ const CARD_HEADER = anyOf(
 const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
 const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
-
-const letterCount = (cell: string) => cell.replace(/\P{L}/gu, '').length;
-
-/** Without headers to go by, the wording is in the one or two columns with the most to say. */
-function wordiestOf(text: Column[]): Column[] {
-  const [first, second] = sortBy(text, [({ filled }) => -sumBy(uniq(filled), letterCount)]);
-  const adds =
-    second &&
-    new Set(second.filled).size > 1 &&
-    shareOf(second.filled, (cell) => /\p{L} +\p{L}/u.test(cell)) > 0.5;
-  return text.filter((column) => column === first || (adds && column === second));
-}
 
 function wordingColumns(text: Column[]) {
   const headed = named('description', text);
@@ -57,6 +45,10 @@ function typeColumnOf(text: Column[]): Column | undefined {
     ],
   )[0];
 }
+
+/** In the owner's own list, income is one category among the kinds of expense. */
+const namingIncome = (columns: (Column | undefined)[]) =>
+  columns.find((column) => column?.filled.some(isIncomeCategory));
 
 /** Unsigned amounts beside a balance that rises and falls by them. */
 function isSignedByBalance({ amount, balance }: AmountColumns, mark: DecimalMark) {
@@ -91,7 +83,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
       (column) => column !== wording.description || (needsWording && directionCount(column) === 2),
     ),
   );
-  const direction = lacksSigns ? type : undefined;
+  const category = text.find(({ header }) => /^CATEGOR/.test(header));
+  const kinds = needsWording ? [category, named('direction', text)] : [];
+  const direction = lacksSigns ? (type ?? namingIncome(kinds)) : undefined;
   const descriptions = (wording.description?.cells ?? []).map(
     (cell, row) => `${cell} ${wording.detail?.cells[row] ?? ''}`,
   );
@@ -102,7 +96,6 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
     : (hasHeader(CARD_HEADER) && !takesCards) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
-  const category = text.find(({ header }) => /^CATEGOR/.test(header));
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
   const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
   const { isSignReversed, isSure } =

@@ -12,8 +12,9 @@ const heading = (names: string[], not?: string): Heading => ({
   not: not ? anyOf(not) : undefined,
 });
 
-const START = 'START|STARTED|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|OUT';
-const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|[DL]?ARRIVEE|FIN|FINAL|IN';
+const START =
+  'START|STARTED|STARTING|BEGIN|BEGINNING|DEPARTURE|DEPART|DEBUT|INITIAL|INICIAL|INICIO|SALIDA|OUT';
+const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|[DL]?ARRIVEE|FIN|FINAL|LLEGADA|IN';
 const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
 const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
 const TIME = 'TIME|HEURE|HORA|DATE|AT';
@@ -24,11 +25,11 @@ const NOT_DISTANCE = `${START.replace('|OUT', '')}, ${END.replace(/\|IN$/, '')},
   EARNED, REWARDS?, AIR MILES`;
 const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
 const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
-  PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, DR`;
+  PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, GASTOS?, EGRESOS?, DR`;
 const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
-  ABONOS?, DEPOSITOS?, CR`;
+  ABONOS?, INGRESOS?, DEPOSITOS?, CR`;
 const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
-  TAX, TIP, (?<!AFTER )FEES?, TYPE, (?:SUB|SOUS) TOTAL`;
+  TAX, TIP, (?<!AFTER )FEES?, TYPE, (?:SUB|SOUS|RUNNING) TOTAL`;
 
 /** What banks and mileage apps call each column, in English, French and Spanish. */
 const HEADINGS: Record<Role, Heading> = {
@@ -51,30 +52,34 @@ const HEADINGS: Record<Role, Heading> = {
     'CATEGORY, CITY, STATE, PROVINCE, COUNTRY, ZIP, POSTAL, ADDRESS, CODE, ID, TYPE',
   ),
   payer: heading(['^(?:FROM|PAYER|SENDER|SOURCE NAME)$']),
-  detail: heading(['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?', 'DETAILS?'], 'CATEGORY'),
+  detail: heading(
+    ['DESCRIPTION', 'MEMO, NOTES?, COMMENTS?, REMARQUES?', 'DETAILS?, ^TEXT$, ADDITIONAL INFO\\w*'],
+    'CATEGORY',
+  ),
   amount: heading(
     [
-      'GROSS, BRUT',
+      'GROSS, BRUT, (?:BILLING|SETTLEMENT|SETTLED) AMOUNT',
       'AMOUNT, AMT, MONTANT, IMPORTE, MONTO',
       '^(?:CAD|USD)$',
       'TOTAL, NET, VALUE, SUM',
+      '^(?:COST|COUT|COSTO|PAID|PAYOUT|EARNINGS)$',
     ],
     NOT_AMOUNT,
   ),
   moneyOut: heading([MONEY_OUT], `${NOT_AMOUNT}, ${MONEY_IN}`),
   moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
-  balance: heading(['BALANCE, BAL, SOLDE, SALDO']),
+  balance: heading(['BALANCE, BAL, SOLDE, SALDO, RUNNING TOTAL']),
   fee: heading(
     ['^(?:FEES?|FRAIS)$', 'FEES?, FRAIS, COMM?ISS?ION'],
     'BEFORE, AFTER, AVANT, APRES, NET',
   ),
   status: heading(
-    ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$'],
+    ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$, PENDING'],
     'ADDRESS, RECEIPT, APPROVAL, REVIEW, PAYOUT',
   ),
   currency: heading(
-    ['CURRENCY, DEVISE, MONEDA, CCY'],
+    ['(?:BILLING|SETTLEMENT|ACCOUNT) CURRENCY', 'CURRENCY, DEVISE, MONEDA, CCY'],
     'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL',
   ),
   account: heading(
@@ -92,10 +97,16 @@ const HEADINGS: Record<Role, Heading> = {
     [both(END, ODOMETER), '^(?:END|ENDING|STOP|FINISH|ARRIVEE|FIN)$'],
     'DISTANCE',
   ),
-  from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICKUP, ${START}`], NOT_PLACE),
-  to: heading([`TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROPOFF, ${END}`], NOT_PLACE),
+  from: heading([`FROM, ORIGIN\\w*, ORIGEN, ^DE$, DESDE, PICK ?UP, ${START}`], NOT_PLACE),
+  to: heading(
+    [
+      `TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROP ?OFF, ${END}`,
+      'LOCATION, ADDRESS, ADRESSE, WHERE, PLACE, LIEU, LUGAR, ROUTE, TRAJET, RUTA',
+    ],
+    NOT_PLACE,
+  ),
   class: heading(['CATEGORY, CATEGORIE, CLASS\\w*, TYPE']),
-  purpose: heading(['PURPOSE, REASON, MOTIF, BUT, OBJET, RAISON, MOTIVO, PROPOSITO']),
+  purpose: heading(['PURPOSE, REASON, MOTIF, BUT, OBJET, RAISON, MOTIVO, PROPOSITO, WHY']),
   startTime: heading([both(START, 'TIME|HEURE|HORA'), '^(?:TIME|HEURE|HORA|START|STARTED)$']),
   endTime: heading([both(END, TIME), '^(?:END|ENDED|STOP)']),
   vehicle: heading(['VEHICLE, VEHICULE, VEHICULO, CAR'], 'TYPE'),
@@ -124,9 +135,13 @@ export function isHeading(cell: string) {
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
 export const ODOMETER_HEADER = anyOf(ODOMETER);
-export const SELLER_HEADER = anyOf('MERCHANT, PAYEE, VENDOR, SUPPLIER, MARCHAND, FOURNISSEUR');
+export const ONE_WAY_HEADER = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
+export const SELLER_HEADER = anyOf(
+  'MERCHANT, PAYEE, VENDOR, SELLER, SUPPLIER, MARCHAND, FOURNISSEUR',
+);
 /** Only the side that takes cards speaks of these. */
 export const TILL_HEADER = anyOf('BATCH, TENDER, CARD BRAND');
 export const SALES_HEADER = anyOf(
   'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?',
 );
+export const PAYMENTS_HEADER = /^(?:PAYMENT|PAIEMENT)S?\b/;

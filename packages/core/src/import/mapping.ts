@@ -50,6 +50,8 @@ export const Mapping = z.object({
   dateOrder: z.enum(DATE_ORDERS),
   /** Dates without a year fall in the twelve months up to this day. */
   yearEnd: optional(Day),
+  /** An entry without a date has the one above it. */
+  sharesDates: z.boolean().default(false),
   decimalMark: z.enum(['.', ',']),
   /** Card statements often list charges as positive. */
   isSignReversed: z.boolean(),
@@ -73,6 +75,7 @@ export type Question =
   | { topic: 'date-order'; example: string; choices: { order: DateOrder; day: Day }[] }
   | { topic: 'year'; choices: Day[] }
   | { topic: 'decimal-mark'; example: string }
+  | { topic: 'shared-dates' }
   | { topic: 'sign' }
   | { topic: 'unit' }
   | { topic: 'account'; choices: string[] }
@@ -94,13 +97,15 @@ export function withColumn(columns: Columns, role: Role, column: number | undefi
 
 function earlierAnswer(
   question: Question,
-  { dateOrder, decimalMark, isSignReversed, unit }: Mapping,
+  { dateOrder, decimalMark, isSignReversed, sharesDates, unit }: Mapping,
 ) {
   switch (question.topic) {
     case 'date-order':
       return question.choices.some(({ order }) => order === dateOrder) ? { dateOrder } : {};
     case 'decimal-mark':
       return { decimalMark };
+    case 'shared-dates':
+      return { sharesDates };
     case 'sign':
       return { isSignReversed };
     case 'unit':

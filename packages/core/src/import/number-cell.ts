@@ -16,7 +16,7 @@ export interface WrittenAmount {
 
 const LONGEST_NUMBER = 40;
 const CURRENCY = /(?:US|CAN?|C)?\s?\$(?:\s?(?:USD?|CAD?)\b)?|USD|CAD/gi;
-const AMOUNT = /^([-+(]{0,2})([\d.,']+)([-+)]?)(CR|DR|DB)?$/i;
+const AMOUNT = /^(CR|DR)?([-+(]{0,2})([\d.,']+)([-+)]?)(CR|DR|DB|(?<=[.,]\d\d)[CD])?$/i;
 const DOTTED_THOUSANDS = /^[1-9]\d{0,2}(?:\.\d{3})+$/;
 
 /** The file's decimal mark only settles what is ambiguous, such as `1,234`. */
@@ -25,20 +25,26 @@ const digitsOf = (text: string, mark: DecimalMark) =>
     ? typedDigits(text, 'en')
     : typedDigits(DOTTED_THOUSANDS.test(text) ? `${text},` : text, 'fr');
 
-export function readAmount(cell: string, mark: DecimalMark): WrittenAmount | null {
+export function readAmount(
+  cell: string,
+  mark: DecimalMark,
+  { isInCents = false } = {},
+): WrittenAmount | null {
   if (cell.length > LONGEST_NUMBER) return null;
   const text = cell.replace(CURRENCY, '').replace(/\s/g, '').replace(/[−–—]/, '-');
-  const [, before = '', number, after = '', suffix] = AMOUNT.exec(text) ?? [];
+  const [, prefix, before = '', number, after = '', side = prefix] = AMOUNT.exec(text) ?? [];
   const digits = number ? digitsOf(number.replaceAll("'", ''), mark) : null;
   if (!digits) return null;
-  const exact = Number(`0${digits.whole}.${digits.fraction}0e2`);
+  const exact = Number(
+    `0${digits.whole}.${digits.fraction}0e${isInCents && !digits.fraction ? 0 : 2}`,
+  );
   const size = Math.round(exact);
   // Spreadsheets leave 12.3400000001 behind, but 1.234 is no amount of money.
   if (size > MAX_CENTS || Math.abs(exact - size) > 0.001) return null;
   return {
     // A program that puts a minus before every amount leaves two before a credit.
     cents: /[-(]/.test(before + after) && before !== '--' ? 0 - size : size,
-    direction: suffix ? (suffix.toUpperCase() === 'CR' ? 1 : -1) : null,
+    direction: side ? (/C/i.test(side) ? 1 : -1) : null,
   };
 }
 
@@ -52,8 +58,15 @@ export function readDistance(cell: string, mark: DecimalMark) {
   return { distance: Number(`0${digits.whole}.${digits.fraction}0`), unit };
 }
 
-export const isNumber = (cell: string) =>
-  readAmount(cell, '.') !== null || readDistance(cell, '.') !== null;
+/** Any figure: an amount, a quantity, or a price finer than a cent. */
+export function readFigure(cell: string, mark: DecimalMark): number | null {
+  const amount = readAmount(cell, mark);
+  return amount
+    ? amount.cents / 100
+    : (readDistance(cell.replace('$', ''), mark)?.distance ?? null);
+}
+
+export const isNumber = (cell: string) => readFigure(cell, '.') !== null;
 
 /** The mark that most of these numbers show to be decimal, or null if none of them shows it. */
 export function decimalMarkOf(cells: readonly string[]): DecimalMark | null {

@@ -1,10 +1,12 @@
 import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 import { csvRows } from './csv';
+import { withImpliedColumns } from './implied-columns';
 import { checkRowCount, checkSize, UnusableFile } from './limits';
 import { isOfx, isWholeOfx, ofxSheet } from './ofx';
 import { type Progress, noProgress } from '../progress';
 import { type Sheet, sheetOf } from './sheet';
+import { stacked } from './side-by-side';
 
 const SAMPLE_BYTES = 2000;
 
@@ -35,7 +37,7 @@ export async function openSheet(
 
   const sheet = isOfx(text)
     ? await ofxSheet(text, progress)
-    : sheetOf(await csvRows(text, progress));
+    : withImpliedColumns(stacked(sheetOf(await csvRows(text, progress))));
   checkRowCount(sheet.rows.length);
   if (sheet.rows.length === 0 || sheet.headers.length < 2) throw new UnusableFile('no-entries');
   return sheet;

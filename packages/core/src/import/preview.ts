@@ -8,6 +8,7 @@ import { type Progress, noProgress } from '../progress';
 import { type LogRow, readLog } from './read-log';
 import type { Reading } from './read-rows';
 import { readStatement, type StatementRow } from './read-statement';
+import { withSharedDates } from './shared-dates';
 import type { Sheet } from './sheet';
 
 export interface StatementPreview extends Reading<StatementRow> {
@@ -31,11 +32,14 @@ export type Preview = StatementPreview | LogPreview;
 
 /** What a sheet holds when it is read as `mapping` says, in the file's order. */
 export async function previewOf(
-  sheet: Sheet,
+  written: Sheet,
   mapping: Mapping,
   country: Country,
   progress: Progress = noProgress,
 ): Promise<Preview> {
+  const { date } = mapping.columns;
+  const sheet =
+    mapping.sharesDates && date !== undefined ? withSharedDates(written, date) : written;
   if (mapping.kind === 'trips') {
     const reading = await readLog(sheet, mapping, progress);
     const { rows } = reading;

@@ -1,9 +1,9 @@
-import { range, sortBy } from 'es-toolkit';
+import { range, sortBy, sumBy, uniq } from 'es-toolkit';
 import { isDate, readMinute } from './date-cell';
 import { foldHeader, rankAs } from './headings';
 import type { Role } from './mapping';
 import { isNumber } from './number-cell';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
 
 /** A column as a sample of rows shows it. */
 export interface Column {
@@ -18,6 +18,8 @@ export interface Column {
 
 const RUNS = 8;
 const ROWS_PER_RUN = 30;
+/** Fewer dated rows than this are remarks, in a file that dates its entries some other way. */
+const LEAST_ENTRY_SHARE = 0.2;
 const LONGEST_SAMPLED_CELL = 200;
 
 /** Runs of neighbours, which a running balance needs, from the first row to the last. */
@@ -57,15 +59,14 @@ export const holding = (columns: Column[], ...contents: Column['holds'][]) =>
 /** Describes each column, going by the entries alone: totals and summaries would mislead. */
 export function profileOf({ headers, rows }: Sheet): Column[] {
   const sample = sampleOf(rows);
-  const rough = columnsOf(headers, sample);
+  const likely = sample.filter(({ cells }) => looksLikeEntry(cells));
+  const rough = columnsOf(headers, likely);
   const hasDateAmong = (content: Column['holds'], row: SheetRow) =>
     holding(rough, content).some(({ index }) => isDate(cellAt(row, index)));
   const entries = sample.filter(
     (row) => hasDateAmong('dates', row) && !hasDateAmong('numbers', row),
   );
-  return entries.length === 0 || entries.length === sample.length
-    ? rough
-    : columnsOf(headers, entries);
+  return columnsOf(headers, entries.length < LEAST_ENTRY_SHARE * sample.length ? sample : entries);
 }
 
 /** The column whose header best names a role. One with something in it beats an empty one. */
@@ -74,3 +75,15 @@ export const named = (role: Role, columns: Column[]): Column | undefined =>
     columns.filter(({ header }) => rankAs(role, header) >= 0),
     [({ holds }) => holds === 'nothing', ({ header }) => rankAs(role, header)],
   )[0];
+
+const letterCount = (cell: string) => cell.replace(/\P{L}/gu, '').length;
+
+/** Without headers to go by, the wording is in the one or two columns with the most to say. */
+export function wordiestOf(text: Column[]): Column[] {
+  const [first, second] = sortBy(text, [({ filled }) => -sumBy(uniq(filled), letterCount)]);
+  const adds =
+    second &&
+    new Set(second.filled).size > 1 &&
+    shareOf(second.filled, (cell) => /\p{L} +\p{L}/u.test(cell)) > 0.5;
+  return text.filter((column) => column === first || (adds && column === second));
+}

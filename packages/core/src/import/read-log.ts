@@ -3,16 +3,18 @@ import { toMeters } from '../distance';
 import { type Cents, cents, ZERO } from '../money';
 import { MAX_NAME_LENGTH } from '../records/fields';
 import type { Trip, TripClass } from '../records/trip';
+import { USES } from '../trips/standing';
 import { anyOf } from '../words';
 import { readMinute } from './date-cell';
-import { tripClassOf } from './guess-log';
-import { foldHeader } from './headings';
+import { readFlag } from './flag-cell';
+import { foldHeader, ONE_WAY_HEADER } from './headings';
 import type { Mapping, Role } from './mapping';
 import { readAmount, readDistance } from './number-cell';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { classReader, tripClassOf } from './trip-class';
 
 export interface LogRow extends Pick<
   Trip,
@@ -32,70 +34,96 @@ export interface LogRow extends Pick<
 /** Longer than any drive, so a figure past it is an odometer reading or a slip. */
 const LONGEST_TRIP_METERS = 10_000_000;
 
-function rowReader(
-  row: SheetRow,
+const ROUND_TRIP_HEADER = anyOf('ROUND ?TRIP, RETURN, ALLER RETOUR');
+const COMMUTING_HEADER = /^COMMUT\w+ (?:MILES|MILEAGE|MI|KMS?|DISTANCE)$/;
+const ROUTE = /^(.+?) (?:to|→|-?>) (.+)$/;
+/** Mileage apps fill an empty purpose with the class, which tells an auditor nothing. */
+const NO_PURPOSE = /^(?:business|work|personal|unclassified|affaires|personnel)$/i;
+
+/** Reads a row's own distance, and the personal and commuting distances beside it. NaN is unreadable. */
+function distanceReader(
+  { headers }: Sheet,
   { columns, decimalMark, unit }: Mapping,
-  metreColumns: boolean[],
+  isTotal: boolean,
 ) {
-  const cell = (role: Role) => cellAt(row, columns[role]);
-  return {
-    cell,
-    name: (role: Role) =>
-      isBlank(cell(role)) ? null : cell(role).replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH),
-    paid: (role: Role) => cents(Math.abs(readAmount(cell(role), decimalMark)?.cents ?? 0)),
-    /** Null when blank, and NaN when unreadable. */
-    meters(role: Role) {
-      if (isBlank(cell(role))) return null;
-      const written = readDistance(cell(role), decimalMark);
-      if (!written) return NaN;
-      // In a log of miles, an m could stand for either.
-      if (written.unit === 'm') return unit === 'km' ? written.distance : NaN;
-      if (!written.unit && metreColumns[columns[role] ?? -1]) return written.distance;
-      return toMeters(written.distance, written.unit ?? unit);
-    },
+  const folded = headers.map(foldHeader);
+  const inMetres = anyOf(unit === 'km' ? 'METERS, METRES, M$' : 'METERS, METRES');
+  const commuting = folded.findIndex(
+    (header, at) => COMMUTING_HEADER.test(header) && !Object.values(columns).includes(at),
+  );
+  const roundTrip = ONE_WAY_HEADER.test(folded[columns.distance ?? -1] ?? '')
+    ? folded.findIndex((header) => ROUND_TRIP_HEADER.test(header))
+    : undefined;
+
+  function metersAt(row: SheetRow, column = -1) {
+    const cell = cellAt(row, column);
+    if (isBlank(cell)) return null;
+    const written = readDistance(cell, decimalMark);
+    if (!written) return NaN;
+    // In a log of miles, an m could stand for either.
+    if (written.unit === 'm') return unit === 'km' ? written.distance : NaN;
+    if (!written.unit && inMetres.test(folded[column] ?? '')) return written.distance;
+    return toMeters(written.distance, written.unit ?? unit);
+  }
+
+  return (row: SheetRow) => {
+    const [personal, commute] = [metersAt(row, columns.personalDistance), metersAt(row, commuting)];
+    const byOdometer =
+      (metersAt(row, columns.endOdometer) ?? NaN) - (metersAt(row, columns.startOdometer) ?? NaN);
+    const legs = readFlag(cellAt(row, roundTrip)) ? 2 : 1;
+    const written =
+      legs *
+      (metersAt(row, columns.distance) ?? ((personal ?? commute) === null ? byOdometer / legs : 0));
+    const beside = { personal: personal ?? 0, commute: commute ?? 0 };
+    return {
+      ...beside,
+      main: isTotal && written ? written - beside.personal - beside.commute : written,
+    };
   };
 }
 
 export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
-  const distanceHeader = sheet.headers[mapping.columns.distance ?? -1] ?? '';
-  const usualClass: TripClass = /business|work|affaires/i.test(distanceHeader)
-    ? 'business'
-    : 'unclassified';
-  const inMetres = anyOf(mapping.unit === 'km' ? 'METERS, METRES, M$' : 'METERS, METRES');
-  const metreColumns = sheet.headers.map((header) => inMetres.test(foldHeader(header)));
+  const { columns, decimalMark } = mapping;
+  // Beside a personal distance, a column that isn't the business's own is the total of both.
+  const isTotal = !/business|work|affaires/i.test(sheet.headers[columns.distance ?? -1] ?? '');
+  const usualClass: TripClass = isTotal ? 'unclassified' : 'business';
+  const distancesOf = distanceReader(sheet, mapping, isTotal);
+  const classOf = classReader(sheet, columns.class);
 
   return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
-    const read = rowReader(row, mapping, metreColumns);
-    const personal = read.meters('personalDistance');
-    const byOdometer = (read.meters('endOdometer') ?? NaN) - (read.meters('startOdometer') ?? NaN);
-    const written = read.meters('distance') ?? (personal === null ? byOdometer : 0);
-    // Beside a personal distance, a column that isn't the business's own is the total of both.
-    const main = usualClass === 'business' || !written ? written : written - (personal ?? 0);
-    if (![main, personal ?? 0].every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)) {
+    const distances = distancesOf(row);
+    if (!Object.values(distances).every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)) {
       return 'distance';
     }
 
+    const cell = (role: Role) => cellAt(row, columns[role]);
+    const name = (role: Role) =>
+      isBlank(cell(role)) ? null : cell(role).replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH);
+    const paid = (role: Role) => cents(Math.abs(readAmount(cell(role), decimalMark)?.cents ?? 0));
+    const route = columns.from === undefined ? ROUTE.exec(name('to') ?? '') : null;
+    const tripClass = classOf(row) ?? tripClassOf(cell('purpose')) ?? usualClass;
     const trip: LogRow = {
       line: row.line,
       date,
-      meters: main,
-      startMinute: readMinute(read.cell('startTime')) ?? readMinute(read.cell('date')),
-      endMinute: readMinute(read.cell('endTime')),
-      startLabel: read.name('from'),
-      endLabel: read.name('to'),
-      class: tripClassOf(read.cell('class')) ?? tripClassOf(read.cell('purpose')) ?? usualClass,
-      isCommute: false,
-      purpose: read.name('purpose') ?? read.name('detail'),
-      vehicleName: read.name('vehicle'),
-      parkingCents: read.paid('parking'),
-      tollsCents: read.paid('tolls'),
+      meters: distances.main,
+      startMinute: readMinute(cell('startTime')) ?? readMinute(cell('date')),
+      endMinute: readMinute(cell('endTime')),
+      startLabel: route?.[1] ?? name('from'),
+      endLabel: route?.[2] ?? name('to'),
+      class: tripClass,
+      isCommute: tripClass === 'personal' && /commut/i.test(cell('class') + cell('purpose')),
+      purpose: (NO_PURPOSE.test(cell('purpose')) ? null : name('purpose')) ?? name('detail'),
+      vehicleName: name('vehicle'),
+      parkingCents: ZERO,
+      tollsCents: ZERO,
     };
-    trip.isCommute =
-      trip.class === 'personal' && /commut/i.test(read.cell('class') + read.cell('purpose'));
-    if (!personal) return main > 0 ? [trip] : 'no-entry';
-    const personalPart: LogRow = { ...trip, meters: personal, class: 'personal' };
-    return main > 0
-      ? [trip, { ...personalPart, parkingCents: ZERO, tollsCents: ZERO }]
-      : [personalPart];
+    const [first, ...rest] = [
+      trip,
+      { ...trip, class: 'personal' as const, meters: distances.personal },
+      { ...trip, ...USES.commute, meters: distances.commute },
+    ].filter(({ meters }) => meters > 0);
+    return first
+      ? [{ ...first, parkingCents: paid('parking'), tollsCents: paid('tolls') }, ...rest]
+      : 'no-entry';
   });
 }

@@ -53,12 +53,17 @@ export async function readRows<Entry extends object>(
   progress: Progress,
   read: (row: SheetRow, date: Day) => Entry[] | Unreadable | LeftOut,
 ): Promise<Reading<Entry>> {
-  const dayOf = memoize((cell: string) => readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell));
+  const dayOf = memoize((cell: string) =>
+    SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
+  );
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);
     if (!row) return 'cells';
     const date = dayOf(cellAt(row, columns.date));
-    return date ? read(row, date) : whyUndated(row);
+    if (!date) return whyUndated(row);
+    return row.cells.some((cell, column) => cell && column !== columns.date)
+      ? read(row, date)
+      : 'no-entry';
   }
 
   const leftOut = sheet.preamble.map((row): SkippedRow => ({ ...row, why: 'no-entry' }));

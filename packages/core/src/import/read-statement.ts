@@ -3,8 +3,9 @@ import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import { anyOf, fold } from '../words';
-import { currencyInHeader } from './headings';
+import { anyOf } from '../words';
+import { readFlag } from './flag-cell';
+import { currencyInHeader, foldHeader } from './headings';
 import type { Columns, Mapping } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
@@ -59,7 +60,10 @@ export function readStatement(
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
-  const isNotPosted = memoize((status: string) => NOT_POSTED.test(fold(status)));
+  const statusHeader = sheet.headers[columns.status ?? -1] ?? '';
+  const isNotPosted = memoize((status: string) =>
+    NOT_POSTED.test(foldHeader(readFlag(status) ? statusHeader : status)),
+  );
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
   /** A fee that was taken from no payment is a line like any other. */
   function figuresOf(row: SheetRow) {

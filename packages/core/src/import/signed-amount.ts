@@ -1,5 +1,6 @@
 import { memoize, sumBy } from 'es-toolkit';
-import { directionOfType, isPaymentType, leaningOf } from './direction';
+import { directionOfType, isIncomeCategory, isPaymentType, leaningOf } from './direction';
+import { foldHeader } from './headings';
 import type { Mapping } from './mapping';
 import { readAmount } from './number-cell';
 import { isBlank } from './profile';
@@ -55,9 +56,13 @@ function directionReader(sheet: Sheet, mapping: Mapping) {
   const ofType = memoize(
     (cell: string) => directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
   );
+  const types = sheet.rows.slice(0, SAMPLED_ROWS).map((row) => cellAt(row, columns.direction));
+  const listsExpenses =
+    types.some(isIncomeCategory) && !types.some((type) => /^expense$/i.test(type));
   return (row: SheetRow) =>
     ofType(cellAt(row, columns.direction)) ||
-    Math.sign(leaningOf(cellAt(row, columns.description)));
+    Math.sign(leaningOf(cellAt(row, columns.description))) ||
+    (listsExpenses ? -1 : 0);
 }
 
 export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
@@ -74,8 +79,9 @@ export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
   }
 
   const directionOf = directionReader(sheet, mapping);
+  const isInCents = /\bCENTS\b/.test(foldHeader(sheet.headers[columns.amount] ?? ''));
   return (row) => {
-    const written = readAmount(cellAt(row, columns.amount), decimalMark);
+    const written = readAmount(cellAt(row, columns.amount), decimalMark, { isInCents });
     if (!written) return 'amount';
     if (written.direction) return written.direction * Math.abs(written.cents);
     if (!directionOf || written.cents === 0) return way * written.cents;

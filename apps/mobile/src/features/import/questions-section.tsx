@@ -75,6 +75,18 @@ function QuestionField({
           onChange={(yearEnd) => yearEnd && onChange({ yearEnd })}
         />
       );
+    case 'shared-dates':
+      return (
+        <SegmentedField
+          label={t`Some rows have no date. How should they be read?`}
+          options={[
+            { value: true, label: t`Use the date above` },
+            { value: false, label: t`Leave them out` },
+          ]}
+          value={mapping.sharesDates}
+          onChange={(sharesDates) => onChange({ sharesDates: sharesDates === true })}
+        />
+      );
     case 'decimal-mark':
       return (
         <DecimalMarkField label={t`How are numbers such as “${example}” written?`} {...editing} />

@@ -25,9 +25,9 @@ function SkippedSheet({
   const titleOf = (line: number, reason: string) => t`Row ${line}: ${reason}`;
   return (
     <Sheet title={title} onClose={onClose}>
-      {rows.slice(0, limit).map(({ line, why, cells }) => (
+      {rows.slice(0, limit).map(({ line, why, cells }, index) => (
         <ListRow
-          key={line}
+          key={index}
           title={titleOf(line, reasons[why])}
           detail={cells.filter(Boolean).join(' · ').slice(0, SHOWN_CHARACTERS)}
         />
