@@ -27,11 +27,12 @@ test('the queue explains, learns from a correction, asks about a pair and confir
     line('Shell', -3000, '2026-03-06'),
     line('Xylo Works', -1000, '2026-03-05'),
     line('Shell', -3100, '2026-02-04'),
-    line('Verizon', -8000, '2026-02-03'),
+    line('Verizon', -4000, '2026-02-03'),
+    line('Verizon', -4000, '2026-01-03'),
   ]);
   const item = (name) => phone.role('group', name).first();
   await phone.openTab('Transactions');
-  await phone.tap('6 transactions to review');
+  await phone.tap('7 transactions to review');
   await expect(item('Shell')).toContainText('The usual category for Shell.');
   await phone.tap('Join them');
 
@@ -55,11 +56,12 @@ test('the queue explains, learns from a correction, asks about a pair and confir
   await phone.tap('Confirm all 2 suggestions');
   await expect(phone.text('Nothing to review')).toBeVisible();
   await phone.tap('Undo');
-  await phone.tap('Edit Verizon');
+  await phone.button('Edit Verizon').first().click();
   await expect(phone.button('Category: Phone and internet')).toBeVisible();
   await phone.choose('Both');
   await phone.field('Business share').fill('25');
   await phone.tap('Confirm');
+  await phone.tap('Confirm 1 more');
   await phone.tap('Confirm 1 suggestion');
   await phone.tap('Done');
   await expect(phone.text('$136.00')).toBeVisible();

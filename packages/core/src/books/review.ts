@@ -72,7 +72,7 @@ function likenessOf(item: ReviewItem): string | null {
   }
   if (item.kind !== 'entry') return null;
   const { entry, proposal } = item;
-  if (entry.receiptId || entry.splits || entry.amountCents === 0) return null;
+  if (entry.receiptId || entry.splits || lacksAmount(entry)) return null;
   const payee = payeeOf(entry) ?? (entry.tripId && 'trip');
   return payee && `${payee} ${proposal && outcomeOf(proposal)}`;
 }
@@ -85,6 +85,10 @@ export function groupAlike(items: readonly ReviewItem[]) {
 
 export const confirmAs = (id: Id, { categoryKey, isBusiness }: Decision): Change =>
   update('transactions', id, { categoryKey, isBusiness, status: 'confirmed' });
+
+/** Confirms an entry with the category and business share of another. */
+export const confirmLike = (id: Id, { categoryKey, isBusiness, splits }: Transaction): Change =>
+  update('transactions', id, { categoryKey, isBusiness, splits, status: 'confirmed' });
 
 export const confirmProposals = (items: readonly ReviewItem[]): Change[] =>
   items.flatMap((item) =>

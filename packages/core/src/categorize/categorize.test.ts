@@ -23,6 +23,8 @@ describe('a merchant’s name', () => {
     ['Zelle payment from MOSS CAFE LLC for "deck"; Conf# a0b0', 'Moss Cafe'],
     ['Interac purchase - 0001 - ELM FUELS', 'Elm Fuels'],
     ['Paiement facture - AccèsD Internet /Ateliers Côté', 'Ateliers Côté'],
+    ['Loyer/bail /GESTION CÔTÉ', 'Gestion Côté'],
+    ['Virement - AccèsD Internet /à 045678 EOP', 'Virement'],
     ['[PR]CAFÉ DU COIN MONTRÉAL QC', 'Café Du Coin'],
     ['AMZN Mktp US*2K4AB19Z0 Amzn.com/bill WA', 'Amazon'],
     ['WAL-MART #1234', 'Walmart'],

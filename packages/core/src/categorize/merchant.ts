@@ -10,7 +10,7 @@ const LEADS = [
   /^\[[A-Z]{2}\]\s*/,
   /^.*?ORIG CO NAME:\s*/i,
   /^(?:SQ|SQU|TST|SP|PP|PY|PAYPAL|IN|INT|FS|WPY|CKE|CLV|ZTL|IZ|SUMUP|LS|DD|BT|EB|GOOGLE PAY)\s?\*\s*/i,
-  /^(?:achat|paiement|d[ée]p[ôo]t|retrait|virement|remboursement)[^/]{0,40}\s\/\s*/i,
+  /^(?:achat|paiement|d[ée]p[ôo]t|retrait|virement|remboursement|loyer|assurance|salaire|frais).{0,40}?\s\/\s*(?!\s|(?:[àa]|de) \d)/i,
   /^(?:purchase|recurring payment|purchase return|money transfer) authorized on [\d/]+\s+/i,
   /^(?:zelle|venmo|(?:interac )?e-?transfer|virement interac|wire|transfer)(?: payment| transfer| sent| received| re[çc]u| envoy[ée])? (?:to|from|de|[àa])\s+/i,
   new RegExp(

@@ -44,7 +44,7 @@ function fromRules(rules: Experience['rules']): Suggester {
 }
 
 /** These name a way to pay, not who was paid, so one says nothing about the next. */
-const NO_PAYEE = /^(?:CHECK|CHEQUE|(?:INTERAC|SEND)?ETRANSFER|VIREMENTINTERAC|ZELLE)?\d*$/;
+const NO_PAYEE = /^(?:CHECK|CHEQUE|(?:INTERAC|SEND)?ETRANSFER|VIREMENT(?:INTERAC)?|ZELLE)?\d*$/;
 
 /** Equal for entries with one merchant in which money moves one way. Null if there is no telling. */
 export function habitKey(merchant: string | null, isMoneyIn: boolean) {

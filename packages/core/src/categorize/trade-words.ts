@@ -12,7 +12,8 @@ export const TRADE_WORDS: Vocabulary = {
   'vehicle-maintenance': `auto pa~rts, auto c~are, auto repair, auto service, auto body, auto glass,
     automot~ive, tire, lube, oil change, car wash, muffler, brake, transmission, towing, mechanic,
     collision, pneu, pièces d’auto, lave-auto, mécanique, carrosserie, remorquage, garage`,
-  'vehicle-insurance': 'auto insurance, car insurance, assurance auto, assurance automobile',
+  'vehicle-insurance':
+    'auto insurance, car insurance, assurance auto, assurance automobile, ass gén auto',
   'vehicle-lease': 'auto lease, vehicle lease, car lease',
   'vehicle-registration': 'dmv, bmv, motor vehicle, vehicle registration, immatriculation',
   'parking-tolls': `parki~ng, parking garage, airport parking, hotel parking, parkade, valet, toll,
@@ -67,7 +68,8 @@ export const TRADE_WORDS: Vocabulary = {
     marge de crédit`,
   'sales-tax': 'sales tax, gst, hst, qst, tps, tvq',
   'owner-draw': `owner draw, owners draw, atm withdrawal, cash withdrawal, irs, usataxpymt, income tax,
-    estimated tax, tax instal~ment, tax installment, retrait au guichet, retrait au ga, acompte provisionnel`,
+    estimated tax, tax instal~ment, tax installment, retrait au guichet, retrait au ga, acompte provisionnel,
+    acomptes provisionnels`,
 };
 
 /** Trades that mostly serve households, by what a purchase is if it was for the business after all. */

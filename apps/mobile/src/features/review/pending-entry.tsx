@@ -8,6 +8,7 @@ import {
   type Decision,
   type EntryItem,
   isSameDecision,
+  lacksAmount,
 } from '@mileage/core/books/review';
 import { sumCents } from '@mileage/core/money';
 import { router } from 'expo-router';
@@ -94,7 +95,7 @@ export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
       ? t`${plural(count, { one: `# transaction since ${day}`, other: `# transactions since ${day}` })}`
       : day;
   const name = words.title(entry);
-  const isUnread = entry.amountCents === 0;
+  const isUnread = lacksAmount(entry);
   const missing = isUnread ? t`Fill in the amount` : t`Choose a category`;
   const openEditor = () => router.push(entryHref(id));
   const showAll = () => router.push(reviewHref(items.map((item) => item.id)));

@@ -1,5 +1,11 @@
 import type { EntryFilter } from '@mileage/core/books/filter';
-import { type Alike, groupAlike, type ReviewItem, reviewItems } from '@mileage/core/books/review';
+import {
+  type Alike,
+  groupAlike,
+  lacksAmount,
+  type ReviewItem,
+  reviewItems,
+} from '@mileage/core/books/review';
 import { similarEntries } from '@mileage/core/categorize/suggest';
 import { addDays } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
@@ -120,7 +126,7 @@ export async function similarPending(reader: Reader, entry: Transaction) {
   const similar = similarEntries(entry, named);
   return reviewItems(similar, await matchesOf(reader, businessId, similar), () => null).flatMap(
     (item) =>
-      item.kind === 'entry' && !item.proposal && item.entry.amountCents !== 0 ? item.entry : [],
+      item.kind === 'entry' && !item.proposal && !lacksAmount(item.entry) ? item.entry : [],
   );
 }
 

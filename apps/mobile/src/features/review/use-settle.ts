@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { confirmAs } from '@mileage/core/books/review';
+import { confirmLike } from '@mileage/core/books/review';
+import { businessPercentOf } from '@mileage/core/books/sharing';
 import type { Id } from '@mileage/core/id';
 import type { Match } from '@mileage/core/matching/match';
 import { acceptMatch } from '@mileage/core/matching/resolve';
@@ -54,7 +55,7 @@ function useOffers() {
         other: `# more transactions from ${merchant} are waiting. Confirm them as “${category}”?`,
       })}`,
       confirmLabel: t`Confirm ${count} more`,
-      accept: () => confirmEntries(similar.map(({ id }) => confirmAs(id, entry))),
+      accept: () => confirmEntries(similar.map(({ id }) => confirmLike(id, entry))),
     };
   }
 
@@ -64,7 +65,9 @@ function useOffers() {
     // If its other half is confirmed too, the queue would never bring the two together.
     const [match] = await matchesOf(store, entry.businessId, [entry]);
     if (match?.kind === 'join') return toJoin(match);
-    const similar = isCorrection && !entry.splits ? await similarPending(store, entry) : [];
+    // A share such as 60% fits the merchant's other bills. A purchase's parts don't.
+    const isLesson = entry.splits ? businessPercentOf(entry.splits) !== null : isCorrection;
+    const similar = isLesson ? await similarPending(store, entry) : [];
     return similar.length > 0 ? toFix(similar, entry) : null;
   };
 }
