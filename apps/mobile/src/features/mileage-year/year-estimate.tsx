@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { yearOf } from '@mileage/core/day';
 import type { MileageSummary } from '@mileage/core/trips/mileage-year';
+import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../runtime';
@@ -36,6 +37,14 @@ export function YearEstimate({ summary, onYearChange, action }: YearEstimateProp
   const unpublished = summary.periods.find(({ rate }) => !rate || rate.isOwn);
   const distance = format.distance(summary.businessMeters, summary.unit);
   const share = format.percent(businessShare ?? 0);
+  // Without odometer readings, whatever wasn't logged is missing from the share.
+  const isOfLog = summary.vehicles.some(
+    ({ totalFrom, totalMeters }) => totalFrom === 'log' && totalMeters > 0,
+  );
+  const basis = compact([
+    estimateCents !== null && distance,
+    summary.businessMeters > 0 && (isOfLog ? t`${share} of the log` : t`${share} business use`),
+  ]).join(' · ');
   const [name, figure] =
     estimateCents === null
       ? [t`Business distance`, distance]
@@ -65,11 +74,11 @@ export function YearEstimate({ summary, onYearChange, action }: YearEstimateProp
         {action && <Button variant="quiet" {...action} />}
       </Row>
       <Beside end={rateButton} style={styles.basis}>
-        <Text variant="small" tabular>
-          {estimateCents === null
-            ? t`${share} business use`
-            : t`${distance} · ${share} business use`}
-        </Text>
+        {basis !== '' && (
+          <Text variant="small" tabular>
+            {basis}
+          </Text>
+        )}
         <Text variant="small" tone={estimateCents === null ? 'warning' : 'muted'}>
           {yearRateWords(summary, format)}
         </Text>
