@@ -28,11 +28,15 @@ export interface Keyring {
   readonly otherKeyIds: Buffer[];
 }
 
-// By way of text, because that takes a small buffer from Node's pool and is twice as fast.
 const digest = (value: string | Uint8Array, bytes: number) =>
-  Buffer.from(hash('sha256', value).slice(0, 2 * bytes), 'hex');
+  hash('sha256', value, 'buffer').subarray(0, bytes);
 
 const contextDigestIn = (sealed: Buffer) => sealed.subarray(DIGEST_AT, HEADER_BYTES);
+
+// As text, which takes half as long as making two buffers for each record of a download.
+const isSealedFor = (context: string, sealed: Buffer) =>
+  hash('sha256', context).slice(0, 2 * DIGEST_BYTES) ===
+  sealed.toString('hex', DIGEST_AT, HEADER_BYTES);
 
 /** Drawing many random nonces costs about as much as drawing one. Each is handed out once. */
 function* randomNonces(): Generator<Buffer, never> {
@@ -82,7 +86,7 @@ export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
     isUnderOtherKey: (sealed) => otherKeyIds.some((id) => id.equals(sealed.subarray(0, id.length))),
     seal: (plain, context) => encrypt(plain, digest(context, DIGEST_BYTES)),
     open(sealed, context) {
-      if (contextDigestIn(sealed).equals(digest(context, DIGEST_BYTES))) return decrypt(sealed);
+      if (isSealedFor(context, sealed)) return decrypt(sealed);
       throw new Error('This value was sealed for another context.');
     },
     reseal: (sealed) => encrypt(decrypt(sealed), contextDigestIn(sealed)),

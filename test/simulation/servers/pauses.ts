@@ -6,7 +6,7 @@ export const MOMENTS = {
   'reading the counter': /^select .* from "revision_counters"/,
   beginning: /^begin/,
   locking: /^insert into "revision_counters"/,
-  writing: /^\s*insert into "records"/,
+  writing: /insert into "records"/,
   committing: /^commit/,
 };
 export type Moment = keyof typeof MOMENTS;

@@ -83,5 +83,5 @@ export const pull = defineRoute({
   method: 'GET',
   path: '/v1/sync/pull',
   input: z.object({ after: z.coerce.number<number>().int().nonnegative() }),
-  output: PulledPage,
+  output: z.compile(PulledPage),
 });

@@ -52,7 +52,12 @@ const PACKED_ENTRIES: BulkRead<PlainEntry | Entry, Entry> = {
 };
 
 /** A year's entries, oldest first, with those just outside it: a copy may lie across New Year. */
-export function listEntriesAround(reader: Reader, businessId: Id, year: number, progress: Progress) {
+export function listEntriesAround(
+  reader: Reader,
+  businessId: Id,
+  year: number,
+  progress: Progress,
+) {
   const { from, to } = yearPeriod(year);
   const period = { from: addDays(from, -MATCH_WINDOW_DAYS), to: addDays(to, MATCH_WINDOW_DAYS) };
   return readInBulk(reader, PACKED_ENTRIES, businessId, period, progress);

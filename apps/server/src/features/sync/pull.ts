@@ -16,7 +16,8 @@ const selectNewer = builtOnce((db) =>
 export async function pullPage(shelf: Shelf, after: number) {
   // Read first: every revision up to the counter's is committed, so the next query can't miss one.
   const { epoch, revision } = await readCounter(shelf);
-  const newer = revision > after ? await selectNewer(shelf.db, { userId: shelf.userId, after }) : [];
+  const newer =
+    revision > after ? await selectNewer(shelf.db, { userId: shelf.userId, after }) : [];
   const page = firstPage(newer, PULL_PAGE, ({ sealed }) => sealed?.length ?? 0);
   const latest = Math.max(revision, newer.at(-1)?.revision ?? 0);
 

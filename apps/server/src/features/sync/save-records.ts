@@ -3,7 +3,6 @@ import type { Row, TableName } from '@mileage/core/records/tables';
 import { eq, ne } from 'drizzle-orm';
 import type { DatabaseTransaction } from '../../db/database';
 import type { Erasure } from '../../services';
-import { takeRevisions } from './revisions';
 import {
   businessIdOf,
   type HeldRecord,
@@ -40,11 +39,6 @@ export interface WriteHooks extends Pick<Erasure, 'eraseBusiness'> {
   ) => Promise<void>;
 }
 
-async function stampAndStore(shelf: Shelf<DatabaseTransaction>, stored: StoredRecord[]) {
-  const { revision } = await takeRevisions(shelf, stored.length);
-  await upsertRecords(shelf, stored, revision - stored.length);
-}
-
 async function eraseContents(shelf: Shelf<DatabaseTransaction>, businessId: Id) {
   const contents = [eq(records.businessId, businessId), ne(records.tableName, 'businesses')];
   await shelf.db.delete(records).where(ownedBy(shelf, ...contents, eq(records.wasMoved, false)));
@@ -53,7 +47,7 @@ async function eraseContents(shelf: Shelf<DatabaseTransaction>, businessId: Id) 
     .select()
     .from(records)
     .where(ownedBy(shelf, ...contents));
-  await stampAndStore(
+  await upsertRecords(
     shelf,
     moved.map((record) => ({ ...record, sealed: null, day: null, isDeleted: true })),
   );
@@ -72,7 +66,7 @@ export async function saveRecords(
     .map(({ row }) => row.id);
   for (const businessId of erasedIds) await hooks.eraseBusiness(db, { userId, businessId });
 
-  await stampAndStore(
+  await upsertRecords(
     shelf,
     writes.map((write) => toStored(shelf, write.table, write)),
   );

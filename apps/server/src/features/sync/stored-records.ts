@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { builtOnce } from '../../db/built-once';
 import type { Database } from '../../db/database';
 import type { Keyring } from '../../keyring';
-import { records } from './tables';
+import { records, revisionCounters } from './tables';
 
 /** One user's records, in the database or in a transaction. */
 export interface Shelf<Db extends Database = Database> {
@@ -141,19 +141,21 @@ export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<Kno
   return new Map(found.map((record) => [keyText(record.table, record.id), toHeld(shelf, record)]));
 }
 
-/** Sends an array for each column: building a statement with a value for each cell is far slower. */
-export async function upsertRecords(
-  { db, userId }: Shelf,
-  stored: StoredRecord[],
-  afterRevision: number,
-) {
+/**
+ * Stores each record under the user's next revision. The caller holds the user's lock. It sends an
+ * array for each column: building a statement with a value for each cell is far slower.
+ */
+export async function upsertRecords({ db, userId }: Shelf, stored: StoredRecord[]) {
   const column = (name: keyof StoredRecord) =>
     sql`${sql.param(stored.map((record) => record[name]))}::${sql.raw(records[name].getSQLType())}[]`;
   await db.execute(sql`
+    with counter as (
+      update ${revisionCounters} set revision = revision + ${stored.length}
+      where user_id = ${userId} returning revision - ${stored.length} as before)
     insert into ${records}
       (user_id, table_name, id, version, business_id, day, payment_id, is_deleted, is_waiting,
        sealed, revision)
-    select ${userId}, *, ${afterRevision}::bigint + row_number() over () from unnest(
+    select ${userId}, *, (select before from counter) + row_number() over () from unnest(
       ${column('tableName')}, ${column('id')}, ${column('version')}, ${column('businessId')},
       ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('isWaiting')},
       ${column('sealed')})
