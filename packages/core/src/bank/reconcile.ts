@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { Suggester } from '../categorize/suggest';
+import { type Suggester, waitingCategory } from '../categorize/suggest';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
 import type { BankChange } from '../records/bank-change';
@@ -32,7 +32,6 @@ export interface NearbyBooks {
 
 function newEntry(id: Id, businessId: Id, line: IncomingLine, suggest: Suggester) {
   const { date, postedOn, amountCents, merchant, descriptor, accountId, original, lineId } = line;
-  const suggestion = suggest(line);
   return upsert('transactions', {
     id,
     businessId,
@@ -43,8 +42,7 @@ function newEntry(id: Id, businessId: Id, line: IncomingLine, suggest: Suggester
     original,
     merchant,
     descriptor,
-    categoryKey: suggestion?.categoryKey,
-    isBusiness: suggestion?.isBusiness,
+    categoryKey: waitingCategory(line, suggest),
     status: 'pending',
     source: 'bank',
     bankTxnId: lineId,
