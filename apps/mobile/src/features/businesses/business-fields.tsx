@@ -18,6 +18,22 @@ import {
 import { useCountryNames } from './use-country-names';
 import { useTimeZones } from './use-time-zones';
 
+function RegionField({ form }: { form: Form<BusinessInput, Fields> }) {
+  const { t } = useLingui();
+  const { language } = useFormat();
+  const country = form.values.country ?? 'US';
+  const regions = Object.entries(REGIONS[country])
+    .map(([value, name]) => ({ value, label: name[language] }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+  return (
+    <SelectField
+      label={country === 'CA' ? t`Province or territory` : t`State`}
+      options={regions}
+      {...form.field('region')}
+    />
+  );
+}
+
 export function RegistrationFields({ form }: { form: Form<BusinessInput, Fields> }) {
   const { t } = useLingui();
   const { registration } = form.values;
@@ -32,6 +48,8 @@ export function RegistrationFields({ form }: { form: Form<BusinessInput, Fields>
         ]}
         {...form.field('registration')}
       />
+      {/* The province sets the rate. */}
+      {registration !== 'none' && <RegionField form={form} />}
       {registration !== 'none' && (
         <DateField
           label={t`Registered since`}
@@ -54,15 +72,12 @@ export function BusinessFields({
   isCountryLocked: boolean;
 }) {
   const { t } = useLingui();
-  const { language } = useFormat();
   const countryNames = useCountryNames();
   const country = form.values.country ?? 'US';
   const isCanadian = country === 'CA';
+  const isRegistrant = isCanadian && form.values.registration !== 'none';
   const timeZones = useTimeZones(country, form.values.timeZone, useDevice().clock.timeZone());
   const nameOf = (value: Country) => `${countryNames[value]} · ${COUNTRIES[value].currency}`;
-  const regions = Object.entries(REGIONS[country])
-    .map(([value, name]) => ({ value, label: name[language] }))
-    .sort((a, b) => a.label.localeCompare(b.label));
 
   return (
     <>
@@ -94,11 +109,7 @@ export function BusinessFields({
       <Section title={t`Address`} gap="lg">
         <TextField label={t`Street`} autoComplete="street-address" {...form.field('street')} />
         <TextField label={t`City`} autoCapitalize="words" {...form.field('city')} />
-        <SelectField
-          label={isCanadian ? t`Province or territory` : t`State`}
-          options={regions}
-          {...form.field('region')}
-        />
+        {!isRegistrant && <RegionField form={form} />}
         <TextField
           label={isCanadian ? t`Postal code` : t`ZIP code`}
           autoComplete="postal-code"

@@ -9,7 +9,7 @@ import {
   Button,
   Column,
   Loaded,
-  Loading,
+  LoadingScreen,
   Screen,
   Segmented,
   showToast,
@@ -79,6 +79,6 @@ export function CardEditorScreen() {
   const businessId = useBusiness().id;
   const query = useLive(findCard, businessId);
   // A desktop's sidebar can switch business, and one business's card must not be saved as another's.
-  if (query.isStale) return <Loading />;
+  if (query.isStale) return <LoadingScreen />;
   return <Loaded query={query}>{(card) => <CardEditor card={card} />}</Loaded>;
 }

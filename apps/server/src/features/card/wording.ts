@@ -17,7 +17,7 @@ export const WORDING: Translated<typeof en> = {
     labels: { phone: 'Téléphone', email: 'Courriel', website: 'Site Web' },
     actions: { call: 'Appeler', text: 'Texto', email: 'Courriel', website: 'Site Web' },
     saveContact: 'Enregistrer le contact',
-    wallets: { apple: 'Ajouter à Portefeuille Apple', google: 'Ajouter à Google Wallet' },
+    wallets: { apple: 'Ajouter au Portefeuille Apple', google: 'Ajouter à Google Wallet' },
     missing: 'Il n’y a aucune carte à cette adresse.',
     trouble: 'Cela n’a pas fonctionné. Revenez en arrière et réessayez dans quelques minutes.',
   },

@@ -32,9 +32,9 @@ const RETURN_WORDS: Translated<Record<'title' | 'lead' | 'button' | 'footnote', 
     footnote: 'You can close this page.',
   },
   fr: {
-    title: 'Continuez dans l’app',
+    title: 'Continuez dans l’appli',
     lead: 'L’écran Paiements indique si Stripe a besoin d’autres renseignements.',
-    button: 'Ouvrir l’app',
+    button: 'Ouvrir l’appli',
     footnote: 'Vous pouvez fermer cette page.',
   },
   es: {
