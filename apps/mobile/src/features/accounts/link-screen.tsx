@@ -10,7 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { errorMessage } from '../../api/error-message';
 import { useRuntime } from '../../runtime';
-import { Button, Loading, showToast, StepScreen, useFormat } from '../../ui';
+import { Button, goBack, Loading, showToast, StepScreen, useFormat } from '../../ui';
 import { NewPasswordForm } from './new-password-form';
 import { useAccountChange } from './use-account-change';
 import { useSubmit } from './use-submit';
@@ -35,12 +35,14 @@ function Redeem({ purpose, token }: MailedLink) {
   const { run, problem } = useSubmit(async () => {
     if (purpose === 'sign-in') {
       await signIn(await api.call(signInWithLink, { token, language }));
+      enterApp();
     } else {
       await api.call(confirmVerification, { token });
       await account.renew();
       showToast({ message: t`Your address is confirmed.` });
+      // The owner may have left an invoice or a receipt to open the mail.
+      goBack();
     }
-    enterApp();
   });
   const redeem = useEffectEvent(run);
   useEffect(() => redeem(), []);
