@@ -164,8 +164,7 @@ test('an invoice is drafted offline, sent, paid on its page and booked, and the 
   await phone.tap('Send');
   await phone.tap('Send the invoice');
   await phone.tap('Mark as paid');
-  await phone.tap('It was paid');
-  await phone.tap('Enter the income');
+  await phone.tap('Record $216.50');
   await expect(phone.text('$216.50 was paid outside Stripe, and is in your books.')).toBeVisible();
 });
 

@@ -8,7 +8,12 @@ import {
   sendInvoice,
   termsFingerprint,
 } from '@mileage/core/invoices/api';
-import { incomeEntry, paidElsewhere } from '@mileage/core/invoices/paid-elsewhere';
+import {
+  incomeEntry,
+  incomeFromDeposit,
+  paidElsewhere,
+  possibleDeposits,
+} from '@mileage/core/invoices/paid-elsewhere';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { update } from '@mileage/core/records/changes';
@@ -16,6 +21,7 @@ import { paymentAccounts } from '@mileage/server/features/payments/tables';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { SHOP, testSeller } from '../support/payments';
 import { testPhone } from '../support/phone';
+import { expense } from '../support/records';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -132,6 +138,20 @@ test('an invoice paid by check can’t be paid again, and its income counts once
   });
   const deposit = { ...entries[0], id, source: 'bank', merchant: 'Mobile Deposit', splits: null };
   expect(findMatches([...entries, deposit], new Set())).toMatchObject([{ kind: 'join' }]);
+});
+
+test('a check that was deposited before its invoice was marked counts once, without its tax', async () => {
+  const seller = await testSeller(server);
+  const invoice = await seller.send(await seller.draft());
+  const line = { source: 'bank', date: '2026-12-30', amountCents: 21_650, categoryKey: 'sales' };
+  await seller.write(expense(seller.businessId, line));
+  const [deposit] = possibleDeposits(await seller.list('transactions'), []);
+  await seller.write(...incomeFromDeposit(invoice, deposit));
+
+  const entries = await seller.list('transactions');
+  expect(entries).toMatchObject([{ date: '2026-12-30', merchant: 'Ada Byron' }]);
+  expect(totalsOf(entries, SHOP).profitCents).toBe(20_000);
+  expect(possibleDeposits(entries, [invoice])).toEqual([]);
 });
 
 test('an outage is waited out, and a refused invoice keeps its number for another try', async () => {

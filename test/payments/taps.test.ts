@@ -3,6 +3,7 @@ import { Refusal } from '@mileage/core/api/refusal';
 import { totalsOf } from '@mileage/core/books/ledger';
 import { addDays, DAY_MS, dayAt, HOUR_MS, instantAt } from '@mileage/core/day';
 import { cancelTap, checkPayment, refundPayment, sendReceipt } from '@mileage/core/payments/api';
+import { takingsOf } from '@mileage/core/payments/takings';
 import { remove } from '@mileage/core/records/changes';
 import { records } from '@mileage/server/features/sync/tables';
 import { eq } from 'drizzle-orm';
@@ -59,6 +60,10 @@ test('the worked example: $59.13 is charged, $53.25 is profit, and its payout is
   await sale.tap();
   expect(await sale.ledger()).toEqual(BOOKED);
   expect(await sale.payment()).toMatchObject({ grossCents: 5913, feeCents: 175 });
+  expect(takingsOf(await sale.list('transactions'), SHOP)).toEqual({
+    collectedCents: 5913,
+    netCents: 5738,
+  });
   expect(await afterPayout(sale)).toMatchObject({ profit: 5325, transfer: 5738, 'sales-tax': 413 });
 });
 

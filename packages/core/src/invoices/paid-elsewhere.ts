@@ -1,29 +1,36 @@
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
-import { type Cents, cents, sumCents, ZERO } from '../money';
-import { upsert } from '../records/changes';
+import { isStatementLine, matchId } from '../matching/match';
+import { acceptMatch } from '../matching/resolve';
+import { type Cents, cents, sumCents } from '../money';
+import { type Change, type Draft, upsert } from '../records/changes';
 import type { Invoice } from '../records/invoice';
 import type { Payment } from '../records/payment';
+import { Transaction } from '../records/transaction';
 import { invoiceNumber } from './standing';
 import { invoiceTotals } from './totals';
 
-/** The part of a paid invoice that didn't pass through the processor, and so booked nothing. */
+/** The part of an invoice that hasn't passed through the processor, and so has booked nothing. */
 export function paidElsewhere(invoice: Invoice, payments: readonly Payment[]): Cents {
-  if (invoice.status !== 'paid') return ZERO;
   const booked = payments.flatMap(({ paidAt, grossCents }) => (paidAt === null ? [] : grossCents));
   return cents(Math.max(0, invoiceTotals(invoice).totalCents - sumCents(booked)));
 }
 
 export const incomeEntryId = (invoiceId: Id) => derivedId('transactions', invoiceId, 'income');
 
-/** The owner's own entry, so that a bank's line for the same money is offered as its match. */
-export function incomeEntry(invoice: Invoice, amountCents: Cents, date: Day) {
+/** Those of these entries that are neither booked for a payment nor the income of a paid invoice. */
+export function possibleDeposits(entries: readonly Transaction[], paid: readonly Invoice[]) {
+  const taken = new Set(paid.map(({ id }) => incomeEntryId(id)));
+  return entries.filter(({ id, source }) => source !== 'payment' && !taken.has(id));
+}
+
+function incomeOf(invoice: Invoice, amountCents: Cents, date: Day) {
   const { subtotalCents, taxCents } = invoiceTotals(invoice);
   const parts = [
     { weight: subtotalCents, categoryKey: 'sales' as const, isBusiness: true },
     { weight: taxCents, categoryKey: 'sales-tax' as const, isBusiness: true },
   ];
-  return upsert('transactions', {
+  return {
     id: incomeEntryId(invoice.id),
     businessId: invoice.businessId,
     date,
@@ -31,8 +38,24 @@ export function incomeEntry(invoice: Invoice, amountCents: Cents, date: Day) {
     categoryKey: 'sales',
     splits: taxCents > 0 ? parts : null,
     merchant: invoice.customerName,
+    descriptor: null,
     note: invoice.number === null ? null : invoiceNumber(invoice.number),
     status: 'confirmed',
     source: 'manual',
-  });
+  } satisfies Draft<'transactions'>;
+}
+
+/** The owner's own entry, so that a bank's line for the same money is offered as its match. */
+export const incomeEntry = (invoice: Invoice, amountCents: Cents, date: Day) =>
+  upsert('transactions', incomeOf(invoice, amountCents, date));
+
+/** The same entry, in place of a deposit that the books have already and that hides the tax. */
+export function incomeFromDeposit(invoice: Invoice, deposit: Transaction): Change[] {
+  const { amountCents, date, createdAt } = deposit;
+  const income = Transaction.parse({ ...incomeOf(invoice, amountCents, date), createdAt });
+  const kind = isStatementLine(deposit) ? 'join' : 'duplicate';
+  return [
+    incomeEntry(invoice, amountCents, date),
+    ...acceptMatch({ id: matchId(income.id, deposit.id), kind, entries: [income, deposit] }),
+  ];
 }

@@ -6,6 +6,7 @@ import type { Closing } from './api';
 import { invoiceTotals } from './totals';
 
 export const DEFAULT_DAYS_TO_PAY = 14;
+export const USUAL_DAYS_TO_PAY = [0, 7, DEFAULT_DAYS_TO_PAY, 30];
 
 /** The prefix keeps a spreadsheet from dropping the zeros. */
 export const invoiceNumber = (number: number) => `INV-${String(number).padStart(4, '0')}`;

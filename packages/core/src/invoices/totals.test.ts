@@ -13,6 +13,14 @@ test('tax is rounded once: three lines of $0.30 at 5% owe 5 cents, not 6', () =>
   expect(invoiceTotals({ lines, taxPercent: 5 })).toMatchObject({ taxCents: 5, totalCents: 95 });
 });
 
+test('untaxed labor takes no share of the tax on materials', () => {
+  const lines = [line(1, 12_345), { ...line(6, 7500), isUntaxed: true }];
+  expect(invoiceTotals({ lines, taxPercent: 8.25 })).toMatchObject({
+    lines: [{ taxCents: 1018 }, { amountCents: 45_000, taxCents: 0 }],
+    totalCents: 58_363,
+  });
+});
+
 test('half a cent in a line rounds up, whatever floating point makes of the quantity', () => {
   expect(invoiceTotals({ lines: [line(1.15, 10), line(0.29, 50)], taxPercent: 0 }).totalCents).toBe(
     12 + 15,
@@ -22,8 +30,11 @@ test('half a cent in a line rounds up, whatever floating point makes of the quan
 test('the lines and their taxes always add up to the total', () => {
   const lines = fc.array(
     fc
-      .tuple(fc.integer({ min: 1, max: 10_000_000 }), fc.nat(99_999_999))
-      .map(([hundredths, unitCents]) => line(hundredths / 100, unitCents)),
+      .tuple(fc.integer({ min: 1, max: 10_000_000 }), fc.nat(99_999_999), fc.boolean())
+      .map(([hundredths, unitCents, isUntaxed]) => ({
+        ...line(hundredths / 100, unitCents),
+        isUntaxed,
+      })),
   );
   fc.assert(
     fc.property(fc.record({ lines, taxPercent: fc.constantFrom(0, 7, 8.875, 100) }), (terms) => {

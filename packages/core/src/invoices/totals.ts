@@ -5,18 +5,22 @@ export const lineAmount = ({ quantity, unitCents }: InvoiceLine) =>
   percentOf(unitCents, 100 * quantity);
 
 /**
- * The one place where an invoice is added up. Tax is rounded once, on the subtotal, and then shared
- * among the lines, so the processor is given every figure and rounds nothing itself.
+ * The one place where an invoice is added up. Tax is rounded once, on the sum of the taxed lines, and
+ * then shared among them, so the processor is given every figure and rounds nothing itself.
  */
 export function invoiceTotals(terms: Pick<InvoiceTerms, 'lines' | 'taxPercent'>) {
-  const weighted = terms.lines.map((line) => ({ line, weight: lineAmount(line), share: ZERO }));
-  const subtotalCents = sumCents(weighted.map(({ weight }) => weight));
-  const taxCents = percentOf(subtotalCents, terms.taxPercent);
+  const weighted = terms.lines.map((line) => ({
+    line,
+    weight: line.isUntaxed ? ZERO : lineAmount(line),
+    share: ZERO,
+  }));
+  const subtotalCents = sumCents(terms.lines.map(lineAmount));
+  const taxCents = percentOf(sumCents(weighted.map(({ weight }) => weight)), terms.taxPercent);
   const taxed = taxCents === 0 ? weighted : allocate(taxCents, weighted);
   return {
-    lines: taxed.map(({ line, weight, share }) => ({
+    lines: taxed.map(({ line, share }) => ({
       ...line,
-      amountCents: weight,
+      amountCents: lineAmount(line),
       taxCents: share,
     })),
     subtotalCents,

@@ -11,6 +11,8 @@ export const InvoiceLine = z.object({
   description: Name,
   quantity: z.number().positive().max(100_000).multipleOf(0.01),
   unitCents: ChargeableCents,
+  /** Absent on a taxed line, so that its fingerprint is the one that an older app works out. */
+  isUntaxed: z.literal(true).optional(),
 });
 export type InvoiceLine = z.infer<typeof InvoiceLine>;
 

@@ -10,6 +10,7 @@ import { ExpiredSessionNotice } from '../accounts/account-section';
 import { AdvisorButton } from '../advisor/advisor-button';
 import { TaxReadiness } from '../readiness/tax-readiness';
 import { BankNotice } from '../banks/bank-notice';
+import { GettingPaid } from '../payments/getting-paid';
 import { TabScreen } from '../shell/tab-screen';
 import { RunningShift, StartShift } from '../tracking/shift-control';
 import { TrackingHealth } from '../tracking/tracking-health';
@@ -67,6 +68,7 @@ export function HomeScreen() {
                 />
               )}
             </Column>
+            <GettingPaid />
             {years.map((year) => (
               <Fragment key={year}>
                 <YearSection year={year} />

@@ -1,22 +1,25 @@
 import { useLingui } from '@lingui/react/macro';
-import { incomeEntry, incomeEntryId } from '@mileage/core/invoices/paid-elsewhere';
+import { incomeEntryId } from '@mileage/core/invoices/paid-elsewhere';
 import type { Cents } from '@mileage/core/money';
 import type { Invoice } from '@mileage/core/records/invoice';
 import { router } from 'expo-router';
-import { useEdit, useLive } from '../../runtime';
+import { useLive } from '../../runtime';
 import { Notice, useFormat } from '../../ui';
 import { entryHref } from '../transactions/links';
 import { isIncomeEntered } from './queries';
-import { useBusinessDay } from './use-business-day';
+import { useDeposits } from './use-deposits';
 
-/** For money that came outside the processor. Only the owner knows whether the books have it. */
-export function IncomeNotice({ invoice, amountCents }: { invoice: Invoice; amountCents: Cents }) {
+interface IncomeNoticeProps {
+  invoice: Invoice;
+  amountCents: Cents;
+  onEnter: () => void;
+}
+
+/** For money that came outside the processor. */
+export function IncomeNotice({ invoice, amountCents, onEnter }: IncomeNoticeProps) {
   const { t } = useLingui();
-  const edit = useEdit();
-  const today = useBusinessDay();
   const amount = useFormat().money(amountCents);
   const { data: isEntered } = useLive(isIncomeEntered, invoice.id);
-  const enter = () => edit([incomeEntry(invoice, amountCents, today)], t`Income entered`);
   const open = () => router.push(entryHref(incomeEntryId(invoice.id)));
 
   if (isEntered === undefined) return null;
@@ -28,8 +31,22 @@ export function IncomeNotice({ invoice, amountCents }: { invoice: Invoice; amoun
   ) : (
     <Notice
       tone="warning"
-      message={t`${amount} was paid outside Stripe, so it wasn’t booked for you. Enter it, unless your books already have the deposit.`}
-      actions={[{ label: t`Enter the income`, onPress: enter }]}
+      message={t`${amount} was paid outside Stripe, and has yet to be recorded.`}
+      actions={[{ label: t`Enter the income`, onPress: onEnter }]}
+    />
+  );
+}
+
+/** Spares the owner from reminding a customer who has paid. */
+export function DepositNotice({ invoice, amountCents }: Omit<IncomeNoticeProps, 'onEnter'>) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const deposit = useDeposits(invoice, amountCents).likely;
+  if (!deposit) return null;
+  const day = format.day(deposit.date, 'short');
+  return (
+    <Notice
+      message={t`This amount came into your books on ${day}. If it was for this invoice, mark it as paid.`}
     />
   );
 }

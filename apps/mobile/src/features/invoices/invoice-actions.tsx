@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { addDays } from '@mileage/core/day';
 import { closeInvoice, getInvoiceLink, remindInvoice } from '@mileage/core/invoices/api';
-import { canClose, DEFAULT_DAYS_TO_PAY } from '@mileage/core/invoices/standing';
+import { canClose, DEFAULT_DAYS_TO_PAY, invoiceStanding } from '@mileage/core/invoices/standing';
 import { create } from '@mileage/core/records/changes';
 import { type Invoice, InvoiceTerms } from '@mileage/core/records/invoice';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
-import Banknote from 'lucide-react-native/icons/banknote';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share';
@@ -21,9 +20,12 @@ import { useBusinessDay } from './use-business-day';
 export function RemindButton({ invoice }: { invoice: Invoice }) {
   const { t } = useLingui();
   const call = useSyncedCall();
-  const isReminded = invoice.remindedOn === useBusinessDay();
+  const today = useBusinessDay();
+  const isReminded = invoice.remindedOn === today;
   return (
     <Button
+      grow
+      variant={invoiceStanding(invoice, today) === 'overdue' ? 'primary' : 'secondary'}
       label={isReminded ? t`Reminder sent today` : t`Send a reminder`}
       disabled={isReminded}
       onPress={() => call(remindInvoice, { invoiceId: invoice.id })}
@@ -61,16 +63,6 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
     if (isSure) await call(closeInvoice, { invoiceId, as: 'void' });
   }
 
-  async function markPaid() {
-    const isSure = await confirm({
-      title: t`Paid another way?`,
-      message: t`Choose this after cash, a check or a direct transfer. The customer will no longer be able to pay online, and this can’t be undone.`,
-      confirmLabel: t`It was paid`,
-      variant: 'primary',
-    });
-    if (isSure) await call(closeInvoice, { invoiceId, as: 'paid' });
-  }
-
   return (
     <Column>
       <Rule heavy />
@@ -85,9 +77,6 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }) {
         />
       )}
       <ListRow icon={Copy} title={t`Copy to a new draft`} onPress={copy} />
-      {canClose(invoice, 'paid') && (
-        <ListRow icon={Banknote} title={t`Mark as paid`} onPress={markPaid} />
-      )}
       {canClose(invoice, 'void') && (
         <ListRow icon={Ban} tone="danger" title={t`Void the invoice`} onPress={makeVoid} />
       )}

@@ -11,7 +11,6 @@ import { useBusiness, useEdit, useStore } from '../../runtime';
 import {
   Button,
   confirm,
-  DateField,
   IconButton,
   NumberField,
   Row,
@@ -26,7 +25,10 @@ import {
 import { UnverifiedNotice } from '../accounts/account-section';
 import { useChargeLimits } from '../payments/use-charge-limits';
 import { useSyncedCall } from '../payments/use-synced-call';
+import { openPaywall } from '../premium/premium-gate';
+import { useEntitlement } from '../premium/use-entitlement';
 import { CustomerFields } from './customer-fields';
+import { DueDateField } from './due-date-field';
 import { LinesField } from './lines-field';
 import { useBusinessDay } from './use-business-day';
 
@@ -38,6 +40,7 @@ function useInvoiceForm(id: Id, draft: Invoice | null) {
   const store = useStore();
   const edit = useEdit();
   const call = useSyncedCall();
+  const entitlement = useEntitlement();
   const limits = useChargeLimits();
   const form = useForm(
     InvoiceTerms,
@@ -72,6 +75,11 @@ function useInvoiceForm(id: Id, draft: Invoice | null) {
     const wanting = unsendableFields(terms, today);
     for (const field of wanting) form.setError(field, problems[field]);
     if (wanting.length > 0) return pointAtErrors();
+    if (entitlement?.isPremium === false) {
+      await store.write(saving(terms));
+      showToast({ message: t`Draft saved. Sending it takes Premium.` });
+      return openPaywall();
+    }
 
     const [total, email] = [format.money(invoiceTotals(terms).totalCents), terms.customerEmail];
     const isSure = await confirm({
@@ -118,7 +126,7 @@ export function InvoiceEditor({ id, draft }: { id: Id; draft: Invoice | null }) 
       <LinesField values={form.values} {...form.field('lines')} />
       <Section title={t({ message: 'Terms', context: 'invoice' })} gap="lg">
         <NumberField label={t`Sales tax rate`} unit="%" {...form.field('taxPercent')} />
-        <DateField label={t`Due date`} {...form.field('dueDate')} />
+        <DueDateField {...form.field('dueDate')} />
         <TextField label={t`Message to the customer`} multiline {...form.field('message')} />
       </Section>
     </Screen>

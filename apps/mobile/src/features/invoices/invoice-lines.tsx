@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import type { InvoiceTerms } from '@mileage/core/records/invoice';
+import { compact } from 'es-toolkit';
 import { Amount, Column, ListRow, useFormat } from '../../ui';
 import { AmountLine } from '../payments/amount-line';
 
@@ -15,22 +16,26 @@ export function InvoiceLines({ terms, onEdit }: InvoiceLinesProps) {
   const format = useFormat();
   const { lines, subtotalCents, taxCents, totalCents } = invoiceTotals(terms);
   const rate = format.rate(terms.taxPercent);
+  const hasTax = taxCents > 0;
   return (
     <Column gap="md">
       <Column>
-        {lines.map(({ description, quantity, unitCents, amountCents }, index) => (
+        {lines.map(({ description, quantity, unitCents, amountCents, isUntaxed }, index) => (
           <ListRow
             key={index}
             title={description}
-            detail={`${format.decimal(quantity)} × ${format.money(unitCents)}`}
+            detail={compact([
+              `${format.decimal(quantity)} × ${format.money(unitCents)}`,
+              isUntaxed && terms.taxPercent > 0 && t`No tax`,
+            ]).join(' · ')}
             trailing={<Amount cents={amountCents} />}
             onPress={onEdit && (() => onEdit(index))}
           />
         ))}
       </Column>
       <Column gap="xs">
-        <AmountLine label={t`Subtotal`} cents={subtotalCents} />
-        <AmountLine label={t`Sales tax (${rate})`} cents={taxCents} />
+        {hasTax && <AmountLine label={t`Subtotal`} cents={subtotalCents} />}
+        {hasTax && <AmountLine label={t`Sales tax (${rate})`} cents={taxCents} />}
         <AmountLine isTotal label={t`Total`} cents={totalCents} />
       </Column>
     </Column>

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useBusiness, useLive } from '../../runtime';
-import { ListRow, Section, Text, useFormat } from '../../ui';
+import { Amount, ListRow, Text, useFormat } from '../../ui';
 import { invoiceHref } from '../payments/links';
 import { getReceivables } from './queries';
 import { useBusinessDay } from './use-business-day';
@@ -20,18 +21,16 @@ export function OverdueLine() {
   return <Text variant="small" tone="danger">{t`${amount} overdue`}</Text>;
 }
 
-export function InvoicesSummary() {
+export function InvoicesRow() {
   const { t } = useLingui();
-  const format = useFormat();
   const unpaidCents = useReceivables()?.unpaidCents;
-  const amount = unpaidCents ? format.money(unpaidCents) : null;
   return (
-    <Section title={t`Invoices`} action={{ label: t`New invoice`, onPress: openNewInvoice }}>
-      <ListRow
-        title={amount ? t`${amount} unpaid` : t`All invoices`}
-        detail={<OverdueLine />}
-        href="/payments/invoices"
-      />
-    </Section>
+    <ListRow
+      icon={FileText}
+      title={unpaidCents ? t`Unpaid invoices` : t`All invoices`}
+      detail={<OverdueLine />}
+      trailing={unpaidCents ? <Amount cents={unpaidCents} /> : null}
+      href="/payments/invoices"
+    />
   );
 }

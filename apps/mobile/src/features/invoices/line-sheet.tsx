@@ -1,35 +1,39 @@
 import { useLingui } from '@lingui/react/macro';
-import { InvoiceLine } from '@mileage/core/records/invoice';
+import { LineForm, lineValuesOf } from '@mileage/core/invoices/line-form';
+import type { InvoiceLine } from '@mileage/core/records/invoice';
+import { useBusiness, useLive } from '../../runtime';
 import {
   AmountField,
   Button,
   Column,
-  confirm,
   NumberField,
   Row,
   Sheet,
+  SwitchField,
   TextField,
   useForm,
 } from '../../ui';
+import { recentInvoices } from './queries';
+import { RecentChoices } from './recent-choices';
 
 interface LineSheetProps {
   line: InvoiceLine | undefined;
+  /** Whether the invoice has a tax rate. */
+  hasTax: boolean;
   /** Gives the line, or none to remove it. */
   onSave: (lines: InvoiceLine[]) => void;
   onClose: () => void;
 }
 
-export function LineSheet({ line, onSave, onClose }: LineSheetProps) {
+export function LineSheet({ line, hasTax, onSave, onClose }: LineSheetProps) {
   const { t } = useLingui();
-  const form = useForm(InvoiceLine, line ?? { description: null, quantity: 1, unitCents: null });
+  const form = useForm(LineForm, lineValuesOf(line));
+  const { data: recent = [] } = useLive(recentInvoices, useBusiness().id);
 
-  async function close() {
-    const question = {
-      title: t`Discard your changes?`,
-      message: t`What you entered here hasn’t been saved.`,
-      confirmLabel: t`Discard`,
-    };
-    if (!form.isDirty || (await confirm(question))) onClose();
+  function repeat(earlier: InvoiceLine) {
+    const values = lineValuesOf(earlier);
+    for (const name of ['description', 'unitCents', 'isTaxed'] as const)
+      form.field(name).onChange(values[name]);
   }
 
   const footer = (
@@ -39,9 +43,17 @@ export function LineSheet({ line, onSave, onClose }: LineSheetProps) {
     </>
   );
   return (
-    <Sheet title={t`Item`} onClose={() => void close()} footer={footer}>
+    <Sheet title={t`Item`} onClose={onClose} footer={footer}>
       <Column gap="lg">
-        <TextField label={t`Description`} autoFocus={!line} {...form.field('description')} />
+        <Column>
+          <TextField label={t`Description`} autoFocus={!line} {...form.field('description')} />
+          <RecentChoices
+            choices={form.values.unitCents === null ? recent.flatMap(({ lines }) => lines) : []}
+            nameOf={({ description }) => description}
+            typed={form.values.description}
+            onChoose={repeat}
+          />
+        </Column>
         <Row gap="md" align="flex-start">
           <Column grow>
             <NumberField label={t`Quantity`} {...form.field('quantity')} />
@@ -50,6 +62,7 @@ export function LineSheet({ line, onSave, onClose }: LineSheetProps) {
             <AmountField label={t`Price`} {...form.field('unitCents')} />
           </Column>
         </Row>
+        {hasTax && <SwitchField label={t`Charge sales tax`} {...form.field('isTaxed')} />}
       </Column>
     </Sheet>
   );

@@ -47,6 +47,7 @@ export function LinesField({ values, onChange, error }: LinesFieldProps) {
       {edited !== null && (
         <LineSheet
           line={lines[edited]}
+          hasTax={terms.taxPercent > 0}
           onSave={(saved) => replace(edited, saved)}
           onClose={() => setEdited(null)}
         />

@@ -1,13 +1,16 @@
-import type { Day } from '@mileage/core/day';
+import { addDays, type Day } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { incomeEntryId } from '@mileage/core/invoices/paid-elsewhere';
+import { incomeEntryId, possibleDeposits } from '@mileage/core/invoices/paid-elsewhere';
 import { receivables } from '@mileage/core/invoices/standing';
+import type { Cents } from '@mileage/core/money';
 import { Invoice } from '@mileage/core/records/invoice';
 import { Q } from '@nozbe/watermelondb';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 
 const RECENT_INVOICES = 100;
+/** A customer may pay on the day of the job, and get the invoice later. */
+const EARLY_PAYMENT_DAYS = 14;
 
 const STATUSES_IN = {
   all: Invoice.shape.status.unwrap().options,
@@ -41,15 +44,28 @@ export const getReceivables = async (reader: Reader, businessId: Id, today: Day)
     today,
   );
 
-/** The latest invoice of each recent customer. */
-export const recentCustomers = async (reader: Reader, businessId: Id) =>
-  uniqBy(
-    await listInvoices(reader, businessId, 'all', RECENT_INVOICES),
-    ({ customerName }) => customerName,
-  );
+export const recentInvoices = (reader: Reader, businessId: Id) =>
+  listInvoices(reader, businessId, 'all', RECENT_INVOICES);
 
 export const listInvoicePayments = (reader: Reader, invoiceId: Id) =>
   reader.list('payments', Q.where('invoiceId', invoiceId), Q.sortBy('createdAt'));
 
 export const isIncomeEntered = async (reader: Reader, invoiceId: Id) =>
   (await reader.find('transactions', incomeEntryId(invoiceId))) !== null;
+
+export const listPossibleDeposits = async (
+  reader: Reader,
+  businessId: Id,
+  amountCents: Cents,
+  sentOn: Day,
+) =>
+  possibleDeposits(
+    await reader.list(
+      'transactions',
+      Q.where('businessId', businessId),
+      Q.where('date', Q.gte(addDays(sentOn, -EARLY_PAYMENT_DAYS))),
+      Q.where('amountCents', amountCents),
+      Q.sortBy('date', Q.desc),
+    ),
+    await reader.list('invoices', Q.where('businessId', businessId), Q.where('status', 'paid')),
+  );

@@ -1,15 +1,19 @@
 import { useLingui } from '@lingui/react/macro';
+import { dayAt } from '@mileage/core/day';
 import { sendInvoice, termsFingerprint } from '@mileage/core/invoices/api';
 import { paidElsewhere } from '@mileage/core/invoices/paid-elsewhere';
 import { awaitsCustomer, invoiceNumber } from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
+import { ZERO } from '@mileage/core/money';
 import type { Invoice } from '@mileage/core/records/invoice';
 import type { Payment } from '@mileage/core/records/payment';
-import { useLive } from '../../runtime';
-import { Amount, Figure, Notice, Row, Screen, Section, Text, useFormat } from '../../ui';
+import { useState } from 'react';
+import { useBusiness, useLive } from '../../runtime';
+import { Amount, Button, Figure, Notice, Row, Screen, Section, Text, useFormat } from '../../ui';
 import { PaymentRow } from '../payments/payment-row';
 import { useEagerSync, useSyncedCall } from '../payments/use-synced-call';
-import { IncomeNotice } from './income-notice';
+import { DepositNotice, IncomeNotice } from './income-notice';
+import { IncomeSheet } from './income-sheet';
 import { InvoiceActions, RemindButton } from './invoice-actions';
 import { InvoiceLines } from './invoice-lines';
 import { InvoiceTag } from './invoice-row';
@@ -45,29 +49,56 @@ function InvoiceNotice({ invoice, payments }: { invoice: Invoice; payments: Paym
       />
     );
   }
-  const unbooked = paidElsewhere(invoice, payments);
-  return unbooked > 0 && <IncomeNotice invoice={invoice} amountCents={unbooked} />;
+  return null;
+}
+
+function InvoiceFigure({ invoice }: { invoice: Invoice }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { sentAt, createdAt, dueDate, remindedOn } = invoice;
+  const issued = format.day(dayAt(sentAt ?? createdAt, useBusiness().timeZone), 'short');
+  const [date, reminded] = [format.day(dueDate), remindedOn && format.day(remindedOn, 'short')];
+  return (
+    <Figure label={invoice.customerName}>
+      <Amount variant="figure" cents={invoiceTotals(invoice).totalCents} />
+      <Row gap="sm" wrap>
+        <Text>{t`Due ${date}`}</Text>
+        <InvoiceTag invoice={invoice} />
+      </Row>
+      <Text variant="small" tone="muted">
+        {reminded ? t`Issued ${issued} · Reminded ${reminded}` : t`Issued ${issued}`}
+      </Text>
+      <Text variant="small" tone="muted">
+        {invoice.customerEmail}
+      </Text>
+    </Figure>
+  );
 }
 
 export function SentInvoice({ invoice }: { invoice: Invoice }) {
   const { t } = useLingui();
-  const date = useFormat().day(invoice.dueDate);
   const { data: payments } = useLive(listInvoicePayments, invoice.id);
+  const unbooked = payments ? paidElsewhere(invoice, payments) : ZERO;
+  const [isRecording, setIsRecording] = useState(false);
+  const record = () => setIsRecording(true);
   useEagerSync(invoice.status === 'sending');
+  const footer = awaitsCustomer(invoice) && (
+    <Row gap="sm" wrap>
+      <Button grow variant="secondary" label={t`Mark as paid`} onPress={record} />
+      <RemindButton invoice={invoice} />
+    </Row>
+  );
   return (
     <Screen
       title={invoice.number === null ? t`Invoice` : invoiceNumber(invoice.number)}
-      footer={awaitsCustomer(invoice) && <RemindButton invoice={invoice} />}
+      footer={footer}
     >
-      <Figure label={invoice.customerName}>
-        <Amount variant="figure" cents={invoiceTotals(invoice).totalCents} />
-        <Text tone="muted">{invoice.customerEmail}</Text>
-        <Row gap="sm" wrap>
-          <Text tone="muted">{t`Due ${date}`}</Text>
-          <InvoiceTag invoice={invoice} />
-        </Row>
-      </Figure>
+      <InvoiceFigure invoice={invoice} />
       {payments && <InvoiceNotice invoice={invoice} payments={payments} />}
+      {awaitsCustomer(invoice) && <DepositNotice invoice={invoice} amountCents={unbooked} />}
+      {invoice.status === 'paid' && unbooked > 0 && !isRecording && (
+        <IncomeNotice invoice={invoice} amountCents={unbooked} onEnter={record} />
+      )}
       <Section title={t`Items`} gap="lg">
         <InvoiceLines terms={invoice} />
         {invoice.message ? <Text tone="muted">{invoice.message}</Text> : null}
@@ -80,6 +111,13 @@ export function SentInvoice({ invoice }: { invoice: Invoice }) {
         </Section>
       )}
       <InvoiceActions invoice={invoice} />
+      {isRecording && unbooked > 0 && (
+        <IncomeSheet
+          invoice={invoice}
+          amountCents={unbooked}
+          onClose={() => setIsRecording(false)}
+        />
+      )}
     </Screen>
   );
 }

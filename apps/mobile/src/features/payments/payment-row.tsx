@@ -27,6 +27,7 @@ export function usePaymentTime({ paidAt, createdAt }: Payment) {
 }
 
 export function PaymentRow({ payment }: { payment: Payment }) {
+  const { language } = useFormat();
   const figure = (
     <Column align="flex-end">
       <Amount
@@ -38,7 +39,7 @@ export function PaymentRow({ payment }: { payment: Payment }) {
   );
   return (
     <ListRow
-      title={payerOf(payment, useFormat().language)}
+      title={payment.customerName ?? payment.receiptEmail ?? payerOf(payment, language)}
       detail={usePaymentTime(payment)}
       trailing={figure}
       onPress={() => router.push(paymentHref(payment.id))}

@@ -1,13 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
+import Plus from 'lucide-react-native/icons/plus';
 import { useBusiness, usePaged } from '../../runtime';
 import { Button, Column, Loaded, Notice, Screen, Section, Text, VirtualList } from '../../ui';
-import { InvoicesSummary } from '../invoices/invoices-summary';
+import { InvoicesRow, openNewInvoice } from '../invoices/invoices-summary';
 import { AccountGate } from './account-gate';
-import { openStripeDashboard } from './links';
+import { PayoutsRow, SalesTaxRow } from './money-rows';
 import { PaymentRow } from './payment-row';
 import { listPayments } from './queries';
+import { Takings } from './takings';
 import { useTapObstacle } from './tap-obstacles';
 
 function TapButton() {
@@ -31,15 +33,23 @@ export function PaymentsScreen() {
   const { t } = useLingui();
   const { query, loadMore } = usePaged(listPayments, useBusiness().id);
   const payments = query.data ?? [];
-  const payouts = { label: t`Payouts`, onPress: openStripeDashboard };
+  const hasHistory = payments.length > 0;
 
   const header = (
     <Column gap="xl">
-      <AccountGate>
-        <TapButton />
-      </AccountGate>
-      <InvoicesSummary />
-      <Section title={t`History`} action={payments.length > 0 ? payouts : undefined}>
+      {hasHistory && <Takings />}
+      <Column gap="sm">
+        <AccountGate>
+          <TapButton />
+        </AccountGate>
+        <Button variant="secondary" icon={Plus} label={t`New invoice`} onPress={openNewInvoice} />
+        <Column>
+          <InvoicesRow />
+          {hasHistory && <PayoutsRow />}
+          <SalesTaxRow />
+        </Column>
+      </Column>
+      <Section title={t`History`}>
         <Loaded query={query}>
           {({ length }) =>
             length === 0 && (

@@ -2,7 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { Id } from '@mileage/core/id';
 import { sendReceipt } from '@mileage/core/payments/api';
 import { useLive } from '../../runtime';
-import { Button, Notice, Section, TextField, useAction, useForm } from '../../ui';
+import {
+  Button,
+  confirm,
+  Notice,
+  Section,
+  TextField,
+  useAction,
+  useForm,
+  useLeave,
+} from '../../ui';
 import { UnverifiedNotice } from '../accounts/account-section';
 import { findPayment } from './queries';
 import { useSyncedCall } from './use-synced-call';
@@ -23,6 +32,13 @@ export function ReceiptForm({ paymentId }: { paymentId: Id }) {
   const sentTo = useLive(findPayment, paymentId).data?.receiptEmail;
   const form = useForm(Recipient, { email: null });
   const send = useAction(() => form.submit(({ email }) => call(sendReceipt, { paymentId, email })));
+  useLeave(form.isDirty && form.values.email?.trim() !== sentTo, () =>
+    confirm({
+      title: t`Leave without sending the receipt?`,
+      message: t`The payment went through. You can still send its receipt from Payments.`,
+      confirmLabel: t`Don’t send it`,
+    }),
+  );
   return (
     <Section title={t`Email a receipt`} gap="md">
       <UnverifiedNotice />

@@ -1,21 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { percentOf, ZERO } from '@mileage/core/money';
-import { canCharge, Sale, saleTotals, TIP_PERCENTS } from '@mileage/core/payments/amounts';
+import { canCharge, Sale, saleTotals } from '@mileage/core/payments/amounts';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useState } from 'react';
-import {
-  Amount,
-  AmountField,
-  Button,
-  Figure,
-  Notice,
-  Screen,
-  Section,
-  Segmented,
-  useFormat,
-} from '../../ui';
+import { Platform } from 'react-native';
+import { Amount, AmountField, Button, Figure, Notice, Screen, Section, useFormat } from '../../ui';
 import { ChargedLines } from './charged-lines';
+import { type TipChoice, TipTiles } from './tip-tiles';
 import { useChargeLimits } from './use-charge-limits';
 
 interface TipStepProps {
@@ -29,7 +21,7 @@ export function TipStep({ sale, onBack, onCharge }: TipStepProps) {
   const { t } = useLingui();
   const format = useFormat();
   const limits = useChargeLimits();
-  const [percent, setPercent] = useState<number | 'other'>(0);
+  const [percent, setPercent] = useState<TipChoice>(0);
   const [typed, setTyped] = useState<number | null>(null);
   usePreventRemove(true, onBack);
 
@@ -39,11 +31,10 @@ export function TipStep({ sale, onBack, onCharge }: TipStepProps) {
   const total = format.money(charged.grossCents);
   const isValid = isTipValid && canCharge(charged.grossCents);
   const problem = Number.isNaN(tip) ? t`Enter a number, such as 12.50.` : limits;
-  const options = [
-    { value: 0, label: t`No tip` },
-    ...TIP_PERCENTS.map((value) => ({ value, label: format.rate(value) })),
-    { value: 'other' as const, label: t`Other` },
-  ];
+  const howToTap =
+    Platform.OS === 'android'
+      ? t`When asked, hold the card or phone flat against the back of this phone until the check mark shows.`
+      : t`When asked, hold the card or phone flat against the top of this phone until the check mark shows.`;
 
   const footer = (
     <Button
@@ -59,12 +50,7 @@ export function TipStep({ sale, onBack, onCharge }: TipStepProps) {
         <Amount aria-live="polite" variant="figure" cents={charged.grossCents} />
       </Figure>
       <Section title={t`Add a tip?`} gap="lg">
-        <Segmented<number | 'other'>
-          label={t`Tip`}
-          options={options}
-          value={percent}
-          onChange={setPercent}
-        />
+        <TipTiles saleCents={sale.saleCents} value={percent} onChange={setPercent} />
         {percent === 'other' && (
           <AmountField
             autoFocus
@@ -76,10 +62,7 @@ export function TipStep({ sale, onBack, onCharge }: TipStepProps) {
         )}
         <ChargedLines charged={charged} />
       </Section>
-      <Notice
-        icon={Nfc}
-        message={t`When asked, hold the card or phone flat against the top of this phone until the check mark shows.`}
-      />
+      <Notice icon={Nfc} message={howToTap} />
     </Screen>
   );
 }

@@ -8,14 +8,14 @@ import { goBack } from '../screen';
  * Asks before a screen with unsaved typing is left. Returns `leave`, which goes back (or wherever
  * it is told) without asking, for after a save.
  */
-export function useLeave(hasUnsavedChanges: boolean) {
+export function useLeave(hasUnsavedChanges: boolean, ask = confirmDiscard) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     const proceed = () => navigation.dispatch(data.action);
     if (isSaved.current) return proceed();
-    void confirmDiscard().then((agreed) => agreed && proceed());
+    void ask().then((agreed) => agreed && proceed());
   });
 
   return function leave(navigate: () => void = goBack) {
