@@ -1,6 +1,8 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { DAY_MS } from '@mileage/core/day';
 import { connectDatabase } from '@mileage/server/db/database';
+import { openEmailVault } from '@mileage/server/features/accounts/email-vault';
+import { createKeyring } from '@mileage/server/keyring';
 import { sessions, users } from '@mileage/server/features/accounts/tables';
 import { eq } from 'drizzle-orm';
 import { pino } from 'pino';
@@ -32,6 +34,8 @@ export async function startCluster() {
     throw error;
   }
 
+  const emails = await openEmailVault(db, createKeyring(DEV_KEYS.encryption));
+
   // Users and sessions are written directly: hashing passwords would cost more than all the rest.
   return {
     servers,
@@ -39,7 +43,7 @@ export async function startCluster() {
 
     async addUser() {
       const id = randomUUID();
-      const hidden = { email: `${id}@alias.invalid`, sealedEmail: '' };
+      const hidden = emails.hide(`${id}@example.test`);
       await db.insert(users).values({ id, ...hidden, emailVerified: true, language: 'en' });
       return id;
     },
