@@ -1,8 +1,7 @@
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Id } from '@mileage/core/id';
 import { compact } from 'es-toolkit';
-import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { type MediaOwner, nullIfMissing } from './media-store';
 
@@ -17,7 +16,7 @@ export function erasureListIn(mediaFolder: string) {
   return {
     async add({ userId, businessId }: MediaOwner) {
       await mkdir(folder, { recursive: true, mode: 0o700 });
-      await writeFileAtomic(join(folder, compact([userId, businessId]).join('.')), '');
+      await writeFile(join(folder, compact([userId, businessId]).join('.')), '');
     },
     async all(): Promise<MediaOwner[]> {
       const names = (await readdir(folder).catch(nullIfMissing)) ?? [];
