@@ -1,6 +1,6 @@
 import { daysBetween } from '../day';
 import type { Id } from '../id';
-import { MATCH_WINDOW_DAYS } from '../matching/find-matches';
+import { reachOf } from '../matching/find-matches';
 import { isStatementLine } from '../matching/match';
 import type { BankChange } from '../records/bank-change';
 import { type Change, create, remove, update } from '../records/changes';
@@ -20,7 +20,7 @@ export const successorOf = (dropped: Transaction, entries: readonly Transaction[
       entry.bankTxnId === null &&
       entry.accountId === dropped.accountId &&
       entry.amountCents === dropped.amountCents &&
-      Math.abs(daysBetween(entry.date, dropped.date)) <= MATCH_WINDOW_DAYS &&
+      Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
       (isStatementLine(entry) || entry.descriptor === dropped.descriptor),
   );
 

@@ -58,6 +58,10 @@ const DEPOSIT = anyOf(
 export const isDeposit = (text: string) =>
   (DEPOSIT.test(text) || isDirectDeposit(text)) && !isRefund(text);
 
+const HANDED_IN = anyOf('E?DEPOSIT, COUNTER CREDIT, ^DEPOT(?! DIRECT)');
+/** Cash or a check that the owner paid in, so that the line can't say whose it was. */
+export const isHandedIn = (text: string) => HANDED_IN.test(text) && !isDirectDeposit(text);
+
 const BETWEEN_PEOPLE = anyOf('ZELLE, E TRANSFER, E TFR, VIREMENT INTERAC');
 export const isBetweenPeople = (text: string) => BETWEEN_PEOPLE.test(text);
 

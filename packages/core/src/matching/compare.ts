@@ -1,6 +1,6 @@
 import { tradeIn } from '../categorize/knowledge';
 import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
-import { mayBeTransfer } from '../categorize/wording';
+import { isHandedIn, mayBeTransfer } from '../categorize/wording';
 import { DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
@@ -10,6 +10,8 @@ import { isConfirmedTransfer, isStatementLine, type Match } from './match';
 const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
 const EARLY_LINE_DAYS = 3;
+/** A check can lie in the truck for weeks before it is deposited. */
+export const DEPOSIT_DAYS = 30;
 const LARGEST_TIP = 0.3;
 const WIDEST_EXCHANGE_RATE = 1.6;
 
@@ -49,6 +51,14 @@ const namesResemble = (a: Candidate, b: Candidate) =>
 
 const NAMELESS = /^(?:CHECK|CHEQUE|(?:MOBILE|ATM)?DEPOSIT|DEPOT|ETRANSFER)?\d*$/;
 
+/** Whether `line` may be the deposit of money that the owner entered on receiving it. */
+export const mayBeDepositOf = (own: Candidate, line: Candidate) =>
+  own.entry.amountCents > 0 &&
+  own.entry.amountCents === line.entry.amountCents &&
+  !isStatementLine(own.entry) &&
+  isStatementLine(line.entry) &&
+  isHandedIn(fold(line.entry.descriptor ?? ''));
+
 /** A bank may charge another amount than a receipt says: a tip was added, or it was converted. */
 function mayBeChargedAs(own: Transaction, line: Transaction) {
   const ratio = line.amountCents / own.amountCents;
@@ -74,6 +84,7 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
     return isLikely && namesResemble(own, line) ? join(20 + days) : null;
   }
   if (namesResemble(own, line)) return join(days);
+  if (mayBeDepositOf(own, line)) return join(10 + days);
   // A shop's legal name on a statement may share nothing with the name over its door.
   const isSameTrade = own.entry.categoryKey && own.entry.categoryKey === line.entry.categoryKey;
   const mayBeSame = isSameTrade || NAMELESS.test(own.key) || NAMELESS.test(line.key);

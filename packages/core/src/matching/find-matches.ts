@@ -1,11 +1,15 @@
 import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
-import { Candidate, compare, type Pairing } from './compare';
+import { Candidate, compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
 import { isConfirmedTransfer, isStatementLine, type Match, matchId } from './match';
 
-/** Entries further apart than this are never matched. */
+/** Entries further apart than this are never matched, but for a check and its deposit. */
 export const MATCH_WINDOW_DAYS = 7;
+
+/** How far from an entry its match can lie. */
+export const reachOf = ({ amountCents }: Pick<Transaction, 'amountCents'>) =>
+  amountCents > 0 ? DEPOSIT_DAYS : MATCH_WINDOW_DAYS;
 
 /** Keeps the work linear when hundreds of entries in a week share an amount. */
 const MAX_NEIGHBOURS = 40;
@@ -16,7 +20,9 @@ function pairingsWithin(group: Candidate[]): Pairing[] {
   const pairings: Pairing[] = [];
   group.forEach((earlier, index) => {
     for (const later of group.slice(index + 1, index + 1 + MAX_NEIGHBOURS)) {
-      if (later.day - earlier.day > MATCH_WINDOW_DAYS) break;
+      const days = later.day - earlier.day;
+      if (days > reachOf(earlier.entry)) break;
+      if (days > MATCH_WINDOW_DAYS && !mayBeDepositOf(earlier, later)) continue;
       const pairing = compare(earlier, later);
       if (pairing) pairings.push(pairing);
     }

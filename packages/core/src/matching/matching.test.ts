@@ -200,3 +200,12 @@ describe('new lines', () => {
     expect((await pairLines(incoming, tolls(11, 12))).fresh).toEqual(incoming);
   });
 });
+
+it('joins a check to its deposit weeks later, but not to another customer’s transfer', () => {
+  const check = entry('02', 66_475, 'Bob Lee', { status: 'confirmed', categoryKey: 'sales' });
+  const kindsWith = (name) =>
+    matchesOf(check, line('23', 66_475, name, { categoryKey: 'sales' })).map(({ kind }) => kind);
+  for (const name of ['Mobile Deposit', 'ATM Check Deposit 100 Main St', 'Dépôt mobile'])
+    expect(kindsWith(name), name).toEqual(['join']);
+  expect(['Zelle from Elm Street', 'Direct Deposit Acme'].flatMap(kindsWith)).toEqual([]);
+});

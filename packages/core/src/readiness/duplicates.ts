@@ -3,7 +3,7 @@ import { postingsOf, type TaxStanding } from '../books/ledger';
 import { daysBetween, yearOf } from '../day';
 import { inBatches, type Progress } from '../progress';
 import type { Id } from '../id';
-import { findMatches, MATCH_WINDOW_DAYS } from '../matching/find-matches';
+import { findMatches, reachOf } from '../matching/find-matches';
 import type { Match } from '../matching/match';
 import type { Transaction } from '../records/transaction';
 
@@ -17,7 +17,7 @@ export function withEqualsNearby<Entry extends Pick<Transaction, 'date' | 'amoun
   const found = new Set<Entry>();
   for (const entry of entries) {
     const before = latest.get(entry.amountCents);
-    if (before && daysBetween(before.date, entry.date) <= MATCH_WINDOW_DAYS)
+    if (before && daysBetween(before.date, entry.date) <= reachOf(entry))
       found.add(before).add(entry);
     latest.set(entry.amountCents, entry);
   }

@@ -9,7 +9,7 @@ import {
 import { similarEntries } from '@mileage/core/categorize/suggest';
 import { addDays } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import { findMatches, reachOf } from '@mileage/core/matching/find-matches';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { Q } from '@nozbe/watermelondb';
 import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
@@ -29,7 +29,6 @@ const MAX_GROUPED = 1000;
 const NEIGHBOURS_PER_ENTRY = 20;
 
 const PENDING: EntryFilter = { status: 'pending' };
-const WINDOW = range(-MATCH_WINDOW_DAYS, MATCH_WINDOW_DAYS + 1);
 
 /** Enough of a name to find its other spellings in SQL. Core then decides which are the same. */
 const nameHint = ({ merchant }: Transaction) =>
@@ -37,8 +36,8 @@ const nameHint = ({ merchant }: Transaction) =>
 
 /** Entries close in date that share an amount, or where a receipt's total may differ by a tip or a rate. */
 function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const days = uniq(entries.map(({ date }) => date)).flatMap((date) =>
-    WINDOW.map((offset) => addDays(date, offset)),
+  const days = uniqBy(entries, (entry) => `${entry.date} ${reachOf(entry)}`).flatMap((entry) =>
+    range(-reachOf(entry), reachOf(entry) + 1).map((offset) => addDays(entry.date, offset)),
   );
   const receiptNames = entries.flatMap(({ receiptId, original, merchant }) =>
     (receiptId ?? original) && merchant ? merchant.slice(0, 3) : [],
