@@ -102,5 +102,6 @@ test('a shift is one trip, and a slow journey is the owner’s to judge', async 
   await expect(phone.text(/^6\.0\skm so far/)).toBeVisible();
   await phone.tap('End the shift');
   await expect(phone.text('To classify (2)')).toBeVisible();
+  await expect(phone.text('You were on a shift')).toHaveCount(1);
   await expect(phone.text('6.0 km').first()).toBeVisible();
 });

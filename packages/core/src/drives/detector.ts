@@ -57,7 +57,7 @@ function endJourney({ state, drives, doubtful }: Detection) {
 
 function endShift({ state, drives }: Detection) {
   const drive = state.shift?.drive;
-  if (drive && drive.meters >= MIN_DRIVE_METERS) drives.push(drive);
+  if (drive && drive.meters >= MIN_DRIVE_METERS) drives.push({ ...drive, isShift: true });
   state.shift = null;
 }
 

@@ -9,7 +9,7 @@ export const MAX_PATH_POINTS = 400;
 export const Path = z.array(Point).max(MAX_PATH_POINTS);
 
 export const Drive = z.object({ startAt: Instant, endAt: Instant, meters: Meters, path: Path });
-export type Drive = z.infer<typeof Drive>;
+export type Drive = z.infer<typeof Drive> & { isShift?: true };
 
 export function extendPath(path: readonly Point[], more: readonly Point[]): Point[] {
   const joined = [...path, ...more.map(({ lat, lng }) => ({ lat, lng }))];

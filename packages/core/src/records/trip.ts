@@ -41,6 +41,8 @@ export const Trip = z.object({
   isDistinct: z.boolean().default(false),
   /** The owner wants no missing trip offered between this one and the next. */
   isGapDismissed: z.boolean().default(false),
+  /** It was recorded during a shift that the owner started. */
+  isShift: z.boolean().default(false),
   class: TripClass.default('unclassified'),
   isCommute: z.boolean().default(false),
   purpose: optional(Name),

@@ -112,3 +112,15 @@ test('the stops offered for naming are frequent and unnamed', () => {
   );
   expect(frequentStops(trips, places)).toMatchObject([{ label: '20 km', count: 2 }]);
 });
+
+test('a shift is business at any hour, for the purpose of the last one', () => {
+  const history = [
+    aTrip({ class: 'business', purpose: 'Bank' }),
+    aTrip({ class: 'business', purpose: 'Deliveries', isShift: true }),
+  ];
+  const workHours = { weekdays: [0], fromMinute: 0, toMinute: 1 };
+  expect(suggest({ isShift: true }, { history, workHours })).toMatchObject({
+    use: 'business',
+    purpose: 'Deliveries',
+  });
+});

@@ -13,14 +13,14 @@ const TRIPS_WITH_A_SAY = 5;
 export type Reason =
   | { kind: 'route'; count: number }
   | { kind: 'to-place' | 'from-place' | 'commute'; name: string }
-  | { kind: 'work-hours' | 'off-hours' };
+  | { kind: 'shift' | 'work-hours' | 'off-hours' };
 
 export interface Suggestion extends Pick<Trip, 'purpose' | 'vehicleId'> {
   use: Use;
   reason: Reason;
 }
 
-export type PastTrip = Ends & Classification & Pick<Trip, 'purpose' | 'vehicleId'>;
+export type PastTrip = Ends & Classification & Pick<Trip, 'purpose' | 'vehicleId' | 'isShift'>;
 
 export interface Habits {
   /** Classified trips, newest first. */
@@ -29,6 +29,17 @@ export interface Habits {
   workHours: WorkHours | null;
   /** The vehicles that are still in use. */
   vehicleIds: readonly Id[];
+}
+
+function fromShift(trip: Trip, history: Habits['history']): Suggestion | null {
+  if (!trip.isShift) return null;
+  const last = history.find((past) => past.isShift && past.class === 'business' && past.purpose);
+  return {
+    use: 'business',
+    purpose: last?.purpose ?? null,
+    vehicleId: null,
+    reason: { kind: 'shift' },
+  };
 }
 
 /** A trip from another app's log has names, and no points. */
@@ -101,13 +112,14 @@ function fromHours(trip: Trip, hours: WorkHours | null): Suggestion | null {
     : { ...bare, use: 'personal', reason: { kind: 'off-hours' } };
 }
 
-/** The best guess for an unclassified trip: a habit, then a place, one precedent, the clock. */
+/** The best guess for an unclassified trip: a shift, a habit, a place, one precedent, the clock. */
 export function suggestFor(
   trip: Trip,
   { history, places, workHours, vehicleIds }: Habits,
 ): Suggestion | null {
   if (trip.class !== 'unclassified') return null;
   const best =
+    fromShift(trip, history) ??
     fromRoute(trip, history, 2) ??
     fromPlaces(trip, places) ??
     fromRoute(trip, history, 1) ??

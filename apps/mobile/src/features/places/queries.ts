@@ -13,21 +13,27 @@ const REMEMBERED_TRIPS = 200;
 export const listPlaces = (reader: Reader, businessId: Id) =>
   reader.list('places', Q.where('businessId', businessId), Q.sortBy('name'));
 
+type Flag = 'isCommute' | 'isShift';
+
 async function listRecentTrips(
   reader: Reader,
   businessId: Id,
   classes: TripClass[],
 ): Promise<PastTrip[]> {
   const latestOfClass = `select * from (
-    select startLabel, startLat, startLng, endLabel, endLat, endLng, class, isCommute, purpose, vehicleId, startAt
+    select startLabel, startLat, startLng, endLabel, endLat, endLng, class, isCommute, isShift, purpose, vehicleId, startAt
     from trips where businessId = ? and deletedAt is null and class = ?
     order by day desc, startAt desc limit ${REMEMBERED_TRIPS})`;
-  const rows = await reader.sql<Omit<PastTrip, 'isCommute'> & { isCommute: number }>(
+  const rows = await reader.sql<Omit<PastTrip, Flag> & Record<Flag, number>>(
     ['trips'],
     `${classes.map(() => latestOfClass).join(' union all ')} order by startAt desc`,
     classes.flatMap((tripClass) => [businessId, tripClass]),
   );
-  return rows.map((row) => ({ ...row, isCommute: row.isCommute === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    isCommute: row.isCommute === 1,
+    isShift: row.isShift === 1,
+  }));
 }
 
 export const getHabits = async (reader: Reader, { id, workHours }: Business): Promise<Habits> => ({

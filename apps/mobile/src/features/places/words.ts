@@ -31,6 +31,8 @@ export function reasonWords(reason: Reason) {
       return t`It’s the way home from ${name}`;
     case 'commute':
       return t`It’s between home and ${name}`;
+    case 'shift':
+      return t`You were on a shift`;
     case 'work-hours':
       return t`It’s within your work hours`;
     case 'off-hours':

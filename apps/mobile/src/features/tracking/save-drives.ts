@@ -25,6 +25,7 @@ const Measured = Trip.pick({
   startLat: true,
   startLng: true,
   isDoubtful: true,
+  isShift: true,
 }).extend(Ending.shape);
 type Measured = z.infer<typeof Measured>;
 
@@ -43,7 +44,7 @@ interface Destination {
 }
 
 function measure(drive: Drive, isDoubtful: boolean, { userId, timeZoneOf }: Destination): Measured {
-  const { startAt, endAt, path } = drive;
+  const { startAt, endAt, path, isShift } = drive;
   const [start, end, timeZone] = [path[0], path.at(-1), timeZoneOf(drive)];
   return Measured.parse({
     id: derivedId('trips', userId, startAt, JSON.stringify(start)),
@@ -58,6 +59,7 @@ function measure(drive: Drive, isDoubtful: boolean, { userId, timeZoneOf }: Dest
     route: encodeRoute(path),
     meters: Math.round(drive.meters),
     isDoubtful,
+    isShift,
   });
 }
 
