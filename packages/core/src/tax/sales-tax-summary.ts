@@ -1,23 +1,35 @@
-import type { Posting } from '../books/ledger';
+import {
+  type LedgerEntry,
+  type Posting,
+  postingsOf,
+  recoversTax,
+  type TaxStanding,
+} from '../books/ledger';
 import { monthPeriod, type Period, yearPeriod } from '../day';
 import { type Cents, cents, negate, sumCents } from '../money';
 import type { TaxAmounts } from './canadian-sales-tax';
-import { type CategoryKey, categoryKind } from './categories';
-import { isVehicleCost } from './treatment';
+import { categoryKind } from './categories';
+import { isProrated, isVehicleCost } from './treatment';
 
 /** Only a part of the tax on meals, a vehicle and a home can be claimed, so each stands apart. */
 const TAX_SOURCES = ['sales', 'purchases', 'meals', 'vehicle', 'home'] as const;
 export type TaxSource = (typeof TAX_SOURCES)[number];
 
-function sourceOf(key: CategoryKey): TaxSource | 'remittance' {
-  if (key === 'sales-tax') return 'remittance';
-  if (key === 'home-office') return 'home';
-  if (key === 'meals' || key === 'entertainment') return 'meals';
-  if (isVehicleCost(key)) return 'vehicle';
-  return categoryKind(key) === 'income' ? 'sales' : 'purchases';
-}
+export type TaxedPosting = Posting & { entry: LedgerEntry };
 
-export type TaxedPosting = Posting & { entry: TaxAmounts };
+export const taxedPostings = (entries: readonly LedgerEntry[], business: TaxStanding) =>
+  entries
+    .filter(({ date }) => recoversTax(business, date))
+    .flatMap((entry) => postingsOf(entry, business).map((posting) => ({ ...posting, entry })));
+
+function sourceOf({ categoryKey: key, entry }: TaxedPosting): TaxSource | 'remittance' {
+  if (key === 'sales-tax') return 'remittance';
+  if (categoryKind(key) === 'income') return 'sales';
+  if (key === 'meals' || key === 'entertainment') return 'meals';
+  if (isProrated(entry, key)) return 'purchases';
+  if (key === 'home-office') return 'home';
+  return isVehicleCost(key) ? 'vehicle' : 'purchases';
+}
 
 /** A posting's recoverable tax, shared between the two taxes as on its entry. */
 export function recoveredTaxes({ entry, recoverableTaxCents: both }: TaxedPosting): TaxAmounts {
@@ -28,13 +40,17 @@ export function recoveredTaxes({ entry, recoverableTaxCents: both }: TaxedPostin
 /** What a registrant's return starts from. Each figure is positive unless refunds outweigh it. */
 export interface SalesTaxSummary {
   incomeCents: Cents;
+  /** The part of the income that shows no tax: exports, or sales that have yet to be marked. */
+  untaxedCents: Cents;
+  /** QST is among them only if there is any. */
+  taxes: (keyof TaxAmounts)[];
   lines: (TaxAmounts & { source: TaxSource })[];
   remittedCents: Cents;
 }
 
 export function salesTaxSummary(postings: readonly TaxedPosting[]): SalesTaxSummary {
   const from = (source: ReturnType<typeof sourceOf>) =>
-    postings.filter(({ categoryKey }) => sourceOf(categoryKey) === source);
+    postings.filter((posting) => sourceOf(posting) === source);
   const lines = TAX_SOURCES.map((source) => {
     const taxes = from(source).map(recoveredTaxes);
     const total = (tax: keyof TaxAmounts) =>
@@ -42,8 +58,12 @@ export function salesTaxSummary(postings: readonly TaxedPosting[]): SalesTaxSumm
     return { source, gstCents: total('gstCents'), qstCents: total('qstCents') };
   });
   const remitted = from('remittance').flatMap((it) => [it.amountCents, it.recoverableTaxCents]);
+  const sales = from('sales');
+  const untaxed = sales.filter(({ recoverableTaxCents }) => recoverableTaxCents === 0);
   return {
-    incomeCents: sumCents(from('sales').map(({ amountCents }) => amountCents)),
+    incomeCents: sumCents(sales.map(({ amountCents }) => amountCents)),
+    untaxedCents: sumCents(untaxed.map(({ amountCents }) => amountCents)),
+    taxes: lines.some(({ qstCents }) => qstCents) ? ['gstCents', 'qstCents'] : ['gstCents'],
     lines: lines.filter(
       ({ source, gstCents, qstCents }) => source === 'sales' || gstCents || qstCents,
     ),

@@ -2,8 +2,12 @@ import type { Translated } from '../language';
 import type { TaxSource } from './sales-tax-summary';
 
 const en = {
-  income: 'Income before these taxes',
-  remitted: 'Remitted on these dates, less refunds',
+  title: 'Tax collected and paid',
+  quarter: (number: number) => `Q${number}`,
+  taxes: { gstCents: 'GST/HST', qstCents: 'QST' },
+  income: 'Income before sales tax',
+  untaxed: 'Of that, with no tax marked',
+  remitted: 'Tax remitted, less refunds',
   sources: {
     sales: 'Collected',
     purchases: 'Paid on purchases',
@@ -12,15 +16,20 @@ const en = {
     home: 'Paid on the home',
   } satisfies Record<TaxSource, string>,
   limits:
-    'Usually only half of the tax on meals can be claimed, and only the business share of the tax on a vehicle or a home.',
+    'These taxes are outside the profit. Usually only half of the tax on meals can be claimed, and only the business share of the tax on a vehicle or a home.',
 };
 
-/** The screen and the PDF word the summary alike. */
+/** The screen, the PDF and the advisor word the summary alike. */
 export const SALES_TAX_WORDS: Translated<typeof en> = {
   en,
   fr: {
+    title: 'Taxes perçues et payées',
+    // T1 to T4 are the names of tax forms.
+    quarter: (number) => `Trim.\u00a0${number}`,
+    taxes: { gstCents: 'TPS/TVH', qstCents: 'TVQ' },
     income: 'Revenus avant taxes',
-    remitted: 'Taxes remises à ces dates, moins les remboursements',
+    untaxed: 'Dont sans taxes indiquées',
+    remitted: 'Taxes remises, moins les remboursements',
     sources: {
       sales: 'Perçues',
       purchases: 'Payées sur les achats',
@@ -29,11 +38,15 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
       home: 'Payées pour le domicile',
     },
     limits:
-      'En général, les CTI et les RTI se limitent à la moitié des taxes sur les repas, et à la part d’affaires de celles d’un véhicule ou du domicile.',
+      'Ces taxes sont exclues du bénéfice. En général, les CTI et les RTI se limitent à la moitié des taxes sur les repas, et à la part d’affaires de celles d’un véhicule ou du domicile.',
   },
   es: {
+    title: 'Impuestos cobrados y pagados',
+    quarter: (number) => `Trim.\u00a0${number}`,
+    taxes: en.taxes,
     income: 'Ingresos antes de estos impuestos',
-    remitted: 'Remitido en estas fechas, menos reembolsos',
+    untaxed: 'De ellos, sin impuesto indicado',
+    remitted: 'Impuesto remitido, menos reembolsos',
     sources: {
       sales: 'Cobrado',
       purchases: 'Pagado en compras',
@@ -42,6 +55,6 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
       home: 'Pagado por la vivienda',
     },
     limits:
-      'Por lo general, solo se recupera la mitad del impuesto de las comidas, y solo la parte del negocio del de un vehículo o una vivienda.',
+      'Estos impuestos quedan fuera de la ganancia. Por lo general, solo se recupera la mitad del impuesto de las comidas, y solo la parte del negocio del de un vehículo o una vivienda.',
   },
 };

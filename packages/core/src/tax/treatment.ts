@@ -1,4 +1,5 @@
 import type { Country } from '../country';
+import type { Transaction } from '../records/transaction';
 import type { CategoryKey } from './categories';
 
 /** Why the form takes less of a cost than was paid, or why its figure needs a second look. */
@@ -35,6 +36,10 @@ const RUNNING_COSTS = new Set<CategoryKey>([
 /** A cost of the whole vehicle, which the business bears only as far as it uses the vehicle. */
 export const isVehicleCost = (key: CategoryKey) =>
   RUNNING_COSTS.has(key) || key === 'vehicle-loan-interest';
+
+/** The owner already took the personal part out of this cost, so no share is taken again. */
+export const isProrated = ({ splits }: Pick<Transaction, 'splits'>, key: CategoryKey) =>
+  splits?.some((part) => !part.isBusiness && part.categoryKey === key);
 
 const IN_FULL: Treatment = { percent: 100, limit: null };
 const HALF: Treatment = { percent: 50, limit: 'half' };

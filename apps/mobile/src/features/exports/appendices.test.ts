@@ -49,8 +49,20 @@ test('a registrant’s taxes are totalled, on equipment too', async () => {
     ],
     { country: 'CA', taxRegistration: { from: '2020-01-01', to: null } },
   );
-  expect(pdf).toContain(
-    'Collected $50.00 $99.75 Paid on purchases −$10.00 −$19.95 Total $40.00 $79.80',
+  const inQ1 = (amount) => `${amount} $0.00 $0.00 $0.00 ${amount}`;
+  expect(pdf).toContain(`GST/HST Collected ${inQ1('$50.00')} Paid on purchases ${inQ1('$10.00')}`);
+  expect(pdf).toContain(`QST Collected ${inQ1('$99.75')} Paid on purchases ${inQ1('$19.95')}`);
+});
+
+test('a home’s costs are totalled whole, beside the business’s share', async () => {
+  const part = (weight, isBusiness) => ({ weight, categoryKey: 'home-office', isBusiness });
+  const rent = {
+    merchant: 'Landlord',
+    amountCents: -100_000,
+    splits: [part(1, true), part(4, false)],
+  };
+  expect(await pdfWith([rent, { ...rent, date: '2026-04-14' }])).toContain(
+    'Landlord $2,000.00 $400.00',
   );
 });
 

@@ -24,7 +24,7 @@ export function YearPreview({ business, year }: PreviewProps) {
         return (
           <Column gap="md">
             <Figure label={t`Profit in ${year}`}>
-              <Amount cents={profitCents} variant="figure" numberOfLines={1} adjustsFontSizeToFit />
+              <Amount cents={profitCents} variant="figure" />
               <Text variant="small" tabular>{t`${income} of income, ${expenses} of expenses`}</Text>
               <Text
                 variant="small"
@@ -58,7 +58,7 @@ export function MileagePreview({ business, year }: PreviewProps) {
         return (
           <Column gap="md">
             <Figure label={t`Business distance in ${year}`}>
-              <Text variant="figure" tabular numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="figure" tabular>
                 {format.distance(summary.businessMeters, summary.unit)}
               </Text>
               <Text variant="small">{t`${plural(tripCount, { one: '# business trip', other: '# business trips' })}`}</Text>

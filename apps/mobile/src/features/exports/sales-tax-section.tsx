@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { yearPeriod } from '@mileage/core/day';
-import type { Cents } from '@mileage/core/money';
+import type { TaxAmounts } from '@mileage/core/tax/canadian-sales-tax';
 import { quartersOf, type SalesTaxSummary } from '@mileage/core/tax/sales-tax-summary';
 import { SALES_TAX_WORDS } from '@mileage/core/tax/sales-tax-words';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLive } from '../../runtime';
 import {
   Amount,
@@ -19,33 +20,29 @@ import {
 import type { BooksYear } from '../readiness/queries';
 import { getSalesTax } from './sales-tax';
 
-const Tax = ({ name, cents }: { name: string; cents: Cents }) => (
-  <Row gap="sm" wrap justify="flex-end">
-    <Text variant="caption" tone="muted">
-      {name}
-    </Text>
-    <Amount cents={cents} />
-  </Row>
-);
-
-function Summary({ incomeCents, lines, remittedCents }: SalesTaxSummary) {
-  const { t } = useLingui();
+function Summary({ incomeCents, untaxedCents, taxes, lines, remittedCents }: SalesTaxSummary) {
   const words = SALES_TAX_WORDS[useFormat().language];
-  const hasQst = lines.some(({ qstCents }) => qstCents !== 0);
+  const amountsOf = (line: TaxAmounts) =>
+    taxes.map((tax) => (
+      <Row key={tax} gap="sm" wrap justify="space-between">
+        <Text variant="caption" tone="muted">
+          {words.taxes[tax]}
+        </Text>
+        <Amount cents={line[tax]} />
+      </Row>
+    ));
   return (
     <Column gap="sm">
       <Column>
         <ListRow title={words.income} trailing={<Amount cents={incomeCents} />} />
-        {lines.map(({ source, gstCents, qstCents }) => (
+        {untaxedCents !== 0 && (
+          <ListRow title={words.untaxed} trailing={<Amount cents={untaxedCents} />} />
+        )}
+        {lines.map((line) => (
           <ListRow
-            key={source}
-            title={words.sources[source]}
-            trailing={
-              <Column>
-                <Tax name={t`GST/HST`} cents={gstCents} />
-                {hasQst && <Tax name={t`QST`} cents={qstCents} />}
-              </Column>
-            }
+            key={line.source}
+            title={words.sources[line.source]}
+            trailing={<Column style={styles.amounts}>{amountsOf(line)}</Column>}
           />
         ))}
         <ListRow title={words.remitted} trailing={<Amount cents={remittedCents} />} />
@@ -60,14 +57,15 @@ function Summary({ incomeCents, lines, remittedCents }: SalesTaxSummary) {
 /** A registrant's taxes for the year or for one of its quarters, as their returns ask for them. */
 export function SalesTaxSection({ business, year }: BooksYear) {
   const { t } = useLingui();
+  const words = SALES_TAX_WORDS[useFormat().language];
   const [quarter, setQuarter] = useState(0);
   const period = quartersOf(year)[quarter - 1] ?? yearPeriod(year);
   const options = [0, 1, 2, 3, 4].map((number) => ({
     value: number,
-    label: number > 0 ? t`Q${number}` : String(year),
+    label: number > 0 ? words.quarter(number) : String(year),
   }));
   return (
-    <Section title={t`Tax collected and paid`} gap="sm">
+    <Section title={words.title} gap="sm">
       <Segmented label={t`Quarter`} options={options} value={quarter} onChange={setQuarter} />
       <Loaded query={useLive(getSalesTax, business, period)}>
         {(summary) => <Summary {...summary} />}
@@ -75,3 +73,5 @@ export function SalesTaxSection({ business, year }: BooksYear) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ amounts: { minWidth: 148, maxWidth: '100%' } });

@@ -20,6 +20,7 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
     ...['04-14', '04-15', '05-01', '06-30', '07-01'].map((day) =>
       taxed('sales', 11_498, { date: `2026-${day}` }),
     ),
+    taxed('sales', 7000, { gstCents: 0, qstCents: 0 }),
     taxed('customer-refunds', -11_498),
     taxed('equipment', -11_498),
     taxed(null, -11_498, { splits: [half(true), half(false)] }),
@@ -29,7 +30,9 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
     taxed('sales-tax', -1498),
   ]);
   expect(await getSalesTax(store, business, quartersOf(2026)[1])).toEqual({
-    incomeCents: 20_000,
+    incomeCents: 27_000,
+    untaxedCents: 7000,
+    taxes: ['gstCents', 'qstCents'],
     lines: [
       { source: 'sales', gstCents: 1000, qstCents: 1996 },
       { source: 'purchases', gstCents: 750, qstCents: 1497 },

@@ -1,8 +1,8 @@
 import { within } from '@mileage/core/books/filter';
-import { type LedgerEntry, postingsOf, registeredPeriod } from '@mileage/core/books/ledger';
+import { type LedgerEntry, registeredPeriod } from '@mileage/core/books/ledger';
 import type { Period } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
-import { salesTaxSummary } from '@mileage/core/tax/sales-tax-summary';
+import { salesTaxSummary, taxedPostings } from '@mileage/core/tax/sales-tax-summary';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
 import { entriesIn } from '../transactions/filter-sql';
@@ -16,16 +16,13 @@ export async function getSalesTax(reader: Reader, business: Business, period: Pe
     reader,
     sql`select date, categoryKey, sum(amountCents) as amountCents,
         sum(gstCents) as gstCents, sum(qstCents) as qstCents
-      from ${confirmed} and isBusiness and ${isSummable} group by categoryKey, amountCents > 0`,
+      from ${confirmed} and isBusiness and ${isSummable}
+      group by categoryKey, amountCents > 0, gstCents + qstCents > 0`,
   );
   const others = await selectEntries(
     reader,
     sql`select * from ${confirmed} and not (${isSummable})`,
   );
   const entries = [...sums.map((sum) => ({ ...sum, ...AS_BOOKED })), ...others];
-  return salesTaxSummary(
-    entries.flatMap((entry) =>
-      postingsOf(entry, business).map((posting) => ({ ...posting, entry })),
-    ),
-  );
+  return salesTaxSummary(taxedPostings(entries, business));
 }

@@ -2,10 +2,11 @@ import { difference, groupBy, orderBy, partition, sortBy, uniqBy } from 'es-tool
 import type { Language } from '../../language';
 import { type Cents, formatMoney, negate, sumCents } from '../../money';
 import { type CategoryKey, categoryKind, categoryName } from '../../tax/categories';
+import { isProrated } from '../../tax/treatment';
 import { type Cell, figureColumn, note, rowsOf, type Section, table } from '../pdf/document';
 import { APPENDIX_WORDS } from './appendix-words';
 import { payeeOf } from './entry';
-import { taxesOf } from './taxes';
+import { salesTaxSections } from './sales-tax-section';
 import { type PostedRow, postedRowsOf, type YearRecords } from './year-records';
 
 const totalOf = (rows: readonly PostedRow[]) => sumCents(rows.map((row) => row.amountCents));
@@ -34,32 +35,6 @@ function outsideProfit({ outsideProfit: categories, language }: YearRecords): Se
   return [
     { title: words.outsideProfit, blocks: [note(words.outsideNote), table(columns, [{ rows }])] },
   ];
-}
-
-/** What a Canadian registrant's sales tax return starts from. */
-function registrantTax(posted: PostedRow[], language: Language): Section[] {
-  const taxed = posted.filter((row) => row.recoverableTaxCents !== 0);
-  if (taxed.length === 0) return [];
-  const words = APPENDIX_WORDS[language];
-  const cellsOf = (name: string, rows: PostedRow[]) => {
-    const taxes = rows.map(taxesOf);
-    return figures(
-      language,
-      name,
-      sumCents(taxes.map((tax) => tax.gstCents)),
-      sumCents(taxes.map((tax) => tax.qstCents)),
-    );
-  };
-  const [sales, purchases] = partition(taxed, (row) => categoryKind(row.categoryKey) === 'income');
-  const group = {
-    rows: [
-      { cells: cellsOf(words.collected, sales) },
-      { cells: cellsOf(words.paidOnPurchases, purchases) },
-    ],
-    total: cellsOf(words.total, taxed),
-  };
-  const columns = [{ title: '' }, figureColumn(words.gst), figureColumn(words.qst)];
-  return [{ title: words.salesTax, blocks: [note(words.registrantNote), table(columns, [group])] }];
 }
 
 const CHARGED: CategoryKey[] = ['sales', 'tips', 'sales-tax'];
@@ -102,17 +77,36 @@ function cardPayments(posted: PostedRow[], language: Language): Section[] {
   return [{ title: words.cardPayments, blocks: [table(columns, groups)] }];
 }
 
+/** A row for each payee, the largest first. */
+function payeeRows(paid: PostedRow[], language: Language, sums: (own: PostedRow[]) => Cents[]) {
+  const byName = Object.values(groupBy(paid, (row) => payeeOf(row.entry).toLowerCase()));
+  return rowsOf(sortBy(byName, [totalOf]), (own) => {
+    const name = (own[0] && payeeOf(own[0].entry)) || APPENDIX_WORDS[language].unnamed;
+    return figures(language, name, ...sums(own).map(negate));
+  });
+}
+
 /** For the slips that a payer files: 1099-NEC, T4A or T5018. */
 function contractors(posted: PostedRow[], language: Language): Section[] {
   const paid = posted.filter((row) => row.categoryKey === 'contract-labor');
   if (paid.length === 0) return [];
   const words = APPENDIX_WORDS[language];
-  const byName = Object.values(groupBy(paid, (row) => payeeOf(row.entry).toLowerCase()));
-  const rows = rowsOf(sortBy(byName, [totalOf]), (own) =>
-    figures(language, (own[0] && payeeOf(own[0].entry)) || words.unnamed, negate(totalOf(own))),
-  );
+  const rows = payeeRows(paid, language, (own) => [totalOf(own)]);
   const columns = [{ title: words.payee }, figureColumn(words.amount)];
   return [{ title: words.contractors, blocks: [table(columns, [{ rows }])] }];
+}
+
+const wholeCostOf = ({ entry, categoryKey, amountCents, recoverableTaxCents }: PostedRow) =>
+  isProrated(entry, categoryKey) ? entry.amountCents : sumCents([amountCents, recoverableTaxCents]);
+
+/** Form 8829 and the T2125 both start from what the whole home cost. */
+function homeCosts(posted: PostedRow[], language: Language): Section[] {
+  const paid = posted.filter((row) => row.categoryKey === 'home-office');
+  if (paid.length === 0) return [];
+  const words = APPENDIX_WORDS[language];
+  const rows = payeeRows(paid, language, (own) => [sumCents(own.map(wholeCostOf)), totalOf(own)]);
+  const columns = [{ title: words.payee }, ...[words.wholeCost, words.inBooks].map(figureColumn)];
+  return [{ title: words.parts.home, blocks: [table(columns, [{ rows }])] }];
 }
 
 /** The totals that an accountant checks against other forms. Each appears only if it has any. */
@@ -120,7 +114,8 @@ export function reconciliationSections(records: YearRecords): Section[] {
   const posted = postedRowsOf(records);
   return [
     ...outsideProfit(records),
-    ...[registrantTax, cardPayments, contractors].flatMap((section) =>
+    ...salesTaxSections(records),
+    ...[cardPayments, contractors, homeCosts].flatMap((section) =>
       section(posted, records.language),
     ),
   ];

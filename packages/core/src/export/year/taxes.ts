@@ -1,4 +1,5 @@
 import { type Cents, cents, ZERO } from '../../money';
+import { recoveredTaxes } from '../../tax/sales-tax-summary';
 import type { PostedRow } from './year-records';
 
 /** Signed like the amount. */
@@ -21,12 +22,11 @@ export function taxesOf(row: PostedRow): RowTaxes {
   const { gstCents, qstCents, otherTaxCents, amountCents } = row.entry;
   const printed = Math.min(gstCents + qstCents + otherTaxCents, Math.abs(amountCents));
   if (printed === 0) return UNTAXED;
-  const recovered = row.recoverableTaxCents;
-  const gst = recovered && Math.round((recovered * gstCents) / (gstCents + qstCents));
-  const included = Math.round((recovered ? otherTaxCents : printed) * shareOf(row));
+  const recovered = recoveredTaxes(row);
+  const included = Math.round((row.recoverableTaxCents ? otherTaxCents : printed) * shareOf(row));
   return {
-    gstCents: cents(gst),
-    qstCents: cents(recovered - gst),
+    gstCents: recovered.gstCents,
+    qstCents: recovered.qstCents,
     includedCents: cents(Math.sign(amountCents) * included),
   };
 }

@@ -2,7 +2,12 @@ import type { Country } from '../../country';
 import { type Cents, negate, ZERO } from '../../money';
 import { defaultVehicle } from '../../records/vehicle';
 import type { CategoryKey } from '../../tax/categories';
-import { categoryTreatment, isVehicleCost, vehicleCostTreatment } from '../../tax/treatment';
+import {
+  categoryTreatment,
+  isProrated,
+  isVehicleCost,
+  vehicleCostTreatment,
+} from '../../tax/treatment';
 import type { MileageSummary, PricedPeriod, VehicleMileage } from '../../trips/mileage-year';
 import type { Entry } from './entry';
 
@@ -28,10 +33,6 @@ export const mileageClaims = ({ vehicles }: MileageSummary): MileageClaim[] =>
         formCents: negate(period.estimateCents ?? ZERO),
       })),
   );
-
-/** The owner already took the personal part out of this cost, so no share is taken again. */
-const isProrated = ({ splits }: Entry, key: CategoryKey) =>
-  splits?.some((part) => !part.isBusiness && part.categoryKey === key);
 
 /** A log of business trips alone, with no odometer behind it, doesn't show the personal use. */
 function businessShareOf(driven?: VehicleMileage) {
