@@ -17,6 +17,7 @@ const NICKNAMES: Partial<Record<CategoryKey, string[]>> = {
 
 /** The first whose words are in the question wins. */
 const TOPICS: [ToolName, RegExp][] = [
+  ['sales_tax', anyOf('SALES TAX, [GHQ]ST, TPS, TV[HQ], TAXES DE VENTE, SOBRE LAS VENTAS')],
   ['recurring_charges', anyOf('RECURR\\w+, SUBSCRIPTIONS?, ABONNEMENTS?, SUSCRIPCION\\w*')],
   ['unusual_spending', anyOf('UNUSUAL, ODD, STANDS? OUT, INHABITUEL\\w*, INUSUAL\\w*, RAROS?')],
   ['runway', anyOf('RUNWAY, BURN, CASH(?! FLOW), AUTONOMI[EA], ENCAISSE, EFECTIVO')],
@@ -112,7 +113,7 @@ export function readQuestion(question: string, today: Day): Reading {
       input: { period: named ?? 'this_month', earlier_period: second, category },
     };
   }
-  if (topic) return { tool: topic, input: { month: period, year: period } };
+  if (topic) return { tool: topic, input: { period, month: period, year: period } };
   if (merchant || CUSTOMERS.test(words) || MERCHANTS.test(words)) {
     const side = CUSTOMERS.test(words) ? 'income' : 'expense';
     return { tool: 'merchants', input: { period, side, name: merchant } };

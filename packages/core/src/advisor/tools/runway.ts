@@ -35,7 +35,7 @@ export const runway = defineTool(
     const onHand = cite.money(cash.onHandCents, LINK);
     const lasting = Number.isFinite(cash.runwayMonths)
       ? say.runway(onHand, citeCount(cash.runwayMonths, 'months', LINK, desk))
-      : `${say.noBurn} ${say.runway(onHand, cite.text('∞', LINK))}`;
+      : say.noBurn(onHand);
     return { findings: [burning, lasting] };
   },
 );

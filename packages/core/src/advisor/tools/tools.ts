@@ -4,6 +4,7 @@ import { recurring, unusualSpending } from './patterns';
 import { proposeEntryChange, proposeTripChange } from './propose';
 import { findEntries, findTrips, itemsToReview } from './records';
 import { runway } from './runway';
+import { salesTax } from './sales-tax';
 import { defineTool } from './tool';
 import { comparePeriods, merchants, totals } from './totals';
 
@@ -16,6 +17,7 @@ export const TOOLS = {
   unusual_spending: unusualSpending,
   mileage,
   runway,
+  sales_tax: salesTax,
   items_to_review: itemsToReview,
   find_transactions: findEntries,
   find_trips: findTrips,

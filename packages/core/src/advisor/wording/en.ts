@@ -10,9 +10,11 @@ export const en = {
   income: 'Income',
   expense: 'Expenses',
   profit: 'Profit',
+  taxPaidOut: 'Remitted or refunded',
   weekly: 'every week',
   monthly: 'every month',
   item: (name: string, value: string) => `• ${name}: ${value}`,
+  heading: (name: string, period: string) => `${name}, ${period}:`,
   total: (name: string, period: string, amount: string) => `${name}, ${period}: ${amount}.`,
   including: (name: string, period: string, amount: string) =>
     `${name}, ${period}: ${amount} in all, including:`,
@@ -39,7 +41,8 @@ export const en = {
   burn: (period: string, amount: string) =>
     `Over ${period}, your burn rate (expenses less income) is ${amount} a month.`,
   runway: (cash: string, runway: string) => `With ${cash} on hand, your runway is ${runway}.`,
-  noBurn: 'Your income covers your expenses.',
+  noBurn: (cash: string) =>
+    `You have ${cash} on hand, and your income covers your expenses. That leaves out what you draw for yourself.`,
   noBalance: (link: string) => `To see a runway, enter your ${link}.`,
   balance: 'cash balance',
   toReview: (entries: string, trips: string) =>

@@ -8,9 +8,11 @@ export const es: Wording = {
   income: 'Ingresos',
   expense: 'Gastos',
   profit: 'Ganancia',
+  taxPaidOut: 'Remitido o reembolsado',
   weekly: 'cada semana',
   monthly: 'cada mes',
   item: (name, value) => `• ${name}: ${value}`,
+  heading: (name, period) => `${name}, ${period}:`,
   total: (name, period, amount) => `${name}, ${period}: ${amount}.`,
   including: (name, period, amount) => `${name}, ${period}: ${amount} en total, que incluyen:`,
   totals: (period, income, expenses, profit) =>
@@ -34,7 +36,8 @@ export const es: Wording = {
   burn: (period, amount) =>
     `En el período ${period}, tu gasto neto (gastos menos ingresos) es de ${amount} al mes.`,
   runway: (cash, runway) => `Con ${cash} disponibles, tu autonomía es de ${runway}.`,
-  noBurn: 'Tus ingresos cubren tus gastos.',
+  noBurn: (cash) =>
+    `Tienes ${cash} disponibles, y tus ingresos cubren tus gastos, sin contar lo que retiras para ti.`,
   noBalance: (link) => `Para ver tu autonomía, ingresa tu ${link}.`,
   balance: 'saldo de efectivo',
   toReview: (entries, trips) => `Tienes ${entries} por revisar y ${trips} por clasificar.`,

@@ -11,9 +11,11 @@ export const fr: Wording = {
   income: 'Revenus',
   expense: 'Dépenses',
   profit: 'Bénéfice',
+  taxPaidOut: 'Remises ou remboursées',
   weekly: 'chaque semaine',
   monthly: 'chaque mois',
   item: (name, value) => `• ${name}\u00a0: ${value}`,
+  heading: (name, period) => `${name}, ${period}\u00a0:`,
   total: (name, period, amount) => `${name}, ${period}\u00a0: ${amount}.`,
   including: (name, period, amount) => `${name}, ${period}\u00a0: ${amount} en tout, dont\u00a0:`,
   totals: (period, income, expenses, profit) =>
@@ -38,11 +40,12 @@ export const fr: Wording = {
   burn: (period, amount) =>
     `Pour la période ${period}, vos dépenses nettes (dépenses moins revenus) sont de ${amount} par mois.`,
   runway: (cash, runway) => `Avec une encaisse de ${cash}, votre autonomie est de ${runway}.`,
-  noBurn: 'Vos revenus couvrent vos dépenses.',
+  noBurn: (cash) =>
+    `Votre encaisse est de ${cash}, et vos revenus couvrent vos dépenses, sans compter vos retraits personnels.`,
   noBalance: (link) => `Pour voir votre autonomie, saisissez votre ${link}.`,
   balance: 'solde de trésorerie',
   toReview: (entries, trips) => `Vous avez ${entries} à réviser et ${trips} à classer.`,
   proposed: 'Rien ne change tant que vous ne touchez pas Appliquer.',
   noTax:
-    'Je ne calcule pas l’impôt à payer. Exportez votre année sous Plus, puis remettez-la à votre comptable ou utilisez un logiciel d’impôt.',
+    'Je ne calcule ni l’impôt ni les taxes à payer. Exportez votre année sous Plus, puis remettez-la à votre comptable ou utilisez un logiciel d’impôt.',
 };
