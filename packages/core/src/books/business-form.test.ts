@@ -29,7 +29,8 @@ test.each([
   [{ registeredFrom: null }, 'registeredFrom'],
   [{ registration: 'ended' }, 'registeredTo'],
   [{ registration: 'ended', registeredTo: '2019-12-31' }, 'registeredTo'],
-])('a registration with %o asks for its date', (typed, field) => {
+  [{ region: 'TX' }, 'region'],
+])('a registration with %o asks for its %s', (typed, field) => {
   const { error } = BusinessForm.safeParse({ ...businessValuesOf(quebec), ...typed });
   expect(error.issues).toMatchObject([{ path: [field] }]);
 });

@@ -42,6 +42,11 @@ export const BusinessForm = Business.pick({
     const field = values.country === 'CA' && faultyDateOf(values);
     if (field) context.issues.push({ code: 'custom', path: [field], input: values[field] });
   })
+  .superRefine(({ country, registration, region }, context) => {
+    const lacksProvince =
+      country === 'CA' && registration !== 'none' && !(region && region in REGIONS.CA);
+    if (lacksProvince) context.issues.push({ code: 'custom', path: ['region'], input: null });
+  })
   .transform(({ registration, registeredFrom: from, registeredTo: to, ...values }) => {
     const isRegistered = values.country === 'CA' && registration !== 'none';
     const period = from && { from, to: registration === 'ended' ? to : null };
