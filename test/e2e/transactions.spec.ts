@@ -73,7 +73,7 @@ test('a split and a refund add up, and the list searches, filters, pages and und
   await phone.tap('Save');
   await expect(expenses).toContainText('$770.00');
 
-  await phone.tap(/Xylo Works .* 2 parts/);
+  await phone.tap(/Xylo Works .* 2 parts .* \$800.00 counted/);
   await phone.tap('Delete');
   await expect(expenses).toContainText('−$30.00');
   await phone.tap('Undo');

@@ -106,4 +106,6 @@ export function formatDay(day: Day, language: Language, style: keyof typeof DAY_
 const timeFormat = utcFormat({ hour: 'numeric', minute: '2-digit' });
 
 export const formatMinute = (minute: number, language: Language) =>
-  timeFormat(language).format(minute * MINUTE_MS);
+  timeFormat(language)
+    .format(minute * MINUTE_MS)
+    .replace(' h ', '\u00a0h\u00a0');

@@ -6,7 +6,14 @@ import { sumCents } from '../money';
 import { Name } from '../records/fields';
 import { Transaction } from '../records/transaction';
 import { CATEGORY_KEYS, CategoryKey, categoryKind } from '../tax/categories';
-import { CATCH_ALL, type Totals, totalsOfCategories } from './ledger';
+import {
+  CATCH_ALL,
+  type LedgerEntry,
+  type TaxStanding,
+  type Totals,
+  totalsOf,
+  totalsOfCategories,
+} from './ledger';
 
 export const MAX_IDS = 500;
 
@@ -60,6 +67,12 @@ export const isNarrowed = (filter: EntryFilter) =>
 export function leadingTotal({ profitCents, byCategory }: Totals, filter: EntryFilter) {
   const isOutside = categoriesOf(filter)?.every((key) => categoryKind(key) === 'outside');
   return isOutside ? sumCents(byCategory.values()) : profitCents;
+}
+
+/** What an entry adds to that total, if only a part: the rest is personal, tax or another category's. */
+export function countedPartOf(entry: LedgerEntry, business: TaxStanding, filter: EntryFilter) {
+  const counted = leadingTotal(matchingTotals(totalsOf([entry], business), filter), filter);
+  return counted === 0 || counted === entry.amountCents ? null : counted;
 }
 
 /** The filter, limited to the days that it shares with a period. */

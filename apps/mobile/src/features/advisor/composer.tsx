@@ -4,7 +4,7 @@ import { Refusal } from '@mileage/core/api/refusal';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { errorMessage } from '../../api/error-message';
 import { useIsOnline, useRemote } from '../../runtime';
-import { Column, IconButton, Notice, Row, Text, TextBox } from '../../ui';
+import { BAR_GROWTH, Column, IconButton, Notice, Row, Text, TextBox } from '../../ui';
 import { NeedsConnection } from '../sync/needs-connection';
 import { useAsking } from './use-asking';
 
@@ -47,6 +47,7 @@ export function Composer() {
       {kind === 'keywords' && (
         <Text
           variant="caption"
+          maxFontSizeMultiplier={BAR_GROWTH}
           tone="muted"
         >{t`No AI model is connected. Keywords pick the answer; the figures are real.`}</Text>
       )}

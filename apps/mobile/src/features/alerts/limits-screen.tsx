@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { monthPeriod } from '@mileage/core/day';
 import type { AlertRule } from '@mileage/core/records/alert-rule';
+import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Button, EmptyState, Loaded, Screen, Section, useFormat } from '../../ui';
@@ -26,7 +27,7 @@ export function LimitsScreen() {
           limits.length === 0 ? (
             <EmptyState title={t`Set a monthly limit on all spending, or on one category.`} />
           ) : (
-            <Section title={format.day(month.from, 'month')}>
+            <Section title={upperFirst(format.day(month.from, 'month'))}>
               {limits.map((progress) => (
                 <LimitRow
                   key={progress.rule.id}

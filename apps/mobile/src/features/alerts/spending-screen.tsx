@@ -4,7 +4,7 @@ import { monthPeriod } from '@mileage/core/day';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useBusiness, useBusinesses, useStore } from '../../runtime';
-import { Loading, showError } from '../../ui';
+import { LoadingScreen, showError } from '../../ui';
 import { chosenBusiness } from '../businesses/current';
 import { entriesHref } from '../transactions/links';
 
@@ -20,6 +20,6 @@ export function SpendingScreen() {
   }, [store, wantedId]);
 
   if (!link || !wantedId) return <Redirect href="/alerts" />;
-  if (wantedId !== currentId) return <Loading />;
+  if (wantedId !== currentId) return <LoadingScreen />;
   return <Redirect href={entriesHref(spendingBehind(link, monthPeriod(link.month)))} />;
 }

@@ -18,7 +18,7 @@ export function ProfitSummary({ label, period, totals }: ProfitSummaryProps) {
   return (
     <Column gap="sm">
       <Figure label={label}>
-        <Amount variant="figure" cents={profitCents} numberOfLines={1} adjustsFontSizeToFit />
+        <Amount variant="figure" cents={profitCents} />
       </Figure>
       <Row wrap style={styles.halves}>
         <Touchable onPress={() => openEntries({ ...period, kind: 'income' })} style={styles.half}>

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { Loaded } from '../../ui';
+import { LoadingScreen } from '../../ui';
 import { useBooksYear } from '../exports/use-books-year';
 import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questions';
 import { HomeQuestion } from './home-question';
@@ -22,5 +22,5 @@ export function QuestionScreen() {
   const { business, year } = useBooksYear();
   if (!question) return <Redirect href="/exports" />;
   const Shown = SCREENS[question];
-  return <Loaded query={year}>{(year) => <Shown business={business} year={year} />}</Loaded>;
+  return year.data ? <Shown business={business} year={year.data} /> : <LoadingScreen />;
 }

@@ -12,7 +12,7 @@ import type { Transaction } from '@mileage/core/records/transaction';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useBusiness, useEdit, useStore, useToday } from '../../runtime';
-import { Button, Column, IconButton, Row, Screen, showToast, useIsWide, useLeave } from '../../ui';
+import { Button, Column, IconButton, Row, Screen, useIsWide, useLeave } from '../../ui';
 import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
 import { useAlikeEntries } from './use-alike-entries';
@@ -77,11 +77,7 @@ export function EntryEditor({
   }
 
   const save = (status: Transaction['status']) =>
-    form.submit(
-      (values) => write(fieldsOf(values), status).then(() => leave(onSaved)),
-      // The form is longer than a phone, so the error itself may be out of view.
-      () => showToast({ isError: true, message: t`Not saved yet. Fix what is marked in red.` }),
-    );
+    form.submit((values) => write(fieldsOf(values), status).then(() => leave(onSaved)));
 
   async function discard() {
     if (opened) await edit([remove('transactions', id)], t`Transaction deleted`);
@@ -89,7 +85,7 @@ export function EntryEditor({
   }
 
   const buttons = (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       {opened?.status !== 'confirmed' && (
         <Button grow variant="secondary" label={t`Review later`} onPress={() => save('pending')} />
       )}

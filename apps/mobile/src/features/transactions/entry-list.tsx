@@ -85,7 +85,7 @@ export function EntryList({ action, notice }: { action?: ReactNode; notice?: Rea
         typeof item === 'string' ? (
           <MonthHeading day={item} filter={filter} />
         ) : (
-          <EntryRow entry={item} />
+          <EntryRow entry={item} filter={filter} />
         )
       }
       onEndReached={loadMore}

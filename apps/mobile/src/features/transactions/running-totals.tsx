@@ -23,12 +23,7 @@ export function RunningTotals({ filter, action }: { filter: EntryFilter; action?
         {(totals) => (
           <>
             <Figure label={isNarrowed(filter) ? t`Business total of these transactions` : profit}>
-              <Amount
-                variant="figure"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                cents={leadingTotal(totals, filter)}
-              />
+              <Amount variant="figure" cents={leadingTotal(totals, filter)} />
             </Figure>
             <Row wrap style={styles.sides}>
               <Figure label={t`Income`}>
@@ -72,7 +67,7 @@ const styles = StyleSheet.create({
   // The list below doesn't jump when the figures arrive.
   totals: { minHeight: 121 },
   sides: { columnGap: space.xl },
-  action: { marginLeft: 'auto' },
+  action: { flexGrow: 1, alignItems: 'flex-end' },
   month: { paddingTop: space.lg },
   monthLine: { minHeight: size.target, alignContent: 'center', columnGap: space.lg },
 });
