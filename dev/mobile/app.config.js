@@ -6,5 +6,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../../apps/mobile/assets/icon.png' },
 };
