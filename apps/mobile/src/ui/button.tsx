@@ -49,7 +49,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled}
       onPress={run}
-      style={[styles.button, !isInline && styles.block, styles[variant], grow && styles.grow]}
+      style={[
+        styles.button,
+        isInline ? styles.inline : styles.block,
+        styles[variant],
+        grow && styles.grow,
+      ]}
     >
       <ButtonIcon icon={shownIcon} tone={TONES[variant]} isBusy={isBusy} />
       <Text
@@ -96,10 +101,15 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.sm,
-    maxWidth: '100%',
+    padding: space.sm,
   },
-  block: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  inline: { flexShrink: 1 },
+  block: {
+    maxWidth: '100%',
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },

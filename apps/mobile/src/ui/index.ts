@@ -1,5 +1,6 @@
 export { type Format, useFormat } from '../i18n/format';
 export * from './amount';
+export { Bar } from './bar';
 export * from './button';
 export * from './choice';
 export { confirm } from './confirm';

@@ -37,10 +37,19 @@ export function ListRow({
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const { run } = useAction(href ? () => router.navigate(href) : onPress);
+  const glyph = icon && <Icon icon={icon} tone={tone} />;
+  const chevron = href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />;
+  const hasIconsAbove = isTextLarge && glyph !== undefined;
   const content = (
     <Row gap="md" style={styles.row}>
-      {icon && !isTextLarge ? <Icon icon={icon} tone={tone} /> : leading}
+      {!hasIconsAbove && (glyph ?? leading)}
       <Beside end={trailing} style={styles.words}>
+        {hasIconsAbove && (
+          <Row justify="space-between">
+            {glyph}
+            {chevron}
+          </Row>
+        )}
         <Text variant="strong" tone={tone} numberOfLines={isTextLarge ? 6 : 3}>
           {title}
         </Text>
@@ -52,7 +61,7 @@ export function ListRow({
           detail
         )}
       </Beside>
-      {href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />}
+      {!hasIconsAbove && chevron}
     </Row>
   );
   if (!href && !onPress) return content;

@@ -4,13 +4,14 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bar } from './bar';
 import { IconButton } from './button';
 import { FailedReadsNotice } from './failed-reads';
 import { Column, Page, Row } from './layout';
 import { Scroller } from './scroller';
 import { Loading } from './states';
 import { Text } from './text';
-import { BAR_GROWTH, space, themedStyles, useIsShort } from './theme';
+import { space, themedStyles, useIsShort } from './theme';
 
 /** A screen opened by a link has nothing behind it, so back leads home. */
 export function goBack() {
@@ -48,7 +49,9 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.fill, safeArea]}>
-        <Page>{header}</Page>
+        <Page>
+          <Bar>{header}</Bar>
+        </Page>
         <FailedReadsNotice />
         <View style={styles.fill}>
           {scroll ? (
@@ -94,7 +97,7 @@ export function Screen({ title, actions, ...frame }: ScreenProps) {
   const header = (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={ArrowLeft} label={t`Back`} onPress={goBack} />
-      <Text role="heading" variant="heading" maxFontSizeMultiplier={BAR_GROWTH} style={styles.fill}>
+      <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       {actions}
@@ -106,6 +109,7 @@ export function Screen({ title, actions, ...frame }: ScreenProps) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.paper },
   fill: { flex: 1, minWidth: 0 },
+  title: { flex: 1, minWidth: 0, marginRight: space.xs },
   header: { minHeight: 60, paddingVertical: space.xs, marginHorizontal: -space.md },
   content: { paddingTop: space.sm, paddingBottom: 3 * space.xxl },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.hairline },

@@ -4,11 +4,12 @@ import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Bar } from './bar';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Scroller } from './scroller';
 import { Text } from './text';
-import { BAR_GROWTH, space, themedStyles, useIsShort, useIsWide } from './theme';
+import { space, themedStyles, useIsShort, useIsWide } from './theme';
 
 export interface SheetProps {
   title: string;
@@ -75,15 +76,12 @@ export function SheetFrame({
         <Outside onPress={onClose} />
         <Animated.View style={[styles.sheet, { paddingBottom: bottom + space.lg }, rise]}>
           <Row style={styles.heading}>
-            <Text
-              role="heading"
-              variant="heading"
-              maxFontSizeMultiplier={BAR_GROWTH}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            <Bar>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            </Bar>
           </Row>
           {header ? <Column style={styles.part}>{header}</Column> : null}
           <Scroller>

@@ -1,4 +1,6 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { MostGrowthContext } from './bar';
 import { FittedText } from './fitted-text';
 import {
   MOST_GROWTH,
@@ -23,11 +25,13 @@ export function Text({
   tone = 'ink',
   tabular,
   fitted = variant === 'figure',
-  maxFontSizeMultiplier: mostGrowth,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const color = useColors()[tone];
+  const inBar = use(MostGrowthContext);
+  const mostGrowth = maxFontSizeMultiplier ?? inBar;
   const Words = fitted ? FittedText : NativeText;
   const type = mostGrowth ? typeStyle(variant, mostGrowth) : typography[variant];
   return (

@@ -94,7 +94,6 @@ export const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
-/** For words in a bar that never scrolls away, which would otherwise crowd the content out. */
 export const BAR_GROWTH = 1.15;
 
 export function typeStyle(variant: TextVariant, mostGrowth = MOST_GROWTH[variant]): TypeStyle {
@@ -131,7 +130,7 @@ export const TextScaleContext = createContext(1);
 /** How many times its usual size the owner has set the text to be. */
 export const useTextScale = () => use(TextScaleContext);
 
-/** Large text needs the whole line, so icons that only decorate give way to it. */
+/** Large text needs the whole line, so what stood beside it moves above or below. */
 export const useIsTextLarge = () => useTextScale() >= 1.5;
 
 /** So few lines fit in the window that a fixed footer would leave no room for the rest. */

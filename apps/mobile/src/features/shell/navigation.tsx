@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  Bar,
   BAR_GROWTH,
   Column,
   Icon,
@@ -65,7 +66,6 @@ function TabList({ isSide, style }: { isSide?: boolean } & Pick<ViewProps, 'styl
               variant={isSide ? 'strong' : 'caption'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={BAR_GROWTH}
               style={!isSide && styles.tabLabel}
             >
               {label}
@@ -85,7 +85,13 @@ export function TabsLayout() {
     <Tabs
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      tabBar={() => !isWide && <TabList style={[styles.tabBar, { paddingBottom: bottom }]} />}
+      tabBar={() =>
+        !isWide && (
+          <Bar>
+            <TabList style={[styles.tabBar, { paddingBottom: bottom }]} />
+          </Bar>
+        )
+      }
     />
   );
 }
@@ -95,13 +101,13 @@ export function Sidebar() {
   const { top, left } = useSafeAreaInsets();
   return (
     <Column gap="xl" style={[styles.sidebar, { paddingTop: top + space.xl, marginLeft: left }]}>
-      <Column gap="md" style={styles.brand}>
-        <RouteMark width={77} />
-        <Text variant="heading" maxFontSizeMultiplier={BAR_GROWTH}>
-          Mileage Bookkeeping
-        </Text>
-      </Column>
-      <TabList isSide />
+      <Bar>
+        <Column gap="md" style={styles.brand}>
+          <RouteMark width={77} />
+          <Text variant="heading">Mileage Bookkeeping</Text>
+        </Column>
+        <TabList isSide />
+      </Bar>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useBooks } from '../../runtime';
-import { BAR_GROWTH, Icon, Row, space, Text, Touchable } from '../../ui';
+import { Icon, Row, space, Text, Touchable } from '../../ui';
 import { STATUSES, statusOf } from './sync-status';
 
 /** Only an icon while all is well. */
@@ -21,12 +21,7 @@ export function SyncBadge() {
     >
       <Row gap="xs" justify="flex-end">
         {!isWell && (
-          <Text
-            variant="caption"
-            tone={tone}
-            maxFontSizeMultiplier={BAR_GROWTH}
-            style={styles.label}
-          >
+          <Text variant="caption" tone={tone} style={styles.label}>
             {status}
           </Text>
         )}

@@ -1,4 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+import { Icon } from '../icon';
 import { ListRow } from '../list-row';
 import { size, themedStyles } from '../theme';
 import type { FieldProps } from './field';
@@ -18,7 +20,7 @@ export function SwitchField({
   const isOn = value === true;
   const track = (
     <View style={[styles.track, isOn && styles.on]}>
-      <View style={styles.thumb} />
+      <View style={styles.thumb}>{isOn && <Icon icon={Check} tone="accent" size={16} />}</View>
     </View>
   );
   return (
@@ -37,5 +39,12 @@ export function SwitchField({
 const useStyles = themedStyles((colors) => ({
   track: { width: 48, padding: 3, borderRadius: size.radius, backgroundColor: colors.muted },
   on: { alignItems: 'flex-end', backgroundColor: colors.accent },
-  thumb: { width: 22, height: 22, borderRadius: 2, backgroundColor: colors.paper },
+  thumb: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 22,
+    height: 22,
+    borderRadius: 2,
+    backgroundColor: colors.paper,
+  },
 }));
