@@ -116,5 +116,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: size.radius,
     backgroundColor: colors.wash,
   },
-  chipLabel: { flexShrink: 1 },
+  chipLabel: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,6 +1,5 @@
 export { type Format, useFormat } from '../i18n/format';
 export * from './amount';
-export { Bar } from './bar';
 export * from './button';
 export * from './choice';
 export { confirm } from './confirm';
@@ -24,6 +23,7 @@ export * from './sheet';
 export * from './states';
 export * from './step-screen';
 export * from './text';
+export { scalable } from './text-size';
 export * from './theme';
 export { hideToast, showError, showToast } from './toast-store';
 export * from './touchable';

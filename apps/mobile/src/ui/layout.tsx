@@ -1,6 +1,15 @@
-import type { ReactNode, Ref } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { size, type Space, space, useColors, useTextScale } from './theme';
+import {
+  BAR_GROWTH,
+  MostGrowthContext,
+  size,
+  type Space,
+  space,
+  useColors,
+  useIsTextLarge,
+  useTextScale,
+} from './theme';
 
 interface FlexProps extends ViewProps {
   ref?: Ref<View>;
@@ -23,14 +32,31 @@ export function Row({ align = 'center', wrap, style, ...props }: FlexProps & { w
 const LEAST_FOR_WORDS = 140;
 
 /** Words with something at their end, which drops below them if large text leaves them no room. */
-export function Beside({ end, style, children }: ViewProps & { end: ReactNode }) {
+export function Beside({ end, style, children, ...row }: FlexProps & { end: ReactNode }) {
   const flexBasis = LEAST_FOR_WORDS * useTextScale();
   return (
-    <Row wrap justify="flex-end" style={[styles.beside, style]}>
+    <Row {...row} wrap justify="flex-end" style={[styles.beside, style]}>
       <Column style={[styles.words, { flexBasis }]}>{children}</Column>
       {end}
     </Row>
   );
+}
+
+/** Fields that share a line equally, or stand one above the other when text is large. */
+export function SideBySide({ children }: { children: ReactNode }) {
+  const isInRow = !useIsTextLarge();
+  return (
+    <Column gap="md" style={isInRow && styles.row}>
+      {Children.map(children, (child) => (
+        <Column grow={isInRow}>{child}</Column>
+      ))}
+    </Column>
+  );
+}
+
+/** Holds what never scrolls away. Its words grow little, or they would crowd the content out. */
+export function Bar({ children }: { children: ReactNode }) {
+  return <MostGrowthContext value={BAR_GROWTH}>{children}</MostGrowthContext>;
 }
 
 /** The page's margins, and its greatest width on a desktop. */

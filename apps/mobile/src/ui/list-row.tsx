@@ -37,13 +37,13 @@ export function ListRow({
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const { run } = useAction(href ? () => router.navigate(href) : onPress);
-  const glyph = icon && <Icon icon={icon} tone={tone} />;
+  const glyph = icon ? <Icon icon={icon} tone={tone} /> : leading;
   const chevron = href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />;
-  const hasIconsAbove = isTextLarge && glyph !== undefined;
+  const hasIconsAbove = isTextLarge && Boolean(glyph);
   const content = (
     <Row gap="md" style={styles.row}>
-      {!hasIconsAbove && (glyph ?? leading)}
-      <Beside end={trailing} style={styles.words}>
+      {!hasIconsAbove && glyph}
+      <Beside grow end={trailing}>
         {hasIconsAbove && (
           <Row justify="space-between">
             {glyph}
@@ -79,6 +79,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  words: { flex: 1 },
   bleed: { marginHorizontal: -space.sm, paddingHorizontal: space.sm },
 }));

@@ -4,14 +4,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Bar } from './bar';
 import { IconButton } from './button';
 import { FailedReadsNotice } from './failed-reads';
-import { Column, Page, Row } from './layout';
+import { Bar, Column, Page, Row } from './layout';
 import { Scroller } from './scroller';
 import { Loading } from './states';
 import { Text } from './text';
-import { space, themedStyles, useIsShort } from './theme';
+import { BAR_GROWTH, MostGrowthContext, space, themedStyles, useIsShort } from './theme';
 
 /** A screen opened by a link has nothing behind it, so back leads home. */
 export function goBack() {
@@ -39,7 +38,8 @@ export function ScreenFrame({
 }: ScreenFrameProps) {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const isFooterFixed = !useIsShort() || !scroll;
+  const isShort = useIsShort();
+  const isFooterFixed = !isShort || !scroll;
   const safeArea = {
     paddingTop: top,
     paddingRight: right,
@@ -67,7 +67,9 @@ export function ScreenFrame({
         </View>
         {footer && isFooterFixed ? (
           <View style={styles.footer}>
-            <Page gap="sm">{footer}</Page>
+            <MostGrowthContext value={isShort ? BAR_GROWTH : undefined}>
+              <Page gap="sm">{footer}</Page>
+            </MostGrowthContext>
           </View>
         ) : null}
       </View>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, type ReactNode, useReducer, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from './choice';
 import { confirmDiscard } from './confirm';
@@ -11,17 +11,23 @@ import { ListRow } from './list-row';
 import { Overlays } from './overlays';
 import { SheetFrame, type SheetProps } from './sheet-frame';
 import { Text } from './text';
-import { space } from './theme';
+import { MostGrowthContext, space } from './theme';
+import { hideToast } from './toast-store';
 
 /** Open while it is mounted. Once something is typed in it, it asks before it is dismissed. */
 export function Sheet({ onClose, ...frame }: SheetProps) {
   const [hasTyping, noteTyping] = useReducer(() => true, false);
+  // An older toast would lie over the sheet's fields.
+  useEffect(() => hideToast(), []);
   async function dismiss() {
     if (!hasTyping || (await confirmDiscard())) onClose();
   }
   return (
     <TypingContext value={noteTyping}>
-      <SheetFrame {...frame} onClose={() => void dismiss()} above={<Overlays />} />
+      {/* It may have been opened from a bar, whose limit isn't for it. */}
+      <MostGrowthContext value={undefined}>
+        <SheetFrame {...frame} onClose={() => void dismiss()} above={<Overlays />} />
+      </MostGrowthContext>
     </TypingContext>
   );
 }

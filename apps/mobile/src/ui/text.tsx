@@ -1,9 +1,9 @@
 import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { MostGrowthContext } from './bar';
 import { FittedText } from './fitted-text';
 import {
   MOST_GROWTH,
+  MostGrowthContext,
   type TextVariant,
   type Tone,
   typeStyle,

@@ -126,9 +126,11 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 export const useIsWide = () => useWindowDimensions().width >= size.wide;
 
 export const TextScaleContext = createContext(1);
+export const MostGrowthContext = createContext<number | undefined>(undefined);
 
 /** How many times its usual size the owner has set the text to be. */
-export const useTextScale = () => use(TextScaleContext);
+export const useTextScale = () =>
+  Math.min(use(TextScaleContext), use(MostGrowthContext) ?? Infinity);
 
 /** Large text needs the whole line, so what stood beside it moves above or below. */
 export const useIsTextLarge = () => useTextScale() >= 1.5;

@@ -9,12 +9,14 @@ import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import {
   Bar,
   BAR_GROWTH,
   Column,
   Icon,
   RouteMark,
+  scalable,
   size,
   space,
   Text,
@@ -22,7 +24,9 @@ import {
   Touchable,
   useIsWide,
 } from '../../ui';
-import { scalable } from '../../ui/text-size';
+
+// A browser would otherwise let the Tab key wander through the tabs that are out of view.
+enableScreens();
 
 function useDestinations() {
   const { t } = useLingui();

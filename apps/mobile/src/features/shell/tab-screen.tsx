@@ -24,5 +24,5 @@ export function TabScreen({ title, actions, ...frame }: ScreenProps) {
 
 const styles = StyleSheet.create({
   titleRow: { minHeight: size.target, marginBottom: space.sm },
-  title: { flex: 1, marginRight: space.xs },
+  title: { flex: 1, marginRight: space.sm },
 });
