@@ -241,6 +241,15 @@ describe('Stripe alone', () => {
     expect(onPlatform.every(({ path }) => path.startsWith('/v2/core/'))).toBe(true);
   });
 
+  test('an untaxed line is not reported as taxable', async () => {
+    const { port, account, state } = await stripe();
+    const lines = [{ ...INVOICE.lines[0], isUntaxed: true, taxCents: 0 }];
+    await port.draftInvoice(account, { ...INVOICE, lines });
+    expect(state.requests.at(-1).params.lines).toEqual([
+      { description: 'Trim (2.5 × $4.00)', amount: '1000' },
+    ]);
+  });
+
   test('other events and modes are passed over', async () => {
     const { port, account, state, announce } = await stripe();
     await port.createTap(account, TAP);

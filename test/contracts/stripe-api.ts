@@ -156,7 +156,7 @@ export function stripeApi() {
     ),
     route('post', '/v1/invoices/:id/add_lines', ({ lines }) => {
       const sum = (amounts: string[]) => sumBy(amounts, Number);
-      const tax = sum(lines.map((line) => line.tax_amounts[0].amount));
+      const tax = sum(lines.map((line) => line.tax_amounts?.[0].amount ?? 0));
       return changeInvoice({
         total: tax + sum(lines.map((line) => line.amount)),
         total_taxes: [{ amount: tax }],

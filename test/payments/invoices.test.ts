@@ -44,6 +44,7 @@ test('tax that could round two ways gives one total in the app, mail, page and b
   expect(page).toContain('$32.48');
   expect(page).toContain('&lt;b&gt;Trim');
   expect(await seller.ledger()).toEqual(['processing-fees -124', 'sales 3000', 'sales-tax 248']);
+  expect((await seller.list('transactions'))[0].note).toBe('INV-0001');
   expect(await seller.list('payments')).toMatchObject([
     { grossCents: 3248, invoiceId: invoice.id },
   ]);

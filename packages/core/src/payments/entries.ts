@@ -34,6 +34,9 @@ export interface Bookkeeper {
   language: Language;
 }
 
+/** The note goes on each entry, such as an invoice's number for the accountant. */
+type NotedPayment = Payment & { note: string | null };
+
 export const payerOf = ({ customerName, kind }: Payment, language: Language) =>
   customerName ?? (kind === 'tap' ? TAP_TO_PAY[language] : PROCESSOR);
 
@@ -45,7 +48,11 @@ function categoryOf({ part, cause }: Booking): CategoryKey {
   return part === 'tip' ? 'tips' : 'sales';
 }
 
-function entryOf(booking: Booking, payment: Payment | null, { business, language }: Bookkeeper) {
+function entryOf(
+  booking: Booking,
+  payment: NotedPayment | null,
+  { business, language }: Bookkeeper,
+) {
   const { movementId, cause, part, at, amountCents } = booking;
   const name = PART_NAMES[part][language];
   return create('transactions', {
@@ -58,12 +65,13 @@ function entryOf(booking: Booking, payment: Payment | null, { business, language
     status: 'confirmed',
     source: 'payment',
     merchant: payment && part !== 'fee' ? payerOf(payment, language) : PROCESSOR,
+    note: payment?.note,
     descriptor: cause === 'payment' ? name : `${CAUSE_NAMES[cause][language]} · ${name}`,
   });
 }
 
 /** Ids are derived, so these can be written any number of times and each entry exists once. */
-export const paymentEntries = (payment: Payment, state: PaymentState, keeper: Bookkeeper) =>
+export const paymentEntries = (payment: NotedPayment, state: PaymentState, keeper: Bookkeeper) =>
   bookingsOf(payment, state).map((booking) => entryOf(booking, payment, keeper));
 
 /** A fee that the processor bills to the account, and not to one payment. */

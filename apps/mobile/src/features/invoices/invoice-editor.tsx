@@ -7,7 +7,7 @@ import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { remove, upsert } from '@mileage/core/records/changes';
 import { type Invoice, InvoiceTerms } from '@mileage/core/records/invoice';
 import Trash from 'lucide-react-native/icons/trash';
-import { useBusiness, useEdit, useStore } from '../../runtime';
+import { useApi, useBusiness, useEdit, useStore } from '../../runtime';
 import {
   Button,
   confirm,
@@ -25,8 +25,8 @@ import {
 import { UnverifiedNotice } from '../accounts/account-section';
 import { useChargeLimits } from '../payments/use-charge-limits';
 import { useSyncedCall } from '../payments/use-synced-call';
+import { checkEntitlement } from '../premium/entitlement';
 import { openPaywall } from '../premium/premium-gate';
-import { useEntitlement } from '../premium/use-entitlement';
 import { CustomerFields } from './customer-fields';
 import { DueDateField } from './due-date-field';
 import { LinesField } from './lines-field';
@@ -40,7 +40,7 @@ function useInvoiceForm(id: Id, draft: Invoice | null) {
   const store = useStore();
   const edit = useEdit();
   const call = useSyncedCall();
-  const entitlement = useEntitlement();
+  const api = useApi();
   const limits = useChargeLimits();
   const form = useForm(
     InvoiceTerms,
@@ -75,8 +75,10 @@ function useInvoiceForm(id: Id, draft: Invoice | null) {
     const wanting = unsendableFields(terms, today);
     for (const field of wanting) form.setError(field, problems[field]);
     if (wanting.length > 0) return pointAtErrors();
-    if (entitlement?.isPremium === false) {
-      await store.write(saving(terms));
+
+    // Saved first, so that it stays a draft if sending fails.
+    await store.write(saving(terms));
+    if (!(await checkEntitlement(api, store)).isPremium) {
       showToast({ message: t`Draft saved. Sending it takes Premium.` });
       return openPaywall();
     }
@@ -89,8 +91,6 @@ function useInvoiceForm(id: Id, draft: Invoice | null) {
       variant: 'primary',
     });
     if (!isSure) return;
-    // Saved first, so that it stays a draft if sending fails.
-    await store.write(saving(terms));
     await call(sendInvoice, { invoiceId: id, fingerprint: termsFingerprint(terms) });
   }
 

@@ -10,9 +10,9 @@ import { invoiceTotals } from '@mileage/core/invoices/totals';
 import type { Invoice } from '@mileage/core/records/invoice';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { Amount, Column, ListRow, type Signal, Tag, useFormat } from '../../ui';
+import { Amount, Column, ListRow, type Signal, Tag } from '../../ui';
 import { invoiceHref } from '../payments/links';
-import { useBusinessDay } from './use-business-day';
+import { useBriefDay, useBusinessDay } from './use-business-day';
 
 const TAGS: Record<InvoiceStanding, { label: MessageDescriptor; tone?: Signal }> = {
   draft: { label: msg`Draft` },
@@ -33,7 +33,7 @@ export function InvoiceTag({ invoice }: { invoice: Invoice }) {
 
 export function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { t } = useLingui();
-  const date = useFormat().day(invoice.dueDate, 'short');
+  const date = useBriefDay()(invoice.dueDate);
   const figure = (
     <Column align="flex-end">
       <Amount cents={invoiceTotals(invoice).totalCents} />

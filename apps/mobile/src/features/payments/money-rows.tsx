@@ -2,7 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Percent from 'lucide-react-native/icons/percent';
 import { useBusiness, useLive } from '../../runtime';
-import { Amount, ListRow, useFormat } from '../../ui';
+import { Amount, ListRow } from '../../ui';
+import { useBriefDay } from '../invoices/use-business-day';
 import { entriesHref } from '../transactions/links';
 import { entryTotals } from '../transactions/queries';
 import { listPayouts } from './queries';
@@ -26,9 +27,9 @@ export function SalesTaxRow() {
 
 export function PayoutsRow() {
   const { t } = useLingui();
-  const format = useFormat();
+  const briefDay = useBriefDay();
   const latest = useLive(listPayouts, useBusiness().id, 1).data?.[0];
-  const day = latest ? format.day(latest.date, 'short') : '';
+  const day = latest ? briefDay(latest.date) : '';
   return (
     <ListRow
       icon={Landmark}

@@ -1,4 +1,5 @@
 import { derivedId, type Id } from '@mileage/core/id';
+import { invoiceNumber } from '@mileage/core/invoices/standing';
 import { cents, ZERO } from '@mileage/core/money';
 import { paymentEntries } from '@mileage/core/payments/entries';
 import { progressOf } from '@mileage/core/payments/state';
@@ -89,10 +90,11 @@ export async function reconcilePayment(
       ...(!isFixed && originOf(state, invoice)),
       ...progressOf(state),
     });
+    const note = invoice?.number ? invoiceNumber(invoice.number) : null;
     const isBeingPaid = state.status === 'processing';
     await books.write([
       upsert('payments', payment),
-      ...paymentEntries(payment, state, merchant),
+      ...paymentEntries({ ...payment, note }, state, merchant),
       ...(invoice ? [update('invoices', invoice.id, { isBeingPaid })] : []),
     ]);
   });

@@ -6,7 +6,7 @@ export const EVERYTHING_WORDS: Translated<{ title: string; guide: string[] }> = 
     guide: [
       'This is everything that Mileage Bookkeeping keeps for you. For files that a spreadsheet or an accountant can read, use Exports in the app.',
       'account.json holds your address, subscription and linked banks. The folder “records” has a JSON file for each kind of record, for all your businesses. Each picture or PDF is named after the id of its record.',
-      'Amounts are in cents, with money in positive. Distances are in metres. Times are milliseconds since 1970, in UTC. A route is an encoded polyline. A record with a “deletedAt” time was deleted, and counts in no total.',
+      'Amounts are in cents, with money in positive. Distances are in meters. Times are milliseconds since 1970, in UTC. A route is an encoded polyline. A record with a “deletedAt” time was deleted, and counts in no total.',
     ],
   },
   fr: {
