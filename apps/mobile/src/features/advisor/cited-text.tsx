@@ -2,7 +2,7 @@ import { EntryFilter } from '@mileage/core/books/filter';
 import type { Link, Part } from '@mileage/core/records/advisor-message';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../ui';
+import { scalable, Text } from '../../ui';
 import { entriesHref, entryHref } from '../transactions/links';
 import { setTripsFilter, showTripsToClassify } from '../trips/filter';
 
@@ -54,6 +54,6 @@ export function CitedText({ parts, small }: { parts: Part[]; small?: boolean }) 
 
 const styles = StyleSheet.create({
   // Open lines keep a thumb from hitting the citation above or below.
-  open: { lineHeight: 30 },
+  open: { lineHeight: scalable(30) },
   citation: { textDecorationLine: 'underline' },
 });

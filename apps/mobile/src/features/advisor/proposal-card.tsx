@@ -5,17 +5,16 @@ import type { Id } from '@mileage/core/id';
 import type { Proposal } from '@mileage/core/records/advisor-message';
 import { tripUse } from '@mileage/core/trips/standing';
 import { endOf, startOf } from '@mileage/core/trips/stops';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
 import { useBusiness, useStore } from '../../runtime';
 import {
   Button,
   Column,
-  Icon,
   ListRow,
   Notice,
   Row,
   showToast,
+  SideBySide,
   space,
   Tag,
   Text,
@@ -54,7 +53,7 @@ function useProposalWords({ kind, before, after }: Proposal) {
 
 function Side({ label, name, note }: { label: string; name: string; note?: string }) {
   return (
-    <Column grow accessible>
+    <Column accessible>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -100,11 +99,10 @@ export function ProposalCard({ proposal, messageId, index }: ProposalCardProps) 
         detail={detail}
         onPress={() => openLink({ to: proposal.kind, id: proposal.before.id })}
       />
-      <Row gap="md">
+      <SideBySide>
         <Side label={t`Before`} {...before} />
-        <Icon icon={ArrowRight} size={20} />
         <Side label={t`After`} {...after} />
-      </Row>
+      </SideBySide>
       {wasRefused && (
         <Notice
           tone="danger"

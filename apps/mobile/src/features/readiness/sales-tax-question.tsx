@@ -73,8 +73,8 @@ function GroupRow({ group }: { group: TaxGroup }) {
         </Beside>
         <Text variant="small" tone="muted">{`${when} · ${words.category(first)}`}</Text>
       </Column>
-      <Row gap="sm">
-        <Row grow>
+      <Row gap="sm" wrap justify="flex-end">
+        <Row style={{ flexGrow: 1, flexShrink: 1 }}>
           <Chip
             label={suggestion ? labelOf(suggestion) : t`Choose the tax`}
             icon={ChevronDown}
