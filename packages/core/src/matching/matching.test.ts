@@ -67,6 +67,17 @@ describe('a receipt and its bank line', () => {
     ).toMatchObject([{ ...decided, source: 'receipt', note: 'Screws\nDeck' }]);
   });
 
+  it('keep the line’s business share, though the receipt was confirmed without one', () => {
+    const splits = [true, false].map((isBusiness) => ({
+      weight: 1,
+      categoryKey: 'rent',
+      isBusiness,
+    }));
+    const bill = receipt(10, -900, 'Orr Storage', { status: 'confirmed', categoryKey: 'rent' });
+    const charge = line(11, -900, 'Orr Storage', { status: 'confirmed', splits });
+    expect(totals(accepted(bill, charge)).expenseCents).toBe(450);
+  });
+
   it('are joined once, with the nearest of several equal lines', () => {
     const books = accepted(
       receipt(10, -450, 'Moss Cafe'),

@@ -22,7 +22,9 @@ function inherited(kept: Transaction, dropped: Transaction): Patch<'transactions
   const { status, categoryKey, isBusiness, splits, note, gstCents, qstCents, otherTaxCents } =
     dropped;
   const missing = DETAILS.filter((field) => kept[field] === null && dropped[field] !== null);
-  const isOnlyDecision = kept.status === 'pending' && status === 'confirmed';
+  // A split is always the owner's own work, and a receipt confirmed as it was read doesn't undo it.
+  const isOnlySplit = splits && !kept.splits && kept.isBusiness;
+  const isOnlyDecision = status === 'confirmed' && (kept.status === 'pending' || isOnlySplit);
   return {
     ...Object.fromEntries(missing.map((field) => [field, dropped[field]])),
     ...(isOnlyDecision && { status, categoryKey, isBusiness, splits }),
