@@ -1,5 +1,6 @@
 import { groupBy, omit, sortBy } from 'es-toolkit';
 import { type Cents, cents, sumCents } from '../money';
+import { printedTaxes } from '../receipts/entry';
 import type { Reading } from '../receipts/reading';
 import type { Business } from '../records/business';
 import { update } from '../records/changes';
@@ -37,7 +38,7 @@ const USUALLY_TAXED: CategoryKey[] = [
   'vehicle-maintenance',
 ];
 
-/** Often exempt, or bought abroad or from a small supplier. Insurance, interest, wages and the like never bear tax. */
+/** Often exempt, or bought abroad or from a small supplier. */
 const SOMETIMES_TAXED: CategoryKey[] = [
   'advertising',
   'contract-labor',
@@ -52,7 +53,7 @@ const SOMETIMES_TAXED: CategoryKey[] = [
   'travel',
 ];
 
-/** The categories in which a registrant is asked about an entry that shows no tax. */
+/** Where an entry with no tax is questioned. Insurance, interest, wages and the like bear none. */
 export const TAXABLE = { sales: SALES, purchases: [...USUALLY_TAXED, ...SOMETIMES_TAXED] };
 export type TaxSide = keyof typeof TAXABLE;
 
@@ -83,9 +84,9 @@ function suggestionFor(entry: Transaction, { region }: Business, precedent?: Pre
   return isUsual && region ? salesTaxIn(region, entry.date) : null;
 }
 
-function printedOn(reading?: Reading | null): TaxAnswer | null {
+function printedOn(reading: Reading | null | undefined, business: Business): TaxAnswer | null {
   if (reading?.currency !== 'CAD' || reading.doubtful.includes('taxes')) return null;
-  const { gstCents, qstCents } = reading;
+  const { gstCents, qstCents } = printedTaxes(reading, business);
   return gstCents + qstCents > 0 ? { name: 'printed', gstCents, qstCents } : null;
 }
 
@@ -100,7 +101,7 @@ export function taxGroups(entries: Transaction[], { business, precedents, receip
   const settled = new Map(precedents.map((precedent) => [nameOf(precedent), precedent]));
   const readings = new Map(receipts.map(({ id, extracted }) => [id, extracted]));
   const suggest = (entry: Transaction) =>
-    printedOn(entry.receiptId ? readings.get(entry.receiptId) : null) ??
+    printedOn(entry.receiptId ? readings.get(entry.receiptId) : null, business) ??
     suggestionFor(entry, business, settled.get(nameOf(entry)));
   const alike = groupBy(entries, (entry) =>
     JSON.stringify([nameOf(entry) ?? entry.id, entry.categoryKey, suggest(entry)]),

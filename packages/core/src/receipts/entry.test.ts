@@ -14,6 +14,13 @@ test('a purchase is money out, and a refund money in', () => {
   expect(fieldsOf({ totalCents: 1130, isRefund: true }).amountCents).toBe(1130);
 });
 
+test('a business outside Québec can’t claim the QST on a receipt', () => {
+  const reading = { ...blank, totalCents: 11_498, gstCents: 500, qstCents: 998 };
+  const taxesIn = (region) => readFields(reading, { country: 'CA', region });
+  expect(taxesIn('QC')).toMatchObject({ gstCents: 500, qstCents: 998, otherTaxCents: 0 });
+  expect(taxesIn('ON')).toMatchObject({ gstCents: 500, qstCents: 0, otherTaxCents: 998 });
+});
+
 test('a foreign receipt keeps its own amount, and none of its taxes', () => {
   expect(fieldsOf({ totalCents: 1130, gstCents: 130 }, 'US')).toEqual({
     amountCents: -1130,
