@@ -19,15 +19,13 @@ export function coverOf(
     formatDay(dayAt(createdAt, timeZone), language),
     formatMinute(minuteAt(createdAt, timeZone), language),
   );
-  const place = address ? [address.street, address.city, region, address.postalCode] : [];
+  const place = address
+    ? [address.street, address.city, `${region ?? ''} ${address.postalCode}`.trim()]
+    : [];
   return {
     title: `${title} ${year}`,
     author: business.name,
-    facts: [
-      place.filter(Boolean).join(', '),
-      joined(formatPeriod(yearPeriod(year), language), terms),
-      exported,
-    ],
+    facts: [place.join(', '), joined(formatPeriod(yearPeriod(year), language), terms), exported],
     footer: words.noTax,
     pageLabel: words.page,
     language,

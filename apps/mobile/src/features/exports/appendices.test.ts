@@ -33,10 +33,13 @@ test('the 1099-K holds the tip and the tax, whatever was refunded or paid in fee
     amountCents,
     paymentId,
     source: 'payment',
+    merchant: 'Tap to Pay',
+    descriptor: 'Dispute',
   }));
   const pdf = await pdfWith([...booked, { categoryKey: 'sales', amountCents: 10_000 }]);
 
   expect(pdf).toContain('Gross amount (box 1a) $59.13 Refunds and disputes −$59.13');
+  expect(pdf).toContain('Tap to Pay Dispute');
   expect(pdf).toContain('Left after refunds and fees −$1.75');
   expect(pdf).toContain('Sales tax $8.26 −$8.26 $0.00');
 });

@@ -47,7 +47,10 @@ function distancesTable({ vehicles, unit }: MileageSummary, language: Language) 
       ...titles.map((title) => ({ title, align: 'right' as const })),
     ],
     vehicles.map((driven) => ({
-      title: joined(vehicleName(driven, language), words.methods[driven.method]),
+      title: joined(
+        vehicleName(driven, language),
+        driven.businessMeters > 0 && words.methods[driven.method],
+      ),
       rows: [{ cells: cellsOf(driven) }],
     })),
   );

@@ -17,6 +17,8 @@ export interface Box {
   lines: Line[];
 }
 
+const LINES_KEPT_TOGETHER = 3;
+
 const emptyPage = (): Page => ({ lines: [], rules: [], bookmarks: [] });
 
 export const heightOf = (boxes: readonly Box[]) =>
@@ -76,7 +78,9 @@ export class Pages {
   }
 
   paragraph(text: string, style: TextStyle) {
-    for (const line of wrap(text, style, CONTENT_WIDTH, this.fonts)) {
+    const lines = wrap(text, style, CONTENT_WIDTH, this.fonts);
+    this.makeRoom(Math.min(lines.length, LINES_KEPT_TOGETHER) * style.lineHeight);
+    for (const line of lines) {
       this.makeRoom(style.lineHeight);
       this.place([{ x: PAGE.margin, width: CONTENT_WIDTH, lines: [line] }]);
     }

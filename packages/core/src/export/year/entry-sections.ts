@@ -16,7 +16,7 @@ import {
   table,
 } from '../pdf/document';
 import { type Entry, payeeOf, referenceOf } from './entry';
-import { claimRemark, originalRemark, treatmentRemark } from './remarks';
+import { claimRemark, entryRemark, treatmentRemark } from './remarks';
 import { sumsCells } from './summary-section';
 import { taxesOf } from './taxes';
 import { YEAR_WORDS } from './words';
@@ -42,7 +42,7 @@ export function entryColumns(language: Language, ...figures: string[]): Column[]
 
 export const entryCells = (entry: Entry, about: string, language: Language): Cell[] => [
   entry.date,
-  { text: payeeOf(entry), detail: joined(about, originalRemark(entry, language), entry.note) },
+  { text: payeeOf(entry), detail: joined(about, entryRemark(entry, language), entry.note) },
   { text: referenceOf(entry), detail: entry.receiptId ? YEAR_WORDS[language].receipt : '' },
 ];
 

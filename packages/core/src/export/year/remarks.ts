@@ -22,11 +22,13 @@ export function treatmentRemark({ limit, percent }: Treatment, language: Languag
     : reason;
 }
 
-export const originalRemark = ({ original }: Entry, language: Language) =>
-  original &&
-  YEAR_WORDS[language].original(
+/** A foreign total or, for a payment's entry, whether it is a sale, a refund or a dispute. */
+export function entryRemark({ original, paymentId, descriptor }: Entry, language: Language) {
+  if (!original) return paymentId && descriptor;
+  return YEAR_WORDS[language].original(
     `${plainAmount(original.amountCents, DECIMAL_MARKS[language])} ${original.currency}`,
   );
+}
 
 export const bankRemark = ({ isRemoval, amountCents, date }: BankChange, language: Language) =>
   isRemoval

@@ -9,7 +9,7 @@ import { vehicleName } from '../mileage/vehicles-section';
 import { MILEAGE_WORDS } from '../mileage/words';
 import { joined } from '../pdf/document';
 import { type Entry, payeeOf, receiptFileName, referenceOf } from './entry';
-import { bankRemark, claimRemark, originalRemark, treatmentRemark } from './remarks';
+import { bankRemark, claimRemark, entryRemark, treatmentRemark } from './remarks';
 import { shareOf, taxesOf } from './taxes';
 import { YEAR_WORDS } from './words';
 import { linesOf, type PostedRow, type YearRecords } from './year-records';
@@ -43,8 +43,7 @@ function* reviewRows(
     remark,
     entry,
   });
-  for (const entry of pending)
-    yield rowOf(entry, originalRemark(entry, language), entry.amountCents);
+  for (const entry of pending) yield rowOf(entry, entryRemark(entry, language), entry.amountCents);
   // These have their amounts in the rows above.
   for (const { entry, change } of changedByBank) yield rowOf(entry, bankRemark(change, language));
   const { likelyDuplicate } = YEAR_WORDS[language];
@@ -68,7 +67,7 @@ function* csvRows(records: YearRecords, duplicates: readonly Match[]): Generator
     outsideCents: line ? undefined : posted.amountCents,
     remark: joined(
       treatmentRemark(posted.treatment, language),
-      originalRemark(posted.entry, language),
+      entryRemark(posted.entry, language),
     ),
     entry: posted.entry,
     posted,
