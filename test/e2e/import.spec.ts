@@ -51,6 +51,10 @@ test('a statement is checked, imported once and undone, and a mileage log follow
     }),
   );
 
+  await phone.tap('Review them');
+  await expect(phone.role('group', 'Elm Bridge Toll')).toContainText(/−\$5\.50.*2 transactions/);
+  await phone.tap('Back');
+
   // The corrections are remembered, so the same file reads the same way.
   await chooseFile(phone, 'card (1).csv', STATEMENT);
   await expect(phone.button('Nothing new to import')).toBeDisabled();

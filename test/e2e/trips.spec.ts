@@ -83,4 +83,11 @@ test('a trip is typed, priced at the owner’s rate in a year without one, edite
   await expect(phone.text('No trips in 2017')).toBeVisible();
   await phone.tap('Undo');
   await expect(deduction(phone, '$10.70')).toBeVisible();
+
+  await phone.tap('Add a trip');
+  await phone.tap('Workshop → Lumber yard');
+  await phone.role('switch', 'Add the same distance back').click();
+  await phone.field('Date').fill('2017-05-05');
+  await phone.tap('Save');
+  await expect(deduction(phone, '$32.10')).toBeVisible();
 });

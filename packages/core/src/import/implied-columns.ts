@@ -82,6 +82,7 @@ export function withImpliedColumns(sheet: Sheet): Sheet {
   const { headers, rows } = sheet;
   return {
     ...sheet,
+    writtenRows: rows,
     headers: [...headers, ...implied.map(({ header }) => header)],
     rows: rows.map((row, at) => ({
       line: row.line,

@@ -15,6 +15,8 @@ export interface Sheet {
   /** One for each column, empty where the file names none. */
   headers: string[];
   rows: SheetRow[];
+  /** The rows before any column was added to them. */
+  writtenRows?: SheetRow[];
   /** Titles and summaries above the table. */
   preamble: SheetRow[];
   /** Present when the format itself fixes the signs and the kind of account. */
@@ -91,9 +93,8 @@ export function sheetOf(allRows: SheetRow[]): Sheet {
 const FINGERPRINTED_ROWS = 5;
 
 /** The rows at both ends are enough to tell one file from another. */
-export const fingerprintOf = ({ rows }: Sheet) =>
-  derivedId(
-    ...[...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)].map(({ cells }) =>
-      cells.join(),
-    ),
-  );
+export function fingerprintOf(sheet: Sheet) {
+  const rows = sheet.writtenRows ?? sheet.rows;
+  const ends = [...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)];
+  return derivedId(...ends.map(({ cells }) => cells.join()));
+}
