@@ -38,5 +38,5 @@ export function useLive<Args extends unknown[], Data>(
   const hasFailed = isFocused && answer?.hasFailed;
   useEffect(() => (hasFailed ? reportFailedRead(refetch) : undefined), [hasFailed]);
 
-  return { data: answer?.data, isStale: answer?.key !== key };
+  return { data: answer?.data, isStale: answer?.key !== key || answer.data === undefined };
 }

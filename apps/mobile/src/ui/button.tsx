@@ -42,7 +42,7 @@ export function Button({
   const { run, ...action } = useAction(onPress);
   const isBusy = busy || action.isBusy;
   const isInline = variant === 'quiet' || variant === 'plain';
-  const shownIcon = useIsTextLarge() ? undefined : icon;
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       aria-label={spokenLabel ?? label}
@@ -53,10 +53,11 @@ export function Button({
         styles.button,
         isInline ? styles.inline : styles.block,
         styles[variant],
+        isTextLarge && styles.snug,
         grow && styles.grow,
       ]}
     >
-      <ButtonIcon icon={shownIcon} tone={TONES[variant]} isBusy={isBusy} />
+      <ButtonIcon icon={isTextLarge ? undefined : icon} tone={TONES[variant]} isBusy={isBusy} />
       <Text
         variant={isInline ? 'label' : 'strong'}
         tone={TONES[variant]}
@@ -110,6 +111,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
+  snug: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },

@@ -8,7 +8,7 @@ import { IconButton } from './button';
 import { Bar, Column, Row } from './layout';
 import { Scroller } from './scroller';
 import { Text } from './text';
-import { space, themedStyles, useIsShort, useIsWide } from './theme';
+import { space, themedStyles, useIsShort, useIsWide, useTextScale } from './theme';
 
 export interface SheetProps {
   title: string;
@@ -18,6 +18,8 @@ export interface SheetProps {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+const MOST_HEIGHT = 720;
 
 function useRise() {
   const offset = useSharedValue(48);
@@ -53,6 +55,7 @@ export function SheetFrame({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const justifyContent = useIsWide() ? 'center' : 'flex-end';
+  const maxHeight = MOST_HEIGHT * useTextScale();
   const rise = useRise();
   const isShort = useIsShort();
   const actions = footer ? (
@@ -73,7 +76,9 @@ export function SheetFrame({
         style={[styles.backdrop, { justifyContent, paddingTop: top + space.xxl }]}
       >
         <Outside onPress={onClose} />
-        <Animated.View style={[styles.sheet, { paddingBottom: bottom + space.lg }, rise]}>
+        <Animated.View
+          style={[styles.sheet, { maxHeight, paddingBottom: bottom + space.lg }, rise]}
+        >
           <Row style={styles.heading}>
             <Bar>
               <Text role="heading" variant="heading" style={styles.title}>
@@ -103,7 +108,6 @@ const useStyles = themedStyles((colors) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 520,
-    maxHeight: 720,
     borderTopWidth: 6,
     borderColor: colors.accent,
     backgroundColor: colors.raised,

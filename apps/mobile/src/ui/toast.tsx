@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './layout';
 import { Text } from './text';
-import { size, space, themedStyles } from './theme';
+import { size, space, themedStyles, useIsTextLarge } from './theme';
 import { hideToast, useToast } from './toast-store';
 import { Touchable } from './touchable';
 import { useAction } from './use-action';
@@ -16,6 +16,7 @@ export function ToastBar() {
   const { t } = useLingui();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const { toast } = useToast();
   const undo = useAction(() => {
     hideToast();
@@ -33,6 +34,8 @@ export function ToastBar() {
   return (
     <View style={[styles.anchor, { bottom: bottom + ABOVE_TABS }]}>
       <Row
+        wrap={isTextLarge}
+        justify="flex-end"
         role={toast.isError ? 'alert' : 'status'}
         style={[styles.bar, toast.isError && styles.error]}
       >
@@ -66,6 +69,7 @@ const useStyles = themedStyles((colors) => ({
   },
   error: { backgroundColor: colors.danger },
   message: {
+    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: space.lg,
     paddingVertical: 14,
