@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { requestPasswordReset, requestSignInMail } from '@mileage/core/accounts/api';
+import {
+  confirmVerification,
+  requestEmailChange,
+  requestPasswordReset,
+  requestSignInMail,
+} from '@mileage/core/accounts/api';
 import { askAdvisor } from '@mileage/core/advisor/api';
 import { setPushToken } from '@mileage/core/alerts/api';
 import { chooseBankAccounts, finishBankLink, startBankLink } from '@mileage/core/bank/api';
@@ -11,10 +16,11 @@ import { cardIdOf } from '@mileage/core/records/card';
 import { create, update } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
 import sharp from 'sharp';
+import { readAccountMail } from '../support/mail';
 import { SHOP, testSeller } from '../support/payments';
 import { testPhone } from '../support/phone';
 import { receiptPdf } from '../support/receipts';
-import { startTestServer, TEST_PASSWORD, type TestServer } from '../support/server';
+import { newEmail, startTestServer, TEST_PASSWORD, type TestServer } from '../support/server';
 import { BUSINESS, CENTS, MARK, marked, markedRecords, MARKS } from './marked-records';
 
 const noise = { type: 'gaussian', mean: 128, sigma: 60 };
@@ -117,6 +123,17 @@ async function publishCard({ call, transfer, find, phone, businessId }) {
   return { logoId, slug };
 }
 
+async function changeAddress(server: TestServer, { call, user }) {
+  const email = newEmail();
+  await call(requestEmailChange, { email });
+  await server.runJobs();
+  await call(
+    confirmVerification,
+    readAccountMail(server.inbox.mails.find(({ to }) => to === email).text),
+  );
+  return { ...user, email };
+}
+
 /** An owner who has used every feature, with a mark in all that they gave it. */
 export async function markedOwner(server: TestServer) {
   const seller = await testSeller(server, BUSINESS);
@@ -127,7 +144,7 @@ export async function markedOwner(server: TestServer) {
     await server.runJobs();
     await phone.syncUp();
   }
-  const owner = { ...seller, phone, today, settle };
+  const owner = { ...seller, user: await changeAddress(server, seller), phone, today, settle };
 
   await owner.call(setPushToken, { token: `ExpoPushToken[${MARK}-${randomUUID()}]` });
   await phone.store.write(await markedRecords(owner.businessId, today));
@@ -151,6 +168,14 @@ export async function markedOwner(server: TestServer) {
     filePaths,
     /** As the server gives them back. */
     files: await Promise.all(filePaths.map((path) => owner.transfer(path))),
-    secrets: [...MARKS, TEST_PASSWORD, owner.user.email, owner.token, accessToken, card.slug],
+    secrets: [
+      ...MARKS,
+      TEST_PASSWORD,
+      seller.user.email,
+      owner.user.email,
+      owner.token,
+      accessToken,
+      card.slug,
+    ],
   };
 }

@@ -222,6 +222,26 @@ describe('a change of address', () => {
     expect((await byLink(await signInMail(owner.user.email))).user.id).not.toBe(user.id);
   });
 
+  test('can be undone from a confirmed old address, which shuts a thief out for good', async () => {
+    const thief = await server.signUp();
+    const { email, id } = thief.user;
+    await thief.call(api.confirmVerification, (await mailsTo(email))[0]);
+    const stolen = [newEmail(), newEmail()];
+    for (const next of stolen)
+      await thief.call(api.confirmVerification, await linkFor(thief, next));
+    const [[owners], [thiefs]] = [await mailsTo(email), await mailsTo(stolen[0])];
+    await expect(server.signUp({ email })).rejects.toThrow('email-taken');
+    wait(6 * DAY);
+
+    expect(await byLink({ ...owners, language })).toMatchObject({
+      wasPasswordCleared: true,
+      user: { id, email, isVerified: true },
+    });
+    await expect(sessionFor(thief.token)).rejects.toThrow('signed-out');
+    for (const mail of [owners, thiefs])
+      await expect(byLink({ ...mail, language })).rejects.toThrow('link-expired');
+  });
+
   test('needs a fresh sign-in, and tells only its reader that an address is taken', async () => {
     const [owner, other] = [await server.signUp(), await server.signUp()];
     await server.runJobs();

@@ -4,7 +4,7 @@ import { linkPage } from './link-page';
 import { accountMailHandler } from './mail-job';
 import { sessionRoutes } from './session-routes';
 import { signInRoutes } from './sign-in-routes';
-import { sessions, verifications } from './tables';
+import { addressChanges, sessions, verifications } from './tables';
 
 export const accounts: Feature = (services) => ({
   routes(router) {
@@ -18,7 +18,7 @@ export const accounts: Feature = (services) => ({
       name: 'forget-sessions',
       cron: '17 8 * * *',
       async run() {
-        for (const table of [sessions, verifications]) {
+        for (const table of [sessions, verifications, addressChanges]) {
           await services.db.delete(table).where(lt(table.expiresAt, sql`now()`));
         }
       },

@@ -1,8 +1,10 @@
 import * as api from '@mileage/core/accounts/api';
+import { Refusal } from '@mileage/core/api/refusal';
 import type { Language } from '@mileage/core/language';
 import { networkOf } from '../../http/rate-limits';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
+import { isHeldForUndo, undoAddressChange } from './address-change';
 import { refusingAs } from './auth';
 import { openLinkToken, type Proof } from './links';
 import { queueAccountMail } from './mail-job';
@@ -34,6 +36,7 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
 
   serveLimited(api.signUp, async ({ input, request }) => {
     await limiter.spend('signUpsPerIp', networkOf(request.ip));
+    if (await isHeldForUndo(services, input.email)) throw new Refusal('email-taken');
     const body = { ...input, ...emails.hide(input.email), name: '' };
     const answer = await refusingAs(
       'email-taken',
@@ -53,9 +56,11 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
     return {};
   });
 
-  serveLimited(api.signInWithLink, ({ input: { token, language } }) =>
-    refusingAs('link-expired', signInByMail(openLinkToken(keyring, 'sign-in', token), language)),
-  );
+  serveLimited(api.signInWithLink, async ({ input: { token, language } }) => {
+    const mailed = openLinkToken(keyring, 'sign-in', token);
+    const proof = (await undoAddressChange(services, mailed)) ?? mailed;
+    return refusingAs('link-expired', signInByMail(proof, language));
+  });
 
   serveLimited(api.signInWithCode, async ({ input: { email, code, language } }) => {
     await limiter.spend('codesPerEmail', email);

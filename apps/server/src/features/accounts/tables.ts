@@ -9,7 +9,7 @@ export const secrets = pgTable('secrets', {
   sealed: sealed().notNull(),
 });
 
-// The other tables have the columns that better-auth expects, also those that we leave empty.
+// The next four tables have the columns that better-auth expects, also those that we leave empty.
 
 const identity = () => ({
   id: uuid().primaryKey().defaultRandom(),
@@ -81,4 +81,16 @@ export const verifications = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.identifier)],
+);
+
+/** The changes that a link mailed to the old address can still undo. */
+export const addressChanges = pgTable(
+  'address_changes',
+  {
+    undoHash: text().primaryKey(),
+    userId: ownerId(),
+    oldAlias: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.oldAlias)],
 );

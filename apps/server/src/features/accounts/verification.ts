@@ -1,14 +1,15 @@
 import type { User } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
 import { MINUTE_MS } from '@mileage/core/day';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { Services } from '../../services';
+import { changeAddress } from './address-change';
 import { LIFETIME_MINUTES, openLinkToken } from './links';
 import { sendAccountMail } from './mail';
-import { users, verifications } from './tables';
-import { findUser, getUser } from './users';
+import { users } from './tables';
+import { getUser } from './users';
 
 /** `from` is the account's address when the link was mailed, so an older link can't undo a change. */
 const Claim = z.object({ userId: z.string(), from: z.string(), until: z.number() });
@@ -26,15 +27,13 @@ export async function confirmAddress(services: Services, userId: string, token: 
   const [, claim] = attempt(() => Claim.parse(JSON.parse(secret)));
   if (claim?.userId !== userId || claim.until < Date.now()) throw new Refusal('link-expired');
 
-  const current = (await getUser(services, userId)).email;
-  if (email !== current) {
-    if (claim.from !== current) throw new Refusal('link-expired');
-    if (await findUser(services, email)) throw new Refusal('email-taken');
-    // These are the reset links that went to the old address.
-    await db.delete(verifications).where(eq(verifications.value, userId));
+  const user = await getUser(services, userId);
+  if (email !== user.email) {
+    if (claim.from !== user.email) throw new Refusal('link-expired');
+    await changeAddress(services, user, email);
   }
   await db
     .update(users)
-    .set({ ...emails.hide(email), emailVerified: true })
-    .where(eq(users.id, userId));
+    .set({ emailVerified: true })
+    .where(and(eq(users.id, userId), eq(users.email, emails.aliasOf(email))));
 }

@@ -9,6 +9,7 @@ interface Message {
 }
 
 interface Wording extends Record<Purpose, Message> {
+  changed: (days: number) => Message & { footnote: string };
   codeLabel: string;
   footnote: (minutes: number) => string;
   openApp: Message & { footnote: string };
@@ -31,6 +32,12 @@ export const WORDING: Translated<Wording> = {
       lead: `Open this link on your phone to choose a new password for ${PRODUCT_NAME}.`,
       button: 'Choose a new password',
     },
+    changed: (days) => ({
+      title: 'Your email address was changed',
+      lead: `Your ${PRODUCT_NAME} account now has another address. If you didn’t change it, open this link on your phone to take the account back.`,
+      button: 'It wasn’t me',
+      footnote: `The link works for ${days} days. If it was you, there is nothing to do.`,
+    }),
     codeLabel: 'Or enter this code in the app:',
     footnote: (minutes) =>
       `It expires in ${minutes} minutes. Don’t share it with anyone. If you didn’t ask for it, you can ignore this email.`,
@@ -57,6 +64,12 @@ export const WORDING: Translated<Wording> = {
       lead: `Ouvrez ce lien sur votre téléphone pour choisir un nouveau mot de passe pour ${PRODUCT_NAME}.`,
       button: 'Choisir un nouveau mot de passe',
     },
+    changed: (days) => ({
+      title: 'Votre adresse courriel a été changée',
+      lead: `Votre compte ${PRODUCT_NAME} a maintenant une autre adresse. Si ce n’est pas vous qui l’avez changée, ouvrez ce lien sur votre téléphone pour reprendre le compte.`,
+      button: 'Ce n’était pas moi',
+      footnote: `Le lien fonctionne pendant ${days} jours. Si c’était vous, il n’y a rien à faire.`,
+    }),
     codeLabel: 'Ou entrez ce code dans l’application\u00a0:',
     footnote: (minutes) =>
       `Il expire dans ${minutes} minutes. Ne le communiquez à personne. Si vous n’avez rien demandé, vous pouvez ignorer ce courriel.`,
@@ -84,6 +97,12 @@ export const WORDING: Translated<Wording> = {
       lead: `Abre este enlace en tu teléfono para elegir una nueva contraseña para ${PRODUCT_NAME}.`,
       button: 'Elegir una nueva contraseña',
     },
+    changed: (days) => ({
+      title: 'Se cambió tu correo electrónico',
+      lead: `Tu cuenta de ${PRODUCT_NAME} ahora tiene otra dirección. Si no la cambiaste tú, abre este enlace en tu teléfono para recuperar la cuenta.`,
+      button: 'No fui yo',
+      footnote: `El enlace funciona durante ${days} días. Si fuiste tú, no tienes que hacer nada.`,
+    }),
     codeLabel: 'O escribe este código en la app:',
     footnote: (minutes) =>
       `Vence en ${minutes} minutos. No lo compartas con nadie. Si no lo pediste, puedes ignorar este correo.`,
