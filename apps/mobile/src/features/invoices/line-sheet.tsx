@@ -7,8 +7,8 @@ import {
   Button,
   Column,
   NumberField,
-  Row,
   Sheet,
+  SideBySide,
   SwitchField,
   TextField,
   useForm,
@@ -54,14 +54,10 @@ export function LineSheet({ line, hasTax, onSave, onClose }: LineSheetProps) {
             onChoose={repeat}
           />
         </Column>
-        <Row gap="md" align="flex-start">
-          <Column grow>
-            <NumberField label={t`Quantity`} {...form.field('quantity')} />
-          </Column>
-          <Column grow>
-            <AmountField label={t`Price`} {...form.field('unitCents')} />
-          </Column>
-        </Row>
+        <SideBySide>
+          <NumberField label={t`Quantity`} {...form.field('quantity')} />
+          <AmountField label={t`Price`} {...form.field('unitCents')} />
+        </SideBySide>
         {hasTax && <SwitchField label={t`Charge sales tax`} {...form.field('isTaxed')} />}
       </Column>
     </Sheet>

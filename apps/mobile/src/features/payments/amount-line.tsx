@@ -1,5 +1,5 @@
 import type { Cents } from '@mileage/core/money';
-import { Amount, Column, Row, Text } from '../../ui';
+import { Amount, Beside, Text } from '../../ui';
 
 interface AmountLineProps {
   label: string;
@@ -11,13 +11,10 @@ interface AmountLineProps {
 export function AmountLine({ label, cents, isTotal }: AmountLineProps) {
   const variant = isTotal ? 'heading' : 'body';
   return (
-    <Row accessible gap="md">
-      <Column grow>
-        <Text variant={variant} tone={isTotal ? 'ink' : 'muted'}>
-          {label}
-        </Text>
-      </Column>
-      <Amount variant={variant} cents={cents} />
-    </Row>
+    <Beside accessible end={<Amount variant={variant} cents={cents} />}>
+      <Text variant={variant} tone={isTotal ? 'ink' : 'muted'}>
+        {label}
+      </Text>
+    </Beside>
   );
 }
