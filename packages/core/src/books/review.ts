@@ -6,7 +6,8 @@ import type { Match } from '../matching/match';
 import { type Change, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 
-export type Decision = Pick<Transaction, 'categoryKey' | 'isBusiness'>;
+export type Decision = Pick<Transaction, 'categoryKey' | 'isBusiness'> &
+  Partial<Pick<Transaction, 'splits'>>;
 
 /** How an entry would be confirmed, and why. */
 export interface Proposal extends Decision {
@@ -83,8 +84,13 @@ export function groupAlike(items: readonly ReviewItem[]) {
   return sortBy(groups as Alike<ReviewItem>[], [({ length }) => -length]);
 }
 
-export const confirmAs = (id: Id, { categoryKey, isBusiness }: Decision): Change =>
-  update('transactions', id, { categoryKey, isBusiness, status: 'confirmed' });
+export const confirmAs = (id: Id, { categoryKey, isBusiness, splits }: Decision): Change =>
+  update('transactions', id, {
+    categoryKey,
+    isBusiness,
+    ...(splits && { splits }),
+    status: 'confirmed',
+  });
 
 /** Confirms an entry with the category and business share of another. */
 export const confirmLike = (id: Id, { categoryKey, isBusiness, splits }: Transaction): Change =>

@@ -7,7 +7,7 @@ const en = {
   taxes: { gstCents: 'GST/HST', qstCents: 'QST' },
   income: 'Income before sales tax',
   untaxed: 'Of that, with no tax marked',
-  remitted: 'Tax remitted, less refunds',
+  remitted: 'Net tax remitted',
   sources: {
     sales: 'Collected',
     purchases: 'Paid on purchases',
@@ -29,7 +29,7 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
     taxes: { gstCents: 'TPS/TVH', qstCents: 'TVQ' },
     income: 'Revenus avant taxes',
     untaxed: 'Dont sans taxes indiquées',
-    remitted: 'Taxes remises, moins les remboursements',
+    remitted: 'Taxes remises (net)',
     sources: {
       sales: 'Perçues',
       purchases: 'Payées sur les achats',
@@ -46,7 +46,7 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
     taxes: en.taxes,
     income: 'Ingresos antes de estos impuestos',
     untaxed: 'De ellos, sin impuesto indicado',
-    remitted: 'Impuesto remitido, menos reembolsos',
+    remitted: 'Remitido (neto)',
     sources: {
       sales: 'Cobrado',
       purchases: 'Pagado en compras',

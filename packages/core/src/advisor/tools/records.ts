@@ -94,9 +94,11 @@ async function waitingEntries(desk: Desk) {
   const suggest = await desk.books.suggester();
   const records = newestEntries(latest).map((entry) => {
     const proposal = proposalFor(entry, suggest);
-    const suggested = proposal
-      ? { category: proposal.categoryKey, is_business: proposal.isBusiness }
-      : undefined;
+    // A card can't hold a business share, so that is left to the review queue.
+    const suggested =
+      proposal && !proposal.splits
+        ? { category: proposal.categoryKey, is_business: proposal.isBusiness }
+        : undefined;
     return { ...listedEntry(entry, desk), suggested };
   });
   return { records, count: citeCount(count, 'entries', { to: 'review' }, desk) };
