@@ -4,7 +4,7 @@ import { placeAt, type Stop } from '@mileage/core/trips/stops';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, space } from '../../ui';
+import { Bar, Chip, space } from '../../ui';
 import { PlaceSheet } from './place-sheet';
 
 /** Names a stop whose position is known, or shows and changes the name that it has. */
@@ -15,7 +15,9 @@ export function PlaceButton({ stop, places }: { stop: Stop; places: readonly Pla
   if (!stop.point) return null;
   return (
     <View style={styles.button}>
-      <Chip icon={MapPin} label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
+      <Bar>
+        <Chip icon={MapPin} label={place?.name ?? t`Name it`} onPress={() => setIsOpen(true)} />
+      </Bar>
       {isOpen && <PlaceSheet at={place ?? stop.point} onClose={() => setIsOpen(false)} />}
     </View>
   );

@@ -6,8 +6,17 @@ import { range, xor } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { useBusiness, useStore, useToday } from '../../runtime';
-import { Chip, Row, Section, showError, space, SwitchField, TimeField, useFormat } from '../../ui';
-import { SideBySide } from '../trip-editor/side-by-side';
+import {
+  Chip,
+  Row,
+  Section,
+  showError,
+  SideBySide,
+  space,
+  SwitchField,
+  TimeField,
+  useFormat,
+} from '../../ui';
 
 const NINE_TO_FIVE: WorkHours = {
   weekdays: [1, 2, 3, 4, 5],

@@ -20,6 +20,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Amount,
+  Beside,
   Button,
   Chip,
   Column,
@@ -31,6 +32,7 @@ import {
   space,
   Text,
   useFormat,
+  useTextScale,
 } from '../../ui';
 import { useCategoryOptions } from '../transactions/category-field';
 import { entryHref } from '../transactions/links';
@@ -40,6 +42,9 @@ import { reviewHref } from './links';
 import { confirmedWords, useConfirm } from './use-confirm';
 import { useReasonWords } from './use-reason-words';
 import { useSettle } from './use-settle';
+
+/** With less room than this, the category takes a line of its own. */
+const CHOICE_WIDTH = 140;
 
 /** Choosing here confirms the entry, so a correction takes two taps. */
 function CategorySheet({ items, onClose }: { items: Alike<EntryItem>; onClose: () => void }) {
@@ -84,6 +89,7 @@ export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
   const format = useFormat();
   const words = useEntryWords();
   const reasonWords = useReasonWords();
+  const textScale = useTextScale();
   const confirmEntries = useConfirm();
   const [sheet, setSheet] = useState<'category' | 'fee'>();
   const [{ id, entry, proposal }] = items;
@@ -104,19 +110,16 @@ export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
   return (
     <Column role="group" aria-label={name} gap="sm" style={styles.item}>
       <Column>
-        <Row gap="md" align="flex-start">
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          {!isUnread && <Amount signed cents={total} />}
-        </Row>
+        <Beside end={!isUnread && <Amount signed cents={total} />}>
+          <Text variant="strong">{name}</Text>
+        </Beside>
         <Text variant="small" tone="muted">
           {when}
           {proposal && ` · ${reasonWords(proposal)}`}
         </Text>
       </Column>
-      <Row gap="sm">
-        <Row grow wrap style={styles.choices}>
+      <Row gap="sm" wrap justify="flex-end">
+        <Row wrap style={[styles.choices, { flexBasis: CHOICE_WIDTH * textScale }]}>
           <Chip
             label={proposal ? words.decision({ ...entry, ...proposal }) : missing}
             icon={ChevronDown}
@@ -152,6 +155,5 @@ export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
 
 const styles = StyleSheet.create({
   item: { paddingTop: space.md },
-  name: { flex: 1 },
-  choices: { columnGap: space.lg },
+  choices: { flexGrow: 1, flexShrink: 1, columnGap: space.lg },
 });

@@ -9,13 +9,13 @@ import {
   DateField,
   DistanceField,
   Segmented,
+  SideBySide,
   SwitchField,
   TextField,
   TimeField,
 } from '../../ui';
 import { KindField, VehicleField } from './choice-fields';
 import { PurposeField } from './purpose-field';
-import { SideBySide } from './side-by-side';
 import type { TripForm } from './use-trip-form';
 
 export function WhyFields({ form }: { form: TripForm }) {

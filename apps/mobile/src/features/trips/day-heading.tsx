@@ -21,8 +21,8 @@ export function DayHeading({ item: { day, trips }, unit, selection }: DayHeading
   const ids = trips.map((trip) => trip.id);
   const label = t`Whole day`;
   return (
-    <Row gap="md" style={styles.heading}>
-      <Row grow wrap align="baseline" style={styles.words}>
+    <Row wrap justify="space-between" style={styles.heading}>
+      <Row wrap align="baseline" style={styles.words}>
         <Text role="heading" variant="strong">
           {date}
         </Text>
@@ -48,6 +48,12 @@ export function DayHeading({ item: { day, trips }, unit, selection }: DayHeading
 }
 
 const useStyles = themedStyles((colors) => ({
-  heading: { minHeight: size.target, borderTopWidth: size.rule, borderColor: colors.ink },
-  words: { columnGap: space.sm },
+  heading: {
+    alignContent: 'center',
+    columnGap: space.md,
+    minHeight: size.target,
+    borderTopWidth: size.rule,
+    borderColor: colors.ink,
+  },
+  words: { flexShrink: 1, columnGap: space.sm },
 }));

@@ -41,11 +41,11 @@ export function SelectionBar({ selection: { trips, selectAll, clear } }: { selec
 
   return (
     <Column role="toolbar" aria-label={title} gap="xs">
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         <IconButton icon={X} label={t`Clear the selection`} onPress={clear} />
-        <Column grow>
-          <Text variant="strong">{title}</Text>
-        </Column>
+        <Text variant="strong" style={{ flexGrow: 1 }}>
+          {title}
+        </Text>
         <Button variant="quiet" label={t`Select all shown`} onPress={selectAll} />
       </Row>
       <Row gap="sm" wrap>

@@ -3,7 +3,7 @@ import { type MileageSummary, vehicleIn } from '@mileage/core/trips/mileage-year
 import type { Suggestion } from '@mileage/core/trips/suggest';
 import { compact } from 'es-toolkit';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { Button, Column, Icon, Row, Text } from '../../ui';
+import { Beside, Button, Icon, Row, Text } from '../../ui';
 import { reasonWords } from '../places/words';
 import { USE_NAMES } from './names';
 
@@ -25,23 +25,23 @@ export function SuggestionLine({
     purpose,
     vehicleIn(year, vehicleId)?.vehicle?.name,
   ]).join(' · ');
+  const accept = onAccept && (
+    <Button
+      variant="quiet"
+      label={t`Accept`}
+      spokenLabel={t`Accept: ${guess}`}
+      onPress={onAccept}
+    />
+  );
   return (
     <Row gap="sm">
       <Icon icon={Lightbulb} tone="accent" size={17} />
-      <Column grow>
+      <Beside grow end={accept}>
         <Text variant="label">{guess}</Text>
         <Text variant="small" tone="muted">
           {reasonWords(reason)}
         </Text>
-      </Column>
-      {onAccept && (
-        <Button
-          variant="quiet"
-          label={t`Accept`}
-          spokenLabel={t`Accept: ${guess}`}
-          onPress={onAccept}
-        />
-      )}
+      </Beside>
     </Row>
   );
 }

@@ -2,7 +2,16 @@ import type { Place } from '@mileage/core/records/place';
 import { endOf, type Ends, placeAt, startOf } from '@mileage/core/trips/stops';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, Row, Text, themedStyles, type Tone, useColors } from '../../ui';
+import {
+  Beside,
+  Column,
+  Row,
+  Text,
+  themedStyles,
+  type Tone,
+  useColors,
+  useIsTextLarge,
+} from '../../ui';
 import { stopName } from './names';
 
 interface TripLineProps {
@@ -18,6 +27,7 @@ interface TripLineProps {
 export function TripLine({ trip, places, tone, atStart, atEnd }: TripLineProps) {
   const styles = useStyles();
   const colors = useColors();
+  const lines = useIsTextLarge() ? 2 : 1;
   const drawn = tone && { backgroundColor: colors[tone] };
   return (
     <Column>
@@ -30,10 +40,11 @@ export function TripLine({ trip, places, tone, atStart, atEnd }: TripLineProps) 
               <View style={[styles.stop, isEnd && styles.last]} />
               <View style={[styles.line, !isEnd && drawn]} />
             </Column>
-            <Text variant={isEnd ? 'strong' : 'body'} numberOfLines={1} style={styles.name}>
-              {stopName(stop, placeAt(stop, places))}
-            </Text>
-            {isEnd ? atEnd : atStart}
+            <Beside grow end={isEnd ? atEnd : atStart}>
+              <Text variant={isEnd ? 'strong' : 'body'} numberOfLines={lines}>
+                {stopName(stop, placeAt(stop, places))}
+              </Text>
+            </Beside>
           </Row>
         );
       })}
@@ -47,5 +58,4 @@ const useStyles = themedStyles((colors) => ({
   line: { flex: 1, width: 4, marginVertical: -0.5 },
   stop: { width: 13, height: 13, borderRadius: 7, borderWidth: 3, borderColor: colors.ink },
   last: { backgroundColor: colors.ink },
-  name: { flex: 1 },
 }));
