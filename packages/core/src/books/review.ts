@@ -92,10 +92,6 @@ export const confirmAs = (id: Id, { categoryKey, isBusiness, splits }: Decision)
     status: 'confirmed',
   });
 
-/** Confirms an entry with the category and business share of another. */
-export const confirmLike = (id: Id, { categoryKey, isBusiness, splits }: Transaction): Change =>
-  update('transactions', id, { categoryKey, isBusiness, splits, status: 'confirmed' });
-
 export const confirmProposals = (items: readonly ReviewItem[]): Change[] =>
   items.flatMap((item) =>
     item.kind === 'entry' && item.proposal ? confirmAs(item.id, item.proposal) : [],

@@ -1,4 +1,5 @@
 import { countBy, memoize, once, partition } from 'es-toolkit';
+import { businessPercentOf } from '../books/sharing';
 import { derivedId, type Id } from '../id';
 import type { CategoryRule } from '../records/category-rule';
 import { type Change, upsert } from '../records/changes';
@@ -14,7 +15,7 @@ import { isDeposit, isPlatform, processorIn } from './wording';
 
 export type Confirmation = Pick<
   Transaction,
-  'merchant' | 'amountCents' | 'categoryKey' | 'isBusiness'
+  'merchant' | 'amountCents' | 'categoryKey' | 'isBusiness' | 'splits'
 >;
 
 export interface Experience extends Circumstances {
@@ -52,18 +53,27 @@ export function habitKey(merchant: string | null, isMoneyIn: boolean) {
   return NO_PAYEE.test(key) ? null : `${isMoneyIn ? '+' : '-'}${key}`;
 }
 
-type Habit = Choice & { merchant: string; count: number };
+type Habit = Omit<Suggestion, 'reason'> & { merchant: string; count: number };
 type Habits = Map<string | null, Habit>;
 
 /** The latest confirmation decides, so that one correction teaches the next. */
 function habitsIn(confirmed: Experience['confirmed']): Habits {
   const habits: Habits = new Map();
-  for (const { merchant, amountCents, categoryKey, isBusiness } of confirmed) {
+  for (const { merchant, amountCents, categoryKey, isBusiness, splits } of confirmed) {
+    // A percentage suits the next bill too. Parts in dollars don't.
+    if (splits && businessPercentOf(splits) === null) continue;
     const key = habitKey(merchant, amountCents > 0);
     const chosen = categoryKey ?? (isBusiness ? null : 'owner-draw');
     if (!key || !merchant || !chosen) continue;
     const habit = habits.get(key);
-    if (!habit) habits.set(key, { categoryKey: chosen, isBusiness, merchant, count: 1 });
+    if (!habit)
+      habits.set(key, {
+        categoryKey: chosen,
+        isBusiness,
+        ...(splits && { splits }),
+        merchant,
+        count: 1,
+      });
     else if (habit.categoryKey === chosen && habit.isBusiness === isBusiness) habit.count++;
   }
   return habits;
@@ -85,8 +95,8 @@ function fromHistory(habits: Habits): Suggester {
     const habit =
       habits.get(habitKey(entry.merchant, isMoneyIn)) ?? (isMoneyIn && refundedHabit(entry));
     if (!habit) return null;
-    const { categoryKey, isBusiness, ...evidence } = habit;
-    return { categoryKey, isBusiness, reason: { kind: 'history', ...evidence } };
+    const { merchant, count, ...choice } = habit;
+    return { ...choice, reason: { kind: 'history', merchant, count } };
   };
 }
 
@@ -157,10 +167,16 @@ export function createSuggester({
       known?.reason.kind === 'net-payout' && byHistory(entry)?.categoryKey === 'transfer';
     return wouldHideSales ? known : null;
   };
+  // A rule names a category, and leaves the business share to the habit.
+  const byRuleAndShare: Suggester = (entry) => {
+    const ruled = byRule(entry);
+    const habit = ruled?.isBusiness ? byHistory(entry) : null;
+    return habit?.splits && habit.categoryKey === ruled?.categoryKey ? habit : ruled;
+  };
   return (entry) =>
     isOwnPayout(entry)
       ? OWN_PAYOUT
-      : (byRule(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKindOfMerchant(entry));
+      : (byRuleAndShare(entry) ?? asPayout(entry) ?? byHistory(entry) ?? byKindOfMerchant(entry));
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { Transaction } from '../records/transaction';
+import type { SplitPart, Transaction } from '../records/transaction';
 import type { CategoryKey } from '../tax/categories';
 
 /** What a suggestion is made from. */
@@ -35,5 +35,7 @@ export type Reason =
   | { kind: 'prefilled' };
 
 export interface Suggestion extends Choice {
+  /** The business percentage that the owner last gave this merchant. */
+  splits?: SplitPart[];
   reason: Reason;
 }

@@ -9,15 +9,20 @@ const REMEMBERED_CONFIRMATIONS = 2000;
 const REMEMBERED_PAYOUTS = 1000;
 
 async function latestConfirmations(reader: Reader, businessId: Id): Promise<Confirmation[]> {
-  const rows = await reader.sql<Omit<Confirmation, 'isBusiness'> & { isBusiness: number }>(
+  type Stored = Omit<Confirmation, 'isBusiness' | 'splits'>;
+  const rows = await reader.sql<Stored & { isBusiness: number; splits: string | null }>(
     ['transactions'],
-    `select merchant, amountCents, categoryKey, isBusiness from transactions
+    `select merchant, amountCents, categoryKey, isBusiness, splits from transactions
      where businessId = ? and deletedAt is null and status = 'confirmed'
-       and splits is null and source != 'payment' and (source != 'manual' or importId is null)
+       and source != 'payment' and (source != 'manual' or importId is null)
      order by date desc limit ?`,
     [businessId, REMEMBERED_CONFIRMATIONS],
   );
-  return rows.map((row) => ({ ...row, isBusiness: row.isBusiness === 1 }));
+  return rows.map((row) => ({
+    ...row,
+    isBusiness: row.isBusiness === 1,
+    splits: row.splits ? (JSON.parse(row.splits) as Confirmation['splits']) : null,
+  }));
 }
 
 /** A suggester that knows this business's rules, habits and accounts. */

@@ -1,4 +1,5 @@
 import { confirmAs, confirmProposals } from '@mileage/core/books/review';
+import { splitFieldsOf } from '@mileage/core/books/sharing';
 import { ruleFor } from '@mileage/core/categorize/suggest';
 import { derivedId } from '@mileage/core/id';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
@@ -35,6 +36,24 @@ async function queueOf(entries) {
     saveCorrection(store, idOf(index), confirmAs(idOf(index), { categoryKey, isBusiness: true }));
   return { store, business, businessId, items, spent, correct };
 }
+
+test('a merchant’s business share is suggested again, with or without a rule', async () => {
+  const booked = splitFieldsOf({
+    categoryKey: 'home-office',
+    use: 'mixed',
+    businessPercent: 20,
+    parts: [],
+  });
+  const { store, businessId, items, spent } = await queueOf([
+    line('Orr Rent', -100_000, { ...booked, date: '2026-02-01', status: 'confirmed' }),
+    line('Orr Rent', -110_000),
+  ]);
+  const unruled = await items();
+  await store.write([ruleFor(businessId, 'Orr', booked)]);
+  expect(await items()).toEqual(unruled);
+  await store.write(confirmProposals(unruled));
+  expect(await spent()).toBe(42_000);
+});
 
 test('$100 spent by card, then the card paid, is $100 spent', async () => {
   const { store, business, items } = await queueOf([

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { confirmLike } from '@mileage/core/books/review';
+import { confirmAs } from '@mileage/core/books/review';
 import { businessPercentOf } from '@mileage/core/books/sharing';
 import type { Id } from '@mileage/core/id';
 import type { Match } from '@mileage/core/matching/match';
@@ -55,7 +55,7 @@ function useOffers() {
         other: `# more transactions from ${merchant} are waiting. Confirm them as “${category}”?`,
       })}`,
       confirmLabel: t`Confirm ${count} more`,
-      accept: () => confirmEntries(similar.map(({ id }) => confirmLike(id, entry))),
+      accept: () => confirmEntries(similar.map(({ id }) => confirmAs(id, entry))),
     };
   }
 

@@ -12,7 +12,7 @@ export async function loadSuggester(books: BooksReader, businessId: Id, to: Day)
   const period = { from: addDays(to, -REMEMBERED_DAYS), to };
   const recent = await books.list('transactions', { businessId, period });
   const confirmed = recent.filter(
-    ({ status, source, splits }) => status === 'confirmed' && source !== 'payment' && !splits,
+    ({ status, source }) => status === 'confirmed' && source !== 'payment',
   );
   return createSuggester({
     rules: await books.list('categoryRules', { businessId }),
