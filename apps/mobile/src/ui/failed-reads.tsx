@@ -30,4 +30,4 @@ export function FailedReadsNotice() {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ notice: { paddingVertical: space.sm } });

@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { FailedReadsNotice } from './failed-reads';
 import { Bar, Column, Page, Row } from './layout';
 import { Scroller } from './scroller';
-import { Loading } from './states';
 import { Text } from './text';
 import { BAR_GROWTH, MostGrowthContext, space, themedStyles, useIsShort } from './theme';
 
@@ -17,6 +16,8 @@ export function goBack() {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+export const IsFramedContext = createContext(false);
 
 interface ScreenFrameProps {
   header?: ReactNode;
@@ -54,16 +55,18 @@ export function ScreenFrame({
         </Page>
         <FailedReadsNotice />
         <View style={styles.fill}>
-          {scroll ? (
-            <Scroller>
-              <Page gap="xl" style={styles.content}>
-                {children}
-                {footer && !isFooterFixed ? <Column gap="sm">{footer}</Column> : null}
-              </Page>
-            </Scroller>
-          ) : (
-            children
-          )}
+          <IsFramedContext value>
+            {scroll ? (
+              <Scroller>
+                <Page gap="xl" style={styles.content}>
+                  {children}
+                  {footer && !isFooterFixed ? <Column gap="sm">{footer}</Column> : null}
+                </Page>
+              </Scroller>
+            ) : (
+              children
+            )}
+          </IsFramedContext>
         </View>
         {footer && isFooterFixed ? (
           <View style={styles.footer}>
@@ -74,15 +77,6 @@ export function ScreenFrame({
         ) : null}
       </View>
     </KeyboardAvoidingView>
-  );
-}
-
-/** Stands in for a screen until it is known which to show. */
-export function LoadingScreen() {
-  return (
-    <ScreenFrame>
-      <Loading />
-    </ScreenFrame>
   );
 }
 

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Bar, Column, Row } from './layout';
+import { IsFramedContext } from './screen';
 import { Scroller } from './scroller';
 import { Text } from './text';
 import { space, themedStyles, useIsShort, useIsWide, useTextScale } from './theme';
@@ -90,7 +91,7 @@ export function SheetFrame({
           {header ? <Column style={styles.part}>{header}</Column> : null}
           <Scroller>
             <Column gap="lg" style={styles.part}>
-              {children}
+              <IsFramedContext value>{children}</IsFramedContext>
             </Column>
             {isShort && actions}
           </Scroller>

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Unreachable } from '../api/client';
 import { errorMessage } from '../api/error-message';
@@ -10,6 +11,7 @@ import { type Glyph, Icon } from './icon';
 import { Column } from './layout';
 import { Notice } from './notice';
 import { RouteMark } from './route-mark';
+import { IsFramedContext, Screen, ScreenFrame } from './screen';
 import { Text } from './text';
 import { type Signal, space, useColors } from './theme';
 
@@ -38,7 +40,7 @@ export function EmptyState({ title, message, icon, tone, action }: EmptyStatePro
 /** Most reads end sooner, and a spinner would only flash. */
 const PATIENCE_MS = 250;
 
-export function Loading() {
+function Spinner() {
   const { t } = useLingui();
   const [opacity, setOpacity] = useState(0);
   useEffect(() => {
@@ -53,6 +55,21 @@ export function Loading() {
       style={[styles.state, { opacity }]}
     />
   );
+}
+
+/** Stands in for a screen until it is known which to show. */
+export function LoadingScreen() {
+  const Frame = router.canGoBack() ? Screen : ScreenFrame;
+  return (
+    <Frame title="">
+      <Spinner />
+    </Frame>
+  );
+}
+
+/** Outside any screen or sheet it draws one, where a failed read can then be shown. */
+export function Loading() {
+  return use(IsFramedContext) ? <Spinner /> : <LoadingScreen />;
 }
 
 export interface Loadable<Data> {

@@ -1,15 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useBooks } from '../../runtime';
 import { Icon, Row, space, Text, Touchable } from '../../ui';
-import { STATUSES, statusOf } from './sync-status';
+import { STATUSES } from './sync-status';
+import { useSyncStatus } from './use-sync-status';
 
 /** Only an icon while all is well. */
 export function SyncBadge() {
   const { t } = useLingui();
-  const key = useStore(useBooks().sync.state, statusOf);
+  const key = useSyncStatus();
   const { icon, tone, label } = STATUSES[key];
   const status = t(label);
   const isWell = key === 'synced' || key === 'syncing';

@@ -16,14 +16,15 @@ import {
   useFormat,
 } from '../../ui';
 import { RefusedItem } from './refused-item';
-import { STATUSES, statusOf } from './sync-status';
+import { STATUSES } from './sync-status';
+import { useSyncStatus } from './use-sync-status';
 
 export function SyncScreen() {
   const { t } = useLingui();
   const { sync } = useBooks();
   const state = useStore(sync.state);
   const { progress, lastSyncAt, refused, refusedCount } = state;
-  const status = statusOf(state);
+  const status = useSyncStatus();
   const { icon, tone, label, explanation } = STATUSES[status];
   const waiting = state.unsynced - refusedCount;
   const unlisted = refusedCount - refused.length;
