@@ -8,7 +8,7 @@ import {
 import type { Cents } from '@mileage/core/money';
 import type { Invoice } from '@mileage/core/records/invoice';
 import { useState } from 'react';
-import { useBooks, useEdit, useLive } from '../../runtime';
+import { useBooks, useEdit } from '../../runtime';
 import {
   Button,
   Column,
