@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { ZERO } from '@mileage/core/money';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -23,6 +22,7 @@ export function InvoicesScreen() {
   const { t } = useLingui();
   const [view, setView] = useState<InvoiceView>('all');
   const { query, loadMore } = usePaged(listInvoices, useBusiness().id, view);
+  const receivables = useReceivables();
   const views: Option<InvoiceView>[] = [
     { value: 'all', label: t({ message: 'All', context: 'invoices' }) },
     { value: 'unpaid', label: t({ message: 'Unpaid', context: 'invoices' }) },
@@ -33,7 +33,7 @@ export function InvoicesScreen() {
   const header = (
     <>
       <Figure label={t`Owed to you`}>
-        <Amount variant="figure" cents={useReceivables()?.unpaidCents ?? ZERO} />
+        {receivables && <Amount variant="figure" cents={receivables.unpaidCents} />}
         <OverdueLine />
       </Figure>
       <Segmented label={t`Invoices to show`} options={views} value={view} onChange={setView} />
