@@ -1,3 +1,4 @@
+import { dayAt, yearOf } from '@mileage/core/day';
 import { create } from '@mileage/core/records/changes';
 import { expect, test } from './support/test';
 
@@ -105,4 +106,10 @@ test('a split and a refund add up, and the list searches, filters, pages and und
     await phone.page.mouse.wheel(0, 6000);
     await expect(phone.text('May 2024')).toBeInViewport({ timeout: 500 });
   }).toPass();
+
+  // The refund is offered the tax that its purchase had.
+  await phone.go(`/tax-time/tax-paid?year=${yearOf(dayAt(Date.now(), 'America/Chicago'))}`);
+  await expect(phone.button('GST · $1.43')).toBeVisible();
+  await phone.tap('Confirm Xylo Works');
+  await expect(phone.text('Nothing to fix')).toBeVisible();
 });

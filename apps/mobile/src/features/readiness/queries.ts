@@ -1,4 +1,4 @@
-import { MAX_IDS } from '@mileage/core/books/filter';
+import { MAX_IDS, within } from '@mileage/core/books/filter';
 import { registeredPeriod } from '@mileage/core/books/ledger';
 import { type Day, yearPeriod } from '@mileage/core/day';
 import { lacksReading } from '@mileage/core/readiness/odometer';
@@ -97,11 +97,10 @@ const wholeHomeCosts = (books: BooksYear) =>
 const withoutTax = (side: TaxSide) => (books: BooksYear) => {
   const registered = registeredPeriod(books.business);
   if (!registered) return sql`transactions where false`;
-  const isUntaxed = sql`date ${withinYear(books)}
-    and date between ${registered.from} and ${registered.to} and gstCents + qstCents = 0`;
-  return sql`transactions
-    where ${isBookedAs(books, TAXABLE[side], isUntaxed)}
-      and not ${postsTo(['sales-tax'])} and ${isNotWaived('tax')}`;
+  const { from, to } = within(yearPeriod(books.year), registered);
+  return sql`transactions indexed by transactions_confirmed
+    where ${isConfirmedIn(books)} and date between ${from} and ${to} and gstCents + qstCents = 0
+      and ${postsTo(TAXABLE[side])} and not ${postsTo(['sales-tax'])} and ${isNotWaived('tax')}`;
 };
 
 const select = <Result>(reader: Reader, query: Sql) =>
