@@ -2,8 +2,8 @@ import * as accounts from '@mileage/core/accounts/api';
 import { cardPath } from '@mileage/core/card/api';
 import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
 import { noProgress } from '@mileage/core/progress';
-import { create, remove } from '@mileage/core/records/changes';
-import { users } from '@mileage/server/features/accounts/tables';
+import { create, remove, update } from '@mileage/core/records/changes';
+import { sessions, users } from '@mileage/server/features/accounts/tables';
 import { records, revisionCounters } from '@mileage/server/features/sync/tables';
 import { inArray } from 'drizzle-orm';
 import { mapAsync, range } from 'es-toolkit';
@@ -119,21 +119,28 @@ test('deleting a business leaves only its id, to tell phones', async () => {
   expect(await mediaPaths()).toEqual([]);
 });
 
-test('an account and a business that a restore brings back are erased again at the next start', async () => {
+test('what a restore brings back is erased again at the next start, but for what had moved out', async () => {
   const [leaver, stayer] = [await premiumOwner(server), await premiumOwner(server)];
-  await stayer.write(create('businesses', { ...SHOP, name: 'Kept' }));
+  const phone = await testPhone(server, stayer);
+  const [keptId, id] = [phone.store.newId(), phone.store.newId()];
+  const moveTo = (businessId) => stayer.write(update('transactions', id, { businessId }));
+  await stayer.write(create('businesses', { ...SHOP, id: keptId }), expense(keptId, { id }));
+  await moveTo(stayer.businessId);
   const { db, databaseUrl, mediaFolder } = server.services;
   const isTheirs = (table) => inArray(table.userId ?? table.id, [leaver.userId, stayer.userId]);
-  const backup = await mapAsync([users, revisionCounters, records], async (table) => ({
+  const backup = await mapAsync([users, sessions, revisionCounters, records], async (table) => ({
     table,
     rows: await db.select().from(table).where(isTheirs(table)),
   }));
   await leaver.call(accounts.deleteAccount, {});
+  await moveTo(keptId);
   await stayer.write(remove('businesses', stayer.businessId));
   await server.runJobs();
+  await phone.syncUp();
 
   await db.delete(users).where(isTheirs(users));
   for (const { table, rows } of backup) await db.insert(table).values(rows);
+  await db.update(revisionCounters).set({ epoch: 1 }).where(isTheirs(revisionCounters));
   expect(await stayer.list('businesses')).toHaveLength(2);
   await (await startMarkingServer({ databaseUrl, mediaFolder })).close();
   await server.runJobs();
@@ -141,5 +148,8 @@ test('an account and a business that a restore brings back are erased again at t
   expect(await db.select().from(users).where(isTheirs(users))).toMatchObject([
     { id: stayer.userId },
   ]);
-  expect(await stayer.list('businesses')).toMatchObject([{ name: 'Kept' }]);
+  await phone.syncUp();
+  await phone.syncUp();
+  expect(await stayer.list('businesses')).toMatchObject([{ id: keptId }]);
+  expect(await stayer.list('transactions')).toMatchObject([{ id, businessId: keptId }]);
 });

@@ -1,11 +1,13 @@
 import { remove } from '@mileage/core/records/changes';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineJob, enqueue, handleJob } from '../../jobs/job';
 import type { Services } from '../../services';
 import { deleteUser } from '../accounts/delete-user';
 import { users } from '../accounts/tables';
 import type { Feature } from '../feature';
+import { ownedBy } from '../sync/stored-records';
+import { records } from '../sync/tables';
 import { erasureListIn } from './erasure-list';
 import { MediaOwner } from './media-store';
 
@@ -17,7 +19,13 @@ async function eraseIfRestored(services: Services, { userId, businessId }: Media
   if (!businessId) {
     if (await db.$count(users, eq(users.id, userId))) await deleteUser(services, userId);
   } else if (await books.read(userId).find('businesses', businessId)) {
-    await books.edit(userId, ({ write }) => write([remove('businesses', businessId)]));
+    await books.edit(userId, async ({ tx, write }) => {
+      // Phones are told to erase a moved record wherever they hold it, but since the backup it may
+      // have been moved out again.
+      const isInside = ownedBy({ db: tx, userId }, eq(records.businessId, businessId));
+      await tx.update(records).set({ wasMoved: false }).where(and(isInside, records.wasMoved));
+      await write([remove('businesses', businessId)]);
+    });
   }
 }
 
