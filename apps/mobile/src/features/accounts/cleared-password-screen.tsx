@@ -11,7 +11,7 @@ export function ClearedPasswordScreen() {
   return (
     <StepScreen
       title={t`Choose a new password`}
-      message={t`Your old one was set before this address was confirmed, so we removed it to keep the account yours.`}
+      message={t`Someone else may have chosen or learned your old one, so we removed it to keep the account yours.`}
     >
       <NewPasswordForm
         save={async (password) => account.begin(await api.call(setPassword, { password }))}

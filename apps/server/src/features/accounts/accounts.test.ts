@@ -206,6 +206,12 @@ describe('a change of address', () => {
     return (await mailsTo(email))[0];
   }
 
+  async function confirmedAccount() {
+    const client = await server.signUp();
+    await client.call(api.confirmVerification, (await mailsTo(client.user.email))[0]);
+    return client;
+  }
+
   test('takes effect once its link is opened, and ends the old address’s links', async () => {
     const [owner, email] = [await server.signUp(), newEmail()];
     const [oldLink] = await mailsTo(owner.user.email);
@@ -223,14 +229,12 @@ describe('a change of address', () => {
   });
 
   test('can be undone from a confirmed old address, which shuts a thief out for good', async () => {
-    const thief = await server.signUp();
+    const thief = await confirmedAccount();
     const { email, id } = thief.user;
-    await thief.call(api.confirmVerification, (await mailsTo(email))[0]);
     const stolen = [newEmail(), newEmail()];
     for (const next of stolen)
       await thief.call(api.confirmVerification, await linkFor(thief, next));
     const [[owners], [thiefs]] = [await mailsTo(email), await mailsTo(stolen[0])];
-    await expect(server.signUp({ email })).rejects.toThrow('email-taken');
     wait(6 * DAY);
 
     expect(await byLink({ ...owners, language })).toMatchObject({
@@ -240,6 +244,29 @@ describe('a change of address', () => {
     await expect(sessionFor(thief.token)).rejects.toThrow('signed-out');
     for (const mail of [owners, thiefs])
       await expect(byLink({ ...mail, language })).rejects.toThrow('link-expired');
+  });
+
+  test('holds the old address, and answers its tries to get in with the link that undoes', async () => {
+    const [thief, other] = [await confirmedAccount(), await server.signUp()];
+    const { email, id } = thief.user;
+    const earlier = await signInMail(email);
+    await thief.call(api.confirmVerification, await linkFor(thief, newEmail()));
+
+    await expect(server.signUp({ email })).rejects.toThrow('email-taken');
+    await expect(byCode(earlier)).rejects.toThrow('wrong-code');
+    await server.runJobs();
+    const claim = await linkFor(other, email);
+    await expect(other.call(api.confirmVerification, claim)).rejects.toThrow('email-taken');
+    expect((await resetMail(email)).subject).toBe('Your email address was changed');
+    expect((await byLink(await signInMail(email))).user).toMatchObject({ id, email });
+    expect((await byCode(await signInMail(email))).user.id).toBe(id);
+  });
+
+  test('lapses with the session that asked for it, even if the owner opens its link', async () => {
+    const squatter = await server.signUp();
+    const link = await linkFor(squatter, newEmail());
+    const owner = server.client((await byLink(await signInMail(squatter.user.email))).token);
+    await expect(owner.call(api.confirmVerification, link)).rejects.toThrow('link-expired');
   });
 
   test('needs a fresh sign-in, and tells only its reader that an address is taken', async () => {

@@ -1,5 +1,6 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Feature } from '../feature';
+import { undoMailHandler } from './address-change';
 import { linkPage } from './link-page';
 import { accountMailHandler } from './mail-job';
 import { sessionRoutes } from './session-routes';
@@ -12,7 +13,7 @@ export const accounts: Feature = (services) => ({
     sessionRoutes(router, services);
     linkPage(router);
   },
-  jobs: [accountMailHandler(services)],
+  jobs: [accountMailHandler(services), undoMailHandler(services)],
   periodicJobs: [
     {
       name: 'forget-sessions',

@@ -3,9 +3,9 @@ import { Language } from '@mileage/core/language';
 import { z } from 'zod';
 import { defineJob, enqueue, handleJob } from '../../jobs/job';
 import type { Services } from '../../services';
+import { offerUndo } from './address-change';
 import type { Purpose } from './links';
 import { sendAccountMail } from './mail';
-import { findUser, findUserById } from './users';
 import { mailVerification } from './verification';
 
 /**
@@ -18,8 +18,8 @@ const accountMail = defineJob({
     purpose: MailedLink.shape.purpose,
     sealedEmail: z.base64(),
     language: Language.default('en'),
-    /** The user who wants to change to this address. */
-    claimantId: z.uuid().optional(),
+    /** The session that wants to change its account to this address. */
+    sessionId: z.uuid().optional(),
   }),
   maxAttempts: 6,
   // Someone is watching their inbox.
@@ -30,30 +30,23 @@ const accountMail = defineJob({
 export async function queueAccountMail(
   { db, keyring, limiter }: Services,
   purpose: Purpose,
-  { email, language, claimantId }: { email: string; language?: Language; claimantId?: string },
+  { email, language, sessionId }: { email: string; language?: Language; sessionId?: string },
 ) {
   await limiter.spend('mailsPerEmail', `${purpose}:${email}`);
   const sealedEmail = keyring.seal(email, accountMail.name).toString('base64');
-  await enqueue(db, accountMail, { purpose, sealedEmail, language, claimantId });
+  await enqueue(db, accountMail, { purpose, sealedEmail, language, sessionId });
 }
 
 export const accountMailHandler = (services: Services) =>
-  handleJob(accountMail, async ({ purpose, sealedEmail, language, claimantId }) => {
+  handleJob(accountMail, async ({ purpose, sealedEmail, language, sessionId }) => {
     const { auth, emails, keyring } = services;
     const email = keyring.open(Buffer.from(sealedEmail, 'base64'), accountMail.name).toString();
+    if (purpose === 'verify') return mailVerification(services, email, sessionId);
+    // An owner whose account was moved tries to sign in before they find the mail that says so.
+    if (await offerUndo(services, email)) return;
+
     const body = { email: emails.aliasOf(email) };
-    switch (purpose) {
-      case 'verify': {
-        const user = await (claimantId
-          ? findUserById(services, claimantId)
-          : findUser(services, email));
-        return user && mailVerification(services, user, email);
-      }
-      case 'reset':
-        return auth.api.requestPasswordReset({ body });
-      case 'sign-in': {
-        const secret = await auth.api.createVerificationOTP({ body: { ...body, type: purpose } });
-        return sendAccountMail(services, purpose, language, { email, secret });
-      }
-    }
+    if (purpose === 'reset') return auth.api.requestPasswordReset({ body });
+    const secret = await auth.api.createVerificationOTP({ body: { ...body, type: purpose } });
+    return sendAccountMail(services, purpose, language, { email, secret });
   });

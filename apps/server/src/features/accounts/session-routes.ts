@@ -24,7 +24,7 @@ export function sessionRoutes({ serve }: Router, services: Services) {
   serve(api.requestEmailChange, async ({ input: { email }, user }) => {
     requireFreshSignIn(user);
     await limiter.spend('mailsPerEmail', `change:${user.id}`);
-    await queueAccountMail(services, 'verify', { email, claimantId: user.id });
+    await queueAccountMail(services, 'verify', { email, sessionId: user.sessionId });
     return {};
   });
 

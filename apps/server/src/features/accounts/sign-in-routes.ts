@@ -1,10 +1,10 @@
 import * as api from '@mileage/core/accounts/api';
-import { Refusal } from '@mileage/core/api/refusal';
+import { Refusal, type RefusalCode } from '@mileage/core/api/refusal';
 import type { Language } from '@mileage/core/language';
 import { networkOf } from '../../http/rate-limits';
 import type { Router } from '../../http/router';
 import type { Services } from '../../services';
-import { isHeldForUndo, undoAddressChange } from './address-change';
+import { holdOn, undoAddressChange } from './address-change';
 import { refusingAs } from './auth';
 import { openLinkToken, type Proof } from './links';
 import { queueAccountMail } from './mail-job';
@@ -26,17 +26,21 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
     return newSession(services, await auth.api.signInEmail({ body, returnHeaders: true }));
   }
 
-  async function signInByMail({ email, secret }: Proof, language: Language) {
+  async function signInByMail({ email, secret }: Proof, language: Language, ifWrong: RefusalCode) {
+    if (await holdOn(services, email)) throw new Refusal(ifWrong);
     const before = await findUser(services, email);
     const body = { ...emails.hide(email), otp: secret, language };
-    const answer = await auth.api.signInEmailOTP({ body, returnHeaders: true });
+    const answer = await refusingAs(
+      ifWrong,
+      auth.api.signInEmailOTP({ body, returnHeaders: true }),
+    );
     const { token, user } = await newSession(services, answer);
     return { token, user, wasPasswordCleared: before?.hasPassword === true && !user.hasPassword };
   }
 
   serveLimited(api.signUp, async ({ input, request }) => {
     await limiter.spend('signUpsPerIp', networkOf(request.ip));
-    if (await isHeldForUndo(services, input.email)) throw new Refusal('email-taken');
+    if (await holdOn(services, input.email)) throw new Refusal('email-taken');
     const body = { ...input, ...emails.hide(input.email), name: '' };
     const answer = await refusingAs(
       'email-taken',
@@ -59,12 +63,12 @@ export function signInRoutes({ servePublic }: Router, services: Services) {
   serveLimited(api.signInWithLink, async ({ input: { token, language } }) => {
     const mailed = openLinkToken(keyring, 'sign-in', token);
     const proof = (await undoAddressChange(services, mailed)) ?? mailed;
-    return refusingAs('link-expired', signInByMail(proof, language));
+    return signInByMail(proof, language, 'link-expired');
   });
 
   serveLimited(api.signInWithCode, async ({ input: { email, code, language } }) => {
     await limiter.spend('codesPerEmail', email);
-    return refusingAs('wrong-code', signInByMail({ email, secret: code }, language));
+    return signInByMail({ email, secret: code }, language, 'wrong-code');
   });
 
   serveLimited(api.requestPasswordReset, async ({ input }) => {

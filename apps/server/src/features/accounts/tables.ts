@@ -87,7 +87,8 @@ export const verifications = pgTable(
 export const addressChanges = pgTable(
   'address_changes',
   {
-    undoHash: text().primaryKey(),
+    /** Useless outside a link, which is sealed. */
+    id: text().primaryKey(),
     userId: ownerId(),
     oldAlias: text().notNull(),
     expiresAt: instant().notNull(),

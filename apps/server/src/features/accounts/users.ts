@@ -1,8 +1,8 @@
 import type { User } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
-import { eq, isNotNull, type SQL } from 'drizzle-orm';
+import { eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Services } from '../../services';
-import { credentials, users } from './tables';
+import { credentials, sessions, users } from './tables';
 
 type Directory = Pick<Services, 'db' | 'emails'>;
 
@@ -28,11 +28,14 @@ async function userWhere({ db, emails }: Directory, condition: SQL): Promise<Use
 export const findUser = (directory: Directory, email: string) =>
   userWhere(directory, eq(users.email, directory.emails.aliasOf(email)));
 
-export const findUserById = (directory: Directory, id: string) =>
-  userWhere(directory, eq(users.id, id));
+export function findUserBySession(directory: Directory, sessionId: string) {
+  const { id, userId } = sessions;
+  const owner = directory.db.select({ userId }).from(sessions).where(eq(id, sessionId));
+  return userWhere(directory, inArray(users.id, owner));
+}
 
 export async function getUser(directory: Directory, id: string) {
-  const user = await findUserById(directory, id);
+  const user = await userWhere(directory, eq(users.id, id));
   if (!user) throw new Refusal('signed-out');
   return user;
 }

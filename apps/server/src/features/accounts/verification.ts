@@ -1,36 +1,39 @@
-import type { User } from '@mileage/core/accounts/api';
 import { Refusal } from '@mileage/core/api/refusal';
 import { MINUTE_MS } from '@mileage/core/day';
 import { and, eq } from 'drizzle-orm';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { Services } from '../../services';
-import { changeAddress } from './address-change';
+import { changeAddress, ChangeRequest } from './address-change';
 import { LIFETIME_MINUTES, openLinkToken } from './links';
 import { sendAccountMail } from './mail';
 import { users } from './tables';
-import { getUser } from './users';
+import { findUser, findUserBySession, getUser } from './users';
 
-/** `from` is the account's address when the link was mailed, so an older link can't undo a change. */
-const Claim = z.object({ userId: z.string(), from: z.string(), until: z.number() });
+const Claim = z.object({ userId: z.string(), until: z.number(), change: ChangeRequest.optional() });
 
-/** `email` is the user's address, or the one that is to replace it. */
-export function mailVerification(services: Services, user: User, email: string) {
+/** `email` is an account's address, or the one that this session wants for its account. */
+export async function mailVerification(services: Services, email: string, sessionId?: string) {
+  const user = await (sessionId
+    ? findUserBySession(services, sessionId)
+    : findUser(services, email));
+  if (!user) return;
   const until = Date.now() + LIFETIME_MINUTES.verify * MINUTE_MS;
-  const secret = JSON.stringify(Claim.encode({ userId: user.id, from: user.email, until }));
-  return sendAccountMail(services, 'verify', user.language, { email, secret });
+  const change = sessionId ? { sessionId, from: user.email } : undefined;
+  const secret = JSON.stringify(Claim.encode({ userId: user.id, until, change }));
+  await sendAccountMail(services, 'verify', user.language, { email, secret });
 }
 
 export async function confirmAddress(services: Services, userId: string, token: string) {
-  const { db, emails, keyring } = services;
+  const { db, emails, keyring, limiter } = services;
   const { email, secret } = openLinkToken(keyring, 'verify', token);
   const [, claim] = attempt(() => Claim.parse(JSON.parse(secret)));
   if (claim?.userId !== userId || claim.until < Date.now()) throw new Refusal('link-expired');
 
-  const user = await getUser(services, userId);
-  if (email !== user.email) {
-    if (claim.from !== user.email) throw new Refusal('link-expired');
-    await changeAddress(services, user, email);
+  if (email !== (await getUser(services, userId)).email) {
+    if (!claim.change) throw new Refusal('link-expired');
+    await limiter.spend('mailsPerEmail', `undo:${userId}`);
+    await changeAddress(services, userId, claim.change, email);
   }
   await db
     .update(users)

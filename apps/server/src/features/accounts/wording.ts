@@ -36,7 +36,7 @@ export const WORDING: Translated<Wording> = {
       title: 'Your email address was changed',
       lead: `Your ${PRODUCT_NAME} account now has another address. If you didn’t change it, open this link on your phone to take the account back.`,
       button: 'It wasn’t me',
-      footnote: `The link works for ${days} days. If it was you, there is nothing to do.`,
+      footnote: `The link works for ${days} days after the change. If it was you, sign in with the new address from now on.`,
     }),
     codeLabel: 'Or enter this code in the app:',
     footnote: (minutes) =>
@@ -68,7 +68,7 @@ export const WORDING: Translated<Wording> = {
       title: 'Votre adresse courriel a été changée',
       lead: `Votre compte ${PRODUCT_NAME} a maintenant une autre adresse. Si ce n’est pas vous qui l’avez changée, ouvrez ce lien sur votre téléphone pour reprendre le compte.`,
       button: 'Ce n’était pas moi',
-      footnote: `Le lien fonctionne pendant ${days} jours. Si c’était vous, il n’y a rien à faire.`,
+      footnote: `Le lien fonctionne pendant ${days} jours après le changement. Si c’était vous, connectez-vous désormais avec la nouvelle adresse.`,
     }),
     codeLabel: 'Ou entrez ce code dans l’application\u00a0:',
     footnote: (minutes) =>
@@ -101,7 +101,7 @@ export const WORDING: Translated<Wording> = {
       title: 'Se cambió tu correo electrónico',
       lead: `Tu cuenta de ${PRODUCT_NAME} ahora tiene otra dirección. Si no la cambiaste tú, abre este enlace en tu teléfono para recuperar la cuenta.`,
       button: 'No fui yo',
-      footnote: `El enlace funciona durante ${days} días. Si fuiste tú, no tienes que hacer nada.`,
+      footnote: `El enlace funciona durante ${days} días después del cambio. Si fuiste tú, inicia sesión con la nueva dirección a partir de ahora.`,
     }),
     codeLabel: 'O escribe este código en la app:',
     footnote: (minutes) =>

@@ -1,0 +1,1 @@
+ALTER TABLE "address_changes" RENAME COLUMN "undo_hash" TO "id";
