@@ -19,6 +19,9 @@ export const categoriesFor = (language: Language, direction?: Direction) =>
     categoriesByName(language).filter((key) => roleOf(key, direction) === role),
   );
 
+/** Tax on a sale is owed to someone else, so it leaves the income as a part of its own. */
+export const isSale = (key: CategoryKey | null) => key !== null && categoryKind(key) === 'income';
+
 /** Whether all of an entry is personal, or only moves money. */
 export const isOutsideProfit = (entry: LedgerEntry) =>
   (entry.splits ?? [entry]).every(

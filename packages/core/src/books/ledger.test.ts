@@ -64,6 +64,15 @@ test('only a Canadian registrant books an expense net of GST and QST', () => {
   ).toBe(11_498);
 });
 
+test('no GST falls on the PST that was taken out of a sale', () => {
+  const splits = [
+    { weight: 10_500, categoryKey: 'sales', isBusiness: true },
+    { weight: 700, categoryKey: 'sales-tax', isBusiness: true },
+  ];
+  const sale = entry(11_200, 'sales', { gstCents: 500, splits });
+  expect(totalsOf([sale], REGISTRANT).incomeCents).toBe(10_000);
+});
+
 test('registering changes nothing before its first day or after its last', () => {
   const business = { country: 'CA', taxRegistration: { from: '2026-03-14', to: '2026-09-30' } };
   const spentOn = (date) =>

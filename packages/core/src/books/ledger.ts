@@ -1,9 +1,10 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { addDays, type Day, isWithin, type Period, yearOf, yearPeriod } from '../day';
 import { allocate, type Cents, cents, negate, sumCents } from '../money';
 import type { Business } from '../records/business';
-import type { Transaction } from '../records/transaction';
+import type { SplitPart, Transaction } from '../records/transaction';
 import { type CategoryKey, categoryKind, type CategoryKind } from '../tax/categories';
+import { isTaxPart } from './sharing';
 
 /** The fields of a transaction that decide what it adds to the books. */
 export type LedgerEntry = Pick<
@@ -66,10 +67,16 @@ function recoverableTax(entry: LedgerEntry, business: TaxStanding): Cents {
 function partsOf(entry: LedgerEntry, tax: Cents) {
   const { amountCents, categoryKey, isBusiness, splits } = entry;
   if (!splits) return [{ categoryKey, isBusiness, gross: amountCents, tax }];
+  const parts = allocate(amountCents, splits).filter(({ share }) => share !== 0);
+  // A part that is itself a sales tax bears none, as long as the others can hold all of it.
+  const taxable = sumBy(parts, (part) => (isTaxPart(part) ? 0 : Math.abs(part.share)));
+  const isSpared = (part: SplitPart) => isTaxPart(part) && taxable > Math.abs(tax);
   // The tax follows the shares, not the weights, so rounding never gives a part more tax than money.
-  const shares = allocate(amountCents, splits)
-    .filter(({ share }) => share !== 0)
-    .map((part) => ({ ...part, gross: part.share, weight: Math.abs(part.share) }));
+  const shares = parts.map((part) => ({
+    ...part,
+    gross: part.share,
+    weight: isSpared(part) ? 0 : Math.abs(part.share),
+  }));
   return allocate(tax, shares).map((part) => ({ ...part, tax: part.share }));
 }
 

@@ -45,6 +45,9 @@ const businessWeight = ({ businessPercent }: Sharing) =>
 
 const isByPercent = ({ use, parts }: Sharing) => use === 'mixed' && parts.length === 0;
 
+export const isTaxPart = ({ categoryKey }: Pick<Part, 'categoryKey'>) =>
+  categoryKey === 'sales-tax';
+
 export const remainderOf = (amount: number, parts: readonly Part[]) =>
   cents(amount - sumBy(parts, centsOf));
 

@@ -41,6 +41,7 @@ const USUALLY_TAXED: CategoryKey[] = [
 /** Often exempt, or bought abroad or from a small supplier. */
 const SOMETIMES_TAXED: CategoryKey[] = [
   'advertising',
+  'bad-debts',
   'contract-labor',
   'education',
   'home-office',

@@ -45,7 +45,9 @@ function saved({ parts, sign, isTaxed, isOurs, ...fields }, ours, theirs) {
     isBusiness: parts[0].isBusiness,
     splits: parts.length > 1 ? splits : null,
     amountCents: sign * sumBy(parts, grossOf),
-    gstCents: isTaxed ? sumBy(parts, (each) => each.taxCents) : 0,
+    gstCents: isTaxed
+      ? sumBy(parts, (each) => (each.categoryKey === 'sales-tax' ? 0 : each.taxCents))
+      : 0,
   });
 }
 

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { isSale } from '@mileage/core/books/category-role';
 import type { Business } from '@mileage/core/records/business';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { AmountField, Button, Column, Section, TextField } from '../../ui';
-import { CanadianTaxAmounts } from './recoverable-tax-fields';
+import { CanadianTaxAmounts, OtherTaxField } from './tax-amounts';
 import type { EntryForm } from './use-entry-form';
 
 /** True from the first time that `isNeeded` is, so a field doesn't vanish while it is retyped. */
@@ -48,12 +49,13 @@ export function TaxFields({
   const { gstCents, qstCents, otherTaxCents } = form.values;
   const hasCanadianTax = gstCents !== null || qstCents !== null;
   const [isCanadian] = useOnceNeeded(business.country === 'CA' || hasCanadianTax);
+  if (!isCanadian && isSale(form.values.categoryKey) && otherTaxCents === null) return null;
   return (
     <Extra title={t`Tax in the amount`} isNeeded={hasCanadianTax || otherTaxCents !== null}>
       {isCanadian ? (
         <CanadianTaxAmounts form={form} warning={warning} />
       ) : (
-        <AmountField label={t`Sales tax`} warning={warning} {...form.field('otherTaxCents')} />
+        <OtherTaxField form={form} label={t`Sales tax`} warning={warning} />
       )}
     </Extra>
   );

@@ -148,7 +148,7 @@ export function EntryFields({ form, doubtful = [], opensOnAmount, isMovable }: E
       />
       {isMovable && <BusinessField form={form} />}
       <LinkFields form={form} businessId={business.id} />
-      <SharingFields form={form} direction={direction} />
+      <SharingFields form={form} business={business} direction={direction} />
       <TextField label={t`Note`} multiline {...form.field('note')} />
 
       {!isRegistered && <TaxFields form={form} business={business} warning={doubtOn('taxes')} />}

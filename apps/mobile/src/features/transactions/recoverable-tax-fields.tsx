@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { TAXES } from '@mileage/core/books/entry-form';
+import { isTaxPart, remainderOf } from '@mileage/core/books/sharing';
 import { cents } from '@mileage/core/money';
 import {
   type CanadianSalesTax,
@@ -9,27 +10,11 @@ import {
 } from '@mileage/core/tax/canadian-sales-tax';
 import { compact } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AmountField, Button, Chip, Row, SegmentedField, space, useFormat } from '../../ui';
-import type { EntryForm } from './use-entry-form';
+import { Button, Chip, Row, SegmentedField, space, useFormat } from '../../ui';
+import { CanadianTaxAmounts, type TaxAmountProps } from './tax-amounts';
 import { useTaxOptions } from './use-tax-options';
 
 type TaxChoice = CanadianSalesTax | 'other';
-
-interface TaxAmountProps {
-  form: EntryForm;
-  warning?: string;
-}
-
-export function CanadianTaxAmounts({ form, warning }: TaxAmountProps) {
-  const { t } = useLingui();
-  return (
-    <>
-      <AmountField label={t`GST or HST`} warning={warning} {...form.field('gstCents')} />
-      <AmountField label={t`QST`} {...form.field('qstCents')} />
-      <AmountField label={t`PST or other sales tax`} {...form.field('otherTaxCents')} />
-    </>
-  );
-}
 
 /** A registrant's taxes: one tap works out their own province's, which then follow the amount. */
 export function RecoverableTaxFields({
@@ -42,7 +27,8 @@ export function RecoverableTaxFields({
   const taxes = useTaxOptions();
   const typed = (amount: number | null) => cents(amount || 0);
   const { values } = form;
-  const [total, otherCents] = [typed(values.amountCents), typed(values.otherTaxCents)];
+  const total = remainderOf(typed(values.amountCents), values.parts?.filter(isTaxPart) ?? []);
+  const otherCents = typed(values.otherTaxCents);
   const [gstCents, qstCents] = [typed(values.gstCents), typed(values.qstCents)];
   const [chosen, choose] = useState<TaxChoice>();
   const found = otherCents === 0 && rateBehind(total, { gstCents, qstCents });

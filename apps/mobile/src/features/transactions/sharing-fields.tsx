@@ -1,7 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import { isSale } from '@mileage/core/books/category-role';
 import type { Direction } from '@mileage/core/books/ledger';
-import { type Part, remainderOf } from '@mileage/core/books/sharing';
+import { isTaxPart, type Part, remainderOf } from '@mileage/core/books/sharing';
+import type { Business } from '@mileage/core/records/business';
 import { MAX_SPLIT_PARTS } from '@mileage/core/records/transaction';
+import { chargesRetailTax } from '@mileage/core/tax/retail-sales-tax';
+import Percent from 'lucide-react-native/icons/percent';
 import Split from 'lucide-react-native/icons/split';
 import {
   Amount,
@@ -13,23 +17,24 @@ import {
   Section,
   SegmentedField,
   SwitchField,
-  Text,
   useFormat,
 } from '../../ui';
 import { CategoryField } from './category-field';
 import type { EntryForm } from './use-entry-form';
 
 const NEW_PART: Part = { amountCents: null, categoryKey: null, isBusiness: true };
+const NEW_TAX_PART: Part = { ...NEW_PART, categoryKey: 'sales-tax' };
 
 interface PartFieldsProps {
   number: number;
   part: Part;
   direction: Direction;
+  error?: string;
   onChange: (part: Part) => void;
   onRemove: () => void;
 }
 
-function PartFields({ number, part, direction, onChange, onRemove }: PartFieldsProps) {
+function PartFields({ number, part, direction, error, onChange, onRemove }: PartFieldsProps) {
   const { t } = useLingui();
   const field = <Name extends keyof Part>(name: Name) => ({
     value: part[name],
@@ -41,7 +46,12 @@ function PartFields({ number, part, direction, onChange, onRemove }: PartFieldsP
       gap="md"
       action={{ label: t`Remove`, spokenLabel: t`Remove part ${number}`, onPress: onRemove }}
     >
-      <AmountField label={t`Amount`} autoFocus={part === NEW_PART} {...field('amountCents')} />
+      <AmountField
+        label={t`Amount`}
+        autoFocus={part.amountCents === null}
+        error={error}
+        {...field('amountCents')}
+      />
       {part.isBusiness && (
         <CategoryField label={t`Category`} direction={direction} {...field('categoryKey')} />
       )}
@@ -58,30 +68,29 @@ function Remainder({ form }: { form: EntryForm }) {
   const { t } = useLingui();
   const format = useFormat();
   const { amountCents, categoryKey, use, parts } = form.values;
-  const { error } = form.field('parts');
   const remainder = remainderOf(amountCents || 0, parts ?? []);
   return (
-    <Column gap="xs">
-      <ListRow
-        title={t`Left for part 1`}
-        detail={use === 'personal' ? t`Personal` : format.category(categoryKey)}
-        trailing={<Amount cents={remainder} tone={remainder > 0 ? 'ink' : 'danger'} />}
-      />
-      {error !== undefined && (
-        <Text role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      )}
-    </Column>
+    <ListRow
+      title={t`Left for part 1`}
+      detail={use === 'personal' ? t`Personal` : format.category(categoryKey)}
+      trailing={<Amount cents={remainder} tone={remainder > 0 ? 'ink' : 'danger'} />}
+    />
   );
 }
 
+interface SharingFieldsProps {
+  form: EntryForm;
+  direction: Direction;
+  business: Business;
+}
+
 /** Business or personal, a percentage of each, or parts with categories of their own. */
-export function SharingFields({ form, direction }: { form: EntryForm; direction: Direction }) {
+export function SharingFields({ form, direction, business }: SharingFieldsProps) {
   const { t } = useLingui();
   const use = form.field('use');
   const parts = form.values.parts ?? [];
-  const setParts = form.field('parts').onChange;
+  const { onChange: setParts, error } = form.field('parts');
+  const faulty = parts.find((part) => !part.amountCents) ?? parts.at(-1);
   const isSplit = parts.length > 0;
   const uses = [
     { value: 'business', label: t`Business` },
@@ -89,9 +98,9 @@ export function SharingFields({ form, direction }: { form: EntryForm; direction:
     { value: 'mixed', label: t`Both` },
   ] as const;
 
-  function addPart() {
+  function addPart(part: Part) {
     if (use.value === 'mixed') use.onChange('business');
-    setParts([...parts, NEW_PART]);
+    setParts([...parts, part]);
   }
 
   return (
@@ -112,6 +121,7 @@ export function SharingFields({ form, direction }: { form: EntryForm; direction:
           key={index}
           number={index + 2}
           part={part}
+          error={part === faulty ? error : undefined}
           direction={direction}
           onChange={(changed) =>
             setParts(parts.map((other, at) => (at === index ? changed : other)))
@@ -126,8 +136,18 @@ export function SharingFields({ form, direction }: { form: EntryForm; direction:
             variant="quiet"
             icon={Split}
             label={isSplit ? t`Add another part` : t`Split into parts`}
-            onPress={addPart}
+            onPress={() => addPart(NEW_PART)}
           />
+          {isSale(form.values.categoryKey) &&
+            chargesRetailTax(business) &&
+            !parts.some(isTaxPart) && (
+              <Button
+                variant="quiet"
+                icon={Percent}
+                label={business.country === 'US' ? t`Take out sales tax` : t`Take out PST`}
+                onPress={() => addPart(NEW_TAX_PART)}
+              />
+            )}
         </Column>
       )}
     </Column>

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { businessPercentOf } from '@mileage/core/books/sharing';
+import { businessPercentOf, isTaxPart } from '@mileage/core/books/sharing';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { useFormat } from '../../ui';
 
@@ -11,6 +11,8 @@ export function useEntryWords() {
 
   function category({ categoryKey, splits }: Pick<Transaction, 'categoryKey' | 'splits'>) {
     if (!splits) return format.category(categoryKey);
+    const [only, ...others] = splits.filter((part) => !isTaxPart(part));
+    if (only && others.length === 0) return format.category(only.categoryKey);
     const percent = businessPercentOf(splits);
     const count = splits.length;
     if (percent === null) return t`${plural(count, { one: '# part', other: '# parts' })}`;
