@@ -243,7 +243,7 @@ describe('Stripe alone', () => {
 
   test('an untaxed line is not reported as taxable', async () => {
     const { port, account, state } = await stripe();
-    const lines = [{ ...INVOICE.lines[0], isUntaxed: true, taxCents: 0 }];
+    const lines = [{ ...INVOICE.lines[0], isTaxed: false, taxCents: 0 }];
     await port.draftInvoice(account, { ...INVOICE, lines });
     expect(state.requests.at(-1).params.lines).toEqual([
       { description: 'Trim (2.5 × $4.00)', amount: '1000' },

@@ -7,13 +7,14 @@ export const MAX_INVOICE_LINES = 100;
 
 export const CustomerEmail = z.string().trim().check(z.email(), z.maxLength(254));
 
-export const InvoiceLine = z.object({
+export const InvoiceItem = z.object({
   description: Name,
   quantity: z.number().positive().max(100_000).multipleOf(0.01),
   unitCents: ChargeableCents,
-  /** Absent on a taxed line, so that its fingerprint is the one that an older app works out. */
-  isUntaxed: z.literal(true).optional(),
 });
+
+/** Version 1.0.0 would drop a flag and tax the item. An invoice that it can't read, it skips. */
+export const InvoiceLine = z.union([InvoiceItem, z.object({ untaxed: InvoiceItem })]);
 export type InvoiceLine = z.infer<typeof InvoiceLine>;
 
 /** What the owner writes. It can't change once the invoice has left `draft`. */

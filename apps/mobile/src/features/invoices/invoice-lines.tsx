@@ -20,13 +20,13 @@ export function InvoiceLines({ terms, onEdit }: InvoiceLinesProps) {
   return (
     <Column gap="md">
       <Column>
-        {lines.map(({ description, quantity, unitCents, amountCents, isUntaxed }, index) => (
+        {lines.map(({ description, quantity, unitCents, amountCents, isTaxed }, index) => (
           <ListRow
             key={index}
             title={description}
             detail={compact([
               `${format.decimal(quantity)} × ${format.money(unitCents)}`,
-              isUntaxed && terms.taxPercent > 0 && t`No tax`,
+              !isTaxed && terms.taxPercent > 0 && t`No tax`,
             ]).join(' · ')}
             trailing={<Amount cents={amountCents} />}
             onPress={onEdit && (() => onEdit(index))}

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { LineForm, lineValuesOf } from '@mileage/core/invoices/line-form';
+import { BLANK_ITEM, ItemForm, itemOf } from '@mileage/core/invoices/items';
 import type { InvoiceLine } from '@mileage/core/records/invoice';
 import { useBusiness, useLive } from '../../runtime';
 import {
@@ -27,11 +27,11 @@ interface LineSheetProps {
 
 export function LineSheet({ line, hasTax, onSave, onClose }: LineSheetProps) {
   const { t } = useLingui();
-  const form = useForm(LineForm, lineValuesOf(line));
+  const form = useForm(ItemForm, line ? itemOf(line) : BLANK_ITEM);
   const { data: recent = [] } = useLive(recentInvoices, useBusiness().id);
 
   function repeat(earlier: InvoiceLine) {
-    const values = lineValuesOf(earlier);
+    const values = itemOf(earlier);
     for (const name of ['description', 'unitCents', 'isTaxed'] as const)
       form.field(name).onChange(values[name]);
   }
@@ -49,7 +49,7 @@ export function LineSheet({ line, hasTax, onSave, onClose }: LineSheetProps) {
           <TextField label={t`Description`} autoFocus={!line} {...form.field('description')} />
           <RecentChoices
             choices={form.values.unitCents === null ? recent.flatMap(({ lines }) => lines) : []}
-            nameOf={({ description }) => description}
+            nameOf={(earlier) => itemOf(earlier).description}
             typed={form.values.description}
             onChoose={repeat}
           />

@@ -22,14 +22,14 @@ const statusOf = ({ status }: Stripe.Invoice) => STATUSES[status ?? 'draft'] ?? 
 /** Gives amounts and not rates, so that Stripe's rounding can't make a total other than ours. */
 const linesOf = ({ lines, taxPercent }: NewInvoice): Stripe.InvoiceAddLinesParams.Line[] => {
   const rate = { display_name: 'Sales tax', inclusive: false, percentage: round(taxPercent, 4) };
-  return lines.map(({ description, quantity, unitCents, amountCents, taxCents, isUntaxed }) => ({
+  return lines.map(({ description, quantity, unitCents, amountCents, taxCents, isTaxed }) => ({
     description:
       quantity === 1
         ? description
         : `${description} (${quantity} × ${formatMoney(unitCents, 'en')})`,
     amount: amountCents,
     tax_amounts:
-      taxPercent > 0 && !isUntaxed
+      taxPercent > 0 && isTaxed
         ? [{ amount: taxCents, taxable_amount: amountCents, tax_rate_data: rate }]
         : undefined,
   }));
