@@ -1,12 +1,15 @@
+import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
+import { isHandedIn } from '../categorize/wording';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
-import { isStatementLine, matchId } from '../matching/match';
+import { isConfirmedTransfer, isStatementLine, matchId } from '../matching/match';
 import { acceptMatch } from '../matching/resolve';
 import { type Cents, cents, sumCents } from '../money';
 import { type Change, type Draft, upsert } from '../records/changes';
 import type { Invoice } from '../records/invoice';
 import type { Payment } from '../records/payment';
 import { Transaction } from '../records/transaction';
+import { fold } from '../words';
 import { invoiceNumber } from './standing';
 import { invoiceTotals } from './totals';
 
@@ -23,6 +26,26 @@ export function possibleDeposits(entries: readonly Transaction[], paid: readonly
   const taken = new Set(paid.map(({ id }) => incomeEntryId(id)));
   return entries.filter(({ id, source }) => source !== 'payment' && !taken.has(id));
 }
+
+/** It names the customer, or is cash or a check that names nobody. */
+function mayBeFrom(customer: string, { merchant, descriptor }: Transaction) {
+  const wording = fold(descriptor ?? '');
+  return (
+    isSameMerchantKey(merchantKey(customer), merchantKey(merchant ?? '')) ||
+    (wording !== '' && ` ${wording} `.includes(` ${fold(customer)} `)) ||
+    isHandedIn(wording)
+  );
+}
+
+/**
+ * The deposit to propose. Taking another sale of the same amount would drop that sale from the books,
+ * and one from before the invoice may be a regular customer's last payment.
+ */
+export const likelyDeposit = (invoice: Invoice, sentOn: Day, deposits: readonly Transaction[]) =>
+  deposits.find(
+    (one) =>
+      one.date >= sentOn && !isConfirmedTransfer(one) && mayBeFrom(invoice.customerName, one),
+  );
 
 function incomeOf(invoice: Invoice, amountCents: Cents, date: Day) {
   const { subtotalCents, taxCents } = invoiceTotals(invoice);
