@@ -75,18 +75,21 @@ const DAY_MINUTES = 24 * 60;
 
 export interface LoggedTrip {
   trip: TripDraft;
+  /** The id that it has if its log was imported without the places. */
+  placelessId: Id;
   /** Its parking and tolls. */
   costs: LineDraft[];
 }
 
 /** Turns the rows of one mileage log, taken in order, into trips. */
 export function tripDrafter(businessId: Id, timeZone: string) {
-  const idOf = idMaker('trips', businessId);
+  const [idOf, placelessIdOf] = [idMaker('trips', businessId), idMaker('trips', businessId)];
   return (row: LogRow, vehicleId: Id | null): LoggedTrip => {
     const { date, meters, startMinute, endMinute, startLabel, endLabel } = row;
     // Places can be renamed between two exports of a log, so times identify a trip where it has them.
     const mark = startMinute ?? fold(`${startLabel ?? ''} ${endLabel ?? ''}`);
-    const id = idOf(`${date} ${Math.round(meters)} ${mark}`);
+    const dayAndLength = `${date} ${Math.round(meters)} `;
+    const id = idOf(dayAndLength + mark);
     const startAt = instantAt(date, startMinute ?? NOON, timeZone);
     const isTimed = startMinute !== null && endMinute !== null;
     const minutes = isTimed ? (endMinute - startMinute + DAY_MINUTES) % DAY_MINUTES : 0;
@@ -123,6 +126,6 @@ export function tripDrafter(businessId: Id, timeZone: string) {
       purpose: row.purpose,
       source: 'import',
     };
-    return { trip, costs };
+    return { trip, costs, placelessId: startMinute === null ? placelessIdOf(dayAndLength) : id };
   };
 }

@@ -25,9 +25,9 @@ function isSameDrive(a: KnownTrip, b: KnownTrip) {
 export function pairTrips(incoming: readonly LoggedTrip[], known: readonly KnownTrip[]) {
   const byDay = groupBy(known, ({ day }) => day);
   const twins: KnownTrip[] = [];
-  const fresh = incoming.filter(({ trip }) => {
+  const fresh = incoming.filter(({ trip, placelessId }) => {
     const sameDay = byDay[trip.day] ?? [];
-    const twin = sameDay.findIndex((other) => isSameDrive(trip, other));
+    const twin = sameDay.findIndex((other) => other.id === placelessId || isSameDrive(trip, other));
     if (twin >= 0) twins.push(...sameDay.splice(twin, 1));
     return twin < 0;
   });

@@ -143,10 +143,11 @@ async function newOfLog(
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };
+  // An imported trip that the owner deleted stays deleted, however its row is worded now.
   const known = await reader.sql<KnownTrip>(
     ['trips'],
     `select id, day, startAt, endAt, meters from trips
-     where businessId = ? and deletedAt is null and day between ? and ?`,
+     where businessId = ? and (deletedAt is null or importId is not null) and day between ? and ?`,
     [business.id, period.from, period.to],
   );
   const { fresh: logged, twins } = pairTrips(

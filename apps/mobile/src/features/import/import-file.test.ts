@@ -258,6 +258,15 @@ describe('a mileage log', () => {
     expect([await store.count('trips'), (await entries()).length]).toEqual([3, 1]);
   });
 
+  it('keeps deletions and corrections when it comes again with its places', async () => {
+    const { store, bring } = await phone();
+    await bring('Date,Miles\n2026-11-16,12\n2026-11-17,3');
+    const [first, second] = await store.list('trips', Q.sortBy('day'));
+    await store.write([remove('trips', first.id), update('trips', second.id, { meters: 9000 })]);
+    const longer = 'Date,Client,Miles\n2026-11-16,Orr,12\n2026-11-17,Pike,3\n2026-11-18,Elm,5';
+    expect((await bring(longer)).tripCount).toBe(1);
+  });
+
   it('leaves out a drive that this app recorded too', async () => {
     const { store, business, bring } = await phone();
     await store.write([
