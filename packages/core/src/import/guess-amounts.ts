@@ -87,12 +87,16 @@ const totalWithTax = (columns: Column[]) =>
       )
     : undefined;
 
+const RATE = anyOf('RATE, TAUX, TASA, MULTIPLIER');
+
 /** Arithmetic chooses between headers that could each name the amount, and speaks where none does. */
 function amountAmong(columns: Column[], mark: DecimalMark) {
   const inUse = columns.filter((column) => shareOf(centsIn(column, mark), Boolean) > 0.5);
   const headed = named('amount', inUse) ?? named('amount', columns);
   if (headed && rankAs('amount', headed.header) === 0) return headed;
-  const totals = totalsAmong(columns, mark).filter(({ header }) => header !== '');
+  // An amount times a rate is in points, or in another currency.
+  const parts = columns.filter(({ header }) => !(headed && RATE.test(header)));
+  const totals = totalsAmong(parts, mark).filter((total) => total.header && inUse.includes(total));
   return named('amount', totals) ?? headed ?? totals[0];
 }
 

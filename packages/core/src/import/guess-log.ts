@@ -56,11 +56,17 @@ function odometersOf(numbers: Column[], mark: DecimalMark) {
   };
 }
 
+/** Miles times a rate are dollars, even under a header such as Mileage. */
+const mayAddToDistance = ({ header }: Column) =>
+  rankAs('distance', header) >= 0 ||
+  rankAs('personalDistance', header) >= 0 ||
+  /\bTRIPS\b/.test(header);
+
 function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
   const whole = lengths.filter(({ header }) => !ONE_WAY_HEADER.test(header));
   const namesUnit = (cell: string) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? '');
   return (
-    named('distance', [...totalsAmong(whole, mark), ...whole]) ??
+    named('distance', [...totalsAmong(whole.filter(mayAddToDistance), mark), ...whole]) ??
     named('distance', lengths) ??
     lengths.find(({ header, filled }) => !ODOMETER_HEADER.test(header) && filled.every(namesUnit))
   );

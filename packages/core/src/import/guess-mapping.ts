@@ -28,11 +28,11 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today)
       : null;
   const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
-  const sharesDates = !!date && seemsToShareDates(sheet, date.index);
-  const sharingQuestions: Question[] = sharesDates ? [{ topic: 'shared-dates' }] : [];
-  const others = (sharesDates ? profileOf(withSharedDates(sheet, date.index)) : profile).filter(
-    ({ index }) => index !== date?.index,
-  );
+  const sharesDates = date ? seemsToShareDates(sheet, date.index) : null;
+  const sharingQuestions: Question[] = sharesDates === null ? [] : [{ topic: 'shared-dates' }];
+  const others = (
+    date && sharesDates ? profileOf(withSharedDates(sheet, date.index)) : profile
+  ).filter(({ index }) => index !== date?.index);
 
   const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
   const log = guessLog(sheet, others, shownMark ?? '.');
@@ -53,7 +53,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       columns: mapValues(columns, (column) => column?.index),
       dateOrder: dates.dateOrder,
       yearEnd: yearEnds?.[0] ?? null,
-      sharesDates,
+      sharesDates: sharesDates ?? false,
       decimalMark: shownMark ?? likelyMark,
       isSignReversed: false,
       signsFollowBalance: false,

@@ -87,7 +87,11 @@ export function guessSign(evidence: Evidence): SignGuess {
   const votes = votesOf(amounts, evidence);
   const agreement = sum(votes);
   const isClear = Math.abs(agreement) >= Math.max(2, sum(votes.map(Math.abs)) / 2);
-  const isBalanced = !isCard && balanceFit(amounts, centsIn(balance, mark)) >= GOOD_FIT;
+  // A card's balance and a running total both grow with spending.
+  const isBalanced =
+    !isCard &&
+    !balance?.header.endsWith('TOTAL') &&
+    balanceFit(amounts, centsIn(balance, mark)) >= GOOD_FIT;
   const looksLikeCard = isCard || (!isBalanced && othersAreCredits(amounts, descriptions));
 
   if (isClear && agreement > 0) return surely(false);

@@ -66,15 +66,26 @@ function currencyGuess(codes: string[], home: string) {
   return foreign.map((currency): Question => ({ topic: 'currency', currency }));
 }
 
+/** A purchase abroad has two amounts. Without a currency of its own, a settled one is just net of fees. */
+function billedColumns(columns: Column[]) {
+  const headed = (name: RegExp) =>
+    columns.find(({ header, filled }) => name.test(header) && filled[0]);
+  const currency = headed(/^(?:BILLING|SETTLE\w+) CURRENCY/);
+  const amount = headed(currency ? /^(?:BILLING|SETTLE\w+) AMOUNT/ : /^BILLING AMOUNT/);
+  return amount && { amount, currency };
+}
+
 /** The columns and signs of a bank's, a card's or a processor's statement. */
 export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMark, home: string) {
   const text = holding(columns, 'text');
   const status = named('status', text);
-  const currency = named('currency', text);
+  const billed = billedColumns(columns);
+  const currency = billed ? billed.currency : named('currency', text);
   const account = named('account', holding(columns, 'text', 'numbers'));
   const rest = columns.filter((column) => ![status, currency, account].includes(column));
 
-  const amounts = guessAmounts(rest, mark, home);
+  const guessed = guessAmounts(rest, mark, home);
+  const amounts = billed && guessed.amount ? { ...guessed, amount: billed.amount } : guessed;
   const wording = wordingColumns(holding(rest, 'text'));
   const lacksSigns = isUnsigned(amounts.amount, mark) && !amounts.fee;
   const needsWording = lacksSigns && !isSignedByBalance(amounts, mark);

@@ -17,17 +17,18 @@ const START =
 const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|[DL]?ARRIVEE|FIN|FINAL|LLEGADA|IN';
 const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
 const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
+const ROUTE = 'ROUTE|TRAJET|RUTA';
 const TIME = 'TIME|HEURE|HORA|DATE|AT';
 const both = (a: string, b: string) => `(?:${a})\\b.*\\b(?:${b}), (?:${b})\\b.*\\b(?:${a})`;
 
 const NOT_DISTANCE = `${START.replace('|OUT', '')}, ${END.replace(/\|IN$/, '')}, ODO\\w*, RATE, TAUX,
   VALUE, VALEUR, PER, AMOUNT, DEDUCTION, UNIT, CUMUL\\w*, YTD, TO DATE, RUNNING,
-  EARNED, REWARDS?, AIR MILES`;
+  PREVIOUS, EARNED, REWARDS?, AIR MILES`;
 const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
 const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
   PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, GASTOS?, EGRESOS?, DR`;
 const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
-  ABONOS?, INGRESOS?, DEPOSITOS?, CR`;
+  ABONOS?, INGRESOS?, DEPOSITOS?, CR, ^(?:SALES|REVENUES?|VENT[AE]S)$`;
 const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
   TAX, TIP, (?<!AFTER )FEES?, TYPE, (?:SUB|SOUS|RUNNING) TOTAL`;
 
@@ -58,7 +59,7 @@ const HEADINGS: Record<Role, Heading> = {
   ),
   amount: heading(
     [
-      'GROSS, BRUT, (?:BILLING|SETTLEMENT|SETTLED) AMOUNT',
+      'GROSS, BRUT',
       'AMOUNT, AMT, MONTANT, IMPORTE, MONTO',
       '^(?:CAD|USD)$',
       'TOTAL, NET, VALUE, SUM',
@@ -79,7 +80,7 @@ const HEADINGS: Record<Role, Heading> = {
     'ADDRESS, RECEIPT, APPROVAL, REVIEW, PAYOUT',
   ),
   currency: heading(
-    ['(?:BILLING|SETTLEMENT|ACCOUNT) CURRENCY', 'CURRENCY, DEVISE, MONEDA, CCY'],
+    ['CURRENCY, DEVISE, MONEDA, CCY'],
     'FOREIGN, ORIGINAL, ORIG, ORIGINE, DORIGINE, LOCAL',
   ),
   account: heading(
@@ -101,7 +102,7 @@ const HEADINGS: Record<Role, Heading> = {
   to: heading(
     [
       `TO, DESTINATION, DESTINO, ^A$, VERS, HASTA, DROP ?OFF, ${END}`,
-      'LOCATION, ADDRESS, ADRESSE, WHERE, PLACE, LIEU, LUGAR, ROUTE, TRAJET, RUTA',
+      `LOCATION, ADDRESS, ADRESSE, WHERE, PLACE, LIEU, LUGAR, ${ROUTE}`,
     ],
     NOT_PLACE,
   ),
@@ -131,10 +132,21 @@ export function isHeading(cell: string) {
   return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
 }
 
+const TITLE_IN = anyOf(`${MONEY_IN}, ADDITIONS, EARNED`);
+const TITLE_OUT = anyOf(`${MONEY_OUT}, SUBTRACTIONS, CHECKS PAID, FEES`);
+
+/** Which way the money went in a section such as `Deposits and additions`. Empty if it doesn't say. */
+export function signOfTitle(title: string) {
+  const words = fold(title).replace(/CREDIT (?:CARD|UNION)/g, '');
+  const [isIn, isOut] = [TITLE_IN.test(words), TITLE_OUT.test(words)];
+  return isIn === isOut ? '' : isIn ? '+' : '-';
+}
+
 /** `Amount (CAD)` is in that currency, whatever another column says the purchase was made in. */
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
 export const ODOMETER_HEADER = anyOf(ODOMETER);
+export const ROUTE_HEADER = anyOf(ROUTE);
 export const ONE_WAY_HEADER = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
 export const SELLER_HEADER = anyOf(
   'MERCHANT, PAYEE, VENDOR, SELLER, SUPPLIER, MARCHAND, FOURNISSEUR',

@@ -1,9 +1,19 @@
 import { compact, sum } from 'es-toolkit';
+import { anyOf } from '../words';
+import { isDate } from './date-cell';
+import { leaningOf } from './direction';
 import { guessAmounts, isWrittenAsMoney, writtenAmounts } from './guess-amounts';
-import { foldHeader, ODOMETER_HEADER, PAYMENTS_HEADER, rankAs } from './headings';
+import {
+  foldHeader,
+  ODOMETER_HEADER,
+  PAYMENTS_HEADER,
+  rankAs,
+  SALES_HEADER,
+  signOfTitle,
+} from './headings';
 import { decimalMarkOf, readAmount } from './number-cell';
 import { type Column, holding, isBlank, profileOf, shareOf } from './profile';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
 
 /** What a hand-made sheet spreads over its layout, gathered into a column like any other. */
 interface ImpliedColumn {
@@ -23,9 +33,23 @@ function joinedDate({ rows }: Sheet, columns: Column[]): ImpliedColumn | null {
 }
 
 const FEW = 0.1;
+const NO_EXPENSE =
+  anyOf(`GAL(?:LONS?)?, LIT(?:RE|ER)S?, HOURS?, HRS, HEURES, HORAS, QTY, QUANTIT[EY], RATE,
+  PRICE, PER, INCLU\\w+, INCL`);
 
 const namesAllSpending = ({ header }: Column) =>
   rankAs('moneyOut', header) >= 0 || PAYMENTS_HEADER.test(header);
+
+const mayNameExpense = (header: string) =>
+  header !== '' &&
+  ![NO_EXPENSE, ODOMETER_HEADER, SALES_HEADER].some((words) => words.test(header)) &&
+  (['moneyIn', 'balance', 'amount'] as const).every((role) => rankAs(role, header) < 0);
+
+/** A figure that only describes another, such as its cash back, never has a row to itself. */
+const standsAlone = (column: Column, all: Column[]) =>
+  column.cells.some((_, row) =>
+    all.every((other) => isBlank(other.cells[row] ?? '') !== (other === column)),
+  );
 
 /** A ledger with a column for each kind of expense, and none for their total. */
 function summedAmount({ headers, rows }: Sheet, columns: Column[]): ImpliedColumn | null {
@@ -33,13 +57,12 @@ function summedAmount({ headers, rows }: Sheet, columns: Column[]): ImpliedColum
   const mark = decimalMarkOf(numbers.flatMap(({ filled }) => filled)) ?? '.';
   const kinds = numbers.filter(
     (column) =>
-      column.header !== '' &&
+      mayNameExpense(column.header) &&
       isWrittenAsMoney(column) &&
-      shareOf(column.cells, isBlank) > FEW &&
-      !ODOMETER_HEADER.test(column.header) &&
-      (['moneyIn', 'balance', 'amount'] as const).every((role) => rankAs(role, column.header) < 0),
+      shareOf(column.cells, isBlank) > FEW,
   );
-  if (kinds.length < 2) return null;
+  const sure = kinds.filter((kind) => standsAlone(kind, kinds) || leaningOf(kind.header) < 0);
+  if (sure.length < 2) return null;
   const layout = guessAmounts(columns, mark);
   // Two columns that take turns may be the two directions, under names of the bank's own.
   const isOneKind =
@@ -59,18 +82,17 @@ function summedAmount({ headers, rows }: Sheet, columns: Column[]): ImpliedColum
   return { header: kinds.map(({ index }) => headers[index]).join(' + '), cells: rows.map(totalOf) };
 }
 
-function signOfTitle({ cells }: SheetRow) {
-  const [title = '', ...others] = cells;
-  if (others.some(Boolean)) return null;
-  if (rankAs('moneyIn', foldHeader(title)) >= 0) return '+';
-  return rankAs('moneyOut', foldHeader(title)) >= 0 ? '-' : null;
-}
+const isTitle = ({ cells: [first = '', ...others] }: SheetRow) =>
+  !others.some(Boolean) && !isDate(first) && !isDate(`1 ${first}`);
 
-/** A printed statement lists unsigned amounts under titles such as Deposits and Withdrawals. */
+/** A printed statement lists unsigned amounts under titles. Any title but a day or month ends a section. */
 function sectionSign({ preamble, rows }: Sheet): ImpliedColumn | null {
-  let sign = compact(preamble.map(signOfTitle)).at(-1) ?? '';
-  const cells = rows.map((row) => (sign = signOfTitle(row) ?? sign));
-  return cells.includes('+') && cells.includes('-') ? { header: '+/-', cells } : null;
+  const signOf = (title: SheetRow) => signOfTitle(cellAt(title, 0));
+  let sign: string = compact(preamble.filter(isTitle).map(signOf)).at(-1) ?? '';
+  const cells = rows.map((row) => (isTitle(row) ? (sign = signOf(row)) : sign));
+  const signsEntries = (wanted: string) =>
+    rows.some((row, at) => cells[at] === wanted && looksLikeEntry(row.cells));
+  return signsEntries('+') && signsEntries('-') ? { header: '+/-', cells } : null;
 }
 
 export function withImpliedColumns(sheet: Sheet): Sheet {

@@ -25,19 +25,13 @@ const digitsOf = (text: string, mark: DecimalMark) =>
     ? typedDigits(text, 'en')
     : typedDigits(DOTTED_THOUSANDS.test(text) ? `${text},` : text, 'fr');
 
-export function readAmount(
-  cell: string,
-  mark: DecimalMark,
-  { isInCents = false } = {},
-): WrittenAmount | null {
+export function readAmount(cell: string, mark: DecimalMark): WrittenAmount | null {
   if (cell.length > LONGEST_NUMBER) return null;
   const text = cell.replace(CURRENCY, '').replace(/\s/g, '').replace(/[−–—]/, '-');
   const [, prefix, before = '', number, after = '', side = prefix] = AMOUNT.exec(text) ?? [];
   const digits = number ? digitsOf(number.replaceAll("'", ''), mark) : null;
   if (!digits) return null;
-  const exact = Number(
-    `0${digits.whole}.${digits.fraction}0e${isInCents && !digits.fraction ? 0 : 2}`,
-  );
+  const exact = Number(`0${digits.whole}.${digits.fraction}0e2`);
   const size = Math.round(exact);
   // Spreadsheets leave 12.3400000001 behind, but 1.234 is no amount of money.
   if (size > MAX_CENTS || Math.abs(exact - size) > 0.001) return null;

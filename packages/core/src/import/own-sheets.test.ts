@@ -58,6 +58,44 @@ describe('a ledger', () => {
         11/16/2026,Elm Fuel,42.50
         11/27/2026,Moss Cafe,8.99
         Total withdrawals,,51.49`,
+      'sections under the titles that banks print': `
+        Deposits and additions
+        Date,Payee,Amount
+        11/16/2026,Orr,1200.00
+        Checks paid
+        11/16/2026,Elm,42.50
+        ATM & debit card withdrawals
+        11/27/2026,Moss,8.99`,
+      'sales and quantities beside the kinds of expense': `
+        Date,Who,Sales,Gallons,Fuel,Meals
+        11/16/2026,Elm Fuel,,12.5,42.50,
+        11/16/2026,Orr Dental,1200.00,,,
+        11/27/2026,Moss Cafe,,,,8.99`,
+      'a figure that only describes the spending': `
+        Date,Who,Spend,Credit,Cash back
+        11/16/2026,Elm Fuel,42.50,,0.43
+        11/16/2026,Orr Dental,,1200.00,
+        11/27/2026,Moss Cafe,8.99,,0.09`,
+      'expenses whose words sound like income': `
+        Date,Description,Category,Amount
+        11/16/2026,Hall deposit,Rent,42.50
+        11/16/2026,Orr,Income,1200.00
+        11/27/2026,Pike,Tax return help,8.99`,
+      'each entry both as made and as posted': `
+        Date,Payee,Amount,Date,Reference,Amount
+        11/16/2026,Elm Fuel,-42.50,11/17/2026,A1,-42.50
+        11/16/2026,Orr Dental,1200.00,11/17/2026,A2,1200.00
+        11/27/2026,Moss Cafe,-8.99,11/28/2026,A3,-8.99`,
+      'dollars and cents': `
+        Date,Payee,Amount (dollars and cents)
+        11/16/2026,Elm Fuel,-42.50
+        11/16/2026,Orr Dental,1200
+        11/27/2026,Moss Cafe,-8.99`,
+      'a dash for no type': `
+        Date,Description,Type,Amount
+        11/16/2026,Elm Fuel,Debit,42.50
+        11/16/2026,Mobile deposit,-,1200.00
+        11/27/2026,Moss Cafe,Debit,8.99`,
       'two tables side by side': `
         Income,,,,Expenses,,
         Date,Source,Amount,,Date,Vendor,Amount
@@ -88,11 +126,35 @@ describe('a ledger', () => {
     ['Hours,Rate,Billed', '0.5,49.00,24.50'],
     ['Gallons,Per gallon,Pump', '7.906,$3.099,24.50'],
     ['Montant HT,TPS,TVQ,Montant TTC', '21.30,1.07,2.13,24.50'],
+    ['Amount,Earn rate,Total points', '24.50,2,49'],
+    ['Amount,Fee,Settlement amount', '24.50,0.75,23.75'],
+    ['Amount,Currency,Billing amount,Billing currency', '21.00,EUR,24.50,USD'],
     ['Rebate amount,Amount paid', '0.00,24.50'],
     ['Amount paid,Amount due,Invoice total', '24.50,10.00,34.50'],
   ])('finds the amount among %s', async (headers, figures) => {
     const { rows } = await readFile(`Date,Name,${headers}\n2026-11-16,Elm,${figures}`);
     expect(rows.map(({ amountCents }) => Math.abs(amountCents))).toEqual([2450]);
+  });
+
+  it.each([
+    'Credits\nDate,Payee,Amount\n1/16/26,Orr,9.00\nCharges\n1/17/26,Elm,4.00\nOther\n1/18/26,Zed,5.00',
+    'Date,Payee,Type,Amount\n1/16/26,Orr,Income,9.00\n1/17/26,Elm,Debit,4.00\n1/18/26,Zed,Transfer,5.00',
+  ])('lists a row whose section or type gives no direction', async (file) => {
+    expect((await readFile(file)).unreadable).toMatchObject([{ why: 'sign' }]);
+  });
+
+  it('takes a running total for no proof of income', async () => {
+    const file = 'Date,Item,Amount,Running total\n1/16/26,Zed,4.00,4.00\n1/17/26,Orr,5.00,9.00';
+    expect(await readFile(file)).toMatchObject({
+      topics: ['sign'],
+      rows: [{ amountCents: -400 }, { amountCents: -500 }],
+    });
+  });
+
+  it('dates no detail row where the entries of one day repeat its date', async () => {
+    const file =
+      'Date,Payee,Amount\n1/16/26,Elm,-4.00\n1/16/26,Deposit,30.00\n,Check from Orr,30.00';
+    expect((await readFile(file)).unreadable).toMatchObject([{ line: 4, why: 'date' }]);
   });
 
   it('asks before a row takes the date above it, and lists the row if refused', async () => {
@@ -120,6 +182,10 @@ describe('a logbook', () => {
   it.each([
     ['Route,Km', 'Shop to Orr Dental,12', { startLabel: 'Shop', endLabel: 'Orr Dental' }],
     ['Food km,Parcel km,Total km', '9,3,12', { meters: 12_000 }],
+    ['Destination,Km', 'Trip to Orr,12', { startLabel: null, endLabel: 'Trip to Orr' }],
+    ['To,Km,Rate,Mileage expense', 'Orr,12,0.70,8.40', { meters: 12_000 }],
+    ['Km,Previous,Total km', '12,100,112', { meters: 12_000 }],
+    ['Business km,Personal vehicle?', '12,Yes', { class: 'business' }],
     ['One-way km,Round trip?', '6,Yes', { meters: 12_000 }],
     ['Business km,Commuting km', '0,12', { meters: 12_000, isCommute: true }],
     ['Km,Category,Purpose', '12,Business,Business', { class: 'business', purpose: null }],

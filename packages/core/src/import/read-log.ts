@@ -7,7 +7,7 @@ import { USES } from '../trips/standing';
 import { anyOf } from '../words';
 import { readMinute } from './date-cell';
 import { readFlag } from './flag-cell';
-import { foldHeader, ONE_WAY_HEADER } from './headings';
+import { foldHeader, ONE_WAY_HEADER, ROUTE_HEADER } from './headings';
 import type { Mapping, Role } from './mapping';
 import { readAmount, readDistance } from './number-cell';
 import type { Progress } from '../progress';
@@ -89,6 +89,9 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const usualClass: TripClass = isTotal ? 'unclassified' : 'business';
   const distancesOf = distanceReader(sheet, mapping, isTotal);
   const classOf = classReader(sheet, columns.class);
+  const hasRoutes =
+    columns.from === undefined &&
+    ROUTE_HEADER.test(foldHeader(sheet.headers[columns.to ?? -1] ?? ''));
 
   return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
     const distances = distancesOf(row);
@@ -100,7 +103,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
     const name = (role: Role) =>
       isBlank(cell(role)) ? null : cell(role).replace(/\s+/g, ' ').slice(0, MAX_NAME_LENGTH);
     const paid = (role: Role) => cents(Math.abs(readAmount(cell(role), decimalMark)?.cents ?? 0));
-    const route = columns.from === undefined ? ROUTE.exec(name('to') ?? '') : null;
+    const route = hasRoutes ? ROUTE.exec(name('to') ?? '') : null;
     const tripClass = classOf(row) ?? tripClassOf(cell('purpose')) ?? usualClass;
     const trip: LogRow = {
       line: row.line,

@@ -4,10 +4,11 @@ import { isNumber } from './number-cell';
 import { cellAt, HEAD_ROWS, type Sheet, type SheetRow } from './sheet';
 
 const DITTO = /^["”〃]?$/;
-/** Such a row repeats money or distance that other rows hold. */
-const SUM_OR_PART = anyOf('(?:SUB)?TOTA\\w+, SUM, BALANCE, SOLDE, SPLIT');
+/** Such a row repeats money or distance that other rows hold, or will. */
+const SUM_OR_PART = anyOf('(?:SUB)?TOTA\\w+, SUM, BALANCE, SOLDE, SPLIT, PENDING');
 /** One blank date in a long file is a slip, not a way of writing. */
 const LEAST_UNDATED_SHARE = 0.1;
+const UNDATED_PER_REPEAT = 4;
 
 const isUndatedEntry = (row: SheetRow, column: number) =>
   DITTO.test(cellAt(row, column)) &&
@@ -27,11 +28,14 @@ export function withSharedDates(sheet: Sheet, column: number): Sheet {
   return { ...sheet, rows };
 }
 
-/** Whether the file writes each date once, for all the entries of that day. */
-export function seemsToShareDates(sheet: Sheet, column: number) {
+/** Whether the file writes each date once, for all the entries of that day. Null if few lack one. */
+export function seemsToShareDates(sheet: Sheet, column: number): boolean | null {
   const head = sheet.rows.slice(0, HEAD_ROWS);
   const { rows } = withSharedDates({ ...sheet, rows: head }, column);
-  return (
-    rows.filter((row, index) => row !== head[index]).length >= LEAST_UNDATED_SHARE * head.length
-  );
+  const undatedCount = rows.filter((row, index) => row !== head[index]).length;
+  if (undatedCount < LEAST_UNDATED_SHARE * head.length) return null;
+  // Where entries of one day repeat its date, a row without one is a detail of the entry above.
+  const dates = head.map((row) => cellAt(row, column)).filter(isDate);
+  const repeatCount = dates.filter((date, index) => date === dates[index - 1]).length;
+  return repeatCount * UNDATED_PER_REPEAT < undatedCount;
 }

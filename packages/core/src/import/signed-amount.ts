@@ -1,8 +1,14 @@
-import { memoize, sumBy } from 'es-toolkit';
-import { directionOfType, isIncomeCategory, isPaymentType, leaningOf } from './direction';
-import { foldHeader } from './headings';
+import { memoize, sumBy, uniq } from 'es-toolkit';
+import {
+  directionOfCategory,
+  directionOfType,
+  isIncomeCategory,
+  isPaymentType,
+  leaningOf,
+} from './direction';
+import { foldHeader, rankAs } from './headings';
 import type { Mapping } from './mapping';
-import { readAmount } from './number-cell';
+import { type DecimalMark, readAmount } from './number-cell';
 import { isBlank } from './profile';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 
@@ -45,6 +51,12 @@ function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Ma
 }
 
 /** What signs an unsigned amount, if anything does. It gives 0 for a row that it can't tell. */
+const isWordForSpending = (cell: string) =>
+  !cell.includes(' ') && rankAs('moneyOut', foldHeader(cell)) >= 0;
+
+const marksOnlyIncome = (cells: string[]) =>
+  cells.includes('+') || (cells.some(isIncomeCategory) && !cells.some(isWordForSpending));
+
 function directionReader(sheet: Sheet, mapping: Mapping) {
   const { columns, isCard, signsFollowBalance } = mapping;
   if (columns.direction === undefined) {
@@ -53,17 +65,19 @@ function directionReader(sheet: Sheet, mapping: Mapping) {
       : null;
   }
   const paymentDirection = isCard ? 1 : -1;
-  const ofType = memoize(
-    (cell: string) => directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
-  );
+  const ofType = (cell: string) =>
+    directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0);
   const types = sheet.rows.slice(0, SAMPLED_ROWS).map((row) => cellAt(row, columns.direction));
-  const listsExpenses =
-    types.some(isIncomeCategory) && !types.some((type) => /^expense$/i.test(type));
-  return (row: SheetRow) =>
-    ofType(cellAt(row, columns.direction)) ||
-    Math.sign(leaningOf(cellAt(row, columns.description))) ||
-    (listsExpenses ? -1 : 0);
+  const ofCell = memoize(marksOnlyIncome(uniq(types)) ? directionOfCategory : ofType);
+  return (row: SheetRow) => {
+    const cell = cellAt(row, columns.direction);
+    return (cell && ofCell(cell)) || Math.sign(leaningOf(cellAt(row, columns.description)));
+  };
 }
+
+const isInCents = ({ headers, rows }: Sheet, column: number, mark: DecimalMark) =>
+  /^(?!.*DOLLAR).*\bCENTS\b/.test(foldHeader(headers[column] ?? '')) &&
+  rows.every((row) => (readAmount(cellAt(row, column), mark)?.cents ?? 0) % 100 === 0);
 
 export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
   const { columns, decimalMark } = mapping;
@@ -79,12 +93,13 @@ export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
   }
 
   const directionOf = directionReader(sheet, mapping);
-  const isInCents = /\bCENTS\b/.test(foldHeader(sheet.headers[columns.amount] ?? ''));
+  const scale = isInCents(sheet, columns.amount, decimalMark) ? 100 : 1;
   return (row) => {
-    const written = readAmount(cellAt(row, columns.amount), decimalMark, { isInCents });
+    const written = readAmount(cellAt(row, columns.amount), decimalMark);
     if (!written) return 'amount';
-    if (written.direction) return written.direction * Math.abs(written.cents);
-    if (!directionOf || written.cents === 0) return way * written.cents;
-    return way * directionOf(row) * Math.abs(written.cents) || 'sign';
+    const cents = written.cents / scale;
+    if (written.direction) return written.direction * Math.abs(cents);
+    if (!directionOf || cents === 0) return way * cents;
+    return way * directionOf(row) * Math.abs(cents) || 'sign';
   };
 }

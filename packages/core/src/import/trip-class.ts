@@ -18,13 +18,18 @@ export function tripClassOf(cell: string): TripClass | null {
   return CLASS_WORDS.find(([, pattern]) => pattern.test(word))?.[0] ?? null;
 }
 
+// Whole headers, since `Personal vehicle?` and `Work done?` ask something else.
+const asking = (words: string) =>
+  `^(?:IS |FOR )?(?:${words})(?: TRIP| DRIVE| USE| RELATED)?(?: Y N)?$`;
+const ASKS_IF_BUSINESS = new RegExp(`BUSINESS|AFFAIRES|NEGOCIO|DEDUCTIBLE|${asking('WORK')}`);
+const ASKS_IF_PERSONAL = new RegExp(asking('PERSONAL|PERSONNEL|PRIVATE|PRIVE'));
+
 /** What a yes or a no says under a header such as `Business?` or `Personal`. */
 function flaggedClass(header: string, cell: string): TripClass | null {
   const flag = readFlag(cell);
   if (flag === null || ODOMETER_HEADER.test(header)) return null;
-  if (/BUSINESS|WORK|AFFAIRES|NEGOCIO|DEDUCTIBLE/.test(header))
-    return flag ? 'business' : 'personal';
-  return /PERSON|PRIV/.test(header) ? (flag ? 'personal' : 'business') : null;
+  if (ASKS_IF_BUSINESS.test(header)) return flag ? 'business' : 'personal';
+  return ASKS_IF_PERSONAL.test(header) ? (flag ? 'personal' : 'business') : null;
 }
 
 export function classColumnOf(columns: Column[]) {
