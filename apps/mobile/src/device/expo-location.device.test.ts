@@ -90,6 +90,32 @@ test('leaving the parking place turns the GPS on for long enough to see a drive'
   expect(running.has('follow-drive')).toBe(false);
 });
 
+test('the motion of a car turns the GPS on, and tracking needs no motion sensor', async () => {
+  const remove = jest.fn();
+  jest.spyOn(console, 'warn').mockImplementation();
+  Location.getMotionActivityPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.watchMotionActivityAsync
+    .mockRejectedValueOnce(new Error('Motion activity is unavailable'))
+    .mockResolvedValue({ remove });
+  for (let wake = 0; wake < 3; wake++) await location.watch(NOTICE);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(Location.watchMotionActivityAsync).toHaveBeenCalledTimes(2);
+
+  async function followsAfter(detected) {
+    const automotive = { detected, confidence: Location.MotionActivityConfidence.High };
+    Location.watchMotionActivityAsync.mock.lastCall[0]({
+      activities: { automotive, stationary: {} },
+    });
+    await jest.advanceTimersByTimeAsync(1000);
+    await location.rest(HOME);
+    return running.has('follow-drive');
+  }
+  expect([await followsAfter(false), await followsAfter(true)]).toEqual([false, true]);
+
+  await location.stop();
+  expect(remove).toHaveBeenCalledTimes(1);
+});
+
 test('hands over valid fixes, and only the precise ones during a drive', async () => {
   const fix = { ...HOME, t: 1001, accuracy: 5 };
   await run('watch-for-drives', { locations: [reading({ speed: -1 }), reading({ accuracy: -1 })] });

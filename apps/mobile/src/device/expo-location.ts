@@ -14,7 +14,7 @@ const FOLLOW_TASK = 'follow-drive';
 const FENCE_TASK = 'leave-parking';
 
 const FENCE_METERS = 150;
-/** Time for the GPS to lock on and show whether leaving the fence began a drive. */
+/** Time for the GPS to lock on and show whether a drive has begun. */
 const LOOK_AROUND_MS = 2 * MINUTE_MS;
 
 const IN_A_CAR: Location.LocationTaskOptions = {
@@ -87,9 +87,29 @@ async function stopFollowing() {
 /** Without "Always", every geofencing call rejects. */
 const canFence = async () => (await Location.getBackgroundPermissionsAsync()).granted;
 
+/** The system reports motion only while the app is open. Tracking works without it. */
+async function watchForDriving(onDriving: () => Promise<void>) {
+  try {
+    if (!(await Location.getMotionActivityPermissionsAsync()).granted) return;
+    return await Location.watchMotionActivityAsync(({ activities: { automotive, stationary } }) => {
+      const isLikely = automotive.confidence !== Location.MotionActivityConfidence.Low;
+      if (automotive.detected && isLikely && !stationary.detected) onDriving().catch(console.warn);
+    });
+  } catch (error) {
+    console.warn(error);
+  }
+}
+
 export function expoLocation(): PhoneLocation {
   let fence: Point | null = null;
-  let leftFenceAt = 0;
+  let lookedAroundAt = 0;
+  // Never awaited, so that a slow sensor can't hold up the recording of fixes.
+  let motion = Promise.resolve<Location.LocationSubscription | undefined>(undefined);
+
+  function lookAround() {
+    lookedAroundAt = Date.now();
+    return follow();
+  }
 
   return {
     onFixes(receive) {
@@ -104,8 +124,7 @@ export function expoLocation(): PhoneLocation {
         FENCE_TASK,
         async ({ data, error }) => {
           if (error || data.eventType !== Location.GeofencingEventType.Exit) return;
-          leftFenceAt = Date.now();
-          await follow();
+          await lookAround();
         },
       );
     },
@@ -153,12 +172,13 @@ export function expoLocation(): PhoneLocation {
           killServiceOnDestroy: false,
         },
       });
+      motion = motion.then((watching) => watching ?? watchForDriving(lookAround));
     },
 
     follow,
 
     async rest(place) {
-      if (Date.now() - leftFenceAt < LOOK_AROUND_MS) return;
+      if (Date.now() - lookedAroundAt < LOOK_AROUND_MS) return;
       const hasMoved = place && (!fence || metersBetween(fence, place) > FENCE_METERS / 2);
       try {
         // The fence goes up first, because iOS may suspend the app once the GPS is off.
@@ -173,6 +193,7 @@ export function expoLocation(): PhoneLocation {
 
     async stop() {
       fence = null;
+      motion = motion.then((watching) => void watching?.remove());
       await Promise.all([WATCH_TASK, FOLLOW_TASK].map(stopUpdates));
       if ((await canFence()) && (await Location.hasStartedGeofencingAsync(FENCE_TASK))) {
         await Location.stopGeofencingAsync(FENCE_TASK);

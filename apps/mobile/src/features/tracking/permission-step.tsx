@@ -43,7 +43,7 @@ export function TrackingPermissionStep({ onDone }: { onDone: () => unknown }) {
         <ListRow
           icon={Activity}
           title={t`Motion`}
-          detail={t`Your phone’s sense of whether you are driving or walking. Trips are logged without it too.`}
+          detail={t`While the app is open, it turns the GPS on as soon as you drive off. Trips are logged without it too.`}
         />
         <ListRow
           icon={Bell}
