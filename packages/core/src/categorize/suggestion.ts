@@ -39,3 +39,10 @@ export interface Suggestion extends Choice {
   splits?: SplitPart[];
   reason: Reason;
 }
+
+/** Choosing a category says nothing against a suggested business share, so that stays. */
+export const inCategory = (categoryKey: CategoryKey, share?: SplitPart[] | null) => ({
+  categoryKey,
+  isBusiness: true,
+  splits: share?.map((part) => ({ ...part, categoryKey })),
+});

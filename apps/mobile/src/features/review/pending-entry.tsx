@@ -10,6 +10,7 @@ import {
   isSameDecision,
   lacksAmount,
 } from '@mileage/core/books/review';
+import { inCategory } from '@mileage/core/categorize/suggestion';
 import { sumCents } from '@mileage/core/money';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -70,7 +71,7 @@ function CategorySheet({ items, onClose }: { items: Alike<EntryItem>; onClose: (
       title={count > 1 ? t`Confirm all ${count} as` : t`Confirm as`}
       options={useCategoryOptions(directionOf(entry.amountCents))}
       value={proposal?.isBusiness ? proposal.categoryKey : null}
-      onChange={(categoryKey) => decide({ categoryKey, isBusiness: true })}
+      onChange={(categoryKey) => decide(inCategory(categoryKey, proposal?.splits))}
       onClose={onClose}
       footer={
         <Button

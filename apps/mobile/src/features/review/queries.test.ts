@@ -1,6 +1,7 @@
 import { confirmAs, confirmProposals } from '@mileage/core/books/review';
 import { splitFieldsOf } from '@mileage/core/books/sharing';
 import { ruleFor } from '@mileage/core/categorize/suggest';
+import { inCategory } from '@mileage/core/categorize/suggestion';
 import { derivedId } from '@mileage/core/id';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import { create } from '@mileage/core/records/changes';
@@ -51,8 +52,22 @@ test('a merchant’s business share is suggested again, with or without a rule',
   const unruled = await items();
   await store.write([ruleFor(businessId, 'Orr', booked)]);
   expect(await items()).toEqual(unruled);
-  await store.write(confirmProposals(unruled));
+  const undo = await store.write(confirmProposals(unruled));
   expect(await spent()).toBe(42_000);
+  await undo();
+  await store.write([confirmAs(idOf(1), inCategory('rent', unruled[0].proposal.splits))]);
+  expect(await spent()).toBe(42_000);
+});
+
+test('a correction is not offered to a payout whose sales are booked already', async () => {
+  const { store, businessId } = await queueOf([
+    line('Stripe', 1000, { status: 'confirmed', categoryKey: 'other-income' }),
+    line('Stripe', 2000),
+    line('Stripe', 4825, { date: '2026-03-02' }),
+  ]);
+  await store.write([create('payouts', { businessId, date: '2026-03-02', amountCents: 4825 })]);
+  const corrected = await store.find('transactions', idOf(0));
+  expect(await similarPending(store, corrected)).toMatchObject([{ amountCents: 2000 }]);
 });
 
 test('$100 spent by card, then the card paid, is $100 spent', async () => {

@@ -1,6 +1,7 @@
 import type { EntryFilter } from '@mileage/core/books/filter';
 import {
   type Alike,
+  type EntryItem,
   groupAlike,
   lacksAmount,
   type ReviewItem,
@@ -68,12 +69,12 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
   );
 }
 
-async function itemsAbout(reader: Reader, businessId: Id, filter: EntryFilter, limit: number) {
-  const [entries, suggest] = await Promise.all([
-    listEntries(reader, businessId, filter, limit),
+async function itemsAbout(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
+  const [matches, suggest] = await Promise.all([
+    matchesOf(reader, businessId, entries),
     loadSuggester(reader, businessId),
   ]);
-  return reviewItems(entries, await matchesOf(reader, businessId, entries), suggest);
+  return reviewItems(entries, matches, suggest);
 }
 
 type BankChanges = Awaited<ReturnType<typeof listBankChanges>>;
@@ -94,7 +95,8 @@ export type ReviewPage = ReturnType<typeof pageOf>;
 export async function reviewPage(reader: Reader, businessId: Id, limit: number, ids?: Id[]) {
   // An item can hold two entries, and one item more tells whether there are more.
   const enough = ids?.length ?? 2 * limit + 1;
-  const items = await itemsAbout(reader, businessId, ids ? { ids } : PENDING, enough);
+  const entries = await listEntries(reader, businessId, ids ? { ids } : PENDING, enough);
+  const items = await itemsAbout(reader, businessId, entries);
   const bankChanges = ids ? [] : await listBankChanges(reader, businessId);
   return pageOf(
     items.map((item) => [item]),
@@ -105,7 +107,8 @@ export async function reviewPage(reader: Reader, businessId: Id, limit: number, 
 
 /** The newest pending entries, gathered so that a year of one merchant takes one answer. */
 export async function merchantPage(reader: Reader, businessId: Id, limit: number) {
-  const items = await itemsAbout(reader, businessId, PENDING, MAX_GROUPED);
+  const entries = await listEntries(reader, businessId, PENDING, MAX_GROUPED);
+  const items = await itemsAbout(reader, businessId, entries);
   return pageOf(groupAlike(items), await listBankChanges(reader, businessId), limit);
 }
 
@@ -116,6 +119,10 @@ export async function reviewCount(reader: Reader, businessId: Id) {
   return confirmed.length + (await pendingCount(reader, businessId));
 }
 
+/** A payout's sales are in the books already, and would count twice as anything but a transfer. */
+const isOpenToLesson = ({ entry, proposal }: EntryItem) =>
+  !lacksAmount(entry) && proposal?.reason.kind !== 'own' && proposal?.reason.kind !== 'payout';
+
 /** Pending entries from the same merchant that raise no other question. */
 export async function similarPending(reader: Reader, entry: Transaction) {
   const { businessId } = entry;
@@ -123,10 +130,8 @@ export async function similarPending(reader: Reader, entry: Transaction) {
   if (!search) return [];
   const named = await listEntries(reader, businessId, { status: 'pending', search }, MAX_SIMILAR);
   const similar = similarEntries(entry, named);
-  return reviewItems(similar, await matchesOf(reader, businessId, similar), () => null).flatMap(
-    (item) =>
-      item.kind === 'entry' && !item.proposal && !lacksAmount(item.entry) ? item.entry : [],
-  );
+  const items = await itemsAbout(reader, businessId, similar);
+  return items.flatMap((item) => (item.kind === 'entry' && isOpenToLesson(item) ? item.entry : []));
 }
 
 export const listRules = (reader: Reader, businessId: Id) =>
