@@ -38,12 +38,14 @@ export function balanceFit(amounts: number[], balances: (number | null)[], isSig
 
 export const GOOD_FIT = 0.7;
 
+const GROSS = anyOf('GROSS');
+
 /** Only where a net amount proves it is it certain that the fee is not within the amount already. */
 function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
   const fee = named('fee', columns);
   if (!fee) return {};
   const fees = centsIn(fee, mark);
-  const hasGross = columns.some(({ header }) => /\bGROSS\b/.test(header));
+  const hasGross = columns.some(({ header }) => GROSS.test(header));
   const nets = columns.filter(
     ({ header }) => /\bNET\b/.test(header) || (hasGross && /^(?:AMOUNT|PAYOUT)$/.test(header)),
   );
@@ -66,10 +68,14 @@ function takeTurns(left: Column, right: Column, mark: DecimalMark) {
 
 export const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 
+/** A pair of columns books no fee, so a gross amount would overstate what came in. */
+const netTotalsAmong = (columns: Column[], mark: DecimalMark) =>
+  totalsAmong(columns, mark).filter(({ header }) => !(GROSS.test(header) && named('fee', columns)));
+
 /** The other direction may be called anything. "Payments" is whichever way `side` is not. */
 const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMark) =>
   side &&
-  without([...totalsAmong(columns, mark), ...columns], side).find(
+  without([...netTotalsAmong(columns, mark), ...columns], side).find(
     (column) =>
       PAYMENTS_HEADER.test(column.header) ||
       (centsIn(side, mark).some(Boolean) &&

@@ -8,7 +8,7 @@ const CHECKED_ROWS = 30;
 const NEARLY_ALL = 0.9;
 /** A price for a gallon is rounded, so its product is a little off. */
 const PRODUCT_TOLERANCE = 0.005;
-const UNPAID = anyOf('DUE, OWING, OWED, OUTSTANDING, REMAINING, DU');
+const STANDING = anyOf('DUE, OWING, OWED, OUTSTANDING, REMAINING, DU, OPENING, PREVIOUS, CLOSING');
 
 type Figures = number[];
 
@@ -33,7 +33,7 @@ function isMadeOf(total: Figures, parts: Figures[]) {
 /** The columns that others add up or multiply to, such as pay from fare and tip. Last one first. */
 export function totalsAmong(numbers: Column[], mark: DecimalMark): Column[] {
   const all = numbers
-    .filter((column) => !named('balance', [column]) && !UNPAID.test(column.header))
+    .filter((column) => !named('balance', [column]) && !STANDING.test(column.header))
     .slice(-MAX_FIGURE_COLUMNS)
     .map((column) => ({
       column,

@@ -86,6 +86,11 @@ describe('a ledger', () => {
         11/16/2026,Elm Fuel,-42.50,11/17/2026,A1,-42.50
         11/16/2026,Orr Dental,1200.00,11/17/2026,A2,1200.00
         11/27/2026,Moss Cafe,-8.99,11/28/2026,A3,-8.99`,
+      'a gross amount that was never received': `
+        Date,Who,Amount,Paid out,Service fee,Gross earnings
+        11/16/2026,Elm,,42.50,,
+        11/16/2026,Orr,1200.00,,36.00,1236.00
+        11/27/2026,Moss,,8.99,,`,
       'dollars and cents': `
         Date,Payee,Amount (dollars and cents)
         11/16/2026,Elm Fuel,-42.50
@@ -129,6 +134,7 @@ describe('a ledger', () => {
     ['Amount,Earn rate,Total points', '24.50,2,49'],
     ['Amount,Fee,Settlement amount', '24.50,0.75,23.75'],
     ['Amount,Currency,Billing amount,Billing currency', '21.00,EUR,24.50,USD'],
+    ['Opening,Amount,Closing total', '100.00,24.50,124.50'],
     ['Rebate amount,Amount paid', '0.00,24.50'],
     ['Amount paid,Amount due,Invoice total', '24.50,10.00,34.50'],
   ])('finds the amount among %s', async (headers, figures) => {
