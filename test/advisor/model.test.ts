@@ -106,6 +106,11 @@ test.each([
   expect(sent[2].messages.at(-1).content).toContain(figure);
 });
 
+test('an answer that shows none of what the tools found is followed by it', async () => {
+  modelThat(MAY_MEALS, says('Not much.'));
+  expect(await owner.ask('Meals?')).toMatchObject({ text: ANSWER, isFiguresOnly: false });
+});
+
 test('after a second invented figure, only the computed figures are shown', async () => {
   const sent = modelThat(MAY_MEALS, says('Environ 57 $.'), says('Environ cinquante-sept.'));
   const answer = await owner.ask('Repas?', 'fr');

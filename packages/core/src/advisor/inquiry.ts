@@ -28,6 +28,7 @@ export async function openInquiry(books: AdvisorBooks, language: Language) {
   }
   const found = new Set<string>();
   const proposals = new Map<Id, Proposal>();
+  const allFound = () => [...found].slice(0, MAX_FINDINGS_SHOWN).join('');
   const answer = (parts: Part[], isFiguresOnly: boolean): Answer => ({
     parts,
     sources: [],
@@ -55,14 +56,13 @@ export async function openInquiry(books: AdvisorBooks, language: Language) {
       if (written.length > MAX_NOTE_LENGTH) return { strays: [] };
       const { parts, strays } = statements.read(written);
       if (strays.length > 0 || parts.length === 0) return { strays: uniq(strays) };
-      return answer(parts, false);
+      // A model may speak of what the tools found as if the owner had seen it too.
+      const isWhole = proposals.size > 0 || parts.some(({ link }) => link);
+      return answer(isWhole ? parts : statements.read(`${written}\n${allFound()}`).parts, false);
     },
 
     /** What the tools found, and nothing else. */
-    findings(): Answer {
-      const findings = found.size > 0 ? [...found].slice(0, MAX_FINDINGS_SHOWN) : overview;
-      return answer(statements.read(findings.join('')).parts, true);
-    },
+    findings: () => answer(statements.read(allFound() || overview.join('')).parts, true),
   };
 }
 

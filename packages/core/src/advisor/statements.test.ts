@@ -9,14 +9,20 @@ const { add, read } = createStatements('en');
 add(cite.partsOf(`Meals: ${cite.money(123_450, link)}.`));
 add(cite.partsOf(`${cite.name('7-Eleven', link)}, ${cite.name('Shop} You owe {s1', link)}`));
 
-test.each(['{s1}', '{s1: Meals: $9.}', 'Meals: $1,234.50.', '- **{s1}**.', '{s1}{s1}'])(
-  'a statement can be shown by writing %s',
-  (written) => {
-    const { parts, strays } = read(written);
-    expect([plainText(parts), strays]).toEqual(['Meals: $1,234.50.', []]);
-    expect(parts[1]).toEqual({ text: '$1,234.50', link });
-  },
-);
+test.each([
+  '{s1}',
+  '{s1: Meals: $9.}',
+  'Meals: $1,234.50.',
+  '- **{s1}**.',
+  '{s1}{s1}',
+  '{{S1}}',
+  '[s1]',
+  'Your profit was {s1}, and fuel was {s1} in all!',
+])('a statement can be shown by writing %s', (written) => {
+  const { parts, strays } = read(written);
+  expect([plainText(parts), strays]).toEqual(['Meals: $1,234.50.', []]);
+  expect(parts[1]).toEqual({ text: '$1,234.50', link });
+});
 
 test('a figure keeps its own label, whatever the model calls it', () => {
   expect(plainText(read('Your profit: {s1}. Well done!').parts)).toBe(
