@@ -1,15 +1,25 @@
 import { isEqual, pick } from 'es-toolkit';
 import { update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
+import { categoryKind } from '../tax/categories';
 import type { EntryFields } from './entry-form';
+import { directionOf } from './ledger';
 
 const bookingOf = (entry: EntryFields) => pick(entry, ['categoryKey', 'isBusiness', 'splits']);
+
+/** A refund goes with what it refunds. Other money that moved the other way is something else. */
+const isSameDealing = ({ amountCents, categoryKey, isBusiness }: Transaction, other: Transaction) =>
+  directionOf(amountCents) === directionOf(other.amountCents) ||
+  (isBusiness && categoryKey !== null && categoryKind(categoryKey) !== 'outside');
 
 /** Those of a merchant's other entries that were booked just as this one was. */
 export const bookedAlike = (entry: Transaction, others: readonly Transaction[]) =>
   others.filter(
     (other) =>
-      other.id !== entry.id && !other.paymentId && isEqual(bookingOf(other), bookingOf(entry)),
+      other.id !== entry.id &&
+      !other.paymentId &&
+      isSameDealing(entry, other) &&
+      isEqual(bookingOf(other), bookingOf(entry)),
   );
 
 /** Gives entries the category and business share of one that was just edited. */

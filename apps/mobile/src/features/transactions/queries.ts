@@ -30,8 +30,8 @@ export const select = <Result>(reader: Reader, query: Sql) =>
 export const selectEntries = (reader: Reader, query: Sql) =>
   reader.listWithDeleted('transactions', Q.unsafeSqlQuery(query.sql, query.values as SqlValue[]));
 
-/** The newest entries that pass `filter`. */
-export function listEntries(reader: Reader, businessId: Id, filter: EntryFilter, limit: number) {
+/** The entries that pass `filter`, newest first. SQLite takes -1 for no limit. */
+export function listEntries(reader: Reader, businessId: Id, filter: EntryFilter, limit = -1) {
   const index = filter.status === 'pending' ? 'pending' : 'by_date';
   return selectEntries(
     reader,

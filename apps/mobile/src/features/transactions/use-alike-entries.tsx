@@ -1,7 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { bookedAlike } from '@mileage/core/books/alike';
-import { MAX_IDS } from '@mileage/core/books/filter';
 import { sharingOf } from '@mileage/core/books/sharing';
 import { yearOf, yearPeriod } from '@mileage/core/day';
 import type { Transaction } from '@mileage/core/records/transaction';
@@ -17,7 +16,7 @@ async function listAlike(reader: Reader, entry: Transaction | null) {
   if (!entry?.merchant) return [];
   const { businessId, merchant, status, date } = entry;
   const filter = { ...yearPeriod(yearOf(date)), merchant, status };
-  return bookedAlike(entry, await listEntries(reader, businessId, filter, MAX_IDS));
+  return bookedAlike(entry, await listEntries(reader, businessId, filter));
 }
 
 /** Parts in dollars suit only one amount, so they are never passed on. */
