@@ -64,13 +64,25 @@ test('only a Canadian registrant books an expense net of GST and QST', () => {
   ).toBe(11_498);
 });
 
-test('no GST falls on the PST that was taken out of a sale', () => {
+test.each(['sales-tax', 'tips'])('no GST falls on the %s part of a sale', (categoryKey) => {
   const splits = [
     { weight: 10_500, categoryKey: 'sales', isBusiness: true },
-    { weight: 700, categoryKey: 'sales-tax', isBusiness: true },
+    { weight: 700, categoryKey, isBusiness: true },
   ];
   const sale = entry(11_200, 'sales', { gstCents: 500, splits });
-  expect(totalsOf([sale], REGISTRANT).incomeCents).toBe(10_000);
+  expect(totalsOf([sale], REGISTRANT).byCategory.get('sales')).toBe(10_000);
+});
+
+test('no tax is recovered on the part of a purchase that is a draw', () => {
+  const splits = ['equipment', 'owner-draw'].map((categoryKey) => ({
+    weight: 1,
+    categoryKey,
+    isBusiness: true,
+  }));
+  expect(postingsOf(entry(-22_600, null, { gstCents: 2600, splits }), REGISTRANT)).toMatchObject([
+    { amountCents: -10_000, recoverableTaxCents: -1300 },
+    { amountCents: -11_300, recoverableTaxCents: 0 },
+  ]);
 });
 
 test('registering changes nothing before its first day or after its last', () => {

@@ -1,10 +1,10 @@
 import { compact, sumBy } from 'es-toolkit';
 import { addDays, type Day, isWithin, type Period, yearOf, yearPeriod } from '../day';
-import { allocate, type Cents, cents, negate, sumCents } from '../money';
+import { allocate, type Cents, cents, negate, sumCents, ZERO } from '../money';
 import type { Business } from '../records/business';
 import type { SplitPart, Transaction } from '../records/transaction';
 import { type CategoryKey, categoryKind, type CategoryKind } from '../tax/categories';
-import { isTaxPart } from './sharing';
+import { isUntaxed } from './sharing';
 
 /** The fields of a transaction that decide what it adds to the books. */
 export type LedgerEntry = Pick<
@@ -64,13 +64,13 @@ function recoverableTax(entry: LedgerEntry, business: TaxStanding): Cents {
 }
 
 /** An entry's parts, each with its share of the amount and of the tax within it. */
-function partsOf(entry: LedgerEntry, tax: Cents) {
+export function partsOf(entry: LedgerEntry, tax: Cents) {
   const { amountCents, categoryKey, isBusiness, splits } = entry;
   if (!splits) return [{ categoryKey, isBusiness, gross: amountCents, tax }];
   const parts = allocate(amountCents, splits).filter(({ share }) => share !== 0);
-  // A part that is itself a sales tax bears none, as long as the others can hold all of it.
-  const taxable = sumBy(parts, (part) => (isTaxPart(part) ? 0 : Math.abs(part.share)));
-  const isSpared = (part: SplitPart) => isTaxPart(part) && taxable > Math.abs(tax);
+  // An untaxed part gets none, as long as the others can hold all of it.
+  const taxable = sumBy(parts, (part) => (isUntaxed(part) ? 0 : Math.abs(part.share)));
+  const isSpared = (part: SplitPart) => isUntaxed(part) && taxable > Math.abs(tax);
   // The tax follows the shares, not the weights, so rounding never gives a part more tax than money.
   const shares = parts.map((part) => ({
     ...part,
@@ -79,6 +79,9 @@ function partsOf(entry: LedgerEntry, tax: Cents) {
   }));
   return allocate(tax, shares).map((part) => ({ ...part, tax: part.share }));
 }
+
+/** The tax within a draw, a transfer or a loan is on nothing that the business bought or sold. */
+const isTrade = (key: CategoryKey) => key === 'equipment' || categoryKind(key) !== 'outside';
 
 /** Where money with no category counts. */
 export const CATCH_ALL = { in: 'other-income', out: 'other-expenses' } as const;
@@ -95,11 +98,11 @@ export function postingsOf(entry: LedgerEntry, business: TaxStanding): Posting[]
   if (entry.status !== 'confirmed' || entry.deletedAt !== null) return [];
   return partsOf(entry, recoverableTax(entry, business))
     .filter((part) => part.isBusiness)
-    .map((part) => ({
-      categoryKey: part.categoryKey ?? CATCH_ALL[directionOf(entry.amountCents)],
-      amountCents: cents(part.gross - part.tax),
-      recoverableTaxCents: part.tax,
-    }));
+    .map((part) => {
+      const categoryKey = part.categoryKey ?? CATCH_ALL[directionOf(entry.amountCents)];
+      const tax = part.tax !== 0 && isTrade(categoryKey) ? part.tax : ZERO;
+      return { categoryKey, amountCents: cents(part.gross - tax), recoverableTaxCents: tax };
+    });
 }
 
 export interface Totals {

@@ -51,6 +51,14 @@ export const isTaxPart = ({ categoryKey }: Pick<Part, 'categoryKey'>) =>
 export const remainderOf = (amount: number, parts: readonly Part[]) =>
   cents(amount - sumBy(parts, centsOf));
 
+/** No tax is charged on a tip, or on another sales tax. */
+export const isUntaxed = (part: Pick<Part, 'categoryKey'>) =>
+  isTaxPart(part) || part.categoryKey === 'tips';
+
+/** What a rate applies to, the tax included. */
+export const taxedAmount = (amount: number, parts: readonly Part[]) =>
+  remainderOf(amount, parts.filter(isUntaxed));
+
 export function sharingProblem(sharing: Sharing, amount: Cents) {
   const { parts } = sharing;
   if (isByPercent(sharing) && !BusinessPercent.safeParse(sharing.businessPercent).success) {

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit';
+import { isSale } from '../books/category-role';
 import {
   type LedgerEntry,
   type Posting,
@@ -8,7 +10,6 @@ import {
 import { monthPeriod, type Period, yearPeriod } from '../day';
 import { type Cents, cents, negate, sumCents } from '../money';
 import type { TaxAmounts } from './canadian-sales-tax';
-import { categoryKind } from './categories';
 import { isProrated, isVehicleCost } from './treatment';
 
 /** Only a part of the tax on meals, a vehicle and a home can be claimed, so each stands apart. */
@@ -22,9 +23,14 @@ export const taxedPostings = (entries: readonly LedgerEntry[], business: TaxStan
     .filter(({ date }) => recoversTax(business, date))
     .flatMap((entry) => postingsOf(entry, business).map((posting) => ({ ...posting, entry })));
 
-function sourceOf({ categoryKey: key, entry }: TaxedPosting): TaxSource | 'remittance' {
-  if (key === 'sales-tax') return 'remittance';
-  if (categoryKind(key) === 'income') return 'sales';
+function sourceOf({
+  categoryKey: key,
+  entry,
+}: TaxedPosting): TaxSource | 'taken-out' | 'remittance' {
+  if (key === 'sales-tax') {
+    return entry.splits?.some((part) => isSale(part.categoryKey)) ? 'taken-out' : 'remittance';
+  }
+  if (isSale(key)) return 'sales';
   if (key === 'meals' || key === 'entertainment') return 'meals';
   if (isProrated(entry, key)) return 'purchases';
   if (key === 'home-office') return 'home';
@@ -45,29 +51,31 @@ export interface SalesTaxSummary {
   /** QST is among them only if there is any. */
   taxes: (keyof TaxAmounts)[];
   lines: (TaxAmounts & { source: TaxSource })[];
+  /** Collected as a sale's own part under sales tax, which is how PST is booked. */
+  takenOutCents: Cents;
   remittedCents: Cents;
 }
 
+const totalOf = (postings: Posting[]) => sumCents(postings.map(({ amountCents }) => amountCents));
+
 export function salesTaxSummary(postings: readonly TaxedPosting[]): SalesTaxSummary {
-  const from = (source: ReturnType<typeof sourceOf>) =>
-    postings.filter((posting) => sourceOf(posting) === source);
+  const bySource: Partial<Record<string, TaxedPosting[]>> = groupBy(postings, sourceOf);
+  const from = (source: ReturnType<typeof sourceOf>) => bySource[source] ?? [];
   const lines = TAX_SOURCES.map((source) => {
     const taxes = from(source).map(recoveredTaxes);
     const total = (tax: keyof TaxAmounts) =>
       sumCents(taxes.map((each) => (source === 'sales' ? each[tax] : negate(each[tax]))));
     return { source, gstCents: total('gstCents'), qstCents: total('qstCents') };
   });
-  const remitted = from('remittance').flatMap((it) => [it.amountCents, it.recoverableTaxCents]);
-  const sales = from('sales');
-  const untaxed = sales.filter(({ recoverableTaxCents }) => recoverableTaxCents === 0);
   return {
-    incomeCents: sumCents(sales.map(({ amountCents }) => amountCents)),
-    untaxedCents: sumCents(untaxed.map(({ amountCents }) => amountCents)),
+    incomeCents: totalOf(from('sales')),
+    untaxedCents: totalOf(from('sales').filter((sale) => sale.recoverableTaxCents === 0)),
     taxes: lines.some(({ qstCents }) => qstCents) ? ['gstCents', 'qstCents'] : ['gstCents'],
     lines: lines.filter(
       ({ source, gstCents, qstCents }) => source === 'sales' || gstCents || qstCents,
     ),
-    remittedCents: negate(sumCents(remitted)),
+    takenOutCents: totalOf(from('taken-out')),
+    remittedCents: negate(totalOf(from('remittance'))),
   };
 }
 

@@ -7,6 +7,7 @@ const en = {
   taxes: { gstCents: 'GST/HST', qstCents: 'QST' },
   income: 'Income before sales tax',
   untaxed: 'Of that, with no tax marked',
+  takenOut: 'PST or other tax taken out of sales',
   remitted: 'Net tax remitted',
   sources: {
     sales: 'Collected',
@@ -29,6 +30,7 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
     taxes: { gstCents: 'TPS/TVH', qstCents: 'TVQ' },
     income: 'Revenus avant taxes',
     untaxed: 'Dont sans taxes indiquées',
+    takenOut: 'TVP ou autre taxe séparée des ventes',
     remitted: 'Taxes remises (net)',
     sources: {
       sales: 'Perçues',
@@ -46,6 +48,7 @@ export const SALES_TAX_WORDS: Translated<typeof en> = {
     taxes: en.taxes,
     income: 'Ingresos antes de estos impuestos',
     untaxed: 'De ellos, sin impuesto indicado',
+    takenOut: 'PST u otro impuesto separado de las ventas',
     remitted: 'Remitido (neto)',
     sources: {
       sales: 'Cobrado',

@@ -20,7 +20,8 @@ import {
 import type { BooksYear } from '../readiness/queries';
 import { getSalesTax } from './sales-tax';
 
-function Summary({ incomeCents, untaxedCents, taxes, lines, remittedCents }: SalesTaxSummary) {
+function Summary(summary: SalesTaxSummary) {
+  const { incomeCents, untaxedCents, taxes, lines, takenOutCents, remittedCents } = summary;
   const words = SALES_TAX_WORDS[useFormat().language];
   const amountsOf = (line: TaxAmounts) =>
     taxes.map((tax) => (
@@ -45,6 +46,9 @@ function Summary({ incomeCents, untaxedCents, taxes, lines, remittedCents }: Sal
             trailing={<Column style={styles.amounts}>{amountsOf(line)}</Column>}
           />
         ))}
+        {takenOutCents !== 0 && (
+          <ListRow title={words.takenOut} trailing={<Amount cents={takenOutCents} />} />
+        )}
         <ListRow title={words.remitted} trailing={<Amount cents={remittedCents} />} />
       </Column>
       <Text variant="small" tone="muted">

@@ -15,7 +15,8 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
       qstCents: 998,
       ...fields,
     });
-  const half = (isBusiness) => ({ weight: 1, categoryKey: 'phone-internet', isBusiness });
+  const part = (weight, categoryKey, isBusiness = true) => ({ weight, categoryKey, isBusiness });
+  const half = (isBusiness) => part(1, 'phone-internet', isBusiness);
   await store.write([
     ...['04-14', '04-15', '05-01', '06-30', '07-01'].map((day) =>
       taxed('sales', 11_498, { date: `2026-${day}` }),
@@ -28,16 +29,18 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
     taxed('meals', -11_498, { isBusiness: false }),
     taxed('vehicle-fuel', -11_498, { status: 'pending' }),
     taxed('sales-tax', -1498),
+    taxed('sales', 12_198, { splits: [part(11_498, 'sales'), part(700, 'sales-tax')] }),
   ]);
   expect(await getSalesTax(store, business, quartersOf(2026)[1])).toEqual({
-    incomeCents: 27_000,
+    incomeCents: 37_000,
     untaxedCents: 7000,
     taxes: ['gstCents', 'qstCents'],
     lines: [
-      { source: 'sales', gstCents: 1000, qstCents: 1996 },
+      { source: 'sales', gstCents: 1500, qstCents: 2994 },
       { source: 'purchases', gstCents: 750, qstCents: 1497 },
       { source: 'meals', gstCents: 500, qstCents: 998 },
     ],
+    takenOutCents: 700,
     remittedCents: 1498,
   });
 });

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { TAXES } from '@mileage/core/books/entry-form';
-import { isTaxPart, remainderOf } from '@mileage/core/books/sharing';
+import { taxedAmount } from '@mileage/core/books/sharing';
 import { cents } from '@mileage/core/money';
 import {
   type CanadianSalesTax,
@@ -27,7 +27,7 @@ export function RecoverableTaxFields({
   const taxes = useTaxOptions();
   const typed = (amount: number | null) => cents(amount || 0);
   const { values } = form;
-  const total = remainderOf(typed(values.amountCents), values.parts?.filter(isTaxPart) ?? []);
+  const total = taxedAmount(typed(values.amountCents), values.parts ?? []);
   const otherCents = typed(values.otherTaxCents);
   const [gstCents, qstCents] = [typed(values.gstCents), typed(values.qstCents)];
   const [chosen, choose] = useState<TaxChoice>();

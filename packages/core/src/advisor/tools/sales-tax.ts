@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { postingsOf, registeredPeriod } from '../../books/ledger';
 import type { Period } from '../../day';
-import { magnitude, sumCents } from '../../money';
+import { type Cents, magnitude, sumCents } from '../../money';
 import type { Transaction } from '../../records/transaction';
 import { categoryName } from '../../tax/categories';
 import { salesTaxSummary, taxedPostings } from '../../tax/sales-tax-summary';
@@ -12,7 +12,9 @@ import { defineTool, type Desk, headed } from './tool';
 function registrantFindings(entries: Transaction[], period: Period, desk: Desk) {
   const { books, cite, say, language } = desk;
   const words = SALES_TAX_WORDS[language];
-  const { taxes, lines, remittedCents } = salesTaxSummary(taxedPostings(entries, books.business));
+  const { taxes, lines, takenOutCents, remittedCents } = salesTaxSummary(
+    taxedPostings(entries, books.business),
+  );
   const byTax = taxes.flatMap((tax) =>
     headed(
       say.heading(words.taxes[tax], cite.period(period)),
@@ -22,8 +24,10 @@ function registrantFindings(entries: Transaction[], period: Period, desk: Desk) 
       }),
     ),
   );
-  const remitted = cite.total(remittedCents, { ...period, category: 'sales-tax' });
-  return [...byTax, say.total(words.remitted, cite.period(period), remitted)];
+  const total = (name: string, amount: Cents) =>
+    say.total(name, cite.period(period), cite.total(amount, { ...period, category: 'sales-tax' }));
+  const takenOut = takenOutCents ? [total(words.takenOut, takenOutCents)] : [];
+  return [...byTax, ...takenOut, total(words.remitted, remittedCents)];
 }
 
 /** Anyone else's sales tax is in entries of its own. */

@@ -30,6 +30,7 @@ export function salesTaxSections(records: YearRecords): Section[] {
   const overall = [
     rowOf(words.income, (it) => it.incomeCents),
     rowOf(words.untaxed, (it) => it.untaxedCents),
+    ...(whole.takenOutCents ? [rowOf(words.takenOut, (it) => it.takenOutCents)] : []),
     rowOf(words.remitted, (it) => it.remittedCents),
   ];
   const periods = [...quarters.map((_, index) => words.quarter(index + 1)), String(year)];
