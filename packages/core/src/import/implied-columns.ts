@@ -3,14 +3,7 @@ import { anyOf } from '../words';
 import { isDate } from './date-cell';
 import { leaningOf } from './direction';
 import { guessAmounts, isWrittenAsMoney, writtenAmounts } from './guess-amounts';
-import {
-  foldHeader,
-  ODOMETER_HEADER,
-  PAYMENTS_HEADER,
-  rankAs,
-  SALES_HEADER,
-  signOfTitle,
-} from './headings';
+import { ODOMETER_HEADER, PAYMENTS_HEADER, rankAs, SALES_HEADER, signOfTitle } from './headings';
 import { decimalMarkOf, readAmount } from './number-cell';
 import { type Column, holding, isBlank, profileOf, shareOf } from './profile';
 import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
