@@ -64,9 +64,19 @@ test('a home’s costs are totalled whole, beside the business’s share', async
     amountCents: -100_000,
     splits: [part(1, true), part(4, false)],
   };
-  expect(await pdfWith([rent, { ...rent, date: '2026-04-14' }])).toContain(
-    'Landlord $2,000.00 $400.00',
-  );
+  const storage = { weight: 5, categoryKey: 'rent', isBusiness: true };
+  const withStorage = { ...rent, amountCents: -200_000, splits: [...rent.splits, storage] };
+  expect(await pdfWith([rent, withStorage])).toContain('Landlord $2,000.00 $400.00');
+});
+
+test('the row of a sale’s PST shows none of its GST', async () => {
+  const taxRegistration = { from: '2020-01-01', to: null };
+  const { store, business } = await testStore({ country: 'CA', taxRegistration });
+  const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
+  const splits = [part(10_500, 'sales'), part(700, 'sales-tax')];
+  await store.write([expense(business.id, { amountCents: 11_200, gstCents: 500, splits })]);
+  const rows = csvRows(await exportReport(store, { business }));
+  expect(rows.map((row) => row['GST/HST'] + row['Sales tax in amount'])).toEqual(['5.00', '']);
 });
 
 test('contractors, missing receipts and likely duplicates are listed', async () => {

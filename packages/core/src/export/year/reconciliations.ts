@@ -1,8 +1,7 @@
 import { difference, groupBy, orderBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import type { Language } from '../../language';
-import { type Cents, formatMoney, negate, sumCents } from '../../money';
+import { allocate, type Cents, formatMoney, negate, sumCents } from '../../money';
 import { type CategoryKey, categoryKind, categoryName } from '../../tax/categories';
-import { isProrated } from '../../tax/treatment';
 import { type Cell, figureColumn, note, rowsOf, type Section, table } from '../pdf/document';
 import { APPENDIX_WORDS } from './appendix-words';
 import { payeeOf } from './entry';
@@ -96,15 +95,22 @@ function contractors(posted: PostedRow[], language: Language): Section[] {
   return [{ title: words.contractors, blocks: [table(columns, [{ rows }])] }];
 }
 
-const wholeCostOf = ({ entry, categoryKey, amountCents, recoverableTaxCents }: PostedRow) =>
-  isProrated(entry, categoryKey) ? entry.amountCents : sumCents([amountCents, recoverableTaxCents]);
+/** The entry's parts in this row's category, the personal ones too. */
+function wholeCostOf({ entry: { amountCents, splits }, categoryKey }: PostedRow) {
+  if (!splits) return amountCents;
+  const own = allocate(amountCents, splits).filter((part) => part.categoryKey === categoryKey);
+  return sumCents(own.map(({ share }) => share));
+}
 
 /** Form 8829 and the T2125 both start from what the whole home cost. */
 function homeCosts(posted: PostedRow[], language: Language): Section[] {
   const paid = posted.filter((row) => row.categoryKey === 'home-office');
   if (paid.length === 0) return [];
   const words = APPENDIX_WORDS[language];
-  const rows = payeeRows(paid, language, (own) => [sumCents(own.map(wholeCostOf)), totalOf(own)]);
+  const rows = payeeRows(paid, language, (own) => [
+    sumCents(uniqBy(own, (row) => row.entry).map(wholeCostOf)),
+    totalOf(own),
+  ]);
   const columns = [{ title: words.payee }, ...[words.wholeCost, words.inBooks].map(figureColumn)];
   return [{ title: words.parts.home, blocks: [table(columns, [{ rows }])] }];
 }

@@ -36,5 +36,5 @@ export function salesTaxSections(records: YearRecords): Section[] {
   const periods = [...quarters.map((_, index) => words.quarter(index + 1)), String(year)];
   const columns = [{ title: '' }, ...periods.map((it) => ({ ...figureColumn(it), width: 64 }))];
   const groups = [{ rows: overall }, ...whole.taxes.map(groupOf)];
-  return [{ title: words.title, blocks: [table(columns, groups), note(words.limits)] }];
+  return [{ title: words.title, blocks: [note(words.limits), table(columns, groups)] }];
 }

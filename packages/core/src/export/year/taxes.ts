@@ -1,3 +1,4 @@
+import { isUntaxed } from '../../books/sharing';
 import { type Cents, cents, ZERO } from '../../money';
 import { recoveredTaxes } from '../../tax/sales-tax-summary';
 import type { PostedRow } from './year-records';
@@ -23,7 +24,8 @@ export function taxesOf(row: PostedRow): RowTaxes {
   const printed = Math.min(gstCents + qstCents + otherTaxCents, Math.abs(amountCents));
   if (printed === 0) return UNTAXED;
   const recovered = recoveredTaxes(row);
-  const included = Math.round((row.recoverableTaxCents ? otherTaxCents : printed) * shareOf(row));
+  const holdsGst = row.recoverableTaxCents === 0 && !isUntaxed(row);
+  const included = Math.round((holdsGst ? printed : otherTaxCents) * shareOf(row));
   return {
     gstCents: recovered.gstCents,
     qstCents: recovered.qstCents,
