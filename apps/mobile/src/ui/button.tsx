@@ -57,7 +57,7 @@ export function Button({
         grow && styles.grow,
       ]}
     >
-      <ButtonIcon icon={isTextLarge ? undefined : icon} tone={TONES[variant]} isBusy={isBusy} />
+      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
       <Text
         variant={isInline ? 'label' : 'strong'}
         tone={TONES[variant]}
@@ -111,7 +111,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  snug: { paddingHorizontal: space.sm },
+  snug: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0, paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },

@@ -26,7 +26,14 @@ export function Column({ gap, align, justify, grow, style, ...props }: FlexProps
 }
 
 export function Row({ align = 'center', wrap, style, ...props }: FlexProps & { wrap?: boolean }) {
-  return <Column {...props} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+  const isSpread = wrap && props.justify === 'space-between' && !props.gap;
+  return (
+    <Column
+      {...props}
+      align={align}
+      style={[styles.row, wrap && styles.wrap, isSpread && styles.apart, style]}
+    />
+  );
 }
 
 const LEAST_FOR_WORDS = 140;
@@ -75,6 +82,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  // What is spread out wraps before it touches.
+  apart: { columnGap: space.lg },
   beside: { columnGap: space.md, rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
   page: {

@@ -55,7 +55,8 @@ export function SheetFrame({
   const { t } = useLingui();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const justifyContent = useIsWide() ? 'center' : 'flex-end';
+  const isWide = useIsWide();
+  const justifyContent = isWide ? 'center' : 'flex-end';
   const maxHeight = MOST_HEIGHT * useTextScale();
   const rise = useRise();
   const isShort = useIsShort();
@@ -78,7 +79,12 @@ export function SheetFrame({
       >
         <Outside onPress={onClose} />
         <Animated.View
-          style={[styles.sheet, { maxHeight, paddingBottom: bottom + space.lg }, rise]}
+          style={[
+            styles.sheet,
+            isWide && styles.floating,
+            { maxHeight, paddingBottom: bottom + space.lg },
+            rise,
+          ]}
         >
           <Row style={styles.heading}>
             <Bar>
@@ -113,6 +119,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.raised,
   },
+  floating: { marginBottom: space.xxl },
   heading: { paddingLeft: space.margin, paddingRight: space.sm, paddingTop: space.sm },
   title: { flex: 1 },
   part: { paddingHorizontal: space.margin, paddingVertical: space.sm },

@@ -42,6 +42,7 @@ const PATIENCE_MS = 250;
 
 function Spinner() {
   const { t } = useLingui();
+  const { muted } = useColors();
   const [opacity, setOpacity] = useState(0);
   useEffect(() => {
     const timer = setTimeout(() => setOpacity(1), PATIENCE_MS);
@@ -49,11 +50,7 @@ function Spinner() {
   }, []);
   if (useFailedReads(({ retries }) => retries.length > 0)) return null;
   return (
-    <ActivityIndicator
-      aria-label={t`Loading`}
-      color={useColors().muted}
-      style={[styles.state, { opacity }]}
-    />
+    <ActivityIndicator aria-label={t`Loading`} color={muted} style={[styles.state, { opacity }]} />
   );
 }
 

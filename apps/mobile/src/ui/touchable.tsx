@@ -49,6 +49,8 @@ const useStyles = themedStyles((colors) => ({
     minWidth: size.target,
     justifyContent: 'center',
     borderRadius: size.radius,
+    // Sets the keyboard's focus ring off from a filled control.
+    outlineOffset: 2,
   },
   washed: { backgroundColor: colors.wash },
   pressed: { opacity: 0.7 },
