@@ -39,6 +39,20 @@ export default defineConfig(
     },
   },
   { files: ['{apps,dev}/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/[a-z]{2}/]:not([value=/Mileage Bookkeeping/]), JSXAttribute[name.name=/^(title|label|message|detail|hint|placeholder|aria-label|spokenLabel)$/] > Literal[value=/^[A-Z][a-z]/]',
+          message: 'Write words in a Lingui macro, so that they are translated.',
+        },
+      ],
+    },
+  },
   // Playwright reads a fixture's needs from its pattern, so one with none has an empty pattern.
   {
     files: ['test/e2e/**'],
