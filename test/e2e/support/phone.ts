@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COUNTRIES } from '@mileage/core/country';
 import { create } from '@mileage/core/records/changes';
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 import type { Backend } from './backend';
 
 /** What the dev entry puts on the page's `globalThis`. */
@@ -28,6 +28,13 @@ export class Phone {
   async select(label: string, option: Words) {
     await this.page.getByRole('button', { name: `${label}: ` }).click();
     await this.page.getByRole('dialog').getByRole('radio', { name: option }).first().click();
+  }
+
+  /** Taps a button that asks for files, and gives it these. */
+  async pick(button: string, files: Parameters<FileChooser['setFiles']>[0]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (await chooser).setFiles(files);
   }
 
   /** Goes to a screen without reloading. */
