@@ -9,7 +9,7 @@ const REFUSALS: Record<RefusalCode, MessageDescriptor> = {
   'wrong-password': msg`That email and password don’t match.`,
   'wrong-code': msg`That code is wrong or has expired.`,
   'link-expired': msg`This link has expired or was already used. Ask for a new one.`,
-  'email-taken': msg`This address already has an account. Sign in instead.`,
+  'email-taken': msg`This address already has an account. Sign in to it, or use another address.`,
   'signed-out': msg`Sign in again to do this. Your work is safe on this phone.`,
   'stale-sign-in': msg`For your safety, this works only just after signing in.`,
   'premium-required': msg`This needs Premium. You can subscribe under More.`,

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { requestPasswordReset, requestVerification } from '@mileage/core/accounts/api';
+import { COUNTRIES } from '@mileage/core/country';
 import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
-import { useApi, useSession } from '../../runtime';
+import { useApi, useBusiness, useSession } from '../../runtime';
 import { ListRow, Notice, Section, showToast } from '../../ui';
 import { ChangeEmailSheet } from './change-email-sheet';
 import { useAccountChange } from './use-account-change';
@@ -27,14 +28,18 @@ export function UnverifiedNotice() {
   const { t } = useLingui();
   const { sendVerification } = useLinkMail();
   const { email, isVerified } = useSession().user;
+  const { hasPayments } = COUNTRIES[useBusiness().country];
   const [isChanging, setIsChanging] = useState(false);
   if (isVerified) return null;
+  const message = hasPayments
+    ? t`Open the link that we sent to ${email}. Until then we can’t email your customers for you.`
+    : t`Open the link that we sent to ${email}, so that we know we can reach you if you forget your password.`;
   return (
     <>
       <Notice
         tone="warning"
         title={t`Confirm your email address`}
-        message={t`Open the link that we sent to ${email}. Until then we can’t email your customers for you.`}
+        message={message}
         actions={[
           { label: t`Send the link again`, onPress: sendVerification },
           { label: t`Wrong address?`, onPress: () => setIsChanging(true) },

@@ -90,13 +90,13 @@ export function IncomeSheet({ invoice, amountCents, onClose }: IncomeSheetProps)
         {deposits.length > 0 && (
           <SelectField
             label={t`Its deposit`}
-            hint={t`Your books have this amount already. It will count once.`}
+            hint={t`Your books have this amount already. If it is this payment, choose it so that it counts once.`}
             options={options}
             value={choice}
             onChange={setChosen}
           />
         )}
-        {!deposit && <DateField label={t`Received on`} value={date} onChange={setDate} />}
+        {choice === 'new' && <DateField label={t`Received on`} value={date} onChange={setDate} />}
       </Column>
     </Sheet>
   );
