@@ -262,6 +262,20 @@ describe('a change of address', () => {
     expect((await byCode(await signInMail(email))).user.id).toBe(id);
   });
 
+  test('can’t be made again in the middle of its undoing', async () => {
+    const thief = await confirmedAccount();
+    const { email, id } = thief.user;
+    const link = await linkFor(thief, newEmail());
+    await thief.call(api.confirmVerification, link);
+    const { auth } = server.services;
+    vi.spyOn(auth.api, 'signInEmailOTP').mockImplementationOnce(async (signIn) => {
+      await expect(thief.call(api.confirmVerification, link)).rejects.toThrow('signed-out');
+      return auth.api.signInEmailOTP(signIn);
+    });
+    expect((await byLink(await signInMail(email))).user).toMatchObject({ id, email });
+    expect(auth.api.signInEmailOTP).toHaveBeenCalled();
+  });
+
   test('lapses with the session that asked for it, even if the owner opens its link', async () => {
     const squatter = await server.signUp();
     const link = await linkFor(squatter, newEmail());
