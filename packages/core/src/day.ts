@@ -70,6 +70,11 @@ export function monthsOf(period: Period): Period[] {
   return months;
 }
 
+export const widened = ({ from, to }: Period, days: number): Period => ({
+  from: addDays(from, -days),
+  to: addDays(to, days),
+});
+
 export const isWithin = (day: Day, { from, to }: Period) => from <= day && day <= to;
 
 export const dayAt = (instant: Instant, timeZone: string) => utcDay(wallClock(instant, timeZone));

@@ -1,5 +1,5 @@
 import { postingsOf } from '@mileage/core/books/ledger';
-import { isWithin, yearOf, yearPeriod } from '@mileage/core/day';
+import { yearOf, yearPeriod } from '@mileage/core/day';
 import type { ReportHead } from '@mileage/core/export/report';
 import type { Entry, ReceiptFormats } from '@mileage/core/export/year/entry';
 import type { YearBooks } from '@mileage/core/export/year/year-records';
@@ -33,9 +33,8 @@ const listChangedByBank = async (reader: Reader, { business, year }: ReportHead)
 export async function getYearBooks(
   reader: Reader,
   head: ReportHead,
-  around: readonly Entry[],
+  entries: Entry[],
 ): Promise<YearBooks> {
-  const period = yearPeriod(head.year);
   const accounts = await reader.listWithDeleted(
     'accounts',
     Q.where('businessId', head.business.id),
@@ -46,7 +45,7 @@ export async function getYearBooks(
     receiptFormats: await getReceiptFormats(reader, head.business.id),
     changedByBank: await listChangedByBank(reader, head),
     mileage: await getMileageSummary(reader, head.business, head.year),
-    entries: around.filter(({ date }) => isWithin(date, period)),
+    entries,
   };
 }
 

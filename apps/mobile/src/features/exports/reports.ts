@@ -13,7 +13,7 @@ import type { Reader } from '../../db/store';
 import { getMileageYear } from '../mileage-year/queries';
 import { listPlaces } from '../places/queries';
 import { findDuplicatesAmong } from '../readiness/duplicates';
-import { listEntriesAround } from '../transactions/entries-around';
+import { listYearEntries } from '../transactions/year-entries';
 import { getYearBooks } from './queries';
 
 export interface ExportRequest extends ReportHead {
@@ -33,10 +33,10 @@ export async function readYearReport(
   { reader, writePdf, progress }: ReportTools,
 ) {
   const { business, year } = request;
-  const around = await listEntriesAround(reader, business.id, year, stage(progress, 0, 0.6));
-  const books = await getYearBooks(reader, request, around);
+  const entries = await listYearEntries(reader, business.id, year, stage(progress, 0, 0.6));
+  const books = await getYearBooks(reader, request, entries);
   const records = await yearRecords(books, stage(progress, 0.6, 1));
-  const duplicates = await findDuplicatesAmong(reader, request, around, stage(progress, 1, 1));
+  const duplicates = await findDuplicatesAmong(reader, request, entries, stage(progress, 1, 1));
   return {
     books,
     csv: (output: Output) => writeCsv(yearCsv(records, duplicates), request.dialect, output),

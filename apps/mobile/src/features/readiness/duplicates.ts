@@ -1,25 +1,51 @@
+import { addDays, type Period, widened, yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
+import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
+import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { Q } from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
-import { listEntriesAround } from '../transactions/entries-around';
-import { oneOf } from '../transactions/filter-sql';
-import { selectEntries } from '../transactions/queries';
+import { entriesIn, oneOf } from '../transactions/filter-sql';
+import { select, selectEntries } from '../transactions/queries';
+import { listYearEntries } from '../transactions/year-entries';
 import type { BooksYear } from './queries';
 
 const SUSPECTS_PER_READ = 500;
 
-/** For a caller that has the entries around the year already. Only the suspects are read whole. */
+/** Confirmed entries outside the year, but near enough to be a copy of one inside it. */
+async function listNearYear(reader: Reader, { business, year }: BooksYear) {
+  const { from, to } = yearPeriod(year);
+  const [near, far] = [
+    widened({ from, to }, MATCH_WINDOW_DAYS),
+    widened({ from, to }, DEPOSIT_DAYS),
+  ];
+  const list = (days: Period) =>
+    select<Pick<Entry, 'id' | 'date' | 'amountCents'>>(
+      reader,
+      sql`select id, date, amountCents
+        from ${entriesIn('confirmed', business.id, { ...days, status: 'confirmed' })}
+          and (amountCents > 0 or date between ${near.from} and ${near.to})
+        order by date`,
+    );
+  return Promise.all([
+    list({ ...far, to: addDays(from, -1) }),
+    list({ ...far, from: addDays(to, 1) }),
+  ]);
+}
+
+/** For a caller that has the year's entries already. Only the suspects are read whole. */
 export async function findDuplicatesAmong(
   reader: Reader,
   { business, year }: BooksYear,
-  around: readonly Entry[],
+  ofYear: readonly Entry[],
   progress: Progress,
 ) {
-  const suspects = withEqualsNearby(around.filter(({ status }) => status === 'confirmed'));
+  const [before, after] = await listNearYear(reader, { business, year });
+  const confirmed = ofYear.filter(({ status }) => status === 'confirmed');
+  const suspects = withEqualsNearby(before.concat(confirmed, after));
   const entries: Transaction[] = [];
   await inBatches(suspects, SUSPECTS_PER_READ, progress, async (batch) => {
     const query = sql`select * from transactions where id ${oneOf(batch.map(({ id }) => id))}`;
@@ -31,6 +57,6 @@ export async function findDuplicatesAmong(
 }
 
 export async function findLikelyDuplicates(reader: Reader, books: BooksYear, progress: Progress) {
-  const around = await listEntriesAround(reader, books.business.id, books.year, progress);
-  return findDuplicatesAmong(reader, books, around, progress);
+  const ofYear = await listYearEntries(reader, books.business.id, books.year, progress);
+  return findDuplicatesAmong(reader, books, ofYear, progress);
 }

@@ -161,6 +161,12 @@ test('money that counts twice is found, even across New Year, until the owner an
     entry('Staples', -100),
     entry('Home Depot', -200, { date: '2026-12-31' }),
     entry('Home Depot', -200, { date: '2027-01-02', ...onStatement }),
+    entry('Bob Lee', 900, { date: '2026-12-30' }),
+    entry('Mobile Deposit', 900, {
+      date: '2027-01-20',
+      source: 'import',
+      descriptor: 'MOBILE DEPOSIT',
+    }),
     entry('Toll', -300, onStatement),
     entry('Toll', -300, onStatement),
     entry('Shell', -400),
@@ -170,8 +176,12 @@ test('money that counts twice is found, even across New Year, until the owner an
   ]);
 
   const found = await findLikelyDuplicates(store, books, noProgress);
-  expect(found.map((match) => match.entries[0].merchant)).toEqual(['Staples', 'Home Depot']);
-  await store.write([...dismissMatch(found[0]), ...acceptMatch(found[1])]);
+  expect(found.map((match) => match.entries[0].merchant)).toEqual([
+    'Staples',
+    'Bob Lee',
+    'Home Depot',
+  ]);
+  await store.write([...dismissMatch(found[0]), ...found.slice(1).flatMap(acceptMatch)]);
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
 });
 

@@ -1,7 +1,15 @@
 import type { AdvisorBooks } from '@mileage/core/advisor/tools/tool';
 import { recentMonths } from '@mileage/core/analysis/periods';
-import { addDays, Day, isWithin, monthsOf, type Period, yearPeriod } from '@mileage/core/day';
-import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import {
+  addDays,
+  Day,
+  isWithin,
+  monthsOf,
+  type Period,
+  widened,
+  yearPeriod,
+} from '@mileage/core/day';
+import { findMatches, reachOf } from '@mileage/core/matching/find-matches';
 import type { Business } from '@mileage/core/records/business';
 import type { PublishedRate } from '@mileage/core/tax/rates-table';
 import { logOf, mileageYear } from '@mileage/core/trips/mileage-year';
@@ -15,11 +23,6 @@ const MONTHS_READ_APART = 24;
 const REMEMBERED_TRIPS = 200;
 /** A drive that two phones recorded can straddle New Year by this much. */
 const DRIVE_DAYS = 3;
-
-const widened = ({ from, to }: Period, days: number) => ({
-  from: addDays(from, -days),
-  to: addDays(to, days),
-});
 
 /**
  * Every row has to be decrypted, so rows are read a month at a time and only once. Other requests
@@ -104,8 +107,8 @@ export function advisorBooks(
       return mileageYear({ business, year, vehicles, vehicleYears, rates, metersElsewhere }, trips);
     }),
 
-    async matchOf({ id, date }) {
-      const nearby = await entries(widened({ from: date, to: date }, MATCH_WINDOW_DAYS));
+    async matchOf({ id, date, amountCents }) {
+      const nearby = await entries(widened({ from: date, to: date }, reachOf({ amountCents })));
       const dismissed = new Set((await list('matchDismissals')).map((dismissal) => dismissal.id));
       return findMatches(nearby, dismissed).find((match) =>
         match.entries.some((entry) => entry.id === id),

@@ -1,7 +1,6 @@
-import { addDays, yearPeriod } from '@mileage/core/day';
+import { yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
 import type { Id } from '@mileage/core/id';
-import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { ZERO } from '@mileage/core/money';
 import type { Progress } from '@mileage/core/progress';
 import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
@@ -51,14 +50,6 @@ const PACKED_ENTRIES: BulkRead<PlainEntry | Entry, Entry> = {
       : packed,
 };
 
-/** A year's entries, oldest first, with those just outside it: a copy may lie across New Year. */
-export function listEntriesAround(
-  reader: Reader,
-  businessId: Id,
-  year: number,
-  progress: Progress,
-) {
-  const { from, to } = yearPeriod(year);
-  const period = { from: addDays(from, -MATCH_WINDOW_DAYS), to: addDays(to, MATCH_WINDOW_DAYS) };
-  return readInBulk(reader, PACKED_ENTRIES, businessId, period, progress);
-}
+/** Oldest first. */
+export const listYearEntries = (reader: Reader, businessId: Id, year: number, progress: Progress) =>
+  readInBulk(reader, PACKED_ENTRIES, businessId, yearPeriod(year), progress);
