@@ -25,6 +25,8 @@ export const INDEXES: Record<string, string> = {
   transactions_without_receipt: `transactions (businessId, date)
     where deletedAt is null and status = 'confirmed'
       and receiptId is null and amountCents <= -${RECEIPT_THRESHOLD}`,
+  transactions_taxed: `transactions (businessId, merchant collate nocase, date)
+    where gstCents + qstCents > 0`,
   transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
   payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
   payments_by_invoice: 'payments (invoiceId)',

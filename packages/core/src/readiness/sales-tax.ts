@@ -1,5 +1,7 @@
 import { groupBy, omit, sortBy } from 'es-toolkit';
-import { type Cents, cents, sumCents } from '../money';
+import { sharingOf, taxedAmount } from '../books/sharing';
+import type { Day } from '../day';
+import { type Cents, cents, magnitude, sumCents } from '../money';
 import { printedTaxes } from '../receipts/entry';
 import type { Reading } from '../receipts/reading';
 import type { Business } from '../records/business';
@@ -61,7 +63,7 @@ export type TaxSide = keyof typeof TAXABLE;
 const SUGGESTED = new Set<CategoryKey | null>([...SALES, ...USUALLY_TAXED]);
 
 /** A merchant's latest entry whose tax, or lack of it, is settled. */
-export type Precedent = TaxAmounts & Pick<Transaction, 'merchant' | 'amountCents'>;
+export type Precedent = TaxAmounts & Pick<Transaction, 'merchant' | 'amountCents' | 'date'>;
 
 /** A rate, or the taxes that the entry's own receipt shows. */
 export type TaxAnswer = CanadianSalesTax | ({ name: 'printed' } & TaxAmounts);
@@ -76,11 +78,17 @@ export interface TaxGroup {
 
 const nameOf = ({ merchant }: Precedent) => merchant?.toLowerCase();
 
+/** If that was the province's own rate, it follows any change in it. */
+function rateAsBefore(precedent: Precedent, region: Business['region'], day: Day) {
+  const rate = rateBehind(precedent.amountCents, precedent);
+  return rate === salesTaxIn(region, precedent.date) ? salesTaxIn(region, day) : rate;
+}
+
 function suggestionFor(entry: Transaction, { region }: Business, precedent?: Precedent) {
   if (entry.original) return NO_TAX;
   const parts = (entry.splits ?? [entry]).filter((part) => part.isBusiness);
   const isUsual = parts.every((part) => SUGGESTED.has(part.categoryKey));
-  const before = precedent && rateBehind(precedent.amountCents, precedent);
+  const before = precedent && rateAsBefore(precedent, region, entry.date);
   if (before && (isUsual || parts.length === 1)) return before;
   return isUsual && region ? salesTaxIn(region, entry.date) : null;
 }
@@ -115,22 +123,22 @@ export function taxGroups(entries: Transaction[], { business, precedents, receip
   return sortBy(groups, [(group) => -Math.abs(group.totalCents)]);
 }
 
-const taxesFor = (total: Cents, answer: TaxAnswer): TaxAmounts =>
-  answer.name === 'printed' ? omit(answer, ['name']) : taxesWithin(total, answer);
+const taxesFor = (entry: Transaction, answer: TaxAnswer): TaxAmounts =>
+  answer.name === 'printed'
+    ? omit(answer, ['name'])
+    : taxesWithin(taxedAmount(magnitude(entry.amountCents), sharingOf(entry).parts), answer);
 
 /** The tax that an answer would mark, less that of any refunds. */
 export function taxOfGroup({ entries }: TaxGroup, tax: TaxAnswer) {
-  const signed = entries.map(({ amountCents }) => {
-    const { gstCents, qstCents } = taxesFor(amountCents, tax);
-    return cents(Math.sign(amountCents) * (gstCents + qstCents));
+  const signed = entries.map((entry) => {
+    const { gstCents, qstCents } = taxesFor(entry, tax);
+    return cents(Math.sign(entry.amountCents) * (gstCents + qstCents));
   });
-  return cents(Math.abs(sumCents(signed)));
+  return magnitude(sumCents(signed));
 }
 
 /** Marks the tax within each amount. The amounts themselves stay. */
 export const settleTax = ({ entries }: TaxGroup, tax: TaxAnswer) =>
   entries.map((entry) =>
-    tax === NO_TAX
-      ? waive('tax', entry)
-      : update('transactions', entry.id, taxesFor(entry.amountCents, tax)),
+    tax === NO_TAX ? waive('tax', entry) : update('transactions', entry.id, taxesFor(entry, tax)),
   );

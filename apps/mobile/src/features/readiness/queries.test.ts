@@ -185,9 +185,9 @@ test('money that counts twice is found, even across New Year, until the owner an
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
 });
 
-async function registrantInQuebec() {
-  const { store, business, businessId } = await testStore({ country: 'CA', region: 'QC' });
-  const taxRegistration = { from: '2026-03-01', to: null };
+async function registrantIn(region, from = '2026-03-01') {
+  const { store, business, businessId } = await testStore({ country: 'CA', region });
+  const taxRegistration = { from, to: null };
   const books = { business: { ...business, taxRegistration }, year: 2026 };
   const entry = (merchant, categoryKey, amountCents, fields = {}) =>
     expense(businessId, { date: '2026-06-01', merchant, categoryKey, amountCents, ...fields });
@@ -195,7 +195,7 @@ async function registrantInQuebec() {
 }
 
 test('a registrant’s sales are asked for their tax, until it is marked or waived', async () => {
-  const { store, business, books, entry } = await registrantInQuebec();
+  const { store, business, books, entry } = await registrantIn('QC');
   const sale = (date, fields = {}) => entry(null, 'sales', 344_925, { date, ...fields });
   await store.write([
     sale('2026-02-28'),
@@ -219,8 +219,26 @@ test('a registrant’s sales are asked for their tax, until it is marked or waiv
   expect(await listTaxGroups(store, books, 'sales')).toEqual([]);
 });
 
+test('a sale whose PST was taken out is still asked for its GST, on the rest', async () => {
+  const { store, books, entry } = await registrantIn('BC');
+  const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
+  const splits = [part(10_500, 'sales'), part(700, 'sales-tax'), part(2000, 'tips')];
+  await store.write([entry(null, 'sales', 13_200, { splits })]);
+  const [group] = await listTaxGroups(store, books, 'sales');
+  expect([group.suggestion, taxOfGroup(group, salesTaxIn('BC', TODAY))]).toEqual([null, 500]);
+});
+
+test('a customer’s rate follows a change in the province’s', async () => {
+  const { store, books, entry } = await registrantIn('NS', '2025-01-01');
+  await store.write([
+    entry('Client', 'sales', 11_500, { date: '2025-03-31', gstCents: 1500 }),
+    entry('Client', 'sales', 11_400),
+  ]);
+  expect(await listTaxGroups(store, books, 'sales')).toMatchObject([{ suggestion: { gst: 14 } }]);
+});
+
 test('an attached receipt’s own taxes are suggested before any rate', async () => {
-  const { store, books, entry } = await registrantInQuebec();
+  const { store, books, entry } = await registrantIn('QC');
   const taxes = { gstCents: 100, qstCents: 200 };
   const extracted = { ...extractReading([], { country: 'CA', today: TODAY }), ...taxes };
   const receiptId = store.newId();
@@ -234,7 +252,7 @@ test('an attached receipt’s own taxes are suggested before any rate', async ()
 });
 
 test('purchases are asked by merchant, and each answer is suggested the next time', async () => {
-  const { store, books, entry } = await registrantInQuebec();
+  const { store, books, entry } = await registrantIn('QC');
   const monthly = () => [
     entry('Host', 'software', -22_600),
     entry('Farm', 'materials', -20_000),

@@ -10,9 +10,11 @@ import {
   type TaxSide,
 } from '@mileage/core/readiness/sales-tax';
 import type { Business } from '@mileage/core/records/business';
+import type { Transaction } from '@mileage/core/records/transaction';
 import type { Trip } from '@mileage/core/records/trip';
 import type { Waiver } from '@mileage/core/records/waiver';
 import type { CategoryKey } from '@mileage/core/tax/categories';
+import { chargesRetailTax } from '@mileage/core/tax/retail-sales-tax';
 import { Q } from '@nozbe/watermelondb';
 import { uniq } from 'es-toolkit';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
@@ -51,8 +53,10 @@ const pendingEntries = ({ business, year }: BooksYear) =>
 const isConfirmedIn = ({ business }: BooksYear) =>
   sql`businessId = ${business.id} and deletedAt is null and status = 'confirmed'`;
 
-const isNotWaived = (question: Waiver['question']) =>
-  sql`id not in (select entryId from waivers where question = ${question} and deletedAt is null)`;
+const waivedIds = (question: Waiver['question']) =>
+  sql`select entryId from waivers where question = ${question} and deletedAt is null`;
+
+const isNotWaived = (question: Waiver['question']) => sql`id not in (${waivedIds(question)})`;
 
 const expensesWithoutReceipt = (books: BooksYear) =>
   sql`transactions indexed by transactions_without_receipt
@@ -93,14 +97,17 @@ const wholeHomeCosts = (books: BooksYear) =>
       and categoryKey = 'home-office' and splits is null and isBusiness and ${isNotWaived('home')}
     order by date`;
 
-/** An entry with a part under sales tax has had its tax taken out already. */
+/** Where there is no PST, a part under sales tax can only be this tax, taken out already. */
+const keepsItsTax = ({ business }: BooksYear) =>
+  chargesRetailTax(business) ? sql`true` : sql`not ${postsTo(['sales-tax'])}`;
+
 const withoutTax = (side: TaxSide) => (books: BooksYear) => {
   const registered = registeredPeriod(books.business);
   if (!registered) return sql`transactions where false`;
   const { from, to } = within(yearPeriod(books.year), registered);
   return sql`transactions indexed by transactions_confirmed
     where ${isConfirmedIn(books)} and date between ${from} and ${to} and gstCents + qstCents = 0
-      and ${postsTo(TAXABLE[side])} and not ${postsTo(['sales-tax'])} and ${isNotWaived('tax')}`;
+      and ${postsTo(TAXABLE[side])} and ${keepsItsTax(books)} and ${isNotWaived('tax')}`;
 };
 
 const select = <Result>(reader: Reader, query: Sql) =>
@@ -126,16 +133,29 @@ export const listExpensesWithoutReceipt = lister('transactions', 'date', expense
 export const listWholeHomeCosts = lister('transactions', 'date', wholeHomeCosts);
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
 
+/** Each merchant's latest entry that has its tax marked, or that the owner said has none. */
+function listPrecedents(reader: Reader, books: BooksYear, side: TaxSide, entries: Transaction[]) {
+  const merchants = uniq(entries.flatMap(({ merchant }) => merchant ?? []));
+  const isComparable = sql`${isConfirmedIn(books)} and original is null and ${postsTo(TAXABLE[side])}`;
+  return select<Precedent>(
+    reader,
+    sql`select merchant, amountCents, gstCents, qstCents, max(date) as date
+      from transactions not indexed where rowid in (
+        select (
+          select rowid from transactions indexed by transactions_taxed
+          where gstCents + qstCents > 0 and merchant = named.value collate nocase and ${isComparable}
+          order by date desc limit 1)
+        from json_each(${JSON.stringify(merchants)}) as named
+        union all select rowid from transactions where id in (${waivedIds('tax')}))
+        and merchant collate nocase ${oneOf(merchants)} and ${isComparable}
+      group by merchant collate nocase`,
+  );
+}
+
 export async function listTaxGroups(reader: Reader, books: BooksYear, side: TaxSide) {
   const byMerchant = () => sql`${withoutTax(side)(books)} order by merchant collate nocase`;
   const entries = await lister('transactions', 'date', byMerchant)(reader, books, MAX_IDS);
-  const isSettled = sql`merchant collate nocase ${oneOf(uniq(entries.map(({ merchant }) => merchant)))}
-    and original is null and (gstCents + qstCents > 0 or not ${isNotWaived('tax')})`;
-  const precedents = await select<Precedent>(
-    reader,
-    sql`select merchant, amountCents, gstCents, qstCents, max(date) from transactions
-      where ${isBookedAs(books, TAXABLE[side], isSettled)} group by merchant collate nocase`,
-  );
+  const precedents = await listPrecedents(reader, books, side, entries);
   const receiptIds = entries.flatMap(({ receiptId }) => receiptId ?? []);
   const receipts = await reader.list('receipts', Q.where('id', Q.oneOf(receiptIds)));
   return taxGroups(entries, { business: books.business, precedents, receipts });
