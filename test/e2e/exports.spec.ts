@@ -82,6 +82,7 @@ test('each tax-time question leads to its fix, and the archive then holds the re
     expense(businessId, { merchant: 'Shell', categoryKey: 'vehicle-fuel', amountCents: -4000 }),
     expense(businessId, { merchant: 'Staples' }),
     expense(businessId, { merchant: 'Staples' }),
+    expense(businessId, { categoryKey: 'sales', amountCents: 5413, otherTaxCents: 413 }),
   ]);
   await phone.go('/exports?year=2026');
 
@@ -90,6 +91,11 @@ test('each tax-time question leads to its fix, and the archive then holds the re
     await steps();
     await expect(phone.text(question)).toBeHidden();
   }
+
+  await fix('Fix them first', async () => {
+    await phone.tap(/^Take out \$4\.13/);
+    await phone.tap('Done');
+  });
 
   await fix('Trips with no purpose', async () => {
     await phone

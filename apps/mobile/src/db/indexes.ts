@@ -1,4 +1,9 @@
+import { SALE_KEYS } from '@mileage/core/books/category-role';
 import { RECEIPT_THRESHOLD } from '@mileage/core/readiness/receipts';
+
+/** Money in, or a refund of it, with a sales tax noted in its amount. */
+export const NOTES_TAX_ON_SALE = `otherTaxCents > 0
+  and (amountCents > 0 or categoryKey in ('${SALE_KEYS.join("', '")}'))`;
 
 /**
  * Every index on the phone: its name, and what follows `on` in `create index`. When the store
@@ -27,6 +32,7 @@ export const INDEXES: Record<string, string> = {
       and receiptId is null and amountCents <= -${RECEIPT_THRESHOLD}`,
   transactions_taxed: `transactions (businessId, merchant collate nocase, date)
     where gstCents + qstCents > 0`,
+  transactions_with_tax_in_income: `transactions (businessId, date) where ${NOTES_TAX_ON_SALE}`,
   transactions_by_payment: 'transactions (paymentId) where paymentId is not null',
   payments_by_time: 'payments (businessId, deletedAt, ifnull(paidAt, createdAt))',
   payments_by_invoice: 'payments (invoiceId)',

@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import { categoriesByName, type CategoryKey, categoryKind } from '../tax/categories';
+import { categoriesByName, CATEGORY_KEYS, type CategoryKey, categoryKind } from '../tax/categories';
 import type { Direction, LedgerEntry } from './ledger';
 
 const ROLES = ['income', 'expense', 'outside', 'refund'] as const;
@@ -21,6 +21,8 @@ export const categoriesFor = (language: Language, direction?: Direction) =>
 
 /** Tax on a sale is owed to someone else, so it leaves the income as a part of its own. */
 export const isSale = (key: CategoryKey | null) => key !== null && categoryKind(key) === 'income';
+
+export const SALE_KEYS = CATEGORY_KEYS.filter(isSale);
 
 /** Whether all of an entry is personal, or only moves money. */
 export const isOutsideProfit = (entry: LedgerEntry) =>

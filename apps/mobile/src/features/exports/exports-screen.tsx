@@ -18,6 +18,7 @@ import {
   Text,
   YearSwitch,
 } from '../../ui';
+import { TaxInIncomeNotice } from '../readiness/tax-in-income';
 import { TaxReadiness } from '../readiness/tax-readiness';
 import { ExportButton } from './export-button';
 import { ArchivePreview, MileagePreview, YearPreview } from './export-preview';
@@ -113,6 +114,7 @@ export function ExportsScreen() {
           <>
             <Column gap="lg">
               <BooksFields business={business} year={year} />
+              {options.kind !== 'mileage' && <TaxInIncomeNotice business={business} year={year} />}
               <Segmented
                 label={t`What to export`}
                 options={[

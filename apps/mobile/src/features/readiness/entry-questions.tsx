@@ -23,7 +23,13 @@ import { type BooksYear, listExpensesWithoutReceipt, listFuelWithoutDrive } from
 import { QuestionList } from './question-list';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 
-function QuestionedEntry({ entry, answers }: { entry: Transaction; answers: ButtonProps[] }) {
+export function QuestionedEntry({
+  entry,
+  answers,
+}: {
+  entry: Transaction;
+  answers: ButtonProps[];
+}) {
   const format = useFormat();
   const words = useEntryWords();
   const [title, day] = [words.title(entry), format.day(entry.date)];

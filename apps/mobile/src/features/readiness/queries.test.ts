@@ -4,6 +4,7 @@ import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import { noProgress } from '@mileage/core/progress';
 import { lacksReceipt } from '@mileage/core/readiness/receipts';
 import { settleTax, taxOfGroup } from '@mileage/core/readiness/sales-tax';
+import { takeOutTax } from '@mileage/core/readiness/tax-in-income';
 import { waive } from '@mileage/core/readiness/waive';
 import { extractReading } from '@mileage/core/receipts/extract';
 import { create } from '@mileage/core/records/changes';
@@ -16,6 +17,7 @@ import {
   getQuestions,
   listExpensesWithoutReceipt,
   listFuelWithoutDrive,
+  listSalesHoldingTax,
   listTaxGroups,
   listTripsWithoutPurpose,
   listWholeHomeCosts,
@@ -148,6 +150,37 @@ test('a home’s costs are questioned until they have a business share', async (
   await store.write([shareByPercent(rent, 12.5), waive('home', repainting)]);
   expect(await getQuestions(store, books, TODAY)).toMatchObject({ home: 0 });
   expect(totalsOf(await store.list('transactions'), business).expenseCents).toBe(112_500);
+});
+
+test('sales tax that was only noted on a sale is questioned until it is taken out', async () => {
+  const books = await booksOf2026();
+  const { store, business, businessId } = books;
+  const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
+  const noted = (categoryKey, amountCents, splits = null) =>
+    expense(businessId, { categoryKey, amountCents, splits, otherTaxCents: 413 });
+  await store.write([
+    noted('sales', 5413),
+    noted('sales', 5913, [part(5413, 'sales'), part(500, 'tips')]),
+    noted('sales', 413),
+    noted(null, 5413),
+    noted('customer-refunds', -5413),
+    noted('sales', 5413, [part(5000, 'sales'), part(413, 'sales-tax')]),
+    noted('supplies', -5413),
+    noted('supplies', 5413),
+  ]);
+  expect(await getQuestions(store, books, TODAY)).toMatchObject({ 'tax-in-income': 5 });
+
+  await store.write((await listSalesHoldingTax(store, books, 50)).map(takeOutTax));
+  expect(await listSalesHoldingTax(store, books, 50)).toEqual([]);
+  const { byCategory } = totalsOf(await store.list('transactions'), business);
+  expect(Object.fromEntries(byCategory)).toEqual({
+    sales: 15_000,
+    tips: 500,
+    'other-income': 5000,
+    'customer-refunds': -5000,
+    'sales-tax': 4 * 413,
+    supplies: 0,
+  });
 });
 
 test('money that counts twice is found, even across New Year, until the owner answers', async () => {

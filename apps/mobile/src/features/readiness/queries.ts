@@ -1,3 +1,4 @@
+import { SALE_KEYS } from '@mileage/core/books/category-role';
 import { MAX_IDS, within } from '@mileage/core/books/filter';
 import { registeredPeriod } from '@mileage/core/books/ledger';
 import { type Day, yearPeriod } from '@mileage/core/day';
@@ -18,6 +19,7 @@ import { chargesRetailTax } from '@mileage/core/tax/retail-sales-tax';
 import { Q } from '@nozbe/watermelondb';
 import { uniq } from 'es-toolkit';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
+import { NOTES_TAX_ON_SALE } from '../../db/indexes';
 import type { SqlValue } from '../../db/sql-driver';
 import type { Reader } from '../../db/store';
 import { entriesIn, oneOf, postsTo } from '../transactions/filter-sql';
@@ -97,6 +99,13 @@ const wholeHomeCosts = (books: BooksYear) =>
       and categoryKey = 'home-office' and splits is null and isBusiness and ${isNotWaived('home')}
     order by date`;
 
+/** Version 1.0.0 noted a sale's tax without taking it out. */
+const salesHoldingTax = (books: BooksYear) =>
+  sql`transactions indexed by transactions_with_tax_in_income
+    where ${isConfirmedIn(books)} and date ${withinYear(books)} and ${raw(NOTES_TAX_ON_SALE)}
+      and ${postsTo(SALE_KEYS)} and not ${postsTo(['sales-tax'])}
+    order by date`;
+
 /** Where there is no PST, a part under sales tax can only be this tax, taken out already. */
 const keepsItsTax = ({ business }: BooksYear) =>
   chargesRetailTax(business) ? sql`true` : sql`not ${postsTo(['sales-tax'])}`;
@@ -130,6 +139,7 @@ const lister =
 
 export const listTripsWithoutPurpose = lister('trips', 'startAt', tripsWithoutPurpose);
 export const listExpensesWithoutReceipt = lister('transactions', 'date', expensesWithoutReceipt);
+export const listSalesHoldingTax = lister('transactions', 'date', salesHoldingTax);
 export const listWholeHomeCosts = lister('transactions', 'date', wholeHomeCosts);
 export const listFuelWithoutDrive = lister('transactions', 'date', fuelWithoutDrive);
 
@@ -194,14 +204,20 @@ async function listVehiclesWithoutReading(
   );
 }
 
+async function countOf(reader: Reader, question: Sql) {
+  const counting = sql`select count(*) as count from (select 1 from ${question} limit ${MAX_COUNTED})`;
+  return (await select<{ count: number }>(reader, counting))[0]?.count ?? 0;
+}
+
+export const countSalesHoldingTax = (reader: Reader, books: BooksYear) =>
+  countOf(reader, salesHoldingTax(books));
+
 /** Everything on the list but the duplicates, which take longer to find. */
 export async function getQuestions(reader: Reader, books: BooksYear, today: Day) {
-  async function count(question: (books: BooksYear) => Sql) {
-    const counting = sql`select count(*) as count from (select 1 from ${question(books)} limit ${MAX_COUNTED})`;
-    return (await select<{ count: number }>(reader, counting))[0]?.count ?? 0;
-  }
+  const count = (question: (books: BooksYear) => Sql) => countOf(reader, question(books));
   return {
     isAnyWaiting: (await count(unclassifiedTrips)) + (await count(pendingEntries)) > 0,
+    'tax-in-income': await count(salesHoldingTax),
     tax: await count(withoutTax('sales')),
     'tax-paid': await count(withoutTax('purchases')),
     home: await count(wholeHomeCosts),

@@ -5,12 +5,14 @@ import { DuplicateQuestion, FuelQuestion, ReceiptQuestion } from './entry-questi
 import { HomeQuestion } from './home-question';
 import { PurposeQuestion } from './purpose-question';
 import { TaxCollectedQuestion, TaxPaidQuestion } from './sales-tax-question';
+import { TaxInIncomeQuestion } from './tax-in-income';
 import { Question } from './use-question-words';
 
 const SCREENS = {
   purpose: PurposeQuestion,
   receipt: ReceiptQuestion,
   fuel: FuelQuestion,
+  'tax-in-income': TaxInIncomeQuestion,
   tax: TaxCollectedQuestion,
   'tax-paid': TaxPaidQuestion,
   home: HomeQuestion,

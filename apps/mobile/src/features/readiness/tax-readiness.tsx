@@ -6,6 +6,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useLive, useToday } from '../../runtime';
 import { ListRow, Loaded, Section, Tag } from '../../ui';
 import { hasRecords } from '../exports/tax-year';
+import { questionHref } from './links';
 import { type BooksYear, getQuestions, MAX_COUNTED } from './queries';
 import { OdometerRow } from './odometer-row';
 import { useLikelyDuplicates } from './use-likely-duplicates';
@@ -23,13 +24,12 @@ function QuestionRow({ question, count, books }: QuestionRowProps) {
   const { title, why } = useQuestionWords()[question];
   if (count === 0) return null;
   const label = count < MAX_COUNTED ? `${count}` : `${MAX_COUNTED - 1}+`;
-  const params = { question, businessId: books.business.id, year: books.year };
   return (
     <ListRow
       title={title}
       detail={why}
       trailing={<Tag tone="warning" label={label} />}
-      href={{ pathname: '/tax-time/[question]', params }}
+      href={questionHref(question, books)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useFormat } from '../../ui';
 
 /** Those that change the year's profit the most come first. */
 export const Question = z.enum([
+  'tax-in-income',
   'tax',
   'tax-paid',
   'home',
@@ -31,6 +32,10 @@ export function useQuestionWords(): Record<Question, { title: string; why: strin
     fuel: {
       title: t`Fuel on a day with no drive`,
       why: t`A trip may be missing from your log.`,
+    },
+    'tax-in-income': {
+      title: t`Sales tax counted as income`,
+      why: t`The tax noted on these sales stays in your profit until you take it out.`,
     },
     tax: {
       title: t`Sales with no tax marked`,
