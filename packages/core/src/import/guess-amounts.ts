@@ -1,7 +1,7 @@
 import { maxBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
 import { totalsAmong } from './guess-total';
-import { PAYMENTS_HEADER, rankAs } from './headings';
+import { LOOSE_AMOUNT_HEADER, PAYMENTS_HEADER, rankAs } from './headings';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -46,8 +46,11 @@ function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
   if (!fee) return {};
   const fees = centsIn(fee, mark);
   const hasGross = columns.some(({ header }) => GROSS.test(header));
+  const isDeducted = fees.some((taken) => Number(taken) < 0);
   const nets = columns.filter(
-    ({ header }) => /\bNET\b/.test(header) || (hasGross && /^(?:AMOUNT|PAYOUT)$/.test(header)),
+    ({ header }) =>
+      /\bNET\b/.test(header) ||
+      (hasGross ? /^(?:AMOUNT|PAYOUT)$/.test(header) : isDeducted && header === 'TOTAL'),
   );
   const differsByFee = (gross: Column, net: Column) =>
     shareOf(
@@ -85,31 +88,53 @@ const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMa
 
 const TAX = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
 
+const TOTAL = /^(?:GRAND |MONTANT )?(?:TOTAL|TTC)(?: PAID| AMOUNT| COST)?$/;
+
 /** Beside a column of tax, an amount may be the price before it. */
 const totalWithTax = (columns: Column[]) =>
   columns.some(({ header }) => TAX.test(header))
-    ? columns.find(({ header }) =>
-        /^(?:GRAND |MONTANT )?TOTAL(?: PAID| AMOUNT| COST)?$/.test(header),
-      )
+    ? columns.find(({ header }) => TOTAL.test(header))
     : undefined;
 
-const RATE = anyOf('RATE, TAUX, TASA, MULTIPLIER');
+/** A fee is no part of the amount, and an amount times a rate is in points or another currency. */
+const NO_PART = anyOf('FEES?, FRAIS, COMM?ISS?ION, CHARGES?, RATE, TAUX, TASA');
 
-/** Arithmetic chooses between headers that could each name the amount, and speaks where none does. */
+/** `Paid` or `Cost` may name one direction of two, or a figure beside the price. */
+const isInDoubt = (amount: Column, columns: Column[], mark: DecimalMark) =>
+  LOOSE_AMOUNT_HEADER.test(amount.header) &&
+  columns.some((other) => other.header === 'PRICE' || takeTurns(amount, other, mark));
+
+/** A column called Amount yields only to its total. Arithmetic chooses among vaguer headers. */
 function amountAmong(columns: Column[], mark: DecimalMark) {
   const inUse = columns.filter((column) => shareOf(centsIn(column, mark), Boolean) > 0.5);
   const headed = named('amount', inUse) ?? named('amount', columns);
   if (headed && rankAs('amount', headed.header) === 0) return headed;
-  // An amount times a rate is in points, or in another currency.
-  const parts = columns.filter(({ header }) => !(headed && RATE.test(header)));
+  const parts = columns.filter(({ header }) => !(headed && NO_PART.test(header)));
   const totals = totalsAmong(parts, mark).filter((total) => total.header && inUse.includes(total));
-  return named('amount', totals) ?? headed ?? totals[0];
+  if (headed && rankAs('amount', headed.header) < rankAs('amount', 'TOTAL'))
+    return (
+      named(
+        'amount',
+        totals.filter(({ header }) => /^(?:GRAND )?TOTAL/.test(header)),
+      ) ?? headed
+    );
+  return (
+    named('amount', totals) ?? (headed && !isInDoubt(headed, columns, mark) ? headed : totals[0])
+  );
+}
+
+/** In a till's report, sales are one of the figures that make up its amount. */
+function moneyInAmong(columns: Column[]) {
+  const column = named('moneyIn', columns);
+  const isReport =
+    named('amount', columns) && !columns.some(({ header }) => /EXPENSE|DEPENSE|GASTO/.test(header));
+  return column && isReport && rankAs('moneyIn', column.header) > 0 ? undefined : column;
 }
 
 function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
-  const [out, into] = [named('moneyOut', numeric), named('moneyIn', numeric)];
+  const [out, into] = [named('moneyOut', numeric), moneyInAmong(numeric)];
   const moneyOut = out ?? oppositeOf(into, numeric, mark);
   const moneyIn = into ?? oppositeOf(out, numeric, mark);
   const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');

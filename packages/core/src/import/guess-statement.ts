@@ -67,7 +67,10 @@ function currencyGuess(codes: string[], home: string) {
 }
 
 /** A purchase abroad has two amounts. Without a currency of its own, a settled one is just net of fees. */
-function billedColumns(columns: Column[]) {
+function billedColumns(columns: Column[], home: string) {
+  const isAbroad = ({ header, filled }: Column) =>
+    header.includes('CURRENCY') && currencyGuess(filled, home).length > 0;
+  if (!columns.some(isAbroad)) return undefined;
   const headed = (name: RegExp) =>
     columns.find(({ header, filled }) => name.test(header) && filled[0]);
   const currency = headed(/^(?:BILLING|SETTLE\w+) CURRENCY/);
@@ -79,7 +82,7 @@ function billedColumns(columns: Column[]) {
 export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMark, home: string) {
   const text = holding(columns, 'text');
   const status = named('status', text);
-  const billed = billedColumns(columns);
+  const billed = billedColumns(columns, home);
   const currency = billed ? billed.currency : named('currency', text);
   const account = named('account', holding(columns, 'text', 'numbers'));
   const rest = columns.filter((column) => ![status, currency, account].includes(column));

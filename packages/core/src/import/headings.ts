@@ -28,7 +28,9 @@ const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
 const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
   PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, GASTOS?, EGRESOS?, DR`;
 const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
-  ABONOS?, INGRESOS?, DEPOSITOS?, CR, ^(?:SALES|REVENUES?|VENT[AE]S)$`;
+  ABONOS?, INGRESOS?, DEPOSITOS?, CR`;
+const SALES = '^(?:SALES|REVENUES?|VENT[AE]S)$';
+const LOOSE_AMOUNT = '^(?:COST|COUT|COSTO|PAID|PAYOUT|EARNINGS)$';
 const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
   TAX, TIP, (?<!AFTER )FEES?, TYPE, (?:SUB|SOUS|RUNNING) TOTAL`;
 
@@ -63,12 +65,12 @@ const HEADINGS: Record<Role, Heading> = {
       'AMOUNT, AMT, MONTANT, IMPORTE, MONTO',
       '^(?:CAD|USD)$',
       'TOTAL, NET, VALUE, SUM',
-      '^(?:COST|COUT|COSTO|PAID|PAYOUT|EARNINGS)$',
+      LOOSE_AMOUNT,
     ],
     NOT_AMOUNT,
   ),
   moneyOut: heading([MONEY_OUT], `${NOT_AMOUNT}, ${MONEY_IN}`),
-  moneyIn: heading([MONEY_IN], `${NOT_AMOUNT}, ${MONEY_OUT}`),
+  moneyIn: heading([MONEY_IN, SALES], `${NOT_AMOUNT}, ${MONEY_OUT}`),
   direction: heading(['TYPE, INDICATOR, DIRECTION, SENS']),
   balance: heading(['BALANCE, BAL, SOLDE, SALDO, RUNNING TOTAL']),
   fee: heading(
@@ -132,7 +134,7 @@ export function isHeading(cell: string) {
   return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
 }
 
-const TITLE_IN = anyOf(`${MONEY_IN}, ADDITIONS, EARNED`);
+const TITLE_IN = anyOf(`${MONEY_IN}, ${SALES}, ADDITIONS, EARNED`);
 const TITLE_OUT = anyOf(`${MONEY_OUT}, SUBTRACTIONS, CHECKS PAID, FEES`);
 
 /** Which way the money went in a section such as `Deposits and additions`. Empty if it doesn't say. */
@@ -145,6 +147,7 @@ export function signOfTitle(title: string) {
 /** `Amount (CAD)` is in that currency, whatever another column says the purchase was made in. */
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
+export const LOOSE_AMOUNT_HEADER = anyOf(LOOSE_AMOUNT);
 export const ODOMETER_HEADER = anyOf(ODOMETER);
 export const ROUTE_HEADER = anyOf(ROUTE);
 export const ONE_WAY_HEADER = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');

@@ -37,6 +37,21 @@ describe('a ledger', () => {
         11/16/2026,Elm Fuel,42.50,
         11/16/2026,Orr Dental,,1200.00
         11/27/2026,Moss Cafe,8.99,`,
+      'one direction under a name for any amount': `
+        Date,Who,Paid,Earned
+        11/16/2026,Elm Fuel,42.50,
+        11/16/2026,Orr Dental,,1200.00
+        11/27/2026,Moss Cafe,8.99,`,
+      'sales beside what was deposited': `
+        Date,Who,Sales,Deposits,Withdrawals
+        11/16/2026,Elm Fuel,,,42.50
+        11/16/2026,Till,1250.00,1200.00,
+        11/27/2026,Moss Cafe,,,8.99`,
+      'a yes for processed': `
+        Date,Payee,Amount,Processing Status
+        11/16/2026,Elm Fuel,-42.50,Y
+        11/16/2026,Orr Dental,1200.00,Y
+        11/27/2026,Moss Cafe,-8.99,Y`,
       'an opening balance among the amounts': `
         Date,Payee,Amount
         BALANCE 10/31/2026,,500.00
@@ -134,6 +149,12 @@ describe('a ledger', () => {
     ['Amount,Earn rate,Total points', '24.50,2,49'],
     ['Amount,Fee,Settlement amount', '24.50,0.75,23.75'],
     ['Amount,Currency,Billing amount,Billing currency', '21.00,EUR,24.50,USD'],
+    ['Amount,Fee,Total', '24.50,0.75,25.25'],
+    ['Amount,Tip,Total', '20.00,4.50,24.50'],
+    ['Amount,Share,Deductible amount', '24.50,0.5,12.25'],
+    ['Amount paid,Billing amount', '24.50,40.00'],
+    ['Price,Cost', '24.50,10.00'],
+    ['Sales,Refunds,Payments,Net', '30.00,5.50,24.50,24.50'],
     ['Opening,Amount,Closing total', '100.00,24.50,124.50'],
     ['Rebate amount,Amount paid', '0.00,24.50'],
     ['Amount paid,Amount due,Invoice total', '24.50,10.00,34.50'],
@@ -147,6 +168,11 @@ describe('a ledger', () => {
     'Date,Payee,Type,Amount\n1/16/26,Orr,Income,9.00\n1/17/26,Elm,Debit,4.00\n1/18/26,Zed,Transfer,5.00',
   ])('lists a row whose section or type gives no direction', async (file) => {
     expect((await readFile(file)).unreadable).toMatchObject([{ why: 'sign' }]);
+  });
+
+  it('books the fee that a total is net of', async () => {
+    const { rows } = await readFile('Date,Name,Amount,Fee,Total\n1/16/26,Orr,50.00,-1.75,48.25');
+    expect(rows).toMatchObject([{ amountCents: 5000, feeCents: -175 }]);
   });
 
   it('takes a running total for no proof of income', async () => {

@@ -3,7 +3,7 @@ import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import { anyOf } from '../words';
+import { anyOf, fold } from '../words';
 import { readFlag } from './flag-cell';
 import { currencyInHeader, foldHeader } from './headings';
 import type { Columns, Mapping } from './mapping';
@@ -60,9 +60,9 @@ export function readStatement(
   const { columns, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
-  const statusHeader = sheet.headers[columns.status ?? -1] ?? '';
-  const isNotPosted = memoize((status: string) =>
-    NOT_POSTED.test(foldHeader(readFlag(status) ? statusHeader : status)),
+  const flagsPending = /\bPENDING\b/.test(foldHeader(sheet.headers[columns.status ?? -1] ?? ''));
+  const isNotPosted = memoize(
+    (status: string) => (flagsPending && readFlag(status)) || NOT_POSTED.test(fold(status)),
   );
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
   /** A fee that was taken from no payment is a line like any other. */
