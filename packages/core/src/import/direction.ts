@@ -21,19 +21,6 @@ export function directionOfType(cell: string): Direction | null {
   return TYPE_OUT.test(type) ? -1 : null;
 }
 
-const INCOME = '(?:INCOME(?! TAX)|(?:REVENUE?S?|EARNINGS|INGRESOS?)$)';
-const MAIN_INCOME = anyOf(`^(?!OTHER|MISC|INTEREST|DIVIDEND|AUTRE|OTRO).*${INCOME}`);
-const ANY_INCOME = anyOf(`${INCOME}, (?:SALES|VENT[AE]S|^TIPS)$`);
-
-/** Beside `Other income`, the main income goes by a name that can't be told from an expense. */
-export const isIncomeCategory = (cell: string) => MAIN_INCOME.test(fold(cell));
-
-/** Where only income is marked, by a plus or by its category, the rest is spending. */
-export function directionOfCategory(cell: string): Direction {
-  const isOneWord = !cell.includes(' ');
-  return ANY_INCOME.test(fold(cell)) || (isOneWord && directionOfType(cell) === 1) ? 1 : -1;
-}
-
 /** A payment leaves a bank account, and arrives on a card. */
 export const isPaymentType = (cell: string) => /\b(?:PAYMENT|PAIEMENT)\b/.test(fold(cell));
 

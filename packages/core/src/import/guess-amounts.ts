@@ -1,7 +1,7 @@
 import { maxBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
 import { totalsAmong } from './guess-total';
-import { LOOSE_AMOUNT_HEADER, PAYMENTS_HEADER, rankAs } from './headings';
+import { LOOSE_AMOUNT_HEADER, PAYMENTS_HEADER, rankAs, TAX_HEADER } from './headings';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -86,18 +86,16 @@ const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMa
         takeTurns(side, column, mark)),
   );
 
-const TAX = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
-
 const TOTAL = /^(?:GRAND |MONTANT )?(?:TOTAL|TTC)(?: PAID| AMOUNT| COST)?$/;
 
 /** Beside a column of tax, an amount may be the price before it. */
 const totalWithTax = (columns: Column[]) =>
-  columns.some(({ header }) => TAX.test(header))
+  columns.some(({ header }) => TAX_HEADER.test(header))
     ? columns.find(({ header }) => TOTAL.test(header))
     : undefined;
 
 /** A fee is no part of the amount, and an amount times a rate is in points or another currency. */
-const NO_PART = anyOf('FEES?, FRAIS, COMM?ISS?ION, CHARGES?, RATE, TAUX, TASA');
+const NO_PART = anyOf('FEES?, FRAIS, COMM?ISS?ION, CHARGES?, ROUND ?UP, RATE, TAUX, TASA');
 
 /** `Paid` or `Cost` may name one direction of two, or a figure beside the price. */
 const isInDoubt = (amount: Column, columns: Column[], mark: DecimalMark) =>

@@ -4,6 +4,7 @@ import { dateColumnOf, guessDateOrder, lacksYear } from './guess-dates';
 import { guessLog } from './guess-log';
 import { guessStatement } from './guess-statement';
 import { guessYearEnds } from './guess-year';
+import { PAY_HEADER } from './headings';
 import type { Mapping, Question, Role, Setting } from './mapping';
 import { type DecimalMark, decimalMarkOf } from './number-cell';
 import { type Column, holding, profileOf } from './profile';
@@ -36,8 +37,12 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
 
   const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
   const log = guessLog(sheet, others, shownMark ?? '.');
-  const guess = log ?? guessStatement(sheet, others, shownMark ?? '.', currency);
-  const columns: Partial<Record<Role, Column>> = { date, ...guess.columns };
+  // A driver's list of rides serves both as a log and as a statement.
+  const listsPay = holding(others, 'numbers').some(({ header }) => PAY_HEADER.test(header));
+  const statement =
+    !log || listsPay ? guessStatement(sheet, others, shownMark ?? '.', currency) : null;
+  const kindQuestions: Question[] = log && statement ? [{ topic: 'kind' }] : [];
+  const columns: Partial<Record<Role, Column>> = { date, ...statement?.columns, ...log?.columns };
 
   const figures = [columns.amount, columns.moneyOut, columns.moneyIn, columns.distance];
   const example = shownMark
@@ -57,18 +62,23 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       decimalMark: shownMark ?? likelyMark,
       isSignReversed: false,
       signsFollowBalance: false,
+      categoryDirections: {},
+      columnDirections: {},
       isCard: false,
       unit,
       onlyAccount: null,
       rates: {},
-      ...guess.settings,
+      ...statement?.settings,
+      ...log?.settings,
     },
     questions: [
+      ...kindQuestions,
       ...dates.questions,
       ...yearQuestions,
       ...sharingQuestions,
       ...markQuestions,
-      ...guess.questions,
+      ...(statement?.questions ?? []),
+      ...(log?.questions ?? []),
     ],
   };
 }

@@ -1,7 +1,9 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
-import { CARD_BILL_RECEIVED, directionOfType, isIncomeCategory, isPaymentType } from './direction';
+import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
+import { guessCategoryDirections } from './guess-categories';
+import { guessColumnDirections } from './guess-kinds';
 import { guessSign } from './guess-sign';
 import { currencyInHeader, SALES_HEADER, SELLER_HEADER, TILL_HEADER } from './headings';
 import type { Question } from './mapping';
@@ -13,6 +15,8 @@ const CARD_HEADER = anyOf(
   '^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE',
 );
 const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
+/** A check or a credit card says how money moved, and not which way. */
+const METHOD_HEADER = anyOf('METHOD, PAID (?:WITH|BY), MODE DE PAIEMENT');
 const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
 
@@ -38,17 +42,16 @@ function typeColumnOf(text: Column[]): Column | undefined {
   const tells = (cell: string) =>
     cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
   return sortBy(
-    text.filter(({ header, filled }) => !TILL_HEADER.test(header) && shareOf(filled, tells) >= 0.7),
+    text.filter(
+      ({ header, filled }) =>
+        !TILL_HEADER.test(header) && !METHOD_HEADER.test(header) && shareOf(filled, tells) >= 0.7,
+    ),
     [
       (column) => -directionCount(column),
       ({ filled }) => -shareOf(filled, (cell) => DEBIT_OR_CREDIT.test(cell)),
     ],
   )[0];
 }
-
-/** In the owner's own list, income is one category among the kinds of expense. */
-const namingIncome = (columns: (Column | undefined)[]) =>
-  columns.find((column) => column?.filled.some(isIncomeCategory));
 
 /** Unsigned amounts beside a balance that rises and falls by them. */
 function isSignedByBalance({ amount, balance }: AmountColumns, mark: DecimalMark) {
@@ -88,7 +91,15 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const rest = columns.filter((column) => ![status, currency, account].includes(column));
 
   const guessed = guessAmounts(rest, mark, home);
-  const amounts = billed && guessed.amount ? { ...guessed, amount: billed.amount } : guessed;
+  const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
+  const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !guessed.balance;
+  const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
+  const { layout, directions: columnDirections } = guessColumnDirections(sheet, rest, {
+    layout: guessed,
+    mark,
+    listsSales,
+  });
+  const amounts = billed && layout.amount ? { ...layout, amount: billed.amount } : layout;
   const wording = wordingColumns(holding(rest, 'text'));
   const lacksSigns = isUnsigned(amounts.amount, mark) && !amounts.fee;
   const needsWording = lacksSigns && !isSignedByBalance(amounts, mark);
@@ -98,22 +109,29 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
     ),
   );
   const category = text.find(({ header }) => /^CATEGOR/.test(header));
-  const kinds = needsWording ? [category, named('direction', text)] : [];
-  const direction = lacksSigns ? (type ?? namingIncome(kinds)) : undefined;
+  const categories = compact(
+    needsWording ? (type ? [type] : [category, named('direction', text)]) : [],
+  )
+    .map((column) => guessCategoryDirections(sheet, column, listsSales))
+    .find(Boolean);
+  const categoryDirections = categories?.directions ?? {};
+  const direction = lacksSigns ? (type ?? categories?.column) : undefined;
+  const directionQuestions = [
+    { topic: 'categories' as const, names: Object.keys(categoryDirections) },
+    { topic: 'columns' as const, names: Object.keys(columnDirections) },
+  ].filter(({ names }) => names.length > 0);
+  const isSignedByName = categories ?? (!amounts.amount && directionQuestions.length > 0);
   const descriptions = (wording.description?.cells ?? []).map(
     (cell, row) => `${cell} ${wording.detail?.cells[row] ?? ''}`,
   );
-  const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
-  const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !amounts.balance;
   const isCard = sheet.declared
     ? sheet.declared.accountKind === 'card'
     : (hasHeader(CARD_HEADER) && !takesCards) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
-  const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
   const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
   const { isSignReversed, isSure } =
-    sheet.declared || signsFollowBalance
+    sheet.declared || signsFollowBalance || isSignedByName
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
       : guessSign({
           ...amounts,
@@ -135,7 +153,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   }
   return {
     columns: { ...amounts, ...wording, direction, status, currency, account },
-    settings: { isSignReversed, signsFollowBalance, isCard },
-    questions,
+    settings: { isSignReversed, signsFollowBalance, categoryDirections, columnDirections, isCard },
+    questions: [...questions, ...directionQuestions],
   };
 }

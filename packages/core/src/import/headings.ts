@@ -159,4 +159,8 @@ export const TILL_HEADER = anyOf('BATCH, TENDER, CARD BRAND');
 export const SALES_HEADER = anyOf(
   'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?',
 );
+export const TAX_HEADER = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
+export const TIPS_HEADER =
+  /^(?:\w+ )?(?:TIPS?|GRATUIT(?:Y|IES)|POURBOIRES?|PROPINAS?)(?: AMOUNT)?$/;
+export const PAY_HEADER = anyOf('EARNINGS, FARES?, INCOME, PAYOUT, PAY, REVENUS?, GAINS');
 export const PAYMENTS_HEADER = /^(?:PAYMENT|PAIEMENT)S?\b/;

@@ -1,3 +1,4 @@
+import { pick, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Country } from '../country';
 import { Day } from '../day';
@@ -42,6 +43,11 @@ export const LOG_ROLES = [
 export const Role = z.enum([...STATEMENT_ROLES, ...LOG_ROLES]);
 export type Role = z.infer<typeof Role>;
 
+/** By the owner's own name for a kind of money: 1 for in, -1 for out, and 0 to leave it out. */
+const Directions = z.record(Name, z.literal([1, -1, 0])).default({});
+export type Directions = z.infer<typeof Directions>;
+export const isDirectionName = (text?: string) => Name.safeParse(text).success;
+
 /** How to read a sheet. It is guessed from the content, and the owner can correct all of it. */
 export const Mapping = z.object({
   kind: z.enum(['transactions', 'trips']),
@@ -57,6 +63,10 @@ export const Mapping = z.object({
   isSignReversed: z.boolean(),
   /** The amounts have no sign, and only the running balance tells which way each went. */
   signsFollowBalance: z.boolean(),
+  /** For the words in the direction column. */
+  categoryDirections: Directions,
+  /** For columns without a role, by header. Each figure in one is an entry of its own. */
+  columnDirections: Directions,
   isCard: z.boolean(),
   unit: DistanceUnit,
   /** Of a file with several accounts, the one to import. Null imports them all. */
@@ -77,9 +87,16 @@ export type Question =
   | { topic: 'decimal-mark'; example: string }
   | { topic: 'shared-dates' }
   | { topic: 'sign' }
+  | { topic: 'categories' | 'columns'; names: string[] }
+  | { topic: 'kind' }
   | { topic: 'unit' }
   | { topic: 'account'; choices: string[] }
   | { topic: 'currency'; currency: string };
+
+export const DIRECTION_FIELDS = {
+  categories: 'categoryDirections',
+  columns: 'columnDirections',
+} as const;
 
 /** Whose file it is, and when. */
 export interface Setting {
@@ -95,10 +112,8 @@ export function withColumn(columns: Columns, role: Role, column: number | undefi
   return role === 'moneyOut' || role === 'moneyIn' ? { ...changed, amount: undefined } : changed;
 }
 
-function earlierAnswer(
-  question: Question,
-  { dateOrder, decimalMark, isSignReversed, sharesDates, unit }: Mapping,
-) {
+function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
+  const { dateOrder, decimalMark, isSignReversed, sharesDates, unit } = earlier;
   switch (question.topic) {
     case 'date-order':
       return question.choices.some(({ order }) => order === dateOrder) ? { dateOrder } : {};
@@ -108,6 +123,11 @@ function earlierAnswer(
       return { sharesDates };
     case 'sign':
       return { isSignReversed };
+    case 'categories':
+    case 'columns': {
+      const field = DIRECTION_FIELDS[question.topic];
+      return { [field]: { ...guessed[field], ...pick(earlier[field], question.names) } };
+    }
     case 'unit':
       return { unit };
     default:
@@ -118,6 +138,26 @@ function earlierAnswer(
 /** Last month's file from the same source is the best guess at what this one leaves open. */
 export const answeredAs = (earlier: Mapping, guessed: Mapping, questions: Question[]) =>
   questions.reduce<Mapping>(
-    (mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier) }),
+    (mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier, guessed) }),
     guessed,
   );
+
+/** The part of a mapping that decides a line's amount and wording. */
+const readingOf = (mapping: Mapping) => ({
+  ...pick(mapping, [
+    'isSignReversed',
+    'signsFollowBalance',
+    'categoryDirections',
+    'columnDirections',
+  ]),
+  columns: pick(mapping.columns, STATEMENT_ROLES),
+});
+
+/** The other ways in which earlier imports would read the file that `mapping` is for. */
+export const otherReadings = (mapping: Mapping, earlier: { mapping: Mapping }[]): Mapping[] =>
+  uniqBy(
+    [{ mapping }, ...earlier].map((one) => readingOf(one.mapping)),
+    (reading) => JSON.stringify(reading),
+  )
+    .slice(1)
+    .map((reading) => ({ ...mapping, ...reading }));

@@ -29,7 +29,7 @@ describe('a ledger', () => {
         2026,11,27,Moss Cafe,-8.99`,
       'a column for each kind of expense': `
         Date,Who,Income,Fuel,Meals
-        11/16/2026,Elm Fuel,,40.00,2.50
+        11/16/2026,Elm Fuel,,42.50,
         11/16/2026,Orr Dental,1200.00,,
         11/27/2026,Moss Cafe,,,8.99`,
       'the two directions under names of its own': `
@@ -168,6 +168,67 @@ describe('a ledger', () => {
     'Date,Payee,Type,Amount\n1/16/26,Orr,Income,9.00\n1/17/26,Elm,Debit,4.00\n1/18/26,Zed,Transfer,5.00',
   ])('lists a row whose section or type gives no direction', async (file) => {
     expect((await readFile(file)).unreadable).toMatchObject([{ why: 'sign' }]);
+  });
+
+  it.each([
+    [
+      'Income,Tips,Expenses',
+      ['90.00,20.00,', ',,30.00', ',7.00,'],
+      [9000, 2000, -3000, 700],
+      ['columns'],
+    ],
+    ['Income,Tips', ['90,', ',7'], [9000, 700], ['columns']],
+    ['Fare,Tips,Income,Expenses', ['70.00,20.00,90.00,', ',,,30.00'], [9000, -3000], []],
+    [
+      'Income,Consulting,Fuel,Meals',
+      ['90.00,,,', ',50.00,,', ',,4.00,3.00'],
+      [9000, 5000, -400, -300],
+      ['columns'],
+    ],
+    ['Income,Expenses,Cash on hand', ['90.00,,95.00', ',4.00,91.00'], [9000, -400], []],
+    ['Income,Taxable income', ['90.00,80.00'], [9000], ['columns']],
+    ['Fuel,Parking', ['40.00,', ',3.00'], [-4000, -300], ['columns']],
+    ['Income,Expenses,Fuel', ['90.00,,', ',40.00,40.00'], [9000, -4000], []],
+    [
+      'Category,Amount',
+      ['Income,90.00', 'Consulting,50.00', 'Gas,30.00'],
+      [9000, 5000, -3000],
+      ['categories'],
+    ],
+    [
+      'Type,Amount',
+      ['ACH Credit,90.00', 'Rental Income,50.00', 'POS Debit,30.00'],
+      [9000, 5000, -3000],
+      [],
+    ],
+    ['Client,Amount,Method', ['Orr,90.00,Check'], [9000], ['sign']],
+  ])('tells income from spending under %s', async (headers, lines, amounts, topics) => {
+    const rows = lines.map((line) => `2026-11-16,Zed,${line}`);
+    expect(await readFile([`Date,Name,${headers}`, ...rows].join('\n'))).toMatchObject({
+      rows: amounts.map((amountCents) => ({ amountCents })),
+      topics,
+    });
+  });
+
+  it('signs or leaves out each category as the owner answers', async () => {
+    const file = `
+      Date,Name,Category,Amount
+      1/16/26,Orr,Income,9.00
+      1/17/26,Elm,Lessons,4.00
+      1/18/26,Zed,Savings,5.00`;
+    const categoryDirections = { Income: 1, Lessons: 1, Savings: 0 };
+    expect(await readFile(file, 'US', { categoryDirections })).toMatchObject({
+      questions: [{ names: ['Income', 'Lessons', 'Savings'] }],
+      rows: [{ amountCents: 900 }, { amountCents: 400 }],
+      leftOut: [{ line: 4 }],
+    });
+  });
+
+  it('asks whether a list of rides is wanted for its trips or its pay', async () => {
+    const file = 'Date,Ride,Miles,Fare,Tips,Total earnings\n1/16/26,Standard,5.2,9.00,2.00,11.00';
+    expect(await readFile(file)).toMatchObject({ kind: 'trips', topics: ['kind', 'sign'] });
+    const { rows } = await readFile(file, 'US', { kind: 'transactions' });
+    expect(rows).toMatchObject([{ amountCents: 1100 }]);
   });
 
   it('books the fee that a total is net of', async () => {

@@ -13,6 +13,7 @@ import type { Sheet } from './sheet';
 
 export interface StatementPreview extends Reading<StatementRow> {
   kind: 'transactions';
+  source: { sheet: Sheet; mapping: Mapping };
   period: Period | null;
   /** The file's own totals, to hold against the statement. They are not the books'. */
   inCents: Cents;
@@ -58,6 +59,7 @@ export async function previewOf(
   return {
     ...reading,
     kind: 'transactions',
+    source: { sheet: written, mapping },
     period: periodOf(reading.rows),
     inCents: total(Math.max),
     outCents: total(Math.min),

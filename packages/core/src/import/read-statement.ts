@@ -1,4 +1,4 @@
-import { maxBy, memoize } from 'es-toolkit';
+import { compact, maxBy, memoize } from 'es-toolkit';
 import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
@@ -6,10 +6,10 @@ import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
 import { readFlag } from './flag-cell';
 import { currencyInHeader, foldHeader } from './headings';
-import type { Columns, Mapping } from './mapping';
+import { type Columns, type Mapping, STATEMENT_ROLES } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
-import { readRows } from './read-rows';
+import { readRows, type Unreadable } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 import { amountReader, oneWayReader } from './signed-amount';
 
@@ -45,10 +45,29 @@ function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
     .filter((cell) => !isBlank(cell));
   // A memo often repeats the name, or gives in full one that was cut short.
   const parts = holds(first, second) ? [first] : holds(second, first) ? [second] : [first, second];
-  return parts
-    .join(' - ')
-    .replace(/[^\S ]/g, ' ')
-    .slice(0, MAX_NOTE_LENGTH);
+  return parts.join(' - ').replace(/[^\S ]/g, ' ');
+}
+
+interface Figures {
+  amount: number | Unreadable;
+  fee?: number;
+  /** The header of a column for one kind of money. */
+  kind?: string;
+}
+
+function kindsReader(sheet: Sheet, mapping: Mapping) {
+  const directions = new Map(Object.entries(mapping.columnDirections));
+  const kinds = sheet.headers.flatMap((kind, column) => {
+    const direction = directions.get(kind);
+    const hasRole = STATEMENT_ROLES.some((role) => mapping.columns[role] === column);
+    return direction && !hasRole
+      ? { kind, direction, read: oneWayReader(sheet, column, mapping) }
+      : [];
+  });
+  return (row: SheetRow): Figures[] =>
+    kinds
+      .map(({ kind, direction, read }) => ({ kind, amount: direction * read(row) }))
+      .filter(({ amount }) => amount !== 0);
 }
 
 export function readStatement(
@@ -72,13 +91,12 @@ export function readStatement(
     return columns.amount !== undefined && isFeeAlone ? { amount: -fee, fee: 0 } : { amount, fee };
   }
 
-  return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
-    if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount)
-      return 'other-account';
-    if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
-    const { amount, fee } = figuresOf(row);
-    const description = descriptionOf(row, columns, Number(amount) > 0);
-    if (BALANCE_LINE.test(description)) return 'no-entry';
+  const kindsOf = kindsReader(sheet, mapping);
+  const mainColumns = [columns.amount, columns.moneyOut, columns.moneyIn];
+
+  function entryOf(row: SheetRow, date: Day, { amount, fee = 0, kind }: Figures) {
+    const wording = descriptionOf(row, columns, Number(amount) > 0);
+    if (BALANCE_LINE.test(wording)) return 'no-entry';
     if (typeof amount === 'string') return amount;
     if (amount === 0 && fee === 0) return 'no-entry';
 
@@ -91,6 +109,25 @@ export function readStatement(
       cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
     const [amountCents, feeCents] = [converted(amount), converted(-fee)];
-    return [{ line: row.line, date, amountCents, description, feeCents, original }];
+    const description = compact([wording, kind]).join(' - ').slice(0, MAX_NOTE_LENGTH);
+    return { line: row.line, date, amountCents, description, feeCents, original };
+  }
+
+  return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
+    if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount)
+      return 'other-account';
+    if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
+    if (mapping.categoryDirections[cellAt(row, columns.direction)] === 0) return 'no-entry';
+    const [main, kinds] = [figuresOf(row), kindsOf(row)];
+    const hasOnlyKinds =
+      kinds.length > 0 &&
+      (main.amount === 0 || mainColumns.every((column) => isBlank(cellAt(row, column))));
+    const entries = (hasOnlyKinds ? kinds : [main, ...kinds]).map((figures) =>
+      entryOf(row, date, figures),
+    );
+    return (
+      entries.find((entry) => typeof entry === 'string') ??
+      entries.filter((entry) => typeof entry !== 'string')
+    );
   });
 }

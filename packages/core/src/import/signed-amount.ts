@@ -1,12 +1,6 @@
-import { memoize, sumBy, uniq } from 'es-toolkit';
-import {
-  directionOfCategory,
-  directionOfType,
-  isIncomeCategory,
-  isPaymentType,
-  leaningOf,
-} from './direction';
-import { foldHeader, rankAs } from './headings';
+import { memoize, sumBy } from 'es-toolkit';
+import { directionOfType, isPaymentType, leaningOf } from './direction';
+import { foldHeader } from './headings';
 import type { Mapping } from './mapping';
 import { type DecimalMark, readAmount } from './number-cell';
 import { isBlank } from './profile';
@@ -51,12 +45,6 @@ function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Ma
 }
 
 /** What signs an unsigned amount, if anything does. It gives 0 for a row that it can't tell. */
-const isWordForSpending = (cell: string) =>
-  !cell.includes(' ') && rankAs('moneyOut', foldHeader(cell)) >= 0;
-
-const marksOnlyIncome = (cells: string[]) =>
-  cells.includes('+') || (cells.some(isIncomeCategory) && !cells.some(isWordForSpending));
-
 function directionReader(sheet: Sheet, mapping: Mapping) {
   const { columns, isCard, signsFollowBalance } = mapping;
   if (columns.direction === undefined) {
@@ -65,14 +53,16 @@ function directionReader(sheet: Sheet, mapping: Mapping) {
       : null;
   }
   const paymentDirection = isCard ? 1 : -1;
-  const ofType = (cell: string) =>
-    directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0);
-  const types = sheet.rows.slice(0, SAMPLED_ROWS).map((row) => cellAt(row, columns.direction));
-  const ofCell = memoize(marksOnlyIncome(uniq(types)) ? directionOfCategory : ofType);
-  return (row: SheetRow) => {
-    const cell = cellAt(row, columns.direction);
-    return (cell && ofCell(cell)) || Math.sign(leaningOf(cellAt(row, columns.description)));
-  };
+  const typeOf = (row: SheetRow) => cellAt(row, columns.direction);
+  const named = new Map(Object.entries(mapping.categoryDirections));
+  // Only beside a plus is a dash more than a blank.
+  if (sheet.rows.some((row) => typeOf(row) === '+')) named.set('-', -1);
+  const ofType = memoize(
+    (cell: string) =>
+      named.get(cell) ?? directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
+  );
+  return (row: SheetRow) =>
+    ofType(typeOf(row)) || Math.sign(leaningOf(cellAt(row, columns.description)));
 }
 
 const isInCents = ({ headers, rows }: Sheet, column: number, mark: DecimalMark) =>

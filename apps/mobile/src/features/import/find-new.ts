@@ -6,9 +6,11 @@ import {
   type TripDraft,
   tripDrafter,
 } from '@mileage/core/import/drafts';
+import { pairWithFormer } from '@mileage/core/import/former-entries';
 import { type KnownTrip, pairTrips } from '@mileage/core/import/new-trips';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { inBatches, type Progress, stage } from '@mileage/core/progress';
+import type { StatementPreview } from '@mileage/core/import/preview';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
@@ -18,6 +20,7 @@ import type { Business } from '@mileage/core/records/business';
 import type { Vehicle } from '@mileage/core/records/vehicle';
 import { memoize } from 'es-toolkit';
 import type { Reader } from '../../db/store';
+import { heldAsFormerlyRead } from './former-readings';
 
 type Table = 'transactions' | 'trips';
 
@@ -26,7 +29,9 @@ const IS_UNDONE = `(deletedAt is not null and importId is null and source != 'ba
 
 /** A file's rows and where they go. An account or a vehicle that doesn't exist yet is created. */
 export type Delivery =
-  | { kind: 'transactions'; rows: StatementRow[]; account: Pick<Account, 'id' | 'name' | 'kind'> }
+  | (Pick<StatementPreview, 'kind' | 'rows' | 'source'> & {
+      account: Pick<Account, 'id' | 'name' | 'kind'>;
+    })
   | {
       kind: 'trips';
       rows: LogRow[];
@@ -102,16 +107,31 @@ function drafterOf(rows: StatementRow[], ...to: Parameters<typeof lineDrafter>) 
 async function newOfStatement(
   reader: Reader,
   business: Business,
-  { rows, account }: Delivery & { kind: 'transactions' },
+  { rows, account, source }: Delivery & { kind: 'transactions' },
   progress: Progress,
 ): Promise<NewRecords> {
   const draft = drafterOf(rows, business.id, account);
-  const { drafts, seenIds, undoneIds } = await unseen(
+  const {
+    drafts: unseenDrafts,
+    seenIds,
+    undoneIds,
+  } = await unseen(
     reader,
     'transactions',
     { rows, draft, idOf: ({ id }) => id },
     stage(progress, 0, 0.8),
   );
+  const held = await heldAsFormerlyRead(
+    reader,
+    business,
+    account,
+    source,
+    stage(progress, 0.8, 0.8),
+  );
+  const former = pairWithFormer(rows, draft, held);
+  const drafts = unseenDrafts.filter((line) => !former.covered.has(line));
+  for (const id of former.ids) seenIds.add(id);
+
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };

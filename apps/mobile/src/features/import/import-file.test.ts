@@ -1,10 +1,12 @@
 import { grossUpPayout } from '@mileage/core/categorize/payout';
 import { ruleFor } from '@mileage/core/categorize/suggest';
+import { previewOf } from '@mileage/core/import/preview';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
 import { create, remove, update } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
-import { describe, expect, it } from 'vitest';
+import { groupBy, omit } from 'es-toolkit';
+import { describe, expect, it, vi } from 'vitest';
 import { fileOf } from '../../../../../test/support/files';
 import { expense, testStore } from '../../../../../test/support/store';
 import { importFile } from './import-file';
@@ -33,11 +35,13 @@ async function phone(businessFields = {}) {
       { name, size: text.length, read: async () => fileOf(text) },
       '2027-01-07',
     );
-  async function bring(text, { name = 'Checking', progress } = {}) {
+  async function bring(text, { name = 'Checking', progress, corrections } = {}) {
     const account = { id: idForName('accounts', business.id, name, []), name, kind: 'bank' };
     const file = await open(text);
-    const delivery = { ...file.preview, account, vehicles: new Map([[null, vehicle]]) };
-    return importFile(store, business, file, delivery, progress);
+    const mapping = { ...file.mapping, ...corrections };
+    const preview = await previewOf(file.sheet, mapping, business.country);
+    const delivery = { ...preview, account, vehicles: new Map([[null, vehicle]]) };
+    return importFile(store, business, { ...file, mapping }, delivery, progress);
   }
   const entries = () => store.list('transactions', Q.sortBy('date'), Q.sortBy('id'));
   const undo = ({ importId }) =>
@@ -130,6 +134,64 @@ describe('a statement', () => {
     2026-11-10,Orr Hardware #12,-25.00
     2026-11-20,RENT,-900.00`;
   const amountsOf = (entries) => entries.map(({ amountCents }) => amountCents);
+
+  it.each([
+    [
+      'Amount,Fee,Total',
+      '50.00,-2.00,48.00',
+      { columns: { date: 0, description: 1, amount: 4 } },
+      [4800],
+    ],
+    [
+      'Amount,Fee,Total',
+      '50.00,-2.00,48.00',
+      { columns: { date: 0, description: 1, amount: 2 } },
+      [-200, 5000],
+    ],
+    [
+      'Amount,Tip,Total',
+      '50.00,5.00,55.00',
+      { columns: { date: 0, description: 1, amount: 2 } },
+      [5000],
+    ],
+    ['Income,Tips', '50.00,50.00', { columnDirections: {} }, [5000, 5000]],
+    ['Income,Tips', '50.00,5.00', { columnDirections: { Tips: -1 } }, [-500, 5000]],
+  ])(
+    'counts once a row of %s that an earlier import read another way',
+    async (headers, figures, corrections, amounts) => {
+      const { bring, entries } = await phone();
+      const first = `Date,Name,${headers}\n2026-11-03,Orr,${figures}`;
+      await bring(first, { corrections });
+      await bring(`${first}\n2026-11-20,Kim,${figures}`);
+      const days = groupBy(await entries(), ({ date }) => date);
+      expect(amountsOf(days['2026-11-03']).sort()).toEqual(amounts);
+      expect(days['2026-11-20']).toBeDefined();
+    },
+  );
+
+  it('keeps a refund that looks like its purchase under an earlier import’s signs', async () => {
+    const { bring, entries } = await phone();
+    await bring('Date,Name,Amount\n2026-11-03,Orr,25.00', {
+      corrections: { isSignReversed: true },
+    });
+    await bring('Date,Name,Amount\n2026-11-03,Orr,-25.00\n2026-11-03,Orr,25.00', {
+      corrections: { isSignReversed: false },
+    });
+    expect(amountsOf(await entries()).sort()).toEqual([-2500, 2500]);
+  });
+
+  it('is read again by a mapping that 1.0.0 stored', async () => {
+    const { store, bring } = await phone();
+    await bring(STATEMENT);
+    const list = store.list;
+    const newer = ['sharesDates', 'categoryDirections', 'columnDirections'];
+    vi.spyOn(store, 'list').mockImplementation(async (...query) =>
+      (await list(...query)).map((row) =>
+        row.mapping ? { ...row, mapping: omit(row.mapping, newer) } : row,
+      ),
+    );
+    expect((await bring(STATEMENT)).transactionCount).toBe(0);
+  });
 
   it('leaves to a later import, when it is undone, the rows that both list', async () => {
     const { store, bring, entries, undo } = await phone();

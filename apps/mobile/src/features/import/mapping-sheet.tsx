@@ -32,6 +32,21 @@ export const DecimalMarkField = ({
   />
 );
 
+export function KindField({ label, mapping, onChange }: MappingProps & { label: string }) {
+  const { t } = useLingui();
+  return (
+    <SegmentedField
+      label={label}
+      options={[
+        { value: 'transactions', label: t`Transactions` },
+        { value: 'trips', label: t`Trips` },
+      ]}
+      value={mapping.kind}
+      onChange={(kind) => kind && onChange({ kind })}
+    />
+  );
+}
+
 export function UnitField({ label, mapping, onChange }: MappingProps & { label: string }) {
   const unitNames = useUnitNames();
   return (
@@ -91,15 +106,7 @@ export function MappingSheet({
       footer={<Button label={t`Done`} onPress={onClose} />}
     >
       <Column gap="lg">
-        <SegmentedField
-          label={t`The file holds`}
-          options={[
-            { value: 'transactions', label: t`Transactions` },
-            { value: 'trips', label: t`Trips` },
-          ]}
-          value={mapping.kind}
-          onChange={(kind) => kind && onChange({ kind })}
-        />
+        <KindField label={t`The file holds`} {...editing} />
         {mapping.kind === 'trips' ? (
           <UnitField label={t`Distances are in`} {...editing} />
         ) : (

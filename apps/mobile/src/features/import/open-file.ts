@@ -40,12 +40,16 @@ export async function openFile(
   const sheet = await openSheet(await bytesOf(file), stage(progress, 0, 0.5));
   const fingerprint = fingerprintOf(sheet);
   const earlier = await earlierImport(reader, id, file.name, fingerprint);
-  const { mapping: guessed, questions } = guessMapping(sheet, { country, today });
+  const { mapping: guessed, questions: open } = guessMapping(sheet, { country, today });
   // Read another way, a file that was imported before would look new.
   const mapping =
     earlier?.fingerprint === fingerprint
       ? earlier.mapping
-      : answeredAs(earlier?.mapping ?? guessed, guessed, questions);
+      : answeredAs(earlier?.mapping ?? guessed, guessed, open);
+  const questions = open.filter(
+    ({ topic }) =>
+      topic !== 'categories' || mapping.columns.direction === guessed.columns.direction,
+  );
 
   const preview = await previewOf(sheet, mapping, country, stage(progress, 0.5, 1));
   const lines = preview.kind === 'transactions' ? preview.rows : [];

@@ -1,5 +1,6 @@
 import { derivedId, type Id } from '@mileage/core/id';
 import { lineDrafter } from '@mileage/core/import/drafts';
+import { Mapping } from '@mileage/core/import/mapping';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import type { FileImport } from '@mileage/core/records/file-import';
 import { fold } from '@mileage/core/words';
@@ -42,6 +43,13 @@ export function idForName(
 const PROBED_ROWS = 10;
 const RECALLED_IMPORTS = 200;
 
+/** A mapping that an earlier release stored lacks the newer fields. */
+const recalledImports = async (reader: Reader, businessId: Id) =>
+  (await listImports(reader, businessId, RECALLED_IMPORTS)).map((earlier) => ({
+    ...earlier,
+    mapping: Mapping.safeParse(earlier.mapping).data ?? earlier.mapping,
+  }));
+
 /** Banks name each download alike, but for its dates. Four digits are likelier the account's. */
 const stemOf = (fileName: string) => fold(fileName.replace(/\(\d+\)|\d{6,}|\d{4}(?:-\d\d)+/g, ''));
 
@@ -66,12 +74,15 @@ export async function earlierImport(
   fileName: string,
   fingerprint: Id,
 ) {
-  const imports = await listImports(reader, businessId, RECALLED_IMPORTS);
+  const imports = await recalledImports(reader, businessId);
   return (
     imports.find((earlier) => earlier.fingerprint === fingerprint) ??
     imports.find((earlier) => stemOf(earlier.fileName) === stemOf(fileName))
   );
 }
+
+export const accountImports = async (reader: Reader, businessId: Id, accountId: Id) =>
+  (await recalledImports(reader, businessId)).filter((earlier) => earlier.accountId === accountId);
 
 export const countConfirmed = (reader: Reader, { id, businessId }: FileImport) =>
   reader.count(

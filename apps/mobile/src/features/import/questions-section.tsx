@@ -2,13 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
 import { type Day, monthPeriod, yearOf } from '@mileage/core/day';
-import type { Question } from '@mileage/core/import/mapping';
+import { DIRECTION_FIELDS, type Question } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
 import { uniq } from 'es-toolkit';
 import { useBusiness } from '../../runtime';
 import { NumberField, Section, SegmentedField, SelectField, Text, useFormat } from '../../ui';
-import { DecimalMarkField, type MappingProps, UnitField } from './mapping-sheet';
+import { DecimalMarkField, KindField, type MappingProps, UnitField } from './mapping-sheet';
 
 const ALL_ACCOUNTS = '';
 
@@ -36,6 +36,41 @@ function SignQuestion({ preview, mapping, onChange }: MappingProps & { preview: 
         answer !== isMoneyIn && onChange({ isSignReversed: !mapping.isSignReversed })
       }
     />
+  );
+}
+
+function DirectionsQuestion({
+  topic,
+  names,
+  mapping,
+  onChange,
+}: MappingProps & Extract<Question, { names: string[] }>) {
+  const { t } = useLingui();
+  if (mapping.kind === 'trips') return null;
+  const field = DIRECTION_FIELDS[topic];
+  return (
+    <>
+      <Text>
+        {topic === 'categories'
+          ? t`Which way did the money go in each category?`
+          : t`Which way did the money go in each column? Leave one out if another includes it.`}
+      </Text>
+      {names.map((name) => (
+        <SelectField
+          key={name}
+          label={name}
+          options={[
+            { value: 1, label: t`Money in` },
+            { value: -1, label: t`Money out` },
+            { value: 0, label: t`Leave out` },
+          ]}
+          value={mapping[field][name] ?? null}
+          onChange={(direction) =>
+            onChange({ [field]: { ...mapping[field], [name]: direction ?? 0 } })
+          }
+        />
+      ))}
+    </>
   );
 }
 
@@ -93,6 +128,16 @@ function QuestionField({
       );
     case 'sign':
       return <SignQuestion preview={preview} {...editing} />;
+    case 'categories':
+    case 'columns':
+      return <DirectionsQuestion {...question} {...editing} />;
+    case 'kind':
+      return (
+        <KindField
+          label={t`The file has both trips and pay. Which do you want now?`}
+          {...editing}
+        />
+      );
     case 'unit':
       return <UnitField label={t`Are the distances in miles or kilometers?`} {...editing} />;
     case 'account':

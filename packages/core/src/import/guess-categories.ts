@@ -1,0 +1,36 @@
+import { uniq } from 'es-toolkit';
+import { anyOf, fold } from '../words';
+import { directionOfType, leaningOf } from './direction';
+import { rankAs, TIPS_HEADER } from './headings';
+import { type Directions, isDirectionName } from './mapping';
+import { type Column, shareOf } from './profile';
+import { cellAt, type Sheet } from './sheet';
+
+const MAX_CATEGORIES = 50;
+const INCOME = anyOf(
+  'INCOME(?! TAX), (?<!INTERNAL |OF )(?:REVENUE?S?|EARNINGS|INGRESOS?)$, ^(?:SALES|VENT[AE]S)$',
+);
+const OFTEN_INCOME = anyOf('SALES$, REFUNDS?$, BONUS(?:ES)?, ^CONSULTING$, ^FREELANCE$');
+
+export const soundsLikeIncome = (name: string) =>
+  [INCOME, TIPS_HEADER, OFTEN_INCOME].some((words) => words.test(fold(name)));
+export const soundsLikeExpense = (name: string) => !soundsLikeIncome(name) && leaningOf(name) < 0;
+const isOneWord = (name: string) => !name.includes(' ');
+const namesAllSpending = (name: string) => isOneWord(name) && rankAs('moneyOut', fold(name)) >= 0;
+
+/** For a column that lists income among the kinds of expense. Null for any other. */
+export function guessCategoryDirections({ rows }: Sheet, column: Column, listsSales: boolean) {
+  if (!column.filled.some((cell) => INCOME.test(fold(cell)))) return null;
+  const names = uniq(rows.map((row) => cellAt(row, column.index)))
+    .slice(0, MAX_CATEGORIES)
+    .filter(isDirectionName);
+  const areTypes = names.some(namesAllSpending) || shareOf(names, directionOfType) > 0.7;
+  if (areTypes) return { column, directions: {} };
+  const isAllIncome = listsSales && !names.some(soundsLikeExpense);
+  const isIncome = (name: string) =>
+    isAllIncome || soundsLikeIncome(name) || (isOneWord(name) && directionOfType(name) === 1);
+  const directions: Directions = Object.fromEntries(
+    names.map((name) => [name, isIncome(name) ? 1 : -1]),
+  );
+  return { column, directions };
+}

@@ -1,0 +1,107 @@
+import { compact, omitBy, without } from 'es-toolkit';
+import { isPlatform } from '../categorize/wording';
+import { anyOf } from '../words';
+import { type AmountColumns, centsIn, isWrittenAsMoney } from './guess-amounts';
+import { soundsLikeExpense, soundsLikeIncome } from './guess-categories';
+import { totalsAmong } from './guess-total';
+import {
+  ODOMETER_HEADER,
+  PAYMENTS_HEADER,
+  rankAs,
+  signOfTitle,
+  TAX_HEADER,
+  TIPS_HEADER,
+} from './headings';
+import { type Directions, isDirectionName } from './mapping';
+import type { DecimalMark } from './number-cell';
+import { type Column, holding, isBlank, shareOf } from './profile';
+import type { Sheet } from './sheet';
+
+const NO_KIND =
+  anyOf(`GAL(?:LONS?)?, LIT(?:RE|ER)S?, HOURS?, HRS, HEURES, HORAS, QTY, QUANTIT[EY], RATE,
+  PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD`);
+const ON_TOP = anyOf('BONUS(?:ES)?, ^OTHER, ^MISC, ^AUTRES?, ^OTROS?');
+
+const mayNameKind = (column: Column) =>
+  ![NO_KIND, ODOMETER_HEADER].some((words) => words.test(column.header)) &&
+  (['balance', 'amount'] as const).every((role) => rankAs(role, column.header) < 0) &&
+  (isWrittenAsMoney(column) || soundsLikeIncome(column.header));
+
+const isSparse = ({ cells }: Column) => shareOf(cells, isBlank) > 0.1;
+const namesDirection = ({ header }: Column) =>
+  signOfTitle(header) !== '' || PAYMENTS_HEADER.test(header);
+const namesIncome = ({ header }: Column) => soundsLikeIncome(header);
+const namesExpense = ({ header }: Column) => soundsLikeExpense(header);
+
+/** A figure that only describes others, such as cash back or a balance, seldom has a row to itself. */
+function standsAlone(column: Column, all: Column[]) {
+  const ownRows = column.cells.filter((_, row) =>
+    all.every((other) => isBlank(other.cells[row] ?? '') !== (other === column)),
+  );
+  return ownRows.length > column.filled.length / 3;
+}
+
+/** Columns for one kind of money each, such as Tips or Fuel, and the main columns that remain. */
+export function guessColumnDirections(
+  { headers }: Sheet,
+  columns: Column[],
+  { layout, mark, listsSales }: { layout: AmountColumns; mark: DecimalMark; listsSales: boolean },
+): { layout: AmountColumns; directions: Directions } {
+  const { amount, moneyOut, moneyIn, balance, fee } = layout;
+  const numbers = holding(columns, 'numbers');
+  const chosen = compact([amount, moneyOut, moneyIn]);
+  const holdsAll = (column: Column) =>
+    column === amount ? !isSparse(column) : chosen.includes(column) && namesDirection(column);
+  const kinds = without(numbers, ...compact([balance, fee])).filter(
+    (column) =>
+      isDirectionName(headers[column.index]) &&
+      mayNameKind(column) &&
+      !holdsAll(column) &&
+      centsIn(column, mark).some(Boolean),
+  );
+  const directionsOf = (some: Column[], guess: (kind: Column) => Directions[string]) =>
+    Object.fromEntries(some.map((kind) => [headers[kind.index] ?? '', guess(kind)]));
+
+  const main = without(chosen, ...kinds);
+  const income = main.find((column) => column !== moneyOut);
+  const spending = main.find((column) => column === moneyOut);
+  const isTotal = (column: Column) =>
+    /\b(?:TOTAL|GROSS|NET)\b/.test(column.header) || totalsAmong(numbers, mark).includes(column);
+  if (amount && income) {
+    // Processors differ in whether an amount holds its tip.
+    const tips = kinds.filter(({ header }) => TIPS_HEADER.test(header) && !isTotal(amount));
+    return { layout, directions: directionsOf(tips, () => 0) };
+  }
+
+  const mayAddToIncome = (kind: Column) =>
+    income && [income, kind].every((column) => namesIncome(column) && !isTotal(column));
+  const isApart = (kind: Column) =>
+    standsAlone(kind, [...main, ...kinds]) || (!spending && namesExpense(kind));
+  // Two columns that take turns are the two directions, unless both are named for the same one.
+  const isMisread = (kind: Column) =>
+    !chosen.includes(kind) ||
+    (!amount && [namesIncome, namesExpense].some((names) => chosen.every(names)));
+  if (!kinds.some((kind) => (isApart(kind) || mayAddToIncome(kind)) && isMisread(kind)))
+    return { layout, directions: {} };
+
+  const isAllIncome = listsSales && !kinds.some(namesExpense);
+  function directionOf(kind: Column) {
+    const { header } = kind;
+    if (namesIncome(kind) || signOfTitle(header) === '+') {
+      const isOnTop =
+        TIPS_HEADER.test(header) || ON_TOP.test(header) || ON_TOP.test(income?.header ?? '');
+      return isApart(kind) || (isOnTop && (!income || mayAddToIncome(kind))) ? 1 : 0;
+    }
+    if (spending) return isApart(kind) && (namesExpense(kind) || signOfTitle(header)) ? -1 : 0;
+    const counts =
+      isApart(kind) || chosen.includes(kind) || (isSparse(kind) && !TAX_HEADER.test(header));
+    if (!counts) return 0;
+    return !income && (isAllIncome || isPlatform(header)) ? 1 : -1;
+  }
+  // Beside all the spending, the column that takes turns with it stays the money in.
+  const named = spending && moneyIn ? without(kinds, moneyIn) : kinds;
+  return {
+    layout: omitBy(layout, (column) => named.some((kind) => kind === column)),
+    directions: directionsOf(named, directionOf),
+  };
+}
