@@ -48,7 +48,9 @@ function stated({
     )
       return { isSignReversed: true, isSure: false };
     // A column that only ever says Credit or Sale may name the card, or the owner's own sales.
-    const isSure = direction.filled.some((cell) => !/^(?:credit|sale|payment)$/i.test(cell));
+    const isSure = direction.filled.some(
+      (cell) => !/^(?:credit|sale|(?:\w+ )?payment)$/i.test(cell),
+    );
     return { isSignReversed: false, isSure: isSure || new Set(direction.filled).size > 1 };
   }
   const marks = amount?.filled.map((cell) => readAmount(cell, mark)?.direction) ?? [];

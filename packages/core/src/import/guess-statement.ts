@@ -15,8 +15,8 @@ const CARD_HEADER = anyOf(
   '^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE',
 );
 const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
-/** A check or a credit card says how money moved, and not which way. */
 const METHOD_HEADER = anyOf('METHOD, PAID (?:WITH|BY), MODE DE PAIEMENT');
+const MEANS = anyOf('CASH, CREDIT, DEBIT, CARD, CHECK, CHEQUE, VISA, MASTERCARD, AMEX, TRANSFER');
 const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
 
@@ -37,15 +37,17 @@ const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
 const directionCount = ({ filled }: Column) =>
   new Set(filled.map(directionOfType).filter(Boolean)).size;
 
+/** Cash, a check or a credit card says how money moved, and not which way. */
+const listsMeans = ({ header, filled }: Column) =>
+  [TILL_HEADER, METHOD_HEADER].some((words) => words.test(header)) ||
+  (filled.some((cell) => fold(cell) === 'CASH') && filled.every((cell) => MEANS.test(fold(cell))));
+
 /** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
 function typeColumnOf(text: Column[]): Column | undefined {
   const tells = (cell: string) =>
     cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
   return sortBy(
-    text.filter(
-      ({ header, filled }) =>
-        !TILL_HEADER.test(header) && !METHOD_HEADER.test(header) && shareOf(filled, tells) >= 0.7,
-    ),
+    text.filter((column) => !listsMeans(column) && shareOf(column.filled, tells) >= 0.7),
     [
       (column) => -directionCount(column),
       ({ filled }) => -shareOf(filled, (cell) => DEBIT_OR_CREDIT.test(cell)),

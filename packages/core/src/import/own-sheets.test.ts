@@ -201,6 +201,12 @@ describe('a ledger', () => {
       [9000, 5000, -3000],
       [],
     ],
+    [
+      'Amount,Type',
+      ['9.00,Credit', '4.00,Debit', '5.00,Credit', '3.00,Cash'],
+      [-900, -400, -500, -300],
+      ['sign'],
+    ],
     ['Client,Amount,Method', ['Orr,90.00,Check'], [9000], ['sign']],
   ])('tells income from spending under %s', async (headers, lines, amounts, topics) => {
     const rows = lines.map((line) => `2026-11-16,Zed,${line}`);
@@ -229,6 +235,11 @@ describe('a ledger', () => {
     expect(await readFile(file)).toMatchObject({ kind: 'trips', topics: ['kind', 'sign'] });
     const { rows } = await readFile(file, 'US', { kind: 'transactions' });
     expect(rows).toMatchObject([{ amountCents: 1100 }]);
+  });
+
+  it('asks about the sign where every row is the same kind of payment', async () => {
+    const { topics } = await readFile('Date,Name,Type,Total\n1/16/26,Orr,Order Payment,48.25');
+    expect(topics).toEqual(['sign']);
   });
 
   it('books the fee that a total is net of', async () => {
