@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { merchantCleaner } from '../categorize/merchant';
 import { type Suggester, waitingCategory } from '../categorize/suggest';
 import { type Day, instantAt, MINUTE_MS } from '../day';
@@ -75,21 +76,30 @@ const DAY_MINUTES = 24 * 60;
 
 export interface LoggedTrip {
   trip: TripDraft;
-  /** The id that it has if its log was imported without the places. */
-  placelessId: Id;
+  /** The ids that it has if its log was imported without the places, or by the distance as written. */
+  formerIds: Id[];
   /** Its parking and tolls. */
   costs: LineDraft[];
 }
 
 /** Turns the rows of one mileage log, taken in order, into trips. */
 export function tripDrafter(businessId: Id, timeZone: string) {
-  const [idOf, placelessIdOf] = [idMaker('trips', businessId), idMaker('trips', businessId)];
+  const idOf = idMaker('trips', businessId);
+  // A commute was once part of the trip beside it, so each counts its own repeats.
+  const [formerIdOf, formerCommuteIdOf] = [
+    idMaker('trips', businessId),
+    idMaker('trips', businessId),
+  ];
   return (row: LogRow, vehicleId: Id | null): LoggedTrip => {
     const { date, meters, startMinute, endMinute, startLabel, endLabel } = row;
     // Places can be renamed between two exports of a log, so times identify a trip where it has them.
     const mark = startMinute ?? fold(`${startLabel ?? ''} ${endLabel ?? ''}`);
-    const dayAndLength = `${date} ${Math.round(meters)} `;
-    const id = idOf(dayAndLength + mark);
+    const contentOf = (length: number, place: string | number) =>
+      `${date} ${Math.round(length)} ${place}`;
+    const id = idOf(contentOf(meters, mark));
+    const formerIds = uniq([mark, startMinute ?? ''])
+      .map((place) => contentOf(row.writtenMeters, place))
+      .map(row.isCommute ? formerCommuteIdOf : formerIdOf);
     const startAt = instantAt(date, startMinute ?? NOON, timeZone);
     const isTimed = startMinute !== null && endMinute !== null;
     const minutes = isTimed ? (endMinute - startMinute + DAY_MINUTES) % DAY_MINUTES : 0;
@@ -126,6 +136,6 @@ export function tripDrafter(businessId: Id, timeZone: string) {
       purpose: row.purpose,
       source: 'import',
     };
-    return { trip, costs, placelessId: startMinute === null ? placelessIdOf(dayAndLength) : id };
+    return { trip, costs, formerIds };
   };
 }

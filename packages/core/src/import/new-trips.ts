@@ -24,12 +24,16 @@ function isSameDrive(a: KnownTrip, b: KnownTrip) {
  */
 export function pairTrips(incoming: readonly LoggedTrip[], known: readonly KnownTrip[]) {
   const byDay = groupBy(known, ({ day }) => day);
+  const knownIds = new Set(known.map(({ id }) => id));
   const twins: KnownTrip[] = [];
-  const fresh = incoming.filter(({ trip, placelessId }) => {
+  const fresh = incoming.filter(({ trip, formerIds }) => {
     const sameDay = byDay[trip.day] ?? [];
-    const twin = sameDay.findIndex((other) => other.id === placelessId || isSameDrive(trip, other));
+    const twin = sameDay.findIndex(
+      (other) => formerIds.includes(other.id) || isSameDrive(trip, other),
+    );
     if (twin >= 0) twins.push(...sameDay.splice(twin, 1));
-    return twin < 0;
+    // The parts of one row may share a twin.
+    return twin < 0 && !formerIds.some((id) => knownIds.has(id));
   });
   return { fresh, twins };
 }

@@ -297,6 +297,14 @@ describe('a logbook', () => {
     expect((await readFile(`Date,${headers}\n2026-11-16,${cells}`)).rows).toMatchObject([trip]);
   });
 
+  it.each([
+    ['Total km', 8000],
+    ['Reimbursable km', 10_000],
+  ])('takes a commute only from a distance that holds it: %s', async (header, meters) => {
+    const { rows } = await readFile(`Date,${header},Commute km\n2026-11-16,10,2`);
+    expect(rows).toMatchObject([{ meters }, { meters: 2000, isCommute: true }]);
+  });
+
   it('needs no headers where it has odometer readings', async () => {
     const { rows } = await readFile(
       '2026-11-16,Orr Dental,45210,45222\n2026-11-17,Gym,45300,45303',

@@ -22,6 +22,8 @@ export interface LogRow extends Pick<
 > {
   line: number;
   date: Day;
+  /** Before a round trip doubles it or a commute is taken from it. */
+  writtenMeters: number;
   /** Minutes after midnight, if the log has times. */
   startMinute: number | null;
   endMinute: number | null;
@@ -36,6 +38,7 @@ const LONGEST_TRIP_METERS = 10_000_000;
 
 const ROUND_TRIP_HEADER = anyOf('ROUND ?TRIP, RETURN, ALLER RETOUR');
 const COMMUTING_HEADER = /^COMMUT\w+ (?:MILES|MILEAGE|MI|KMS?|DISTANCE)$/;
+const CLAIMED_HEADER = anyOf('NET, REIMBURS\\w+, DEDUCTIBLE, BILLABLE, CLAIM\\w*');
 const ROUTE = /^(.+?) (?:to|→|-?>) (.+)$/;
 /** Mileage apps fill an empty purpose with the class, which tells an auditor nothing. */
 const NO_PURPOSE = /^(?:business|work|personal|unclassified|affaires|personnel)$/i;
@@ -51,7 +54,9 @@ function distanceReader(
   const commuting = folded.findIndex(
     (header, at) => COMMUTING_HEADER.test(header) && !Object.values(columns).includes(at),
   );
-  const roundTrip = ONE_WAY_HEADER.test(folded[columns.distance ?? -1] ?? '')
+  const distanceHeader = folded[columns.distance ?? -1] ?? '';
+  const isAfterCommute = CLAIMED_HEADER.test(distanceHeader);
+  const roundTrip = ONE_WAY_HEADER.test(distanceHeader)
     ? folded.findIndex((header) => ROUND_TRIP_HEADER.test(header))
     : undefined;
 
@@ -75,9 +80,11 @@ function distanceReader(
       legs *
       (metersAt(row, columns.distance) ?? ((personal ?? commute) === null ? byOdometer / legs : 0));
     const beside = { personal: personal ?? 0, commute: commute ?? 0 };
+    const within = isTotal && written ? beside : { personal: 0, commute: 0 };
     return {
       ...beside,
-      main: isTotal && written ? written - beside.personal - beside.commute : written,
+      written: Math.max(written / legs - within.personal, 0),
+      main: written - within.personal - (isAfterCommute ? 0 : within.commute),
     };
   };
 }
@@ -109,6 +116,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
       line: row.line,
       date,
       meters: distances.main,
+      writtenMeters: distances.written,
       startMinute: readMinute(cell('startTime')) ?? readMinute(cell('date')),
       endMinute: readMinute(cell('endTime')),
       startLabel: route?.[1] ?? name('from'),
@@ -122,7 +130,12 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
     };
     const [first, ...rest] = [
       trip,
-      { ...trip, class: 'personal' as const, meters: distances.personal },
+      {
+        ...trip,
+        class: 'personal' as const,
+        meters: distances.personal,
+        writtenMeters: distances.personal,
+      },
       { ...trip, ...USES.commute, meters: distances.commute },
     ].filter(({ meters }) => meters > 0);
     return first

@@ -356,3 +356,16 @@ describe('a mileage log', () => {
     expect(await bring(LOG)).toMatchObject({ tripCount: 2, transactionCount: 0 });
   });
 });
+
+it.each([
+  ['One-way miles', 'Round trip?', 'Yes'],
+  ['Total miles', 'Commuting miles', '4'],
+])(
+  'counts no mile twice in a log of %s that was first read without %s',
+  async (distance, header, cell) => {
+    const { bring } = await phone();
+    await bring(`Date,To,${distance}\n2026-11-16,Orr,10`);
+    const longer = `Date,To,${distance},${header}\n2026-11-16,Orr,10,${cell}\n2026-11-16,Elm,7,`;
+    expect((await bring(longer)).tripCount).toBe(1);
+  },
+);
