@@ -12,6 +12,8 @@ export class Unreachable extends Error {
 export interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Told of an answer's headers before its body is read. */
+  onHeaders?: (headers: Headers) => void;
 }
 
 export interface RawRequest extends CallOptions {
@@ -46,7 +48,7 @@ const RefusalBody = z
 export function createApi({ serverUrl, fetch, token, onSignedOut }: Connection): Api {
   async function exchange<Body>(
     path: string,
-    { method, contentType, body, signal, timeoutMs = DEFAULT_TIMEOUT_MS }: RawRequest,
+    { method, contentType, body, signal, onHeaders, timeoutMs = DEFAULT_TIMEOUT_MS }: RawRequest,
     read: (response: Response) => Promise<Body>,
   ): Promise<Body> {
     const bearer = token();
@@ -62,6 +64,7 @@ export function createApi({ serverUrl, fetch, token, onSignedOut }: Connection):
         },
         signal: signal ? AbortSignal.any([signal, deadline]) : deadline,
       });
+      onHeaders?.(response.headers);
       if (response.ok) return await read(response);
       ({ code } = RefusalBody.parse(await response.json().catch(() => null)));
     } catch (cause) {

@@ -1,6 +1,6 @@
 import type { Id } from '@mileage/core/id';
 import type { TableName } from '@mileage/core/records/tables';
-import { type Database, Q } from '@nozbe/watermelondb';
+import type { Database, Q } from '@nozbe/watermelondb';
 import { type Held, IS_REFUSED, type Raw, type SyncStanding, toRow } from './columns';
 import type { SqlDriver } from './sql-driver';
 import { upsert } from './upsert';
@@ -46,7 +46,7 @@ export function createRawTables(
     select,
     async byId(table, id) {
       const sql = `select * from "${table}" where ${where({ id })}`;
-      const raws = await select(table, Q.unsafeSqlQuery(sql, paramsOf({ id })));
+      const raws = await driver.all<Raw>(sql, paramsOf({ id }));
       return new Map(raws.map((raw) => [raw.id, { row: toRow(table, raw), standing: raw }]));
     },
     async put(table, records) {

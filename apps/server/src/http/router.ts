@@ -29,7 +29,10 @@ export function userOf(request: FastifyRequest): SignedInUser {
 
 /** An answer that is JSON already. It is sent as it is, unchecked. */
 export class JsonText {
-  constructor(readonly text: string) {}
+  constructor(
+    readonly text: string,
+    readonly headers: Record<string, string>,
+  ) {}
 }
 
 type Serve<Caller> = <Input extends z.ZodType, Output extends z.ZodType>(
@@ -69,7 +72,7 @@ export function createRouter(app: FastifyInstance): Router {
           >;
           const answer = await handle({ ...callerOf(request), input: parsed, request });
           return answer instanceof JsonText
-            ? reply.type('application/json').send(answer.text)
+            ? reply.headers(answer.headers).type('application/json').send(answer.text)
             : answer;
         },
         ...options,

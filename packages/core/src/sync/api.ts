@@ -79,6 +79,9 @@ export const PulledPage = z.object({
 });
 export type PulledPage = z.infer<typeof PulledPage>;
 
+/** Repeats `through` while there is more, so that a phone can ask for it before it has read this. */
+export const NEXT_PAGE_HEADER = 'next-after';
+
 export const pull = defineRoute({
   method: 'GET',
   path: '/v1/sync/pull',

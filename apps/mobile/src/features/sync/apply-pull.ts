@@ -8,7 +8,7 @@ import { groupBy, memoize, pick, union } from 'es-toolkit';
 import { editedColumns, type Held, SYNCED } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
-import { moveCursor, readCursor } from './cursor';
+import { cursorSetting, readCursor } from './cursor';
 import { eraseContents } from './erase-businesses';
 
 /** Columns edited here and not yet sent keep their values. The rest follow the server. */
@@ -86,7 +86,7 @@ export const applyPull = (store: Store, page: PulledPage, now: Instant) =>
     const wasServerRestored = page.epoch !== cursor.epoch || page.latest < cursor.revision;
     if (wasServerRestored) {
       await offerEverythingAgain(tables);
-      await moveCursor(writer, { epoch: page.epoch, revision: 0 });
+      await writer.setLocal(cursorSetting, { ...cursor, epoch: page.epoch, revision: 0 });
       return 'start-over';
     }
     const erasing = union(cursor.erasing, idsIn(page.erased, 'businesses'));
@@ -98,7 +98,8 @@ export const applyPull = (store: Store, page: PulledPage, now: Instant) =>
     const isTimeToErase = erasing.length > 0 && isLastPage;
     const hasErased = isTimeToErase && (await eraseContents(tables, erasing));
     const mustStartOver = isTimeToErase && !hasErased;
-    await moveCursor(writer, {
+    await writer.setLocal(cursorSetting, {
+      ...cursor,
       revision: mustStartOver ? 0 : page.through,
       hasSkipped: cursor.hasSkipped || !understoodAll,
       erasing: hasErased ? [] : erasing,

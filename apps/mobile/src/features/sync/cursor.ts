@@ -3,7 +3,7 @@ import { derivedId, Id } from '@mileage/core/id';
 import { SCHEMAS } from '@mileage/core/records/tables';
 import { once } from 'es-toolkit';
 import { z } from 'zod';
-import { localSetting, type Reader, type Writer } from '../../db/store';
+import { localSetting, type Reader } from '../../db/store';
 
 const Cursor = z.object({
   /** The phone has seen every change of this epoch up to `revision`. */
@@ -43,6 +43,3 @@ export async function readCursor(reader: Reader): Promise<Cursor> {
     ? cursor
     : { ...cursor, vocabulary, revision: 0, hasSkipped: false };
 }
-
-export const moveCursor = async (writer: Writer, to: Partial<Cursor>) =>
-  writer.setLocal(cursorSetting, { ...(await readCursor(writer)), ...to });

@@ -1,8 +1,14 @@
 import { Refusal } from '@mileage/core/api/refusal';
 import { type Instant, MINUTE_MS } from '@mileage/core/day';
-import { pull, type PulledPage, push, type PushAnswer } from '@mileage/core/sync/api';
+import {
+  NEXT_PAGE_HEADER,
+  pull,
+  type PulledPage,
+  push,
+  type PushAnswer,
+} from '@mileage/core/sync/api';
 import { noop } from 'es-toolkit';
-import type { Api } from '../../api/client';
+import type { Api, CallOptions } from '../../api/client';
 import type { Store } from '../../db/store';
 import { applyPull } from './apply-pull';
 import { readCursor } from './cursor';
@@ -59,19 +65,39 @@ async function pushAll(exchange: Exchange) {
   return isCaughtUp;
 }
 
-async function pullAll({ store, api, now, signal, onProgress }: Exchange) {
-  const pageAfter = (after: number) =>
-    api.call(pull, { after }, { signal, timeoutMs: PAGE_TIMEOUT_MS });
+interface ComingPage {
+  page: Promise<PulledPage>;
+  /** Where the one after it starts, if there is one. The headers may tell before the page does. */
+  nextAfter: Promise<number | null>;
+}
+
+function requestPage({ api, signal }: Exchange, after: number): ComingPage {
+  let onHeaders: CallOptions['onHeaders'];
+  const announced = new Promise<number>((resolve) => {
+    onHeaders = (headers) =>
+      headers.has(NEXT_PAGE_HEADER) && resolve(Number(headers.get(NEXT_PAGE_HEADER)));
+  });
+  const page = api.call(pull, { after }, { signal, timeoutMs: PAGE_TIMEOUT_MS, onHeaders });
+  const stated = page.then(({ through, latest }) => (through < latest ? through : null));
+  const nextAfter = Promise.race([announced, stated]);
+  // A failure is thrown when its turn comes.
+  nextAfter.catch(noop);
+  return { page, nextAfter };
+}
+
+async function pullAll(exchange: Exchange) {
+  const { store, now, onProgress } = exchange;
   let start = (await readCursor(store)).revision;
-  let coming: Promise<PulledPage> | null = pageAfter(start);
+  let coming: ComingPage | null = requestPage(exchange, start);
   while (coming) {
-    const page: PulledPage = await coming;
-    // The next page travels while this one is saved. If it fails, the `await` above throws.
-    coming = page.through < page.latest ? pageAfter(page.through) : null;
-    coming?.catch(noop);
+    const current: ComingPage = coming;
+    // The next page is made and travels while this one is read and saved.
+    const nextAfter = await current.nextAfter;
+    coming = nextAfter === null ? null : requestPage(exchange, nextAfter);
+    const page = await current.page;
     if ((await applyPull(store, page, now())) === 'start-over') {
       start = 0;
-      coming = pageAfter(start);
+      coming = requestPage(exchange, start);
     } else if (coming) {
       onProgress({ direction: 'down', fraction: (page.through - start) / (page.latest - start) });
     }

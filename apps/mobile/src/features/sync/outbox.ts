@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import { localSetting, type Reader, type Store } from '../../db/store';
-import { moveCursor, readCursor } from './cursor';
+import { cursorSetting, readCursor } from './cursor';
 import { releaseDependents } from './refused-rows';
 
 const StagedRow = PushedRow.extend({ table: z.enum(TABLE_NAMES), isNew: z.boolean() });
@@ -141,7 +141,8 @@ export const settlePush = (
     const cursor = await readCursor(writer);
     const followsCursor = echo?.epoch === cursor.epoch && echo.after === cursor.revision;
     if (followsCursor)
-      await moveCursor(writer, {
+      await writer.setLocal(cursorSetting, {
+        ...cursor,
         revision: echo.through,
         caughtUpAt: caughtUpAt ?? cursor.caughtUpAt,
       });

@@ -1,5 +1,5 @@
-import type { PulledPage } from '@mileage/core/sync/api';
-import { firstPage, PULL_PAGE } from '@mileage/core/sync/pages';
+import { NEXT_PAGE_HEADER, type PulledPage } from '@mileage/core/sync/api';
+import { firstPage, OPENING_PAGE_ROWS, PULL_PAGE } from '@mileage/core/sync/pages';
 import { gt, sql } from 'drizzle-orm';
 import { builtOnce } from '../../db/built-once';
 import { JsonText } from '../../http/router';
@@ -10,14 +10,15 @@ import { records } from './tables';
 const selectNewer = builtOnce((db) =>
   selectRecords(anyOwner(db), gt(records.revision, sql.placeholder('after')))
     .orderBy(records.revision)
-    .limit(PULL_PAGE.rows),
+    .limit(sql.placeholder('limit')),
 );
 
 export async function pullPage(shelf: Shelf, after: number) {
   // Read first: every revision up to the counter's is committed, so the next query can't miss one.
   const { epoch, revision } = await readCounter(shelf);
+  const limit = after === 0 ? OPENING_PAGE_ROWS : PULL_PAGE.rows;
   const newer =
-    revision > after ? await selectNewer(shelf.db, { userId: shelf.userId, after }) : [];
+    revision > after ? await selectNewer(shelf.db, { userId: shelf.userId, after, limit }) : [];
   const page = firstPage(newer, PULL_PAGE, ({ sealed }) => sealed?.length ?? 0);
   const latest = Math.max(revision, newer.at(-1)?.revision ?? 0);
 
@@ -33,5 +34,8 @@ export async function pullPage(shelf: Shelf, after: number) {
     if (!sealed) return [];
     return `{"table":"${table}","version":${version},"row":${unseal(shelf, record, sealed)}}`;
   });
-  return new JsonText(`{"rows":[${rows.join()}],${JSON.stringify(rest).slice(1)}`);
+  return new JsonText(
+    `{"rows":[${rows.join()}],${JSON.stringify(rest).slice(1)}`,
+    rest.through < latest ? { [NEXT_PAGE_HEADER]: String(rest.through) } : {},
+  );
 }
