@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { update } from '@mileage/core/records/changes';
 import { expense } from '../../support/records';
+import { drive, spot } from '../../support/trips';
 import type { Phone } from './phone';
 
 const FEATURES = 'apps/mobile/src/features';
@@ -34,7 +35,11 @@ export async function waysIn(phone: Phone): Promise<Record<string, Step[]>> {
     (row) => row.businessId === business.id && row.class === 'business' && row.route,
   );
   const payout = { descriptor: 'Square', amountCents: 9700, date: '2099-01-01' };
+  const driven = { businessId: business.id, vehicleId: trip.vehicleId, day: '2020-03-16' };
+  const afterGap = drive({ ...driven, at: '14:00', from: spot(30), to: spot(0) });
   await phone.write([
+    drive({ ...driven, from: spot(0), to: spot(10) }),
+    afterGap,
     expense(business.id, { categoryKey: 'home-office' }),
     update('trips', trip.id, { purpose: null }),
     expense(business.id, { ...payout, merchant: 'Square', status: 'pending', source: 'import' }),
@@ -72,7 +77,8 @@ export async function waysIn(phone: Phone): Promise<Record<string, Step[]>> {
     'own-data/delete-account-screen': ['/settings/delete-account', 'Delete my account'],
     'payments/refund-sheet': [`/payments/${payment.id}`, 'Refund this payment'],
     'a tip': ['/payments/tap', '5', '00', '00', 'Continue'],
-    'a sale’s amount': ['Back'],
+    'a declined card': [/^Charge/, 'Decline', waitFor('Try again')],
+    'a paid sale': ['Try again', 'Approve', waitFor('Done')],
     'places/place-sheet': ['/places', /^Okafor/],
     'readiness/home-question': ['/tax-time/home?year=2026', /^Give the share/],
     'readiness/purpose-question': [`/tax-time/purpose?year=${trip.day.slice(0, 4)}`, /\smi$/],
@@ -81,6 +87,7 @@ export async function waysIn(phone: Phone): Promise<Record<string, Step[]>> {
     'review/rules-screen': ['/review/rules', 'Add a rule'],
     'a long list of options': ['/transaction/new', /^Category: /],
     'transactions/period-filter': ['/entries', 'Dates'],
+    'a missing trip': [`/trip/missing?before=${afterGap.id}`, waitFor('Save')],
     'trip-editor/split-sheet': [`/trip/${trip.id}`, 'Split in two'],
     'banks/accounts-sheet': [
       '/banks',
