@@ -18,7 +18,6 @@ const ROUTES = sortBy(FILES.sort(), [(file) => file.includes('(tabs)')]).map(
   (file) => `/${file.replace(/\(\w+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`,
 );
 
-const STILL_MS = 30;
 const PATIENCE_MS = 20_000;
 
 /** Opens the demo books, and waits for the payments that the server adds to them. */
@@ -74,26 +73,25 @@ export const EMPTY_PATHS = ROUTES.map((route) =>
 
 /** Waits until nothing is loading and the page has stopped changing. */
 export const settle = ({ page }: Phone) =>
-  page.evaluate(
-    async ([stillMs, patienceMs]) => {
-      // A tab that was left while it loaded goes on only when it is back in view.
-      const isLoading = () =>
-        [...document.querySelectorAll('[role=progressbar] svg')].some(
-          (spinner) =>
-            spinner.checkVisibility() && !spinner.closest('[aria-hidden=true] [role=main]'),
-        );
-      const deadline = performance.now() + patienceMs;
-      let before;
-      while (isLoading() || before !== document.body.innerHTML) {
-        if (performance.now() > deadline) throw new Error(`${location.pathname} never settles`);
-        before = document.body.innerHTML;
-        // The store answers in turn, so the screen's own reads finish before this.
-        await dev.runtime.state.getState().books?.store.queued({ name: 'none' });
-        await new Promise((resolve) => setTimeout(resolve, stillMs));
-      }
-    },
-    [STILL_MS, PATIENCE_MS],
-  );
+  page.evaluate(async (patienceMs) => {
+    // A tab that was left while it loaded goes on only when it is back in view.
+    const isLoading = () =>
+      [...document.querySelectorAll('[role=progressbar] svg')].some(
+        (spinner) =>
+          spinner.checkVisibility() && !spinner.closest('[aria-hidden=true] [role=main]'),
+      );
+    const deadline = performance.now() + patienceMs;
+    let before;
+    while (isLoading() || before !== document.body.innerHTML) {
+      if (performance.now() > deadline) throw new Error(`${location.pathname} never settles`);
+      before = document.body.innerHTML;
+      // A new window size reaches the app with the next frame, however late that is.
+      await new Promise(requestAnimationFrame);
+      // The store answers in turn, so the screen's own reads finish before this.
+      await dev.runtime.state.getState().books?.store.queued({ name: 'none' });
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve)));
+    }
+  }, PATIENCE_MS);
 
 /** Opens a screen in place of the last one, which would otherwise be redrawn behind it. */
 export async function show({ page }: Phone, path: string) {
