@@ -20,6 +20,9 @@ const HEADER_BYTES = DIGEST_AT + DIGEST_BYTES;
 export interface Keyring {
   seal(plain: string | Uint8Array, context: string): Buffer;
   open(sealed: Buffer, context: string): Buffer;
+  /** The same pair for text that travels as text, in a job's payload or a link. */
+  sealText(plain: string, context: string, encoding?: 'base64' | 'base64url'): string;
+  openText(sealed: string, context: string): string;
   /** The same value, for the same context, under the current key. */
   reseal(sealed: Buffer): Buffer;
   isUnderOtherKey(sealed: Buffer): boolean;
@@ -80,15 +83,22 @@ export function createKeyring(secrets: readonly Uint8Array[]): Keyring {
     return plain;
   };
 
+  const seal: Keyring['seal'] = (plain, context) => encrypt(plain, digest(context, DIGEST_BYTES));
+
+  const open: Keyring['open'] = (sealed, context) => {
+    if (isSealedFor(context, sealed)) return decrypt(sealed);
+    throw new Error('This value was sealed for another context.');
+  };
+
   return {
     currentKeyId: current.id,
     otherKeyIds,
     isUnderOtherKey: (sealed) => otherKeyIds.some((id) => id.equals(sealed.subarray(0, id.length))),
-    seal: (plain, context) => encrypt(plain, digest(context, DIGEST_BYTES)),
-    open(sealed, context) {
-      if (isSealedFor(context, sealed)) return decrypt(sealed);
-      throw new Error('This value was sealed for another context.');
-    },
+    seal,
+    open,
+    sealText: (plain, context, encoding = 'base64') => seal(plain, context).toString(encoding),
+    // Node reads both alphabets as base64.
+    openText: (sealed, context) => open(Buffer.from(sealed, 'base64'), context).toString(),
     reseal: (sealed) => encrypt(decrypt(sealed), contextDigestIn(sealed)),
   };
 }

@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 /** Background work. It runs at least once, so it must be safe to repeat. */
 export interface Job<Payload extends z.ZodType> {
   name: string;
-  /** Stored as plain JSON: pass ids. Anything else goes, as base64, in a field named `sealed…`. */
+  /** Stored as plain JSON: pass ids. Anything else goes through `sealText`, into a field named `sealed…`. */
   payload: Payload;
   /** Retries back off from seconds to hours. The default, 25, lasts about four days. */
   maxAttempts?: number;

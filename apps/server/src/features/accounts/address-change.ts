@@ -42,13 +42,16 @@ export async function offerUndo(services: Services, email: string) {
 }
 
 export const undoMailHandler = (services: Services) =>
-  handleJob(undoMail, ({ sealedEmail }) => {
-    const email = services.keyring.open(Buffer.from(sealedEmail, 'base64'), undoMail.name);
-    return offerUndo(services, email.toString());
-  });
+  handleJob(undoMail, ({ sealedEmail }) =>
+    offerUndo(services, services.keyring.openText(sealedEmail, undoMail.name)),
+  );
 
-/** Or a thief's next change could slip in while the owner undoes the last. */
-const inTurn = (services: Services, userId: string, move: (locked: Services) => Promise<void>) =>
+/** Without the lock, a thief's next change could slip in while the owner undoes the last. */
+const withUserLocked = (
+  services: Services,
+  userId: string,
+  move: (locked: Services) => Promise<void>,
+) =>
   services.db.transaction(async (db) => {
     await db.select().from(users).where(eq(users.id, userId)).for('update');
     await move({ ...services, db });
@@ -76,7 +79,7 @@ export const changeAddress = (
   { sessionId, from }: ChangeRequest,
   to: string,
 ) =>
-  inTurn(services, userId, async (locked) => {
+  withUserLocked(services, userId, async (locked) => {
     const { db, emails, keyring } = locked;
     const { email, isVerified } = await getUser(locked, userId);
     if (email !== from || !(await db.$count(sessions, eq(sessions.id, sessionId))))
@@ -88,8 +91,7 @@ export const changeAddress = (
     const expiresAt = new Date(Date.now() + DAYS_TO_UNDO * DAY_MS);
     const oldAlias = emails.aliasOf(from);
     await db.insert(changes).values({ id: randomUUID(), userId, oldAlias, expiresAt });
-    const sealedEmail = keyring.seal(from, undoMail.name).toString('base64');
-    await enqueue(db, undoMail, { sealedEmail });
+    await enqueue(db, undoMail, { sealedEmail: keyring.sealText(from, undoMail.name) });
   });
 
 /**
@@ -102,7 +104,7 @@ export async function undoAddressChange(services: Services, { email, secret }: P
   if (!change) return null;
 
   const { userId, expiresAt } = change;
-  await inTurn(services, userId, async (locked) => {
+  await withUserLocked(services, userId, async (locked) => {
     const { db } = locked;
     if (!(await db.$count(changes, isLinked))) throw new Refusal('link-expired');
     await moveAccount(locked, userId, email);

@@ -47,10 +47,9 @@ export async function openEmailVault(db: Database, keyring: Keyring): Promise<Em
     aliasOf,
     hide(address) {
       const email = aliasOf(address);
-      return { email, sealedEmail: keyring.seal(address, `users:${email}`).toString('base64') };
+      return { email, sealedEmail: keyring.sealText(address, `users:${email}`) };
     },
-    reveal: ({ email, sealedEmail }) =>
-      keyring.open(Buffer.from(sealedEmail ?? '', 'base64'), `users:${email}`).toString(),
+    reveal: ({ email, sealedEmail }) => keyring.openText(sealedEmail ?? '', `users:${email}`),
   };
   await hidePlainEmails(db, vault);
   return vault;

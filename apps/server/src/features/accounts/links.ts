@@ -17,12 +17,11 @@ export type Proof = z.infer<typeof Proof>;
 
 /** Sealed, so that a link shows neither the address nor the code, and can't be made from them. */
 export const sealLinkToken = (keyring: Keyring, purpose: Purpose, proof: Proof) =>
-  keyring.seal(JSON.stringify(proof), `link:${purpose}`).toString('base64url');
+  keyring.sealText(JSON.stringify(proof), `link:${purpose}`, 'base64url');
 
 export function openLinkToken(keyring: Keyring, purpose: Purpose, token: string): Proof {
   try {
-    const json = keyring.open(Buffer.from(token, 'base64url'), `link:${purpose}`).toString();
-    return Proof.parse(JSON.parse(json));
+    return Proof.parse(JSON.parse(keyring.openText(token, `link:${purpose}`)));
   } catch {
     throw new Refusal('link-expired');
   }

@@ -33,14 +33,14 @@ export async function queueAccountMail(
   { email, language, sessionId }: { email: string; language?: Language; sessionId?: string },
 ) {
   await limiter.spend('mailsPerEmail', `${purpose}:${email}`);
-  const sealedEmail = keyring.seal(email, accountMail.name).toString('base64');
+  const sealedEmail = keyring.sealText(email, accountMail.name);
   await enqueue(db, accountMail, { purpose, sealedEmail, language, sessionId });
 }
 
 export const accountMailHandler = (services: Services) =>
   handleJob(accountMail, async ({ purpose, sealedEmail, language, sessionId }) => {
     const { auth, emails, keyring } = services;
-    const email = keyring.open(Buffer.from(sealedEmail, 'base64'), accountMail.name).toString();
+    const email = keyring.openText(sealedEmail, accountMail.name);
     if (purpose === 'verify') return mailVerification(services, email, sessionId);
     // An owner whose account was moved tries to sign in before they find the mail that says so.
     if (await offerUndo(services, email)) return;

@@ -34,7 +34,7 @@ export function sessionRoutes({ serve }: Router, services: Services) {
   });
 
   serve(api.setPassword, async ({ input, user, request }) => {
-    // Or an old session could choose a password, and sign in afresh with that.
+    // Otherwise an old session could choose a password, and sign in afresh with that.
     requireFreshSignIn(user);
     const call = { body: { newPassword: input.password }, headers: sessionHeaders(request) };
     await refusingAs('invalid-input', auth.api.setPassword(call));

@@ -30,8 +30,8 @@ export function enqueuePush(
   sessionId: string,
   message: PushMessage,
 ) {
-  const sealed = keyring.seal(JSON.stringify(message), sealContext(sessionId));
-  return enqueue(tx, sendPush, { sessionId, sealedMessage: sealed.toString('base64') });
+  const sealedMessage = keyring.sealText(JSON.stringify(message), sealContext(sessionId));
+  return enqueue(tx, sendPush, { sessionId, sealedMessage });
 }
 
 export function deliveryJobs(services: Services) {
@@ -41,8 +41,8 @@ export function deliveryJobs(services: Services) {
     handleJob(sendPush, async ({ sessionId, sealedMessage }) => {
       const token = await phones.tokenOf(sessionId);
       if (!token) return;
-      const json = keyring.open(Buffer.from(sealedMessage, 'base64'), sealContext(sessionId));
-      const sent = await push.send(token, PushMessage.parse(JSON.parse(json.toString())));
+      const json = keyring.openText(sealedMessage, sealContext(sessionId));
+      const sent = await push.send(token, PushMessage.parse(JSON.parse(json)));
       if (sent === 'gone') return phones.forget(sessionId);
       await enqueue(db, readPushReceipt, { sessionId, ...sent }, { delayMs: RECEIPT_DELAY_MS });
     }),

@@ -12,10 +12,9 @@ const removeItem = defineJob({
 });
 
 export const removeItemJob = ({ bank, keyring }: Services) =>
-  handleJob(removeItem, ({ sealedToken }) => {
-    const accessToken = keyring.open(Buffer.from(sealedToken, 'base64'), removeItem.name);
-    return required(bank).remove(accessToken.toString());
-  });
+  handleJob(removeItem, ({ sealedToken }) =>
+    required(bank).remove(keyring.openText(sealedToken, removeItem.name)),
+  );
 
 /** The job carries the token, since the link and even its user may be gone when it runs. */
 export async function endAccess(
@@ -23,8 +22,7 @@ export async function endAccess(
   { accessToken }: Pick<Link, 'accessToken'>,
 ) {
   if (accessToken === null) return;
-  const sealedToken = keyring.seal(accessToken, removeItem.name).toString('base64');
-  await enqueue(db, removeItem, { sealedToken });
+  await enqueue(db, removeItem, { sealedToken: keyring.sealText(accessToken, removeItem.name) });
 }
 
 /** The link stays listed, to tell the owner that it needs linking again. */

@@ -69,13 +69,13 @@ export function onboardingRoutes(services: Services, { serve, app }: Router) {
   const returnUrl = appUrl + RETURN_PATH;
 
   function linkFor(pass: Pass) {
-    const sealed = keyring.seal(JSON.stringify(pass), PASS_CONTEXT).toString('base64url');
+    const sealed = keyring.sealText(JSON.stringify(pass), PASS_CONTEXT, 'base64url');
     const refreshUrl = `${publicUrl}${REFRESH_PATH}?pass=${sealed}`;
     return required(services.payments).onboardingLink(pass.account, { returnUrl, refreshUrl });
   }
 
   const openPass = (sealed: string) =>
-    Pass.parse(JSON.parse(keyring.open(Buffer.from(sealed, 'base64url'), PASS_CONTEXT).toString()));
+    Pass.parse(JSON.parse(keyring.openText(sealed, PASS_CONTEXT)));
 
   // Coming back from the processor's pages proves nothing, so it is asked each time.
   serve(getPaymentAccount, async ({ input: { businessId }, user }) => {
