@@ -1,20 +1,15 @@
 import { type Day, weekdayOf } from '@mileage/core/day';
+import { cents } from '@mileage/core/money';
 import { type Change, create } from '@mileage/core/records/changes';
+import { salesTaxIn, taxesWithin } from '@mileage/core/tax/canadian-sales-tax';
 import type { DemoSetting } from './setting';
 import type { Habit } from './trade';
 
 const WORKDAYS_PER_MONTH = 22;
-const GST = 0.05;
-const QST = 0.09975;
 
 function happensOn(day: Day, habit: Habit, { dice }: DemoSetting) {
   if ('onDay' in habit) return Number(day.slice(8)) === habit.onDay;
   return weekdayOf(day) % 6 !== 0 && dice.chance(habit.perMonth / WORKDAYS_PER_MONTH);
-}
-
-function taxesWithin(amountCents: number) {
-  const beforeTax = Math.abs(amountCents) / (1 + GST + QST);
-  return { gstCents: Math.round(beforeTax * GST), qstCents: Math.round(beforeTax * QST) };
 }
 
 function entryOf(date: Day, habit: Habit, { businessId, vehicleId, dice }: DemoSetting): Change {
@@ -31,7 +26,7 @@ function entryOf(date: Day, habit: Habit, { businessId, vehicleId, dice }: DemoS
     merchant: dice.pick(habit.merchants),
     status: 'confirmed',
     source: 'manual',
-    ...(habit.isTaxed && taxesWithin(amountCents)),
+    ...(habit.isTaxed && taxesWithin(cents(amountCents), salesTaxIn('QC', date))),
     ...(categoryKey.startsWith('vehicle-') && { vehicleId }),
   });
 }

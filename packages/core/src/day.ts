@@ -70,6 +70,14 @@ export function monthsOf(period: Period): Period[] {
   return months;
 }
 
+export function quartersOf(year: number): Period[] {
+  const { from: newYear } = yearPeriod(year);
+  return [0, 3, 6, 9].map((month) => ({
+    from: monthPeriod(newYear, month).from,
+    to: monthPeriod(newYear, month + 2).to,
+  }));
+}
+
 export const widened = ({ from, to }: Period, days: number): Period => ({
   from: addDays(from, -days),
   to: addDays(to, days),

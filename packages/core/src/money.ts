@@ -27,6 +27,9 @@ export function sumCents(amounts: Iterable<Cents>): Cents {
   return cents(total);
 }
 
+export const sumAmounts = (items: readonly { amountCents: Cents }[]) =>
+  sumCents(items.map(({ amountCents }) => amountCents));
+
 /** A percentage (up to four decimals) of an amount. Half a cent rounds away from zero. */
 export function percentOf(amount: Cents, percent: number): Cents {
   const millionths = BigInt(Math.abs(amount)) * BigInt(Math.round(percent * 10_000));

@@ -1,9 +1,8 @@
 import type { Translated } from '../language';
-import { listed } from '../words';
+import { either } from '../words';
 
 // Every pattern here is matched against one word, without its accents.
 
-const either = (list: string) => `(?:${listed(list).join('|')})`;
 const word = (pattern: string) => new RegExp(`^${pattern}$`, 'i');
 
 /**

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { Day, yearOf } from '../day';
 import { Id } from '../id';
@@ -51,7 +52,7 @@ export const TAXES = ['gstCents', 'qstCents', 'otherTaxCents'] as const;
 
 function taxProblem(values: EntryValues) {
   const entered = TAXES.filter((name) => values[name]);
-  const total = entered.reduce((sum, name) => sum + (values[name] ?? 0), 0);
+  const total = sumBy(entered, (name) => values[name] ?? 0);
   const [field] = entered;
   return field && total > values.amountCents && ({ field, problem: 'tax-over-amount' } as const);
 }

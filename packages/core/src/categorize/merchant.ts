@@ -1,9 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { MAX_NAME_LENGTH } from '../records/fields';
-import { listed, wordsOf } from '../words';
+import { either, wordsOf } from '../words';
 import { chainOf, tradeIn } from './knowledge';
-
-const either = (list: string) => `(?:${listed(list).join('|')})`;
 
 /** How the money moved, which banks and processors write before the name. */
 const LEADS = [

@@ -1,4 +1,4 @@
-import { allocate, percentOf, sumCents, ZERO } from '../money';
+import { allocate, percentOf, sumAmounts, sumCents, ZERO } from '../money';
 import type { InvoiceTerms } from '../records/invoice';
 import { itemOf } from './items';
 
@@ -11,7 +11,7 @@ export function invoiceTotals(terms: Pick<InvoiceTerms, 'lines' | 'taxPercent'>)
     const amountCents = percentOf(item.unitCents, 100 * item.quantity);
     return { item, amountCents, weight: item.isTaxed ? amountCents : ZERO, share: ZERO };
   });
-  const subtotalCents = sumCents(weighted.map(({ amountCents }) => amountCents));
+  const subtotalCents = sumAmounts(weighted);
   const taxCents = percentOf(sumCents(weighted.map(({ weight }) => weight)), terms.taxPercent);
   const taxed = taxCents === 0 ? weighted : allocate(taxCents, weighted);
   return {

@@ -1,7 +1,7 @@
 import { groupBy, omit, sortBy } from 'es-toolkit';
 import { sharingOf, taxedAmount } from '../books/sharing';
 import type { Day } from '../day';
-import { type Cents, cents, magnitude, sumCents } from '../money';
+import { cents, type Cents, magnitude, sumAmounts, sumCents } from '../money';
 import { printedTaxes } from '../receipts/entry';
 import type { Reading } from '../receipts/reading';
 import type { Business } from '../records/business';
@@ -117,7 +117,7 @@ export function taxGroups(entries: Transaction[], { business, precedents, receip
   );
   const groups = Object.values(alike).flatMap(([first, ...others]): TaxGroup[] => {
     if (!first) return [];
-    const totalCents = sumCents([first, ...others].map((entry) => entry.amountCents));
+    const totalCents = sumAmounts([first, ...others]);
     return [{ id: first.id, entries: [first, ...others], totalCents, suggestion: suggest(first) }];
   });
   return sortBy(groups, [(group) => -Math.abs(group.totalCents)]);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { addDays, type Day, isWithin, type Period, yearPeriod } from '../day';
 import { formatDecimal } from '../decimal';
 import type { DistanceUnit } from '../distance';
@@ -65,7 +66,7 @@ export const rateOn = (day: Day, periods: readonly RatePeriod[]) =>
 /** What each of `units` miles or kilometres earns, when `unitsBefore` came earlier in the year. */
 export function averageRate({ centsPerUnit, tier }: Rate, unitsBefore: number, units: number) {
   if (!tier || units === 0) return centsPerUnit;
-  const withinTier = Math.min(units, Math.max(0, tier.units - unitsBefore));
+  const withinTier = clamp(tier.units - unitsBefore, 0, units);
   return (withinTier * centsPerUnit + (units - withinTier) * tier.centsPerUnit) / units;
 }
 

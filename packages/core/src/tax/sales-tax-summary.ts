@@ -7,8 +7,7 @@ import {
   recoversTax,
   type TaxStanding,
 } from '../books/ledger';
-import { monthPeriod, type Period, yearPeriod } from '../day';
-import { type Cents, cents, negate, sumCents } from '../money';
+import { cents, type Cents, negate, sumAmounts, sumCents } from '../money';
 import type { TaxAmounts } from './canadian-sales-tax';
 import { isProrated, isVehicleCost } from './treatment';
 
@@ -56,8 +55,6 @@ export interface SalesTaxSummary {
   remittedCents: Cents;
 }
 
-const totalOf = (postings: Posting[]) => sumCents(postings.map(({ amountCents }) => amountCents));
-
 export function salesTaxSummary(postings: readonly TaxedPosting[]): SalesTaxSummary {
   const bySource: Partial<Record<string, TaxedPosting[]>> = groupBy(postings, sourceOf);
   const from = (source: ReturnType<typeof sourceOf>) => bySource[source] ?? [];
@@ -68,21 +65,13 @@ export function salesTaxSummary(postings: readonly TaxedPosting[]): SalesTaxSumm
     return { source, gstCents: total('gstCents'), qstCents: total('qstCents') };
   });
   return {
-    incomeCents: totalOf(from('sales')),
-    untaxedCents: totalOf(from('sales').filter((sale) => sale.recoverableTaxCents === 0)),
+    incomeCents: sumAmounts(from('sales')),
+    untaxedCents: sumAmounts(from('sales').filter((sale) => sale.recoverableTaxCents === 0)),
     taxes: lines.some(({ qstCents }) => qstCents) ? ['gstCents', 'qstCents'] : ['gstCents'],
     lines: lines.filter(
       ({ source, gstCents, qstCents }) => source === 'sales' || gstCents || qstCents,
     ),
-    takenOutCents: totalOf(from('taken-out')),
-    remittedCents: negate(totalOf(from('remittance'))),
+    takenOutCents: sumAmounts(from('taken-out')),
+    remittedCents: negate(sumAmounts(from('remittance'))),
   };
-}
-
-export function quartersOf(year: number): Period[] {
-  const { from: newYear } = yearPeriod(year);
-  return [0, 3, 6, 9].map((month) => ({
-    from: monthPeriod(newYear, month).from,
-    to: monthPeriod(newYear, month + 2).to,
-  }));
 }

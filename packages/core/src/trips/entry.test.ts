@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { aTrip, SOME_BUSINESS } from '../../../../test/support/trips';
 import { MINUTE_MS } from '../day';
-import { blankEntry, editedFields, entryOf, isTimed, manualTrip, tripEntrySchema } from './entry';
+import { blankEntry, entryOf, isTimed, manualTrip, tripEdits, tripEntrySchema } from './entry';
 
 const schema = tripEntrySchema('2027-01-07', new Proxy({}, { get: (_, problem) => problem }));
 const typed = (fields) =>
@@ -51,7 +51,7 @@ test.each([
 
 test('an edit writes only what changed, so recorded seconds and a late address survive', () => {
   const trip = aTrip({ minutes: 20.25 });
-  expect(editedFields(trip, { ...entryOf(trip), use: 'business', purpose: 'Estimate' })).toEqual({
+  expect(tripEdits(trip, { ...entryOf(trip), use: 'business', purpose: 'Estimate' })).toEqual({
     class: 'business',
     purpose: 'Estimate',
   });
@@ -59,5 +59,5 @@ test('an edit writes only what changed, so recorded seconds and a late address s
 
 test('a new day moves the times with it', () => {
   const { startAt, endAt, day } = aTrip({ day: '2026-03-01' });
-  expect(editedFields(aTrip(), { ...entryOf(aTrip()), day })).toEqual({ day, startAt, endAt });
+  expect(tripEdits(aTrip(), { ...entryOf(aTrip()), day })).toEqual({ day, startAt, endAt });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { editedFields } from '../books/edited-fields';
 import { addDays, Day, instantAt, minuteAt } from '../day';
 import type { Id } from '../id';
 import type { Draft, Patch } from '../records/changes';
@@ -131,11 +132,8 @@ export const manualTrip = (entry: TripEntry, businessId: Id, timeZone: string) =
  * Only what the owner changed. The rest keeps its recorded precision, and whatever sync or the
  * address lookup wrote while the form was open.
  */
-export function editedFields(opened: Trip, entry: TripEntry): Patch<'trips'> {
-  const before: Record<string, unknown> = fieldsOf(entryOf(opened), opened.timeZone);
-  const after = Object.entries(fieldsOf(entry, opened.timeZone));
-  return Object.fromEntries(after.filter(([name, value]) => value !== before[name]));
-}
+export const tripEdits = (opened: Trip, entry: TripEntry): Patch<'trips'> =>
+  editedFields(fieldsOf(entryOf(opened), opened.timeZone), fieldsOf(entry, opened.timeZone));
 
 /** The fields that a suggestion or a shared entry sets. A blank leaves the trip's own value. */
 export const fieldsToSet = ({

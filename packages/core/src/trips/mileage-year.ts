@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { COUNTRIES } from '../country';
 import { type Day, isWithin, yearOf } from '../day';
 import { type DistanceUnit, fromMeters } from '../distance';
@@ -136,7 +137,7 @@ export function summarizeMileage(books: MileageBooks, tallies: readonly Tally[])
     return own.length > 0 || vehicle?.deletedAt === null ? vehicleMileage(vehicle, own) : [];
   });
   const isPastTier = periods.some(({ rate }) => rate?.tier && ownerUnits > rate.tier.units);
-  const totalMeters = vehicles.reduce((total, vehicle) => total + vehicle.totalMeters, 0);
+  const totalMeters = sumBy(vehicles, (vehicle) => vehicle.totalMeters);
   return {
     year,
     unit,

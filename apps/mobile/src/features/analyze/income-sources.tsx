@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type Cents, cents, sumCents } from '@mileage/core/money';
+import { cents, type Cents, sumAmounts } from '@mileage/core/money';
 import { View } from 'react-native';
 import {
   Amount,
@@ -29,7 +29,7 @@ function barsOf({ sources, totals }: Analysis): Bar[] {
   const named = sources
     .flatMap(({ merchant, amountCents }) => (merchant ? { merchant, amountCents } : []))
     .slice(0, NAMED_SOURCES);
-  const rest = cents(totals.incomeCents - sumCents(named.map((bar) => bar.amountCents)));
+  const rest = cents(totals.incomeCents - sumAmounts(named));
   return rest === 0 ? named : [...named, { amountCents: rest }];
 }
 

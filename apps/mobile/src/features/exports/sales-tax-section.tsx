@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { yearPeriod } from '@mileage/core/day';
+import { quartersOf, yearPeriod } from '@mileage/core/day';
 import type { TaxAmounts } from '@mileage/core/tax/canadian-sales-tax';
-import { quartersOf, type SalesTaxSummary } from '@mileage/core/tax/sales-tax-summary';
+import type { SalesTaxSummary } from '@mileage/core/tax/sales-tax-summary';
 import { SALES_TAX_WORDS } from '@mileage/core/tax/sales-tax-words';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { quartersOf } from '@mileage/core/tax/sales-tax-summary';
+import { quartersOf } from '@mileage/core/day';
 import { expect, test } from 'vitest';
 import { expense, testStore } from '../../../../../test/support/store';
 import { getSalesTax } from './sales-tax';

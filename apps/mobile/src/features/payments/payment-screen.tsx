@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { sumCents } from '@mileage/core/money';
+import { sumAmounts } from '@mileage/core/money';
 import { refundable } from '@mileage/core/payments/amounts';
 import { checkPayment } from '@mileage/core/payments/api';
 import { payerOf } from '@mileage/core/payments/entries';
@@ -90,11 +90,7 @@ function Entries({ payment }: { payment: Payment }) {
           />
         ))}
       </Column>
-      <AmountLine
-        isTotal
-        label={t`To your bank`}
-        cents={sumCents(entries.map(({ amountCents }) => amountCents))}
-      />
+      <AmountLine isTotal label={t`To your bank`} cents={sumAmounts(entries)} />
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { upsert } from '@mileage/core/records/changes';
 import type { Vehicle } from '@mileage/core/records/vehicle';
-import { editedFields, entryOf } from '@mileage/core/trips/entry';
+import { entryOf, tripEdits } from '@mileage/core/trips/entry';
 import { useLocalSearchParams } from 'expo-router';
 import { useEdit, useLive } from '../../runtime';
 import { Button, RecordScreen, Screen, Text, useLeave } from '../../ui';
@@ -21,7 +21,7 @@ function OfferForm({ gap, vehicles }: { gap: Gap; vehicles: Vehicle[] }) {
   const save = () =>
     form.submit(async (entry) => {
       await edit(
-        [upsert('trips', { ...trip, ...editedFields(trip, entry) }), dismissGap(gap)],
+        [upsert('trips', { ...trip, ...tripEdits(trip, entry) }), dismissGap(gap)],
         t`Trip added`,
       );
       leave();

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type Change, remove } from '@mileage/core/records/changes';
 import { changeTrip } from '@mileage/core/trips/edits';
-import { editedFields, entryOf } from '@mileage/core/trips/entry';
+import { entryOf, tripEdits } from '@mileage/core/trips/entry';
 import { endOf, startOf } from '@mileage/core/trips/stops';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -26,7 +26,7 @@ function TripEditor({ detail }: { detail: TripDetail }) {
   const [opened] = useState(trip);
   const form = useTripForm(entryOf(opened));
   const leave = useLeave(form.isDirty);
-  const typed = form.entry ? editedFields(opened, form.entry) : {};
+  const typed = form.entry ? tripEdits(opened, form.entry) : {};
   const edited = { ...trip, ...typed };
 
   const finish = (changes: Change[], message: string) => edit(changes, message).then(() => leave());

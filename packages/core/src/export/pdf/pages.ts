@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Fonts } from './fonts';
 import { CONTENT_WIDTH, PAGE, type RuleStyle, type TextStyle } from './style';
 import { type Line, wrap } from './wrap';
@@ -22,10 +23,7 @@ const LINES_KEPT_TOGETHER = 3;
 const emptyPage = (): Page => ({ lines: [], rules: [], bookmarks: [] });
 
 export const heightOf = (boxes: readonly Box[]) =>
-  Math.max(
-    0,
-    ...boxes.map((box) => box.lines.reduce((height, line) => height + line.style.lineHeight, 0)),
-  );
+  Math.max(0, ...boxes.map((box) => sumBy(box.lines, (line) => line.style.lineHeight)));
 
 /**
  * Pages being filled from top to bottom. Everything is placed before anything is drawn, because

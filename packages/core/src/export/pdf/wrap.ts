@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { LineBreaker } from 'linebreak';
 import type { Fonts, Run } from './fonts';
 import type { TextStyle } from './style';
@@ -22,7 +23,7 @@ export const tidy = (text: string) =>
 export function wrap(text: string, style: TextStyle, maxWidth: number, fonts: Fonts): Line[] {
   const lineOf = (words: string): Line => {
     const runs = fonts.runs(words.trim(), style);
-    return { runs, style, width: runs.reduce((total, run) => total + run.width, 0) };
+    return { runs, style, width: sumBy(runs, (run) => run.width) };
   };
   const fits = (words: string) => lineOf(words).width <= maxWidth;
 

@@ -1,14 +1,12 @@
 import { difference, groupBy, orderBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import type { Language } from '../../language';
-import { allocate, type Cents, formatMoney, negate, sumCents } from '../../money';
+import { allocate, type Cents, formatMoney, negate, sumAmounts, sumCents } from '../../money';
 import { type CategoryKey, categoryKind, categoryName } from '../../tax/categories';
 import { type Cell, figureColumn, note, rowsOf, type Section, table } from '../pdf/document';
 import { APPENDIX_WORDS } from './appendix-words';
 import { payeeOf } from './entry';
 import { salesTaxSections } from './sales-tax-section';
 import { type PostedRow, postedRowsOf, type YearRecords } from './year-records';
-
-const totalOf = (rows: readonly PostedRow[]) => sumCents(rows.map((row) => row.amountCents));
 
 const figures = (language: Language, name: string, ...amounts: Cents[]): Cell[] => [
   name,
@@ -23,7 +21,7 @@ function outsideProfit({ outsideProfit: categories, language }: YearRecords): Se
     ...[words.moneyIn, words.moneyOut, words.total].map(figureColumn),
   ];
   const rows = rowsOf(categories, (category) => {
-    const directions = partition(category.rows, (row) => row.amountCents > 0).map(totalOf);
+    const directions = partition(category.rows, (row) => row.amountCents > 0).map(sumAmounts);
     return figures(
       language,
       categoryName(category.key, language),
@@ -43,7 +41,7 @@ function cardPayments(posted: PostedRow[], language: Language): Section[] {
   const booked = posted.filter((row) => row.entry.paymentId && row.categoryKey !== 'transfer');
   if (booked.length === 0) return [];
   const words = APPENDIX_WORDS[language];
-  const cellsOf = (name: string, rows: PostedRow[]) => figures(language, name, totalOf(rows));
+  const cellsOf = (name: string, rows: PostedRow[]) => figures(language, name, sumAmounts(rows));
   const received = booked.filter((row) => row.amountCents > 0 && CHARGED.includes(row.categoryKey));
   // Tax that comes back after a failed refund or a won dispute was not charged a second time.
   const charges = uniqBy(
@@ -79,7 +77,7 @@ function cardPayments(posted: PostedRow[], language: Language): Section[] {
 /** A row for each payee, the largest first. */
 function payeeRows(paid: PostedRow[], language: Language, sums: (own: PostedRow[]) => Cents[]) {
   const byName = Object.values(groupBy(paid, (row) => payeeOf(row.entry).toLowerCase()));
-  return rowsOf(sortBy(byName, [totalOf]), (own) => {
+  return rowsOf(sortBy(byName, [sumAmounts]), (own) => {
     const name = (own[0] && payeeOf(own[0].entry)) || APPENDIX_WORDS[language].unnamed;
     return figures(language, name, ...sums(own).map(negate));
   });
@@ -90,7 +88,7 @@ function contractors(posted: PostedRow[], language: Language): Section[] {
   const paid = posted.filter((row) => row.categoryKey === 'contract-labor');
   if (paid.length === 0) return [];
   const words = APPENDIX_WORDS[language];
-  const rows = payeeRows(paid, language, (own) => [totalOf(own)]);
+  const rows = payeeRows(paid, language, (own) => [sumAmounts(own)]);
   const columns = [{ title: words.payee }, figureColumn(words.amount)];
   return [{ title: words.contractors, blocks: [table(columns, [{ rows }])] }];
 }
@@ -109,7 +107,7 @@ function homeCosts(posted: PostedRow[], language: Language): Section[] {
   const words = APPENDIX_WORDS[language];
   const rows = payeeRows(paid, language, (own) => [
     sumCents(uniqBy(own, (row) => row.entry).map(wholeCostOf)),
-    totalOf(own),
+    sumAmounts(own),
   ]);
   const columns = [{ title: words.payee }, ...[words.wholeCost, words.inBooks].map(figureColumn)];
   return [{ title: words.parts.home, blocks: [table(columns, [{ rows }])] }];

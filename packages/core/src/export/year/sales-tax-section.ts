@@ -1,8 +1,8 @@
 import { isRegisteredIn, recoversTax } from '../../books/ledger';
-import { isWithin } from '../../day';
+import { isWithin, quartersOf } from '../../day';
 import { type Cents, formatMoney, ZERO } from '../../money';
 import type { TaxAmounts } from '../../tax/canadian-sales-tax';
-import { quartersOf, type SalesTaxSummary, salesTaxSummary } from '../../tax/sales-tax-summary';
+import { type SalesTaxSummary, salesTaxSummary } from '../../tax/sales-tax-summary';
 import { SALES_TAX_WORDS } from '../../tax/sales-tax-words';
 import { figureColumn, note, type Section, table } from '../pdf/document';
 import { postedRowsOf, type YearRecords } from './year-records';

@@ -1,6 +1,6 @@
 import { type Posting, postingsOf } from '../../books/ledger';
 import type { Id } from '../../id';
-import { type Cents, cents, negate, percentOf, sumCents, ZERO } from '../../money';
+import { cents, type Cents, negate, percentOf, sumAmounts, sumCents, ZERO } from '../../money';
 import type { BankChange } from '../../records/bank-change';
 import { CATEGORY_KEYS, type CategoryKey, categoryKind } from '../../tax/categories';
 import { FORM_PARTS, type FormLine, type FormPart } from '../../tax/form';
@@ -66,7 +66,7 @@ export interface YearRecords extends YearBooks, Sums {
 const ENTRIES_PER_BATCH = 1000;
 
 export const sumsOf = (items: readonly Sums[]): Sums => ({
-  amountCents: sumCents(items.map((item) => item.amountCents)),
+  amountCents: sumAmounts(items),
   formCents: sumCents(items.map((item) => item.formCents)),
 });
 
