@@ -1,15 +1,12 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto';
-import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { z } from 'zod';
 import type { Databases } from './databases';
+import { expoSecrets } from './expo-secrets';
 import { expoSqlDriver } from './expo-sql-driver';
 
 const KEY_BYTES = 32;
-
-// A drive ends while the phone is locked in a pocket, and must still be saved.
-const WHILE_LOCKED = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
 /**
  * The file's name is kept with its key. A backup that restores the file without the key then leads
@@ -20,7 +17,7 @@ const Secret = z.object({ fileName: z.string(), key: z.hex() });
 const entryOf = (userId: string) => `store.${userId}`;
 
 async function readSecret(userId: string) {
-  const text = await SecureStore.getItemAsync(entryOf(userId), WHILE_LOCKED);
+  const text = await expoSecrets.get(entryOf(userId));
   return text === null ? null : Secret.parse(JSON.parse(text));
 }
 
@@ -29,7 +26,7 @@ async function createSecret(userId: string) {
     fileName: `${randomUUID()}.db`,
     key: toHex(await getRandomBytesAsync(KEY_BYTES)),
   };
-  await SecureStore.setItemAsync(entryOf(userId), JSON.stringify(secret), WHILE_LOCKED);
+  await expoSecrets.set(entryOf(userId), JSON.stringify(secret));
   return secret;
 }
 
@@ -51,7 +48,7 @@ export const expoDatabases: Databases = {
     const secret = await readSecret(userId);
     if (!secret) return;
     // The key goes first: without it the file is noise, whatever happens next.
-    await SecureStore.deleteItemAsync(entryOf(userId), WHILE_LOCKED);
+    await expoSecrets.remove(entryOf(userId));
     await deleteDatabaseAsync(secret.fileName);
   },
   // A phone runs one copy of the app.

@@ -4,6 +4,7 @@ import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import type { EntryFields } from './entry-form';
 import { directionOf } from './ledger';
+import { type Sharing, sharingOf } from './sharing';
 
 const bookingOf = (entry: EntryFields) => pick(entry, ['categoryKey', 'isBusiness', 'splits']);
 
@@ -21,6 +22,17 @@ export const bookedAlike = (entry: Transaction, others: readonly Transaction[]) 
       isSameDealing(entry, other) &&
       isEqual(bookingOf(other), bookingOf(entry)),
   );
+
+type TypedSharing = { [Name in keyof Sharing]: Sharing[Name] | null };
+
+/** Parts in dollars suit only one amount, so they are never passed on. */
+export function isRebooked(opened: Transaction, values: TypedSharing) {
+  const before = sharingOf(opened);
+  const isChanged = (['categoryKey', 'use', 'businessPercent'] as const).some(
+    (name) => values[name] !== before[name],
+  );
+  return opened.status === 'confirmed' && isChanged && !values.parts?.length;
+}
 
 /** Gives entries the category and business share of one that was just edited. */
 export const bookLike = (edited: EntryFields, entries: readonly Transaction[]) =>

@@ -10,7 +10,7 @@ import { Q } from '@nozbe/watermelondb';
 import type { Reader } from '../../db/store';
 import { listBankChanges } from '../banks/queries';
 import { getMileageSummary } from '../mileage-year/queries';
-import { entryTotals } from '../transactions/queries';
+import { entryTotals, pendingCount } from '../transactions/queries';
 
 async function getReceiptFormats(reader: Reader, businessId: Id): Promise<ReceiptFormats> {
   const formats = await reader.sql<{ format: Receipt['format']; ids: string }>(
@@ -51,11 +51,8 @@ export async function getYearBooks(
 
 export async function getYearPreview(reader: Reader, business: Business, year: number) {
   const period = yearPeriod(year);
-  const [pending] = await reader.sql<{ count: number }>(
-    ['transactions'],
-    `select count(*) as count from transactions indexed by transactions_pending
-     where businessId = ? and deletedAt is null and status = 'pending' and date between ? and ?`,
-    [business.id, period.from, period.to],
-  );
-  return { ...(await entryTotals(reader, business, period)), pendingCount: pending?.count ?? 0 };
+  return {
+    pendingCount: await pendingCount(reader, business.id, period),
+    ...(await entryTotals(reader, business, period)),
+  };
 }

@@ -5,9 +5,9 @@ import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
-import { Q } from '@nozbe/watermelondb';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
+import { dismissedMatchIds } from '../review/queries';
 import { entriesIn, oneOf } from '../transactions/filter-sql';
 import { select, selectEntries } from '../transactions/queries';
 import { listYearEntries } from '../transactions/year-entries';
@@ -51,8 +51,7 @@ export async function findDuplicatesAmong(
     const query = sql`select * from transactions where id ${oneOf(batch.map(({ id }) => id))}`;
     entries.push(...(await selectEntries(reader, query)));
   });
-  const dismissals = await reader.list('matchDismissals', Q.where('businessId', business.id));
-  const dismissedIds = new Set(dismissals.map(({ id }) => id));
+  const dismissedIds = await dismissedMatchIds(reader, business.id);
   return likelyDuplicates({ business, year, entries, dismissedIds }, progress);
 }
 

@@ -56,15 +56,20 @@ function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transact
   );
 }
 
+export async function dismissedMatchIds(reader: Reader, businessId: Id) {
+  const dismissals = await reader.list('matchDismissals', Q.where('businessId', businessId));
+  return new Set(dismissals.map(({ id }) => id));
+}
+
 /** The duplicates, joins and transfers that any of `entries` may be half of. */
 export async function matchesOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const [neighbours, dismissals] = await Promise.all([
+  const [neighbours, dismissedIds] = await Promise.all([
     neighboursOf(reader, businessId, entries),
-    reader.list('matchDismissals', Q.where('businessId', businessId)),
+    dismissedMatchIds(reader, businessId),
   ]);
   const asked = new Set(entries);
   const candidates = uniqBy([...entries, ...neighbours], ({ id }) => id);
-  return findMatches(candidates, new Set(dismissals.map(({ id }) => id))).filter((match) =>
+  return findMatches(candidates, dismissedIds).filter((match) =>
     match.entries.some((entry) => asked.has(entry)),
   );
 }

@@ -1,3 +1,4 @@
+import { bookedAlike } from '@mileage/core/books/alike';
 import { type EntryFilter, matchingTotals, within } from '@mileage/core/books/filter';
 import {
   type Direction,
@@ -7,9 +8,10 @@ import {
   type Totals,
   totalsOf,
 } from '@mileage/core/books/ledger';
-import type { Period } from '@mileage/core/day';
+import { type Period, yearOf, yearPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { ZERO } from '@mileage/core/money';
+import type { Transaction } from '@mileage/core/records/transaction';
 import type { CategoryKey } from '@mileage/core/tax/categories';
 import { Q } from '@nozbe/watermelondb';
 import sql, { type Sql } from 'sql-template-tag';
@@ -42,8 +44,16 @@ export function listEntries(reader: Reader, businessId: Id, filter: EntryFilter,
 
 export const findEntry = (reader: Reader, id: Id) => reader.find('transactions', id);
 
-export async function pendingCount(reader: Reader, businessId: Id) {
-  const pending = entriesIn('pending', businessId, { status: 'pending' });
+/** Other years are left alone, because their returns may have been filed. */
+export async function listAlike(reader: Reader, entry: Transaction | null) {
+  if (!entry?.merchant) return [];
+  const { businessId, merchant, status, date } = entry;
+  const filter = { ...yearPeriod(yearOf(date)), merchant, status };
+  return bookedAlike(entry, await listEntries(reader, businessId, filter));
+}
+
+export async function pendingCount(reader: Reader, businessId: Id, period?: Period) {
+  const pending = entriesIn('pending', businessId, { ...period, status: 'pending' });
   const [row] = await select<{ count: number }>(
     reader,
     sql`select count(*) as count from ${pending}`,
