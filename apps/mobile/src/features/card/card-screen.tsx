@@ -6,8 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useBusiness, useLive } from '../../runtime';
 import { Button, Column, IconButton, Loaded, Notice, Screen, Text } from '../../ui';
-import { Beside } from './beside';
 import { CardFace } from './card-face';
+import { CardLayout } from './card-layout';
 import { PublishedSections } from './published-sections';
 import { findCard } from './queries';
 import { useLinkActions, usePublicUrl } from './use-link';
@@ -71,7 +71,9 @@ export function CardScreen() {
       footer={card !== undefined && <Button key={mainAction.label} {...mainAction} />}
     >
       <Loaded query={query}>
-        {() => <Beside card={<CardFace design={card ?? firstDesign(business)} />}>{body}</Beside>}
+        {() => (
+          <CardLayout card={<CardFace design={card ?? firstDesign(business)} />}>{body}</CardLayout>
+        )}
       </Loaded>
     </Screen>
   );

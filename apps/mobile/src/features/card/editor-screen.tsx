@@ -16,8 +16,8 @@ import {
   useForm,
   useLeave,
 } from '../../ui';
-import { Beside } from './beside';
 import { CardFace } from './card-face';
+import { CardLayout } from './card-layout';
 import { ColorField } from './color-field';
 import { DetailFields } from './detail-fields';
 import { LogoField } from './logo-field';
@@ -51,7 +51,7 @@ function CardEditor({ card }: { card: Card | null }) {
 
   return (
     <Screen title={t`Edit the card`} footer={<Button label={t`Save`} onPress={save} />}>
-      <Beside card={<CardFace design={design} />}>
+      <CardLayout card={<CardFace design={design} />}>
         <Segmented
           label={t`What to edit`}
           options={[
@@ -70,7 +70,7 @@ function CardEditor({ card }: { card: Card | null }) {
           </Column>
         )}
         {part === 'logo' && <LogoField {...form.field('logoId')} />}
-      </Beside>
+      </CardLayout>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { Linking } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useBusiness, useLive } from '../../runtime';
 import { IconButton, ListRow, Loaded, Screen, Section, SegmentedField, useFormat } from '../../ui';
-import { Beside } from './beside';
+import { CardLayout } from './card-layout';
 import { CodeCard } from './code-card';
 import { findCard } from './queries';
 import { ReviewLinkForm } from './review-link-form';
@@ -45,7 +45,7 @@ function ReviewKit(parts: Omit<ReviewCard, 'language'>) {
   const [language, setLanguage] = useState(useFormat().language);
   const card = { ...parts, language };
   return (
-    <Beside card={<ReviewCode {...card} />}>
+    <CardLayout card={<ReviewCode {...card} />}>
       <Section title={t`Print or share`}>
         <ListRow
           icon={Store}
@@ -77,7 +77,7 @@ function ReviewKit(parts: Omit<ReviewCard, 'language'>) {
         value={language}
         onChange={setLanguage}
       />
-    </Beside>
+    </CardLayout>
   );
 }
 

@@ -4,9 +4,9 @@ import { BusinessPercent, shareByPercent } from '@mileage/core/books/sharing';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { useState } from 'react';
 import { z } from 'zod';
-import { useEdit, usePaged } from '../../runtime';
+import { usePaged } from '../../runtime';
 import { Button, NumberField, Sheet, SwitchField, useForm } from '../../ui';
-import { useEntryWords } from '../transactions/use-entry-words';
+import { useEditEntries } from '../transactions/use-edit-entries';
 import { Waivable } from './entry-questions';
 import { type BooksYear, listWholeHomeCosts } from './queries';
 
@@ -20,17 +20,14 @@ interface ShareSheetProps {
 
 function ShareSheet({ cost, listed, onClose }: ShareSheetProps) {
   const { t } = useLingui();
-  const edit = useEdit();
-  const words = useEntryWords();
+  const editEntries = useEditEntries();
   const form = useForm(Answer, { percent: null, includesOthers: true });
   const count = listed.length - 1;
 
   const save = () =>
     form.submit(async ({ percent, includesOthers }) => {
-      const changes = (includesOthers ? listed : [cost]).map((each) =>
-        shareByPercent(each, percent),
-      );
-      await edit(changes, words.updated(changes.length));
+      const costs = includesOthers ? listed : [cost];
+      await editEntries(costs.map((each) => shareByPercent(each, percent)));
       onClose();
     });
 

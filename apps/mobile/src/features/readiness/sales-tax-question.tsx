@@ -7,48 +7,27 @@ import {
   taxOfGroup,
   type TaxSide,
 } from '@mileage/core/readiness/sales-tax';
-import type { Change } from '@mileage/core/records/changes';
 import { NO_TAX } from '@mileage/core/tax/canadian-sales-tax';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useEdit, useLive } from '../../runtime';
-import {
-  Amount,
-  Beside,
-  Button,
-  Chip,
-  Column,
-  IconButton,
-  Notice,
-  OptionSheet,
-  Row,
-  Rule,
-  showError,
-  space,
-  Text,
-  useFormat,
-} from '../../ui';
+import { useLive } from '../../runtime';
+import { Button, Chip, IconButton, Notice, OptionSheet, Row, showError, useFormat } from '../../ui';
+import { SuggestionRow } from '../review/suggestion-row';
 import { entriesHref, entryHref } from '../transactions/links';
+import { useEditEntries } from '../transactions/use-edit-entries';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { useTaxOptions } from '../transactions/use-tax-options';
 import { type BooksYear, listTaxGroups } from './queries';
 import { QuestionList } from './question-list';
-
-function useSave() {
-  const edit = useEdit();
-  const words = useEntryWords();
-  return (changes: Change[]) => edit(changes, words.updated(changes.length));
-}
 
 function GroupRow({ group }: { group: TaxGroup }) {
   const { t } = useLingui();
   const format = useFormat();
   const words = useEntryWords();
   const taxes = useTaxOptions();
-  const save = useSave();
+  const save = useEditEntries();
   const [isChoosing, setIsChoosing] = useState(false);
   const { entries, totalCents, suggestion } = group;
   const [first] = entries;
@@ -64,33 +43,21 @@ function GroupRow({ group }: { group: TaxGroup }) {
   const href = count > 1 ? entriesHref({ ids: entries.map(({ id }) => id) }) : entryHref(first.id);
 
   return (
-    <Column role="group" aria-label={name} gap="sm" style={{ paddingTop: space.md }}>
-      <Column>
-        <Beside end={<Amount signed cents={totalCents} />}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-        </Beside>
-        <Text variant="small" tone="muted">{`${when} · ${words.category(first)}`}</Text>
-      </Column>
-      <Row gap="sm" wrap justify="flex-end">
-        <Row style={{ flexGrow: 1, flexShrink: 1 }}>
-          <Chip
-            label={suggestion ? labelOf(suggestion) : t`Choose the tax`}
-            icon={ChevronDown}
-            onPress={() => setIsChoosing(true)}
-          />
-        </Row>
-        <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={() => router.push(href)} />
-        <IconButton
-          variant="secondary"
-          icon={Check}
-          label={t`Confirm ${name}`}
-          disabled={!suggestion}
-          onPress={() => suggestion && save(settleTax(group, suggestion))}
+    <SuggestionRow
+      name={name}
+      detail={`${when} · ${words.category(first)}`}
+      totalCents={totalCents}
+      canConfirm={suggestion !== null}
+      onConfirm={() => suggestion && save(settleTax(group, suggestion))}
+    >
+      <Row style={{ flexGrow: 1, flexShrink: 1 }}>
+        <Chip
+          label={suggestion ? labelOf(suggestion) : t`Choose the tax`}
+          icon={ChevronDown}
+          onPress={() => setIsChoosing(true)}
         />
       </Row>
-      <Rule />
+      <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={() => router.push(href)} />
       {isChoosing && (
         <OptionSheet<TaxAnswer>
           title={name}
@@ -100,14 +67,14 @@ function GroupRow({ group }: { group: TaxGroup }) {
           onClose={() => setIsChoosing(false)}
         />
       )}
-    </Column>
+    </SuggestionRow>
   );
 }
 
 /** A bank's line shows only what was paid, so a registrant's tax would count in the profit. */
 function TaxQuestion({ side, books }: { side: TaxSide; books: BooksYear }) {
   const { t } = useLingui();
-  const save = useSave();
+  const save = useEditEntries();
   const query = useLive(listTaxGroups, books, side);
   const suggested = (query.data ?? []).flatMap((group) =>
     group.suggestion ? [settleTax(group, group.suggestion)] : [],

@@ -2,10 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { takeOutTax } from '@mileage/core/readiness/tax-in-income';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { router } from 'expo-router';
-import { useEdit, useLive, usePaged } from '../../runtime';
+import { useLive, usePaged } from '../../runtime';
 import { Button, Notice, useFormat } from '../../ui';
 import { entryHref } from '../transactions/links';
-import { useEntryWords } from '../transactions/use-entry-words';
+import { useEditEntries } from '../transactions/use-edit-entries';
 import { QuestionedEntry } from './entry-questions';
 import { questionHref } from './links';
 import { type BooksYear, countSalesHoldingTax, listSalesHoldingTax } from './queries';
@@ -13,14 +13,12 @@ import { QuestionList } from './question-list';
 
 export function TaxInIncomeQuestion(books: BooksYear) {
   const { t } = useLingui();
-  const edit = useEdit();
+  const editEntries = useEditEntries();
   const format = useFormat();
-  const words = useEntryWords();
   const list = usePaged(listSalesHoldingTax, books);
   const listed = list.query.data ?? [];
   const count = listed.length;
-  const takeOut = (sales: Transaction[]) =>
-    edit(sales.map(takeOutTax), words.updated(sales.length));
+  const takeOut = (sales: Transaction[]) => editEntries(sales.map(takeOutTax));
 
   function answersFor(sale: Transaction) {
     const tax = format.money(sale.otherTaxCents);

@@ -13,25 +13,19 @@ import {
 import { inCategory } from '@mileage/core/categorize/suggestion';
 import { sumCents } from '@mileage/core/money';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Amount,
-  Beside,
   Button,
   Chip,
-  Column,
   IconButton,
   OptionSheet,
   Row,
-  Rule,
   showError,
   space,
-  Text,
   useFormat,
   useTextScale,
 } from '../../ui';
@@ -40,6 +34,7 @@ import { entryHref } from '../transactions/links';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { FeeSheet } from './fee-sheet';
 import { reviewHref } from './links';
+import { SuggestionRow } from './suggestion-row';
 import { confirmedWords, useConfirm } from './use-confirm';
 import { useReasonWords } from './use-reason-words';
 import { useSettle } from './use-settle';
@@ -109,52 +104,38 @@ export function PendingEntry({ items }: { items: Alike<EntryItem> }) {
   const closeSheet = () => setSheet(undefined);
 
   return (
-    <Column role="group" aria-label={name} gap="sm" style={styles.item}>
-      <Column>
-        <Beside end={!isUnread && <Amount signed cents={total} />}>
-          <Text variant="strong">{name}</Text>
-        </Beside>
-        <Text variant="small" tone="muted">
-          {when}
-          {proposal && ` · ${reasonWords(proposal)}`}
-        </Text>
-      </Column>
-      <Row gap="sm" wrap justify="flex-end">
-        <Row wrap style={[styles.choices, { flexBasis: CHOICE_WIDTH * textScale }]}>
-          <Chip
-            label={proposal ? words.decision({ ...entry, ...proposal }) : missing}
-            icon={ChevronDown}
-            onPress={isUnread || entry.splits ? openEditor : () => setSheet('category')}
-          />
-          {proposal?.reason.kind === 'net-payout' && (
-            <Button
-              variant="quiet"
-              label={t`Add the fee`}
-              onPress={count > 1 ? showAll : () => setSheet('fee')}
-            />
-          )}
-        </Row>
-        {count > 1 ? (
-          <IconButton icon={List} label={t`Review ${name} one by one`} onPress={showAll} />
-        ) : (
-          <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={openEditor} />
-        )}
-        <IconButton
-          variant="secondary"
-          icon={Check}
-          label={t`Confirm ${name}`}
-          disabled={!proposal}
-          onPress={() => confirmEntries(confirmProposals(items))}
+    <SuggestionRow
+      name={name}
+      detail={proposal ? `${when} · ${reasonWords(proposal)}` : when}
+      totalCents={isUnread ? null : total}
+      canConfirm={proposal !== null}
+      onConfirm={() => confirmEntries(confirmProposals(items))}
+    >
+      <Row wrap style={[styles.choices, { flexBasis: CHOICE_WIDTH * textScale }]}>
+        <Chip
+          label={proposal ? words.decision({ ...entry, ...proposal }) : missing}
+          icon={ChevronDown}
+          onPress={isUnread || entry.splits ? openEditor : () => setSheet('category')}
         />
+        {proposal?.reason.kind === 'net-payout' && (
+          <Button
+            variant="quiet"
+            label={t`Add the fee`}
+            onPress={count > 1 ? showAll : () => setSheet('fee')}
+          />
+        )}
       </Row>
-      <Rule />
+      {count > 1 ? (
+        <IconButton icon={List} label={t`Review ${name} one by one`} onPress={showAll} />
+      ) : (
+        <IconButton icon={Pencil} label={t`Edit ${name}`} onPress={openEditor} />
+      )}
       {sheet === 'category' && <CategorySheet items={items} onClose={closeSheet} />}
       {sheet === 'fee' && <FeeSheet payout={entry} onClose={closeSheet} />}
-    </Column>
+    </SuggestionRow>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: space.md },
   choices: { flexGrow: 1, flexShrink: 1, columnGap: space.lg },
 });

@@ -16,8 +16,8 @@ import { Button, Column, IconButton, Row, Screen, useIsWide, useLeave } from '..
 import { useSettle } from '../review/use-settle';
 import { type Doubt, EntryFields } from './entry-fields';
 import { useAlikeEntries } from './use-alike-entries';
+import { useEditEntries } from './use-edit-entries';
 import { useEntryForm } from './use-entry-form';
-import { useEntryWords } from './use-entry-words';
 
 interface EntryEditorProps {
   title: string;
@@ -52,7 +52,7 @@ export function EntryEditor({
   const { t } = useLingui();
   const store = useStore();
   const edit = useEdit();
-  const words = useEntryWords();
+  const editEntries = useEditEntries();
   const settle = useSettle();
   const defaults = { businessId: useBusiness().id, date: useToday(), source: 'manual' } as const;
   const [opened] = useState(entry);
@@ -70,7 +70,7 @@ export function EntryEditor({
     if (status === 'pending') return edit([change], t`Saved for review`);
     const message = t`Transaction saved`;
     const others = bookLike(fields, alike.accepted);
-    if (others.length > 0) return edit([change, ...others], words.updated(others.length + 1));
+    if (others.length > 0) return editEntries([change, ...others]);
     if (opened?.status === 'confirmed') return edit([change], message);
     const isCorrection = opened !== undefined && !isSameDecision(fields, proposal);
     return settle({ id, change, message, isCorrection });

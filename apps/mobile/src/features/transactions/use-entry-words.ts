@@ -29,8 +29,5 @@ export function useEntryWords() {
   const decision = (entry: Pick<Transaction, 'categoryKey' | 'splits' | 'isBusiness'>) =>
     entry.isBusiness ? category(entry) : t`Personal`;
 
-  const updated = (count: number) =>
-    t`${plural(count, { one: '# transaction updated', other: '# transactions updated' })}`;
-
-  return { category, decision, title, updated };
+  return { category, decision, title };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Column, Row, useIsWide } from '../../ui';
 
 /** A card above its controls, or beside them where there is room. */
-export function Beside({ card, children }: { card: ReactNode; children: ReactNode }) {
+export function CardLayout({ card, children }: { card: ReactNode; children: ReactNode }) {
   const isWide = useIsWide();
   return (
     <Row gap="xl" align="stretch" style={!isWide && { flexDirection: 'column' }}>
