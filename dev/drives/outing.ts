@@ -4,7 +4,7 @@ import { kilometersAnHour } from '@mileage/core/drives/limits';
 import { metersBetween, type Point } from '@mileage/core/geo';
 
 const HEADINGS = { north: [1, 0], east: [0, 1], south: [-1, 0], west: [0, -1] } as const;
-export type Heading = keyof typeof HEADINGS;
+type Heading = keyof typeof HEADINGS;
 
 export function moved<From extends Point>(from: From, meters: number, heading: Heading): From {
   const [north, east] = HEADINGS[heading];

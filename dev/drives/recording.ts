@@ -3,7 +3,7 @@ import { Fix, oldestFirst } from '@mileage/core/drives/fix';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
-export const MAX_RECORDING_BYTES = 50_000_000;
+const MAX_RECORDING_BYTES = 50_000_000;
 
 /** Loggers write null or -1 for what they don't know. */
 const reading = Fix.shape.speed.catch(undefined);

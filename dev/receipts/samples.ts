@@ -3,9 +3,9 @@ import type { Day } from '@mileage/core/day';
 /** The lines of an invented receipt. The first is the name; `|` parts a label from its amount. */
 export type PrintedReceipt = string[];
 
-export const printed = (text: string): PrintedReceipt => text.trim().split(/\s*\n\s*/);
+const printed = (text: string): PrintedReceipt => text.trim().split(/\s*\n\s*/);
 
-export const usDate = (day: Day) => `${day.slice(5, 7)}/${day.slice(8)}/${day.slice(0, 4)}`;
+const usDate = (day: Day) => `${day.slice(5, 7)}/${day.slice(8)}/${day.slice(0, 4)}`;
 
 /** $34.77, of which $2.27 is tax. */
 export const dinerReceipt = (day: Day) =>

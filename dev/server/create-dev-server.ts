@@ -26,7 +26,7 @@ import { createDevReader } from './receipt-reader';
 // Every user of a dev server comes from the same address.
 const PLENTY = { times: 1_000_000, minutes: 1 };
 
-export type DevServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' | 'appUrl'> &
+type DevServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' | 'appUrl'> &
   Partial<ServerOptions> & { onMail?: (mail: ReceivedMail) => void };
 
 /** The real server with the stand-ins handed in. `npm run dev` and the tests both run this. */

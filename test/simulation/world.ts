@@ -4,7 +4,7 @@ import { type Call, Phone } from './phone';
 import { createRandom, type Random } from './random';
 import type { Cluster } from './servers/cluster';
 
-export type Happening = [kind: string, details: string];
+type Happening = [kind: string, details: string];
 
 /** One owner, their three phones, and all that happens to them under one seed. */
 export class World {

@@ -2,7 +2,7 @@ import type { Instant } from '@mileage/core/day';
 import type { LocalNotification, Notifications } from '@mileage/mobile/src/device/notifications';
 import type { StandInState } from './remembered';
 
-export interface NotificationsState {
+interface NotificationsState {
   permission: Awaited<ReturnType<Notifications['permission']>>;
   scheduled: LocalNotification[];
   shown: LocalNotification[];

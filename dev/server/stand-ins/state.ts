@@ -1,7 +1,7 @@
 import type { Database } from '@mileage/server/db/database';
 import { sql } from 'drizzle-orm';
 
-export interface StandInState<Value> {
+interface StandInState<Value> {
   get(key: string): Promise<Value | undefined>;
   set(key: string, value: Value): Promise<void>;
   delete(key: string): Promise<void>;

@@ -12,7 +12,7 @@ export interface Column {
 }
 
 /** What sync has yet to send. `_status` and `_changed` are WatermelonDB's own marks. */
-export interface SyncMarks {
+interface SyncMarks {
   _status: 'created' | 'updated' | 'synced';
   /** The columns edited on this phone, joined by commas. */
   _changed: string;

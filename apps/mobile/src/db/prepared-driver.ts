@@ -11,7 +11,7 @@ export interface Statement {
 }
 
 /** What a SQLite binding must offer. */
-export interface Connection {
+interface Connection {
   exec: (sql: string) => Promise<unknown>;
   prepare: (sql: string) => Promise<Statement>;
   close: () => Promise<unknown>;

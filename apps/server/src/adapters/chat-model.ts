@@ -5,7 +5,7 @@ import type { AdvisorModel, ChatMessage } from '../features/advisor/advisor-mode
 
 const MAX_OUTPUT_TOKENS = 1500;
 
-export interface ChatModelOptions {
+interface ChatModelOptions {
   /** What comes before `/chat/completions`. */
   url: string;
   name: string;

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { Database } from '../db/database';
 
 /** Background work. It runs at least once, so it must be safe to repeat. */
-export interface Job<Payload extends z.ZodType> {
+interface Job<Payload extends z.ZodType> {
   name: string;
   /** Stored as plain JSON: pass ids. Anything else goes through `sealText`, into a field named `sealed…`. */
   payload: Payload;

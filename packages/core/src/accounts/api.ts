@@ -5,10 +5,10 @@ import { Language } from '../language';
 export const PASSWORD_LENGTH = { min: 10, max: 128 } as const;
 export const CODE_LENGTH = 6;
 
-export const Email = z.string().trim().toLowerCase().max(254).check(z.email());
-export const Password = z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max);
+const Email = z.string().trim().toLowerCase().max(254).check(z.email());
+const Password = z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max);
 /** Spaces are dropped, because a code copied from a mail often brings some along. */
-export const Code = z
+const Code = z
   .string()
   .overwrite((typed) => typed.replace(/\s/g, ''))
   .length(CODE_LENGTH)

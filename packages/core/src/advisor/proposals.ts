@@ -8,7 +8,7 @@ import { changeTrip } from '../trips/edits';
 import { USES } from '../trips/standing';
 
 /** What the books now hold under the proposal's id. */
-export interface Current {
+interface Current {
   entry: Transaction | null;
   trip: Trip | null;
   costs: Transaction[];

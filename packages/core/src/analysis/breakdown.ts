@@ -11,7 +11,7 @@ import { type DistanceUnit, fromMeters } from '../distance';
 import { type Cents, cents, negate, ZERO } from '../money';
 import { type CategoryKey, categoryKind } from '../tax/categories';
 
-export type Side = 'income' | 'expense';
+type Side = 'income' | 'expense';
 
 /** Under a tenth of a mile, a profit for each mile would mean nothing. */
 const LEAST_METERS = 160;
@@ -65,7 +65,7 @@ export const rankCategories = (totals: Totals, side: Side) =>
 export const merchantGroup = ({ merchant }: { merchant: string | null }) =>
   `:${merchant?.replace(/[A-Z]/g, (letter) => letter.toLowerCase()) ?? ''}`;
 
-export interface MerchantTotal {
+interface MerchantTotal {
   /** Null gathers the entries that name nobody. */
   merchant: string | null;
   amountCents: Cents;

@@ -17,7 +17,7 @@ const UNUSUAL_TOTAL_RATIO = 1.5;
 const UNUSUAL_CHARGE_RATIO = 3;
 const NOTICEABLE_CENTS = 5000;
 
-export interface Charge {
+interface Charge {
   entry: Transaction;
   spentCents: Cents;
 }

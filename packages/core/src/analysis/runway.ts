@@ -44,7 +44,7 @@ export interface Outlook {
   cash: Cash | null;
 }
 
-export interface OutlookBooks {
+interface OutlookBooks {
   today: Day;
   /** The day of the first confirmed business entry. */
   firstDay: Day;

@@ -9,7 +9,7 @@ import { dropQuestion, onLineChanged, onLineRemoved, successorOf } from './chang
 import type { HeldLine, IncomingLine } from './line';
 import { findTwins } from './twins';
 
-export interface BankUpdate {
+interface BankUpdate {
   businessId: Id;
   /** A new line that was posted before this day is left out, as a statement leaves it out. */
   since: Day;

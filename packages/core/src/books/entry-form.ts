@@ -67,7 +67,7 @@ const problemsOf = (values: EntryValues) =>
     (found) => !!found,
   );
 
-export type EntryProblem = ReturnType<typeof problemsOf>[number]['problem'];
+type EntryProblem = ReturnType<typeof problemsOf>[number]['problem'];
 
 /** The editor's rules. The caller words the ones that span several fields. */
 export const entryForm = (wording: Record<EntryProblem, string>) =>

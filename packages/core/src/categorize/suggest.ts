@@ -18,7 +18,7 @@ export type Confirmation = Pick<
   'merchant' | 'amountCents' | 'categoryKey' | 'isBusiness' | 'splits'
 >;
 
-export interface Experience extends Circumstances {
+interface Experience extends Circumstances {
   rules: readonly Pick<CategoryRule, 'pattern' | 'categoryKey' | 'isBusiness'>[];
   /** Newest first. */
   confirmed: readonly Confirmation[];

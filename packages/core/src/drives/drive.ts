@@ -4,7 +4,7 @@ import { Point, simplifyPath } from '../geo';
 import { Meters } from '../records/fields';
 
 /** Keeps the detector's state small however long the drive. */
-export const MAX_PATH_POINTS = 400;
+const MAX_PATH_POINTS = 400;
 
 export const Path = z.array(Point).max(MAX_PATH_POINTS);
 

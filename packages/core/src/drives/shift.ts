@@ -3,7 +3,7 @@ import { HOUR_MS, Instant } from '../day';
 import { Drive, joinDrives } from './drive';
 
 /** Nobody waits this long for an order, and tomorrow's errands must not join today's work. */
-export const FORGOTTEN_SHIFT_HOURS = 3;
+const FORGOTTEN_SHIFT_HOURS = 3;
 
 /** A stretch of work that the owner started by hand. Its legs make one drive. */
 export const Shift = z.object({ since: Instant, drive: Drive.nullable() });

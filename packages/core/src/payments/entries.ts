@@ -29,7 +29,7 @@ const CAUSE_NAMES: Record<Exclude<Booking['cause'], 'payment'>, Translated> = {
 };
 
 /** Whose books the entries go in. */
-export interface Bookkeeper {
+interface Bookkeeper {
   business: Pick<Business, 'id' | 'timeZone'>;
   language: Language;
 }

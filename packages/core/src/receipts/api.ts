@@ -4,7 +4,7 @@ import type { Receipt } from '../records/receipt';
 export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 export const MAX_PICTURE_PIXELS = 60_000_000;
 /** Small print is still sharp at this size, so a larger picture is scaled down to it. */
-export const KEPT_PICTURE_PIXELS = 6_000_000;
+const KEPT_PICTURE_PIXELS = 6_000_000;
 
 /** PUT sends the bytes, once the receipt's record has synced; repeating it is safe. GET returns them. */
 export const receiptFilePath = (receiptId: string) => `/v1/receipts/${receiptId}/file`;

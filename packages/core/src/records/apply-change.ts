@@ -8,7 +8,7 @@ import type { Row } from './tables';
 /** A record of any table, for code that treats them all alike. */
 export type Fields = Record<string, unknown>;
 
-export class MissingRecord extends Error {
+class MissingRecord extends Error {
   override readonly name = 'MissingRecord';
 }
 

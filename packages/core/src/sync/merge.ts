@@ -6,7 +6,7 @@ import { type Row, SCHEMAS, SERVER_OWNED, type TableName } from '../records/tabl
 import type { PushedRow, RowRefusal } from './api';
 
 /** The row to keep and its fields that differ from the stored one, or why there is none. */
-export type Merge = { row: Row; changed: string[] } | { reason: RowRefusal };
+type Merge = { row: Row; changed: string[] } | { reason: RowRefusal };
 
 /** All else on a payment's ledger entries must go on agreeing with the processor. */
 const OPEN_ON_PAYMENT_ENTRIES = ['note'];

@@ -1,4 +1,4 @@
-export interface PageLimits {
+interface PageLimits {
   rows: number;
   size: number;
 }

@@ -15,7 +15,7 @@ import { isProrated, isVehicleCost } from './treatment';
 const TAX_SOURCES = ['sales', 'purchases', 'meals', 'vehicle', 'home'] as const;
 export type TaxSource = (typeof TAX_SOURCES)[number];
 
-export type TaxedPosting = Posting & { entry: LedgerEntry };
+type TaxedPosting = Posting & { entry: LedgerEntry };
 
 export const taxedPostings = (entries: readonly LedgerEntry[], business: TaxStanding) =>
   entries

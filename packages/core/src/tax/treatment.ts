@@ -18,7 +18,7 @@ export interface Treatment {
 }
 
 /** How the vehicle that a cost belongs to was used that year. */
-export interface VehicleUse {
+interface VehicleUse {
   claimsMileage: boolean;
   /** A fraction, or null if nothing shows how it was used. */
   businessShare: number | null;

@@ -38,7 +38,7 @@ const metersOf = (entry: TripEntry) =>
     ? (entry.meters ?? 0)
     : (entry.endOdometerMeters ?? 0) - (entry.startOdometerMeters ?? 0);
 
-export type EntryProblem =
+type EntryProblem =
   'missing' | 'future' | 'too-old' | 'no-distance' | 'odometer-backwards' | 'too-far';
 
 function* problemsOf(entry: TripEntry, latestDay: Day): Generator<[keyof TripEntry, EntryProblem]> {

@@ -28,7 +28,7 @@ export function cutPath(path: readonly Point[], share: number): [Point[], Point[
   return [[...path], path.slice(-1)];
 }
 
-export interface Frame {
+interface Frame {
   width: number;
   height: number;
   margin: number;

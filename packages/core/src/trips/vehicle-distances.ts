@@ -8,7 +8,7 @@ export interface Tally extends Pick<Trip, 'vehicleId' | 'day' | 'meters'> {
   count: number;
 }
 
-export type Odometer = Pick<VehicleYear, 'startOdometerMeters' | 'endOdometerMeters'>;
+type Odometer = Pick<VehicleYear, 'startOdometerMeters' | 'endOdometerMeters'>;
 
 export interface VehicleDistances extends Odometer {
   businessMeters: number;

@@ -19,7 +19,7 @@ export async function listMessages(reader: Reader, businessId: Id, limit: number
 }
 
 /** The edit that applying would make. Null if the record has changed since the proposal. */
-export async function proposedChanges(reader: Reader, proposal: Proposal) {
+async function proposedChanges(reader: Reader, proposal: Proposal) {
   const { id } = proposal.before;
   return changesFor(proposal, {
     entry: await reader.find('transactions', id),

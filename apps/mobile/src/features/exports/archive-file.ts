@@ -15,7 +15,7 @@ const RETRY_DELAY_MS = 1000;
 const RETRIES_WHEN_LIMITED = 70;
 const RETRIES_WHEN_UNREACHABLE = 1;
 
-export interface ArchiveTools extends ReportTools {
+interface ArchiveTools extends ReportTools {
   fetchReceipt: (id: Id) => Promise<Uint8Array>;
   /** Told how many receipts still wait on another phone, if any do. */
   onMissing: (count: number) => void;

@@ -9,7 +9,7 @@ import { useSeller } from './use-seller';
 
 const WHILE_PENDING_MS = 3000;
 
-export interface Tap {
+interface Tap {
   sale: Sale;
   paymentId: Id;
   clientSecret: string;

@@ -20,7 +20,7 @@ const LINES_PER_PAGE = 500;
 
 const COUNTRY_CODES: Record<Country, CountryCode> = { US: CountryCode.Us, CA: CountryCode.Ca };
 
-export interface PlaidSettings {
+interface PlaidSettings {
   environment: 'sandbox' | 'production';
   clientId: string;
   secret: string;

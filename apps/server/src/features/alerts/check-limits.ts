@@ -22,7 +22,7 @@ import { phonesOf } from './phones';
 import { sentAlerts } from './tables';
 
 const Check = z.object({ userId: z.uuid(), businessId: Id, month: Day });
-export type Check = z.infer<typeof Check>;
+type Check = z.infer<typeof Check>;
 
 const checkLimits = defineJob({ name: 'check-limits', payload: Check });
 

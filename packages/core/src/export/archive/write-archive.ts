@@ -11,7 +11,7 @@ import { zipWriter } from './zip';
 /** How much of the work is fetching receipts, in a year that has any. */
 const RECEIPTS_SHARE = 0.7;
 
-export interface ArchiveContents {
+interface ArchiveContents {
   books: YearBooks;
   reports: { name: string; write: (output: Output) => Promise<void> }[];
   /** Null if the phone that took the receipt has yet to upload it. */

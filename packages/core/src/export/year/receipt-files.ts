@@ -3,7 +3,7 @@ import type { Id } from '../../id';
 import { type Entry, receiptFileName } from './entry';
 import type { YearBooks } from './year-records';
 
-export interface ReceiptFile {
+interface ReceiptFile {
   entry: Entry;
   receiptId: Id;
   name: string;

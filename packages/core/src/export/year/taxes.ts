@@ -4,7 +4,7 @@ import { recoveredTaxes } from '../../tax/sales-tax-summary';
 import type { PostedRow } from './year-records';
 
 /** Signed like the amount. */
-export interface RowTaxes {
+interface RowTaxes {
   /** What a registrant collected or can claim back. It lies outside the amount. */
   gstCents: Cents;
   qstCents: Cents;

@@ -4,7 +4,7 @@ import { Text, type TextProps, useFormat } from '../../../ui';
 import { tickLabel } from './scale';
 import type { Timeline } from './series';
 
-export const MONEY_AXIS_WIDTH = 50;
+const MONEY_AXIS_WIDTH = 50;
 const LABEL_WIDTH = 48;
 const LEAST_LABEL_SPACING = 37;
 const LINE_HEIGHT = 17;
