@@ -2,14 +2,11 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import type { Mail } from '@mileage/server/mail/mailer';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 
-export interface ReceivedMail {
-  to: string;
-  subject: string;
-  text: string;
-  html: string;
+export interface ReceivedMail extends Mail {
   /** Milliseconds since the epoch. */
   at: number;
 }

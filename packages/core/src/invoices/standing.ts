@@ -1,4 +1,4 @@
-import type { Day } from '../day';
+import { type Day, dayAt } from '../day';
 import { sumCents } from '../money';
 import { canCharge } from '../payments/amounts';
 import type { Invoice, InvoiceTerms } from '../records/invoice';
@@ -46,3 +46,6 @@ export function receivables(invoices: Invoice[], today: Day) {
   const overdue = invoices.filter((invoice) => invoiceStanding(invoice, today) === 'overdue');
   return { unpaidCents: totalOf(invoices), overdueCents: totalOf(overdue) };
 }
+
+export const issuedOn = ({ sentAt, createdAt }: Invoice, timeZone: string) =>
+  dayAt(sentAt ?? createdAt, timeZone);

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { dayAt } from '@mileage/core/day';
 import { sendInvoice, termsFingerprint } from '@mileage/core/invoices/api';
 import { paidElsewhere } from '@mileage/core/invoices/paid-elsewhere';
-import { awaitsCustomer, invoiceNumber } from '@mileage/core/invoices/standing';
+import { awaitsCustomer, invoiceNumber, issuedOn } from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { ZERO } from '@mileage/core/money';
 import type { Invoice } from '@mileage/core/records/invoice';
@@ -55,8 +54,8 @@ function InvoiceNotice({ invoice, payments }: { invoice: Invoice; payments: Paym
 function InvoiceFigure({ invoice }: { invoice: Invoice }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { sentAt, createdAt, dueDate, remindedOn } = invoice;
-  const issued = format.day(dayAt(sentAt ?? createdAt, useBusiness().timeZone), 'short');
+  const { dueDate, remindedOn } = invoice;
+  const issued = format.day(issuedOn(invoice, useBusiness().timeZone), 'short');
   const [date, reminded] = [format.day(dueDate), remindedOn && format.day(remindedOn, 'short')];
   return (
     <Figure label={invoice.customerName}>

@@ -1,5 +1,5 @@
-import { dayAt } from '@mileage/core/day';
 import { likelyDeposit } from '@mileage/core/invoices/paid-elsewhere';
+import { issuedOn } from '@mileage/core/invoices/standing';
 import type { Cents } from '@mileage/core/money';
 import type { Invoice } from '@mileage/core/records/invoice';
 import { useBusiness, useLive } from '../../runtime';
@@ -7,8 +7,7 @@ import { listPossibleDeposits } from './queries';
 
 /** The entries in the books that may be this invoice's check or direct transfer, newest first. */
 export function useDeposits(invoice: Invoice, amountCents: Cents) {
-  const { businessId, sentAt, createdAt } = invoice;
-  const sentOn = dayAt(sentAt ?? createdAt, useBusiness().timeZone);
-  const deposits = useLive(listPossibleDeposits, businessId, amountCents, sentOn).data;
+  const sentOn = issuedOn(invoice, useBusiness().timeZone);
+  const deposits = useLive(listPossibleDeposits, invoice.businessId, amountCents, sentOn).data;
   return { deposits, likely: deposits && likelyDeposit(invoice, sentOn, deposits) };
 }

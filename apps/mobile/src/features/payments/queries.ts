@@ -1,7 +1,7 @@
 import type { Period } from '@mileage/core/day';
+import type { Id } from '@mileage/core/id';
 import { takingsOf } from '@mileage/core/payments/takings';
 import type { Business } from '@mileage/core/records/business';
-import type { Id } from '@mileage/core/id';
 import { Q } from '@nozbe/watermelondb';
 import type { Reader } from '../../db/store';
 

@@ -76,7 +76,7 @@ function daysWithoutDrive({ business, year }: BooksYear) {
       where businessId = ${business.id} and deletedAt is null and trips.day = calendar.day)`;
 }
 
-/** Wanted entries that post to these categories, whole or in part. Each kind has its own index. */
+/** Wanted entries that post to these categories. Whole and split entries each have their own index. */
 const isBookedAs = (books: BooksYear, keys: CategoryKey[], isWanted: Sql) =>
   sql`rowid in (
     select rowid from transactions indexed by transactions_confirmed
@@ -122,7 +122,7 @@ const withoutTax = (side: TaxSide) => (books: BooksYear) => {
 const select = <Result>(reader: Reader, query: Sql) =>
   reader.sql<Result>(['trips', 'transactions', 'waivers'], query.sql, query.values as SqlValue[]);
 
-/** Reads ids first, by the one call that tells a screen of every table behind the question. */
+/** Ids are read first, through `select`, so that a screen follows every table behind the question. */
 const lister =
   <Table extends 'trips' | 'transactions'>(
     table: Table,

@@ -141,7 +141,6 @@ export function createTracking({ userId, store, device, language }: TrackingPart
       await inBackground(resume);
     },
 
-    findAddresses: addresses.tryNow,
     cutOff: () => inTurn(() => advance(recorder.cutOff)),
     startShift: () => inTurn(() => advance(recorder.startShift)),
     endShift: () => inTurn(() => advance(recorder.endShift)),

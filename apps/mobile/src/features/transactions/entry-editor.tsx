@@ -23,7 +23,7 @@ interface EntryEditorProps {
   title: string;
   /** The saved entry to edit. */
   entry?: Transaction;
-  /** Or what a new entry starts with, its id and links included. */
+  /** Without one, what a new entry starts with, its id and links included. */
   draft?: Partial<Transaction>;
   /** What a receipt says. It may come late, and never replaces what the owner has typed. */
   reading?: Partial<Fields>;
