@@ -17,7 +17,7 @@ export interface Call {
   path: string;
   request: RequestInit;
   /** The server's answer, while it is on its way back. */
-  reply?: { ok: boolean; json: () => Promise<unknown> };
+  reply?: { ok: boolean; headers: Headers; json: () => Promise<unknown> };
   settle: (reply: unknown) => void;
 }
 

@@ -18,7 +18,7 @@ async function loadOlderVersion() {
     const SCHEMAS = { ...current.SCHEMAS };
     delete SCHEMAS.ownRates;
     SCHEMAS.transactions = SCHEMAS.transactions
-      .omit({ otherTaxCents: true, original: true })
+      .omit({ postedOn: true, original: true })
       .extend({ categoryKey: z.enum(['meals']).nullable().default(null) });
     return { ...current, SCHEMAS, TABLE_NAMES: Object.keys(SCHEMAS) };
   });
@@ -30,7 +30,7 @@ async function loadOlderVersion() {
 }
 const older = await loadOlderVersion();
 
-const NEW_FIELDS = { otherTaxCents: 99, original: { amountCents: 1100, currency: 'EUR' } };
+const NEW_FIELDS = { postedOn: '2026-03-16', original: { amountCents: 1100, currency: 'EUR' } };
 
 test('an older app loses nothing of a newer one’s, nor of its own, and has it all after an update', async () => {
   const { owner, a, businessId, id, edit, entryOn } = await twoPhones(server);

@@ -10,10 +10,10 @@ const MAX_CALLS_PER_ROUND = 50;
 /** Takes a request to a server, and keeps the reply for the way back. */
 export async function carry(call: Call, server: Server, { mayFail = false } = {}) {
   const response = await fetch(server.url + call.path, call.request);
-  const { ok, status } = response;
+  const { ok, status, headers } = response;
   const body = await response.json();
   assert(ok || status === SIGNED_OUT || mayFail, `${call.path} got ${status}. ${server.lastLog}`);
-  call.reply = { ok, json: async () => body };
+  call.reply = { ok, headers, json: async () => body };
 }
 
 /** Runs the round that is under way, or a new one, to its end on a working network. */
