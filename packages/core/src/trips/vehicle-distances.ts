@@ -15,8 +15,6 @@ export interface VehicleDistances extends Odometer {
   commuteMeters: number;
   /** The rest of `totalMeters`: personal trips, unclassified ones and what was never logged. */
   otherMeters: number;
-  /** Within `otherMeters`. */
-  unclassifiedMeters: number;
   totalMeters: number;
   /** The odometer, unless a reading is missing or the log holds more than the readings allow. */
   totalFrom: 'odometer' | 'log';
@@ -47,8 +45,7 @@ export function vehicleDistances(
   const { startOdometerMeters: start, endOdometerMeters: end } = odometer;
   const businessMeters = metersOf('business', tallies);
   const commuteMeters = metersOf('commute', tallies);
-  const unclassifiedMeters = metersOf('unclassified', tallies);
-  const loggedOther = metersOf('personal', tallies) + unclassifiedMeters;
+  const loggedOther = metersOf('personal', tallies) + metersOf('unclassified', tallies);
   const logged = businessMeters + commuteMeters + loggedOther;
   const unlogged = start === null || end === null ? null : end - start - logged;
   const otherMeters = loggedOther + Math.max(unlogged ?? 0, 0);
@@ -58,7 +55,6 @@ export function vehicleDistances(
     businessMeters,
     commuteMeters,
     otherMeters,
-    unclassifiedMeters,
     totalMeters,
     totalFrom: unlogged !== null && Math.round(unlogged) >= 0 ? 'odometer' : 'log',
     businessShare: totalMeters > 0 ? businessMeters / totalMeters : null,

@@ -11,7 +11,7 @@ import { useAccountChange } from './use-account-change';
 
 interface SignInScreenProps {
   /** Set when someone whose books are on this phone must prove who they are again. */
-  returning?: { email: string; message: string; onDone: () => void; onCancel: () => void };
+  returning?: { email: string };
 }
 
 export function SignInScreen({ returning }: SignInScreenProps) {
@@ -23,7 +23,7 @@ export function SignInScreen({ returning }: SignInScreenProps) {
 
   async function onSession(session: NewSession) {
     await signIn(session);
-    returning?.onDone();
+    if (returning) goBack();
   }
 
   if (step === 'mail')
@@ -40,10 +40,12 @@ export function SignInScreen({ returning }: SignInScreenProps) {
         title: t`Every mile logged. Every dollar counted.`,
         message: t`Mileage and books for the self-employed.`,
       };
+  const welcomeBack = {
+    title: t`Sign in again`,
+    message: t`Your work is safe on this phone. It syncs once you have signed in.`,
+  };
   return (
-    <StepScreen
-      {...(returning ? { title: t`Sign in again`, message: returning.message } : welcome)}
-    >
+    <StepScreen {...(returning ? welcomeBack : welcome)}>
       <PasswordForm
         key={step}
         isNewAccount={isNewAccount}
@@ -62,7 +64,7 @@ export function SignInScreen({ returning }: SignInScreenProps) {
       ) : (
         <Row wrap justify="space-between">
           {returning ? (
-            <Button variant="quiet" label={t`Not now`} onPress={returning.onCancel} />
+            <Button variant="quiet" label={t`Not now`} onPress={goBack} />
           ) : (
             <Button
               variant="quiet"
@@ -78,9 +80,4 @@ export function SignInScreen({ returning }: SignInScreenProps) {
   );
 }
 
-export function ExpiredSessionScreen({ onLeave = goBack }: { onLeave?: () => void }) {
-  const { t } = useLingui();
-  const { email } = useSession().user;
-  const message = t`Your work is safe on this phone. It syncs once you have signed in.`;
-  return <SignInScreen returning={{ email, message, onDone: onLeave, onCancel: onLeave }} />;
-}
+export const ExpiredSessionScreen = () => <SignInScreen returning={useSession().user} />;
