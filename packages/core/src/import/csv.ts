@@ -11,14 +11,14 @@ const MAX_LINES_PER_ROW = 6;
 
 /** Papa Parse's own guess goes by the first rows, which in statements are often a title. */
 const delimiterOf = (text: string) =>
-  maxBy(
-    DELIMITERS,
-    (delimiter) =>
-      Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), {
-        delimiter,
-        preview: HEAD_ROWS,
-      }).data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy))).length,
-  );
+  maxBy(DELIMITERS, (delimiter) => {
+    const entries = Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), {
+      delimiter,
+      preview: HEAD_ROWS,
+    }).data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy)));
+    // Decimal commas may split as many rows, but into fewer cells.
+    return entries.length + (entries[0]?.length ?? 0) / MAX_COLUMNS;
+  });
 
 /** Spreadsheets guard text as `="0012"` or `'0012`. */
 const tidy = (cell: string) => cell.trim().replace(/^=?"([^"]*)"$|^'(?=[-+\d])/, '$1');

@@ -129,12 +129,19 @@ function moneyInAmong(columns: Column[]) {
   return column && isReport && rankAs('moneyIn', column.header) > 0 ? undefined : column;
 }
 
+/** Figures such as `90 cash` are still the income, so their rows are listed and not half read. */
+function unreadableIncome(columns: Column[]) {
+  if (named('amount', holding(columns, 'numbers'))) return undefined;
+  const startsWithFigures = ({ filled }: Column) => filled.every((cell) => /^\$?\d/.test(cell));
+  return named('moneyIn', holding(columns, 'text').filter(startsWithFigures));
+}
+
 function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), moneyInAmong(numeric)];
   const moneyOut = out ?? oppositeOf(into, numeric, mark);
-  const moneyIn = into ?? oppositeOf(out, numeric, mark);
+  const moneyIn = into ?? (out && unreadableIncome(columns)) ?? oppositeOf(out, numeric, mark);
   const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');
   const filled = holding(columns, 'numbers');
   if (moneyOut && moneyIn && isPairFilled) {

@@ -242,6 +242,11 @@ describe('a ledger', () => {
     expect(topics).toEqual(['sign']);
   });
 
+  it('lists a row whose income can’t be read, though its tips can', async () => {
+    const file = 'Date,Name,Income,Tips,Expenses\n1/16/26,Orr,90 cash,5.00,\n1/17/26,Elm,,,4.00';
+    expect((await readFile(file)).unreadable).toMatchObject([{ line: 2, why: 'amount' }]);
+  });
+
   it('books the fee that a total is net of', async () => {
     const { rows } = await readFile('Date,Name,Amount,Fee,Total\n1/16/26,Orr,50.00,-1.75,48.25');
     expect(rows).toMatchObject([{ amountCents: 5000, feeCents: -175 }]);
@@ -303,6 +308,11 @@ describe('a logbook', () => {
   ])('takes a commute only from a distance that holds it: %s', async (header, meters) => {
     const { rows } = await readFile(`Date,${header},Commute km\n2026-11-16,10,2`);
     expect(rows).toMatchObject([{ meters }, { meters: 2000, isCommute: true }]);
+  });
+
+  it('is split at its semicolons where a time comes before decimal commas', async () => {
+    const { rows } = await readFile('Date;Vers;Km;Taux\n2026-11-16 08:10;Orr;5,2;0,73', 'CA');
+    expect(rows).toMatchObject([{ meters: 5200 }]);
   });
 
   it('needs no headers where it has odometer readings', async () => {
