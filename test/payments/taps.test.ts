@@ -9,7 +9,7 @@ import { records } from '@mileage/server/features/sync/tables';
 import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { loadSuggester } from '../../apps/mobile/src/features/import/load-suggester';
+import { loadSuggester } from '../../apps/mobile/src/features/transactions/load-suggester';
 import { SALE, SHOP, testSeller } from '../support/payments';
 import { testPhone } from '../support/phone';
 import { startTestServer } from '../support/server';

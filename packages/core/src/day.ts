@@ -17,6 +17,8 @@ export interface Period {
   to: Day;
 }
 
+export const ALL_TIME: Period = { from: Day.parse('0000-01-01'), to: Day.parse('9999-12-31') };
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

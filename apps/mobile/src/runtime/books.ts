@@ -11,7 +11,7 @@ import { createUploader } from '../features/receipts/create-uploader';
 import { createSync } from '../features/sync/create-sync';
 import { createTracking } from '../features/tracking/create-tracking';
 
-export interface BooksParts {
+interface BooksParts {
   device: Device;
   api: Api;
   language: () => Language;

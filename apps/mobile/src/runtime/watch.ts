@@ -1,7 +1,6 @@
 import type { Reader, Store, Topic } from '../db/store';
 
-export type Outcome<Data> =
-  { data: Data; error?: undefined } | { data?: undefined; error: unknown };
+type Outcome<Data> = { data: Data; error?: undefined } | { data?: undefined; error: unknown };
 
 /** A reader that adds the topic of each read to `topics`. */
 function recording(reader: Reader, topics: Set<Topic>): Reader {

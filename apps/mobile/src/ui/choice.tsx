@@ -74,21 +74,22 @@ export function Chip({ label, spokenLabel, onPress, selected, icon }: ChipProps)
   );
 }
 
+const EARLIEST_YEAR = 1970;
+
 interface YearSwitchProps {
   year: number;
   onChange: (year: number) => void;
-  earliest?: number;
   latest?: number;
 }
 
-export function YearSwitch({ year, onChange, earliest = 1970, latest = 9999 }: YearSwitchProps) {
+export function YearSwitch({ year, onChange, latest = 9999 }: YearSwitchProps) {
   const { t } = useLingui();
   return (
     <Row>
       <IconButton
         icon={ChevronLeft}
         label={t`Previous year`}
-        disabled={year <= earliest}
+        disabled={year <= EARLIEST_YEAR}
         onPress={() => onChange(year - 1)}
       />
       <Text variant="heading" tabular aria-live="polite">

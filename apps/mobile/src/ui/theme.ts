@@ -21,7 +21,7 @@ const light = {
   scrim: '#0C0D1099',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 
 const dark: Colors = {
   paper: '#0C0D10',
@@ -41,7 +41,7 @@ const dark: Colors = {
   scrim: '#000000B3',
 };
 
-export const PALETTES = { light, dark };
+const PALETTES = { light, dark };
 
 /** The colours of text and icons. `paper` is for use on a filled shape. */
 export type Tone = 'ink' | 'muted' | 'paper' | Signal;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { errorMessage } from '../api/error-message';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   undo?: () => unknown;

@@ -1,5 +1,5 @@
 import { compact, sumBy } from 'es-toolkit';
-import { addDays, type Day, isWithin, type Period, yearOf, yearPeriod } from '../day';
+import { addDays, ALL_TIME, type Day, isWithin, type Period, yearOf } from '../day';
 import { allocate, type Cents, cents, negate, sumCents, ZERO } from '../money';
 import type { Business } from '../records/business';
 import type { SplitPart, Transaction } from '../records/transaction';
@@ -30,8 +30,6 @@ export interface Posting {
   /** GST/HST and QST that a registrant claims back or owes. It lies outside profit. */
   recoverableTaxCents: Cents;
 }
-
-const ALL_TIME: Period = { from: yearPeriod(1000).from, to: yearPeriod(9999).to };
 
 export const registeredPeriod = ({ country, taxRegistration }: TaxStanding): Period | null =>
   country === 'CA' && taxRegistration

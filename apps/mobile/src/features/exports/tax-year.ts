@@ -1,11 +1,9 @@
-import { type Day, yearOf, yearPeriod } from '@mileage/core/day';
+import { ALL_TIME, type Day, yearOf, yearPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import type { Reader } from '../../db/store';
 
 /** The later of the two countries' usual deadlines: Canada's, for the self-employed. */
 const END_OF_FILING_SEASON = '06-15';
-
-const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
 
 /** Whether the business has a transaction or a trip in a period. */
 export async function hasRecords(reader: Reader, businessId: Id, { from, to } = ALL_TIME) {

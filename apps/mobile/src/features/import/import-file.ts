@@ -11,7 +11,7 @@ import { chunk, maxBy } from 'es-toolkit';
 import type { Store, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
 import { importedAmong } from './imported-records';
-import { loadSuggester } from './load-suggester';
+import { loadSuggester } from '../transactions/load-suggester';
 import type { OpenedFile } from './open-file';
 
 export interface ImportResult {

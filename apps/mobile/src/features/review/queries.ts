@@ -17,7 +17,7 @@ import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
 import sql, { join } from 'sql-template-tag';
 import type { Reader } from '../../db/store';
 import { listBankChanges } from '../banks/queries';
-import { loadSuggester } from '../import/load-suggester';
+import { loadSuggester } from '../transactions/load-suggester';
 import { matchesFilter, oneOf } from '../transactions/filter-sql';
 import { listEntries, pendingCount, selectEntries } from '../transactions/queries';
 import { matchesSearch } from '../transactions/search-sql';

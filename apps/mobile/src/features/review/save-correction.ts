@@ -3,7 +3,7 @@ import { ruleFor } from '@mileage/core/categorize/suggest';
 import type { Id } from '@mileage/core/id';
 import type { Change } from '@mileage/core/records/changes';
 import type { Reader, Store, Undo } from '../../db/store';
-import { loadSuggester } from '../import/load-suggester';
+import { loadSuggester } from '../transactions/load-suggester';
 
 /** Habits follow the latest entry by date. A correction to an earlier one needs a rule to be heard. */
 async function lessonOf(reader: Reader, id: Id): Promise<Change[]> {

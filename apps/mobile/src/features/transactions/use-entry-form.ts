@@ -12,7 +12,7 @@ import type { Transaction } from '@mileage/core/records/transaction';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useLive } from '../../runtime';
 import { type Form, useForm } from '../../ui';
-import { loadSuggester } from '../import/load-suggester';
+import { loadSuggester } from './load-suggester';
 
 export type EntryForm = Form<EntryInput, EntryValues>;
 

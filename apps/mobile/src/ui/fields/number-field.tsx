@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/format';
 import { Text } from '../text';
 import { TextField, type TextFieldProps } from './text-field';
 
-export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: number | null | undefined;
   /** Gives null when the field is empty and NaN when it is no number, which validation refuses. */
   onChange: (value: number | null) => void;

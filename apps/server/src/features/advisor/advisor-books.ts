@@ -2,7 +2,8 @@ import type { AdvisorBooks } from '@mileage/core/advisor/tools/tool';
 import { recentMonths } from '@mileage/core/analysis/periods';
 import {
   addDays,
-  Day,
+  ALL_TIME,
+  type Day,
   isWithin,
   monthsOf,
   type Period,
@@ -18,7 +19,6 @@ import { memoize } from 'es-toolkit';
 import type { BooksReader } from '../sync/books';
 import { loadSuggester } from '../sync/load-suggester';
 
-const ALL_TIME = { from: Day.parse('0000-01-01'), to: Day.parse('9999-12-31') };
 const MONTHS_READ_APART = 24;
 const REMEMBERED_TRIPS = 200;
 /** A drive that two phones recorded can straddle New Year by this much. */
