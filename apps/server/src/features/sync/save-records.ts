@@ -9,7 +9,6 @@ import {
   isErasure,
   ownedBy,
   type Shelf,
-  type StoredRecord,
   toStored,
   upsertRecords,
 } from './stored-records';

@@ -28,7 +28,7 @@ export interface HeldRecord {
 /** Records by `keyText`. Null stands for one that was erased with its business. */
 export type KnownRecords = Map<string, HeldRecord | null>;
 
-export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
+type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
 
 const sealContext = (userId: string, { table, id }: RecordKey) => `${table}:${userId}:${id}`;
 
