@@ -1,6 +1,7 @@
 import { signOut } from '@mileage/core/accounts/api';
 import { DAY_MS } from '@mileage/core/day';
 import { Outing } from '../../dev/drives/outing';
+import { settle } from './support/screens';
 import { expect, test } from './support/test';
 import { tripRow } from './support/trips';
 
@@ -94,6 +95,8 @@ test('a shift is one trip, and a slow journey is the owner’s to judge', async 
   await expect(phone.button('Business')).toBeVisible();
 
   await phone.openTab('Home');
+  // Home's rows move as it catches up with the first trip.
+  await settle(phone);
   await phone.tap(/^Start a shift/);
   await phone.openTab(/^Trips/);
   await expect(phone.text(/^On a shift since/).last()).toBeVisible();
