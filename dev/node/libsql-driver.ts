@@ -1,14 +1,6 @@
-import { once, zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit';
 import Database from 'libsql';
 import { preparedDriver, type Statement } from '../../apps/mobile/src/db/prepared-driver';
-import type { SqlValue } from '../../apps/mobile/src/db/sql-driver';
-
-// Rows come as arrays, as they do from expo-sqlite. libsql is slow to name each value itself.
-function rowsOf(statement: Database.Statement, params: SqlValue[]) {
-  const names = once(() => statement.columns().map(({ name }) => name));
-  const rows = statement.raw().all(params) as SqlValue[][];
-  return rows.map((values) => zipObject(names(), values));
-}
 
 /** The phone's SQL driver for Node: tests, the simulation and benchmarks. */
 export function libsqlDriver(path = ':memory:') {
@@ -22,12 +14,20 @@ export function libsqlDriver(path = ':memory:') {
       resolve(work());
     });
 
-  const adapt = (statement: Database.Statement): Statement => ({
-    all: (params) => whileOpen(() => rowsOf(statement, params)),
-    run: (params) => whileOpen(() => statement.run(params)),
-    // libsql leaves that to the garbage collector.
-    finalize: () => Promise.resolve(),
-  });
+  function adapt(statement: Database.Statement): Statement {
+    let names: string[] = [];
+    // Rows come as arrays, as they do from expo-sqlite. libsql is slow to name the values.
+    function named(values: unknown[]) {
+      if (names.length !== values.length) names = statement.columns().map(({ name }) => name);
+      return zipObject(names, values);
+    }
+    return {
+      all: (params) => whileOpen(() => (statement.raw().all(params) as unknown[][]).map(named)),
+      run: (params) => whileOpen(() => statement.run(params)),
+      // libsql leaves that to the garbage collector.
+      finalize: () => Promise.resolve(),
+    };
+  }
 
   return preparedDriver({
     exec: (sql) => whileOpen(() => database.exec(sql)),

@@ -1,9 +1,11 @@
 import type { Day, Period } from '@mileage/core/day';
-import type { Progress } from '@mileage/core/progress';
+import { inBatches, noProgress } from '@mileage/core/progress';
 import type { Id } from '@mileage/core/id';
 import type { Row } from '@mileage/core/records/tables';
 import { type Column, COLUMNS } from './columns';
 import type { Reader } from './store';
+
+const DAYS_PER_BATCH = 14;
 
 const DAY_COLUMNS = { transactions: 'date', trips: 'day' };
 type DatedTable = keyof typeof DAY_COLUMNS;
@@ -31,7 +33,7 @@ export interface BulkRead<Packed, Result> {
 
 /**
  * A business's live rows of a period, oldest first, read without holding up the screen. They cross
- * from SQLite as JSON, ten times faster than one by one, and in one statement, so that a sync in
+ * from SQLite as a line of JSON a day, ten times faster than one by one, and in one statement, so that a sync in
  * the meantime can't move a row into or out of what was already read.
  */
 export async function readInBulk<Packed, Result>(
@@ -39,20 +41,22 @@ export async function readInBulk<Packed, Result>(
   { table, pack, unpack }: BulkRead<Packed, Result>,
   businessId: Id,
   { from, to }: Period,
-  progress?: Progress,
+  progress = noProgress,
 ) {
   const column = DAY_COLUMNS[table];
-  const days = await reader.sql<{ day: Day; json: string }>(
+  const [found] = await reader.sql<{ lines: string | null }>(
     [table],
-    `select ${column} as day, '[' || group_concat(${pack}) || ']' as json from ${table}
-     where businessId = ? and deletedAt is null and ${column} between ? and ?
-     group by ${column} order by ${column}`,
+    `select group_concat(line, char(10)) as lines from (
+       select '["' || ${column} || '",[' || group_concat(${pack}) || ']]' as line from ${table}
+       where businessId = ? and deletedAt is null and ${column} between ? and ?
+       group by ${column} order by ${column})`,
     [businessId, from, to],
   );
+  const lines = found?.lines?.split('\n') ?? [];
   const rows: Result[] = [];
-  for (const [index, { day, json }] of days.entries()) {
-    for (const packed of JSON.parse(json) as Packed[]) rows.push(unpack(packed, day));
-    await progress?.((index + 1) / days.length);
-  }
+  await inBatches(lines, DAYS_PER_BATCH, progress, (batch) => {
+    for (const [day, ofDay] of JSON.parse(`[${batch.join()}]`) as [Day, Packed[]][])
+      for (const packed of ofDay) rows.push(unpack(packed, day));
+  });
   return rows;
 }

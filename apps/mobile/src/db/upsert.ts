@@ -1,22 +1,31 @@
 import type { Fields } from '@mileage/core/records/apply-change';
 import type { TableName } from '@mileage/core/records/tables';
-import { chunk, partition } from 'es-toolkit';
+import { chunk, memoize, partition } from 'es-toolkit';
 import { COLUMNS, encode, type Held, STANDING_COLUMNS } from './columns';
 import type { SqlDriver } from './sql-driver';
 
 /** A call to SQLite crosses a thread, which costs far more than a row does. */
 const ROWS_PER_INSERT = 250;
 
-const cellsOf = (table: TableName) => [
-  ...STANDING_COLUMNS.map((column) => ({
-    ...column,
-    read: ({ standing }: Held) => standing[column.name],
+/** Every column but the id, with how to read it from a record. */
+const cellsOf = memoize((table: TableName) => [
+  ...STANDING_COLUMNS.map(({ name, kind }) => ({
+    name,
+    kind,
+    read: ({ standing }: Held) => standing[name],
   })),
-  ...COLUMNS[table].map((column) => ({
-    ...column,
-    read: ({ row }: Held) => (row as Fields)[column.name],
+  ...COLUMNS[table].map(({ name, kind }) => ({
+    name,
+    kind,
+    read: ({ row }: Held) => (row as Fields)[name],
   })),
-];
+]);
+
+const assignmentsOf = memoize((table: TableName) =>
+  cellsOf(table)
+    .map(({ name }) => `"${name}" = excluded."${name}"`)
+    .join(),
+);
 
 /** Inserts the records, or replaces those with their ids. */
 export async function upsert(driver: SqlDriver, table: TableName, records: Held[]) {
@@ -27,9 +36,8 @@ export async function upsert(driver: SqlDriver, table: TableName, records: Held[
     const value = read(first);
     return records.every((record) => read(record) === value);
   });
-  const names = [...shared, ...varying].map(({ name }) => `"${name}"`);
+  const columns = [...shared, { name: 'id' }, ...varying].map(({ name }) => name).join('","');
   const sharedParams = shared.map((cell) => encode(cell, cell.read(first)));
-  const columns = [...names.slice(0, shared.length), 'id', ...names.slice(shared.length)];
   const placeholders = `(?${',?'.repeat(varying.length)})`;
 
   for (const group of chunk(records, ROWS_PER_INSERT)) {
@@ -39,9 +47,9 @@ export async function upsert(driver: SqlDriver, table: TableName, records: Held[
       for (const cell of varying) params.push(encode(cell, cell.read(record)));
     }
     await driver.run(
-      `insert into "${table}" (${columns.join()})
+      `insert into "${table}" ("${columns}")
        select ${'?, '.repeat(shared.length)} * from (values ${group.map(() => placeholders).join()})
-       where true on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}`,
+       where true on conflict (id) do update set ${assignmentsOf(table)}`,
       params,
     );
   }

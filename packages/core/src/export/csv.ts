@@ -24,11 +24,19 @@ function cellFormats(dialect: CsvDialect) {
   const csv = dsvFormat(delimiter);
   const text = (value?: string | null) =>
     value ? csv.formatValue(FORMULA_START.test(value) ? `'${value}` : value) : '';
+  // A row has the same amount in several columns.
+  let [lastValue, lastCell]: [Cents | null, string] = [null, ''];
+  function amount(value?: Cents | null) {
+    if (value == null) return '';
+    if (value !== lastValue) lastCell = plainAmount(value, decimalMark);
+    lastValue = value;
+    return lastCell;
+  }
   return {
     text,
     /** For text that many rows repeat. */
     label: memoize(text),
-    amount: (amount?: Cents | null) => (amount == null ? '' : plainAmount(amount, decimalMark)),
+    amount,
     number: (value: number | null | undefined, decimals: number) => {
       if (value == null || Number.isInteger(value)) return String(value ?? '');
       return String(round(value, decimals)).replace('.', decimalMark);

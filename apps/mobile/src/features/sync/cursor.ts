@@ -29,11 +29,13 @@ export const cursorSetting = localSetting('sync.cursor', Cursor, {
   caughtUpAt: null,
 });
 
-const currentVocabulary = once(() =>
-  derivedId(
-    JSON.stringify(z.toJSONSchema(z.object(SCHEMAS), { io: 'input', unrepresentable: 'any' })),
-  ),
-);
+// Every start needs this, and a JSON Schema of the same would take three times as long.
+function describe(_key: string, part: unknown) {
+  if (part instanceof RegExp) return part.source;
+  return (part as Partial<z.core.$ZodType> | null)?._zod?.def ?? part;
+}
+
+const currentVocabulary = once(() => derivedId(JSON.stringify(SCHEMAS, describe)));
 
 /** After an update that changes any record it is back at 0, to fetch what the old version ignored. */
 export async function readCursor(reader: Reader): Promise<Cursor> {
