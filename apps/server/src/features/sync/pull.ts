@@ -7,10 +7,12 @@ import { readCounter } from './revisions';
 import { anyOwner, selectRecords, type Shelf, unseal } from './stored-records';
 import { records } from './tables';
 
+// PostgreSQL expects an owner to have less than a page, and would read and sort all the rest for each
+// one. A limit that it can't see makes it follow the index.
 const selectNewer = builtOnce((db) =>
-  selectRecords(anyOwner(db), gt(records.revision, sql.placeholder('after')))
-    .orderBy(records.revision)
-    .limit(sql.placeholder('limit')),
+  selectRecords(anyOwner(db), gt(records.revision, sql.placeholder('after'))).orderBy(
+    sql`${records.revision} limit (select ${sql.placeholder('limit')}::integer)`,
+  ),
 );
 
 export async function pullPage(shelf: Shelf, after: number) {
