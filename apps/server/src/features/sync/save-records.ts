@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Id } from '@mileage/core/id';
 import type { Row, TableName } from '@mileage/core/records/tables';
 import { eq, ne } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { DatabaseTransaction } from '../../db/database';
 import type { Erasure } from '../../services';
 import {
@@ -38,6 +40,18 @@ export interface WriteHooks extends Pick<Erasure, 'eraseBusiness'> {
   ) => Promise<void>;
 }
 
+const WRITES_PER_SLICE = 250;
+
+/** Encrypts each slice while PostgreSQL stores the one before, and lets other requests in between. */
+async function sealAndStore(shelf: Shelf<DatabaseTransaction>, writes: Write[]) {
+  const seal = (slice: Write[]) => slice.map((write) => toStored(shelf, write.table, write));
+  const [first = [], ...others] = chunk(writes, WRITES_PER_SLICE);
+  let sealed = seal(first);
+  for (const slice of others)
+    [, sealed] = await Promise.all([upsertRecords(shelf, sealed), setImmediate(slice).then(seal)]);
+  await upsertRecords(shelf, sealed);
+}
+
 async function eraseContents(shelf: Shelf<DatabaseTransaction>, businessId: Id) {
   const contents = [eq(records.businessId, businessId), ne(records.tableName, 'businesses')];
   await shelf.db.delete(records).where(ownedBy(shelf, ...contents, eq(records.wasMoved, false)));
@@ -65,10 +79,7 @@ export async function saveRecords(
     .map(({ row }) => row.id);
   for (const businessId of erasedIds) await hooks.eraseBusiness(db, { userId, businessId });
 
-  await upsertRecords(
-    shelf,
-    writes.map((write) => toStored(shelf, write.table, write)),
-  );
+  await sealAndStore(shelf, writes);
   for (const businessId of erasedIds) await eraseContents(shelf, businessId);
 
   const written = writes.filter(({ row }) => !erasedIds.includes(businessIdOf(row))) as Written[];
