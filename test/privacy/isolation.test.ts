@@ -71,6 +71,7 @@ const OTHER_INPUT = {
   requestId: randomUUID(),
   rows: [],
   sale: SALE,
+  shared: {},
   since: victim.today,
   today: victim.today,
   token: 'ExpoPushToken[intruder]',

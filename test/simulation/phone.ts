@@ -1,7 +1,8 @@
 import assert from 'node:assert';
 import { setImmediate as untilIdle } from 'node:timers/promises';
 import { derivedId } from '@mileage/core/id';
-import { noop } from 'es-toolkit';
+import { PUSH_PAGE } from '@mileage/core/sync/pages';
+import { delay, noop } from 'es-toolkit';
 import { createApi } from '../../apps/mobile/src/api/client';
 import { openStore } from '../../apps/mobile/src/db/open-store';
 import type { Store } from '../../apps/mobile/src/db/store';
@@ -73,7 +74,9 @@ export class Phone {
     this.store.subscribe((topics) => {
       this.#hasChanged ||= MODELLED_TABLES.some((table) => topics.has(table));
     });
-    this.sync = createSync({ store: this.store, api, now });
+    // Half of the seeds push in small pages, as large books do.
+    const pushPage = this.world.seed % 4 < 2 ? PUSH_PAGE : { ...PUSH_PAGE, rows: 2 };
+    this.sync = createSync({ store: this.store, api, now, pushPage });
   }
 
   async #relaunch() {
@@ -114,6 +117,8 @@ export class Phone {
   /** Lets the app run until it waits on the network, then holds what it shows against the model. */
   async look() {
     await untilIdle();
+    // A push stages its next page after a timer, which fires before this later one.
+    if (this.isSyncing) await delay(0).then(untilIdle);
     if (this.isDead) await this.#relaunch();
     assert.ifError(this.#syncError);
     if (this.#hasChanged) await this.#readCopy();

@@ -1,10 +1,12 @@
 import { derivedId } from '@mileage/core/id';
 import { create, remove, update, upsert } from '@mileage/core/records/changes';
 import { vehicleYearId } from '@mileage/core/records/vehicle';
+import { PUSH_PAGE } from '@mileage/core/sync/pages';
 import { pushes } from '@mileage/server/features/sync/tables';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
-import { losingAnswers, offline, testPhone } from '../support/phone';
+import { outbox } from '../../apps/mobile/src/features/sync/outbox';
+import { everyRecord, losingAnswers, offline, testPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
 import { expense } from '../support/store';
 import { twoPhones } from './two-phones';
@@ -108,6 +110,26 @@ test('a backlog far over the request limit goes in pages, and resumes where it b
     expect(seen).toContain(direction);
   }
   expect(await fresh.store.count('transactions')).toBe(4501);
+});
+
+test('both pages in the outbox outlast a restart, as does an edit to a row of either', async () => {
+  const { owner, a, b, businessId } = await twoPhones(server);
+  const ids = Array.from({ length: PUSH_PAGE.rows + 1 }, () => a.store.newId());
+  await a.store.write(ids.map((id) => expense(businessId, { id })));
+  const edited = [ids[0], ids.at(-1)];
+  a.link.fetch = async (url, request) => {
+    await expect.poll(() => a.store.queued(outbox)).toHaveLength(2);
+    await a.store.write(edited.map((id) => update('transactions', id, { note: 'edited' })));
+    return losingAnswers(url, request);
+  };
+  expect(await a.sync.now()).toBe(false);
+
+  const restarted = await testPhone(server, owner, a.store);
+  expect(await restarted.syncUp()).toMatchObject({ unsynced: 0 });
+  await b.syncUp();
+  expect(await everyRecord(b.store.list)).toEqual(await everyRecord(a.store.list));
+  for (const id of edited)
+    expect(await b.store.find('transactions', id)).toMatchObject({ note: 'edited' });
 });
 
 test('a phone does not download what it has just sent', async () => {

@@ -58,6 +58,8 @@ export function createApi({ serverUrl, fetch, token, onSignedOut }: Connection):
       const response = await fetch(serverUrl + path, {
         method,
         body,
+        // The server never redirects, and to be ready for it fetch would copy each request.
+        redirect: 'error',
         headers: {
           ...(bearer && { authorization: `Bearer ${bearer}` }),
           ...(contentType && { 'content-type': contentType }),

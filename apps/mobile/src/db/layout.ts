@@ -20,7 +20,13 @@ export const LAYOUT: Layout = {
   tables: COLUMNS,
   indexes: INDEXES,
   derived: [TRIP_TALLIES, TRIP_OVERLAPS, ENTRY_TALLIES],
-  migrations: [],
+  migrations: [
+    [
+      `insert into queue_items (queue, item)
+       select key, value from local_storage where key = 'sync.outbox'`,
+      `delete from local_storage where key = 'sync.outbox'`,
+    ],
+  ],
 };
 
 export const versionOf = (layout: Layout) => layout.migrations.length + 1;

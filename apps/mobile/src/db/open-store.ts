@@ -1,9 +1,10 @@
 import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { chunk, mapValues } from 'es-toolkit';
+import { chunk, mapValues, sortBy, zipWith } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createDatabase } from './database';
 import { LAYOUT } from './layout';
+import { createLocalValues } from './local-values';
 import { migrate } from './migrate';
 import { createRawTables } from './raw-tables';
 import { createReader } from './reader';
@@ -46,7 +47,8 @@ export async function openStore({ driver, now, newId }: StoreParts): Promise<Sto
   const listeners = new Set<Parameters<Store['subscribe']>[0]>();
   const database = createDatabase(driver);
   const tables = createRawTables(database, driver, (table) => changed.add(table));
-  const reads = createReader(database, driver, tables);
+  const values = createLocalValues(database);
+  const reads = createReader(database, driver, tables, values);
   // There is one connection, so a read must wait its turn or it would see half of a write.
   const inTurn = pLimit(1);
 
@@ -63,20 +65,21 @@ export async function openStore({ driver, now, newId }: StoreParts): Promise<Sto
       return () => undo(effects);
     },
     async setLocal({ key, topic, schema }, value) {
-      await database.localStorage.set(key, schema.parse(value));
+      await values.set(key, schema.parse(value));
       changed.add(topic);
     },
     async clearLocal({ key, topic }) {
-      await database.localStorage.remove(key);
+      await values.remove(key);
       changed.add(topic);
     },
     async enqueue({ name, topic, schema }, items) {
-      const texts = items.map((item) => JSON.stringify(schema.parse(item)));
-      await driver.run('insert into queue_items (queue, item) select ?, value from json_each(?)', [
-        name,
-        JSON.stringify(texts),
-      ]);
+      const valid = items.map((item) => schema.parse(item));
+      const added = await driver.all<{ id: number }>(
+        'insert into queue_items (queue, item) select ?, value from json_each(?) returning id',
+        [name, JSON.stringify(valid.map((item) => JSON.stringify(item)))],
+      );
       changed.add(topic);
+      return zipWith(sortBy(added, ['id']), valid, ({ id }, item) => ({ id, item }));
     },
     async dequeue({ name, topic }, ids) {
       await driver.run(
@@ -93,7 +96,12 @@ export async function openStore({ driver, now, newId }: StoreParts): Promise<Sto
       inTurn(async () => {
         changed.clear();
         await driver.run(`pragma synchronous = ${synchronous}`);
-        const result = await atomically(driver, () => work({ ...reads, ...writes }, tables));
+        const result = await atomically(driver, () => work({ ...reads, ...writes }, tables)).catch(
+          (error: unknown) => {
+            values.forget();
+            throw error;
+          },
+        );
         const topics = new Set(changed);
         // Apart from this call, so that a listener's failure can't make a saved write look failed.
         if (topics.size > 0)

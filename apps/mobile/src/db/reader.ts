@@ -1,6 +1,7 @@
 import type { Row } from '@mileage/core/records/tables';
 import { type Database, Q } from '@nozbe/watermelondb';
 import { toRow } from './columns';
+import type { LocalValues } from './local-values';
 import type { RawTables } from './raw-tables';
 import { type SqlDriver, toSqlValue } from './sql-driver';
 import type { Queued, Reader } from './store';
@@ -8,7 +9,12 @@ import type { Queued, Reader } from './store';
 const IS_LIVE = Q.where('deletedAt', null);
 const NO_LIMIT = -1;
 
-export function createReader(database: Database, driver: SqlDriver, tables: RawTables): Reader {
+export function createReader(
+  database: Database,
+  driver: SqlDriver,
+  tables: RawTables,
+  values: LocalValues,
+): Reader {
   const listWithDeleted: Reader['list'] = async (table, ...clauses) =>
     (await tables.select(table, ...clauses)).map((raw) => toRow(table, raw));
 
@@ -28,7 +34,9 @@ export function createReader(database: Database, driver: SqlDriver, tables: RawT
     sql: (_tables, sql, params = []) =>
       driver.all(`select * from (${sql}\n)`, params.map(toSqlValue)),
     async local({ key, schema, fallback }) {
-      const stored = schema.safeParse(await database.localStorage.get(key));
+      const value = await values.get(key);
+      if (value === undefined) return fallback;
+      const stored = schema.safeParse(value);
       return stored.success ? stored.data : fallback;
     },
     async queued({ name, schema }, limit = NO_LIMIT) {

@@ -69,7 +69,10 @@ export interface Writer extends Reader {
   write: (changes: readonly Change[]) => Promise<Undo>;
   setLocal: <Value>(setting: LocalSetting<Value>, value: NoInfer<Value>) => Promise<void>;
   clearLocal: (setting: LocalSetting<unknown>) => Promise<void>;
-  enqueue: <Item>(queue: LocalQueue<Item>, items: readonly NoInfer<Item>[]) => Promise<void>;
+  enqueue: <Item>(
+    queue: LocalQueue<Item>,
+    items: readonly NoInfer<Item>[],
+  ) => Promise<Queued<Item>[]>;
   dequeue: (queue: LocalQueue<unknown>, ids: readonly number[]) => Promise<void>;
 }
 

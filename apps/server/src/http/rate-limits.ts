@@ -59,7 +59,8 @@ export function createLimiter(pool: Pool, secret: string, limits: RateLimits): L
   return {
     async spend(limit, subject) {
       try {
-        await counterOf(limit).consume(fingerprint(secret, limit, subject));
+        const isStored = !ON_EACH_SERVER.includes(limit);
+        await counterOf(limit).consume(isStored ? fingerprint(secret, limit, subject) : subject);
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new TooManyRequests(Math.ceil(error.msBeforeNext / 1000));

@@ -6,7 +6,7 @@ import type { z } from 'zod';
  */
 export interface Route<Input extends z.ZodType = z.ZodType, Output extends z.ZodType = z.ZodType> {
   method: 'GET' | 'POST';
-  path: `/v1/${string}`;
+  path: `/v${number}/${string}`;
   input: Input;
   output: Output;
 }

@@ -4,6 +4,7 @@ import { Id } from '../id';
 import type { Fields } from '../records/apply-change';
 import { keyText } from '../records/references';
 import { PUSH_PAGE } from './pages';
+import { SharedValue } from './shared-fields';
 
 /** Why the server would not take one row. The rest of its push is saved all the same. */
 export const RowRefusal = z.enum([
@@ -20,6 +21,7 @@ export type RowRefusal = z.infer<typeof RowRefusal>;
 
 const Revision = z.int().nonnegative();
 const Identifier = z.string().regex(/^[\w-]{1,64}$/);
+const MAX_FIELDS = 200;
 const RowKey = z.object({ table: Identifier, id: Id });
 
 // Tables and fields are checked row by row, later: either end may know some that the other doesn't.
@@ -40,9 +42,17 @@ const AnyRow = z
 export const PushedRow = TableRow.extend({
   row: AnyRow,
   version: z.uint32().default(0),
-  changed: z.array(Identifier).max(200),
+  changed: z.array(Identifier).max(MAX_FIELDS),
 });
 export type PushedRow = z.infer<typeof PushedRow>;
+
+/** By table, what each of its rows holds besides the fields that it states. */
+export const SharedFields = z
+  .record(
+    Identifier,
+    z.record(Identifier, SharedValue).refine((fields) => Object.keys(fields).length <= MAX_FIELDS),
+  )
+  .default({});
 
 export const PushAnswer = z.object({
   refused: z.array(RowKey.extend({ reason: Identifier })),
@@ -57,15 +67,19 @@ const areDistinct = (rows: PushedRow[]) =>
 /** Applies once for each `id`. A repeat changes nothing and gets the first answer again. */
 export const push = defineRoute({
   method: 'POST',
-  path: '/v1/sync/push',
+  path: '/v2/sync/push',
   input: z.object({
     id: Id,
     /** This phone's last push. It has that answer, so the server needn't keep it for ever. */
     previousId: Id.nullable().default(null),
+    shared: SharedFields,
     rows: z.array(PushedRow).max(PUSH_PAGE.rows).refine(areDistinct),
   }),
   output: PushAnswer,
 });
+
+/** Where phones before 1.2 push. Later ones must not: a server of that age would drop `shared`. */
+export const pushV1 = { ...push, path: '/v1/sync/push' } as const;
 
 export const PulledPage = z.object({
   rows: z.array(TableRow),

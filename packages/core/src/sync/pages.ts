@@ -1,4 +1,4 @@
-interface PageLimits {
+export interface PageLimits {
   rows: number;
   size: number;
 }

@@ -43,7 +43,7 @@ export async function send(
   if (!file || !(await isWanted(store, receiptId))) {
     return store.transaction((writer) => discardReceipt(writer, receiptId));
   }
-  const leaveQueue = (then: (writer: Writer) => Promise<void>) =>
+  const leaveQueue = (then: (writer: Writer) => Promise<unknown>) =>
     store.transaction(async (writer) => {
       await writer.dequeue(unsentQueue, [id]);
       await then(writer);

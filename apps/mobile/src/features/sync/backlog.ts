@@ -1,6 +1,7 @@
 import type { RecordKey } from '@mileage/core/records/references';
 import { TABLE_NAMES } from '@mileage/core/records/tables';
 import { RowRefusal } from '@mileage/core/sync/api';
+import { sumBy } from 'es-toolkit';
 import { IS_REFUSED, IS_UNSYNCED } from '../../db/columns';
 import type { Reader } from '../../db/store';
 import { outbox } from './outbox';
@@ -41,11 +42,11 @@ export async function readBacklog(reader: Reader): Promise<Backlog> {
   // Asked together, so that no row can move into the outbox between the two and count twice.
   const [[counts], staged] = await Promise.all([
     reader.sql<{ marked: number; refusedCount: number }>(TABLE_NAMES, COUNTS),
-    reader.local(outbox),
+    reader.queued(outbox),
   ]);
   const { marked = 0, refusedCount = 0 } = counts ?? {};
   return {
-    unsynced: marked + (staged?.rows.length ?? 0),
+    unsynced: marked + sumBy(staged, ({ item }) => item.rows.length),
     refusedCount,
     refused: refusedCount > 0 ? await listRefused(reader) : [],
   };

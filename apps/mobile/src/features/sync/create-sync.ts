@@ -1,15 +1,16 @@
 import { Refusal } from '@mileage/core/api/refusal';
-import type { Instant } from '@mileage/core/day';
 import { isTableName, type RecordKey } from '@mileage/core/records/references';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Api, Unreachable } from '../../api/client';
+import { Unreachable } from '../../api/client';
 import type { RawTables } from '../../db/raw-tables';
 import type { Reader, Store, Topic } from '../../db/store';
 import { readBacklog } from './backlog';
 import { cursorSetting } from './cursor';
 import { AFTER_WRITE_MS, retryDelay, WHILE_IDLE_MS } from './delays';
-import { exchangeChanges } from './exchange';
+import type { Progress, SyncParts } from './exchange';
+import { pullAll } from './pull-all';
+import { pushAll } from './push-all';
 import { discardRefused, releaseAll } from './refused-rows';
 import { STARTING, type SyncState } from './sync-state';
 
@@ -29,12 +30,6 @@ export interface Sync {
   retryRefused: () => Promise<boolean>;
   /** Gives up this phone's version of a refused row. */
   discard: (row: RecordKey) => Promise<boolean>;
-}
-
-interface SyncParts {
-  store: Store;
-  api: Pick<Api, 'call'>;
-  now: () => Instant;
 }
 
 function phaseAfter(error: unknown): SyncState['phase'] {
@@ -67,6 +62,7 @@ export function createSync(parts: SyncParts): Sync {
     return backlog;
   }
 
+  const onProgress = (progress: Progress) => state.setState({ phase: 'syncing', progress });
   const reportFailure = (error: unknown) => state.setState({ phase: phaseAfter(error), error });
 
   function syncIn(delayMs: number) {
@@ -79,12 +75,10 @@ export function createSync(parts: SyncParts): Sync {
     try {
       // A retry leaves the trouble on show, so that the badge doesn't flicker while offline.
       const { unsynced, refusedCount } = await publish(failures === 0 ? { phase: 'syncing' } : {});
-      await exchangeChanges({
-        ...parts,
-        waiting: unsynced - refusedCount,
-        signal,
-        onProgress: (progress) => state.setState({ phase: 'syncing', progress }),
-      });
+      const exchange = { ...parts, signal, onProgress };
+      // The outbox is empty before the pull, which would take its rows for unedited ones.
+      const isCaughtUp = await pushAll(exchange, unsynced - refusedCount);
+      if (!isCaughtUp) await pullAll(exchange);
       await publish({ phase: 'idle', progress: null, error: null });
       failures = 0;
       syncIn(hasWaitingRows() ? AFTER_WRITE_MS : WHILE_IDLE_MS);

@@ -3,6 +3,9 @@ export const AFTER_WRITE_MS = 300;
 
 export const WHILE_IDLE_MS = 15_000;
 
+/** A full page on a rural connection takes longer than an ordinary call may. */
+export const PAGE_TIMEOUT_MS = 120_000;
+
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 

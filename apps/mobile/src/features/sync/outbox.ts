@@ -3,28 +3,34 @@ import type { Instant } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { keyText } from '@mileage/core/records/references';
 import { TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
-import { type PushAnswer, PushedRow } from '@mileage/core/sync/api';
-import { firstPage, PUSH_PAGE } from '@mileage/core/sync/pages';
+import { type PushAnswer, PushedRow, SharedFields } from '@mileage/core/sync/api';
+import { firstPage, type PageLimits } from '@mileage/core/sync/pages';
+import { takeOutShared } from '@mileage/core/sync/shared-fields';
 import { Q } from '@nozbe/watermelondb';
-import { groupBy, union } from 'es-toolkit';
+import { groupBy, intersectionBy, union } from 'es-toolkit';
 import { z } from 'zod';
 import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
-import { localSetting, type Reader, type Store } from '../../db/store';
+import { localQueue, localSetting, type Queued, type Reader, type Store } from '../../db/store';
 import { cursorSetting, readCursor } from './cursor';
 import { releaseDependents } from './refused-rows';
 
 const StagedRow = PushedRow.extend({ table: z.enum(TABLE_NAMES), isNew: z.boolean() });
 type StagedRow = z.infer<typeof StagedRow>;
 
-const StagedPush = z.object({ id: Id, previousId: Id.nullable(), rows: z.array(StagedRow) });
-export type StagedPush = z.infer<typeof StagedPush>;
+const StagedPush = z.object({
+  id: Id,
+  previousId: Id.nullable(),
+  shared: SharedFields,
+  rows: z.array(StagedRow),
+});
+export type StagedPush = Queued<z.infer<typeof StagedPush>>;
 
 /**
- * The push whose answer hasn't come. It is sent again as it is, under the same id, so a retry can
- * never overwrite what another phone wrote after the first attempt.
+ * The pushes whose answers haven't come. Each is sent again as it is, under the same id, so a retry
+ * can never overwrite what another phone wrote after the first attempt.
  */
-export const outbox = localSetting('sync.outbox', z.compile(StagedPush.nullable()), null);
+export const outbox = localQueue('sync.outbox', z.compile(StagedPush));
 
 const lastAnsweredId = localSetting('sync.lastAnsweredId', Id.nullable(), null);
 
@@ -44,12 +50,12 @@ const TABLES_WITH_EDITS = TABLE_NAMES.map(
     `select '${table}' as name where exists (select 1 from "${table}" where ${IS_UNSYNCED})`,
 ).join(' union all ');
 
-async function nextPage(reader: Reader, tables: RawTables): Promise<StagedRow[]> {
+async function listWaiting(reader: Reader, tables: RawTables, limit: number) {
   // Most tables have none, and one call to SQLite costs far less than one for each.
   const edited = await reader.sql<{ name: TableName }>(TABLE_NAMES, TABLES_WITH_EDITS);
   const rows: StagedRow[] = [];
   for (const { table, only } of SENDING_ORDER) {
-    const room = PUSH_PAGE.rows - rows.length;
+    const room = limit - rows.length;
     if (room === 0) break;
     if (!edited.some(({ name }) => name === table)) continue;
     for (const raw of await tables.select(table, ...IS_WAITING, ...only, Q.take(room))) {
@@ -62,20 +68,28 @@ async function nextPage(reader: Reader, tables: RawTables): Promise<StagedRow[]>
       });
     }
   }
-  return firstPage(rows, PUSH_PAGE, (row) => utf8fromString(JSON.stringify(row)).length);
+  return rows;
 }
 
-/** Moves a page of edits into the outbox. An edit made from now on marks its row afresh. */
-export const stagePush = (store: Store) =>
-  store.transaction(async (writer, tables): Promise<StagedPush | null> => {
-    const rows = await nextPage(writer, tables);
-    if (rows.length === 0) return null;
-    for (const table of new Set(rows.map((staged) => staged.table))) {
-      const ids = rows.filter((staged) => staged.table === table).map(({ row }) => row.id);
-      await tables.mark(table, SYNCED, { id: ids });
-    }
-    const staged = { id: store.newId(), previousId: await writer.local(lastAnsweredId), rows };
-    await writer.setLocal(outbox, staged);
+const bytesOf = (row: StagedRow) => utf8fromString(JSON.stringify(row)).length;
+
+const idOf = ({ row }: StagedRow) => row.id;
+
+/**
+ * Moves a page of edits into the outbox. An edit made from now on marks its row afresh. Nothing goes
+ * `behind` an unanswered push while a row of that one has been edited again, since its answer counts.
+ */
+export const stagePush = (store: Store, limits: PageLimits, behind?: StagedPush) =>
+  store.transaction(async (writer, tables): Promise<StagedPush | undefined> => {
+    const waiting = takeOutShared(await listWaiting(writer, tables, limits.rows));
+    const rows = firstPage(waiting.rows, limits, bytesOf);
+    if (rows.length === 0 || intersectionBy(rows, behind?.item.rows ?? [], idOf).length > 0) return;
+    for (const [table, alike] of Object.entries(groupBy(rows, (staged) => staged.table)))
+      await tables.mark(table as TableName, SYNCED, { id: alike.map(idOf) });
+    const previousId = await writer.local(lastAnsweredId);
+    const [staged] = await writer.enqueue(outbox, [
+      { id: store.newId(), previousId, shared: waiting.shared, rows },
+    ]);
     return staged;
   });
 
@@ -109,7 +123,7 @@ async function countEdits(tables: RawTables, accepted: StagedRow[]) {
   const edited = accepted.filter(({ changed }) => changed.length > 0);
   for (const alike of Object.values(groupBy(edited, (row) => `${row.table} ${row.version}`))) {
     const { table, version } = alike[0] as StagedRow;
-    await tables.mark(table, { _version: version + 1 }, { id: alike.map(({ row }) => row.id) });
+    await tables.mark(table, { _version: version + 1 }, { id: alike.map(idOf) });
   }
 }
 
@@ -120,7 +134,7 @@ async function countEdits(tables: RawTables, accepted: StagedRow[]) {
  */
 export const settlePush = (
   store: Store,
-  { id, rows }: StagedPush,
+  { id: place, item: { id, rows } }: StagedPush,
   { refused, echo }: PushAnswer,
   caughtUpAt: Instant | null,
 ) =>
@@ -136,7 +150,7 @@ export const settlePush = (
     const added = accepted.flatMap(({ table, row, isNew }) => (isNew ? { table, id: row.id } : []));
     await releaseDependents(tables, added);
     await writer.setLocal(lastAnsweredId, id);
-    await writer.clearLocal(outbox);
+    await writer.dequeue(outbox, [place]);
 
     const cursor = await readCursor(writer);
     const followsCursor = echo?.epoch === cursor.epoch && echo.after === cursor.revision;

@@ -50,8 +50,8 @@ export const alerts: Feature = (services) => {
             : table === 'alertRules' || (table === 'businesses' && before),
         );
         for (const businessId of new Set(relevant.map(({ row }) => businessIdOf(row)))) {
-          const limitCount = await books.read(userId, tx).count('alertRules', { businessId });
-          if (limitCount > 0) await enqueueCheck(tx, { userId, businessId, month: month.from });
+          if (await books.read(userId, tx).hasAny('alertRules', businessId))
+            await enqueueCheck(tx, { userId, businessId, month: month.from });
         }
       }
     },

@@ -6,13 +6,22 @@ import { applyChange, changedFields } from '@mileage/core/records/apply-change';
 import type { Change } from '@mileage/core/records/changes';
 import { keyText, referencesOf } from '@mileage/core/records/references';
 import type { Row, TableName } from '@mileage/core/records/tables';
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, between, desc, eq, not, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
+import { builtOnce } from '../../db/built-once';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { lockBooks } from './revisions';
 import { replacing, saveRecords, type Write, type WriteHooks } from './save-records';
-import { hasIdIn, loadRecords, ownedBy, selectRecords, type Shelf, toHeld } from './stored-records';
+import {
+  anyOwner,
+  hasIdIn,
+  loadRecords,
+  ownedBy,
+  selectRecords,
+  type Shelf,
+  toHeld,
+} from './stored-records';
 import { records } from './tables';
 
 export interface RecordFilter {
@@ -35,6 +44,8 @@ export interface BooksReader {
   list: <Table extends TableName>(table: Table, filter?: ListFilter) => Promise<Row<Table>[]>;
   /** Decrypts nothing. */
   count: (table: TableName, filter: RecordFilter) => Promise<number>;
+  /** Quick enough to ask in every push. */
+  hasAny: (table: TableName, businessId: Id) => Promise<boolean>;
 }
 
 export interface BooksWriter extends BooksReader {
@@ -64,6 +75,15 @@ function matching(table: TableName, filter: RecordFilter) {
   );
 }
 
+const selectAny = builtOnce('select_any_record', (db) =>
+  selectRecords(
+    anyOwner(db),
+    eq(records.businessId, sql.placeholder('businessId')),
+    eq(records.tableName, sql.placeholder('table')),
+    not(records.isDeleted),
+  ).limit(1),
+);
+
 function readerOf(shelf: Shelf): BooksReader {
   async function list<Table extends TableName>(
     table: Table,
@@ -79,6 +99,8 @@ function readerOf(shelf: Shelf): BooksReader {
     list,
     find: async (table, id) => (await list(table, { ids: [id] }))[0] ?? null,
     count: (table, filter) => shelf.db.$count(records, ownedBy(shelf, matching(table, filter))),
+    hasAny: async (table, businessId) =>
+      (await selectAny(shelf.db, { userId: shelf.userId, businessId, table })).length > 0,
   };
 }
 

@@ -1,6 +1,11 @@
 import { Id } from '@mileage/core/id';
 import { changedFields } from '@mileage/core/records/apply-change';
-import { isTableName, keyText, referencesOf } from '@mileage/core/records/references';
+import {
+  isTableName,
+  keyText,
+  type RecordKey,
+  referencesOf,
+} from '@mileage/core/records/references';
 import type { TableName } from '@mileage/core/records/tables';
 import type { PushAnswer, PushedRow, RowRefusal } from '@mileage/core/sync/api';
 import { editableFields, mergePushed } from '@mileage/core/sync/merge';
@@ -23,6 +28,7 @@ const LOCKING_TABLES: TableName[] = ['trips', 'transactions', 'payments', 'invoi
 /** A row that is right in itself, and has yet to be checked against the others. */
 interface Candidate extends Write {
   changed: string[];
+  links: RecordKey[];
   isAsSent: boolean;
   isNews: boolean;
 }
@@ -55,13 +61,12 @@ function merge(pushed: PushedRow, stored: KnownRecords): Candidate | { reason: R
   // An unchanged row is stamped again if the phone's copy differs, so that its pull corrects it.
   const isNews = changed.length > 0 || version !== held?.version || !isAsSent;
   const { before, unknownFields } = replacing(held);
-  return { table, row, changed, before, unknownFields, version, isAsSent, isNews };
+  const links = referencesOf(table, row, changed);
+  return { table, row, changed, links, before, unknownFields, version, isAsSent, isNews };
 }
 
-const linksOf = ({ table, row, changed }: Candidate) => referencesOf(table, row, changed);
-
-function brokenLink(candidate: Candidate, known: KnownRecords): RowRefusal | null {
-  const targets = linksOf(candidate).map(({ table, id }) => known.get(keyText(table, id)));
+function brokenLink({ links }: Candidate, known: KnownRecords): RowRefusal | null {
+  const targets = links.map(({ table, id }) => known.get(keyText(table, id)));
   if (targets.includes(null)) return 'business-deleted';
   return targets.includes(undefined) ? 'missing-reference' : null;
 }
@@ -103,7 +108,10 @@ export async function judgePush(shelf: Shelf, rows: PushedRow[]) {
     else candidates.push(merged);
   }
 
-  const known = await loadRecords(shelf, candidates.flatMap(linksOf));
+  const known = await loadRecords(
+    shelf,
+    candidates.flatMap(({ links }) => links),
+  );
   const writes: Candidate[] = [];
   for (const candidate of candidates) {
     const { table, row } = candidate;

@@ -1,7 +1,7 @@
 import { NEXT_PAGE_HEADER, type PulledPage } from '@mileage/core/sync/api';
 import { firstPage, OPENING_PAGE_ROWS, PULL_PAGE } from '@mileage/core/sync/pages';
 import { gt, sql } from 'drizzle-orm';
-import { builtOnce } from '../../db/built-once';
+import { builtOnce, UNNAMED } from '../../db/built-once';
 import { JsonText } from '../../http/router';
 import { readCounter } from './revisions';
 import { anyOwner, selectRecords, type Shelf, unseal } from './stored-records';
@@ -9,7 +9,7 @@ import { records } from './tables';
 
 // PostgreSQL expects an owner to have less than a page, and would read and sort all the rest for each
 // one. A limit that it can't see makes it follow the index.
-const selectNewer = builtOnce((db) =>
+const selectNewer = builtOnce(UNNAMED, (db) =>
   selectRecords(anyOwner(db), gt(records.revision, sql.placeholder('after'))).orderBy(
     sql`${records.revision} limit (select ${sql.placeholder('limit')}::integer)`,
   ),

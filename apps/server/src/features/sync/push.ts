@@ -1,4 +1,6 @@
+import type { Id } from '@mileage/core/id';
 import type { push, PushAnswer } from '@mileage/core/sync/api';
+import { putBackShared } from '@mileage/core/sync/shared-fields';
 import { and, eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { builtOnce } from '../../db/built-once';
@@ -11,38 +13,43 @@ import { pushes } from './tables';
 
 const { placeholder } = sql;
 
-const selectPush = builtOnce((db) =>
+const insertPush = builtOnce('insert_push', (db) =>
   db
-    .select({ answer: pushes.answer })
-    .from(pushes)
-    .where(and(eq(pushes.userId, placeholder('userId')), eq(pushes.id, placeholder('id')))),
+    .insert(pushes)
+    .values({
+      userId: placeholder('userId'),
+      id: placeholder('id'),
+      previousId: placeholder('previousId'),
+      answer: placeholder('answer'),
+    })
+    .onConflictDoNothing(),
 );
 
-const insertPush = builtOnce((db) =>
-  db.insert(pushes).values({
-    userId: placeholder('userId'),
-    id: placeholder('id'),
-    previousId: placeholder('previousId'),
-    answer: placeholder('answer'),
-  }),
-);
+async function firstAnswer({ db, userId }: Shelf, id: Id) {
+  const [first] = await db
+    .select()
+    .from(pushes)
+    .where(and(eq(pushes.userId, userId), eq(pushes.id, id)));
+  if (!first) throw new Error('The push was forgotten as it came again');
+  return first.answer;
+}
 
 export async function applyPush(
   shelf: Shelf<DatabaseTransaction>,
   hooks: WriteHooks,
-  { id, previousId, rows }: z.output<typeof push.input>,
+  { id, previousId, shared, rows }: z.output<typeof push.input>,
 ): Promise<PushAnswer> {
   const { db, userId } = shelf;
   // A copy of this push that is still running finishes first, and is then found below.
   const { epoch, revision } = await lockBooks(shelf);
-  const [earlier] = await selectPush(db, { userId, id });
-  if (earlier) return earlier.answer;
-
-  const { writes, refused, isAsSent } = await judgePush(shelf, rows);
-  await saveRecords(shelf, hooks, writes);
+  const { writes, refused, isAsSent } = await judgePush(shelf, putBackShared(rows, shared));
   const echo = isAsSent ? { epoch, after: revision, through: revision + writes.length } : null;
-  await insertPush(db, { userId, id, previousId, answer: { refused, echo } });
-  return { refused, echo };
+  const answer = { refused, echo };
+
+  const isRepeat = (await insertPush(db, { userId, id, previousId, answer })).rowCount === 0;
+  if (isRepeat) return firstAnswer(shelf, id);
+  await saveRecords(shelf, hooks, writes);
+  return answer;
 }
 
 /**

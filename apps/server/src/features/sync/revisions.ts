@@ -6,14 +6,14 @@ import { revisionCounters } from './tables';
 
 const UNUSED = { epoch: 0, revision: 0 };
 
-const selectCounter = builtOnce((db) =>
+const selectCounter = builtOnce('select_counter', (db) =>
   db
     .select()
     .from(revisionCounters)
     .where(eq(revisionCounters.userId, sql.placeholder('userId'))),
 );
 
-const lockCounter = builtOnce((db) =>
+const lockCounter = builtOnce('lock_counter', (db) =>
   db
     .insert(revisionCounters)
     .values({ userId: sql.placeholder('userId') })

@@ -12,9 +12,9 @@ import {
   ownedBy,
   type Shelf,
   toStored,
-  upsertRecords,
 } from './stored-records';
 import { records } from './tables';
+import { insertRecords, upsertRecords } from './upsert-records';
 
 export interface Write<Table extends TableName = TableName> extends HeldRecord {
   table: Table;
@@ -45,11 +45,12 @@ const WRITES_PER_SLICE = 250;
 /** Encrypts each slice while PostgreSQL stores the one before, and lets other requests in between. */
 async function sealAndStore(shelf: Shelf<DatabaseTransaction>, writes: Write[]) {
   const seal = (slice: Write[]) => slice.map((write) => toStored(shelf, write.table, write));
+  const store = writes.some(({ before }) => before) ? upsertRecords : insertRecords;
   const [first = [], ...others] = chunk(writes, WRITES_PER_SLICE);
   let sealed = seal(first);
   for (const slice of others)
-    [, sealed] = await Promise.all([upsertRecords(shelf, sealed), setImmediate(slice).then(seal)]);
-  await upsertRecords(shelf, sealed);
+    [, sealed] = await Promise.all([store(shelf, sealed), setImmediate(slice).then(seal)]);
+  await store(shelf, sealed);
 }
 
 async function eraseContents(shelf: Shelf<DatabaseTransaction>, businessId: Id) {

@@ -6,10 +6,10 @@ import { type Row, SCHEMAS, TABLE_NAMES, type TableName } from '@mileage/core/re
 import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { mapValues, omitBy, uniq } from 'es-toolkit';
 import type { z } from 'zod';
-import { builtOnce } from '../../db/built-once';
+import { builtOnce, UNNAMED } from '../../db/built-once';
 import type { Database } from '../../db/database';
 import type { Keyring } from '../../keyring';
-import { records, revisionCounters } from './tables';
+import { records } from './tables';
 
 /** One user's records, in the database or in a transaction. */
 export interface Shelf<Db extends Database = Database> {
@@ -28,20 +28,20 @@ export interface HeldRecord {
 /** Records by `keyText`. Null stands for one that was erased with its business. */
 export type KnownRecords = Map<string, HeldRecord | null>;
 
-type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
+export type StoredRecord = Omit<typeof records.$inferSelect, 'userId' | 'revision' | 'wasMoved'>;
 
 const sealContext = (userId: string, { table, id }: RecordKey) => `${table}:${userId}:${id}`;
 
-const NULL_BY_DEFAULT = mapValues(SCHEMAS, ({ shape }) => {
-  const fields = Object.entries<z.ZodType>(shape);
-  return new Set(
-    fields.filter(([, field]) => field.safeParse(undefined).data === null).map(([name]) => name),
-  );
-});
+const DEFAULTS = mapValues(SCHEMAS, ({ shape }): Fields =>
+  mapValues<Record<string, z.ZodType>, string, unknown>(
+    shape,
+    (field) => field.safeParse(undefined).data,
+  ),
+);
 
-/** Leaves out the nulls that parsing puts back. They are a third of a typical record. */
-const withoutNulls = (table: TableName, row: Fields) =>
-  omitBy(row, (value, name) => value === null && NULL_BY_DEFAULT[table].has(name));
+/** Leaves out the values that parsing puts back. They are nearly half of a typical record. */
+const withoutDefaults = (table: TableName, row: Fields) =>
+  omitBy(row, (value, name) => value === DEFAULTS[table][name]);
 
 export const businessIdOf = (row: Row) => ('businessId' in row ? row.businessId : row.id);
 
@@ -98,7 +98,7 @@ export function toStored(
     sealed: isErasure(table, row)
       ? null
       : keyring.seal(
-          JSON.stringify(Object.assign(withoutNulls(table, row), unknownFields)),
+          JSON.stringify(Object.assign(withoutDefaults(table, row), unknownFields)),
           sealContext(userId, { table, id }),
         ),
   };
@@ -118,7 +118,7 @@ export function toHeld(
  * Looks each id up in the index. Given a long list, PostgreSQL would read all of the user's records
  * for every page of a large push. The limit, which no id reaches, keeps it from joining that way.
  */
-const selectEach = builtOnce((db) => {
+const selectEach = builtOnce(UNNAMED, (db) => {
   const held = selectRecords(anyOwner(db), sql`${records.id} = wanted`)
     .limit(TABLE_NAMES.length)
     .as('held');
@@ -139,30 +139,4 @@ export async function loadRecords(shelf: Shelf, keys: { id: Id }[]): Promise<Kno
   const ids = uniq(keys.map(({ id }) => id));
   const found = await selectEach(shelf.db, { userId: shelf.userId, ids });
   return new Map(found.map((record) => [keyText(record.table, record.id), toHeld(shelf, record)]));
-}
-
-/**
- * Stores each record under the user's next revision. The caller holds the user's lock. It sends an
- * array for each column: building a statement with a value for each cell is far slower.
- */
-export async function upsertRecords({ db, userId }: Shelf, stored: StoredRecord[]) {
-  const column = (name: keyof StoredRecord) =>
-    sql`${sql.param(stored.map((record) => record[name]))}::${sql.raw(records[name].getSQLType())}[]`;
-  await db.execute(sql`
-    with counter as (
-      update ${revisionCounters} set revision = revision + ${stored.length}
-      where user_id = ${userId} returning revision - ${stored.length} as before)
-    insert into ${records}
-      (user_id, table_name, id, version, business_id, day, payment_id, is_deleted, is_waiting,
-       sealed, revision)
-    select ${userId}, *, (select before from counter) + row_number() over () from unnest(
-      ${column('tableName')}, ${column('id')}, ${column('version')}, ${column('businessId')},
-      ${column('day')}, ${column('paymentId')}, ${column('isDeleted')}, ${column('isWaiting')},
-      ${column('sealed')})
-    on conflict (user_id, id, table_name) do update set
-      revision = excluded.revision, version = excluded.version,
-      business_id = excluded.business_id, day = excluded.day,
-      payment_id = excluded.payment_id, is_deleted = excluded.is_deleted,
-      is_waiting = excluded.is_waiting, sealed = excluded.sealed,
-      was_moved = records.was_moved or records.business_id <> excluded.business_id`);
 }

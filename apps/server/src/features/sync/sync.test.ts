@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { applyChange } from '@mileage/core/records/apply-change';
 import { create, remove, update } from '@mileage/core/records/changes';
-import { pull, push } from '@mileage/core/sync/api';
+import { pull, push, pushV1 } from '@mileage/core/sync/api';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../../../../test/support/server';
 import { expense } from '../../../../../test/support/store';
@@ -68,6 +68,16 @@ test("a push can neither change nor point to another user's records", async () =
   expect(await theirs.call(pull, { after: 0 })).toEqual(before);
   expect(await mine.list('transactions')).toMatchObject([{ note: 'mine' }]);
   await expect(server.client().call(pull, { after: 0 })).rejects.toThrow('signed-out');
+});
+
+test('a phone from before shared fields still pushes, and a long text can’t be shared', async () => {
+  const { call, list, businessId } = await ownerWithBusiness();
+  const rows = [fresh(expense(businessId))];
+  await call(pushV1, { id: randomUUID(), rows });
+  expect(await list('transactions')).toEqual([rows[0].row]);
+
+  const shared = { transactions: { note: 'long'.repeat(20) } };
+  await expect(call(push, { id: randomUUID(), shared, rows })).rejects.toThrow('invalid-input');
 });
 
 test("a push cannot forge what is the server's", async () => {
