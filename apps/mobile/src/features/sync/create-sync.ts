@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Unreachable } from '../../api/client';
 import type { RawTables } from '../../db/raw-tables';
-import type { Reader, Store, Topic } from '../../db/store';
+import type { Reader, Topic } from '../../db/store';
 import { readBacklog } from './backlog';
 import { cursorSetting } from './cursor';
 import { AFTER_WRITE_MS, retryDelay, WHILE_IDLE_MS } from './delays';
