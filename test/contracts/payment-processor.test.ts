@@ -151,7 +151,7 @@ describe.each([
     const { port, account, world } = await start();
     const id = await port.draftInvoice(account, INVOICE);
     expect(await port.draftInvoice(account, INVOICE)).toBe(id);
-    expect(await port.latestInvoiceNumbers(account)).toEqual(['INV-0001']);
+    expect(await port.latestInvoices(account)).toEqual([{ invoiceId: INVOICE.invoiceId, processorId: id, number: 'INV-0001' }]);
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'draft', url: null });
     for (const key of ['invoice', 'invoice', 'reminder'])
       await port.sendInvoice(account, id, { key });
@@ -168,12 +168,33 @@ describe.each([
       status: 'processing',
       amountCents: 3248,
       tap: null,
-      invoice: { invoiceId: INVOICE.invoiceId, totalCents: 3248, taxCents: 248 },
+      invoice: { invoiceId: INVOICE.invoiceId, processorId: id, totalCents: 3248, taxCents: 248 },
     });
     await world.settle(payments[0], 'succeeded');
     await port.closeInvoice(account, id, 'void');
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'paid' });
     expect(await port.readPayment(account, payments[0])).toMatchObject({ status: 'succeeded' });
+  });
+
+  const TRIM = { description: 'Trim (3 × $2.00)', quantity: 1, unitCents: 500 };
+  const LABOR = { description: 'Labor', quantity: 2.25, unitCents: 123_401 };
+  test.each([
+    { taxPercent: 8.875, lines: [{ untaxed: LABOR }, TRIM, { ...TRIM, quantity: 2 }] },
+    { taxPercent: 0, lines: [LABOR] },
+  ])('a sent invoice is announced, and reads back whole at $taxPercent%', async (terms) => {
+    const { port, account } = await start();
+    const { key, invoiceId, ...written } = {
+      ...INVOICE,
+      ...terms,
+      lines: invoiceTotals(terms).lines,
+      dueAt: Date.UTC(2099, 0),
+      message: 'Thank you',
+    };
+    const id = await port.draftInvoice(account, { key, invoiceId, ...written });
+    expect(await port.readIssuedInvoice(account, id)).toBeNull();
+    await port.sendInvoice(account, id, { key });
+    expect(await port.eventsSince(account, 0)).toEqual([{ account, about: 'invoice', id }]);
+    expect(await port.readIssuedInvoice(account, id)).toEqual({ ...written, issuedAt: expect.any(Number) });
   });
 
   test.each(['void', 'paid'])('an unpaid invoice can be closed as %s', async (status) => {

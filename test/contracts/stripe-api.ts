@@ -61,7 +61,8 @@ export function stripeApi() {
     requests: [] as { path: string; params: object; account: string | null }[],
   };
   const answers = new Map<string, object>();
-  let customerEmail = '';
+  let customer: Some<Stripe.Customer> = {};
+  let taxRate: Some<Stripe.TaxRate> = {};
 
   const route = (method: 'get' | 'post', path: string, answer: (params) => object) =>
     http[method](STRIPE_API + path, async ({ request }) => {
@@ -146,29 +147,49 @@ export function stripeApi() {
     route('get', '/v1/refunds', () => listOf(state.refunds)),
     route('get', '/v1/disputes', () => listOf(state.disputes)),
     route('get', '/v1/customers', () => listOf([])),
-    route('post', '/v1/customers', ({ email }): Some<Stripe.Customer> => ({
-      id: newId('cus'),
-      email: (customerEmail = email),
-    })),
+    route('post', '/v1/customers', ({ name, email }) => (customer = { id: newId('cus'), name, email })),
     route('get', '/v1/invoices', () => listOf(state.invoice ? [state.invoice] : [])),
-    route('post', '/v1/invoices', ({ metadata, number }) =>
-      changeInvoice({ id: newId('in'), object: 'invoice', status: 'draft', metadata, number }),
+    route('post', '/v1/invoices', ({ metadata, number, due_date: due, description = null }) =>
+      changeInvoice({
+        id: newId('in'),
+        object: 'invoice',
+        status: 'draft',
+        status_transitions: { finalized_at: null },
+        customer_name: customer.name,
+        customer_email: customer.email,
+        due_date: Number(due),
+        description,
+        metadata,
+        number,
+      }),
     ),
     route('post', '/v1/invoices/:id/add_lines', ({ lines }) => {
-      const sum = (amounts: string[]) => sumBy(amounts, Number);
-      const tax = sum(lines.map((line) => line.tax_amounts?.[0].amount ?? 0));
-      return changeInvoice({
-        total: tax + sum(lines.map((line) => line.amount)),
-        total_taxes: [{ amount: tax }],
-      });
+      const data = lines.map(({ description, amount, tax_amounts: taxes = [] }) => ({
+        description,
+        amount: Number(amount),
+        taxes: taxes.map((tax) => {
+          taxRate = { id: 'txr_1', percentage: Number(tax.tax_rate_data.percentage) };
+          return { amount: Number(tax.amount), tax_rate_details: { tax_rate: taxRate.id } };
+        }),
+      }));
+      const taxes = data.flatMap((line) => line.taxes);
+      const total = sumBy([...data, ...taxes], ({ amount }) => amount);
+      return changeInvoice({ lines: { data }, total, total_taxes: taxes });
     }),
     route('get', '/v1/invoices/:id', () => state.invoice),
+    route('get', '/v1/invoices/:id/lines', () => state.invoice.lines),
+    route('get', '/v1/tax_rates/txr_1', () => taxRate),
     route('post', '/v1/invoices/:id/finalize', () => {
       openIntent(state.invoice.total);
-      return changeInvoice({ status: 'open', hosted_invoice_url: 'https://invoice.stripe.test/i' });
+      return changeInvoice({
+        status: 'open',
+        status_transitions: { finalized_at: now() },
+        hosted_invoice_url: 'https://invoice.stripe.test/i',
+      });
     }),
     route('post', '/v1/invoices/:id/send', () => {
-      state.mailedTo.push(customerEmail);
+      state.mailedTo.push(customer.email);
+      announce('invoice.sent', state.invoice);
       return state.invoice;
     }),
     route('post', '/v1/invoices/:id/void', () => changeInvoice({ status: 'void' })),

@@ -1,7 +1,6 @@
 import { remove, update } from '@mileage/core/records/changes';
-import { pushes, records, revisionCounters } from '@mileage/server/features/sync/tables';
-import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { backUp } from '../support/backup';
 import { startTestServer } from '../support/server';
 import { expense } from '../support/store';
 import { twoPhones } from './two-phones';
@@ -9,28 +8,12 @@ import { twoPhones } from './two-phones';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-/** Backs up what the server holds for `user`, and returns how to restore it. */
-async function backUp({ user }) {
-  const tables = [records, pushes, revisionCounters];
-  const isTheirs = (table) => eq(table.userId, user.id);
-  const rows = await Promise.all(
-    tables.map((table) => server.db.select().from(table).where(isTheirs(table))),
-  );
-  return async (epoch = 1) => {
-    for (const [index, table] of tables.entries()) {
-      await server.db.delete(table).where(isTheirs(table));
-      await server.db.insert(table).values(rows[index]);
-    }
-    await server.db.update(revisionCounters).set({ epoch }).where(isTheirs(revisionCounters));
-  };
-}
-
 test.each([
   ['was told of it', 1],
   ["wasn't told", 0],
 ])('phones give back the records that a restore lost, if the server %s', async (_, epoch) => {
   const { owner, a, b, businessId, settle } = await twoPhones(server);
-  const restore = await backUp(owner);
+  const restore = await backUp(server, owner);
   await a.store.write([expense(businessId)]);
   await a.syncUp();
   await restore(epoch);
@@ -44,7 +27,7 @@ test.each(['ab', 'ba'])(
   'the newest copy gives back edits and deletions, in order %s',
   async (order) => {
     const { owner, id, edit, settle, ...phones } = await twoPhones(server);
-    const restore = await backUp(owner);
+    const restore = await backUp(server, owner);
     await edit(phones.a, { note: 'first', merchant: 'Kept' });
     await settle();
     await phones.b.store.write([
@@ -67,7 +50,7 @@ test.each(['ab', 'ba'])(
 
 test("an edit pushed before the phone hears of a restore brings back the owner's lost edits", async () => {
   const { owner, a, b, id, edit, entryOn, settle } = await twoPhones(server);
-  const restore = await backUp(owner);
+  const restore = await backUp(server, owner);
   await server.services.books.edit(owner.user.id, ({ write }) =>
     write([update('transactions', id, { bankTxnId: 'line' })]),
   );

@@ -35,6 +35,7 @@ export interface HeldPayment extends PaymentState {
 export interface HeldInvoice extends NewInvoice, Pick<ProcessorInvoice, 'status'> {
   id: string;
   payment: string;
+  issuedAt?: Instant;
 }
 
 /** All that the stand-in processor knows of one business. Lists are oldest first. */

@@ -9,6 +9,7 @@ import { verifySignedEvent } from '../signed-event';
 import {
   type Account,
   createAccounts,
+  type HeldInvoice,
   type HeldPayment,
   newId,
   type ProcessorSurroundings,
@@ -28,6 +29,8 @@ function addPayment(
   account.payments.push({ id, status: 'awaiting', ...payment, ...nothingYet });
   return id;
 }
+
+const idsOf = ({ invoiceId, id }: HeldInvoice) => ({ invoiceId, processorId: id });
 
 export type ProcessorStandIn = ReturnType<typeof createProcessorStandIn>;
 
@@ -74,8 +77,7 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
       const invoice = invoices.find(({ payment }) => payment === id);
       if (!invoice) return { ...state, invoice: null };
       const taxCents = sumCents(invoice.lines.map((line) => line.taxCents));
-      const { invoiceId } = invoice;
-      return { ...state, invoice: { invoiceId, taxCents, totalCents: state.amountCents } };
+      return { ...state, invoice: { ...idsOf(invoice), taxCents, totalCents: state.amountCents } };
     },
     async sendReceipt(account, id, email) {
       const { name, payments } = await read(account);
@@ -99,8 +101,8 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         announce('payment', id);
       }),
 
-    latestInvoiceNumbers: async (account) =>
-      (await read(account)).invoices.map(({ number }) => number),
+    latestInvoices: async (account) =>
+      (await read(account)).invoices.map((one) => ({ ...idsOf(one), number: one.number })),
     draftInvoice: (accountId, { key, ...invoice }) =>
       changeOnce(accountId, key, (account) => {
         refuseUnless(invoice.dueAt > clock.now());
@@ -111,13 +113,15 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
         return id;
       }),
     sendInvoice: (account, id, { key }) =>
-      changeOnce(account, `${key}:send`, async ({ name, invoices, payments }) => {
+      changeOnce(account, `${key}:send`, async ({ name, invoices, payments }, announce) => {
         const invoice = withId(invoices, id);
         refuseUnless(invoice.status === 'draft' || invoice.status === 'sent');
         invoice.status = 'sent';
+        invoice.issuedAt ??= clock.now();
         const total = formatMoney(withId(payments, invoice.payment).amountCents, 'en');
         const text = `${total} is due. Pay it online:\n\n${invoiceUrl(account, id)}`;
         await mail(invoice.customer.email, `Invoice ${invoice.number} from ${name}`, text);
+        announce('invoice', id);
       }),
     closeInvoice: (account, id, as) =>
       change(account, ({ invoices, payments }, announce) => {
@@ -134,6 +138,10 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
       return status === 'draft'
         ? { invoiceId, status, url: null, payments: [] }
         : { invoiceId, status, url: invoiceUrl(account, id), payments: [payment] };
+    },
+    async readIssuedInvoice(account, id) {
+      const { issuedAt, ...invoice } = withId((await read(account)).invoices, id);
+      return issuedAt ? { ...omit(invoice, ['id', 'invoiceId', 'payment', 'status']), issuedAt } : null;
     },
 
     readPayout: async (account, id) => (await read(account)).payouts[id] ?? null,

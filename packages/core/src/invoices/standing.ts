@@ -11,9 +11,9 @@ export const USUAL_DAYS_TO_PAY = [0, 7, DEFAULT_DAYS_TO_PAY, 30];
 /** The prefix keeps a spreadsheet from dropping the zeros. */
 export const invoiceNumber = (number: number) => `INV-${String(number).padStart(4, '0')}`;
 
-/** The highest of those that `invoiceNumber` could have written, or 0. */
-export const highestInvoiceNumber = (texts: string[]) =>
-  Math.max(0, ...texts.map((text) => Number(/^INV-(\d{4,7})$/.exec(text)?.[1] ?? 0)));
+/** Null unless `invoiceNumber` could have written it. */
+export const parseInvoiceNumber = (text: string | null) =>
+  Number(text?.match(/^INV-(\d{4,7})$/)?.[1]) || null;
 
 export type InvoiceStanding = Invoice['status'] | 'being-paid' | 'overdue';
 

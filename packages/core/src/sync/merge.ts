@@ -16,6 +16,9 @@ const shapeOf = (table: TableName): Partial<Record<string, z.ZodType>> => SCHEMA
 const isPaymentEntry = (table: TableName, row: Fields) =>
   table === 'transactions' && (row.source === 'payment' || row.paymentId !== null);
 
+const isIssuedInvoice = (table: TableName, { status }: Fields) =>
+  table === 'invoices' && (status === 'sent' || status === 'paid' || status === 'void');
+
 function trespass(
   table: TableName,
   row: Fields,
@@ -41,6 +44,8 @@ export function editableFields(table: TableName, row: Fields) {
   const owned: 'all' | string[] = SERVER_OWNED[table] ?? [];
   if (owned === 'all') return [];
   if (isPaymentEntry(table, row)) return OPEN_ON_PAYMENT_ENTRIES;
+  // The processor gives its terms back. Until then this is refused, so the phone keeps its copy.
+  if (isIssuedInvoice(table, row)) return ['processorId'];
   return Object.keys(row).filter((field) => !owned.includes(field));
 }
 

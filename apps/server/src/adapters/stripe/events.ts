@@ -3,7 +3,7 @@ import type { PaymentProcessor, ProcessorEvent } from '../../features/payments/p
 import { ForgedWebhook } from '../../features/webhooks/delivery';
 import { idOf, oldestFirst, on, PAGE, toSeconds } from './conventions';
 
-/** The webhook endpoint subscribes to these, as docs/settings.md says. Stripe lists 20 at most. */
+/** What the sweep asks for, and docs/settings.md subscribes to. Stripe lists 20 at most. */
 const EVENT_TYPES = [
   'payment_intent.processing',
   'payment_intent.payment_failed',
@@ -18,6 +18,7 @@ const EVENT_TYPES = [
   'charge.dispute.funds_withdrawn',
   'charge.dispute.funds_reinstated',
   'invoice_payment.paid',
+  'invoice.sent',
   'invoice.paid',
   'invoice.voided',
   'payout.created',

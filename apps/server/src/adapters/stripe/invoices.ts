@@ -1,5 +1,4 @@
-import { formatMoney } from '@mileage/core/money';
-import { round } from 'es-toolkit';
+import { MAX_INVOICE_LINES } from '@mileage/core/records/invoice';
 import type Stripe from 'stripe';
 import type {
   NewInvoice,
@@ -7,7 +6,8 @@ import type {
   ProcessorInvoice,
 } from '../../features/payments/processor';
 import { readAccount } from './accounts';
-import { CURRENCY, idOf, oldestFirst, on, ownInvoiceId, PAGE, toSeconds } from './conventions';
+import { CURRENCY, fromSeconds, idOf, oldestFirst, on, ownInvoiceId, PAGE, toSeconds } from './conventions';
+import { billedItem, linesOf } from './invoice-lines';
 
 /** One that was written off as uncollectible can still be paid. */
 const STATUSES: Partial<Record<string, ProcessorInvoice['status']>> = {
@@ -19,22 +19,6 @@ const STATUSES: Partial<Record<string, ProcessorInvoice['status']>> = {
 
 const statusOf = ({ status }: Stripe.Invoice) => STATUSES[status ?? 'draft'] ?? 'draft';
 
-/** Gives amounts and not rates, so that Stripe's rounding can't make a total other than ours. */
-const linesOf = ({ lines, taxPercent }: NewInvoice): Stripe.InvoiceAddLinesParams.Line[] => {
-  const rate = { display_name: 'Sales tax', inclusive: false, percentage: round(taxPercent, 4) };
-  return lines.map(({ description, quantity, unitCents, amountCents, taxCents, isTaxed }) => ({
-    description:
-      quantity === 1
-        ? description
-        : `${description} (${quantity} × ${formatMoney(unitCents, 'en')})`,
-    amount: amountCents,
-    tax_amounts:
-      taxPercent > 0 && isTaxed
-        ? [{ amount: taxCents, taxable_amount: amountCents, tax_rate_data: rate }]
-        : undefined,
-  }));
-};
-
 export function stripeInvoices(stripe: Stripe) {
   async function customerFor(account: string, wanted: NewInvoice['customer'], key: string) {
     const { data } = await stripe.customers.list({ ...PAGE, email: wanted.email }, on(account));
@@ -44,10 +28,15 @@ export function stripeInvoices(stripe: Stripe) {
 
   const retrieve = (account: string, id: string) => stripe.invoices.retrieve(id, {}, on(account));
 
+  async function taxPercentOf(account: string, { total_taxes: taxes }: Stripe.Invoice) {
+    const rate = taxes?.[0]?.tax_rate_details?.tax_rate;
+    return rate ? (await stripe.taxRates.retrieve(idOf(rate), {}, on(account))).percentage : 0;
+  }
+
   return {
-    async latestInvoiceNumbers(account) {
+    async latestInvoices(account) {
       const { data } = await stripe.invoices.list(PAGE, on(account));
-      return data.flatMap(({ number }) => number ?? []);
+      return data.reverse().map((one) => ({ invoiceId: ownInvoiceId(one), processorId: one.id, number: one.number }));
     },
 
     async draftInvoice(account, { key, ...invoice }) {
@@ -97,6 +86,24 @@ export function stripeInvoices(stripe: Stripe) {
         status: statusOf(invoice),
         url: invoice.hosted_invoice_url ?? null,
         payments: links.flatMap(({ payment }) => payment.payment_intent ?? []).map(idOf),
+      };
+    },
+
+    async readIssuedInvoice(account, id) {
+      const invoice = await retrieve(account, id);
+      const { number, due_date: due, customer_name: name, customer_email: email } = invoice;
+      const issued = invoice.status_transitions.finalized_at;
+      if (!issued || !number || !due || !name || !email) return null;
+      const taxPercent = await taxPercentOf(account, invoice);
+      const lines = await stripe.invoices.listLineItems(id, { limit: MAX_INVOICE_LINES }, on(account));
+      return {
+        number,
+        customer: { name, email },
+        lines: lines.data.map((line) => billedItem(line, taxPercent)),
+        taxPercent,
+        dueAt: fromSeconds(due),
+        message: invoice.description,
+        issuedAt: fromSeconds(issued),
       };
     },
   } satisfies Partial<PaymentProcessor>;

@@ -59,6 +59,7 @@ function invoiceOf(link: Stripe.InvoicePayment | undefined): ProcessorPayment['i
   if (!invoice || invoice.deleted) return null;
   return {
     invoiceId: ownInvoiceId(invoice),
+    processorId: invoice.id,
     totalCents: cents(invoice.total),
     taxCents: sumCents(invoice.total_taxes?.map(({ amount }) => cents(amount)) ?? []),
   };

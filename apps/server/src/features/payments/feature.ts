@@ -61,6 +61,8 @@ export const payments: Feature = (services) => {
     periodicJobs: [
       { name: 'sweep-payments', cron: '40 */6 * * *', run: () => sweepAccounts(services) },
     ],
+    // After a restore from a backup, owners can't wait hours for their invoices and payments.
+    start: () => sweepAccounts(services),
     // The account at the processor is the owner's, with their money and tax forms, so it stays.
     async eraseBusiness(tx, { userId, businessId }) {
       await tx

@@ -2,11 +2,7 @@ import { Refusal } from '@mileage/core/api/refusal';
 import { dayAt, instantAt } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { termsFingerprint } from '@mileage/core/invoices/api';
-import {
-  highestInvoiceNumber,
-  invoiceNumber,
-  unsendableFields,
-} from '@mileage/core/invoices/standing';
+import { invoiceNumber, parseInvoiceNumber, unsendableFields } from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { type Patch, update } from '@mileage/core/records/changes';
 import type { Invoice } from '@mileage/core/records/invoice';
@@ -16,8 +12,9 @@ import type { DatabaseTransaction } from '../../db/database';
 import { type Attempt, defineJob, enqueue } from '../../jobs/job';
 import type { Services } from '../../services';
 import { isAccount, type Merchant } from './merchant';
-import type { NewInvoice } from './processor';
+import type { InvoiceIds, NewInvoice } from './processor';
 import { reconcileInvoice } from './reconcile';
+import { recoverInvoice } from './recover-invoice';
 import { paymentAccounts } from './tables';
 
 const LAST_MINUTE = 24 * 60 - 1;
@@ -40,14 +37,34 @@ async function nextNumber(tx: DatabaseTransaction, account: string, highestGiven
   return row?.lastInvoiceNumber;
 }
 
+/** Whether it went out before a restore from a backup. If so, its record is made whole again. */
+async function wasSentBefore(
+  services: Services,
+  merchant: Merchant,
+  invoiceId: Id,
+  latest: InvoiceIds[],
+) {
+  for (const earlier of latest.filter((one) => one.invoiceId === invoiceId)) {
+    if (!(await recoverInvoice(services, merchant, earlier))) continue;
+    await reconcileInvoice(services, merchant, earlier.processorId);
+    return true;
+  }
+  return false;
+}
+
 /** Freezes the invoice, numbers it and queues its mail, all or none, so no number is skipped. */
 export async function queueInvoice(
-  { books, clock }: Services,
-  { userId, account, business, processor }: Merchant,
+  services: Services,
+  merchant: Merchant,
   { invoiceId, fingerprint }: { invoiceId: Id; fingerprint: Id },
 ) {
-  // Our own count goes back with a restore from a backup.
-  const highestGiven = highestInvoiceNumber(await processor.latestInvoiceNumbers(account));
+  const { books, clock } = services;
+  const { userId, account, business, processor } = merchant;
+  const latest = await processor.latestInvoices(account);
+  if (await wasSentBefore(services, merchant, invoiceId, latest))
+    throw new Refusal('invoice-changed');
+  // Our own count goes back with a restore too.
+  const highestGiven = Math.max(0, ...latest.map(({ number }) => parseInvoiceNumber(number) ?? 0));
   await books.edit(userId, async ({ find, write, tx }) => {
     const invoice = await find('invoices', invoiceId);
     if (!invoice || termsFingerprint(invoice) !== fingerprint) throw new Refusal('invoice-changed');
@@ -95,10 +112,13 @@ export async function issueInvoice(
 ) {
   const { processor, account, userId, business } = merchant;
   const invoice = await services.books.read(userId).find('invoices', invoiceId);
-  if (!invoice) return;
+  if (invoice?.status !== 'sending') return;
   // The processor repeats a key's failure too, so each of the owner's tries has its own.
   const key = `invoice:${invoiceId}:${invoice.sentAt}`;
   try {
+    // A backup can hold this job, and outlive the processor's memory of its key.
+    if (await wasSentBefore(services, merchant, invoiceId, await processor.latestInvoices(account)))
+      return;
     const processorId =
       invoice.processorId ??
       (await processor.draftInvoice(account, { key, ...forProcessor(invoice, business.timeZone) }));

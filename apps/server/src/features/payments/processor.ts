@@ -19,9 +19,14 @@ export const ProcessorEvent = z.object({
 });
 export type ProcessorEvent = z.infer<typeof ProcessorEvent>;
 
+export interface InvoiceIds {
+  /** Null for an invoice that was written on the processor's own site. */
+  invoiceId: Id | null;
+  processorId: string;
+}
+
 export interface ProcessorPayment extends PaymentState {
-  /** `invoiceId` is null for an invoice that was written on the processor's own site. */
-  invoice: { invoiceId: Id | null; totalCents: Cents; taxCents: Cents } | null;
+  invoice: (InvoiceIds & { totalCents: Cents; taxCents: Cents }) | null;
   /** What `createTap` was told, which outlasts a loss of our own record. */
   tap: Omit<Charged, 'grossCents'> | null;
 }
@@ -44,6 +49,8 @@ export interface NewInvoice {
   dueAt: Instant;
   message: string | null;
 }
+
+export type IssuedInvoice = Omit<NewInvoice, 'invoiceId'> & { issuedAt: Instant };
 
 export interface Place {
   name: string;
@@ -81,14 +88,16 @@ export interface PaymentProcessor {
   sendReceipt(account: string, id: string, email: string): Promise<void>;
   refund(account: string, id: string, refund: Once<{ amountCents: Cents }>): Promise<void>;
 
-  /** Those of the account's newest invoices, whoever wrote them. */
-  latestInvoiceNumbers(account: string): Promise<string[]>;
+  /** The account's newest invoices, whoever wrote them, in the order that they were made. */
+  latestInvoices(account: string): Promise<(InvoiceIds & { number: string | null })[]>;
   draftInvoice(account: string, invoice: Once<NewInvoice>): Promise<string>;
   /** Mails it, after making it final if it is a draft. */
   sendInvoice(account: string, id: string, mail: Once): Promise<void>;
   /** Does nothing unless it is waiting to be paid. */
   closeInvoice(account: string, id: string, as: Closing): Promise<void>;
   readInvoice(account: string, id: string): Promise<ProcessorInvoice>;
+  /** What `draftInvoice` was told, which outlasts a loss of our own record. Null for a draft. */
+  readIssuedInvoice(account: string, id: string): Promise<IssuedInvoice | null>;
 
   /** Null for one that has failed, or isn't in US dollars. */
   readPayout(account: string, id: string): Promise<ProcessorPayout | null>;

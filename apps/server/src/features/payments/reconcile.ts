@@ -11,6 +11,7 @@ import type { Services } from '../../services';
 import type { BooksReader, BooksWriter } from '../sync/books';
 import type { Merchant } from './merchant';
 import type { ProcessorEvent, ProcessorPayment } from './processor';
+import { recoverInvoice } from './recover-invoice';
 import { processorReadings as readings } from './tables';
 
 /**
@@ -75,6 +76,7 @@ export async function reconcilePayment(
   const save = await beginReading(services, merchant, processorId);
   const state = await merchant.processor.readPayment(merchant.account, processorId);
   if (!state) return;
+  if (state.invoice) await recoverInvoice(services, merchant, state.invoice);
   await save(async (books) => {
     const id = paymentIdOf(processorId);
     const known = await books.find('payments', id);
@@ -108,6 +110,7 @@ export async function reconcileInvoice(
 ) {
   const save = await beginReading(services, merchant, processorId);
   const state = await merchant.processor.readInvoice(merchant.account, processorId);
+  await recoverInvoice(services, merchant, { ...state, processorId });
   for (const id of state.payments) await reconcilePayment(services, merchant, id);
   await save(async (books) => {
     const invoice = await ownInvoice(books, merchant, state.invoiceId);
