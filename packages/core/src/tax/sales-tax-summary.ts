@@ -1,6 +1,8 @@
 import { groupBy } from 'es-toolkit';
 import { isSale } from '../books/category-role';
 import {
+  CATCH_ALL,
+  directionOf,
   type LedgerEntry,
   type Posting,
   postingsOf,
@@ -27,7 +29,9 @@ function sourceOf({
   entry,
 }: TaxedPosting): TaxSource | 'taken-out' | 'remittance' {
   if (key === 'sales-tax') {
-    return entry.splits?.some((part) => isSale(part.categoryKey)) ? 'taken-out' : 'remittance';
+    const unnamed = CATCH_ALL[directionOf(entry.amountCents)];
+    const isOfSale = entry.splits?.some((part) => isSale(part.categoryKey ?? unnamed));
+    return isOfSale ? 'taken-out' : 'remittance';
   }
   if (isSale(key)) return 'sales';
   if (key === 'meals' || key === 'entertainment') return 'meals';

@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { expense, testStore } from '../../../../../test/support/store';
 import { getSalesTax } from './sales-tax';
 
+const part = (weight, categoryKey, isBusiness = true) => ({ weight, categoryKey, isBusiness });
+
 test('a quarter’s taxes are summed by what limits their credit', async () => {
   const taxRegistration = { from: '2026-04-15', to: null };
   const { store, business, businessId } = await testStore({ country: 'CA', taxRegistration });
@@ -15,7 +17,6 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
       qstCents: 998,
       ...fields,
     });
-  const part = (weight, categoryKey, isBusiness = true) => ({ weight, categoryKey, isBusiness });
   const half = (isBusiness) => part(1, 'phone-internet', isBusiness);
   await store.write([
     ...['04-14', '04-15', '05-01', '06-30', '07-01'].map((day) =>
@@ -42,5 +43,19 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
     ],
     takenOutCents: 700,
     remittedCents: 1498,
+  });
+});
+
+test('PST on income with no category is collected, and doesn’t lessen what was remitted', async () => {
+  const taxRegistration = { from: '2026-01-01', to: null };
+  const { store, business, businessId } = await testStore({ country: 'CA', taxRegistration });
+  const entry = (amountCents, fields) => expense(businessId, { date: '2026-06-30', amountCents, ...fields });
+  await store.write([
+    entry(11_200, { gstCents: 500, splits: [part(10_500, null), part(700, 'sales-tax')] }),
+    ...[-500, -700].map((remitted) => entry(remitted, { categoryKey: 'sales-tax' })),
+  ]);
+  expect(await getSalesTax(store, business, quartersOf(2026)[1])).toMatchObject({
+    takenOutCents: 700,
+    remittedCents: 1200,
   });
 });
