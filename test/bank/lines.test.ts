@@ -12,6 +12,7 @@ import { expense } from '../support/store';
 import { importFile } from '../../apps/mobile/src/features/import/import-file';
 import { undoImport } from '../../apps/mobile/src/features/import/undo-import';
 import { openFile } from '../../apps/mobile/src/features/import/open-file';
+import { matchesOf } from '../../apps/mobile/src/features/review/match-queries';
 import { reviewCount, reviewPage } from '../../apps/mobile/src/features/review/queries';
 
 const server = await startTestServer();
@@ -206,7 +207,7 @@ describe('nothing doubles', () => {
     expect(await customer.questions()).toMatchObject([{ entry: { id: edited.id } }]);
   });
 
-  async function withStatement() {
+  async function withStatement(firstLine = {}) {
     const customer = await linked();
     const { store, businessId, daysAgo, accountIds } = customer;
     const lines = [
@@ -221,6 +222,7 @@ describe('nothing doubles', () => {
       amountCents: -100 * descriptor.length,
       date: daysAgo(150 - index),
       postedOn: daysAgo(149 - index),
+      ...(index === 0 && firstLine),
     }));
     const rows = lines.map(
       (line) => `${line.postedOn},${line.descriptor},${line.amountCents / 100}.00`,
@@ -245,6 +247,21 @@ describe('nothing doubles', () => {
     expect(await added()).toBe(lines.length);
     await undoImport(store, { id: importId, businessId }, Date.now());
     expect(await added()).toBe(lines.length);
+  });
+
+  test.each(['file', 'bank'])('once a deposit from the %s has given way to its checks', async (origin) => {
+    const deposit = { descriptor: 'MOBILE DEPOSIT', amountCents: 42_500 };
+    const { lines, bringFile, post, added, worded, settle, store, businessId } = await withStatement(deposit);
+    const [{ date }] = lines;
+    await store.write([30_000, 12_500].map((amountCents) => expense(businessId, { date, amountCents })));
+    await (origin === 'file' ? bringFile() : post(...lines));
+    const [match] = await matchesOf(store, businessId, await worded(deposit.descriptor));
+    await store.write(acceptMatch(match));
+    await settle();
+
+    await (origin === 'file' ? post(...lines) : bringFile());
+    await bringFile();
+    expect(await added()).toBe(lines.length + 1);
   });
 
   test('when the file comes second', async () => {

@@ -1,5 +1,6 @@
 import { confirmVerification } from '@mileage/core/accounts/api';
 import { startOnboarding } from '@mileage/core/payments/api';
+import { create } from '@mileage/core/records/changes';
 import { readAccountMail } from '../support/mail';
 import { goPremium } from './support/premium';
 import { expect, test } from './support/test';
@@ -165,7 +166,18 @@ test('an invoice is drafted offline, sent, paid on its page and booked, and the 
   await phone.tap('Send the invoice');
   await phone.tap('Mark as paid');
   await phone.tap('Record $216.50');
-  await expect(phone.text('$216.50 was paid outside Stripe, and is in your books.')).toBeVisible();
+  const isBooked = phone.text('$216.50 was paid outside Stripe, and is in your books.');
+  await expect(isBooked).toBeVisible();
+
+  const [{ businessId, date }] = await phone.list('transactions');
+  const sale = { businessId, date, categoryKey: 'sales', status: 'confirmed' };
+  await phone.write([
+    create('transactions', { ...sale, amountCents: 8000, source: 'manual', merchant: 'Bob Lee' }),
+    create('transactions', { ...sale, amountCents: 29_650, source: 'import', descriptor: 'Deposit' }),
+  ]);
+  await expect(phone.text('Deposited together?')).toBeVisible();
+  await phone.tap('Join them');
+  await expect(isBooked).toBeVisible();
 });
 
 test('a Canadian business has no payment screens', async ({ phone }) => {

@@ -1,3 +1,4 @@
+import { incomeEntry } from '@mileage/core/invoices/paid-elsewhere';
 import { create, type Draft } from '@mileage/core/records/changes';
 import { drive, miles } from './trips';
 
@@ -35,3 +36,19 @@ export const businessTrip = (
     source: 'manual',
     ...fields,
   });
+
+/** An invoice that was issued on one day, and marked as received on another. */
+export function paidByCheck(businessId: string, unitCents: number, issued: string, received: string) {
+  const invoice = {
+    id: crypto.randomUUID(),
+    businessId,
+    customerName: 'Ada Byron',
+    lines: [{ description: 'Shelves', quantity: 1, unitCents }],
+    taxPercent: 0,
+    dueDate: issued,
+    status: 'paid',
+    number: 1,
+    sentAt: Date.parse(`${issued}T18:00Z`),
+  };
+  return [create('invoices', invoice), incomeEntry(invoice, unitCents, received)];
+}

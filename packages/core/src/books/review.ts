@@ -44,7 +44,7 @@ export interface EntryItem {
 
 export type ReviewItem = EntryItem | Match;
 
-/** An entry that may be half of a pair appears only as that question, so it can't be waved through. */
+/** An entry that may be part of a match appears only as that question, so it can't be waved through. */
 export function reviewItems(
   entries: readonly Transaction[],
   matches: readonly Match[],

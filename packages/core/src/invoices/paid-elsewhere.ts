@@ -2,7 +2,7 @@ import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
 import { isHandedIn } from '../categorize/wording';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
-import { isConfirmedTransfer, isStatementLine, matchId } from '../matching/match';
+import { type BillingDays, isConfirmedTransfer, isStatementLine, matchId } from '../matching/match';
 import { acceptMatch } from '../matching/resolve';
 import { type Cents, cents, sumCents } from '../money';
 import { type Change, type Draft, upsert } from '../records/changes';
@@ -10,7 +10,7 @@ import type { Invoice } from '../records/invoice';
 import type { Payment } from '../records/payment';
 import { Transaction } from '../records/transaction';
 import { fold } from '../words';
-import { invoiceNumber } from './standing';
+import { invoiceNumber, type Issue, issuedOn } from './standing';
 import { invoiceTotals } from './totals';
 
 /** The part of an invoice that hasn't passed through the processor, and so has booked nothing. */
@@ -20,6 +20,14 @@ export function paidElsewhere(invoice: Invoice, payments: readonly Payment[]): C
 }
 
 export const incomeEntryId = (invoiceId: Id) => derivedId('transactions', invoiceId, 'income');
+
+export function billingDaysOf(paid: readonly (Issue & { id: Id })[], timeZone: string): BillingDays {
+  const byEntry = new Map(paid.map((invoice) => [incomeEntryId(invoice.id), invoice]));
+  return (entryId) => {
+    const invoice = byEntry.get(entryId);
+    return invoice && issuedOn(invoice, timeZone);
+  };
+}
 
 /** Those of these entries that are neither booked for a payment nor the income of a paid invoice. */
 export function possibleDeposits(entries: readonly Transaction[], paid: readonly Invoice[]) {

@@ -47,5 +47,7 @@ export function receivables(invoices: Invoice[], today: Day) {
   return { unpaidCents: totalOf(invoices), overdueCents: totalOf(overdue) };
 }
 
-export const issuedOn = ({ sentAt, createdAt }: Invoice, timeZone: string) =>
+export type Issue = Pick<Invoice, 'sentAt' | 'createdAt'>;
+
+export const issuedOn = ({ sentAt, createdAt }: Issue, timeZone: string) =>
   dayAt(sentAt ?? createdAt, timeZone);

@@ -1,19 +1,23 @@
 import { tradeIn } from '../categorize/knowledge';
 import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
-import { isHandedIn, mayBeTransfer } from '../categorize/wording';
-import { DAY_MS } from '../day';
+import { mayBeTransfer } from '../categorize/wording';
+import { type Day, DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold, wordsOf } from '../words';
-import { isConfirmedTransfer, isStatementLine, type Match } from './match';
+import { type BillingDays, isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
 
 const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
 const EARLY_LINE_DAYS = 3;
 /** A check can lie in the truck for weeks before it is deposited. */
 export const DEPOSIT_DAYS = 30;
+/** A customer may pay on the day of the job, and get the invoice later. */
+export const EARLY_PAYMENT_DAYS = 14;
 const LARGEST_TIP = 0.3;
 const WIDEST_EXCHANGE_RATE = 1.6;
+
+const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
 
 /** An entry, with what comparing needs worked out once, and only if it is asked for. */
 export class Candidate {
@@ -23,8 +27,8 @@ export class Candidate {
   private cachedKey?: string;
   private cachedWords?: string[];
 
-  constructor(readonly entry: Transaction) {
-    this.day = Date.parse(entry.date) / DAY_MS;
+  constructor(readonly entry: Transaction, readonly billedOn?: Day) {
+    this.day = dayNumber(entry.date);
   }
 
   get key() {
@@ -38,6 +42,13 @@ export class Candidate {
     ));
   }
 }
+
+/** The entries that can be matched at all, in date order. */
+export const candidatesOf = (entries: readonly Transaction[], billingDays?: BillingDays) =>
+  entries
+    .filter((entry) => entry.deletedAt === null && entry.source !== 'payment' && entry.amountCents)
+    .map((entry) => new Candidate(entry, billingDays?.(entry.id)))
+    .sort((a, b) => a.day - b.day);
 
 export interface Pairing extends Omit<Match, 'id'> {
   /** Lower is likelier. A day apart counts as one. */
@@ -53,11 +64,19 @@ const NAMELESS = /^(?:CHECK|CHEQUE|(?:MOBILE|ATM)?DEPOSIT|DEPOT|ETRANSFER)?\d*$/
 
 /** Whether `line` may be the deposit of money that the owner entered on receiving it. */
 export const mayBeDepositOf = (own: Candidate, line: Candidate) =>
-  own.entry.amountCents > 0 &&
   own.entry.amountCents === line.entry.amountCents &&
   !isStatementLine(own.entry) &&
-  isStatementLine(line.entry) &&
-  isHandedIn(fold(line.entry.descriptor ?? ''));
+  isPaidIn(line.entry);
+
+/**
+ * An invoice is often marked as paid weeks after its money was banked. A line from well before the
+ * invoice, though, is likelier a regular customer's last payment.
+ */
+export function isTooEarly(line: Candidate, { day, billedOn }: Candidate) {
+  if (day - line.day <= EARLY_LINE_DAYS) return false;
+  if (!billedOn) return true;
+  return dayNumber(billedOn) - line.day > (line.isHabit ? 0 : EARLY_PAYMENT_DAYS);
+}
 
 /** A bank may charge another amount than a receipt says: a tip was added, or it was converted. */
 function mayBeChargedAs(own: Transaction, line: Transaction) {
@@ -70,14 +89,16 @@ function mayBeChargedAs(own: Transaction, line: Transaction) {
 function asJoin(own: Candidate, line: Candidate): Pairing | null {
   const isJoinedAlready = own.entry.descriptor !== null;
   const hasTwoReceipts = own.entry.receiptId !== null && line.entry.receiptId !== null;
-  if (isJoinedAlready || hasTwoReceipts || own.day - line.day > EARLY_LINE_DAYS) return null;
+  if (isJoinedAlready || hasTwoReceipts || isTooEarly(line, own)) return null;
   if (isConfirmedTransfer(line.entry) && own.entry.categoryKey !== 'transfer') return null;
 
   const days = daysApart(own, line);
+  // Any line that agrees with the owner's date comes first.
+  const lateness = own.day - line.day > EARLY_LINE_DAYS ? 10 + DEPOSIT_DAYS : 0;
   const join = (doubt: number): Pairing => ({
     kind: 'join',
     entries: [own.entry, line.entry],
-    doubt,
+    doubt: doubt + lateness,
   });
   if (own.entry.amountCents !== line.entry.amountCents) {
     const isLikely = days <= POSTING_DAYS && mayBeChargedAs(own.entry, line.entry);
@@ -88,7 +109,7 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
   // A shop's legal name on a statement may share nothing with the name over its door.
   const isSameTrade = own.entry.categoryKey && own.entry.categoryKey === line.entry.categoryKey;
   const mayBeSame = isSameTrade || NAMELESS.test(own.key) || NAMELESS.test(line.key);
-  return mayBeSame && days <= POSTING_DAYS ? join(10 + days) : null;
+  return mayBeSame && days <= POSTING_DAYS && !lateness ? join(10 + days) : null;
 }
 
 /** Equal lines within one file or one bank feed are real repeats, such as two tolls. */

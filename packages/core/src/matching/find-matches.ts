@@ -1,10 +1,11 @@
 import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
-import { Candidate, compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
-import { isConfirmedTransfer, isStatementLine, type Match, matchId } from './match';
+import { type Candidate, candidatesOf, compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
+import { findDeposits } from './deposits';
+import { type BillingDays, isConfirmedTransfer, isStatementLine, type Match, matchId } from './match';
 
-/** Entries further apart than this are never matched, but for a check and its deposit. */
+/** Entries further apart than this are never matched, but for income and its deposit. */
 export const MATCH_WINDOW_DAYS = 7;
 
 /** How far from an entry its match can lie. */
@@ -22,7 +23,7 @@ function pairingsWithin(group: Candidate[]): Pairing[] {
     for (const later of group.slice(index + 1, index + 1 + MAX_NEIGHBOURS)) {
       const days = later.day - earlier.day;
       if (days > reachOf(earlier.entry)) break;
-      if (days > MATCH_WINDOW_DAYS && !mayBeDepositOf(earlier, later)) continue;
+      if (days > MATCH_WINDOW_DAYS && !later.billedOn && !mayBeDepositOf(earlier, later)) continue;
       const pairing = compare(earlier, later);
       if (pairing) pairings.push(pairing);
     }
@@ -58,18 +59,8 @@ function pairingsByName(candidates: Candidate[]): Pairing[] {
 const isSettled = ({ kind, entries }: Pairing) =>
   kind === 'transfer' && entries.every(isConfirmedTransfer);
 
-/**
- * Proposes duplicates, joins and transfers among one business's entries, likeliest first. An entry
- * is in one match at most.
- */
-export function findMatches(
-  entries: readonly Transaction[],
-  dismissedIds: ReadonlySet<Id>,
-): Match[] {
-  const candidates = entries
-    .filter((entry) => entry.deletedAt === null && entry.source !== 'payment' && entry.amountCents)
-    .map((entry) => new Candidate(entry))
-    .sort((a, b) => a.day - b.day);
+/** Proposes duplicates, joins and transfers, likeliest first. */
+export function findPairs(candidates: Candidate[], dismissedIds: ReadonlySet<Id>): Match[] {
   const byAmount = Object.values(groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents)));
   byAmount.forEach(markHabits);
   const pairings = byAmount
@@ -95,4 +86,15 @@ export function findMatches(
     matches.push({ id, kind, entries: pair });
   }
   return matches;
+}
+
+/** All that can be proposed among one business's entries. An entry is in one match at most. */
+export function findMatches(
+  entries: readonly Transaction[],
+  dismissedIds: ReadonlySet<Id>,
+  billingDays?: BillingDays,
+): Match[] {
+  const candidates = candidatesOf(entries, billingDays);
+  const pairs = findPairs(candidates, dismissedIds);
+  return [...pairs, ...findDeposits(candidates, pairs, dismissedIds)];
 }

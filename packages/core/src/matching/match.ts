@@ -1,23 +1,38 @@
+import { isHandedIn } from '../categorize/wording';
+import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
 import type { Transaction } from '../records/transaction';
+import { fold } from '../words';
 
-/** A proposal that two entries are one movement of money. Nothing changes until it is accepted. */
+/** A proposal that some entries are one movement of money. Nothing changes until it is accepted. */
 export interface Match {
   id: Id;
-  kind: 'duplicate' | 'join' | 'transfer';
+  kind: 'duplicate' | 'join' | 'deposit' | 'transfer';
   /**
    * - duplicate: the entry to keep, then its copy
    * - join: the owner's receipt or typed entry, then the bank's line
+   * - deposit: the bank's line, then the owner's entries for the payments in it
    * - transfer: money out, then money in
    */
-  entries: [Transaction, Transaction];
+  entries: [Transaction, Transaction, ...Transaction[]];
 }
 
+/** For an entry that is an invoice's income, the day that the invoice was issued. */
+export type BillingDays = (entryId: Id) => Day | undefined;
+
 /** The same on every phone, whichever entry comes first. */
-export const matchId = (a: Id, b: Id) => derivedId('matchDismissals', ...[a, b].sort());
+export const matchId = (...ids: Id[]) => derivedId('matchDismissals', ...ids.sort());
 
 export const isStatementLine = ({ source }: Pick<Transaction, 'source'>) =>
   source === 'import' || source === 'bank';
+
+/** A bank's line for cash or checks that the owner took to it. */
+export const isPaidIn = (entry: Transaction) =>
+  entry.amountCents > 0 && isStatementLine(entry) && isHandedIn(fold(entry.descriptor ?? ''));
+
+/** Money that the owner entered on receiving it, and that no bank's line has been joined to. */
+export const isUndeposited = ({ amountCents, source, descriptor }: Transaction) =>
+  amountCents > 0 && source === 'manual' && descriptor === null;
 
 export const isConfirmedTransfer = ({ status, categoryKey }: Transaction) =>
   status === 'confirmed' && categoryKey === 'transfer';

@@ -1,4 +1,6 @@
+import { mapValues, pick } from 'es-toolkit';
 import { alsoListedIn } from '../import/undo';
+import { cents } from '../money';
 import { type Change, type Patch, remove, update, upsert } from '../records/changes';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
@@ -43,6 +45,36 @@ function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transacti
   return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
 }
 
+/** Money that the bank has can't come later, whatever day the owner entered it under. */
+export const wasBankedEarlier = (own: Transaction, line: Transaction) =>
+  own.amountCents > 0 && line.date < own.date;
+
+/** A descriptor marks the owner's entry as joined. */
+const joinedTo = (own: Transaction, line: Transaction): Patch<'transactions'> => ({
+  descriptor: line.descriptor ?? '',
+  ...(wasBankedEarlier(own, line) && { date: line.date }),
+});
+
+const taxShare = (payment: Transaction, line: Transaction) =>
+  mapValues(pick(line, ['gstCents', 'qstCents', 'otherTaxCents']), (tax) =>
+    cents(Math.round((tax * payment.amountCents) / line.amountCents)),
+  );
+
+/** Each payment keeps its own amount, customer and parts. One of them takes the deposit's slip. */
+function acceptDeposit([line, ...payments]: Match['entries']): Change[] {
+  const keeper = payments.find(({ receiptId }) => receiptId === null);
+  const isTaxMarked = payments.some(hasTax);
+  const joins = payments.map((payment) =>
+    update('transactions', payment.id, {
+      ...pick(inherited(payment, line), ['accountId', 'status', 'categoryKey', 'note']),
+      ...(payment === keeper && line.receiptId && { receiptId: line.receiptId }),
+      ...(!isTaxMarked && hasTax(line) && taxShare(payment, line)),
+      ...joinedTo(payment, line),
+    }),
+  );
+  return [...joins, remove('transactions', line.id)];
+}
+
 /**
  * A dropped bank line stays in the books as a deleted record. That is what keeps its file or its
  * bank from bringing it back.
@@ -53,9 +85,9 @@ export function acceptMatch({ kind, entries }: Match): Change[] {
       update('transactions', id, { categoryKey: 'transfer', splits: null, status: 'confirmed' }),
     );
   }
+  if (kind === 'deposit') return acceptDeposit(entries);
   const [kept, dropped] = entries;
-  // The owner's date stands, and the bank's amount. A descriptor marks the entry as joined.
-  const charged = { amountCents: dropped.amountCents, descriptor: dropped.descriptor ?? '' };
+  const charged = { amountCents: dropped.amountCents, ...joinedTo(kept, dropped) };
   return [
     update('transactions', kept.id, {
       ...inherited(kept, dropped),

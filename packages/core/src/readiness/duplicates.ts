@@ -3,8 +3,10 @@ import { postingsOf, type TaxStanding } from '../books/ledger';
 import { daysBetween, yearOf } from '../day';
 import { inBatches, type Progress } from '../progress';
 import type { Id } from '../id';
-import { findMatches, reachOf } from '../matching/find-matches';
-import type { Match } from '../matching/match';
+import { candidatesOf } from '../matching/compare';
+import { findDeposits } from '../matching/deposits';
+import { findPairs, reachOf } from '../matching/find-matches';
+import type { BillingDays, Match } from '../matching/match';
 import type { Transaction } from '../records/transaction';
 
 const AMOUNTS_PER_BATCH = 50;
@@ -30,20 +32,24 @@ interface Suspects {
   /** With those just outside the year: a copy may lie across New Year. */
   entries: readonly Transaction[];
   dismissedIds: ReadonlySet<Id>;
+  /** Given with all the money that came in, to find deposits of invoices' payments too. */
+  billingDays?: BillingDays;
 }
 
-/** Pairs of one amount that both count in the books, yet look like one movement of money. */
+/** Entries that all count in the books, yet look like one movement of money. */
 export async function likelyDuplicates(
-  { business, year, entries, dismissedIds }: Suspects,
+  { business, year, entries, dismissedIds, billingDays }: Suspects,
   progress: Progress,
 ) {
   const counted = entries.filter((entry) => postingsOf(entry, business).length > 0);
-  const byAmount = Object.values(groupBy(counted, (entry) => entry.amountCents));
-  const matches: Match[] = [];
+  const candidates = candidatesOf(counted, billingDays);
+  const byAmount = Object.values(groupBy(candidates, ({ entry }) => entry.amountCents));
+  const pairs: Match[] = [];
   await inBatches(byAmount, AMOUNTS_PER_BATCH, progress, (batch) => {
-    matches.push(...batch.flatMap((equals) => findMatches(equals, dismissedIds)));
+    pairs.push(...batch.flatMap((equals) => findPairs(equals, dismissedIds)));
   });
-  const duplicates = matches.filter((match) =>
+  const deposits = billingDays ? findDeposits(candidates, pairs, dismissedIds) : [];
+  const duplicates = [...pairs, ...deposits].filter((match) =>
     match.entries.some(({ date }) => yearOf(date) === year),
   );
   return sortBy(duplicates, [(match) => match.entries[0].date]);

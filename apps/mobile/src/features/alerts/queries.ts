@@ -7,7 +7,7 @@ import type { Period } from '@mileage/core/day';
 import type { Business } from '@mileage/core/records/business';
 import { Q } from '@nozbe/watermelondb';
 import type { Reader } from '../../db/store';
-import { matchesOf } from '../review/queries';
+import { matchesOf } from '../review/match-queries';
 import { entryTotals, listEntries } from '../transactions/queries';
 
 /** Far more than a bank sends in a month. It bounds the work after a large import. */

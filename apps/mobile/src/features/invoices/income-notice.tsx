@@ -5,8 +5,9 @@ import type { Invoice } from '@mileage/core/records/invoice';
 import { router } from 'expo-router';
 import { useLive } from '../../runtime';
 import { Notice, useFormat } from '../../ui';
+import { findMatchOf } from '../review/match-queries';
+import { ProposedMatch } from '../review/proposed-match';
 import { entryHref } from '../transactions/links';
-import { isIncomeEntered } from './queries';
 import { useDeposits } from './use-deposits';
 
 interface IncomeNoticeProps {
@@ -19,11 +20,14 @@ interface IncomeNoticeProps {
 export function IncomeNotice({ invoice, amountCents, onEnter }: IncomeNoticeProps) {
   const { t } = useLingui();
   const amount = useFormat().money(amountCents);
-  const { data: isEntered } = useLive(isIncomeEntered, invoice.id);
-  const open = () => router.push(entryHref(incomeEntryId(invoice.id)));
+  const entryId = incomeEntryId(invoice.id);
+  const { data: income } = useLive(findMatchOf, entryId);
+  const open = () => router.push(entryHref(entryId));
 
-  if (isEntered === undefined) return null;
-  return isEntered ? (
+  if (!income) return null;
+  // Its sheet offered any deposit of the same amount. One of several checks shows only now.
+  if (income.match?.kind === 'deposit') return <ProposedMatch match={income.match} />;
+  return income.entry ? (
     <Notice
       message={t`${amount} was paid outside Stripe, and is in your books.`}
       actions={[{ label: t`See the transaction`, onPress: open }]}

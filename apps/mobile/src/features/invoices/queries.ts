@@ -1,7 +1,8 @@
 import { addDays, type Day } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { incomeEntryId, possibleDeposits } from '@mileage/core/invoices/paid-elsewhere';
-import { receivables } from '@mileage/core/invoices/standing';
+import { billingDaysOf, possibleDeposits } from '@mileage/core/invoices/paid-elsewhere';
+import { type Issue, receivables } from '@mileage/core/invoices/standing';
+import { EARLY_PAYMENT_DAYS } from '@mileage/core/matching/compare';
 import type { Cents } from '@mileage/core/money';
 import { Invoice } from '@mileage/core/records/invoice';
 import { Q } from '@nozbe/watermelondb';
@@ -9,8 +10,6 @@ import { orderBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 
 const RECENT_INVOICES = 100;
-/** A customer may pay on the day of the job, and get the invoice later. */
-const EARLY_PAYMENT_DAYS = 14;
 
 const STATUSES_IN = {
   all: Invoice.shape.status.unwrap().options,
@@ -50,8 +49,17 @@ export const recentInvoices = (reader: Reader, businessId: Id) =>
 export const listInvoicePayments = (reader: Reader, invoiceId: Id) =>
   reader.list('payments', Q.where('invoiceId', invoiceId), Q.sortBy('createdAt'));
 
-export const isIncomeEntered = async (reader: Reader, invoiceId: Id) =>
-  (await reader.find('transactions', incomeEntryId(invoiceId))) !== null;
+/** Nothing, in books with no paid invoice. */
+export async function getBillingDays(reader: Reader, businessId: Id) {
+  const paid = await reader.sql<Issue & { id: Id }>(
+    ['invoices'],
+    `select id, sentAt, createdAt from invoices
+     where businessId = ? and deletedAt is null and status = 'paid'`,
+    [businessId],
+  );
+  const business = paid.length > 0 ? await reader.find('businesses', businessId) : null;
+  return business ? billingDaysOf(paid, business.timeZone) : undefined;
+}
 
 export const listPossibleDeposits = async (
   reader: Reader,

@@ -5,9 +5,11 @@ import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
+import { union } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
-import { dismissedMatchIds } from '../review/queries';
+import { getBillingDays } from '../invoices/queries';
+import { dismissedMatchIds } from '../review/match-queries';
 import { entriesIn, oneOf } from '../transactions/filter-sql';
 import { select, selectEntries } from '../transactions/queries';
 import { listYearEntries } from '../transactions/year-entries';
@@ -43,16 +45,21 @@ export async function findDuplicatesAmong(
   ofYear: readonly Entry[],
   progress: Progress,
 ) {
-  const [before, after] = await listNearYear(reader, { business, year });
+  const [[before, after], dismissedIds, ofPaid] = await Promise.all([listNearYear(reader, { business, year }), dismissedMatchIds(reader, business.id), getBillingDays(reader, business.id)]);
   const confirmed = ofYear.filter(({ status }) => status === 'confirmed');
-  const suspects = withEqualsNearby(before.concat(confirmed, after));
+  const near = before.concat(confirmed, after);
+  const equals = withEqualsNearby(near);
+  const billingDays = ofPaid && near.some(({ id }) => ofPaid(id)) ? ofPaid : undefined;
+  // A deposit of several checks has the amount of none of them.
+  const suspects = billingDays
+    ? union(equals, near.filter(({ amountCents }) => amountCents > 0))
+    : equals;
   const entries: Transaction[] = [];
   await inBatches(suspects, SUSPECTS_PER_READ, progress, async (batch) => {
     const query = sql`select * from transactions where id ${oneOf(batch.map(({ id }) => id))}`;
     entries.push(...(await selectEntries(reader, query)));
   });
-  const dismissedIds = await dismissedMatchIds(reader, business.id);
-  return likelyDuplicates({ business, year, entries, dismissedIds }, progress);
+  return likelyDuplicates({ business, year, entries, dismissedIds, billingDays }, progress);
 }
 
 export async function findLikelyDuplicates(reader: Reader, books: BooksYear, progress: Progress) {

@@ -10,7 +10,7 @@ import { extractReading } from '@mileage/core/receipts/extract';
 import { create } from '@mileage/core/records/changes';
 import { NO_TAX, salesTaxIn } from '@mileage/core/tax/canadian-sales-tax';
 import { expect, test } from 'vitest';
-import { businessTrip, expense } from '../../../../../test/support/records';
+import { businessTrip, expense, paidByCheck } from '../../../../../test/support/records';
 import { addBusiness, testStore } from '../../../../../test/support/store';
 import { findLikelyDuplicates } from './duplicates';
 import {
@@ -215,6 +215,27 @@ test('money that counts twice is found, even across New Year, until the owner an
     'Home Depot',
   ]);
   await store.write([...dismissMatch(found[0]), ...found.slice(1).flatMap(acceptMatch)]);
+  expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
+});
+
+test('deposits of invoices’ payments that were confirmed as sales are found, even across New Year', async () => {
+  const books = await booksOf2026();
+  const { store, business, businessId } = books;
+  const deposit = (date, amountCents) =>
+    expense(businessId, { date, amountCents, categoryKey: 'sales', source: 'bank', descriptor: 'DEPOSIT' });
+  await store.write([
+    ...paidByCheck(businessId, 50_000, '2026-05-01', '2026-05-20'),
+    deposit('2026-05-08', 50_000),
+    ...paidByCheck(businessId, 30_000, '2026-12-10', '2026-12-22'),
+    ...paidByCheck(businessId, 12_500, '2026-12-10', '2027-01-06'),
+    deposit('2026-12-28', 42_500),
+  ]);
+  const found = await findLikelyDuplicates(store, books, noProgress);
+  expect(found.map(({ kind }) => kind)).toEqual(['join', 'deposit']);
+
+  await store.write(found.flatMap(acceptMatch));
+  const ofYear = (await store.list('transactions')).filter(({ date }) => date < '2027');
+  expect(totalsOf(ofYear, business).incomeCents).toBe(92_500);
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Match } from '@mileage/core/matching/match';
-import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
+import { acceptMatch, dismissMatch, wasBankedEarlier } from '@mileage/core/matching/resolve';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { listAccounts } from '../import/queries';
 import { EntryRow } from '../transactions/entry-row';
 import { reviewHref } from './links';
 
-function useMatchWords(kind: Match['kind']) {
+function useMatchWords({ kind, entries: [first, second] }: Match) {
   const { t } = useLingui();
   return {
     duplicate: {
@@ -22,9 +22,15 @@ function useMatchWords(kind: Match['kind']) {
     },
     join: {
       question: t`Already on your statement?`,
-      effect: t`Joined, it counts once, with your date and the bank’s amount.`,
+      effect: wasBankedEarlier(first, second) ? t`Joined, it counts once, on the day that it reached the bank.` : t`Joined, it counts once, with your date and the bank’s amount.`,
       accept: t`Join them`,
       done: t`Joined into one transaction`,
+    },
+    deposit: {
+      question: t`Deposited together?`,
+      effect: t`These payments add up to the deposit. Joined, they take its place, so the money counts once.`,
+      accept: t`Join them`,
+      done: t`Joined to the deposit`,
     },
     transfer: {
       question: t`Between your own accounts?`,
@@ -41,12 +47,12 @@ interface ProposedMatchProps {
   others?: Match[];
 }
 
-/** Two entries that may be one movement of money. Nothing changes until the owner answers. */
+/** Entries that may be one movement of money. Nothing changes until the owner answers. */
 export function ProposedMatch({ match, others = [] }: ProposedMatchProps) {
   const { t } = useLingui();
   const format = useFormat();
   const edit = useEdit();
-  const { question, effect, accept, done } = useMatchWords(match.kind);
+  const { question, effect, accept, done } = useMatchWords(match);
   const accounts = useLive(listAccounts, match.entries[0].businessId).data;
   const all = [match, ...others];
   const count = others.length;

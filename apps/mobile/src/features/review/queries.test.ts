@@ -6,6 +6,7 @@ import { derivedId } from '@mileage/core/id';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import { create } from '@mileage/core/records/changes';
 import { expect, test } from 'vitest';
+import { paidByCheck } from '../../../../../test/support/records';
 import { expense, testStore } from '../../../../../test/support/store';
 import { entryTotals, pendingCount } from '../transactions/queries';
 import { listRules, merchantPage, reviewPage, similarPending } from './queries';
@@ -188,4 +189,26 @@ test('similar entries leave out refunds, other names and possible duplicates', a
   await correct(0, 'materials');
   const similar = await similarPending(store, await store.find('transactions', idOf(0)));
   expect(similar).toMatchObject([{ amountCents: -1200 }]);
+});
+
+test('a deposit of several checks can’t be waved through, and joining it can be undone', async () => {
+  const { store, business, businessId, items } = await queueOf([
+    line('Mobile Deposit', 42_500, { date: '2026-03-13', accountId: BANK }),
+  ]);
+  await store.write([
+    ...paidByCheck(businessId, 30_000, '2026-03-02', '2026-03-09'),
+    ...paidByCheck(businessId, 12_500, '2026-03-02', '2026-03-24'),
+  ]);
+  const before = await store.list('transactions');
+  const [match, ...others] = await items();
+  expect([match.kind, others]).toEqual(['deposit', []]);
+
+  const undo = await store.write(acceptMatch(match));
+  expect(await items()).toEqual([]);
+  expect(await entryTotals(store, business, {})).toMatchObject({ incomeCents: 42_500 });
+  await undo();
+  expect(await store.list('transactions')).toEqual(before);
+
+  await store.write(dismissMatch(match));
+  expect(await items()).toMatchObject([{ kind: 'entry' }]);
 });

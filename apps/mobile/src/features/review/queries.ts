@@ -8,71 +8,25 @@ import {
   reviewItems,
 } from '@mileage/core/books/review';
 import { similarEntries } from '@mileage/core/categorize/suggest';
-import { addDays } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
-import { findMatches, reachOf } from '@mileage/core/matching/find-matches';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { Q } from '@nozbe/watermelondb';
-import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
-import sql, { join } from 'sql-template-tag';
+import { maxBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 import { listBankChanges } from '../banks/queries';
 import { loadSuggester } from '../transactions/load-suggester';
-import { matchesFilter, oneOf } from '../transactions/filter-sql';
-import { listEntries, pendingCount, selectEntries } from '../transactions/queries';
-import { matchesSearch } from '../transactions/search-sql';
+import { listEntries, pendingCount } from '../transactions/queries';
+import { matchesOf } from './match-queries';
 
 // These bound the work for one screenful, however long the queue is.
-const MAX_NEIGHBOURS = 2000;
-const MAX_RECEIPT_NAMES = 50;
 const MAX_SIMILAR = 500;
 const MAX_GROUPED = 1000;
-const NEIGHBOURS_PER_ENTRY = 20;
 
 const PENDING: EntryFilter = { status: 'pending' };
 
 /** Enough of a name to find its other spellings in SQL. Core then decides which are the same. */
 const nameHint = ({ merchant }: Transaction) =>
   maxBy(merchant?.match(/\p{L}+/gu) ?? [], (word) => word.length);
-
-/** Entries close in date that share an amount, or where a receipt's total may differ by a tip or a rate. */
-function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const days = uniqBy(entries, (entry) => `${entry.date} ${reachOf(entry)}`).flatMap((entry) =>
-    range(-reachOf(entry), reachOf(entry) + 1).map((offset) => addDays(entry.date, offset)),
-  );
-  const receiptNames = entries.flatMap(({ receiptId, original, merchant }) =>
-    (receiptId ?? original) && merchant ? merchant.slice(0, 3) : [],
-  );
-  const likenesses = [
-    sql`abs(amountCents) ${oneOf(entries.map(({ amountCents }) => Math.abs(amountCents)))}`,
-    sql`descriptor is null and ifnull(receiptId, original) is not null`,
-    ...uniq(receiptNames).slice(0, MAX_RECEIPT_NAMES).map(matchesSearch),
-  ];
-  const limit = Math.max(MAX_NEIGHBOURS, NEIGHBOURS_PER_ENTRY * entries.length);
-  return selectEntries(
-    reader,
-    sql`select * from transactions where ${matchesFilter(businessId, {})}
-      and date ${oneOf(uniq(days))} and (${join(likenesses, ' or ')}) limit ${limit}`,
-  );
-}
-
-export async function dismissedMatchIds(reader: Reader, businessId: Id) {
-  const dismissals = await reader.list('matchDismissals', Q.where('businessId', businessId));
-  return new Set(dismissals.map(({ id }) => id));
-}
-
-/** The duplicates, joins and transfers that any of `entries` may be half of. */
-export async function matchesOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const [neighbours, dismissedIds] = await Promise.all([
-    neighboursOf(reader, businessId, entries),
-    dismissedMatchIds(reader, businessId),
-  ]);
-  const asked = new Set(entries);
-  const candidates = uniqBy([...entries, ...neighbours], ({ id }) => id);
-  return findMatches(candidates, dismissedIds).filter((match) =>
-    match.entries.some((entry) => asked.has(entry)),
-  );
-}
 
 async function itemsAbout(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
   const [matches, suggest] = await Promise.all([

@@ -7,10 +7,13 @@ import type { Match } from '@mileage/core/matching/match';
 import { acceptMatch } from '@mileage/core/matching/resolve';
 import type { Change } from '@mileage/core/records/changes';
 import type { Transaction } from '@mileage/core/records/transaction';
+import { router } from 'expo-router';
 import { useEdit, useStore } from '../../runtime';
 import { confirm, showError, showToast, useFormat } from '../../ui';
 import { useEntryWords } from '../transactions/use-entry-words';
-import { matchesOf, similarPending } from './queries';
+import { reviewHref } from './links';
+import { findMatchOf } from './match-queries';
+import { similarPending } from './queries';
 import { saveCorrection } from './save-correction';
 import { useConfirm } from './use-confirm';
 
@@ -46,6 +49,17 @@ function useOffers() {
     };
   }
 
+  function toLookAt({ entries: [line, ...payments] }: Match) {
+    const [amount, day] = [format.money(line.amountCents), format.day(line.date)];
+    const count = payments.length;
+    return {
+      title: t`Deposited together?`,
+      message: t`Your deposit of ${amount} on ${day} equals ${count} payments that you entered. Join them so that the money counts once.`,
+      confirmLabel: t`See them`,
+      accept: () => router.push(reviewHref([line.id])),
+    };
+  }
+
   function toFix(similar: Transaction[], entry: Transaction) {
     const [count, merchant, category] = [similar.length, words.title(entry), words.decision(entry)];
     return {
@@ -60,11 +74,11 @@ function useOffers() {
   }
 
   return async ({ id, isCorrection }: Settlement) => {
-    const entry = await store.find('transactions', id);
+    const { entry, match } = await findMatchOf(store, id);
     if (!entry) return null;
     // If its other half is confirmed too, the queue would never bring the two together.
-    const [match] = await matchesOf(store, entry.businessId, [entry]);
     if (match?.kind === 'join') return toJoin(match);
+    if (match?.kind === 'deposit') return toLookAt(match);
     // A share such as 60% fits the merchant's other bills. A purchase's parts don't.
     const isLesson = entry.splits ? businessPercentOf(entry.splits) !== null : isCorrection;
     const similar = isLesson ? await similarPending(store, entry) : [];

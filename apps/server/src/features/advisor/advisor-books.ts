@@ -10,6 +10,7 @@ import {
   widened,
   yearPeriod,
 } from '@mileage/core/day';
+import { billingDaysOf } from '@mileage/core/invoices/paid-elsewhere';
 import { findMatches, reachOf } from '@mileage/core/matching/find-matches';
 import type { Business } from '@mileage/core/records/business';
 import type { PublishedRate } from '@mileage/core/tax/rates-table';
@@ -110,7 +111,8 @@ export function advisorBooks(
     async matchOf({ id, date, amountCents }) {
       const nearby = await entries(widened({ from: date, to: date }, reachOf({ amountCents })));
       const dismissed = new Set((await list('matchDismissals')).map((dismissal) => dismissal.id));
-      return findMatches(nearby, dismissed).find((match) =>
+      const invoices = amountCents > 0 ? await list('invoices') : [];
+      return findMatches(nearby, dismissed, billingDaysOf(invoices, business.timeZone)).find((match) =>
         match.entries.some((entry) => entry.id === id),
       );
     },

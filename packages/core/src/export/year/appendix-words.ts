@@ -17,7 +17,7 @@ const en = {
   noReceipt: (amount: string) => `Expenses of ${amount} or more with no receipt`,
   changedByBank: 'Changed by the bank',
   duplicates: 'Likely duplicates',
-  duplicatesNote: 'Both entries of each pair are confirmed, so both are in the totals.',
+  duplicatesNote: 'These entries are confirmed, so all of them are in the totals.',
   archive: 'Year archive',
   missingReceipts: 'Missing receipts',
   missingNote: 'These receipts had not been uploaded by the phone that took them:',
@@ -43,7 +43,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     changedByBank: 'Modifiées par la banque',
     duplicates: 'Doublons probables',
     duplicatesNote:
-      'Les deux opérations de chaque paire sont confirmées et entrent donc dans les totaux.',
+      'Ces opérations sont confirmées et entrent donc toutes dans les totaux.',
     archive: 'Archive de l’année',
     missingReceipts: 'Reçus manquants',
     missingNote: 'Ces reçus n’avaient pas été téléversés par le téléphone qui les a pris\u00a0:',
@@ -65,7 +65,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     changedByBank: 'Modificados por el banco',
     duplicates: 'Duplicados probables',
     duplicatesNote:
-      'Los dos movimientos de cada par están confirmados, así que ambos entran en los totales.',
+      'Estos movimientos están confirmados, así que todos entran en los totales.',
     archive: 'Archivo del año',
     missingReceipts: 'Recibos faltantes',
     missingNote: 'El teléfono que tomó estos recibos aún no los había subido:',

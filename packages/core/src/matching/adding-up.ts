@@ -1,0 +1,38 @@
+import type { Cents } from '../money';
+
+/** Bounds the search at 4,096 sums. */
+const MAX_TRIED = 12;
+/** So few make too few sums to meet a total by chance often, however round they are. */
+const FEW = 4;
+const LARGEST_CHANCE = 0.05;
+
+const commonDivisor = (a: number, b: number): number => (b === 0 ? a : commonDivisor(b, a % b));
+
+/** The share of totals of about this size, and just as round, that one of `sums` would meet. */
+const chanceOfMeeting = (total: Cents, step: number, sums: number[]) =>
+  (new Set(sums.filter((sum) => Math.abs(sum - total) <= total / 2)).size * step) / total;
+
+/**
+ * Those of `items` that add up to `total`, drawn from as few of the first ones as will do. There are
+ * none if other ones would do as well, or if it may well be chance: a dozen round amounts add up to
+ * almost any round total.
+ */
+export function addingUpTo<Item>(
+  total: Cents,
+  items: readonly Item[],
+  amountOf: (item: Item) => Cents,
+): Item[] {
+  // The bits of a sum's index tell which items are in it.
+  let sums = [0];
+  for (const [index, item] of items.slice(0, MAX_TRIED).entries()) {
+    const amount = amountOf(item);
+    sums = sums.concat(sums.map((sum) => sum + amount));
+    const choice = sums.indexOf(total);
+    if (choice < 0) continue;
+    const chosen = items.slice(0, index + 1).filter((_, bit) => choice & (1 << bit));
+    const step = chosen.map(amountOf).reduce(commonDivisor, 0);
+    const isTelling = index < FEW || chanceOfMeeting(total, step, sums) <= LARGEST_CHANCE;
+    return isTelling && choice === sums.lastIndexOf(total) ? chosen : [];
+  }
+  return [];
+}
