@@ -2,7 +2,7 @@ import { categoryTotal } from '../analysis/breakdown';
 import type { EntryFilter } from '../books/filter';
 import { type TaxStanding, type Totals, totalsOf } from '../books/ledger';
 import { type Day, dayAt, type Instant, monthPeriod, type Period } from '../day';
-import type { Match } from '../matching/match';
+import type { MatchQuestion } from '../matching/match';
 import { cents } from '../money';
 import type { AlertRule } from '../records/alert-rule';
 import type { Transaction } from '../records/transaction';
@@ -17,7 +17,7 @@ export const isUnreviewedBankLine = ({ source, status }: Transaction) =>
 /** What those lines would add to the books, without any that may be a copy or a transfer. */
 export function unreviewedTotals(
   entries: readonly Transaction[],
-  matches: readonly Match[],
+  matches: readonly MatchQuestion[],
   business: TaxStanding,
 ) {
   const doubtful = new Set(matches.flatMap((match) => match.entries.map(({ id }) => id)));

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 import { habitKey, type Suggester } from '../categorize/suggest';
 import type { Describable, Reason } from '../categorize/suggestion';
 import type { Id } from '../id';
-import type { Match } from '../matching/match';
+import type { MatchQuestion } from '../matching/match';
 import { type Change, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 
@@ -42,12 +42,12 @@ export interface EntryItem {
   proposal: Proposal | null;
 }
 
-export type ReviewItem = EntryItem | Match;
+export type ReviewItem = EntryItem | MatchQuestion;
 
 /** An entry that may be part of a match appears only as that question, so it can't be waved through. */
 export function reviewItems(
   entries: readonly Transaction[],
-  matches: readonly Match[],
+  matches: readonly MatchQuestion[],
   suggest: Suggester,
 ): ReviewItem[] {
   const paired = new Set(matches.flatMap((match) => match.entries.map(({ id }) => id)));

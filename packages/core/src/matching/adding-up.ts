@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Cents } from '../money';
 
 /** Bounds the search at 4,096 sums. */
@@ -13,15 +14,15 @@ const chanceOfMeeting = (total: Cents, step: number, sums: number[]) =>
   (new Set(sums.filter((sum) => Math.abs(sum - total) <= total / 2)).size * step) / total;
 
 /**
- * Those of `items` that add up to `total`, drawn from as few of the first ones as will do. There are
- * none if other ones would do as well, or if it may well be chance: a dozen round amounts add up to
- * almost any round total.
+ * Those of `items` that add up to `total`, drawn from as few of the first ones as will do. That is
+ * unclear if there are too many to try, if other ones would do as well, or if it may well be chance:
+ * a dozen round amounts add up to almost any round total.
  */
 export function addingUpTo<Item>(
   total: Cents,
   items: readonly Item[],
   amountOf: (item: Item) => Cents,
-): Item[] {
+): Item[] | 'unclear' {
   // The bits of a sum's index tell which items are in it.
   let sums = [0];
   for (const [index, item] of items.slice(0, MAX_TRIED).entries()) {
@@ -32,7 +33,7 @@ export function addingUpTo<Item>(
     const chosen = items.slice(0, index + 1).filter((_, bit) => choice & (1 << bit));
     const step = chosen.map(amountOf).reduce(commonDivisor, 0);
     const isTelling = index < FEW || chanceOfMeeting(total, step, sums) <= LARGEST_CHANCE;
-    return isTelling && choice === sums.lastIndexOf(total) ? chosen : [];
+    return isTelling && choice === sums.lastIndexOf(total) ? chosen : 'unclear';
   }
-  return [];
+  return items.length > MAX_TRIED && sumBy(items, amountOf) >= total ? 'unclear' : [];
 }

@@ -5,11 +5,13 @@ import { addDays } from '../day';
 import { derivedId } from '../id';
 import { applyChange } from '../records/apply-change';
 import { Transaction } from '../records/transaction';
+import { depositOf } from './deposits';
 import { findMatches } from './find-matches';
 import { acceptMatch } from './resolve';
 
 const dayOf = (day) => addDays('2026-10-31', day);
 const billingDays = new Map();
+const billedOn = (id) => billingDays.get(id);
 let count = 0;
 
 const typed = (day, amountCents, fields) =>
@@ -40,7 +42,7 @@ const deposit = (day, amountCents, { merchant = 'Mobile Deposit', ...fields } = 
     ...fields,
   });
 
-const matchesOf = (...entries) => findMatches(entries, new Set(), (id) => billingDays.get(id));
+const matchesOf = (...entries) => findMatches(entries, new Set(), billedOn);
 const amountsOf = (...entries) =>
   matchesOf(...entries).map((match) => match.entries.map(({ amountCents }) => amountCents));
 
@@ -149,5 +151,34 @@ describe('a deposit of several payments', () => {
       return matchesOf(...sales, line).some(({ kind }) => kind === 'deposit');
     });
     expect(proposed.length).toBeLessThan(2 * percent);
+  });
+});
+
+describe('a deposit that several choices of invoices add up to', () => {
+  const checks = [5000, 5000, 3000, 5000].map((amount, day) => invoiced(1, 10 + day, amount));
+  const line = deposit(5, 8000);
+
+  it('is put to the owner without a guess, and takes only a choice that adds up', () => {
+    const [question] = matchesOf(...checks, line);
+    expect(question).toMatchObject({ kind: 'open-deposit', entries: [line], choices: checks });
+    expect(depositOf(line, checks.slice(0, 2))).toBeNull();
+    expect(depositOf(line, checks.slice(2))).toMatchObject({ kind: 'deposit' });
+    expect(findMatches([...checks, line], new Set([question.id]), billedOn)).toEqual([]);
+  });
+
+  it('is also put to the owner after a wrong guess', () => {
+    const books = [invoiced(1, 4, 6000), invoiced(1, 4, 2000), ...checks, line];
+    const [guess] = matchesOf(...books);
+    const [question] = findMatches(books, new Set([guess.id]), billedOn);
+    expect([guess.kind, question.kind]).toEqual(['deposit', 'open-deposit']);
+  });
+
+  it('offers even a check that is proposed for another line, since that may be wrong', () => {
+    const [, question] = matchesOf(...checks, line, deposit(14, 5000));
+    expect(question.choices).toEqual(checks);
+  });
+
+  it('raises no question if none add up', () => {
+    expect(matchesOf(...checks, deposit(5, 9000))).toEqual([]);
   });
 });

@@ -2,15 +2,21 @@ import { groupBy, range, sortBy, sumBy } from 'es-toolkit';
 import { isOutsideProfit } from '../books/category-role';
 import { processorIn } from '../categorize/wording';
 import type { Id } from '../id';
+import { sumAmounts } from '../money';
+import type { Transaction } from '../records/transaction';
 import { fold } from '../words';
 import { addingUpTo } from './adding-up';
 import { type Candidate, DEPOSIT_DAYS, isTooEarly } from './compare';
-import { isPaidIn, isUndeposited, type Match, matchId } from './match';
+import { isPaidIn, isUndeposited, type Match, matchId, type MatchQuestion, type OpenDeposit } from './match';
+
+const MAX_CHOICES = 50;
 
 const amountOf = ({ entry }: Candidate) => entry.amountCents;
 
 /** The same on every phone, so that each proposes the same match and honors its dismissal. */
 const inOrder = (candidates: Candidate[]) => sortBy(candidates, ['day', ({ entry }) => entry.id]);
+
+const entriesOf = (candidates: Candidate[]) => inOrder(candidates).map(({ entry }) => entry);
 
 /** The sales booked behind a processor's payout reached the bank with it. */
 const mayBeInHand = ({ entry }: Candidate) =>
@@ -33,34 +39,63 @@ function wholeBatch(deposit: Candidate, waiting: Candidate[], bankingDays: numbe
     .find((batch) => batch.length > 1 && sumBy(batch, amountOf) === amountOf(deposit));
 }
 
-function someOf(deposit: Candidate, waiting: Candidate[]) {
-  const smaller = waiting.filter((payment) => amountOf(payment) < amountOf(deposit));
-  const nearest = sortBy(smaller, [({ day }) => Math.abs(day - deposit.day)]);
-  return inOrder(addingUpTo(amountOf(deposit), nearest, amountOf));
+/** The match of a deposit and these payments, if they are several and add up to it. */
+export function depositOf(line: Transaction, payments: readonly Transaction[]): Match | null {
+  const [first, second, ...others] = payments;
+  if (!first || !second || sumAmounts(payments) !== line.amountCents) return null;
+  const id = matchId(line.id, ...payments.map((payment) => payment.id));
+  return { id, kind: 'deposit', entries: [line, first, second, ...others] };
 }
 
-/** Proposes deposits of several payments that the owner has entered one by one, among what `pairs` leave. */
-export function findDeposits(candidates: Candidate[], pairs: Match[], dismissedIds: ReadonlySet<Id>): Match[] {
-  if (!candidates.some(mayBeInHand)) return [];
-  const paired = new Set(pairs.flatMap(({ entries }) => entries));
-  const unpaired = candidates.filter(({ entry }) => !paired.has(entry));
-  const inHand = new Set(inOrder(unpaired.filter(mayBeInHand)));
-  const byDay = groupBy([...inHand], ({ day }) => day);
-  const deposits = inOrder(unpaired.filter(({ entry }) => isPaidIn(entry)));
+const smallerByNearness = (deposit: Candidate, payments: Candidate[]) =>
+  sortBy(
+    payments.filter((payment) => amountOf(payment) < amountOf(deposit)),
+    [({ day }) => Math.abs(day - deposit.day)],
+  );
+
+function guessAt(deposit: Candidate, waiting: Candidate[], bankingDays: number[], dismissedIds: ReadonlySet<Id>) {
+  const smaller = smallerByNearness(deposit, waiting);
+  const batch = wholeBatch(deposit, waiting, bankingDays) ?? addingUpTo(amountOf(deposit), smaller, amountOf);
+  if (batch === 'unclear') return batch;
+  const match = depositOf(deposit.entry, entriesOf(batch));
+  if (!match || !dismissedIds.has(match.id)) return match;
+  return smaller.length > batch.length ? 'unclear' : null;
+}
+
+const openDeposit = (deposit: Candidate, possible: Candidate[]): OpenDeposit => ({
+  id: matchId(deposit.entry.id),
+  kind: 'open-deposit',
+  entries: [deposit.entry],
+  choices: entriesOf(smallerByNearness(deposit, possible).slice(0, MAX_CHOICES)),
+});
+
+const countsOnce = (line: Transaction) => line.status === 'confirmed' && isOutsideProfit(line);
+
+/** Asks about deposits of several payments that the owner has entered, among what `pairs` leave. */
+export function findDeposits(candidates: Candidate[], pairs: Match[], dismissedIds: ReadonlySet<Id>): MatchQuestion[] {
+  const inHand = inOrder(candidates.filter(mayBeInHand));
+  if (inHand.length < 2) return [];
+  const byDay = groupBy(inHand, ({ day }) => day);
+  const taken = new Set(pairs.flatMap(({ entries }) => entries));
+  const isFree = ({ entry }: Candidate) => !taken.has(entry);
+  const deposits = inOrder(candidates.filter((one) => isFree(one) && isPaidIn(one.entry)));
   const bankingDays = [...new Set(deposits.map(({ day }) => day))];
 
-  return deposits.flatMap((deposit): Match[] => {
-    const waiting = range(deposit.day - DEPOSIT_DAYS, deposit.day + DEPOSIT_DAYS + 1)
+  function questionAbout(deposit: Candidate) {
+    const possible = range(deposit.day - DEPOSIT_DAYS, deposit.day + DEPOSIT_DAYS + 1)
       .flatMap((day) => byDay[day] ?? [])
-      .filter((payment) => inHand.has(payment) && !isTooEarly(deposit, payment));
-    const batch = wholeBatch(deposit, waiting, bankingDays) ?? someOf(deposit, waiting);
-    const [first, second, ...others] = batch.map(({ entry }) => entry);
-    if (!first || !second) return [];
-    const entries: Match['entries'] = [deposit.entry, first, second, ...others];
-    const id = matchId(...entries.map((entry) => entry.id));
-    if (dismissedIds.has(id)) return [];
-    for (const payment of batch) inHand.delete(payment);
-    const countsOnce = deposit.entry.status === 'confirmed' && isOutsideProfit(deposit.entry);
-    return countsOnce ? [] : [{ id, kind: 'deposit', entries }];
+      .filter((payment) => !isTooEarly(deposit, payment));
+    const waiting = possible.filter(isFree);
+    const guess = guessAt(deposit, waiting, bankingDays, dismissedIds);
+    if (guess !== 'unclear') return guess;
+    // Typed sales are often cash that is never banked, so they alone are no reason to ask.
+    return waiting.some(({ billedOn }) => billedOn) ? openDeposit(deposit, possible) : null;
+  }
+
+  return deposits.flatMap((deposit) => {
+    const question = questionAbout(deposit);
+    if (!question || dismissedIds.has(question.id)) return [];
+    for (const entry of question.entries) taken.add(entry);
+    return countsOnce(deposit.entry) ? [] : question;
   });
 }

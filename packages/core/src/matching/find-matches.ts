@@ -3,7 +3,7 @@ import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
 import { type Candidate, candidatesOf, compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
 import { findDeposits } from './deposits';
-import { type BillingDays, isConfirmedTransfer, isStatementLine, type Match, matchId } from './match';
+import { type BillingDays, isConfirmedTransfer, isStatementLine, type Match, matchId, type MatchQuestion } from './match';
 
 /** Entries further apart than this are never matched, but for income and its deposit. */
 export const MATCH_WINDOW_DAYS = 7;
@@ -93,7 +93,7 @@ export function findMatches(
   entries: readonly Transaction[],
   dismissedIds: ReadonlySet<Id>,
   billingDays?: BillingDays,
-): Match[] {
+): MatchQuestion[] {
   const candidates = candidatesOf(entries, billingDays);
   const pairs = findPairs(candidates, dismissedIds);
   return [...pairs, ...findDeposits(candidates, pairs, dismissedIds)];

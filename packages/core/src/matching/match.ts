@@ -17,6 +17,18 @@ export interface Match {
   entries: [Transaction, Transaction, ...Transaction[]];
 }
 
+/** A deposit that may hold some of the payments in `choices`, though their amounts don't tell which. */
+export interface OpenDeposit {
+  id: Id;
+  kind: 'open-deposit';
+  entries: [Transaction];
+  choices: Transaction[];
+}
+
+export type MatchQuestion = Match | OpenDeposit;
+
+export const isMatch = (question: MatchQuestion) => question.kind !== 'open-deposit';
+
 /** For an entry that is an invoice's income, the day that the invoice was issued. */
 export type BillingDays = (entryId: Id) => Day | undefined;
 

@@ -4,7 +4,7 @@ import { cents } from '../money';
 import { type Change, type Patch, remove, update, upsert } from '../records/changes';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import type { Match } from './match';
+import type { Match, MatchQuestion } from './match';
 
 const DETAILS = [
   'merchant',
@@ -97,6 +97,6 @@ export function acceptMatch({ kind, entries }: Match): Change[] {
   ];
 }
 
-export const dismissMatch = ({ id, entries: [{ businessId }] }: Match): Change[] => [
+export const dismissMatch = ({ id, entries: [{ businessId }] }: MatchQuestion): Change[] => [
   upsert('matchDismissals', { id, businessId }),
 ];

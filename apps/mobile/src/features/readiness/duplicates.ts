@@ -2,6 +2,7 @@ import { addDays, type Period, widened, yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import { isMatch } from '@mileage/core/matching/match';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
@@ -38,8 +39,8 @@ async function listNearYear(reader: Reader, { business, year }: BooksYear) {
   ]);
 }
 
-/** For a caller that has the year's entries already. Only the suspects are read whole. */
-export async function findDuplicatesAmong(
+/** Only the suspects are read whole. */
+async function questionsAmong(
   reader: Reader,
   { business, year }: BooksYear,
   ofYear: readonly Entry[],
@@ -62,7 +63,11 @@ export async function findDuplicatesAmong(
   return likelyDuplicates({ business, year, entries, dismissedIds, billingDays }, progress);
 }
 
+/** For an export, which has the year's entries already and can put no open question. */
+export const findDuplicatesAmong = async (...asked: Parameters<typeof questionsAmong>) =>
+  (await questionsAmong(...asked)).filter(isMatch);
+
 export async function findLikelyDuplicates(reader: Reader, books: BooksYear, progress: Progress) {
   const ofYear = await listYearEntries(reader, books.business.id, books.year, progress);
-  return findDuplicatesAmong(reader, books, ofYear, progress);
+  return questionsAmong(reader, books, ofYear, progress);
 }

@@ -3,6 +3,7 @@ import { waive } from '@mileage/core/readiness/waive';
 import type { Transaction } from '@mileage/core/records/transaction';
 import type { Waiver } from '@mileage/core/records/waiver';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useEdit, usePaged, useStore } from '../../runtime';
 import {
   Amount,
@@ -12,12 +13,13 @@ import {
   Column,
   ListRow,
   Row,
+  space,
   Text,
   useFormat,
 } from '../../ui';
 import { chosenBusiness } from '../businesses/current';
 import { attachHref } from '../receipts/links';
-import { ProposedMatch } from '../review/proposed-match';
+import { MatchItem } from '../review/match-item';
 import { useEntryWords } from '../transactions/use-entry-words';
 import { type BooksYear, listExpensesWithoutReceipt, listFuelWithoutDrive } from './queries';
 import { QuestionList } from './question-list';
@@ -127,7 +129,9 @@ export function FuelQuestion(books: BooksYear) {
 export function DuplicateQuestion(books: BooksYear) {
   return (
     <QuestionList question="duplicate" query={useLikelyDuplicates(books)}>
-      {(match) => <ProposedMatch match={match} />}
+      {(match) => <Column style={styles.match}><MatchItem group={[match]} /></Column>}
     </QuestionList>
   );
 }
+
+const styles = StyleSheet.create({ match: { paddingTop: space.xl } });

@@ -8,7 +8,7 @@ import {
   type ReviewItem,
 } from '@mileage/core/books/review';
 import type { Id } from '@mileage/core/id';
-import type { Match } from '@mileage/core/matching/match';
+import type { MatchQuestion } from '@mileage/core/matching/match';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Tags from 'lucide-react-native/icons/tags';
@@ -30,8 +30,8 @@ import {
   useFormat,
 } from '../../ui';
 import { BankChangeQuestion } from '../banks/bank-change-question';
+import { MatchItem } from './match-item';
 import { PendingEntry } from './pending-entry';
-import { ProposedMatch } from './proposed-match';
 import { merchantPage, reviewCount, type ReviewPage, reviewPage } from './queries';
 import { useConfirm } from './use-confirm';
 
@@ -47,7 +47,7 @@ const readPage = (reader: Reader, businessId: Id, order: Order, limit: number, i
 
 const areEntries = (group: Alike<ReviewItem>): group is Alike<EntryItem> =>
   group[0].kind === 'entry';
-const areMatches = (group: Alike<ReviewItem>): group is Alike<Match> => !areEntries(group);
+const areMatches = (group: Alike<ReviewItem>): group is Alike<MatchQuestion> => !areEntries(group);
 
 function Waiting({ order, onOrder }: { order: Order; onOrder: (order: Order) => void }) {
   const { t } = useLingui();
@@ -94,8 +94,8 @@ function Items({ groups, bankChanges }: ReviewPage) {
       {bankChanges.map((question) => (
         <BankChangeQuestion key={question.change.id} {...question} />
       ))}
-      {groups.filter(areMatches).map(([match, ...others]) => (
-        <ProposedMatch key={match.id} match={match} others={others} />
+      {groups.filter(areMatches).map((group) => (
+        <MatchItem key={group[0].id} group={group} />
       ))}
       {entries.length > 0 && (
         <Section title={t`Suggestions`}>

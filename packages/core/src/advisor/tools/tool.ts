@@ -5,7 +5,7 @@ import type { Day, Period } from '../../day';
 import { formatDecimal } from '../../decimal';
 import type { Id } from '../../id';
 import type { Language } from '../../language';
-import type { Match } from '../../matching/match';
+import type { MatchQuestion } from '../../matching/match';
 import type { Link, Proposal } from '../../records/advisor-message';
 import type { Business } from '../../records/business';
 import type { Transaction } from '../../records/transaction';
@@ -26,7 +26,7 @@ export interface AdvisorBooks {
   trip: (id: Id) => Promise<Trip | undefined>;
   mileage: (year: number) => Promise<MileageSummary>;
   /** The duplicate, join or transfer that an entry may be half of. */
-  matchOf: (entry: Transaction) => Promise<Match | undefined>;
+  matchOf: (entry: Transaction) => Promise<MatchQuestion | undefined>;
   /** How many wait for the owner, and the latest of them. */
   entriesToReview: (listed: number) => Promise<{ count: number; latest: Transaction[] }>;
   tripsToClassify: (listed: number) => Promise<{ count: number; latest: Trip[] }>;
