@@ -249,20 +249,26 @@ describe('nothing doubles', () => {
     expect(await added()).toBe(lines.length);
   });
 
-  test.each(['file', 'bank'])('once a deposit from the %s has given way to its checks', async (origin) => {
-    const deposit = { descriptor: 'MOBILE DEPOSIT', amountCents: 42_500 };
-    const { lines, bringFile, post, added, worded, settle, store, businessId } = await withStatement(deposit);
-    const [{ date }] = lines;
-    await store.write([30_000, 12_500].map((amountCents) => expense(businessId, { date, amountCents })));
-    await (origin === 'file' ? bringFile() : post(...lines));
-    const [match] = await matchesOf(store, businessId, await worded(deposit.descriptor));
-    await store.write(acceptMatch(match));
-    await settle();
+  test.each(['file', 'bank'])(
+    'once a deposit from the %s has given way to its checks',
+    async (origin) => {
+      const deposit = { descriptor: 'MOBILE DEPOSIT', amountCents: 42_500 };
+      const { lines, bringFile, post, added, worded, settle, store, businessId } =
+        await withStatement(deposit);
+      const [{ date }] = lines;
+      await store.write(
+        [30_000, 12_500].map((amountCents) => expense(businessId, { date, amountCents })),
+      );
+      await (origin === 'file' ? bringFile() : post(...lines));
+      const [match] = await matchesOf(store, businessId, await worded(deposit.descriptor));
+      await store.write(acceptMatch(match));
+      await settle();
 
-    await (origin === 'file' ? post(...lines) : bringFile());
-    await bringFile();
-    expect(await added()).toBe(lines.length + 1);
-  });
+      await (origin === 'file' ? post(...lines) : bringFile());
+      await bringFile();
+      expect(await added()).toBe(lines.length + 1);
+    },
+  );
 
   test('when the file comes second', async () => {
     const { lines, bringFile, post, added } = await withStatement();

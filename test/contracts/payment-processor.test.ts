@@ -151,7 +151,9 @@ describe.each([
     const { port, account, world } = await start();
     const id = await port.draftInvoice(account, INVOICE);
     expect(await port.draftInvoice(account, INVOICE)).toBe(id);
-    expect(await port.latestInvoices(account)).toEqual([{ invoiceId: INVOICE.invoiceId, processorId: id, number: 'INV-0001' }]);
+    expect(await port.latestInvoices(account)).toEqual([
+      { invoiceId: INVOICE.invoiceId, processorId: id, number: 'INV-0001' },
+    ]);
     expect(await port.readInvoice(account, id)).toMatchObject({ status: 'draft', url: null });
     for (const key of ['invoice', 'invoice', 'reminder'])
       await port.sendInvoice(account, id, { key });
@@ -194,7 +196,10 @@ describe.each([
     expect(await port.readIssuedInvoice(account, id)).toBeNull();
     await port.sendInvoice(account, id, { key });
     expect(await port.eventsSince(account, 0)).toEqual([{ account, about: 'invoice', id }]);
-    expect(await port.readIssuedInvoice(account, id)).toEqual({ ...written, issuedAt: expect.any(Number) });
+    expect(await port.readIssuedInvoice(account, id)).toEqual({
+      ...written,
+      issuedAt: expect.any(Number),
+    });
   });
 
   test.each(['void', 'paid'])('an unpaid invoice can be closed as %s', async (status) => {

@@ -147,7 +147,11 @@ export function stripeApi() {
     route('get', '/v1/refunds', () => listOf(state.refunds)),
     route('get', '/v1/disputes', () => listOf(state.disputes)),
     route('get', '/v1/customers', () => listOf([])),
-    route('post', '/v1/customers', ({ name, email }) => (customer = { id: newId('cus'), name, email })),
+    route(
+      'post',
+      '/v1/customers',
+      ({ name, email }) => (customer = { id: newId('cus'), name, email }),
+    ),
     route('get', '/v1/invoices', () => listOf(state.invoice ? [state.invoice] : [])),
     route('post', '/v1/invoices', ({ metadata, number, due_date: due, description = null }) =>
       changeInvoice({

@@ -173,7 +173,12 @@ test('an invoice is drafted offline, sent, paid on its page and booked, and the 
   const sale = { businessId, date, categoryKey: 'sales', status: 'confirmed' };
   await phone.write([
     create('transactions', { ...sale, amountCents: 8000, source: 'manual', merchant: 'Bob Lee' }),
-    create('transactions', { ...sale, amountCents: 29_650, source: 'import', descriptor: 'Deposit' }),
+    create('transactions', {
+      ...sale,
+      amountCents: 29_650,
+      source: 'import',
+      descriptor: 'Deposit',
+    }),
   ]);
   await expect(phone.text('Deposited together?')).toBeVisible();
   await phone.tap('Join them');

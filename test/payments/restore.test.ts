@@ -23,7 +23,9 @@ afterEach(() => vi.restoreAllMocks());
 const mailsFor = ({ customerEmail }) => server.inbox.mails.filter(({ to }) => to === customerEmail);
 
 const booksOn = ({ store }) =>
-  everyRecord(async (table) => (await store.list(table)).map((row) => omit(row, ['createdAt', 'sentAt'])));
+  everyRecord(async (table) =>
+    (await store.list(table)).map((row) => omit(row, ['createdAt', 'sentAt'])),
+  );
 
 async function startUp() {
   await payments(server.services).start();
@@ -61,7 +63,11 @@ test.each(['before', 'after'])(
     await other.syncUp();
     expect([await booksOn(phone), await booksOn(other)]).toEqual([books, books]);
     expect(mailsFor(edited)).toMatchObject([
-      { text: expect.stringContaining((await seller.call(getInvoiceLink, { invoiceId: edited.id })).url) },
+      {
+        text: expect.stringContaining(
+          (await seller.call(getInvoiceLink, { invoiceId: edited.id })).url,
+        ),
+      },
     ]);
   },
 );

@@ -38,7 +38,12 @@ export const businessTrip = (
   });
 
 /** An invoice that was issued on one day, and marked as received on another. */
-export function paidByCheck(businessId: string, unitCents: number, issued: string, received: string) {
+export function paidByCheck(
+  businessId: string,
+  unitCents: number,
+  issued: string,
+  received: string,
+) {
   const invoice = {
     id: crypto.randomUUID(),
     businessId,

@@ -141,7 +141,9 @@ export function createProcessorStandIn(surroundings: ProcessorSurroundings) {
     },
     async readIssuedInvoice(account, id) {
       const { issuedAt, ...invoice } = withId((await read(account)).invoices, id);
-      return issuedAt ? { ...omit(invoice, ['id', 'invoiceId', 'payment', 'status']), issuedAt } : null;
+      return issuedAt
+        ? { ...omit(invoice, ['id', 'invoiceId', 'payment', 'status']), issuedAt }
+        : null;
     },
 
     readPayout: async (account, id) => (await read(account)).payouts[id] ?? null,

@@ -21,7 +21,10 @@ export function paidElsewhere(invoice: Invoice, payments: readonly Payment[]): C
 
 export const incomeEntryId = (invoiceId: Id) => derivedId('transactions', invoiceId, 'income');
 
-export function billingDaysOf(paid: readonly (Issue & { id: Id })[], timeZone: string): BillingDays {
+export function billingDaysOf(
+  paid: readonly (Issue & { id: Id })[],
+  timeZone: string,
+): BillingDays {
   const byEntry = new Map(paid.map((invoice) => [incomeEntryId(invoice.id), invoice]));
   return (entryId) => {
     const invoice = byEntry.get(entryId);

@@ -5,7 +5,13 @@ import { type Day, DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold, wordsOf } from '../words';
-import { type BillingDays, isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
+import {
+  type BillingDays,
+  isConfirmedTransfer,
+  isPaidIn,
+  isStatementLine,
+  type Match,
+} from './match';
 
 const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
@@ -27,7 +33,10 @@ export class Candidate {
   private cachedKey?: string;
   private cachedWords?: string[];
 
-  constructor(readonly entry: Transaction, readonly billedOn?: Day) {
+  constructor(
+    readonly entry: Transaction,
+    readonly billedOn?: Day,
+  ) {
     this.day = dayNumber(entry.date);
   }
 

@@ -74,8 +74,14 @@ describe('an invoice that is marked as paid after its money was banked', () => {
 
   it.each([
     ['last month’s payment', [invoiced(25, 30, 5000, ada), deposit(1, 5000, ada)]],
-    ['earlier weeks’ payments', [invoiced(14, 15, 5000, ada), deposit(1, 5000, ada), deposit(8, 5000, ada)]],
-    ['another customer’s transfer', [invoiced(1, 9, 5000, ada), deposit(5, 5000, { merchant: 'Bob Lee' })]],
+    [
+      'earlier weeks’ payments',
+      [invoiced(14, 15, 5000, ada), deposit(1, 5000, ada), deposit(8, 5000, ada)],
+    ],
+    [
+      'another customer’s transfer',
+      [invoiced(1, 9, 5000, ada), deposit(5, 5000, { merchant: 'Bob Lee' })],
+    ],
     ['a typed sale’s earlier equal', [typed(20, 5000), deposit(10, 5000)]],
   ])('is not confused with %s', (_, entries) => expect(matchesOf(...entries)).toEqual([]));
 });
@@ -83,7 +89,9 @@ describe('an invoice that is marked as paid after its money was banked', () => {
 describe('a deposit of several payments', () => {
   it('gives way to them, each with its own customer and tax, and none after its day', () => {
     const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
-    const taxed = invoiced(1, 3, 21_650, { splits: [part(20_000, 'sales'), part(1650, 'sales-tax')] });
+    const taxed = invoiced(1, 3, 21_650, {
+      splits: [part(20_000, 'sales'), part(1650, 'sales-tax')],
+    });
     const [cash, late] = [typed(5, 8000), invoiced(2, 16, 30_000)];
     const receiptId = derivedId('slip');
     const line = deposit(8, 59_650, { status: 'confirmed', note: 'Friday', receiptId });
@@ -106,7 +114,10 @@ describe('a deposit of several payments', () => {
   });
 
   it('takes a whole week of equal checks, week after week, past cash that was kept', () => {
-    const week = (start) => [...range(start, start + 5).map((day) => typed(day, 8000)), deposit(start + 5, 40_000)];
+    const week = (start) => [
+      ...range(start, start + 5).map((day) => typed(day, 8000)),
+      deposit(start + 5, 40_000),
+    ];
     const books = [deposit(1, 999), typed(0, 2500), ...week(2), ...week(9), ...week(16)];
     expect(matchesOf(...books).map(({ entries }) => [entries[1].date, entries.length])).toEqual(
       [2, 9, 16].map((day) => [dayOf(day), 6]),
@@ -123,7 +134,9 @@ describe('a deposit of several payments', () => {
   });
 
   it('leaves a payment to the line of its own amount', () => {
-    expect(amountsOf(typed(1, 5000), typed(2, 3000), deposit(3, 5000), deposit(4, 8000))).toEqual([[5000, 5000]]);
+    expect(amountsOf(typed(1, 5000), typed(2, 3000), deposit(3, 5000), deposit(4, 8000))).toEqual([
+      [5000, 5000],
+    ]);
   });
 
   it('that was confirmed as a transfer counts once already, and keeps its payments', () => {
@@ -132,7 +145,13 @@ describe('a deposit of several payments', () => {
   });
 
   it('stays dismissed, in whichever order the entries come', () => {
-    const books = [typed(1, 5000), typed(2, 3000), typed(3, 6000), typed(4, 2000), deposit(5, 8000)];
+    const books = [
+      typed(1, 5000),
+      typed(2, 3000),
+      typed(3, 6000),
+      typed(4, 2000),
+      deposit(5, 8000),
+    ];
     const [{ id }] = matchesOf(...books);
     expect(findMatches(books.reverse(), new Set([id]))).toEqual([]);
   });
@@ -143,8 +162,13 @@ describe('a deposit of several payments', () => {
     ['one more than a month later', deposit(32, 8000)],
   ])('is not %s', (_, line) => expect(matchesOf(typed(1, 5000), typed(2, 3000), line)).toEqual([]));
 
-  it.each([[1, 1], [5, 100], [15, 5000]])('is seen in under %i percent of unrelated deposits, in steps of %i cents', (percent, step) => {
-    const amount = (seed, most) => step * Math.ceil((1 + (parseInt(derivedId(seed).slice(0, 8), 16) % most)) / step);
+  it.each([
+    [1, 1],
+    [5, 100],
+    [15, 5000],
+  ])('is seen in under %i percent of unrelated deposits, in steps of %i cents', (percent, step) => {
+    const amount = (seed, most) =>
+      step * Math.ceil((1 + (parseInt(derivedId(seed).slice(0, 8), 16) % most)) / step);
     const proposed = range(200).filter((round) => {
       const sales = range(15).map((day) => typed(day, amount(`${round} ${day}`, 150_000)));
       const line = deposit(15, amount(round, 500_000));

@@ -7,7 +7,14 @@ import type { Transaction } from '../records/transaction';
 import { fold } from '../words';
 import { addingUpTo } from './adding-up';
 import { type Candidate, DEPOSIT_DAYS, isTooEarly } from './compare';
-import { isPaidIn, isUndeposited, type Match, matchId, type MatchQuestion, type OpenDeposit } from './match';
+import {
+  isPaidIn,
+  isUndeposited,
+  type Match,
+  matchId,
+  type MatchQuestion,
+  type OpenDeposit,
+} from './match';
 
 const MAX_CHOICES = 50;
 
@@ -53,9 +60,15 @@ const smallerByNearness = (deposit: Candidate, payments: Candidate[]) =>
     [({ day }) => Math.abs(day - deposit.day)],
   );
 
-function guessAt(deposit: Candidate, waiting: Candidate[], bankingDays: number[], dismissedIds: ReadonlySet<Id>) {
+function guessAt(
+  deposit: Candidate,
+  waiting: Candidate[],
+  bankingDays: number[],
+  dismissedIds: ReadonlySet<Id>,
+) {
   const smaller = smallerByNearness(deposit, waiting);
-  const batch = wholeBatch(deposit, waiting, bankingDays) ?? addingUpTo(amountOf(deposit), smaller, amountOf);
+  const batch =
+    wholeBatch(deposit, waiting, bankingDays) ?? addingUpTo(amountOf(deposit), smaller, amountOf);
   if (batch === 'unclear') return batch;
   const match = depositOf(deposit.entry, entriesOf(batch));
   if (!match || !dismissedIds.has(match.id)) return match;
@@ -72,7 +85,11 @@ const openDeposit = (deposit: Candidate, possible: Candidate[]): OpenDeposit => 
 const countsOnce = (line: Transaction) => line.status === 'confirmed' && isOutsideProfit(line);
 
 /** Asks about deposits of several payments that the owner has entered, among what `pairs` leave. */
-export function findDeposits(candidates: Candidate[], pairs: Match[], dismissedIds: ReadonlySet<Id>): MatchQuestion[] {
+export function findDeposits(
+  candidates: Candidate[],
+  pairs: Match[],
+  dismissedIds: ReadonlySet<Id>,
+): MatchQuestion[] {
   const inHand = inOrder(candidates.filter(mayBeInHand));
   if (inHand.length < 2) return [];
   const byDay = groupBy(inHand, ({ day }) => day);

@@ -1,9 +1,23 @@
 import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
-import { type Candidate, candidatesOf, compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
+import {
+  type Candidate,
+  candidatesOf,
+  compare,
+  DEPOSIT_DAYS,
+  mayBeDepositOf,
+  type Pairing,
+} from './compare';
 import { findDeposits } from './deposits';
-import { type BillingDays, isConfirmedTransfer, isStatementLine, type Match, matchId, type MatchQuestion } from './match';
+import {
+  type BillingDays,
+  isConfirmedTransfer,
+  isStatementLine,
+  type Match,
+  matchId,
+  type MatchQuestion,
+} from './match';
 
 /** Entries further apart than this are never matched, but for income and its deposit. */
 export const MATCH_WINDOW_DAYS = 7;

@@ -49,7 +49,8 @@ test('a quarter’s taxes are summed by what limits their credit', async () => {
 test('PST on income with no category is collected, and doesn’t lessen what was remitted', async () => {
   const taxRegistration = { from: '2026-01-01', to: null };
   const { store, business, businessId } = await testStore({ country: 'CA', taxRegistration });
-  const entry = (amountCents, fields) => expense(businessId, { date: '2026-06-30', amountCents, ...fields });
+  const entry = (amountCents, fields) =>
+    expense(businessId, { date: '2026-06-30', amountCents, ...fields });
   await store.write([
     entry(11_200, { gstCents: 500, splits: [part(10_500, null), part(700, 'sales-tax')] }),
     ...[-500, -700].map((remitted) => entry(remitted, { categoryKey: 'sales-tax' })),

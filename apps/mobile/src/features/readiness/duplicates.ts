@@ -46,14 +46,21 @@ async function questionsAmong(
   ofYear: readonly Entry[],
   progress: Progress,
 ) {
-  const [[before, after], dismissedIds, ofPaid] = await Promise.all([listNearYear(reader, { business, year }), dismissedMatchIds(reader, business.id), getBillingDays(reader, business.id)]);
+  const [[before, after], dismissedIds, ofPaid] = await Promise.all([
+    listNearYear(reader, { business, year }),
+    dismissedMatchIds(reader, business.id),
+    getBillingDays(reader, business.id),
+  ]);
   const confirmed = ofYear.filter(({ status }) => status === 'confirmed');
   const near = before.concat(confirmed, after);
   const equals = withEqualsNearby(near);
   const billingDays = ofPaid && near.some(({ id }) => ofPaid(id)) ? ofPaid : undefined;
   // A deposit of several checks has the amount of none of them.
   const suspects = billingDays
-    ? union(equals, near.filter(({ amountCents }) => amountCents > 0))
+    ? union(
+        equals,
+        near.filter(({ amountCents }) => amountCents > 0),
+      )
     : equals;
   const entries: Transaction[] = [];
   await inBatches(suspects, SUSPECTS_PER_READ, progress, async (batch) => {

@@ -129,7 +129,11 @@ export function FuelQuestion(books: BooksYear) {
 export function DuplicateQuestion(books: BooksYear) {
   return (
     <QuestionList question="duplicate" query={useLikelyDuplicates(books)}>
-      {(match) => <Column style={styles.match}><MatchItem group={[match]} /></Column>}
+      {(match) => (
+        <Column style={styles.match}>
+          <MatchItem group={[match]} />
+        </Column>
+      )}
     </QuestionList>
   );
 }

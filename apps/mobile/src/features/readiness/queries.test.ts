@@ -222,7 +222,13 @@ test('deposits of invoices’ payments that were confirmed as sales are found, e
   const books = await booksOf2026();
   const { store, business, businessId } = books;
   const deposit = (date, amountCents) =>
-    expense(businessId, { date, amountCents, categoryKey: 'sales', source: 'bank', descriptor: 'DEPOSIT' });
+    expense(businessId, {
+      date,
+      amountCents,
+      categoryKey: 'sales',
+      source: 'bank',
+      descriptor: 'DEPOSIT',
+    });
   await store.write([
     ...paidByCheck(businessId, 50_000, '2026-05-01', '2026-05-20'),
     deposit('2026-05-08', 50_000),

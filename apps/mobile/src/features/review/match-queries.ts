@@ -18,7 +18,12 @@ const MAX_NEIGHBOURS = 2000;
 const MAX_RECEIPT_NAMES = 50;
 const NEIGHBOURS_PER_ENTRY = 20;
 
-function around(businessId: Id, entries: readonly Transaction[], reach: (entry: Transaction) => number, test: Sql) {
+function around(
+  businessId: Id,
+  entries: readonly Transaction[],
+  reach: (entry: Transaction) => number,
+  test: Sql,
+) {
   const days = uniqBy(entries, (entry) => `${entry.date} ${reach(entry)}`).flatMap((entry) =>
     range(-reach(entry), reach(entry) + 1).map((offset) => addDays(entry.date, offset)),
   );
@@ -48,7 +53,10 @@ function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transact
 function moneyInAround(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
   const concerned = entries.filter((entry) => isUndeposited(entry) || isPaidIn(entry));
   const isMoneyIn = sql`amountCents > 0 and source != 'payment'`;
-  return selectEntries(reader, around(businessId, concerned, () => 2 * DEPOSIT_DAYS, isMoneyIn));
+  return selectEntries(
+    reader,
+    around(businessId, concerned, () => 2 * DEPOSIT_DAYS, isMoneyIn),
+  );
 }
 
 export async function dismissedMatchIds(reader: Reader, businessId: Id) {
@@ -64,7 +72,10 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
   ]);
   const near = [...entries, ...neighbours];
   const [moneyIn = [], billingDays] = near.some(isUndeposited)
-    ? await Promise.all([moneyInAround(reader, businessId, entries), getBillingDays(reader, businessId)])
+    ? await Promise.all([
+        moneyInAround(reader, businessId, entries),
+        getBillingDays(reader, businessId),
+      ])
     : [];
   const asked = new Set(entries);
   const candidates = uniqBy([...near, ...moneyIn], ({ id }) => id);

@@ -22,7 +22,9 @@ function useMatchWords({ kind, entries: [first, second] }: Match) {
     },
     join: {
       question: t`Already on your statement?`,
-      effect: wasBankedEarlier(first, second) ? t`Joined, it counts once, on the day that it reached the bank.` : t`Joined, it counts once, with your date and the bank’s amount.`,
+      effect: wasBankedEarlier(first, second)
+        ? t`Joined, it counts once, on the day that it reached the bank.`
+        : t`Joined, it counts once, with your date and the bank’s amount.`,
       accept: t`Join them`,
       done: t`Joined into one transaction`,
     },

@@ -28,6 +28,13 @@ interface Settlement {
   isCorrection: boolean;
 }
 
+interface Offer {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  accept: () => unknown;
+}
+
 /** Finds the one thing worth offering after an entry is confirmed, if there is one. */
 function useOffers() {
   const { t } = useLingui();
@@ -73,7 +80,7 @@ function useOffers() {
     };
   }
 
-  return async ({ id, isCorrection }: Settlement) => {
+  return async ({ id, isCorrection }: Settlement): Promise<Offer | null> => {
     const { entry, match } = await findMatchOf(store, id);
     if (!entry) return null;
     // If its other half is confirmed too, the queue would never bring the two together.

@@ -22,7 +22,10 @@ export const linesOf = ({ lines, taxPercent }: NewInvoice): Stripe.InvoiceAddLin
 const WITH_QUANTITY = /^(.+) \((\d+(?:\.\d\d?)?) × \$([\d,]+\.\d\d)\)$/s;
 
 /** Reads back a line that `linesOf` wrote. */
-export function billedItem(line: Stripe.InvoiceLineItem, taxPercent: number): NewInvoice['lines'][number] {
+export function billedItem(
+  line: Stripe.InvoiceLineItem,
+  taxPercent: number,
+): NewInvoice['lines'][number] {
   const [whole, taxes] = [line.description ?? '', line.taxes ?? []];
   const amountCents = cents(line.amount);
   const [, description, count, price = ''] = WITH_QUANTITY.exec(whole) ?? [];

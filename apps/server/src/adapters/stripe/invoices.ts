@@ -6,7 +6,16 @@ import type {
   ProcessorInvoice,
 } from '../../features/payments/processor';
 import { readAccount } from './accounts';
-import { CURRENCY, fromSeconds, idOf, oldestFirst, on, ownInvoiceId, PAGE, toSeconds } from './conventions';
+import {
+  CURRENCY,
+  fromSeconds,
+  idOf,
+  oldestFirst,
+  on,
+  ownInvoiceId,
+  PAGE,
+  toSeconds,
+} from './conventions';
 import { billedItem, linesOf } from './invoice-lines';
 
 /** One that was written off as uncollectible can still be paid. */
@@ -36,7 +45,9 @@ export function stripeInvoices(stripe: Stripe) {
   return {
     async latestInvoices(account) {
       const { data } = await stripe.invoices.list(PAGE, on(account));
-      return data.reverse().map((one) => ({ invoiceId: ownInvoiceId(one), processorId: one.id, number: one.number }));
+      return data
+        .reverse()
+        .map((one) => ({ invoiceId: ownInvoiceId(one), processorId: one.id, number: one.number }));
     },
 
     async draftInvoice(account, { key, ...invoice }) {
@@ -95,7 +106,11 @@ export function stripeInvoices(stripe: Stripe) {
       const issued = invoice.status_transitions.finalized_at;
       if (!issued || !number || !due || !name || !email) return null;
       const taxPercent = await taxPercentOf(account, invoice);
-      const lines = await stripe.invoices.listLineItems(id, { limit: MAX_INVOICE_LINES }, on(account));
+      const lines = await stripe.invoices.listLineItems(
+        id,
+        { limit: MAX_INVOICE_LINES },
+        on(account),
+      );
       return {
         number,
         customer: { name, email },

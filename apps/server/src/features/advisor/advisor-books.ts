@@ -112,8 +112,8 @@ export function advisorBooks(
       const nearby = await entries(widened({ from: date, to: date }, reachOf({ amountCents })));
       const dismissed = new Set((await list('matchDismissals')).map((dismissal) => dismissal.id));
       const invoices = amountCents > 0 ? await list('invoices') : [];
-      return findMatches(nearby, dismissed, billingDaysOf(invoices, business.timeZone)).find((match) =>
-        match.entries.some((entry) => entry.id === id),
+      return findMatches(nearby, dismissed, billingDaysOf(invoices, business.timeZone)).find(
+        (match) => match.entries.some((entry) => entry.id === id),
       );
     },
 

@@ -2,7 +2,11 @@ import { Refusal } from '@mileage/core/api/refusal';
 import { dayAt, instantAt } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { termsFingerprint } from '@mileage/core/invoices/api';
-import { invoiceNumber, parseInvoiceNumber, unsendableFields } from '@mileage/core/invoices/standing';
+import {
+  invoiceNumber,
+  parseInvoiceNumber,
+  unsendableFields,
+} from '@mileage/core/invoices/standing';
 import { invoiceTotals } from '@mileage/core/invoices/totals';
 import { type Patch, update } from '@mileage/core/records/changes';
 import type { Invoice } from '@mileage/core/records/invoice';

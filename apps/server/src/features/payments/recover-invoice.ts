@@ -44,7 +44,9 @@ export async function recoverInvoice(
   const standing = { status: 'sent' as const, number, processorId, sentAt: issued.issuedAt };
   await books.edit(userId, async (writer) => {
     if (!(await isLost(writer, id))) return;
-    await writer.write([upsert('invoices', { id, businessId: business.id, ...terms, ...standing })]);
+    await writer.write([
+      upsert('invoices', { id, businessId: business.id, ...terms, ...standing }),
+    ]);
   });
   return true;
 }

@@ -42,8 +42,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     noReceipt: (amount) => `Dépenses de ${amount} ou plus sans reçu`,
     changedByBank: 'Modifiées par la banque',
     duplicates: 'Doublons probables',
-    duplicatesNote:
-      'Ces opérations sont confirmées et entrent donc toutes dans les totaux.',
+    duplicatesNote: 'Ces opérations sont confirmées et entrent donc toutes dans les totaux.',
     archive: 'Archive de l’année',
     missingReceipts: 'Reçus manquants',
     missingNote: 'Ces reçus n’avaient pas été téléversés par le téléphone qui les a pris\u00a0:',
@@ -64,8 +63,7 @@ export const APPENDIX_WORDS: Translated<typeof en> = {
     noReceipt: (amount) => `Gastos de ${amount} o más sin recibo`,
     changedByBank: 'Modificados por el banco',
     duplicates: 'Duplicados probables',
-    duplicatesNote:
-      'Estos movimientos están confirmados, así que todos entran en los totales.',
+    duplicatesNote: 'Estos movimientos están confirmados, así que todos entran en los totales.',
     archive: 'Archivo del año',
     missingReceipts: 'Recibos faltantes',
     missingNote: 'El teléfono que tomó estos recibos aún no los había subido:',
