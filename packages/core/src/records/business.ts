@@ -1,18 +1,12 @@
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { Country } from '../country';
 import { Day } from '../day';
 import { Cents } from '../money';
+import { isTimeZone } from '../time-zone';
 import { Name, optional, recordFields, WebAddress } from './fields';
 import { WorkHours } from './work-hours';
 
-// Every trip names a zone, and checking one builds an `Intl` formatter, which is slow.
-const knownZones = new Set<string>();
-
-export const TimeZone = Name.refine((zone) => {
-  if (!knownZones.has(zone) && IANAZone.isValidZone(zone)) knownZones.add(zone);
-  return knownZones.has(zone);
-});
+export const TimeZone = Name.refine(isTimeZone);
 
 export const Address = z.object({ street: Name, city: Name, postalCode: Name });
 

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Country } from '@mileage/core/country';
+import { MAIN_TIME_ZONES, type MainTimeZone } from '@mileage/core/time-zone';
 import { compact, uniq } from 'es-toolkit';
 import type { Option } from '../../ui';
 
@@ -12,8 +13,7 @@ export function useTimeZones(country: Country, ...others: (string | null)[]): Op
     t`Mountain Time`,
     t`Pacific Time`,
   ];
-  const byCountry: Record<Country, Record<string, string>> = {
-    US: {
+  const names: Record<string, string> = {
       'America/Puerto_Rico': t`Atlantic Time`,
       'America/New_York': eastern,
       'America/Chicago': central,
@@ -22,8 +22,6 @@ export function useTimeZones(country: Country, ...others: (string | null)[]): Op
       'America/Los_Angeles': pacific,
       'America/Anchorage': t`Alaska Time`,
       'Pacific/Honolulu': t`Hawaii Time`,
-    },
-    CA: {
       'America/St_Johns': t`Newfoundland Time`,
       'America/Halifax': t`Atlantic Time`,
       'America/Toronto': eastern,
@@ -32,10 +30,8 @@ export function useTimeZones(country: Country, ...others: (string | null)[]): Op
       'America/Edmonton': mountain,
       'America/Whitehorse': t`Yukon Time`,
       'America/Vancouver': pacific,
-    },
-  };
-  const names = byCountry[country];
-  return uniq([...Object.keys(names), ...compact(others)]).map((zone) => ({
+  } satisfies Record<MainTimeZone, string>;
+  return uniq([...MAIN_TIME_ZONES[country], ...compact(others)]).map((zone) => ({
     value: zone,
     label: names[zone] ?? zone.replaceAll('_', ' '),
   }));
