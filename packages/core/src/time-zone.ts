@@ -4,10 +4,24 @@ import type { Country } from './country';
 /** From east to west. */
 export const MAIN_TIME_ZONES = {
   US: [
-    'America/Puerto_Rico', 'America/New_York', 'America/Chicago', 'America/Denver', 'America/Phoenix', 'America/Los_Angeles', 'America/Anchorage', 'Pacific/Honolulu',
+    'America/Puerto_Rico',
+    'America/New_York',
+    'America/Chicago',
+    'America/Denver',
+    'America/Phoenix',
+    'America/Los_Angeles',
+    'America/Anchorage',
+    'Pacific/Honolulu',
   ],
   CA: [
-    'America/St_Johns', 'America/Halifax', 'America/Toronto', 'America/Winnipeg', 'America/Regina', 'America/Edmonton', 'America/Whitehorse', 'America/Vancouver',
+    'America/St_Johns',
+    'America/Halifax',
+    'America/Toronto',
+    'America/Winnipeg',
+    'America/Regina',
+    'America/Edmonton',
+    'America/Whitehorse',
+    'America/Vancouver',
   ],
 } as const satisfies Record<Country, string[]>;
 

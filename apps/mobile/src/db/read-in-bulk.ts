@@ -1,62 +1,80 @@
-import type { Day, Period } from '@mileage/core/day';
-import { inBatches, noProgress } from '@mileage/core/progress';
+import type { Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import { noProgress } from '@mileage/core/progress';
+import type { Fields } from '@mileage/core/records/apply-change';
 import type { Row } from '@mileage/core/records/tables';
 import { type Column, COLUMNS } from './columns';
 import type { Reader } from './store';
 
-const DAYS_PER_BATCH = 14;
+const BY_DAY = {
+  transactions: 'transactions indexed by transactions_by_date where date between ? and ?',
+  trips: 'trips indexed by trips_by_day where day between ? and ?',
+};
+type DatedTable = keyof typeof BY_DAY;
 
-const DAY_COLUMNS = { transactions: 'date', trips: 'day' };
-type DatedTable = keyof typeof DAY_COLUMNS;
+/** Each field to read: in every row, or only where some SQL holds. Elsewhere it has its default. */
+type Wanted<Field extends PropertyKey> = Record<Field, true | string>;
 
 function jsonValue({ name, kind }: Column) {
   if (kind === 'boolean') return `json(iif("${name}", 'true', 'false'))`;
   return kind === 'json' ? `json("${name}")` : `"${name}"`;
 }
 
-/** SQL for a row as a JSON object, in which the `unwanted` fields are null. */
-export function jsonRow<Table extends DatedTable>(table: Table, ...unwanted: (keyof Row<Table>)[]) {
-  const fields = COLUMNS[table].map((column) => {
-    const isWanted = unwanted.every((name) => name !== column.name);
-    return `'${column.name}', ${isWanted ? jsonValue(column) : 'null'}`;
-  });
-  return `json_object('id', id, ${fields.join()})`;
+function fillAll(rows: Fields[], name: string, json: string) {
+  const values = JSON.parse(json) as unknown[];
+  let at = 0;
+  for (const row of rows) row[name] = values[at++];
 }
 
-export interface BulkRead<Packed, Result> {
-  table: DatedTable;
-  /** SQL for one row as JSON. */
-  pack: string;
-  unpack: (packed: Packed, day: Day) => Result;
+function fillSome(rows: Fields[], name: string, json: string) {
+  const values = new Map(JSON.parse(json) as [unknown, unknown][]);
+  if (values.size === 0) return;
+  for (const row of rows) if (values.has(row.id)) row[name] = values.get(row.id);
+}
+
+function planFor(column: Column, where: true | string) {
+  const { name, field } = column;
+  const value = jsonValue(column);
+  return where === true
+    ? { name, sql: `json_group_array(${value})`, blank: null, fill: fillAll }
+    : {
+        name,
+        sql: `json_group_array(json_array(id, ${value})) filter (where ${where})`,
+        blank: field.parse(undefined),
+        fill: fillSome,
+      };
 }
 
 /**
- * A business's live rows of a period, oldest first, read without holding up the screen. They cross
- * from SQLite as a line of JSON a day, ten times faster than one by one, and in one statement, so that a sync in
- * the meantime can't move a row into or out of what was already read.
+ * Makes a function that reads a business's live rows of a period, oldest first, without holding up
+ * the screen. They cross from SQLite as a JSON array for each field, ten times faster than one by
+ * one, and in one statement, so that a sync can't move a row into or out of what was already read.
  */
-export async function readInBulk<Packed, Result>(
-  reader: Reader,
-  { table, pack, unpack }: BulkRead<Packed, Result>,
-  businessId: Id,
-  { from, to }: Period,
-  progress = noProgress,
+export function bulkReader<Table extends DatedTable, Field extends keyof Row<Table>>(
+  table: Table,
+  wanted: Wanted<Field>,
 ) {
-  const column = DAY_COLUMNS[table];
-  const [found] = await reader.sql<{ lines: string | null }>(
-    [table],
-    `select group_concat(line, char(10)) as lines from (
-       select '["' || ${column} || '",[' || group_concat(${pack}) || ']]' as line from ${table}
-       where businessId = ? and deletedAt is null and ${column} between ? and ?
-       group by ${column} order by ${column})`,
-    [businessId, from, to],
+  const plans = COLUMNS[table].flatMap((column) =>
+    column.name in wanted ? planFor(column, wanted[column.name as Field]) : [],
   );
-  const lines = found?.lines?.split('\n') ?? [];
-  const rows: Result[] = [];
-  await inBatches(lines, DAYS_PER_BATCH, progress, (batch) => {
-    for (const [day, ofDay] of JSON.parse(`[${batch.join()}]`) as [Day, Packed[]][])
-      for (const packed of ofDay) rows.push(unpack(packed, day));
-  });
-  return rows;
+  const blankRow = Object.fromEntries([
+    ['id', null],
+    ...plans.map(({ name, blank }) => [name, blank] as const),
+  ]);
+  const query = `select json_group_array(id) as id, ${plans.map(({ sql, name }) => `${sql} as "${name}"`).join()}
+    from ${BY_DAY[table]} and businessId = ? and deletedAt is null`;
+
+  return async (reader: Reader, businessId: Id, { from, to }: Period, progress = noProgress) => {
+    const [arrays = {}] = await reader.sql<Record<string, string>>([table], query, [
+      from,
+      to,
+      businessId,
+    ]);
+    const rows = (JSON.parse(arrays.id ?? '[]') as Id[]).map((id): Fields => ({ ...blankRow, id }));
+    for (const [index, { name, fill }] of plans.entries()) {
+      fill(rows, name, arrays[name] ?? '[]');
+      await progress((index + 1) / plans.length);
+    }
+    return rows as Pick<Row<Table>, Field | 'id'>[];
+  };
 }

@@ -1,16 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { csvRows } from '../../../../test/support/export-files';
-import { writeCsv } from './csv';
+import { asAmount, asText, batchesOf, writeCsv } from './csv';
 
 async function csvOf(rows, dialect = 'standard') {
-  const columns = ({ text, amount }) => [
-    ['Name', (row) => text(row.name)],
-    ['Amount', (row) => amount(row.cents)],
+  const columns = [
+    ['Name', 'name', asText],
+    ['Amount', 'cents', asAmount],
   ];
+  const batches = batchesOf(rows, (row) => row);
   const chunks = [];
   const output = { write: (chunk) => chunks.push(chunk), progress: async () => {} };
-  await writeCsv({ columns, rows, rowCount: rows.length }, dialect, output);
+  await writeCsv({ columns, batches, rowCount: rows.length }, dialect, output);
   return Buffer.concat(chunks);
 }
 

@@ -1,12 +1,13 @@
 import { yearPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import type { Progress } from '@mileage/core/progress';
-import type { Trip } from '@mileage/core/records/trip';
+import { Trip } from '@mileage/core/records/trip';
 import { ratePeriods } from '@mileage/core/tax/rates';
 import { type MileageBooks, mileageYear, summarizeMileage } from '@mileage/core/trips/mileage-year';
 import { metersOf } from '@mileage/core/trips/vehicle-distances';
 import { Q } from '@nozbe/watermelondb';
-import { type BulkRead, jsonRow, readInBulk } from '../../db/read-in-bulk';
+import { mapValues } from 'es-toolkit';
+import { bulkReader } from '../../db/read-in-bulk';
 import type { Reader } from '../../db/store';
 import { getRates } from './rates';
 import { getYearDuplicates, tallyPeriod } from './tallies';
@@ -60,11 +61,10 @@ export async function getMileageSummary(reader: Reader, business: Business, year
   return { ...summarizeMileage(books, tallies.flat()), duplicates };
 }
 
-const TRIPS_WITHOUT_ROUTES: BulkRead<Trip, Trip> = {
-  table: 'trips',
-  pack: jsonRow('trips', 'route'),
-  unpack: (trip) => trip,
-};
+const readTrips = bulkReader('trips', {
+  ...mapValues(Trip.shape, () => true as const),
+  route: 'false',
+});
 
 /** The same figures with every trip of the year, for a file. */
 export async function getMileageYear(
@@ -76,7 +76,7 @@ export async function getMileageYear(
   const duplicates = await getYearDuplicates(reader, year);
   return mileageYear(
     await getBooks(reader, business, year, [...duplicates.keys()]),
-    await readInBulk(reader, TRIPS_WITHOUT_ROUTES, business.id, yearPeriod(year), progress),
+    await readTrips(reader, business.id, yearPeriod(year), progress),
     duplicates,
   );
 }

@@ -1,7 +1,7 @@
 import { fromMeters } from '../../distance';
 import { isFinal } from '../../trips/standing';
 import { endOf, startOf } from '../../trips/stops';
-import type { CsvTable } from '../csv';
+import { asAmount, asIs, asNumber, asText, batchesOf, type CsvTable } from '../csv';
 import { REPORT_WORDS } from '../words';
 import { LOG_SECTIONS, type LogRow, type MileageLog, minuteOf, stopIn } from './mileage-log';
 import { MILEAGE_WORDS } from './words';
@@ -12,43 +12,63 @@ function clockTime(minute: number | null) {
   return [Math.floor(minute / 60), minute % 60].map((part) => `${part}`.padStart(2, '0')).join(':');
 }
 
-export function mileageCsv(log: MileageLog): CsvTable<LogRow> {
+function remarkOn({ trip, price, driven }: LogRow, { language, summary }: MileageLog) {
+  const words = MILEAGE_WORDS[language];
+  if (!isFinal(trip.standing)) return words.standings[trip.standing];
+  if (price?.isOwnRate) return words.ownRate;
+  if (price || trip.standing !== 'business') return null;
+  const claimsCosts = summary.estimateKind === 'deduction' && driven?.method === 'actual';
+  return claimsCosts ? words.methods.actual : words.rateUnavailable;
+}
+
+function csvRow(row: LogRow, log: MileageLog) {
+  const { trip, price, driven } = row;
+  const { unit } = log.summary;
+  const isCounted = isFinal(trip.standing);
+  const distance = fromMeters(trip.meters, unit);
+  return {
+    section: isCounted
+      ? MILEAGE_WORDS[log.language].standings[trip.standing]
+      : REPORT_WORDS[log.language].needsReview,
+    day: trip.day,
+    startTime: clockTime(minuteOf(trip, 'start')),
+    endTime: clockTime(minuteOf(trip, 'end')),
+    start: stopIn(log, startOf(trip)),
+    end: stopIn(log, endOf(trip)),
+    purpose: trip.purpose,
+    vehicle: driven?.vehicle?.name,
+    distance: isCounted ? distance : null,
+    distanceToReview: isCounted ? null : distance,
+    unit,
+    rate: price && price.centsPerUnit / 100,
+    valueCents: price?.valueCents,
+    remark: remarkOn(row, log),
+    id: trip.id,
+  };
+}
+
+export function mileageCsv(log: MileageLog): CsvTable<ReturnType<typeof csvRow>> {
   const words = { ...REPORT_WORDS[log.language], ...MILEAGE_WORDS[log.language] };
-  const { unit, estimateKind } = log.summary;
-  const isCounted = ({ trip }: LogRow) => isFinal(trip.standing);
-  const distanceOf = ({ trip }: LogRow) => fromMeters(trip.meters, unit);
-
-  function remarkOn({ trip, price, driven }: LogRow) {
-    if (!isFinal(trip.standing)) return words.standings[trip.standing];
-    if (price?.isOwnRate) return words.ownRate;
-    if (price || trip.standing !== 'business') return null;
-    const claimsCosts = estimateKind === 'deduction' && driven?.method === 'actual';
-    return claimsCosts ? words.methods.actual : words.rateUnavailable;
-  }
-
   const rows = [...LOG_SECTIONS.flatMap((section) => log.sections[section]), ...log.needsReview];
   return {
-    rows,
+    batches: batchesOf(rows, (row) => csvRow(row, log)),
     rowCount: rows.length,
-    columns: ({ text, amount, number }) => [
-      [
-        words.section,
-        (row) => text(isCounted(row) ? words.standings[row.trip.standing] : words.needsReview),
-      ],
-      [words.date, ({ trip }) => trip.day],
-      [words.startTime, ({ trip }) => clockTime(minuteOf(trip, 'start'))],
-      [words.endTime, ({ trip }) => clockTime(minuteOf(trip, 'end'))],
-      [words.start, ({ trip }) => text(stopIn(log, startOf(trip)))],
-      [words.end, ({ trip }) => text(stopIn(log, endOf(trip)))],
-      [words.purpose, ({ trip }) => text(trip.purpose)],
-      [words.vehicle, ({ driven }) => text(driven?.vehicle?.name)],
-      [words.distance, (row) => number(isCounted(row) ? distanceOf(row) : null, 2)],
-      [words.distanceToReview, (row) => number(isCounted(row) ? null : distanceOf(row), 2)],
-      [words.unit, () => unit],
-      [words.rate, ({ price }) => number(price && price.centsPerUnit / 100, 4)],
-      [words.estimates[estimateKind], ({ price }) => amount(price?.valueCents)],
-      [words.remark, (row) => text(remarkOn(row))],
-      [words.id, ({ trip }) => trip.id],
+    columns: [
+      [words.section, 'section', asText],
+      [words.date, 'day', asIs],
+      [words.startTime, 'startTime', asIs],
+      [words.endTime, 'endTime', asIs],
+      [words.start, 'start', asText],
+      [words.end, 'end', asText],
+      [words.purpose, 'purpose', asText],
+      [words.vehicle, 'vehicle', asText],
+      [words.distance, 'distance', asNumber(2)],
+      [words.distanceToReview, 'distanceToReview', asNumber(2)],
+      [words.unit, 'unit', asIs],
+      [words.rate, 'rate', asNumber(4)],
+      [words.estimates[log.summary.estimateKind], 'valueCents', asAmount],
+      [words.remark, 'remark', asText],
+      [words.id, 'id', asIs],
     ],
   };
 }

@@ -85,13 +85,13 @@ function runningPercentages() {
   };
 }
 
-async function postByCategory(books: YearBooks, progress: Progress) {
+async function postByCategory({ business, mileage, entries }: YearBooks, progress: Progress) {
   const rows = new Map(CATEGORY_KEYS.map((key): [CategoryKey, PostedRow[]] => [key, []]));
-  const treatmentOf = treatmentsFor(books.business.country, books.mileage);
+  const treatmentOf = treatmentsFor(business.country, mileage);
   const takePercent = runningPercentages();
-  await inBatches(books.entries, ENTRIES_PER_BATCH, progress, (entries) => {
-    for (const entry of entries) {
-      for (const posting of postingsOf(entry, books.business)) {
+  await inBatches(entries, ENTRIES_PER_BATCH, progress, (batch) => {
+    for (const entry of batch) {
+      for (const posting of postingsOf(entry, business)) {
         const { categoryKey, amountCents, recoverableTaxCents } = posting;
         const treatment = treatmentOf(entry, categoryKey);
         const formCents = takePercent(posting, treatment.percent);
