@@ -114,9 +114,9 @@ function* doubtsOf(
   // These have their amounts in the rows above.
   for (const { entry, change } of changedByBank) yield [entry, bankRemark(change, language)];
   const { likelyDuplicate } = YEAR_WORDS[language];
-  for (const [first, second] of duplicates.map((match) => match.entries)) {
-    yield [first, likelyDuplicate(referenceOf(second))];
-    yield [second, likelyDuplicate(referenceOf(first))];
+  for (const [first, ...others] of duplicates.map((match) => match.entries)) {
+    yield [first, likelyDuplicate(others.map(referenceOf).join(', '))];
+    for (const other of others) yield [other, likelyDuplicate(referenceOf(first))];
   }
 }
 
