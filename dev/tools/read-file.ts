@@ -19,6 +19,7 @@ const PROBLEMS: Record<FileProblem, string> = {
   'too-large': `The file is larger than ${MAX_FILE_MEGABYTES} MB`,
   'too-many-rows': `The file has more than ${MAX_FILE_ROWS} rows`,
   'not-text': 'The file is not CSV, OFX, QFX or QBO',
+  'no-columns': 'The file’s columns neither line up nor have commas between them',
   'no-entries': 'The file holds no transactions or trips',
   damaged: 'The file is cut short',
 };

@@ -12,9 +12,9 @@ const STATEMENT = `Date,Description,Amount,Billed
 05/11/2025,ELM BRIDGE TOLL,2.75,2.75
 sometime,ORR HARDWARE,25.00,25.00`;
 
-const LOG = `Date,From,To,Miles,Category,Purpose
-2025-11-16,Shop,Orr Dental,12.5,Business,Repair
-2025-11-17,Home,Gym,3,Personal,`;
+const LOG = `Date,From,To,Miles,Category,Purpose,Round trip
+2025-11-16,Shop,Orr Dental,12.5,Business,Repair,Yes
+2025-11-17,Home,Gym,3,Personal,,No`;
 
 test('a statement is checked, imported once and undone, and a mileage log follows', async ({
   phone,
@@ -66,6 +66,8 @@ test('a statement is checked, imported once and undone, and a mileage log follow
 
   await chooseFile(phone, 'log.csv', LOG);
   await expect(phone.text('Shop → Orr Dental')).toBeVisible();
+  await phone.choose('No, multiply them');
+  await expect(phone.text('28.0 mi')).toBeVisible();
   await phone.tap('Import 2 trips');
   await expect(phone.text('2 trips imported')).toBeVisible();
   expect(await phone.list('trips')).toMatchObject([{ vehicleId }, { vehicleId }]);

@@ -1,24 +1,37 @@
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
+import { alignedRows, isSpacedEntry } from './aligned-text';
 import { checkRowCount, MAX_FILE_ROWS } from './limits';
 import type { Progress } from '../progress';
-import { HEAD_ROWS, looksLikeEntry, MAX_COLUMNS, type SheetRow } from './sheet';
+import { HEAD_ROWS, looksLikeEntry, MAX_COLUMNS, namesColumns, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
 const SLICE_LENGTH = 100_000;
 const HEAD_LENGTH = 20_000;
 const MAX_LINES_PER_ROW = 6;
 
-/** Papa Parse's own guess goes by the first rows, which in statements are often a title. */
-const delimiterOf = (text: string) =>
-  maxBy(DELIMITERS, (delimiter) => {
-    const entries = Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), {
-      delimiter,
-      preview: HEAD_ROWS,
-    }).data.filter((cells) => cells.length > 1 && looksLikeEntry(cells.map(tidy)));
-    // Decimal commas may split as many rows, but into fewer cells.
-    return entries.length + (entries[0]?.length ?? 0) / MAX_COLUMNS;
+/**
+ * Papa Parse's own guess goes by the first rows, which in statements are often a title. Null where
+ * spaces set the columns apart.
+ */
+function delimiterOf(text: string) {
+  const head = text.slice(0, HEAD_LENGTH);
+  const readings = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(head, { delimiter, preview: HEAD_ROWS });
+    const rows = data.filter((cells) => cells.length > 1).map((cells) => cells.map(tidy));
+    return { delimiter, rows, entries: rows.filter(looksLikeEntry) };
   });
+  // Decimal commas may split as many rows, but into fewer cells.
+  const { delimiter = ',', entries = [] } =
+    maxBy(readings, (one) => one.entries.length + (one.entries[0]?.length ?? 0) / MAX_COLUMNS) ??
+    {};
+  const spacedCount = head.split('\n', HEAD_ROWS).filter(isSpacedEntry).length;
+  if (spacedCount >= Math.max(entries.length, 1)) return null;
+  if (entries.length > 0) return delimiter;
+  // Day counts, or a date in three columns, leave only the header to go by.
+  const headed = readings.find(({ rows }) => rows.some((cells) => namesColumns({ cells })));
+  return headed?.delimiter ?? delimiter;
+}
 
 /** Spreadsheets guard text as `="0012"` or `'0012`. */
 const tidy = (cell: string) => cell.trim().replace(/^=?"([^"]*)"$|^'(?=[-+\d])/, '$1');
@@ -75,6 +88,7 @@ export async function csvRows(fileText: string, progress: Progress): Promise<She
   const text = fileText.replace(/\r\n?/g, '\n');
   checkLength(text);
   const delimiter = delimiterOf(text);
+  if (!delimiter) return alignedRows(text, progress);
   const rows: SheetRow[] = [];
   let line = 1;
   let start = 0;

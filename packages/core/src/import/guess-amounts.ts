@@ -38,30 +38,7 @@ export function balanceFit(amounts: number[], balances: (number | null)[], isSig
 
 export const GOOD_FIT = 0.7;
 
-const GROSS = anyOf('GROSS');
-
-/** Only where a net amount proves it is it certain that the fee is not within the amount already. */
-function grossAndFee(columns: Column[], mark: DecimalMark): AmountColumns {
-  const fee = named('fee', columns);
-  if (!fee) return {};
-  const fees = centsIn(fee, mark);
-  const hasGross = columns.some(({ header }) => GROSS.test(header));
-  const isDeducted = fees.some((taken) => Number(taken) < 0);
-  const nets = columns.filter(
-    ({ header }) =>
-      /\bNET\b/.test(header) ||
-      (hasGross ? /^(?:AMOUNT|PAYOUT)$/.test(header) : isDeducted && header === 'TOTAL'),
-  );
-  const differsByFee = (gross: Column, net: Column) =>
-    shareOf(
-      zip(centsIn(gross, mark), centsIn(net, mark), fees),
-      ([before, after, taken]) => Math.abs((before ?? 0) - (after ?? 0)) === Math.abs(taken ?? 0),
-    ) >= GOOD_FIT;
-  const amount = without(columns, fee, ...nets).find((gross) =>
-    nets.some((net) => differsByFee(gross, net)),
-  );
-  return amount ? { amount, fee } : {};
-}
+export const GROSS = anyOf('GROSS');
 
 /** Whether nearly every row has an amount in one of the two columns, and none has it in both. */
 function takeTurns(left: Column, right: Column, mark: DecimalMark) {
@@ -71,7 +48,7 @@ function takeTurns(left: Column, right: Column, mark: DecimalMark) {
 
 export const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 
-/** A pair of columns books no fee, so a gross amount would overstate what came in. */
+/** Beside money out, money in is what arrived after the fee. */
 const netTotalsAmong = (columns: Column[], mark: DecimalMark) =>
   totalsAmong(columns, mark).filter(({ header }) => !(GROSS.test(header) && named('fee', columns)));
 
@@ -96,6 +73,8 @@ const totalWithTax = (columns: Column[]) =>
 
 /** A fee is no part of the amount, and an amount times a rate is in points or another currency. */
 const NO_PART = anyOf('FEES?, FRAIS, COMM?ISS?ION, CHARGES?, ROUND ?UP, RATE, TAUX, TASA');
+/** Such a fee is part of a price, and not what a bank or a processor took. */
+export const SELLERS_FEE = anyOf('LATE, DELIVERY, SHIPPING, CLEANING, TRAVEL, LIVRAISON, RETARD');
 
 /** `Paid` or `Cost` may name one direction of two, or a figure beside the price. */
 const isInDoubt = (amount: Column, columns: Column[], mark: DecimalMark) =>
@@ -107,7 +86,9 @@ function amountAmong(columns: Column[], mark: DecimalMark) {
   const inUse = columns.filter((column) => shareOf(centsIn(column, mark), Boolean) > 0.5);
   const headed = named('amount', inUse) ?? named('amount', columns);
   if (headed && rankAs('amount', headed.header) === 0) return headed;
-  const parts = columns.filter(({ header }) => !(headed && NO_PART.test(header)));
+  const parts = columns.filter(
+    ({ header }) => !headed || !NO_PART.test(header) || SELLERS_FEE.test(header),
+  );
   const totals = totalsAmong(parts, mark).filter((total) => total.header && inUse.includes(total));
   if (headed && rankAs('amount', headed.header) < rankAs('amount', 'TOTAL'))
     return (
@@ -157,7 +138,7 @@ function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): Amo
   const atHome = filled.filter(({ header }) => currency && header.includes(currency));
   const amount = named('amount', atHome) ?? totalWithTax(filled) ?? amountAmong(filled, mark);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
-  return { amount, balance, ...grossAndFee(filled, mark) };
+  return { amount, balance };
 }
 
 const isReference = ({ filled }: Column) =>

@@ -8,6 +8,7 @@ import {
   readDay,
   readSerialDay,
 } from './date-cell';
+import { PAID_DATE_HEADER } from './headings';
 import { periodOf } from '../matching/new-lines';
 import type { Question, Setting } from './mapping';
 import { type Column, holding, named, shareOf } from './profile';
@@ -32,6 +33,20 @@ export function dateColumnOf(columns: Column[]): Column | undefined {
       ),
     );
   return named('date', full) ?? minBy(full, lateness) ?? named('date', serial);
+}
+
+/** A list of invoices or bills also has the day on which each was paid, if it was. */
+export function paidColumnBeside(date: Column, columns: Column[], order: DateOrder) {
+  if (PAID_DATE_HEADER.test(date.header)) return undefined;
+  const dayOf = (cell = '') =>
+    date.holds === 'dates' ? readDay(cell, order, ANY_YEAR_END) : readSerialDay(cell);
+  return columns.find(
+    ({ header, cells, filled }) =>
+      PAID_DATE_HEADER.test(header) &&
+      !/\bDUE\b/.test(header) &&
+      shareOf(filled, dayOf) >= 0.5 &&
+      cells.some((cell, row) => dayOf(cell) !== dayOf(date.cells[row])),
+  );
 }
 
 /** Files are sorted one way or the other, so a wrong reading shows as steps against the flow. */

@@ -20,6 +20,7 @@ import type { Sheet } from './sheet';
 const NO_KIND =
   anyOf(`GAL(?:LONS?)?, LIT(?:RE|ER)S?, HOURS?, HRS, HEURES, HORAS, QTY, QUANTIT[EY], RATE,
   PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD`);
+const REFUNDED = /^(?:AMOUNT REFUNDED|REFUNDED(?: AMOUNT)?|MONTANT REMBOURSE)$/;
 const ON_TOP = anyOf('BONUS(?:ES)?, ^OTHER, ^MISC, ^AUTRES?, ^OTROS?');
 
 const mayNameKind = (column: Column) =>
@@ -70,7 +71,14 @@ export function guessColumnDirections(
   if (amount && income) {
     // Processors differ in whether an amount holds its tip.
     const tips = kinds.filter(({ header }) => TIPS_HEADER.test(header) && !isTotal(amount));
-    return { layout, directions: directionsOf(tips, () => 0) };
+    const refunds = numbers.filter(
+      (column) => REFUNDED.test(column.header) && centsIn(column, mark).some(Boolean),
+    );
+    const hasRefundLines = centsIn(amount, mark).some((cents) => Number(cents) < 0);
+    const isOwnEntry = (kind: Column) =>
+      refunds.includes(kind) && listsSales && !hasRefundLines && !/\bNET\b/.test(amount.header);
+    const directions = directionsOf([...tips, ...refunds], (kind) => (isOwnEntry(kind) ? -1 : 0));
+    return { layout, directions };
   }
 
   const mayAddToIncome = (kind: Column) =>

@@ -2,9 +2,16 @@ import { compact, without, zip } from 'es-toolkit';
 import type { DistanceUnit } from '../distance';
 import { anyOf, fold } from '../words';
 import { readMinute } from './date-cell';
+import { guessAdditions, weekdaysAmong } from './guess-distances';
 import { totalsAmong } from './guess-total';
-import { ODOMETER_HEADER, ONE_WAY_HEADER, rankAs, SELLER_HEADER } from './headings';
-import type { Question } from './mapping';
+import {
+  BUSINESS_HEADER,
+  ODOMETER_HEADER,
+  ONE_WAY_HEADER,
+  rankAs,
+  SELLER_HEADER,
+  TRIP_COUNT_HEADER,
+} from './headings';
 import { type DecimalMark, readDistance } from './number-cell';
 import { type Column, holding, named, shareOf, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
@@ -60,14 +67,18 @@ function odometersOf(numbers: Column[], mark: DecimalMark) {
 const mayAddToDistance = ({ header }: Column) =>
   rankAs('distance', header) >= 0 ||
   rankAs('personalDistance', header) >= 0 ||
-  /\bTRIPS\b/.test(header);
+  header === 'TOTAL' ||
+  TRIP_COUNT_HEADER.test(header);
 
 function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
   const whole = lengths.filter(({ header }) => !ONE_WAY_HEADER.test(header));
   const namesUnit = (cell: string) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? '');
+  const totals = totalsAmong(lengths.filter(mayAddToDistance), mark);
+  const headed = named('distance', [...totals, ...whole]) ?? named('distance', lengths);
+  const bareTotal = totals.find(({ header }) => header === 'TOTAL');
   return (
-    named('distance', [...totalsAmong(whole.filter(mayAddToDistance), mark), ...whole]) ??
-    named('distance', lengths) ??
+    (headed && !BUSINESS_HEADER.test(headed.header) ? bareTotal : undefined) ??
+    headed ??
     lengths.find(({ header, filled }) => !ODOMETER_HEADER.test(header) && filled.every(namesUnit))
   );
 }
@@ -103,7 +114,11 @@ export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
     personalDistance: named('personalDistance', lengths) ?? ofClass('personal'),
     ...odometers,
   };
-  if (!distances.distance && !(distances.startOdometer && distances.endOdometer)) return null;
+  const titles = sheet.preamble.flatMap(({ cells }) => cells).join(' ');
+  const isOfDistances = distances.distance ?? rankAs('distance', fold(titles)) >= 0;
+  const weekdays = isOfDistances ? weekdaysAmong(others, distances.distance, mark) : [];
+  const hasReadings = distances.startOdometer && distances.endOdometer;
+  if (!distances.distance && !hasReadings && weekdays.length === 0) return null;
 
   const text = holding(others, 'text');
   const journey = wordingColumns(text);
@@ -123,12 +138,20 @@ export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
     text.find(({ header }) => /\bUNITE?S?\b/.test(header))?.filled[0] ?? '',
     ...Object.values(distances).map((column) => column?.header ?? ''),
     sheet.headers.join(' '),
-    sheet.preamble.flatMap(({ cells }) => cells).join(' '),
+    titles,
   ]);
-  const questions: Question[] = unit ? [] : [{ topic: 'unit' }];
+  const distance = weekdays.length > 0 ? undefined : distances.distance;
+  // Odometer readings already hold all that was driven.
+  const { questions, ...additions } = guessAdditions(
+    hasReadings ? undefined : distance,
+    others.filter(({ header }) => (unitIn([header]) ?? unit) === unit),
+    mark,
+  );
+  if (!unit) questions.push({ topic: 'unit' });
   return {
     columns: {
       ...distances,
+      distance,
       ...journey,
       class: tripClass,
       startTime: named('startTime', timed),
@@ -139,7 +162,11 @@ export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
         numbers.filter((column) => column !== named('parking', numbers)),
       ),
     },
-    settings: unit && { unit },
+    settings: {
+      moreDistances: weekdays.map(({ index }) => index),
+      ...additions,
+      ...(unit && { unit }),
+    },
     questions,
   };
 }

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { COUNTRIES } from '../country';
-import { dateColumnOf, guessDateOrder, lacksYear } from './guess-dates';
+import { dateColumnOf, guessDateOrder, lacksYear, paidColumnBeside } from './guess-dates';
 import { guessLog } from './guess-log';
 import { guessStatement } from './guess-statement';
 import { guessYearEnds } from './guess-year';
@@ -42,7 +42,15 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const statement =
     !log || listsPay ? guessStatement(sheet, others, shownMark ?? '.', currency) : null;
   const kindQuestions: Question[] = log && statement ? [{ topic: 'kind' }] : [];
-  const columns: Partial<Record<Role, Column>> = { date, ...statement?.columns, ...log?.columns };
+  const paid = date && !log ? paidColumnBeside(date, others, dates.dateOrder) : undefined;
+  const paidQuestions: Question[] =
+    date && paid ? [{ topic: 'date-column', columns: [date.index, paid.index] }] : [];
+  const columns: Partial<Record<Role, Column>> = {
+    // By its own date, an unpaid invoice would count as money.
+    date: paid && paid.filled.length < paid.cells.length ? paid : date,
+    ...statement?.columns,
+    ...log?.columns,
+  };
 
   const figures = [columns.amount, columns.moneyOut, columns.moneyIn, columns.distance];
   const example = shownMark
@@ -64,7 +72,10 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       signsFollowBalance: false,
       categoryDirections: {},
       columnDirections: {},
+      feeRule: 'before',
       isCard: false,
+      moreDistances: [],
+      repeatsColumn: null,
       unit,
       onlyAccount: null,
       rates: {},
@@ -73,6 +84,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
     },
     questions: [
       ...kindQuestions,
+      ...paidQuestions,
       ...dates.questions,
       ...yearQuestions,
       ...sharingQuestions,

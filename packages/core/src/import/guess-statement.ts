@@ -1,11 +1,19 @@
 import { compact, sortBy, uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
+import { readFlag } from './flag-cell';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessCategoryDirections } from './guess-categories';
+import { grossAndFee, guessFee } from './guess-fee';
 import { guessColumnDirections } from './guess-kinds';
 import { guessSign } from './guess-sign';
-import { currencyInHeader, SALES_HEADER, SELLER_HEADER, TILL_HEADER } from './headings';
+import {
+  currencyInHeader,
+  PAID_MARK_HEADER,
+  SALES_HEADER,
+  SELLER_HEADER,
+  TILL_HEADER,
+} from './headings';
 import type { Question } from './mapping';
 import type { DecimalMark } from './number-cell';
 import { type Column, holding, named, shareOf, wordiestOf } from './profile';
@@ -29,6 +37,9 @@ function wordingColumns(text: Column[]) {
     second ?? named('detail', others) ?? (hasGaps ? named('direction', others) : undefined);
   return { description, detail, payer: named('payer', others) };
 }
+
+const marksPaid = ({ header, filled }: Column) =>
+  PAID_MARK_HEADER.test(header) && filled.every((cell) => readFlag(cell) !== null);
 
 const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
   amount !== undefined &&
@@ -86,13 +97,15 @@ function billedColumns(columns: Column[], home: string) {
 /** The columns and signs of a bank's, a card's or a processor's statement. */
 export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMark, home: string) {
   const text = holding(columns, 'text');
-  const status = named('status', text);
+  const status = named('status', text) ?? text.find(marksPaid);
   const billed = billedColumns(columns, home);
   const currency = billed ? billed.currency : named('currency', text);
   const account = named('account', holding(columns, 'text', 'numbers'));
   const rest = columns.filter((column) => ![status, currency, account].includes(column));
 
-  const guessed = guessAmounts(rest, mark, home);
+  const numbers = holding(rest, 'numbers');
+  const plain = guessAmounts(rest, mark, home);
+  const guessed = { ...plain, ...(plain.amount && grossAndFee(numbers, mark)) };
   const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
   const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !guessed.balance;
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
@@ -102,6 +115,10 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
     listsSales,
   });
   const amounts = billed && layout.amount ? { ...layout, amount: billed.amount } : layout;
+  const unnamed = numbers.filter(
+    ({ index }) => !Object.hasOwn(columnDirections, sheet.headers[index] ?? ''),
+  );
+  const { fee, feeRule = 'before', inDoubt } = guessFee(amounts, unnamed, { mark, listsSales });
   const wording = wordingColumns(holding(rest, 'text'));
   const lacksSigns = isUnsigned(amounts.amount, mark) && !amounts.fee;
   const needsWording = lacksSigns && !isSignedByBalance(amounts, mark);
@@ -112,7 +129,11 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   );
   const category = text.find(({ header }) => /^CATEGOR/.test(header));
   const categories = compact(
-    needsWording ? (type ? [type] : [category, named('direction', text)]) : [],
+    needsWording
+      ? type
+        ? [type]
+        : [category, named('direction', text) ?? text.find(({ header }) => header === 'TIPO')]
+      : [],
   )
     .map((column) => guessCategoryDirections(sheet, column, listsSales))
     .find(Boolean);
@@ -137,6 +158,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
       : guessSign({
           ...amounts,
+          fee: inDoubt || feeRule === 'on-top' ? undefined : fee,
           direction,
           type,
           category,
@@ -150,12 +172,20 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const accounts = uniq(account?.filled ?? []);
   const questions = currencyGuess(headed ? [headed] : (currency?.filled ?? []), home);
   if (!isSure) questions.push({ topic: 'sign' });
+  if (inDoubt) questions.push({ topic: 'fee', column: inDoubt.index });
   if (accounts.length > 1 && accounts.length <= MAX_ACCOUNTS) {
     questions.push({ topic: 'account', choices: accounts });
   }
   return {
-    columns: { ...amounts, ...wording, direction, status, currency, account },
-    settings: { isSignReversed, signsFollowBalance, categoryDirections, columnDirections, isCard },
+    columns: { ...amounts, ...wording, fee, direction, status, currency, account },
+    settings: {
+      isSignReversed,
+      signsFollowBalance,
+      categoryDirections,
+      columnDirections,
+      feeRule,
+      isCard,
+    },
     questions: [...questions, ...directionQuestions],
   };
 }

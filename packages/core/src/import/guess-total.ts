@@ -1,7 +1,7 @@
 import { range, sum } from 'es-toolkit';
 import { anyOf } from '../words';
 import { type DecimalMark, readFigure } from './number-cell';
-import { type Column, named, shareOf } from './profile';
+import { type Column, isBlank, named, shareOf } from './profile';
 
 const MAX_FIGURE_COLUMNS = 16;
 const CHECKED_ROWS = 30;
@@ -19,9 +19,10 @@ const runsOf = (columns: Figures[]) =>
   );
 
 function isMadeOf(total: Figures, parts: Figures[]) {
-  const rows = total.flatMap((value, row) =>
-    value === 0 ? [] : { value, figures: parts.map((part) => part[row] ?? 0) },
-  );
+  // A row with an unreadable cell proves nothing either way.
+  const rows = total
+    .map((value, row) => ({ value, figures: parts.map((part) => part[row] ?? 0) }))
+    .filter(({ value, figures }) => value && !figures.includes(NaN));
   const sums = shareOf(rows, ({ value, figures }) => Math.abs(sum(figures) - value) < 0.015);
   const products = shareOf(
     parts.length === 2 ? rows : [],
@@ -37,7 +38,9 @@ export function totalsAmong(numbers: Column[], mark: DecimalMark): Column[] {
     .slice(-MAX_FIGURE_COLUMNS)
     .map((column) => ({
       column,
-      figures: column.cells.slice(0, CHECKED_ROWS).map((cell) => readFigure(cell, mark) ?? 0),
+      figures: column.cells
+        .slice(0, CHECKED_ROWS)
+        .map((cell) => (isBlank(cell) ? 0 : (readFigure(cell, mark) ?? NaN))),
     }))
     .filter(({ figures }) => figures.some(Boolean));
   return all

@@ -1,5 +1,6 @@
 import { anyOf, fold } from '../words';
 import type { Role } from './mapping';
+import { weekdayOf } from './weekday';
 
 interface Heading {
   /** Best first. */
@@ -17,6 +18,7 @@ const START =
 const END = 'END|ENDED|ENDING|STOP|FINISH|ARRIVAL|[DL]?ARRIVEE|FIN|FINAL|LLEGADA|IN';
 const ODOMETER = 'ODO\\w*|COMPTEUR|MILEAGE|MILES|KMS?|KILOMETRAGE|READING';
 const DISTANCE = 'DISTANCE|DISTANCIA|MILES?|MILEAGE|MILLAS|MI|KMS?|KILOMET\\w+';
+const BUSINESS = 'BUSINESS|WORK|D?AFFAIRES|NEGOCIOS?|TRABAJO|TRAVAIL|PROFESSIONNELS?';
 const ROUTE = 'ROUTE|TRAJET|RUTA';
 const TIME = 'TIME|HEURE|HORA|DATE|AT';
 const both = (a: string, b: string) => `(?:${a})\\b.*\\b(?:${b}), (?:${b})\\b.*\\b(?:${a})`;
@@ -26,9 +28,9 @@ const NOT_DISTANCE = `${START.replace('|OUT', '')}, ${END.replace(/\|IN$/, '')},
   PREVIOUS, EARNED, REWARDS?, AIR MILES`;
 const NOT_PLACE = `${TIME}, ${ODOMETER}, LAT\\w*, LONG\\w*, LNG`;
 const MONEY_OUT = `DEBITS?, WITHDRAWALS?, WITHDRAWN, CHARGES?, SPENT, OUT, OUTFLOW, EXPENSES?,
-  PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, GASTOS?, EGRESOS?, DR`;
+  PURCHASES, RETRAITS?, DEPENSES?, SORTIES?, CARGOS?, RETIROS?, GASTOS?, EGRESOS?, ^SALIDAS$, DR`;
 const MONEY_IN = `CREDITS?, DEPOSITS?, RECEIVED, IN$, INFLOW, INCOME, DEPOTS?, REVENUS?, ENTREES?,
-  ABONOS?, INGRESOS?, DEPOSITOS?, CR`;
+  ABONOS?, INGRESOS?, DEPOSITOS?, ^ENTRADAS$, CR`;
 const SALES = '^(?:SALES|REVENUES?|VENT[AE]S)$';
 const LOOSE_AMOUNT = '^(?:COST|COUT|COSTO|PAID|PAYOUT|EARNINGS)$';
 const NOT_AMOUNT = `BALANCE, BAL, SOLDE, DATE, NUMBER, NO, ID, CARD, LIMIT, FOREIGN, ORIGINAL, RATE,
@@ -91,7 +93,7 @@ const HEADINGS: Record<Role, Heading> = {
   ),
 
   distance: heading(
-    [both('BUSINESS|WORK|AFFAIRES|DAFFAIRES', DISTANCE), 'DISTANCE', DISTANCE],
+    [both(BUSINESS, DISTANCE), 'DISTANCE', DISTANCE],
     `${NOT_DISTANCE}, PERSON\\w+`,
   ),
   personalDistance: heading([both('PERSON\\w+', DISTANCE)], NOT_DISTANCE),
@@ -131,6 +133,7 @@ const LONGEST_HEADING = 60;
 export function isHeading(cell: string) {
   if (cell.length > LONGEST_HEADING) return false;
   const header = foldHeader(cell);
+  if (weekdayOf(header) && !header.includes(' ')) return true;
   return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
 }
 
@@ -151,6 +154,12 @@ export const LOOSE_AMOUNT_HEADER = anyOf(LOOSE_AMOUNT);
 export const ODOMETER_HEADER = anyOf(ODOMETER);
 export const ROUTE_HEADER = anyOf(ROUTE);
 export const ONE_WAY_HEADER = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
+export const ROUND_TRIP_HEADER = anyOf('ROUND ?TRIP, RETURN, ALLER RETOUR, IDA Y VUELTA');
+export const TRIP_COUNT_HEADER = anyOf('TRIPS, TIMES, VISITS, TRAJETS, FOIS, VIAJES, VECES');
+export const BUSINESS_HEADER = new RegExp(BUSINESS);
+export const CLAIMED_HEADER = anyOf('NET, REIMBURS\\w+, DEDUCTIBLE, BILLABLE, CLAIM\\w*');
+export const PAID_MARK_HEADER = /^(?:PAID|PAYE|PAGAD[OA])(?: Y N)?$/;
+export const PAID_DATE_HEADER = anyOf('PAID(?! OUT), PAYE, PAGAD[OA], PAYMENT, PAIEMENT, PAGO');
 export const SELLER_HEADER = anyOf(
   'MERCHANT, PAYEE, VENDOR, SELLER, SUPPLIER, MARCHAND, FOURNISSEUR',
 );

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { isDate } from './date-cell';
 import { signOfTitle } from './headings';
-import { type Column, holding, profileOf } from './profile';
+import { type Column, holding } from './profile';
 import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
 
 /** What a hand-made sheet spreads over its layout, gathered into a column like any other. */
@@ -21,12 +21,14 @@ function joinedDate({ rows }: Sheet, columns: Column[]): ImpliedColumn | null {
   return { header: 'Date', cells: rows.map((row) => compact(partsOf(row)).join('-')) };
 }
 
-const isTitle = ({ cells: [first = '', ...others] }: SheetRow) =>
-  !others.some(Boolean) && !isDate(first) && !isDate(`1 ${first}`);
-
 /** A printed statement lists unsigned amounts under titles. Any title but a day or month ends a section. */
-function sectionSign({ preamble, rows }: Sheet): ImpliedColumn | null {
-  const signOf = (title: SheetRow) => signOfTitle(cellAt(title, 0));
+function sectionSign({ headers, preamble, rows }: Sheet): ImpliedColumn | null {
+  const firstColumn = Math.max(headers.findIndex(Boolean), 0);
+  const textOf = ({ cells }: SheetRow) => cells.find(Boolean) ?? '';
+  const isTitle = (row: SheetRow) =>
+    !row.cells.some((cell, column) => cell && column > firstColumn) &&
+    ![textOf(row), `1 ${textOf(row)}`].some(isDate);
+  const signOf = (title: SheetRow) => signOfTitle(textOf(title));
   let sign: string = compact(preamble.filter(isTitle).map(signOf)).at(-1) ?? '';
   const cells = rows.map((row) => (isTitle(row) ? (sign = signOf(row)) : sign));
   const signsEntries = (wanted: string) =>
@@ -34,8 +36,8 @@ function sectionSign({ preamble, rows }: Sheet): ImpliedColumn | null {
   return signsEntries('+') && signsEntries('-') ? { header: '+/-', cells } : null;
 }
 
-export function withImpliedColumns(sheet: Sheet): Sheet {
-  const implied = compact([joinedDate(sheet, profileOf(sheet)), sectionSign(sheet)]);
+export function withImpliedColumns(sheet: Sheet, columns: Column[]): Sheet {
+  const implied = compact([joinedDate(sheet, columns), sectionSign(sheet)]);
   if (implied.length === 0) return sheet;
   const { headers, rows } = sheet;
   return {

@@ -4,7 +4,8 @@ export const MAX_FILE_ROWS = 200_000;
 /** How many rows are worked through before the screen gets a turn. */
 export const ROWS_PER_BATCH = 1000;
 
-export type FileProblem = 'too-large' | 'too-many-rows' | 'not-text' | 'no-entries' | 'damaged';
+export type FileProblem =
+  'too-large' | 'too-many-rows' | 'not-text' | 'no-columns' | 'no-entries' | 'damaged';
 
 /** A file of which nothing can be imported. The app puts the problem into words. */
 export class UnusableFile extends Error {

@@ -1,4 +1,4 @@
-import { pick, uniqBy } from 'es-toolkit';
+import { intersection, omit, pick, union, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Country } from '../country';
 import { Day } from '../day';
@@ -48,11 +48,14 @@ const Directions = z.record(Name, z.literal([1, -1, 0])).default({});
 export type Directions = z.infer<typeof Directions>;
 export const isDirectionName = (text?: string) => Name.safeParse(text).success;
 
+/** Counted from 0. */
+const ColumnIndex = z.int().nonnegative();
+
 /** How to read a sheet. It is guessed from the content, and the owner can correct all of it. */
 export const Mapping = z.object({
   kind: z.enum(['transactions', 'trips']),
-  /** The column that plays each role, counted from 0. */
-  columns: z.partialRecord(Role, z.int().nonnegative().optional()),
+  /** The column that plays each role. */
+  columns: z.partialRecord(Role, ColumnIndex.optional()),
   dateOrder: z.enum(DATE_ORDERS),
   /** Dates without a year fall in the twelve months up to this day. */
   yearEnd: optional(Day),
@@ -67,7 +70,13 @@ export const Mapping = z.object({
   categoryDirections: Directions,
   /** For columns without a role, by header. Each figure in one is an entry of its own. */
   columnDirections: Directions,
+  /** An amount is written before its fee or after it, or whoever pays adds the fee on top. */
+  feeRule: z.enum(['before', 'after', 'on-top']).default('before'),
   isCard: z.boolean(),
+  /** Each distance in one of these columns is a trip of its own. */
+  moreDistances: z.array(ColumnIndex).max(200).default([]),
+  /** A count of trips, or a mark for a round trip, by which to multiply the distance. */
+  repeatsColumn: optional(ColumnIndex),
   unit: DistanceUnit,
   /** Of a file with several accounts, the one to import. Null imports them all. */
   onlyAccount: Name.nullable(),
@@ -88,6 +97,8 @@ export type Question =
   | { topic: 'shared-dates' }
   | { topic: 'sign' }
   | { topic: 'categories' | 'columns'; names: string[] }
+  | { topic: 'date-column' | 'more-distances'; columns: number[] }
+  | { topic: 'fee' | 'repeats'; column: number }
   | { topic: 'kind' }
   | { topic: 'unit' }
   | { topic: 'account'; choices: string[] }
@@ -104,12 +115,14 @@ export interface Setting {
   today: Day;
 }
 
-/** A statement has either one amount column or a pair, so choosing one kind clears the other. */
-export function withColumn(columns: Columns, role: Role, column: number | undefined): Columns {
-  const changed = { ...columns, [role]: column };
-  if (column === undefined) return changed;
-  if (role === 'amount') return { ...changed, moneyOut: undefined, moneyIn: undefined };
-  return role === 'moneyOut' || role === 'moneyIn' ? { ...changed, amount: undefined } : changed;
+/** Choosing a column clears those that it stands in for, such as a pair for an amount. */
+export function withColumn(mapping: Mapping, role: Role, column: number | undefined): Mapping {
+  const columns = { ...mapping.columns, [role]: column };
+  if (column === undefined) return { ...mapping, columns };
+  if (role === 'distance') return { ...mapping, columns, moreDistances: [], repeatsColumn: null };
+  if (role === 'amount') return { ...mapping, columns: omit(columns, ['moneyOut', 'moneyIn']) };
+  const isOfPair = role === 'moneyOut' || role === 'moneyIn';
+  return { ...mapping, columns: isOfPair ? omit(columns, ['amount']) : columns };
 }
 
 function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
@@ -128,6 +141,23 @@ function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
       const field = DIRECTION_FIELDS[question.topic];
       return { [field]: { ...guessed[field], ...pick(earlier[field], question.names) } };
     }
+    case 'date-column':
+      return question.columns.includes(earlier.columns.date ?? -1)
+        ? { columns: { ...guessed.columns, date: earlier.columns.date } }
+        : {};
+    case 'fee':
+      return earlier.columns.fee === question.column
+        ? { feeRule: earlier.feeRule, columns: { ...guessed.columns, fee: question.column } }
+        : {};
+    case 'more-distances':
+      return {
+        moreDistances: union(
+          guessed.moreDistances,
+          intersection(question.columns, earlier.moreDistances),
+        ),
+      };
+    case 'repeats':
+      return earlier.repeatsColumn === question.column ? { repeatsColumn: question.column } : {};
     case 'unit':
       return { unit };
     default:
@@ -142,16 +172,25 @@ export const answeredAs = (earlier: Mapping, guessed: Mapping, questions: Questi
     guessed,
   );
 
-/** The part of a mapping that decides a line's amount and wording. */
-const readingOf = (mapping: Mapping) => ({
-  ...pick(mapping, [
-    'isSignReversed',
-    'signsFollowBalance',
-    'categoryDirections',
-    'columnDirections',
-  ]),
-  columns: pick(mapping.columns, STATEMENT_ROLES),
-});
+/** The parts of a mapping that decide a row's figures and wording. */
+const DECISIVE = {
+  transactions: {
+    roles: STATEMENT_ROLES,
+    fields: [
+      'isSignReversed',
+      'signsFollowBalance',
+      'categoryDirections',
+      'columnDirections',
+      'feeRule',
+    ],
+  },
+  trips: { roles: LOG_ROLES, fields: ['unit', 'moreDistances', 'repeatsColumn'] },
+} as const;
+
+function readingOf(mapping: Mapping) {
+  const { roles, fields } = DECISIVE[mapping.kind];
+  return { ...pick(mapping, fields), columns: pick(mapping.columns, roles) };
+}
 
 /** The other ways in which earlier imports would read the file that `mapping` is for. */
 export const otherReadings = (mapping: Mapping, earlier: { mapping: Mapping }[]): Mapping[] =>

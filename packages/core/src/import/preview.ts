@@ -11,18 +11,20 @@ import { readStatement, type StatementRow } from './read-statement';
 import { withSharedDates } from './shared-dates';
 import type { Sheet } from './sheet';
 
-export interface StatementPreview extends Reading<StatementRow> {
-  kind: 'transactions';
+interface FilePreview<Row> extends Reading<Row> {
   source: { sheet: Sheet; mapping: Mapping };
   period: Period | null;
+}
+
+export interface StatementPreview extends FilePreview<StatementRow> {
+  kind: 'transactions';
   /** The file's own totals, to hold against the statement. They are not the books'. */
   inCents: Cents;
   outCents: Cents;
 }
 
-export interface LogPreview extends Reading<LogRow> {
+export interface LogPreview extends FilePreview<LogRow> {
   kind: 'trips';
-  period: Period | null;
   meters: number;
   businessMeters: number;
   /** As the log names them. Null stands for trips with no vehicle. */
@@ -38,6 +40,7 @@ export async function previewOf(
   country: Country,
   progress: Progress = noProgress,
 ): Promise<Preview> {
+  const source = { sheet: written, mapping };
   const { date } = mapping.columns;
   const sheet =
     mapping.sharesDates && date !== undefined ? withSharedDates(written, date) : written;
@@ -47,6 +50,7 @@ export async function previewOf(
     return {
       ...reading,
       kind: 'trips',
+      source,
       period: periodOf(rows),
       meters: sumBy(rows, ({ meters }) => meters),
       businessMeters: sumBy(rows, (row) => (row.class === 'business' ? row.meters : 0)),
@@ -59,7 +63,7 @@ export async function previewOf(
   return {
     ...reading,
     kind: 'transactions',
-    source: { sheet: written, mapping },
+    source,
     period: periodOf(reading.rows),
     inCents: total(Math.max),
     outCents: total(Math.min),

@@ -7,7 +7,15 @@ import { USES } from '../trips/standing';
 import { anyOf } from '../words';
 import { readMinute } from './date-cell';
 import { readFlag } from './flag-cell';
-import { foldHeader, ONE_WAY_HEADER, ROUTE_HEADER } from './headings';
+import {
+  BUSINESS_HEADER,
+  CLAIMED_HEADER,
+  foldHeader,
+  ONE_WAY_HEADER,
+  ROUND_TRIP_HEADER,
+  ROUTE_HEADER,
+  TRIP_COUNT_HEADER,
+} from './headings';
 import type { Mapping, Role } from './mapping';
 import { readAmount, readDistance } from './number-cell';
 import type { Progress } from '../progress';
@@ -15,6 +23,7 @@ import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 import { classReader, tripClassOf } from './trip-class';
+import { dayInWeek, weekdayOf } from './weekday';
 
 export interface LogRow extends Pick<
   Trip,
@@ -22,7 +31,7 @@ export interface LogRow extends Pick<
 > {
   line: number;
   date: Day;
-  /** Before a round trip doubles it or a commute is taken from it. */
+  /** Less any personal distance, and before a round trip doubles it or a commute is taken from it. */
   writtenMeters: number;
   /** Minutes after midnight, if the log has times. */
   startMinute: number | null;
@@ -36,17 +45,15 @@ export interface LogRow extends Pick<
 /** Longer than any drive, so a figure past it is an odometer reading or a slip. */
 const LONGEST_TRIP_METERS = 10_000_000;
 
-const ROUND_TRIP_HEADER = anyOf('ROUND ?TRIP, RETURN, ALLER RETOUR');
 const COMMUTING_HEADER = /^COMMUT\w+ (?:MILES|MILEAGE|MI|KMS?|DISTANCE)$/;
-const CLAIMED_HEADER = anyOf('NET, REIMBURS\\w+, DEDUCTIBLE, BILLABLE, CLAIM\\w*');
 const ROUTE = /^(.+?) (?:to|→|-?>) (.+)$/;
 /** Mileage apps fill an empty purpose with the class, which tells an auditor nothing. */
 const NO_PURPOSE = /^(?:business|work|personal|unclassified|affaires|personnel)$/i;
 
-/** Reads a row's own distance, and the personal and commuting distances beside it. NaN is unreadable. */
+/** Reads a row's own distance, and the personal, commuting and other ones beside it. NaN is unreadable. */
 function distanceReader(
   { headers }: Sheet,
-  { columns, decimalMark, unit }: Mapping,
+  { columns, decimalMark, moreDistances, repeatsColumn, unit }: Mapping,
   isTotal: boolean,
 ) {
   const folded = headers.map(foldHeader);
@@ -56,9 +63,20 @@ function distanceReader(
   );
   const distanceHeader = folded[columns.distance ?? -1] ?? '';
   const isAfterCommute = CLAIMED_HEADER.test(distanceHeader);
-  const roundTrip = ONE_WAY_HEADER.test(distanceHeader)
-    ? folded.findIndex((header) => ROUND_TRIP_HEADER.test(header))
-    : undefined;
+  const isOneWay = ONE_WAY_HEADER.test(distanceHeader);
+  const repeats =
+    repeatsColumn ??
+    (isOneWay
+      ? folded.findIndex(
+          (header, at) => ROUND_TRIP_HEADER.test(header) && !moreDistances.includes(at),
+        )
+      : -1);
+  const repeatsHeader = folded[repeatsColumn ?? -1] ?? '';
+  const legsPerTrip = isOneWay && /\bROUND\b/.test(repeatsHeader) ? 2 : 1;
+  function legsIn(cell: string) {
+    const isCount = TRIP_COUNT_HEADER.test(repeatsHeader) && /\d/.test(cell);
+    return isCount ? legsPerTrip * Number(cell) : readFlag(cell) ? 2 : 1;
+  }
 
   function metersAt(row: SheetRow, column = -1) {
     const cell = cellAt(row, column);
@@ -75,34 +93,42 @@ function distanceReader(
     const [personal, commute] = [metersAt(row, columns.personalDistance), metersAt(row, commuting)];
     const byOdometer =
       (metersAt(row, columns.endOdometer) ?? NaN) - (metersAt(row, columns.startOdometer) ?? NaN);
-    const legs = readFlag(cellAt(row, roundTrip)) ? 2 : 1;
-    const written =
-      legs *
-      (metersAt(row, columns.distance) ?? ((personal ?? commute) === null ? byOdometer / legs : 0));
+    const more = moreDistances.map((column) => metersAt(row, column));
+    const hasOther = [personal, commute, ...more].some((meters) => meters !== null);
+    const legs = legsIn(cellAt(row, repeats));
+    const written = legs * (metersAt(row, columns.distance) ?? (hasOther ? 0 : byOdometer / legs));
     const beside = { personal: personal ?? 0, commute: commute ?? 0 };
     const within = isTotal && written ? beside : { personal: 0, commute: 0 };
     return {
       ...beside,
-      written: Math.max(written / legs - within.personal, 0),
+      more: more.map((meters) => meters ?? 0),
+      written: Math.max(written / legs - beside.personal, 0),
       main: written - within.personal - (isAfterCommute ? 0 : within.commute),
     };
   };
 }
 
+const metersOf = ({ meters }: LogRow) => meters;
+
 export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const { columns, decimalMark } = mapping;
+  const headers = sheet.headers.map(foldHeader);
+  const headerOf = (column = -1) => headers[column] ?? '';
   // Beside a personal distance, a column that isn't the business's own is the total of both.
-  const isTotal = !/business|work|affaires/i.test(sheet.headers[columns.distance ?? -1] ?? '');
+  const isTotal = !BUSINESS_HEADER.test(headerOf(columns.distance));
   const usualClass: TripClass = isTotal ? 'unclassified' : 'business';
   const distancesOf = distanceReader(sheet, mapping, isTotal);
   const classOf = classReader(sheet, columns.class);
-  const hasRoutes =
-    columns.from === undefined &&
-    ROUTE_HEADER.test(foldHeader(sheet.headers[columns.to ?? -1] ?? ''));
+  const hasRoutes = columns.from === undefined && ROUTE_HEADER.test(headerOf(columns.to));
+  const weekdays = mapping.moreDistances.map((column) => weekdayOf(headerOf(column)));
 
-  return readRows<LogRow>(sheet, mapping, progress, (row, date) => {
+  return readRows(sheet, mapping, progress, metersOf, (row, date) => {
     const distances = distancesOf(row);
-    if (!Object.values(distances).every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)) {
+    if (
+      !Object.values(distances)
+        .flat()
+        .every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)
+    ) {
       return 'distance';
     }
 
@@ -130,6 +156,12 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
     };
     const [first, ...rest] = [
       trip,
+      ...distances.more.map((meters, at) => ({
+        ...trip,
+        date: weekdays[at] ? dayInWeek(date, headerOf(columns.date), weekdays[at]) : date,
+        meters,
+        writtenMeters: meters,
+      })),
       {
         ...trip,
         class: 'personal' as const,

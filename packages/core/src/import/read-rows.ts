@@ -1,7 +1,8 @@
-import { memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import type { Day } from '../day';
-import { fold } from '../words';
-import { readDay, readSerialDay } from './date-cell';
+import { anyOf, fold } from '../words';
+import { isDate, readDay, readSerialDay } from './date-cell';
+import { foldHeader, PAID_DATE_HEADER } from './headings';
 import { ROWS_PER_BATCH } from './limits';
 import type { Mapping } from './mapping';
 import { isNumber } from './number-cell';
@@ -30,9 +31,37 @@ const isLeftOut = (why: Unreadable | LeftOut) =>
 
 const SUMMARY = /^(?:(?:SUB|SOUS |GRAND )?TOTA(?:LS?|UX)|(?:\w+ )?BALANCE|SOLDE)\b/;
 
-function whyUndated({ cells }: SheetRow): Unreadable | LeftOut {
+function whyUndated({ cells }: SheetRow, isUnpaid: boolean): Unreadable | LeftOut {
   const isSummary = SUMMARY.test(fold(cells.find(Boolean) ?? ''));
-  return isSummary || !cells.some((cell) => /\d/.test(cell)) ? 'no-entry' : 'date';
+  if (isSummary || !cells.some((cell) => /\d/.test(cell))) return 'no-entry';
+  return isUnpaid ? 'not-posted' : 'date';
+}
+
+const TOTAL = anyOf('(?:SUB)?TOTA(?:LS?|LES|UX)(?:$| (?:FOR|OF|DU|DE[LS]?|MILES|KM|\\d+))');
+const saysTotal = ({ cells }: SheetRow) =>
+  cells
+    .map(fold)
+    .some(
+      (words) =>
+        TOTAL.test(words) || (words.startsWith('TOTAL ') && isDate(words.replace('TOTAL', '1'))),
+    );
+
+/** A total with a date of its own is told by its word, and by adding up the entries above it. */
+function totalSpotter() {
+  let [all, section] = [0, 0];
+  let above: SheetRow | undefined;
+  return (row: SheetRow, size: number) => {
+    const addsUp = Math.abs(size - section) < 1 || Math.abs(size - all) < 1;
+    const isTotal = addsUp && above !== undefined && saysTotal(row) && !saysTotal(above);
+    if (isTotal) {
+      section = 0;
+    } else {
+      all += size;
+      section += size;
+      above = row;
+    }
+    return isTotal;
+  };
 }
 
 /** Puts back together a description that an unquoted comma split, or gives up rather than misread. */
@@ -51,19 +80,24 @@ export async function readRows<Entry extends object>(
   sheet: Sheet,
   { columns, dateOrder, yearEnd }: Mapping,
   progress: Progress,
+  sizeOf: (entry: Entry) => number,
   read: (row: SheetRow, date: Day) => Entry[] | Unreadable | LeftOut,
 ): Promise<Reading<Entry>> {
   const dayOf = memoize((cell: string) =>
     SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
   );
+  const isDatePaid = PAID_DATE_HEADER.test(foldHeader(sheet.headers[columns.date ?? -1] ?? ''));
+  const isTotal = totalSpotter();
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);
     if (!row) return 'cells';
     const date = dayOf(cellAt(row, columns.date));
-    if (!date) return whyUndated(row);
-    return row.cells.some((cell, column) => cell && column !== columns.date)
-      ? read(row, date)
-      : 'no-entry';
+    if (!date) return whyUndated(row, isDatePaid && !cellAt(row, columns.date));
+    if (!row.cells.some((cell, column) => cell && column !== columns.date)) return 'no-entry';
+    const entries = read(row, date);
+    return typeof entries !== 'string' && isTotal(row, sumBy(entries, sizeOf))
+      ? 'no-entry'
+      : entries;
   }
 
   const leftOut = sheet.preamble.map((row): SkippedRow => ({ ...row, why: 'no-entry' }));

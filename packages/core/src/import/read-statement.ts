@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
 import { readFlag } from './flag-cell';
-import { currencyInHeader, foldHeader } from './headings';
+import { currencyInHeader, foldHeader, PAID_MARK_HEADER } from './headings';
 import { type Columns, type Mapping, STATEMENT_ROLES } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
@@ -25,9 +25,12 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
 
 // A pending line comes again, perhaps with another amount, once it is posted.
 const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
-  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
+  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE, UNPAID, NOT PAID, OVERDUE, PAST DUE,
+  ^DRAFT$, IMPAYEE?, NON PAYEE?, EN RETARD, NO PAGAD[OA], SIN PAGAR, VENCID[OA]`);
 const BALANCE_LINE =
-  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|(?:sub)?totals?$)/iu;
+  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|saldo (?:inicial|anterior|final)|(?:sub)?totals?$)/iu;
+
+const centsOf = ({ amountCents }: StatementRow) => amountCents;
 
 const holds = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
 
@@ -76,19 +79,29 @@ export function readStatement(
   homeCurrency: string,
   progress: Progress,
 ) {
-  const { columns, onlyAccount, rates } = mapping;
+  const { columns, feeRule, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
-  const flagsPending = /\bPENDING\b/.test(foldHeader(sheet.headers[columns.status ?? -1] ?? ''));
+  const statusHeader = foldHeader(sheet.headers[columns.status ?? -1] ?? '');
   const isNotPosted = memoize(
-    (status: string) => (flagsPending && readFlag(status)) || NOT_POSTED.test(fold(status)),
+    (status: string) =>
+      (/\bPENDING\b/.test(statusHeader) && readFlag(status)) ||
+      (PAID_MARK_HEADER.test(statusHeader) && (!status || readFlag(status) === false)) ||
+      NOT_POSTED.test(fold(status)),
   );
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
-  /** A fee that was taken from no payment is a line like any other. */
-  function figuresOf(row: SheetRow) {
-    const [amount, fee] = [amountOf(row), feeOf(row)];
-    const isFeeAlone = fee !== 0 && (amount === 0 || isBlank(cellAt(row, columns.amount)));
-    return columns.amount !== undefined && isFeeAlone ? { amount: -fee, fee: 0 } : { amount, fee };
+  const net = sheet.headers.findIndex((header) => /^(?:net|total)$/i.test(header));
+  const netOf = oneWayReader(sheet, net, mapping);
+  function figuresOf(row: SheetRow): Figures {
+    const [amount, fee] = [amountOf(row), columns.fee === undefined ? 0 : feeOf(row)];
+    if (fee === 0) return { amount };
+    const isAfterFee = feeRule === 'after' || (feeRule === 'on-top' && Number(amount) > 0);
+    if (isAfterFee && typeof amount === 'number') return { amount: amount + fee, fee };
+    // A fee that was taken from no payment is a line like any other.
+    const isFeeAlone =
+      amount === 0 ||
+      (isBlank(cellAt(row, columns.amount)) && !(Math.abs(netOf(row)) > Math.abs(fee)));
+    return columns.amount !== undefined && isFeeAlone ? { amount: -fee } : { amount, fee };
   }
 
   const kindsOf = kindsReader(sheet, mapping);
@@ -113,7 +126,7 @@ export function readStatement(
     return { line: row.line, date, amountCents, description, feeCents, original };
   }
 
-  return readRows<StatementRow>(sheet, mapping, progress, (row, date) => {
+  return readRows(sheet, mapping, progress, centsOf, (row, date) => {
     if (onlyAccount !== null && cellAt(row, columns.account) !== onlyAccount)
       return 'other-account';
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';

@@ -17,6 +17,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** The rows before any column was added to them. */
   writtenRows?: SheetRow[];
+  /** The sheet as written, where it has tables side by side. */
+  unstacked?: Sheet;
   /** Titles and summaries above the table. */
   preamble: SheetRow[];
   /** Present when the format itself fixes the signs and the kind of account. */
@@ -35,10 +37,11 @@ export function looksLikeEntry(cells: string[]) {
   return first.some(isDate) && first.some((cell) => isNumber(cell) && !isDate(cell));
 }
 
-const isAllWords = ({ cells }: SheetRow) =>
+const isAllWords = ({ cells }: Pick<SheetRow, 'cells'>) =>
   cells.filter(Boolean).length > 1 && !cells.some((cell) => isDate(cell) || isNumber(cell));
 
-const namesColumns = (row: SheetRow) => isAllWords(row) && row.cells.filter(isHeading).length > 1;
+export const namesColumns = (row: Pick<SheetRow, 'cells'>) =>
+  isAllWords(row) && row.cells.filter(isHeading).length > 1;
 
 /** A summary may have headings too. The table's are those with the most entries under them. */
 function headerIndexOf(head: SheetRow[]): number {

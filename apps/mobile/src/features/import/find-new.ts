@@ -10,7 +10,7 @@ import { pairWithFormer } from '@mileage/core/import/former-entries';
 import { type KnownTrip, pairTrips } from '@mileage/core/import/new-trips';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { inBatches, type Progress, stage } from '@mileage/core/progress';
-import type { StatementPreview } from '@mileage/core/import/preview';
+import type { LogPreview, StatementPreview } from '@mileage/core/import/preview';
 import type { LogRow } from '@mileage/core/import/read-log';
 import type { StatementRow } from '@mileage/core/import/read-statement';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
@@ -32,18 +32,18 @@ export type Delivery =
   | (Pick<StatementPreview, 'kind' | 'rows' | 'source'> & {
       account: Pick<Account, 'id' | 'name' | 'kind'>;
     })
-  | {
-      kind: 'trips';
-      rows: LogRow[];
+  | (Pick<LogPreview, 'kind' | 'rows' | 'source'> & {
       /** By the name that the log gives each. */
       vehicles: ReadonlyMap<string | null, Pick<Vehicle, 'id' | 'name' | 'unit'>>;
-    };
+    });
 
 export interface NewRecords {
   lines: LineDraft[];
   trips: TripDraft[];
   /** The records that stand for the file's other transactions or trips. */
   knownIds: Id[];
+  /** How many of the file's rows those records hold with another amount or distance. */
+  differingCount: number;
   /** Those that an undone import left behind as deleted records. */
   undoneIds: Set<Id>;
 }
@@ -128,13 +128,13 @@ async function newOfStatement(
     source,
     stage(progress, 0.8, 0.8),
   );
-  const former = pairWithFormer(rows, draft, held);
-  const drafts = unseenDrafts.filter((line) => !former.covered.has(line));
-  for (const id of former.ids) seenIds.add(id);
+  const { covered, ids, differingCount } = pairWithFormer(rows, draft, held);
+  const drafts = unseenDrafts.filter((line) => !covered.has(line));
+  for (const id of ids) seenIds.add(id);
 
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
-    return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };
+    return { lines: [], trips: [], knownIds: [...seenIds], differingCount, undoneIds };
   const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(
     ({ id }) => !seenIds.has(id),
   );
@@ -143,26 +143,33 @@ async function newOfStatement(
     progress: stage(progress, 0.8, 1),
   });
   const knownIds = [...seenIds, ...Array.from(twins.values(), ({ id }) => id)];
-  return { lines: fresh, trips: [], knownIds, undoneIds };
+  return { lines: fresh, trips: [], knownIds, differingCount, undoneIds };
 }
 
 async function newOfLog(
   reader: Reader,
   business: Business,
-  { rows, vehicles }: Delivery & { kind: 'trips' },
+  { rows, vehicles, source }: Delivery & { kind: 'trips' },
   progress: Progress,
 ): Promise<NewRecords> {
   const draftTrip = tripDrafter(business.id, business.timeZone);
-  const draft = (row: LogRow) => [draftTrip(row, vehicles.get(row.vehicleName)?.id ?? null)];
-  const { drafts, seenIds, undoneIds } = await unseen(
-    reader,
-    'trips',
-    { rows, draft, idOf: ({ trip }) => trip.id },
-    progress,
-  );
+  const draft = memoize((row: LogRow) => [
+    draftTrip(row, vehicles.get(row.vehicleName)?.id ?? null),
+  ]);
+  const {
+    drafts: unseenDrafts,
+    seenIds,
+    undoneIds,
+  } = await unseen(reader, 'trips', { rows, draft, idOf: ({ trip }) => trip.id }, progress);
+  const held = await heldAsFormerlyRead(reader, business, null, source, stage(progress, 1, 1));
+  const tripsOf = (row: LogRow) => draft(row).map(({ trip }) => trip);
+  const { covered, ids, differingCount } = pairWithFormer(rows, tripsOf, held);
+  const drafts = unseenDrafts.filter(({ trip }) => !covered.has(trip));
+  for (const id of ids) seenIds.add(id);
+
   const period = periodOf(rows);
   if (!period || drafts.length === 0)
-    return { lines: [], trips: [], knownIds: [...seenIds], undoneIds };
+    return { lines: [], trips: [], knownIds: [...seenIds], differingCount, undoneIds };
   // An imported trip that the owner deleted stays deleted, however its row is worded now.
   const known = await reader.sql<KnownTrip>(
     ['trips'],
@@ -184,6 +191,7 @@ async function newOfLog(
     trips: logged.map(({ trip }) => trip),
     lines: costs.drafts,
     knownIds: [...seenIds, ...twins.map(({ id }) => id)],
+    differingCount,
     undoneIds: new Set([...undoneIds, ...costs.undoneIds]),
   };
 }

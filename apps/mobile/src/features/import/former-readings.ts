@@ -1,36 +1,36 @@
 import type { Id } from '@mileage/core/id';
-import { type LineDraft, lineDrafter } from '@mileage/core/import/drafts';
+import { lineDrafter, tripDrafter } from '@mileage/core/import/drafts';
+import type { Entry } from '@mileage/core/import/former-entries';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { otherReadings } from '@mileage/core/import/mapping';
-import { previewOf, type StatementPreview } from '@mileage/core/import/preview';
+import { type Preview, previewOf } from '@mileage/core/import/preview';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
-import { unionBy } from 'es-toolkit';
+import { compact, unionBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 import { accountImports } from './queries';
 
-/** By line of the file, the entries that earlier imports made of it with other columns or signs. */
+/**
+ * By line of the file, the entries or trips that earlier imports made of it with other columns or
+ * signs. A log has no account.
+ */
 export async function heldAsFormerlyRead(
   reader: Reader,
   business: Business,
-  account: Pick<Account, 'id' | 'name'>,
-  { sheet, mapping }: StatementPreview['source'],
+  account: Pick<Account, 'id' | 'name'> | null,
+  { sheet, mapping }: Preview['source'],
   progress: Progress,
 ) {
-  const held = new Map<number, LineDraft[]>();
-  const earlier = await accountImports(reader, business.id, account.id);
-  for (const former of otherReadings(mapping, earlier)) {
-    const preview = await previewOf(sheet, former, business.country, progress);
-    if (preview.kind === 'trips') continue;
-    const draft = lineDrafter(business.id, account);
-    await inBatches(preview.rows, ROWS_PER_BATCH, progress, async (rows) => {
+  const held = new Map<number, Entry[]>();
+  const collect = <Row extends { line: number }>(all: Row[], draft: (row: Row) => Entry[]) =>
+    inBatches(all, ROWS_PER_BATCH, progress, async (rows) => {
       const drafted = rows.flatMap((row) =>
         draft(row).map((entry) => ({ ...entry, line: row.line })),
       );
       const stored = await reader.sql<{ id: Id }>(
-        ['transactions'],
-        'select id from transactions where id in (select value from json_each(?)) and deletedAt is null',
+        [mapping.kind],
+        `select id from ${mapping.kind} where id in (select value from json_each(?)) and deletedAt is null`,
         [JSON.stringify(drafted.map(({ id }) => id))],
       );
       const ids = new Set(stored.map(({ id }) => id));
@@ -41,6 +41,19 @@ export async function heldAsFormerlyRead(
         );
       }
     });
+
+  const earlier = await accountImports(reader, business.id, account?.id ?? null);
+  const readings = otherReadings(mapping, earlier).flatMap((former) =>
+    compact([sheet, sheet.unstacked]).map((table) => ({ table, former })),
+  );
+  for (const { table, former } of readings) {
+    const preview = await previewOf(table, former, business.country, progress);
+    if (preview.kind === 'trips') {
+      const draft = tripDrafter(business.id, business.timeZone);
+      await collect(preview.rows, (row) => [draft(row, null).trip]);
+    } else if (account) {
+      await collect(preview.rows, lineDrafter(business.id, account));
+    }
   }
   return held;
 }

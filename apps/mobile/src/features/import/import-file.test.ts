@@ -3,12 +3,14 @@ import { ruleFor } from '@mileage/core/categorize/suggest';
 import { previewOf } from '@mileage/core/import/preview';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
+import { noProgress } from '@mileage/core/progress';
 import { create, remove, update } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
 import { groupBy, omit } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { fileOf } from '../../../../../test/support/files';
 import { expense, testStore } from '../../../../../test/support/store';
+import { findNew } from './find-new';
 import { importFile } from './import-file';
 import { openFile } from './open-file';
 import { idForName } from './queries';
@@ -169,6 +171,14 @@ describe('a statement', () => {
     },
   );
 
+  it('counts once the tables side by side that an earlier import took for one', async () => {
+    const { bring } = await phone();
+    const file = (date) =>
+      `Date,Name,Income,,${date},Vendor,Expense\n2026-11-03,Orr,90.00,,2026-11-01,Elm,40.00`;
+    await bring(file('Bought'));
+    expect((await bring(file('Date'))).transactionCount).toBe(0);
+  });
+
   it('keeps a refund that looks like its purchase under an earlier import’s signs', async () => {
     const { bring, entries } = await phone();
     await bring('Date,Name,Amount\n2026-11-03,Orr,25.00', {
@@ -184,7 +194,14 @@ describe('a statement', () => {
     const { store, bring } = await phone();
     await bring(STATEMENT);
     const list = store.list;
-    const newer = ['sharesDates', 'categoryDirections', 'columnDirections'];
+    const newer = [
+      'sharesDates',
+      'categoryDirections',
+      'columnDirections',
+      'feeRule',
+      'moreDistances',
+      'repeatsColumn',
+    ];
     vi.spyOn(store, 'list').mockImplementation(async (...query) =>
       (await list(...query)).map((row) =>
         row.mapping ? { ...row, mapping: omit(row.mapping, newer) } : row,
@@ -327,6 +344,35 @@ describe('a mileage log', () => {
     await store.write([remove('trips', first.id), update('trips', second.id, { meters: 9000 })]);
     const longer = 'Date,Client,Miles\n2026-11-16,Orr,12\n2026-11-17,Pike,3\n2026-11-18,Elm,5';
     expect((await bring(longer)).tripCount).toBe(1);
+  });
+
+  it.each([
+    ['Km,Trips,Total km', '10,2,20', { date: 0, to: 1, distance: 2 }, [10_000], 1],
+    ['Km out,Km back', '10,11', { date: 0, to: 1, distance: 2 }, [10_000, 11_000], 0],
+    ['Mon,Tue,Wed,Thu,Fri,Total km', '4,,6,,,10', { date: 0, to: 1, distance: 7 }, [10_000], 1],
+  ])(
+    'counts once a row of %s that an earlier import read another way, and says if it differs',
+    async (headers, figures, columns, meters, differingCount) => {
+      const { store, business, open, bring } = await phone();
+      const first = `Date,To,${headers}\n2026-11-02,Orr,${figures}`;
+      await bring(first, { corrections: { columns, moreDistances: [] } });
+      const longer = `${first}\n2026-11-16,Kim,${figures}`;
+      const delivery = { ...(await open(longer)).preview, vehicles: new Map() };
+      expect(await findNew(store, business, delivery, noProgress)).toMatchObject({
+        differingCount,
+      });
+      await bring(longer);
+      const trips = groupBy(await store.list('trips', Q.sortBy('meters')), (trip) => trip.endLabel);
+      expect(trips.Orr.map((trip) => trip.meters)).toEqual(meters);
+      expect(trips.Kim).toBeDefined();
+    },
+  );
+
+  it('adds another log’s trips on the same days', async () => {
+    const { bring } = await phone();
+    await bring('Date,To,Km\n2026-11-02,Orr,10');
+    const other = 'Date,To,Km,Trips,Total km\n2026-11-02,Kim,10,2,20';
+    expect((await bring(other)).tripCount).toBe(1);
   });
 
   it('leaves out a drive that this app recorded too', async () => {

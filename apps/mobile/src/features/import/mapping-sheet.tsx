@@ -59,6 +59,30 @@ export function UnitField({ label, mapping, onChange }: MappingProps & { label: 
   );
 }
 
+/** `column` is the fee's, whether or not the mapping books it. */
+export function FeeField({ column, mapping, onChange }: MappingProps & { column: number }) {
+  const { t } = useLingui();
+  return (
+    <SelectField<Mapping['feeRule'] | 'none'>
+      label={t`Are the amounts before or after the fee?`}
+      options={[
+        { value: 'before', label: t`Before the fee` },
+        { value: 'after', label: t`After the fee` },
+        { value: 'on-top', label: t`Whoever paid added the fee` },
+        { value: 'none', label: t`Leave the fee out` },
+      ]}
+      value={mapping.columns.fee === column ? mapping.feeRule : 'none'}
+      onChange={(answer) =>
+        onChange(
+          answer && answer !== 'none'
+            ? { ...withColumn(mapping, 'fee', column), feeRule: answer }
+            : withColumn(mapping, 'fee', undefined),
+        )
+      }
+    />
+  );
+}
+
 function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: FileSheet }) {
   const { t } = useLingui();
   const roleNames = useRoleNames();
@@ -82,9 +106,7 @@ function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: File
         options={[{ value: NO_COLUMN, label: t`Not in the file` }, ...columns]}
         value={chosen}
         onChange={(value) =>
-          onChange({
-            columns: withColumn(mapping.columns, role, columns[value ?? NO_COLUMN]?.value),
-          })
+          onChange(withColumn(mapping, role, columns[value ?? NO_COLUMN]?.value))
         }
       />
     );
@@ -116,6 +138,9 @@ export function MappingSheet({
             value={mapping.isSignReversed}
             onChange={(isOn) => onChange({ isSignReversed: isOn === true })}
           />
+        )}
+        {mapping.kind === 'transactions' && mapping.columns.fee !== undefined && (
+          <FeeField column={mapping.columns.fee} {...editing} />
         )}
         <SelectField
           label={t`Order of dates`}

@@ -93,6 +93,7 @@ export function PreviewStep({ file, accounts, vehicles, onClose }: PreviewStepPr
         preview={preview}
         unit={mapping.unit}
         knownCount={counts?.knownCount}
+        differingCount={counts?.differingCount}
       />
       <UnreadableRows preview={preview} remedy={correct} />
       <QuestionsSection questions={file.questions} preview={preview} {...editing} />

@@ -9,9 +9,16 @@ interface PreviewSummaryProps {
   preview: Preview;
   unit: DistanceUnit;
   knownCount?: number;
+  differingCount?: number;
 }
 
-export function PreviewSummary({ fileName, preview, unit, knownCount = 0 }: PreviewSummaryProps) {
+export function PreviewSummary({
+  fileName,
+  preview,
+  unit,
+  knownCount = 0,
+  differingCount = 0,
+}: PreviewSummaryProps) {
   const { t } = useLingui();
   const format = useFormat();
   const { period } = preview;
@@ -58,6 +65,16 @@ export function PreviewSummary({ fileName, preview, unit, knownCount = 0 }: Prev
             one: '# has been in your books before, and won’t be added again.',
             other: '# have been in your books before, and won’t be added again.',
           })}`}
+        />
+      )}
+      {differingCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t`${plural(differingCount, {
+            one: 'An earlier import read # row another way',
+            other: 'An earlier import read # rows another way',
+          })}`}
+          message={t`Your books keep its figures. To get the ones shown here, undo it under Past imports first.`}
         />
       )}
     </Column>

@@ -81,7 +81,7 @@ export async function earlierImport(
   );
 }
 
-export const accountImports = async (reader: Reader, businessId: Id, accountId: Id) =>
+export const accountImports = async (reader: Reader, businessId: Id, accountId: Id | null) =>
   (await recalledImports(reader, businessId)).filter((earlier) => earlier.accountId === accountId);
 
 export const countConfirmed = (reader: Reader, { id, businessId }: FileImport) =>

@@ -2,13 +2,27 @@ import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
 import { type Day, monthPeriod, yearOf } from '@mileage/core/day';
-import { DIRECTION_FIELDS, type Question } from '@mileage/core/import/mapping';
+import { DIRECTION_FIELDS, type Question, withColumn } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
-import { uniq } from 'es-toolkit';
+import { uniq, xor } from 'es-toolkit';
 import { useBusiness } from '../../runtime';
-import { NumberField, Section, SegmentedField, SelectField, Text, useFormat } from '../../ui';
-import { DecimalMarkField, KindField, type MappingProps, UnitField } from './mapping-sheet';
+import {
+  NumberField,
+  Section,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  Text,
+  useFormat,
+} from '../../ui';
+import {
+  DecimalMarkField,
+  FeeField,
+  KindField,
+  type MappingProps,
+  UnitField,
+} from './mapping-sheet';
 
 const ALL_ACCOUNTS = '';
 
@@ -84,6 +98,7 @@ function QuestionField({
   const home = COUNTRIES[useBusiness().country].currency;
   const { mapping, onChange } = editing;
   const example = 'example' in question ? question.example : '';
+  const headerOf = (column: number) => preview.source.sheet.headers[column] ?? '';
 
   switch (question.topic) {
     case 'date-order':
@@ -96,6 +111,15 @@ function QuestionField({
           }))}
           value={mapping.dateOrder}
           onChange={(dateOrder) => dateOrder && onChange({ dateOrder })}
+        />
+      );
+    case 'date-column':
+      return (
+        <SelectField
+          label={t`Which column has the day that the money moved?`}
+          options={question.columns.map((value) => ({ value, label: headerOf(value) }))}
+          value={mapping.columns.date ?? null}
+          onChange={(date) => date !== null && onChange(withColumn(mapping, 'date', date))}
         />
       );
     case 'year':
@@ -131,6 +155,41 @@ function QuestionField({
     case 'categories':
     case 'columns':
       return <DirectionsQuestion {...question} {...editing} />;
+    case 'fee':
+      return mapping.kind === 'transactions' && <FeeField column={question.column} {...editing} />;
+    case 'more-distances':
+      return (
+        mapping.kind === 'trips' &&
+        question.columns.map((column) => {
+          const name = headerOf(column);
+          return (
+            <SwitchField
+              key={column}
+              label={t`Count “${name}” as more driving`}
+              value={mapping.moreDistances.includes(column)}
+              onChange={() => onChange({ moreDistances: xor(mapping.moreDistances, [column]) })}
+            />
+          );
+        })
+      );
+    case 'repeats': {
+      const name = headerOf(question.column);
+      return (
+        mapping.kind === 'trips' && (
+          <SegmentedField
+            label={t`Do the distances already allow for “${name}”?`}
+            options={[
+              { value: false, label: t`Yes, as written` },
+              { value: true, label: t`No, multiply them` },
+            ]}
+            value={mapping.repeatsColumn !== null}
+            onChange={(multiplies) =>
+              onChange({ repeatsColumn: multiplies ? question.column : null })
+            }
+          />
+        )
+      );
+    }
     case 'kind':
       return (
         <KindField

@@ -40,7 +40,7 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
     queryKey: ['import-count', useId(), mapping, accountId],
     queryFn: delivery
       ? async ({ signal }) => {
-          const { trips, lines, knownIds } = await findNew(
+          const { trips, lines, knownIds, differingCount } = await findNew(
             store,
             business,
             delivery,
@@ -49,6 +49,7 @@ export function useNewCount(mapping: Mapping, delivery: Delivery | undefined) {
           return {
             newCount: (delivery.kind === 'trips' ? trips : lines).length,
             knownCount: knownIds.length,
+            differingCount,
           };
         }
       : skipToken,

@@ -15,6 +15,7 @@ export function useLimitWords(): { limits: string; problems: Record<FileProblem,
       'too-large': t`It is larger than ${megabytes} MB. Download a shorter period.`,
       'too-many-rows': t`It has more than ${rows} rows. Download a shorter period.`,
       'not-text': t`It isn’t a CSV, OFX, QFX or QBO file. For a PDF or an Excel file, download or save it as CSV.`,
+      'no-columns': t`Its columns neither line up nor have commas between them. Download or save it as CSV.`,
       'no-entries': t`It holds no transactions or trips. Check the period that you downloaded.`,
       damaged: t`It stops before its end. Download it again.`,
     },
@@ -31,7 +32,7 @@ export function useSkipReasons(): Record<SkippedRow['why'], string> {
     cells: t`more cells than the other rows`,
     currency: t`in another currency`,
     'no-entry': t`not a transaction or a trip`,
-    'not-posted': t`not posted by the bank`,
+    'not-posted': t`unpaid, or not posted by the bank`,
     'other-account': t`of another account`,
   };
 }
