@@ -1,6 +1,5 @@
 import accepts from '@fastify/accepts';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { Refusal } from '@mileage/core/api/refusal';
 import {
@@ -15,6 +14,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { networkOf, type Limiter } from './rate-limits';
 import { refuse } from './refusals';
 import { userOf, type SignedInUser } from './router';
@@ -52,7 +52,9 @@ export async function createHttp(options: HttpOptions) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
 
-  await app.register(helmet);
+  // Fastify's own plugin would set Helmet up again for each request.
+  const secure = helmet();
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(accepts);
   await app.register(cors, {
     origin: options.allowedOrigins ?? [],

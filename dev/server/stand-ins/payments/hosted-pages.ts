@@ -2,6 +2,7 @@ import { type Cents, formatMoney, sumCents } from '@mileage/core/money';
 import type { Server } from '@mileage/server/create-server';
 import { mapValues } from 'es-toolkit';
 import { htmlEscape } from 'escape-goat';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { type Account, type HeldPayment, withId } from './account';
 import { buttons, page, pagePath } from './page';
@@ -50,8 +51,14 @@ interface Visit<Choices = never> {
   Querystring: { choice: keyof Choices };
 }
 
-// Our own content policy would stop a form from leading back to the app's origin.
-const OPEN = { config: { isPublic: true, isUnlimited: true }, helmet: false as const };
+// Our own policies would stop a form from leading back to the app's origin.
+const OPEN = {
+  config: { isPublic: true, isUnlimited: true },
+  onRequest(_request: unknown, reply: FastifyReply, done: () => void) {
+    reply.removeHeader('content-security-policy').removeHeader('cross-origin-opener-policy');
+    done();
+  },
+};
 const choosing = (choices: object) => ({
   ...OPEN,
   schema: { querystring: z.object({ choice: z.enum(Object.keys(choices)) }) },

@@ -6,10 +6,9 @@ import { TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import { type PushAnswer, PushedRow, SharedFields } from '@mileage/core/sync/api';
 import { firstPage, type PageLimits } from '@mileage/core/sync/pages';
 import { takeOutShared } from '@mileage/core/sync/shared-fields';
-import { Q } from '@nozbe/watermelondb';
 import { groupBy, intersectionBy, union } from 'es-toolkit';
 import { z } from 'zod';
-import { editedColumns, IS_UNSYNCED, SYNCED, toRow } from '../../db/columns';
+import { editedColumns, IS_UNSYNCED, type Raw, SYNCED, toRow } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import { localQueue, localSetting, type Queued, type Reader, type Store } from '../../db/store';
 import { cursorSetting, readCursor } from './cursor';
@@ -34,31 +33,32 @@ export const outbox = localQueue('sync.outbox', z.compile(StagedPush));
 
 const lastAnsweredId = localSetting('sync.lastAnsweredId', Id.nullable(), null);
 
-const IS_WAITING = [Q.unsafeSqlExpr(IS_UNSYNCED), Q.where('_refusal', null)];
-
 // A row goes after those it refers to. A deleted business goes last, after rows moved out of it.
 const SENDING_ORDER = [
   ...TABLE_NAMES.map((table) => ({
     table,
-    only: table === 'businesses' ? [Q.where('deletedAt', null)] : [],
+    only: table === 'businesses' ? 'deletedAt is null' : 'true',
   })),
-  { table: 'businesses' as const, only: [Q.where('deletedAt', Q.notEq(null))] },
-];
+  { table: 'businesses' as const, only: 'deletedAt is not null' },
+].map(({ table, only }) => ({
+  table,
+  query: `select * from "${table}" where ${IS_UNSYNCED} and _refusal is null and ${only} limit ?`,
+}));
 
 const TABLES_WITH_EDITS = TABLE_NAMES.map(
   (table) =>
     `select '${table}' as name where exists (select 1 from "${table}" where ${IS_UNSYNCED})`,
 ).join(' union all ');
 
-async function listWaiting(reader: Reader, tables: RawTables, limit: number) {
+async function listWaiting(reader: Reader, limit: number) {
   // Most tables have none, and one call to SQLite costs far less than one for each.
   const edited = await reader.sql<{ name: TableName }>(TABLE_NAMES, TABLES_WITH_EDITS);
   const rows: StagedRow[] = [];
-  for (const { table, only } of SENDING_ORDER) {
+  for (const { table, query } of SENDING_ORDER) {
     const room = limit - rows.length;
     if (room === 0) break;
     if (!edited.some(({ name }) => name === table)) continue;
-    for (const raw of await tables.select(table, ...IS_WAITING, ...only, Q.take(room))) {
+    for (const raw of await reader.sql<Raw>([table], query, [room])) {
       rows.push({
         table,
         row: toRow(table, raw),
@@ -81,7 +81,7 @@ const idOf = ({ row }: StagedRow) => row.id;
  */
 export const stagePush = (store: Store, limits: PageLimits, behind?: StagedPush) =>
   store.transaction(async (writer, tables): Promise<StagedPush | undefined> => {
-    const waiting = takeOutShared(await listWaiting(writer, tables, limits.rows));
+    const waiting = takeOutShared(await listWaiting(writer, limits.rows));
     const rows = firstPage(waiting.rows, limits, bytesOf);
     if (rows.length === 0 || intersectionBy(rows, behind?.item.rows ?? [], idOf).length > 0) return;
     for (const [table, alike] of Object.entries(groupBy(rows, (staged) => staged.table)))

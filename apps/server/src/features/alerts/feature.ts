@@ -1,7 +1,18 @@
 import { setPushToken } from '@mileage/core/alerts/api';
-import { addDays, dayAt, type Instant, isWithin, monthPeriod, monthsOf } from '@mileage/core/day';
+import {
+  addDays,
+  dayAt,
+  type Instant,
+  isWithin,
+  monthPeriod,
+  monthsOf,
+  type Period,
+} from '@mileage/core/day';
+import { changedFields } from '@mileage/core/records/apply-change';
 import { and, eq } from 'drizzle-orm';
+import { isSubset } from 'es-toolkit';
 import type { Feature } from '../feature';
+import type { Written } from '../sync/save-records';
 import { businessIdOf } from '../sync/stored-records';
 import { checkJob, enqueueCheck } from './check-limits';
 import { deliveryJobs } from './deliver';
@@ -13,6 +24,19 @@ function monthsInPlay(now: Instant) {
   const today = dayAt(now, 'UTC');
   const { from } = monthPeriod(addDays(today, -1), -1);
   return monthsOf({ from, to: monthPeriod(addDays(today, 1)).to });
+}
+
+const NO_PART_OF_SPENDING = ['note', 'vehicleId', 'otherImportIds'];
+
+function mayCrossLimit({ table, row, before }: Written, month: Period) {
+  // An edit to a business counts too: its tax registration decides what an expense comes to.
+  if (table === 'businesses') return before !== null;
+  if (table !== 'transactions') return table === 'alertRules';
+  if (!before) return isWithin(row.date, month);
+  return (
+    [before, row].some(({ date }) => isWithin(date, month)) &&
+    !isSubset(NO_PART_OF_SPENDING, changedFields(before, row))
+  );
 }
 
 export const alerts: Feature = (services) => {
@@ -43,12 +67,7 @@ export const alerts: Feature = (services) => {
 
     async afterWrite(tx, { userId, written }) {
       for (const month of monthsInPlay(clock.now())) {
-        // An edit to a business counts too: its tax registration decides what an expense comes to.
-        const relevant = written.filter(({ table, row, before }) =>
-          table === 'transactions'
-            ? isWithin(row.date, month) || (before && isWithin(before.date, month))
-            : table === 'alertRules' || (table === 'businesses' && before),
-        );
+        const relevant = written.filter((write) => mayCrossLimit(write, month));
         for (const businessId of new Set(relevant.map(({ row }) => businessIdOf(row)))) {
           if (await books.read(userId, tx).hasAny('alertRules', businessId))
             await enqueueCheck(tx, { userId, businessId, month: month.from });

@@ -8,7 +8,7 @@ import { keyText, referencesOf } from '@mileage/core/records/references';
 import type { Row, TableName } from '@mileage/core/records/tables';
 import { and, between, desc, eq, not, sql } from 'drizzle-orm';
 import type { Clock } from '../../clock';
-import { builtOnce } from '../../db/built-once';
+import { builtOnce, UNNAMED } from '../../db/built-once';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import type { Keyring } from '../../keyring';
 import { lockBooks } from './revisions';
@@ -75,7 +75,7 @@ function matching(table: TableName, filter: RecordFilter) {
   );
 }
 
-const selectAny = builtOnce('select_any_record', (db) =>
+const selectAny = builtOnce(UNNAMED, (db) =>
   selectRecords(
     anyOwner(db),
     eq(records.businessId, sql.placeholder('businessId')),
