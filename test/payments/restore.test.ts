@@ -110,6 +110,26 @@ test('its payment brings it back, though the owner has deleted the draft', async
   expect(await seller.list('payments')).toMatchObject([{ invoiceId: draft.id }]);
 });
 
+test('a late event about its payment doesn’t bring it back as unpaid', async () => {
+  const seller = await testSeller(server);
+  const restore = await backUp(server, seller);
+  const { id, payment } = await seller.send(await seller.draft());
+  await processor.pay(seller.account, payment, 'card');
+  await server.runJobs();
+  await restore();
+  await processor.refund(seller.account, payment, { key: id, amountCents: 100 });
+  await server.runJobs();
+  expect(await seller.find('invoices', id)).toMatchObject({ status: 'paid' });
+});
+
+test('only the first start after a restore sweeps', async () => {
+  await forgotten();
+  await startUp();
+  const eventsSince = vi.spyOn(processor, 'eventsSince');
+  await startUp();
+  expect(eventsSince).not.toHaveBeenCalled();
+});
+
 test('a copy made on the processor’s site doesn’t pass for it', async () => {
   const { seller, stored, sent } = await forgotten();
   const issued = await processor.readIssuedInvoice(seller.account, sent.processorId);

@@ -39,7 +39,7 @@ export function stripeInvoices(stripe: Stripe) {
 
   async function taxPercentOf(account: string, { total_taxes: taxes }: Stripe.Invoice) {
     const rate = taxes?.[0]?.tax_rate_details?.tax_rate;
-    return rate ? (await stripe.taxRates.retrieve(idOf(rate), {}, on(account))).percentage : 0;
+    return rate ? (await stripe.taxRates.retrieve(rate, {}, on(account))).percentage : 0;
   }
 
   return {

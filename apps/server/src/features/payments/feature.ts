@@ -11,7 +11,13 @@ import { onboardingRoutes } from './onboarding';
 import { paymentRoutes } from './payment-routes';
 import { ProcessorEvent } from './processor';
 import { reconcile } from './reconcile';
-import { reconcileJob, sweepAccount, sweepAccountJob, sweepAccounts } from './sweep';
+import {
+  reconcileJob,
+  sweepAccount,
+  sweepAccountJob,
+  sweepAccounts,
+  sweepRestoredAccounts,
+} from './sweep';
 import { paymentAccounts } from './tables';
 import { closeTap, expireTapJob } from './taps';
 
@@ -62,7 +68,7 @@ export const payments: Feature = (services) => {
       { name: 'sweep-payments', cron: '40 */6 * * *', run: () => sweepAccounts(services) },
     ],
     // After a restore from a backup, owners can't wait hours for their invoices and payments.
-    start: () => sweepAccounts(services),
+    start: () => sweepRestoredAccounts(services),
     // The account at the processor is the owner's, with their money and tax forms, so it stays.
     async eraseBusiness(tx, { userId, businessId }) {
       await tx

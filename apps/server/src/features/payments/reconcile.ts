@@ -76,7 +76,8 @@ export async function reconcilePayment(
   const save = await beginReading(services, merchant, processorId);
   const state = await merchant.processor.readPayment(merchant.account, processorId);
   if (!state) return;
-  if (state.invoice) await recoverInvoice(services, merchant, state.invoice);
+  if (state.invoice && (await recoverInvoice(services, merchant, state.invoice)))
+    await reconcileInvoice(services, merchant, state.invoice.processorId);
   await save(async (books) => {
     const id = paymentIdOf(processorId);
     const known = await books.find('payments', id);
