@@ -3,6 +3,7 @@ import { unlinkBank } from '@mileage/core/bank/api';
 import { acceptBankChange, dropQuestion } from '@mileage/core/bank/changes';
 import { findMatches } from '@mileage/core/matching/find-matches';
 import { acceptMatch } from '@mileage/core/matching/resolve';
+import { sumAmounts } from '@mileage/core/money';
 import { create, remove, update } from '@mileage/core/records/changes';
 import { afterAll, describe, expect, test } from 'vitest';
 import { bankCustomer } from '../support/bank';
@@ -32,6 +33,15 @@ async function linked() {
     accountIds,
     dinners: () => customer.worded(DINNER.descriptor),
   };
+}
+
+async function importRows(store, accountId, rows, today) {
+  const bytes = fileOf(['Date,Description,Amount', ...rows].join('\n'));
+  const picked = { name: 'checking.csv', size: bytes.length, read: async () => bytes };
+  const account = await store.find('accounts', accountId);
+  const business = await store.find('businesses', account.businessId);
+  const file = await openFile(store, business, picked, today);
+  return importFile(store, business, file, { ...file.preview, account });
 }
 
 describe('lines', () => {
@@ -178,6 +188,51 @@ describe('a bank’s second thoughts', () => {
   });
 });
 
+describe.each([[[42_500]], [[30_000, 12_500]]])('a deposit joined to checks of %j', (amounts) => {
+  const DEPOSIT = { id: 'deposit', descriptor: 'MOBILE DEPOSIT', amountCents: 42_500 };
+
+  /** The same checks come every week, and are banked ten days later. */
+  async function joined() {
+    const customer = await linked();
+    const { post, worded, store, businessId, daysAgo } = customer;
+    for (const [id, days] of Object.entries({ earlier: 8, [DEPOSIT.id]: 1 })) {
+      const date = daysAgo(days + 10);
+      await store.write(amounts.map((amountCents) => expense(businessId, { date, amountCents })));
+      await post({ ...DEPOSIT, id, date: daysAgo(days), postedOn: daysAgo(days) });
+      const [match] = await matchesOf(store, businessId, await worded(DEPOSIT.descriptor));
+      await store.write(acceptMatch(match));
+    }
+    const checksOf = async (days) =>
+      sumAmounts((await worded(DEPOSIT.descriptor)).filter(({ date }) => date === daysAgo(days)));
+    async function agree() {
+      const asked = await customer.questions();
+      await store.write(asked.flatMap(({ change }) => acceptBankChange(change)));
+      return [await checksOf(18), await checksOf(11)];
+    }
+    return { ...customer, agree };
+  }
+
+  test('passes on its bank’s correction, and then its removal', async () => {
+    const { post, withdraw, agree, daysAgo } = await joined();
+    await post({ ...DEPOSIT, date: daysAgo(1), amountCents: 42_000 });
+    expect(await agree()).toEqual([42_500, 42_000]);
+    await withdraw(DEPOSIT.id);
+    expect(await agree()).toEqual([42_500, 0]);
+  });
+
+  test('is asked about when a file brings it again in other words', async () => {
+    const { store, businessId, accountIds, daysAgo, worded } = await joined();
+    const rows = ['BRANCH CREDIT 0042,425.00', 'ORR HARDWARE,-12.00', 'ASH TIRES,-9.00'];
+    const dated = rows.map((row) => `${daysAgo(1)},${row}`);
+    await importRows(store, accountIds[0], dated, daysAgo(0));
+    const [{ id }] = await worded('BRANCH CREDIT 0042');
+    const { items } = await reviewPage(store, businessId, 5, [id]);
+    expect(items[0].entries).toHaveLength(amounts.length + 1);
+    await store.write(acceptMatch(items[0]));
+    expect(await store.find('transactions', id)).toBeNull();
+  });
+});
+
 describe('nothing doubles', () => {
   test('on relinking, whatever the owner has done to the entries', async () => {
     const customer = await linked();
@@ -209,7 +264,7 @@ describe('nothing doubles', () => {
 
   async function withStatement(firstLine = {}) {
     const customer = await linked();
-    const { store, businessId, daysAgo, accountIds } = customer;
+    const { store, daysAgo, accountIds } = customer;
     const lines = [
       'ORR HARDWARE',
       'ELM BRIDGE TOLL',
@@ -227,14 +282,7 @@ describe('nothing doubles', () => {
     const rows = lines.map(
       (line) => `${line.postedOn},${line.descriptor},${line.amountCents / 100}.00`,
     );
-    const bytes = fileOf(['Date,Description,Amount', ...rows].join('\n'));
-    const business = await store.find('businesses', businessId);
-    async function bringFile() {
-      const picked = { name: 'checking.csv', size: bytes.length, read: async () => bytes };
-      const file = await openFile(store, business, picked, daysAgo(0));
-      const account = await store.find('accounts', accountIds[0]);
-      return importFile(store, business, file, { ...file.preview, account });
-    }
+    const bringFile = () => importRows(store, accountIds[0], rows, daysAgo(0));
     const base = (await customer.entries()).length;
     const added = async () => (await customer.entries()).length - base;
     return { ...customer, lines, bringFile, added };

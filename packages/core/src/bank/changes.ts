@@ -1,7 +1,10 @@
+import { groupBy, maxBy } from 'es-toolkit';
 import { daysBetween } from '../day';
 import type { Id } from '../id';
 import { reachOf } from '../matching/find-matches';
+import { joinedFinder } from '../matching/joined';
 import { isStatementLine } from '../matching/match';
+import { cents, sumAmounts } from '../money';
 import type { BankChange } from '../records/bank-change';
 import { type Change, create, remove, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
@@ -9,20 +12,38 @@ import type { ReportedLine } from './line';
 
 type Figures = Pick<Transaction, 'date' | 'amountCents'>;
 
+/** A live entry behind a bank's line. */
+export interface Holder {
+  entry: Transaction;
+  /** All the entries behind that line, this one included. */
+  sharers: readonly Transaction[];
+  open: BankChange | undefined;
+}
+
 const haveSameFigures = (a: Figures, b: Figures) =>
   a.date === b.date && a.amountCents === b.amountCents;
 
-/** A line that was joined or merged is a deleted record. This finds the entry that took it in. */
-export const successorOf = (dropped: Transaction, entries: readonly Transaction[]) =>
-  entries.find(
-    (entry) =>
-      entry.deletedAt === null &&
-      entry.bankTxnId === null &&
-      entry.accountId === dropped.accountId &&
-      entry.amountCents === dropped.amountCents &&
-      Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
-      (isStatementLine(entry) || entry.descriptor === dropped.descriptor),
-  );
+/** A merged copy has no mark of the line that it took in, and nor has a join made by 1.1.0. */
+const mayHaveTakenIn = (dropped: Transaction, entry: Transaction) =>
+  entry.deletedAt === null &&
+  entry.bankTxnId === null &&
+  entry.accountId === dropped.accountId &&
+  Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
+  (isStatementLine(entry) || (entry.descriptor === dropped.descriptor && !entry.postedOn));
+
+/** A line that was joined or merged is a deleted record. This finds the entries that took it in. */
+export function successorFinder(entries: readonly Transaction[]) {
+  const joinedTo = joinedFinder(entries);
+  const byAmount = groupBy(entries, ({ amountCents }) => amountCents);
+  return (dropped: Transaction, { amountCents }: ReportedLine) => {
+    // Since the join, the owner may have accepted a correction of its amount.
+    const joined = [dropped, { ...dropped, amountCents }]
+      .map(joinedTo)
+      .find(({ length }) => length);
+    const equals = byAmount[dropped.amountCents] ?? [];
+    return joined ?? equals.filter((entry) => mayHaveTakenIn(dropped, entry)).slice(0, 1);
+  };
+}
 
 /** Out of its account, a withdrawn line can't pass for one that the owner deleted, and keep it out. */
 const withdraw = (id: Id): Change[] => [
@@ -46,17 +67,26 @@ const ask = (entry: Transaction, { date, amountCents }: Figures, isRemoval: bool
     amountCents,
   });
 
+/** A deposit's correction falls to one of its payments: one that it cancels, or else the largest. */
+function shareOf(entry: Transaction, sharers: readonly Transaction[], line: Figures) {
+  const gain = line.amountCents - sumAmounts(sharers);
+  const bearer =
+    sharers.find(({ amountCents }) => amountCents === -gain) ??
+    maxBy(sharers, ({ amountCents }) => amountCents);
+  return cents(entry.amountCents + (entry === bearer ? gain : 0));
+}
+
 /** Takes only what the bank altered, so that a date which the owner picked stands. */
 export function onLineChanged(
-  entry: Transaction,
+  { entry, sharers, open }: Holder,
   { before, after }: { before: ReportedLine; after: ReportedLine },
-  open: BankChange | undefined,
 ): Change[] {
   if (haveSameFigures(before, after)) return [];
   const asked = open ?? entry;
   const figures = {
     date: after.date === before.date ? asked.date : after.date,
-    amountCents: after.amountCents === before.amountCents ? asked.amountCents : after.amountCents,
+    amountCents:
+      after.amountCents === before.amountCents ? asked.amountCents : shareOf(entry, sharers, after),
   };
   if (haveSameFigures(figures, entry)) return dropQuestion(open);
   return [
@@ -65,7 +95,7 @@ export function onLineChanged(
   ];
 }
 
-export function onLineRemoved(entry: Transaction, open: BankChange | undefined): Change[] {
+export function onLineRemoved({ entry, open }: Holder): Change[] {
   const isUntouched = isStillTheBanks(entry) && entry.receiptId === null && entry.note === null;
   return [...dropQuestion(open), ...(isUntouched ? withdraw(entry.id) : [ask(entry, entry, true)])];
 }

@@ -1,11 +1,16 @@
-import { groupBy } from 'es-toolkit';
 import { type Suggester, waitingCategory } from '../categorize/suggest';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
 import type { BankChange } from '../records/bank-change';
 import { type Change, update, upsert } from '../records/changes';
 import type { Transaction } from '../records/transaction';
-import { dropQuestion, onLineChanged, onLineRemoved, successorOf } from './changes';
+import {
+  dropQuestion,
+  type Holder,
+  onLineChanged,
+  onLineRemoved,
+  successorFinder,
+} from './changes';
 import type { HeldLine, IncomingLine } from './line';
 import { findTwins } from './twins';
 
@@ -49,15 +54,16 @@ function newEntry(id: Id, businessId: Id, line: IncomingLine, suggest: Suggester
   });
 }
 
-/** Runs a rule on the live entry behind a line. One that the owner deleted stays deleted. */
-function entryFinder({ entries, questions }: NearbyBooks) {
+/** A line whose entry the owner deleted has none. */
+function holderFinder({ entries, questions }: NearbyBooks) {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  const byAmount = groupBy(entries, ({ amountCents }) => amountCents);
+  const successorsOf = successorFinder(entries);
   const openByEntry = new Map(questions.map((open) => [open.transactionId, open]));
-  return (id: Id, rule: (entry: Transaction, open: BankChange | undefined) => Change[]) => {
-    const own = byId.get(id);
-    const entry = own?.deletedAt ? successorOf(own, byAmount[own.amountCents] ?? []) : own;
-    return entry ? rule(entry, openByEntry.get(entry.id)) : [];
+  return (line: HeldLine): Holder[] => {
+    const own = byId.get(line.entryId);
+    if (!own) return [];
+    const sharers = own.deletedAt ? successorsOf(own, line) : [own];
+    return sharers.map((entry) => ({ entry, sharers, open: openByEntry.get(entry.id) }));
   };
 }
 
@@ -66,7 +72,7 @@ export async function reconcile(
   { businessId, since, lines, removedIds }: BankUpdate,
   books: NearbyBooks,
 ): Promise<{ changes: Change[]; held: HeldLine[] }> {
-  const withEntry = entryFinder(books);
+  const holdersOf = holderFinder(books);
   const heldBefore = new Map(books.held.map((line) => [line.lineId, line]));
   const removed = removedIds.flatMap((id) => heldBefore.get(id) ?? []);
   const unknown = lines.filter(({ lineId }) => !heldBefore.has(lineId));
@@ -82,12 +88,13 @@ export async function reconcile(
     const entryId = before?.entryId ?? twinId ?? derivedId('transactions', businessId, line.lineId);
     if (before) {
       const versions = { before, after: line };
-      changes.push(...withEntry(entryId, (entry, open) => onLineChanged(entry, versions, open)));
+      changes.push(...holdersOf(before).flatMap((holder) => onLineChanged(holder, versions)));
     } else if (twinId) {
       // One that has a bank's id keeps it, or relinking would send every entry to the phones again.
       if (unmarked.has(twinId))
         changes.push(update('transactions', twinId, { bankTxnId: line.lineId }));
-      changes.push(...withEntry(twinId, (_, open) => (open?.isRemoval ? dropQuestion(open) : [])));
+      for (const { open } of holdersOf({ ...line, entryId }))
+        if (open?.isRemoval) changes.push(...dropQuestion(open));
     } else {
       if ((line.postedOn ?? line.date) < since) continue;
       changes.push(newEntry(entryId, businessId, line, books.suggest));
@@ -96,9 +103,14 @@ export async function reconcile(
   }
 
   const stillListed = new Set(twins.values());
-  const gone = new Set(removed.map(({ entryId }) => entryId).filter((id) => !stillListed.has(id)));
-  for (const { id } of books.entries.filter((entry) => gone.has(entry.id))) {
-    changes.push(update('transactions', id, { bankTxnId: null }), ...withEntry(id, onLineRemoved));
+  const gone = new Map(removed.map((line) => [line.entryId, line]));
+  for (const { id } of books.entries) {
+    const line = gone.get(id);
+    if (!line || stillListed.has(id)) continue;
+    changes.push(
+      update('transactions', id, { bankTxnId: null }),
+      ...holdersOf(line).flatMap(onLineRemoved),
+    );
   }
   return { changes, held };
 }

@@ -5,6 +5,7 @@ import { type Day, DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold, wordsOf } from '../words';
+import { joinedFinder } from './joined';
 import {
   type BillingDays,
   isConfirmedTransfer,
@@ -30,12 +31,16 @@ export class Candidate {
   readonly day: number;
   /** The same charge comes again and again, like a toll, so one on another day is no copy. */
   isHabit = false;
+  /** Its payer paid the same within about a month. */
+  isRegular = false;
   private cachedKey?: string;
   private cachedWords?: string[];
 
   constructor(
     readonly entry: Transaction,
     readonly billedOn?: Day,
+    /** For a deleted line, the owner's entries that took its place. */
+    readonly joined: Transaction[] = [],
   ) {
     this.day = dayNumber(entry.date);
   }
@@ -52,12 +57,18 @@ export class Candidate {
   }
 }
 
-/** The entries that can be matched at all, in date order. */
-export const candidatesOf = (entries: readonly Transaction[], billingDays?: BillingDays) =>
-  entries
-    .filter((entry) => entry.deletedAt === null && entry.source !== 'payment' && entry.amountCents)
-    .map((entry) => new Candidate(entry, billingDays?.(entry.id)))
+/** The entries that can be matched at all, in date order. A joined line can still have a copy. */
+export function candidatesOf(entries: readonly Transaction[], billingDays?: BillingDays) {
+  const joinedTo = joinedFinder(entries);
+  return entries
+    .filter((entry) => entry.source !== 'payment' && entry.amountCents)
+    .flatMap((entry) => {
+      if (entry.deletedAt === null) return new Candidate(entry, billingDays?.(entry.id));
+      const joined = isStatementLine(entry) ? joinedTo(entry) : [];
+      return joined.length > 0 ? new Candidate(entry, undefined, joined) : [];
+    })
     .sort((a, b) => a.day - b.day);
+}
 
 export interface Pairing extends Omit<Match, 'id'> {
   /** Lower is likelier. A day apart counts as one. */
@@ -78,13 +89,13 @@ export const mayBeDepositOf = (own: Candidate, line: Candidate) =>
   isPaidIn(line.entry);
 
 /**
- * An invoice is often marked as paid weeks after its money was banked. A line from well before the
- * invoice, though, is likelier a regular customer's last payment.
+ * An invoice is often marked as paid weeks after its money was banked. A regular customer's line
+ * from before the invoice, though, is likelier their last payment.
  */
 export function isTooEarly(line: Candidate, { day, billedOn }: Candidate) {
   if (day - line.day <= EARLY_LINE_DAYS) return false;
   if (!billedOn) return true;
-  return dayNumber(billedOn) - line.day > (line.isHabit ? 0 : EARLY_PAYMENT_DAYS);
+  return dayNumber(billedOn) - line.day > (line.isRegular ? 0 : EARLY_PAYMENT_DAYS);
 }
 
 /** A bank may charge another amount than a receipt says: a tip was added, or it was converted. */
@@ -149,6 +160,19 @@ function asDuplicate(a: Candidate, b: Candidate): Pairing | null {
   return { kind: 'duplicate', entries, doubt: daysApart(a, b) + (namesResemble(a, b) ? 8 : 15) };
 }
 
+/** A second file or the bank has brought a line that was joined, so the copy is joined too. */
+function asCopyOfJoined(dropped: Candidate, copy: Candidate): Pairing | null {
+  const [first, ...others] = dropped.joined;
+  const isLine = copy.entry.deletedAt === null && isStatementLine(copy.entry);
+  const duplicate = isLine && asDuplicate(dropped, copy);
+  if (!first || !duplicate) return null;
+  // A line of another day is likelier to be that of an entry that still waits for one.
+  const doubt = duplicate.doubt + (dropped.day === copy.day ? 0 : 10);
+  return others.length > 0
+    ? { kind: 'deposit', entries: [copy.entry, first, ...others], doubt }
+    : { kind: 'join', entries: [first, copy.entry], doubt };
+}
+
 const looksMoved = ({ categoryKey, descriptor, merchant }: Transaction) =>
   categoryKey === 'transfer' || mayBeTransfer(fold(descriptor ?? merchant ?? ''));
 
@@ -169,6 +193,8 @@ function asTransfer(out: Candidate, into: Candidate): Pairing | null {
 /** How two entries a few days apart may be one movement of money, if they may. */
 export function compare(a: Candidate, b: Candidate): Pairing | null {
   const [first, second] = [a.entry.amountCents, b.entry.amountCents];
+  if (a.joined.length > 0) return first === second ? asCopyOfJoined(a, b) : null;
+  if (b.joined.length > 0) return compare(b, a);
   if (first + second === 0) return first < 0 ? asTransfer(a, b) : asTransfer(b, a);
   if (isStatementLine(a.entry) !== isStatementLine(b.entry)) {
     return isStatementLine(b.entry) ? asJoin(a, b) : asJoin(b, a);

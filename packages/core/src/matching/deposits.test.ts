@@ -79,12 +79,31 @@ describe('an invoice that is marked as paid after its money was banked', () => {
       [invoiced(14, 15, 5000, ada), deposit(1, 5000, ada), deposit(8, 5000, ada)],
     ],
     [
+      'a monthly customer’s last payment, just before it',
+      [invoiced(4, 29, 5000, ada), deposit(-30, 5000, ada), deposit(0, 5000, ada)],
+    ],
+    [
       'another customer’s transfer',
       [invoiced(1, 9, 5000, ada), deposit(5, 5000, { merchant: 'Bob Lee' })],
     ],
     ['a typed sale’s earlier equal', [typed(20, 5000), deposit(10, 5000)]],
   ])('is not confused with %s', (_, entries) => expect(matchesOf(...entries)).toEqual([]));
 });
+
+it.each([-3, -2, -1, 0, 1, 2, 3, 4, 5, 6])(
+  'each of a run of equal weekly checks joins its own deposit, %i days on',
+  (lag) => {
+    for (const weeks of [2, 4, 12]) {
+      const pairs = range(weeks).map((week) => [
+        typed(7 * week, 5000),
+        deposit(7 * week + lag, 5000),
+      ]);
+      const next = lag < 0 ? deposit(7 * weeks + lag, 5000) : typed(7 * weeks, 5000);
+      for (const books of [pairs.flat(), [...pairs.flat(), next]])
+        expect(matchesOf(...books).map(({ entries }) => entries)).toEqual(pairs);
+    }
+  },
+);
 
 describe('a deposit of several payments', () => {
   it('gives way to them, each with its own customer and tax, and none after its day', () => {
@@ -97,7 +116,12 @@ describe('a deposit of several payments', () => {
     const line = deposit(8, 59_650, { status: 'confirmed', note: 'Friday', receiptId });
     const books = accepted(taxed, cash, late, line);
 
-    const joined = { descriptor: line.descriptor, accountId: line.accountId, note: 'Friday' };
+    const joined = {
+      descriptor: line.descriptor,
+      postedOn: line.date,
+      accountId: line.accountId,
+      note: 'Friday',
+    };
     expect(books).toEqual([
       { ...taxed, ...joined, receiptId },
       { ...cash, ...joined },
@@ -200,6 +224,16 @@ describe('a deposit that several choices of invoices add up to', () => {
   it('offers even a check that is proposed for another line, since that may be wrong', () => {
     const [, question] = matchesOf(...checks, line, deposit(14, 5000));
     expect(question.choices).toEqual(checks);
+  });
+
+  it('is put to the owner if it needs a check that is proposed for an earlier line', () => {
+    const books = [
+      deposit(1, 5000),
+      invoiced(5, 10, 5000),
+      invoiced(5, 11, 3000),
+      deposit(12, 8000),
+    ];
+    expect(matchesOf(...books)).toMatchObject([{ kind: 'join' }, { kind: 'open-deposit' }]);
   });
 
   it('raises no question if none add up', () => {

@@ -8,6 +8,7 @@ import { fold } from '../words';
 import { addingUpTo } from './adding-up';
 import { type Candidate, DEPOSIT_DAYS, isTooEarly } from './compare';
 import {
+  isEarlyJoin,
   isPaidIn,
   isUndeposited,
   type Match,
@@ -95,15 +96,21 @@ export function findDeposits(
   const byDay = groupBy(inHand, ({ day }) => day);
   const taken = new Set(pairs.flatMap(({ entries }) => entries));
   const isFree = ({ entry }: Candidate) => !taken.has(entry);
-  const deposits = inOrder(candidates.filter((one) => isFree(one) && isPaidIn(one.entry)));
+  const pairedLate = new Set(pairs.filter(isEarlyJoin).map(({ entries: [own] }) => own));
+  const isOpen = ({ entry }: Candidate) => entry.deletedAt === null && isPaidIn(entry);
+  const deposits = inOrder(candidates.filter(isFree).filter(isOpen));
   const bankingDays = [...new Set(deposits.map(({ day }) => day))];
 
   function questionAbout(deposit: Candidate) {
     const possible = range(deposit.day - DEPOSIT_DAYS, deposit.day + DEPOSIT_DAYS + 1)
       .flatMap((day) => byDay[day] ?? [])
       .filter((payment) => !isTooEarly(deposit, payment));
-    const waiting = possible.filter(isFree);
-    const guess = guessAt(deposit, waiting, bankingDays, dismissedIds);
+    const guessAmong = (some: Candidate[]) => guessAt(deposit, some, bankingDays, dismissedIds);
+    const free = possible.filter(isFree);
+    // A check that is proposed for an earlier line may be in this one instead.
+    const waiting = possible.filter((one) => isFree(one) || pairedLate.has(one.entry));
+    const guess =
+      guessAmong(free) ?? (waiting.length > free.length && guessAmong(waiting) ? 'unclear' : null);
     if (guess !== 'unclear') return guess;
     // Typed sales are often cash that is never banked, so they alone are no reason to ask.
     return waiting.some(({ billedOn }) => billedOn) ? openDeposit(deposit, possible) : null;

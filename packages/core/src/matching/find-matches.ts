@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
 import {
@@ -13,6 +13,7 @@ import { findDeposits } from './deposits';
 import {
   type BillingDays,
   isConfirmedTransfer,
+  isEarlyJoin,
   isStatementLine,
   type Match,
   matchId,
@@ -29,6 +30,7 @@ export const reachOf = ({ amountCents }: Pick<Transaction, 'amountCents'>) =>
 /** Keeps the work linear when hundreds of entries in a week share an amount. */
 const MAX_NEIGHBOURS = 40;
 const NAME_START_LENGTH = 4;
+const REGULAR_DAYS = 35;
 
 /** `group` is in date order. */
 function pairingsWithin(group: Candidate[]): Pairing[] {
@@ -45,18 +47,25 @@ function pairingsWithin(group: Candidate[]): Pairing[] {
   return pairings;
 }
 
-/** A charge that one source lists twice within the window is a habit. `group` is in date order. */
-function markHabits(group: Candidate[]) {
-  if (group.length < 2) return;
+/** Those that have a like one within so many days. `lines` is in date order. */
+function repeated(lines: Candidate[], days: number, likenessOf: (line: Candidate) => string) {
   const latest = new Map<string, Candidate>();
-  for (const candidate of group.filter(({ entry }) => isStatementLine(entry))) {
-    const { importId, accountId, amountCents } = candidate.entry;
-    const charge = `${importId ?? accountId} ${amountCents} ${candidate.key}`;
-    const before = latest.get(charge);
-    if (before && candidate.day - before.day <= MATCH_WINDOW_DAYS)
-      before.isHabit = candidate.isHabit = true;
-    latest.set(charge, candidate);
-  }
+  return lines.flatMap((line) => {
+    const likeness = `${line.entry.amountCents} ${likenessOf(line)}`;
+    const before = latest.get(likeness);
+    latest.set(likeness, line);
+    return before && line.day - before.day <= days ? [before, line] : [];
+  });
+}
+
+/** A charge that one source lists twice within the window is a habit. */
+function markRepeats(group: Candidate[]) {
+  if (group.length < 2) return;
+  const lines = group.filter(({ entry }) => isStatementLine(entry));
+  const bySource = ({ entry, key }: Candidate) => `${entry.importId ?? entry.accountId} ${key}`;
+  for (const line of repeated(lines, MATCH_WINDOW_DAYS, bySource)) line.isHabit = true;
+  if (!group.some(({ billedOn }) => billedOn)) return;
+  for (const line of repeated(lines, REGULAR_DAYS, ({ key }) => key)) line.isRegular = true;
 }
 
 /** Receipts and bank lines whose amounts differ can only be found by name. */
@@ -73,15 +82,8 @@ function pairingsByName(candidates: Candidate[]): Pairing[] {
 const isSettled = ({ kind, entries }: Pairing) =>
   kind === 'transfer' && entries.every(isConfirmedTransfer);
 
-/** Proposes duplicates, joins and transfers, likeliest first. */
-export function findPairs(candidates: Candidate[], dismissedIds: ReadonlySet<Id>): Match[] {
-  const byAmount = Object.values(groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents)));
-  byAmount.forEach(markHabits);
-  const pairings = byAmount
-    .flatMap(pairingsWithin)
-    .concat(pairingsByName(candidates))
-    .sort((a, b) => Number(isSettled(b)) - Number(isSettled(a)) || a.doubt - b.doubt);
-
+function likeliest(pairings: Pairing[], dismissedIds: ReadonlySet<Id>) {
+  pairings.sort((a, b) => Number(isSettled(b)) - Number(isSettled(a)) || a.doubt - b.doubt);
   const matches: Match[] = [];
   const matched = new Set<Transaction>();
   // A settled side can't be half of another transfer, though it may still have a copy.
@@ -94,12 +96,38 @@ export function findPairs(candidates: Candidate[], dismissedIds: ReadonlySet<Id>
       pair.forEach((entry) => transferred.add(entry));
       continue;
     }
-    const id = matchId(pair[0].id, pair[1].id);
+    const id = matchId(...pair.map((entry) => entry.id));
     if (dismissedIds.has(id)) continue;
     pair.forEach((entry) => matched.add(entry));
     matches.push({ id, kind, entries: pair });
   }
   return matches;
+}
+
+/**
+ * A check that comes each Monday and is banked on Friday lies nearer to the Friday before. Paired
+ * that way, the first check and the last deposit would both count. So lines after their entries go
+ * first, where that settles more of one amount's entries, or older ones.
+ */
+function keptInStep(pairings: Pairing[], dismissedIds: ReadonlySet<Id>) {
+  if (!pairings.some(isEarlyJoin)) return pairings;
+  const shifted = pairings.map((one) =>
+    isEarlyJoin(one) ? { ...one, doubt: one.doubt + MATCH_WINDOW_DAYS } : one,
+  );
+  const settledBy = (some: Pairing[]) =>
+    likeliest(some, dismissedIds).flatMap((one) => one.entries);
+  const [nearest, later] = [settledBy(pairings), settledBy(shifted)];
+  const timeOf = ({ date }: Transaction) => Date.parse(date);
+  const gain = later.length - nearest.length || sumBy(nearest, timeOf) - sumBy(later, timeOf);
+  return gain >= 0 ? shifted : pairings;
+}
+
+/** Proposes duplicates, joins and transfers, likeliest first. */
+export function findPairs(candidates: Candidate[], dismissedIds: ReadonlySet<Id>): Match[] {
+  const byAmount = Object.values(groupBy(candidates, ({ entry }) => Math.abs(entry.amountCents)));
+  byAmount.forEach(markRepeats);
+  const pairings = byAmount.flatMap((group) => keptInStep(pairingsWithin(group), dismissedIds));
+  return likeliest(pairings.concat(pairingsByName(candidates)), dismissedIds);
 }
 
 /** All that can be proposed among one business's entries. An entry is in one match at most. */

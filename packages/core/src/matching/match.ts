@@ -46,5 +46,12 @@ export const isPaidIn = (entry: Transaction) =>
 export const isUndeposited = ({ amountCents, source, descriptor }: Transaction) =>
   amountCents > 0 && source === 'manual' && descriptor === null;
 
+/** Money that the bank has can't come later, whatever day the owner entered it under. */
+export const wasBankedEarlier = (own: Transaction, line: Transaction) =>
+  own.amountCents > 0 && line.date < own.date;
+
+export const isEarlyJoin = ({ kind, entries: [own, line] }: Omit<Match, 'id'>) =>
+  kind === 'join' && wasBankedEarlier(own, line);
+
 export const isConfirmedTransfer = ({ status, categoryKey }: Transaction) =>
   status === 'confirmed' && categoryKey === 'transfer';

@@ -53,7 +53,13 @@ describe('a receipt and its bank line', () => {
     const meal = receipt(10, -5000, 'Moss Café', { categoryKey: 'meals', gstCents: 250 });
     const charge = line(12, -6000, 'Moss Cafe Austin');
     expect(accepted(charge, meal)).toEqual([
-      { ...meal, amountCents: -6000, descriptor: charge.descriptor, accountId: charge.accountId },
+      {
+        ...meal,
+        amountCents: -6000,
+        descriptor: charge.descriptor,
+        postedOn: charge.date,
+        accountId: charge.accountId,
+      },
     ]);
   });
 

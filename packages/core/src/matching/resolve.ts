@@ -4,7 +4,8 @@ import { cents } from '../money';
 import { type Change, type Patch, remove, update, upsert } from '../records/changes';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import type { Match, MatchQuestion } from './match';
+import { markOf } from './joined';
+import { type Match, type MatchQuestion, wasBankedEarlier } from './match';
 
 const DETAILS = [
   'merchant',
@@ -45,13 +46,8 @@ function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transacti
   return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
 }
 
-/** Money that the bank has can't come later, whatever day the owner entered it under. */
-export const wasBankedEarlier = (own: Transaction, line: Transaction) =>
-  own.amountCents > 0 && line.date < own.date;
-
-/** A descriptor marks the owner's entry as joined. */
 const joinedTo = (own: Transaction, line: Transaction): Patch<'transactions'> => ({
-  descriptor: line.descriptor ?? '',
+  ...markOf(line),
   ...(wasBankedEarlier(own, line) && { date: line.date }),
 });
 

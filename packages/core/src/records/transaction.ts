@@ -40,7 +40,10 @@ export const Transaction = z.object({
   merchant: optional(Name),
   /** The bank's own wording of the line. */
   descriptor: optional(Note),
-  /** The day that a synced line was posted, which is how many statement files date it. */
+  /**
+   * The day that a synced line was posted, which is how many statement files date it. On the
+   * owner's own entry, the date of the line that it was joined to.
+   */
   postedOn: optional(Day),
   note: optional(Note),
   /** GST or HST within the amount. */

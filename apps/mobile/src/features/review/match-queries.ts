@@ -1,8 +1,9 @@
-import { addDays } from '@mileage/core/day';
+import { addDays, widened } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
-import { findMatches, reachOf } from '@mileage/core/matching/find-matches';
-import { isPaidIn, isUndeposited } from '@mileage/core/matching/match';
+import { findMatches, MATCH_WINDOW_DAYS, reachOf } from '@mileage/core/matching/find-matches';
+import { isPaidIn, isStatementLine, isUndeposited } from '@mileage/core/matching/match';
+import { periodOf } from '@mileage/core/matching/new-lines';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { Q } from '@nozbe/watermelondb';
 import { range, uniq, uniqBy } from 'es-toolkit';
@@ -17,6 +18,10 @@ import { matchesSearch } from '../transactions/search-sql';
 const MAX_NEIGHBOURS = 2000;
 const MAX_RECEIPT_NAMES = 50;
 const NEIGHBOURS_PER_ENTRY = 20;
+const LONGEST_RUN_DAYS = 366;
+
+const limitFor = ({ length }: readonly Transaction[]) =>
+  Math.max(MAX_NEIGHBOURS, NEIGHBOURS_PER_ENTRY * length);
 
 function around(
   businessId: Id,
@@ -27,9 +32,8 @@ function around(
   const days = uniqBy(entries, (entry) => `${entry.date} ${reach(entry)}`).flatMap((entry) =>
     range(-reach(entry), reach(entry) + 1).map((offset) => addDays(entry.date, offset)),
   );
-  const limit = Math.max(MAX_NEIGHBOURS, NEIGHBOURS_PER_ENTRY * entries.length);
   return sql`select * from transactions where ${matchesFilter(businessId, {})}
-    and date ${oneOf(uniq(days))} and (${test}) limit ${limit}`;
+    and date ${oneOf(uniq(days))} and (${test}) limit ${limitFor(entries)}`;
 }
 
 /**
@@ -43,7 +47,9 @@ function neighboursOf(reader: Reader, businessId: Id, entries: readonly Transact
   const likenesses = [
     sql`abs(amountCents) ${oneOf(entries.map(({ amountCents }) => Math.abs(amountCents)))}`,
     sql`descriptor is null and ifnull(receiptId, original) is not null`,
-    ...(entries.some(isPaidIn) ? [sql`descriptor is null and amountCents > 0`] : []),
+    ...(entries.some(({ amountCents }) => amountCents > 0)
+      ? [sql`source = 'manual' and amountCents > 0`]
+      : []),
     ...uniq(receiptNames).slice(0, MAX_RECEIPT_NAMES).map(matchesSearch),
   ];
   return selectEntries(reader, around(businessId, entries, reachOf, join(likenesses, ' or ')));
@@ -59,6 +65,25 @@ function moneyInAround(reader: Reader, businessId: Id, entries: readonly Transac
   );
 }
 
+/** Entries of the same amounts as `entries`, up to `days` from them. */
+async function equalsOf(
+  reader: Reader,
+  businessId: Id,
+  entries: readonly Transaction[],
+  days: number,
+  test: Sql,
+) {
+  const period = periodOf(entries);
+  if (!period) return [];
+  const { from, to } = widened(period, days);
+  const amounts = uniq(entries.map(({ amountCents }) => amountCents));
+  return selectEntries(
+    reader,
+    sql`select * from transactions where businessId = ${businessId} and ${test}
+      and date between ${from} and ${to} and amountCents ${oneOf(amounts)} limit ${limitFor(entries)}`,
+  );
+}
+
 export async function dismissedMatchIds(reader: Reader, businessId: Id) {
   const dismissals = await reader.list('matchDismissals', Q.where('businessId', businessId));
   return new Set(dismissals.map(({ id }) => id));
@@ -66,19 +91,26 @@ export async function dismissedMatchIds(reader: Reader, businessId: Id) {
 
 /** The duplicates, joins, deposits and transfers that any of `entries` may be part of. */
 export async function matchesOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const [neighbours, dismissedIds] = await Promise.all([
+  const lines = entries.filter(isStatementLine);
+  const [neighbours, dropped, dismissedIds] = await Promise.all([
     neighboursOf(reader, businessId, entries),
+    equalsOf(reader, businessId, lines, MATCH_WINDOW_DAYS, sql`deletedAt >= 0`),
     dismissedMatchIds(reader, businessId),
   ]);
   const near = [...entries, ...neighbours];
-  const [moneyIn = [], billingDays] = near.some(isUndeposited)
-    ? await Promise.all([
-        moneyInAround(reader, businessId, entries),
-        getBillingDays(reader, businessId),
-      ])
-    : [];
+  const inHand = new Set(near.filter(isUndeposited).map(({ amountCents }) => amountCents));
+  const banked = lines.filter(({ amountCents }) => inHand.has(amountCents));
+  const [billingDays, moneyIn = [], runs = []] =
+    inHand.size > 0
+      ? await Promise.all([
+          getBillingDays(reader, businessId),
+          moneyInAround(reader, businessId, entries),
+          // Only the start of a run of equal payments tells which line is whose.
+          equalsOf(reader, businessId, banked, LONGEST_RUN_DAYS, sql`deletedAt is null`),
+        ])
+      : [];
   const asked = new Set(entries);
-  const candidates = uniqBy([...near, ...moneyIn], ({ id }) => id);
+  const candidates = uniqBy([...near, ...dropped, ...moneyIn, ...runs], ({ id }) => id);
   return findMatches(candidates, dismissedIds, billingDays).filter((match) =>
     match.entries.some((entry) => asked.has(entry)),
   );

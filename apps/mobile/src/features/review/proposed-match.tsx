@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Match } from '@mileage/core/matching/match';
-import { acceptMatch, dismissMatch, wasBankedEarlier } from '@mileage/core/matching/resolve';
+import { isEarlyJoin, type Match } from '@mileage/core/matching/match';
+import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { listAccounts } from '../import/queries';
 import { EntryRow } from '../transactions/entry-row';
 import { reviewHref } from './links';
 
-function useMatchWords({ kind, entries: [first, second] }: Match) {
+function useMatchWords(match: Match) {
   const { t } = useLingui();
   return {
     duplicate: {
@@ -22,7 +22,7 @@ function useMatchWords({ kind, entries: [first, second] }: Match) {
     },
     join: {
       question: t`Already on your statement?`,
-      effect: wasBankedEarlier(first, second)
+      effect: isEarlyJoin(match)
         ? t`Joined, it counts once, on the day that it reached the bank.`
         : t`Joined, it counts once, with your date and the bank’s amount.`,
       accept: t`Join them`,
@@ -40,7 +40,7 @@ function useMatchWords({ kind, entries: [first, second] }: Match) {
       accept: t`It’s a transfer`,
       done: t`Confirmed as a transfer`,
     },
-  }[kind];
+  }[match.kind];
 }
 
 interface ProposedMatchProps {

@@ -2,9 +2,11 @@ import { confirmAs, confirmProposals } from '@mileage/core/books/review';
 import { splitFieldsOf } from '@mileage/core/books/sharing';
 import { ruleFor } from '@mileage/core/categorize/suggest';
 import { inCategory } from '@mileage/core/categorize/suggestion';
+import { addDays } from '@mileage/core/day';
 import { derivedId } from '@mileage/core/id';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import { create } from '@mileage/core/records/changes';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { paidByCheck } from '../../../../../test/support/records';
 import { expense, testStore } from '../../../../../test/support/store';
@@ -212,3 +214,20 @@ test('a deposit of several checks can’t be waved through, and joining it can b
   await store.write(dismissMatch(match));
   expect(await items()).toMatchObject([{ kind: 'entry' }]);
 });
+
+test.each([-2, 4])(
+  'a year of equal checks, each banked %i days on, counts once when joined a page at a time',
+  async (lag) => {
+    const days = range(52).map((week) => addDays('2026-01-05', 7 * week));
+    const { store, business, businessId } = await queueOf(
+      days.map((day) => line('Mobile Deposit', 5000, { date: addDays(day, lag), accountId: BANK })),
+    );
+    await store.write(days.map((date) => expense(businessId, { date, amountCents: 5000 })));
+    for (let page = 0; page < 6; page++) {
+      const { items } = await reviewPage(store, businessId, 10);
+      await store.write(items.filter(({ kind }) => kind === 'join').flatMap(acceptMatch));
+    }
+    expect(await pendingCount(store, businessId)).toBe(0);
+    expect(await entryTotals(store, business, {})).toMatchObject({ incomeCents: 52 * 5000 });
+  },
+);

@@ -3,8 +3,8 @@ import type { HeldLine, IncomingLine } from '@mileage/core/bank/line';
 import { type NearbyBooks, reconcile } from '@mileage/core/bank/reconcile';
 import { merchantCleaner } from '@mileage/core/categorize/merchant';
 import type { Country } from '@mileage/core/country';
-import { addDays } from '@mileage/core/day';
-import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import { widened } from '@mileage/core/day';
+import { MATCH_WINDOW_DAYS, reachOf } from '@mileage/core/matching/find-matches';
 import { periodOf } from '@mileage/core/matching/new-lines';
 import { magnitude, ZERO } from '@mileage/core/money';
 import { update } from '@mileage/core/records/changes';
@@ -52,11 +52,8 @@ async function loadNearbyBooks(
   const held = await heldLines(vault, link, [...lines.map(({ lineId }) => lineId), ...removedIds]);
   const days = periodOf([...lines, ...held]);
   if (!days) return null;
-  const period = {
-    from: addDays(days.from, -MATCH_WINDOW_DAYS),
-    to: addDays(days.to, MATCH_WINDOW_DAYS),
-  };
-  const earlier = await linesOfOtherLinks(vault, link, period);
+  const earlier = await linesOfOtherLinks(vault, link, widened(days, MATCH_WINDOW_DAYS));
+  const period = widened(days, Math.max(MATCH_WINDOW_DAYS, ...uniq(held.map(reachOf))));
   const around = await books.list('transactions', { businessId, period, withDeleted: true });
   const entries = new Map(around.map((entry) => [entry.id, entry]));
 
