@@ -1,5 +1,5 @@
 import type { Id } from '@mileage/core/id';
-import type { Fields } from '@mileage/core/records/apply-change';
+import { BLANK_ROWS, type Fields } from '@mileage/core/records/apply-change';
 import { type Row, SCHEMAS, type TableName } from '@mileage/core/records/tables';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
@@ -76,11 +76,6 @@ function decode({ kind }: Column, value: SqlValue = null): unknown {
   if (kind === 'json') return JSON.parse(String(value));
   return kind === 'boolean' ? value === 1 : value;
 }
-
-// Filling in a copy is several times faster than adding fields to an empty object.
-const BLANK_ROWS = mapValues(SCHEMAS, ({ shape }) =>
-  Object.fromEntries(Object.keys(shape).map((name) => [name, null])),
-);
 
 export function toRow<Table extends TableName>(table: Table, raw: Raw): Row<Table> {
   const row: Fields = { ...BLANK_ROWS[table], id: raw.id };

@@ -1,12 +1,17 @@
-import { isEqual, isUndefined, omitBy } from 'es-toolkit';
+import { isEqual, isUndefined, mapValues, omitBy } from 'es-toolkit';
 import type { Instant } from '../day';
 import type { Id } from '../id';
 import type { Change } from './changes';
 import { parserOf } from './parsers';
-import type { Row } from './tables';
+import { type Row, SCHEMAS } from './tables';
 
 /** A record of any table, for code that treats them all alike. */
 export type Fields = Record<string, unknown>;
+
+/** Filling in a copy of one is several times faster than adding fields to an object. */
+export const BLANK_ROWS = mapValues(SCHEMAS, ({ shape }): Fields =>
+  Object.fromEntries(Object.keys(shape).map((name) => [name, undefined])),
+);
 
 class MissingRecord extends Error {
   override readonly name = 'MissingRecord';
@@ -28,7 +33,7 @@ export function applyChange(
   }
   if (!current) {
     if (change.action === 'update') throw new MissingRecord(`There is no ${id} in ${table}`);
-    return parserOf(table).parse({ ...change.fields, id, createdAt: now });
+    return parserOf(table).parse({ ...BLANK_ROWS[table], ...change.fields, id, createdAt: now });
   }
   if (change.action === 'create') return current;
   const restored = change.action === 'upsert' && { deletedAt: null };
