@@ -40,9 +40,5 @@ export function takeOutShared<Item extends TableRow>(rows: Item[]) {
   };
 }
 
-// V8 is many times slower with an object that starts as a copy and then gains fields.
 export const putBackShared = <Item extends TableRow>(rows: Item[], shared: SharedFields) =>
-  rows.map((item): Item => ({
-    ...item,
-    row: { id: item.row.id, ...shared[item.table], ...item.row },
-  }));
+  rows.map((item): Item => ({ ...item, row: { ...shared[item.table], ...item.row } }));
