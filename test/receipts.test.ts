@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   MAX_FILE_BYTES,
@@ -9,14 +9,17 @@ import {
 import { receiptEntryId } from '@mileage/core/receipts/entry';
 import { extractReading } from '@mileage/core/receipts/extract';
 import { create, remove } from '@mileage/core/records/changes';
+import { cleanPdf } from '@mileage/server/features/media/clean-pdf';
+import { fileKey } from '@mileage/server/features/receipts/files';
+import { queueOlderPdfs } from '@mileage/server/features/receipts/older-pdfs';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createUploader } from '../apps/mobile/src/features/receipts/create-uploader';
-import { fetchReceiptFile } from '../apps/mobile/src/features/receipts/files';
+import { fetchFileToShare, fetchReceiptFile } from '../apps/mobile/src/features/receipts/files';
 import { findRefusal, listWaiting } from '../apps/mobile/src/features/receipts/queries';
 import { countUnsentReceipts } from '../apps/mobile/src/features/receipts/waiting';
 import { losingAnswers, offline, testPhone } from './support/phone';
-import { receiptPdf } from './support/receipts';
+import { protectedPdf } from './support/receipts';
 import { startTestServer } from './support/server';
 import { addBusiness, expense } from './support/store';
 
@@ -29,7 +32,7 @@ const READING = {
   category: 'meals',
 };
 const read = vi.fn();
-const server = await startTestServer({ receiptReader: { read, close: async () => {} } });
+const server = await startTestServer({ receiptReader: { read, cleanPdf, close: async () => {} } });
 server.services.log.level = 'silent';
 afterAll(() => server.close());
 beforeEach(async () => {
@@ -95,17 +98,23 @@ describe('the server', () => {
     await expect(stranger.put(id, PHOTO)).rejects.toThrow('not-found');
   });
 
-  test('keeps a PDF as it was, but for where its photos were taken', async () => {
+  test('keeps a PDF without where its photos were taken, also one that an older version stored', async () => {
     const phone = await newOwner();
-    const pdf = await receiptPdf(PHOTO);
-    expect(pdf.includes(PLACE)).toBe(true);
+    const pdf = await protectedPdf(PHOTO);
     read.mockResolvedValue({ reading: READING, picture: PHOTO });
     const id = await phone.upload(pdf, 'pdf');
     await server.runJobs();
 
     const served = Buffer.from(await fetchReceiptFile(phone, id));
-    expect([served.length, served.includes(PLACE)]).toEqual([pdf.length, false]);
+    expect([served.includes(PHOTO.subarray(-99)), served.includes(PLACE)]).toEqual([true, false]);
     expect(await phone.api.transfer(receiptPicturePath(id))).toHaveLength(PHOTO.length);
+
+    const { media, mediaFolder } = server.services;
+    await media.put(fileKey(phone.owner.user.id, { id, businessId: phone.businessId }), pdf);
+    await rmdir(join(mediaFolder, 'pdfs-cleaned'));
+    await queueOlderPdfs(server.services);
+    await server.runJobs();
+    expect(served.equals(await fetchReceiptFile(phone, id))).toBe(true);
   });
 
   test('refuses what can’t be a receipt, and keeps none of it', async () => {
@@ -251,6 +260,15 @@ describe('the phone', () => {
     expect(await phone.store.list('transactions')).toMatchObject([
       { receiptId, amountCents: -1250, merchant: null },
     ]);
+  });
+
+  test('exports no PDF that the server hasn’t cleaned, but gives back one that it refused', async () => {
+    const phone = await newOwner();
+    const cutShort = (await protectedPdf(PHOTO)).subarray(0, -22);
+    const id = await uploaderOf(phone).add(cutShort, phone.scan);
+    await allSent(phone);
+    await expect(fetchReceiptFile(phone, id)).rejects.toThrow('not-found');
+    expect(await fetchFileToShare(phone, id)).toHaveLength(cutShort.length);
   });
 
   test('puts a receipt that can’t be read or sent in the review queue, blank', async () => {

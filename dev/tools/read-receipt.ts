@@ -11,7 +11,7 @@ const reader = createDevReader();
 
 async function read(path: string) {
   try {
-    const file = await cleanReceiptFile(await readFile(path));
+    const file = await cleanReceiptFile(await readFile(path), reader);
     return (await reader.read({ file, country, today: dayAt(Date.now(), 'UTC') })).reading;
   } catch (error) {
     process.exitCode = 1;

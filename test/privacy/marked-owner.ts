@@ -14,6 +14,7 @@ import { getInvoiceLink } from '@mileage/core/invoices/api';
 import { receiptFilePath, UPLOAD_TYPE } from '@mileage/core/receipts/api';
 import { cardIdOf } from '@mileage/core/records/card';
 import { create, update } from '@mileage/core/records/changes';
+import { cleanPdf } from '@mileage/server/features/media/clean-pdf';
 import { Q } from '@nozbe/watermelondb';
 import sharp from 'sharp';
 import { readAccountMail } from '../support/mail';
@@ -46,7 +47,7 @@ const READING = {
 /** A server that reads the mark from every receipt. */
 export const startMarkingServer = (options = {}) =>
   startTestServer({
-    receiptReader: { read: async () => ({ reading: READING }), close: async () => {} },
+    receiptReader: { read: async () => ({ reading: READING }), cleanPdf, close: async () => {} },
     ...options,
   });
 

@@ -22,3 +22,10 @@ export function receiptPdf(...pages: (string[] | Buffer)[]) {
   pdf.end();
   return buffer(pdf);
 }
+
+/** A PDF that opens without a password, yet is encrypted, as banks and airlines issue them. */
+export function protectedPdf(photo: Buffer, options: PDFKit.PDFDocumentOptions = {}) {
+  const pdf = new PDFDocument({ ownerPassword: 'issuer', pdfVersion: '1.7', ...options });
+  pdf.text('Total 34.77').image(photo).end();
+  return buffer(pdf);
+}

@@ -17,7 +17,7 @@ const RETRIES_WHEN_UNREACHABLE = 1;
 
 interface ArchiveTools extends ReportTools {
   fetchReceipt: (id: Id) => Promise<Uint8Array>;
-  /** Told how many receipts still wait on another phone, if any do. */
+  /** Told how many receipts still wait on a phone, if any do. */
   onMissing: (count: number) => void;
 }
 

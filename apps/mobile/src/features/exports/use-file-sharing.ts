@@ -11,7 +11,7 @@ import { showError, showToast } from '../../ui';
 export interface Making {
   progress: Progress;
   signal: AbortSignal;
-  /** Told how many receipts still wait on another phone. */
+  /** Told how many receipts still wait on a phone. */
   onMissing: (count: number) => void;
 }
 
@@ -27,8 +27,8 @@ export function useFileSharing(makeFile: MakeFile) {
 
   function reportMissing(count: number) {
     const message = t`${plural(count, {
-      one: '# receipt is still on another phone. The archive lists it as missing.',
-      other: '# receipts are still on another phone. The archive lists them as missing.',
+      one: '# receipt hasn’t reached the server. The archive lists it as missing.',
+      other: '# receipts haven’t reached the server. The archive lists them as missing.',
     })}`;
     showToast({ message, isError: true });
   }

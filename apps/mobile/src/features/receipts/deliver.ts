@@ -1,4 +1,3 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Refusal } from '@mileage/core/api/refusal';
 import type { Id } from '@mileage/core/id';
 import { receiptFilePath, UPLOAD_TYPE } from '@mileage/core/receipts/api';
@@ -11,6 +10,7 @@ import {
   FileRefusal,
   keptFile,
   keptRefusal,
+  readKeptFile,
   unreadQueue,
   unsentQueue,
   type Waiting,
@@ -39,7 +39,7 @@ export async function send(
   signal: AbortSignal,
 ) {
   const { receiptId } = item;
-  const file = await store.local(keptFile(receiptId));
+  const file = await readKeptFile(store, receiptId);
   if (!file || !(await isWanted(store, receiptId))) {
     return store.transaction((writer) => discardReceipt(writer, receiptId));
   }
@@ -53,7 +53,7 @@ export async function send(
     await api.transfer(receiptFilePath(receiptId), {
       method: 'PUT',
       contentType: UPLOAD_TYPE,
-      body: fromBase64(file),
+      body: file,
       timeoutMs: UPLOAD_TIMEOUT_MS,
       signal,
     });

@@ -1,10 +1,16 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Id } from '@mileage/core/id';
-import { MIME_TYPES, receiptFilePath, receiptPicturePath } from '@mileage/core/receipts/api';
+import {
+  isPicture,
+  MIME_TYPES,
+  receiptFilePath,
+  receiptPicturePath,
+} from '@mileage/core/receipts/api';
 import type { Receipt } from '@mileage/core/records/receipt';
 import type { Api, CallOptions } from '../../api/client';
 import type { Reader } from '../../db/store';
-import { keptFile } from './waiting';
+import { findRefusal } from './queries';
+import { readKeptFile } from './waiting';
 
 interface Sources {
   store: Reader;
@@ -12,16 +18,23 @@ interface Sources {
 }
 
 /**
- * A receipt's photo or PDF: from this phone while it waits here, otherwise from the server, which
- * refuses with `not-found` until another phone has sent it.
+ * A receipt's file, without any location. A photo that waits on this phone comes from here. A PDF is
+ * cleaned by the server, which refuses with `not-found` until a phone has sent it.
  */
 export async function fetchReceiptFile(
   { store, api }: Sources,
   receiptId: Id,
   options?: CallOptions,
 ) {
-  const kept = await store.local(keptFile(receiptId));
-  return kept ? fromBase64(kept) : api.transfer(receiptFilePath(receiptId), options);
+  const kept = await readKeptFile(store, receiptId);
+  return kept && isPicture(kept) ? kept : api.transfer(receiptFilePath(receiptId), options);
+}
+
+/** A file that the server refused is given back as it came, since it has no other way off the phone. */
+export async function fetchFileToShare(sources: Sources, receiptId: Id) {
+  const isRefused = await findRefusal(sources.store, receiptId);
+  const refused = isRefused && (await readKeptFile(sources.store, receiptId));
+  return refused ?? fetchReceiptFile(sources, receiptId);
 }
 
 /** An address that holds the picture itself, so that no image cache writes it to disk. */

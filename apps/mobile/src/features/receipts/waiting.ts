@@ -1,4 +1,4 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { Day } from '@mileage/core/day';
 import { Id } from '@mileage/core/id';
 import { receiptFormatOf } from '@mileage/core/receipts/api';
@@ -23,6 +23,11 @@ export const unreadQueue = localQueue('unread-receipts', Waiting);
 /** An unsent file, in base64. It lies in the encrypted store, as the books do. */
 export const keptFile = (receiptId: Id) =>
   localSetting(`receipt-file.${receiptId}`, z.string().nullable(), null);
+
+export async function readKeptFile(reader: Reader, receiptId: Id) {
+  const kept = await reader.local(keptFile(receiptId));
+  return kept ? fromBase64(kept) : null;
+}
 
 export const FileRefusal = z.enum(['unsupported-file', 'file-too-large', 'picture-too-large']);
 

@@ -18,6 +18,10 @@ export interface OcrTask extends ReadRequest {
 
 let models: Models | undefined;
 
+/** Its libraries are large, and a photo needs none of them. */
+export const cleanPdf = async (file: Uint8Array) =>
+  (await import('../../features/media/clean-pdf')).cleanPdf(file);
+
 export async function readReceipt({ file, modelFiles, ...context }: OcrTask): Promise<ReadResult> {
   const readPicture = async (picture: Uint8Array) =>
     readPage((models ??= await loadModels(modelFiles)), picture);

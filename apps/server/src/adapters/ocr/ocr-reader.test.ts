@@ -64,8 +64,13 @@ test('reads a PDF’s text across pages, and pictures them', async () => {
   expect(height / width).toBeCloseTo((2 * 11) / 8.5, 1);
 });
 
-test('reads a PDF that is only a scan', async () => {
-  expect((await read(await receiptPdf(photo))).reading).toMatchObject(DINER);
+test('cleans and reads a PDF that is only a scan', async () => {
+  const tagged = await sharp(photo)
+    .withExif({ IFD0: { Artist: 'Ada' } })
+    .toBuffer();
+  const clean = await reader.cleanPdf(await receiptPdf(tagged));
+  expect(Buffer.from(clean).includes('Exif')).toBe(false);
+  expect((await read(clean)).reading).toMatchObject(DINER);
 });
 
 test('fails on a broken PDF, and goes on to find nothing on a blank picture', async () => {

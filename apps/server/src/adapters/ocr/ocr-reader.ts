@@ -2,9 +2,11 @@ import { extname } from 'node:path';
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
-import type { ReadResult, ReceiptReader } from '../../features/receipts/receipt-reader';
+import type { ReceiptReader } from '../../features/receipts/receipt-reader';
 import { findModelFiles } from './model-files';
-import type { OcrTask } from './ocr-process';
+import type * as OcrProcess from './ocr-process';
+
+type Tasks = typeof OcrProcess;
 
 /** Far longer than any receipt takes. The process is then killed, and the next receipt gets a new one. */
 const DEADLINE_MS = 120_000;
@@ -19,6 +21,11 @@ const PROCESS_FILE = new URL(`ocr-process${extname(import.meta.url)}`, import.me
  */
 export const READER_ENV = { ORT_DISABLE_TELEMETRY: '1' };
 
+function nullIfTooSlow(error: Error) {
+  if (error.name !== 'AbortError') throw error;
+  return null;
+}
+
 interface OcrOptions {
   modelFolder?: string;
   /** How many receipts are read at once. */
@@ -27,8 +34,8 @@ interface OcrOptions {
 }
 
 /**
- * Reads receipts with PP-OCR in child processes, started when first needed. A file that hangs or
- * crashes a decoder then costs one reading, and never a request.
+ * Opens PDFs, and reads receipts with PP-OCR, in child processes started when first needed. A file
+ * that hangs or crashes a decoder then fails alone.
  */
 export function createOcrReader({
   modelFolder,
@@ -38,7 +45,6 @@ export function createOcrReader({
   const modelFiles = findModelFiles(modelFolder);
   const pool = new Tinypool({
     filename: PROCESS_FILE.href,
-    name: 'readReceipt',
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: 0,
@@ -51,11 +57,14 @@ export function createOcrReader({
   pool.on('error', noop);
   // Waiting happens here and not in the pool, so that it doesn't count against the deadline.
   const inTurn = pLimit(processes);
-  const run = (task: OcrTask) =>
-    pool.run(task, { signal: AbortSignal.timeout(DEADLINE_MS) }) as Promise<ReadResult>;
+  const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
+    inTurn(() => pool.run(task, { name, signal: AbortSignal.timeout(DEADLINE_MS) })) as ReturnType<
+      Tasks[Name]
+    >;
 
   return {
-    read: (request) => inTurn(run, { ...request, modelFiles }),
+    read: (request) => run('readReceipt', { ...request, modelFiles }),
+    cleanPdf: (file) => run('cleanPdf', file).catch(nullIfTooSlow),
     close: () => pool.destroy(),
   };
 }

@@ -1,72 +1,158 @@
-import { deflateSync, inflateSync } from 'node:zlib';
+import { deflateSync } from 'node:zlib';
+import { PDF } from '@libpdf/core';
+import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { protectedPdf } from '../../../../../test/support/receipts';
+import { readPdf } from '../../adapters/ocr/read-pdf';
 import { cleanPdf } from './clean-pdf';
-import { PDF_FILTERS } from './pdf-filters';
+import { filtersOf, streamsOf, unwrap } from './pdf-streams';
 
-/** What becomes of one stream's dictionary and data. */
-async function cleaned(entries, data) {
-  const [head, foot] = [`%PDF-1.7\n1 0 obj\n<<${entries}>>\nstream\n`, '\nendstream\nendobj\n'];
-  const pdf = Buffer.concat([head, data, foot].map((part) => Buffer.from(part)));
-  const clean = await cleanPdf(pdf);
-  expect(clean.subarray(head.length + data.length).toString()).toBe(foot);
-  return {
-    head: clean.subarray(0, head.length).toString(),
-    data: clean.subarray(head.length, -foot.length),
-  };
+const PLACE = 'Austin';
+const noise = { type: 'gaussian', mean: 128, sigma: 60 };
+const picture = sharp({ create: { width: 60, height: 80, channels: 3, noise } }).jpeg();
+const untagged = await picture.toBuffer();
+const photo = await picture
+  .withExif({ IFD0: { ImageDescription: PLACE }, IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
+  .toBuffer();
+
+const hex = (data) => Buffer.from(`${data.toString('hex')}>`);
+const runLength = (data) =>
+  Buffer.from([...chunk([...data], 5).flatMap((run) => [run.length - 1, ...run]), 128]);
+const predicted = (data) => Buffer.from([1, ...data.map((byte, at) => byte - (data[at - 1] ?? 0))]);
+
+function ascii85(data) {
+  const digits = chunk([...data], 4).flatMap((bytes) => {
+    const word = Buffer.from([...bytes, 0, 0, 0]).readUInt32BE();
+    const places = [4, 3, 2, 1, 0].slice(0, bytes.length + 1);
+    return places.map((place) => 33 + (Math.floor(word / 85 ** place) % 85));
+  });
+  return Buffer.from([...digits, ...Buffer.from('~>')]);
 }
 
-const XMP = '/Type /Metadata /Subtype /XML';
-const xmp = (tags) => `<rdf:RDF><rdf:Description ${tags}/></rdf:RDF>`;
+/** A code for each byte. The codes still widen as the reader's table grows. */
+function lzw(data, earlyChange = 1) {
+  const runs = chunk([...data], 2000);
+  const bits = runs.flatMap((run, index) =>
+    [...run, index < runs.length - 1 ? 256 : 257].map((code, at) =>
+      code.toString(2).padStart((257 + earlyChange + at).toString(2).length, '0'),
+    ),
+  );
+  const bytes = `100000000${bits.join('')}0000000`.match(/.{8}/g);
+  return Buffer.from(bytes.map((byte) => parseInt(byte, 2)));
+}
+
+const stream = (entries, data) =>
+  `<<${entries}/Length ${data.length}>>\nstream\n${data.toString('latin1')}\nendstream`;
+const image = (filters, data) =>
+  stream(
+    `/Subtype/Image/Width 60/Height 80/BitsPerComponent 8/ColorSpace/DeviceRGB${filters}`,
+    data,
+  );
+
+/** One page, which shows object 5. Further objects count on from 6. */
+function pdfOf({
+  shown = image('/Filter/DCTDecode', untagged),
+  draw = '/P Do',
+  root = '',
+  more = [],
+}) {
+  const objects = [
+    `<</Type/Catalog/Pages 2 0 R${root}>>`,
+    '<</Type/Pages/Kids[3 0 R]/Count 1>>',
+    '<</Type/Page/Parent 2 0 R/MediaBox[0 0 60 80]/Contents 4 0 R/Resources<</XObject<</P 5 0 R>>>>>>',
+    stream('/Filter/FlateDecode', deflateSync(Buffer.from(`60 0 0 80 0 0 cm ${draw}`, 'latin1'))),
+    shown,
+    ...more,
+  ];
+  let [body, table] = ['%PDF-1.7\n', `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`];
+  for (const [index, object] of objects.entries()) {
+    table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<</Root 1 0 R/Size ${objects.length + 1}>>\nstartxref\n${body.length}\n%%EOF`;
+  return Buffer.from(body + table + trailer, 'latin1');
+}
+
+const behind = (filters, data, params = '') =>
+  pdfOf({ shown: image(`/Filter[${filters}/DCTDecode]/DecodeParms[${params}]`, data) });
+const inline = (filters, data) =>
+  pdfOf({
+    draw: `BI /W 60 /H 80 /BPC 8 /CS /RGB /F [${filters} /DCT] ID ${data.toString('latin1')}\nEI`,
+  });
+const withXmp = (tags, filter = '', wrap = (packet) => packet) =>
+  pdfOf({
+    root: '/Metadata 6 0 R',
+    more: [stream(`/Type/Metadata/Subtype/XML${filter}`, wrap(`<rdf:RDF><a ${tags}/></rdf:RDF>`))],
+  });
+const damaged = (file) => file.subarray(0, file.lastIndexOf('startxref'));
+
+/** Whether the place is anywhere in the file, however it is wrapped. */
+async function namesPlace(file) {
+  const pdf = await PDF.load(file);
+  const streams = streamsOf(pdf).map((each) => unwrap(each.data, filtersOf(pdf, each).wrappers));
+  const all = Buffer.concat([file, ...streams]);
+  return [PLACE, hex(photo), ascii85(photo)].some((trace) => all.includes(trace));
+}
+
+const pagesOf = async (file) => (await readPdf(file, async () => [])).picture;
 
 test.each([
-  ['a position', XMP, xmp('exif:GPSLatitude="30,15N"')],
-  ['a town', XMP, xmp('photoshop:City="Austin"')],
-  ['anything, compressed', `${XMP}/Filter[/FlateDecode]`, deflateSync(xmp('exif:GPSLatitude="3"'))],
-])('XMP that names %s is blanked', async (_, entries, packet) => {
-  const { head, data } = await cleaned(entries, packet);
-  expect(data.toString().trim()).toBe('');
-  expect(head).not.toMatch(/Filter|Flate/);
-});
-
-test('other XMP stays, so that a signed invoice stays valid', async () => {
-  const packet = xmp('pdf:Producer="Till"');
-  expect((await cleaned(XMP, packet)).data.toString()).toBe(packet);
-});
-
-const photo = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'teal' } })
-  .withExif({ IFD0: { ImageDescription: 'Austin' }, IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
-  .jpeg()
-  .toBuffer();
-const ascii85 = PDF_FILTERS.get('ASCII85Decode');
-const inLines = (text) => text.toString().replace(/.{60}(?!>)/g, '$&\n');
-
-// Python's `base64.a85encode` wrote these.
-test.each([
-  ['Receipt', ';Is?LBlJ.~>'],
-  ['\0\0\0\0Total\0\0\0\0', 'z<,ZkeC]FG8!!~>'],
-])('%j is written and read in ASCII85', (bytes, text) => {
-  expect(ascii85.encode(Buffer.from(bytes)).toString()).toBe(text);
-  expect(ascii85.decode(Buffer.from(text)).toString()).toBe(bytes);
-});
-
-test.each([
-  ['/FlateDecode', deflateSync, inflateSync],
-  ['/ASCII85Decode', (it) => inLines(ascii85.encode(it)), ascii85.decode],
+  ['in plain sight', () => behind('', photo)],
+  ['deflated', () => behind('/FlateDecode', deflateSync(photo))],
+  ['in LZW', () => behind('/LZWDecode', lzw(photo))],
+  ['in run-length', () => behind('/RunLengthDecode', runLength(photo))],
   [
-    '/ASCIIHexDecode /FlateDecode',
-    (it) => inLines(`${deflateSync(it).toString('hex')}>`),
-    (it) => inflateSync(Buffer.from(it.toString(), 'hex')),
+    'behind every filter at once, with their parameters',
+    () =>
+      behind(
+        '/ASCIIHexDecode/ASCII85Decode/RunLengthDecode/FlateDecode/LZWDecode',
+        hex(ascii85(runLength(deflateSync(lzw(predicted(photo), 0))))),
+        `null null null null <</EarlyChange 0/Predictor 11/Columns ${photo.length}>> null`,
+      ),
   ],
-])('a photo behind %s loses its tags and keeps its pixels', async (filters, wrap, unwrap) => {
-  const kept = unwrap((await cleaned(`/Filter [ ${filters} /DCTDecode ]`, wrap(photo))).data);
-
-  expect([photo.includes('Austin'), kept.includes('Austin')]).toEqual([true, false]);
-  const [before, after] = await Promise.all([photo, kept].map((it) => sharp(it).raw().toBuffer()));
-  expect(after.equals(before)).toBe(true);
+  ['among the page’s own orders', () => inline('/A85', ascii85(photo))],
+  [
+    'attached',
+    () =>
+      pdfOf({ root: '/AF[<</EF<</F 6 0 R>>>>]', more: [stream('/Filter/LZWDecode', lzw(photo))] }),
+  ],
+  [
+    'no longer shown',
+    () => pdfOf({ more: [image('/Filter[/ASCIIHexDecode/DCTDecode]', hex(photo))] }),
+  ],
+  ['encrypted with RC4', () => protectedPdf(photo, { pdfVersion: '1.4' })],
+  ['encrypted with AES-128', () => protectedPdf(photo)],
+  ['encrypted with AES-256', () => protectedPdf(photo, { pdfVersion: '1.7ext3' })],
+  [
+    'described in XMP',
+    () => withXmp(`photoshop:City="${PLACE}"`, '/Filter/FlateDecode', deflateSync),
+  ],
+])('a photo that is %s loses its place, and the page looks the same', async (_, make) => {
+  const file = await make();
+  const clean = await cleanPdf(file);
+  expect([await namesPlace(file), await namesPlace(clean)]).toEqual([true, false]);
+  expect((await pagesOf(clean)).equals(await pagesOf(file))).toBe(true);
 });
 
-test('a PDF with more such photos than any receipt has is refused', async () => {
-  const photo = '1 0 obj<</Filter[/FlateDecode/DCTDecode]>>stream\nx\nendstream\n';
-  await expect(cleanPdf(Buffer.from(photo.repeat(501)))).rejects.toThrow('file-too-large');
+test.each([
+  ['names no place, so that a signature on it holds', () => withXmp('pdf:Producer="Till"')],
+  ['is encrypted and has no tags', () => protectedPdf(untagged)],
+  ['opens only with a password', () => protectedPdf(photo, { userPassword: 'secret' })],
+])('a PDF stays as issued if it %s', async (_, make) => {
+  const file = await make();
+  expect(file.equals(await cleanPdf(file))).toBe(true);
+});
+
+test('a damaged PDF is kept only if its photos can still be reached', async () => {
+  const plain = damaged(behind('', photo));
+  const clean = await cleanPdf(plain);
+  expect([clean.length, clean.includes(PLACE)]).toEqual([plain.length, false]);
+  expect(await cleanPdf(damaged(behind('/LZWDecode', lzw(photo))))).toBeNull();
+  expect(await cleanPdf(damaged(await protectedPdf(photo)))).toBeNull();
+});
+
+test('a photo that grows without end is given up', async () => {
+  const runs = deflateSync(Buffer.alloc(20_000_000, 129));
+  expect(await cleanPdf(behind('/FlateDecode/RunLengthDecode', runs))).toBeNull();
 });

@@ -1,82 +1,75 @@
-import { Refusal } from '@mileage/core/api/refusal';
-import { type Filter, PDF_FILTERS } from './pdf-filters';
+import { PDF, type PdfStream } from '@libpdf/core';
+import { attempt } from 'es-toolkit';
+import { blankTags } from './blank-tags';
+import { filtersOf, setUnwrapped, streamsOf, unwrap } from './pdf-streams';
 
-const STREAM = /(>>\s{0,8}stream\r?\n)([^]*?)(?=\r?\n?endstream|$)/g;
-const XMP_STREAM = /\/Subtype\s*\/XML\b/;
-const WRAPPED_PHOTO = /\[\s*(?:\/(ASCII\w{2,3}Decode)\s*)?(?:\/(FlateDecode)\s*)?\/DCTDecode/;
-const FILTER = /\/Filter\s*(?:\/\w+|\[[\s/\w]{0,80}\])/;
-const XMP_LOCATION = /:(?:GPS\w|Location|City\b)/;
-/** A JPEG's segment of Exif, XMP or IPTC: a marker, two bytes of length, then a signature. */
-const PHOTO_METADATA = /\xff[\xe1\xed][^]{2}(?:Exif\0|http:\/\/ns\.adobe\.com\/|Photoshop 3)/g;
-/** Exif's pointer to its GPS tags, in either byte order. */
-const EXIF_POSITION = ['88250004', '25880400'];
-/** A JPEG hardly compresses, so a stream that grows more than this holds none. */
-const MAX_GROWTH = 10;
-const MAX_WRAPPED_PHOTOS = 500;
+// A stream's dictionary is never wrapped or encrypted, so these are found in any file.
+const PHOTO = /\/(?:DCT|JPX)Decode/g;
+const WRAPPED_PHOTO = /Decode\s*\/(?:DCT|JPX)Decode/g;
+const ENCRYPTED = /\/Encrypt\b/;
 
-/** Each stream's dictionary and data, as views of the file. */
-function* streamsOf(pdf: Buffer) {
-  let end = 0;
-  for (const { index, 0: whole, 1: opening = '' } of pdf.toString('latin1').matchAll(STREAM)) {
-    const before = pdf.subarray(end, index);
-    end = index + whole.length;
-    yield {
-      dictionary: before.subarray(before.lastIndexOf('obj') + 1),
-      data: pdf.subarray(index + opening.length, end),
-    };
-  }
+/** A wrapped JPEG among a page's drawing orders: its entries around its wrappers, then its data. */
+const INLINE_PHOTO =
+  /(\bBI\b[^]{0,300}?\[)((?:\s*\/\w+)+?)(\s*\/DCT\w*\s*\][^]{0,300}?\bID\s)([^]*?)(?=\sEI(?:\s|$))/g;
+
+const count = (pattern: RegExp, file: Uint8Array) =>
+  Buffer.from(file).toString('latin1').match(pattern)?.length ?? 0;
+
+function cleanInlinePhoto(whole: string, start: string, names: string, rest: string, data: string) {
+  const wrappers = (names.match(/\w+/g) ?? []).map((name) => ({ name }));
+  const photo = unwrap(Buffer.from(data, 'latin1'), wrappers);
+  const clean = blankTags(photo);
+  return clean.equals(photo) ? whole : `${start}/AHx${rest}${clean.toString('hex')}>`;
 }
 
-/** Returns whether there was any. */
-function blankPhotoMetadata(bytes: Buffer): boolean {
-  let blankedTo = 0;
-  for (const { index } of bytes.toString('latin1').matchAll(PHOTO_METADATA)) {
-    if (index < blankedTo) continue;
-    blankedTo = Math.min(index + 2 + bytes.readUInt16BE(index + 2), bytes.length);
-    bytes.fill(0, index + 4, blankedTo);
-  }
-  return blankedTo > 0;
+/** Returns whether it had tags. */
+function cleanStream(pdf: PDF, stream: PdfStream): boolean {
+  const { wrappers, format } = filtersOf(pdf, stream);
+  const isBarePixels = !format && stream.getName('Subtype')?.value === 'Image';
+  if (isBarePixels) return false;
+  const [error, data] = attempt<Buffer, Error>(() => unwrap(stream.data, wrappers));
+  // An empty or broken font or drawing is common, and no reason to turn a receipt away.
+  if (error && format) throw error;
+  if (error) return false;
+  const drawn = data.toString('latin1').replace(INLINE_PHOTO, cleanInlinePhoto);
+  const clean = blankTags(Buffer.from(drawn, 'latin1'));
+  if (clean.equals(data)) return false;
+  setUnwrapped(stream, clean, format);
+  return true;
 }
 
-const namesPlace = (photo: Buffer) =>
-  EXIF_POSITION.some((tag) => photo.includes(tag, 0, 'hex')) ||
-  XMP_LOCATION.test(photo.toString('latin1'));
+async function rewriteIfTagged(file: Uint8Array): Promise<Uint8Array> {
+  // Offsets count from the header, which some issuers put after a few stray bytes.
+  const document = file.subarray(Buffer.from(file).indexOf('%PDF-'));
+  // Read leniently, a damaged file would be written without the parts that weren't found.
+  const pdf = await PDF.load(document, { lenient: false });
+  // Without the owner's password its photos can't be read, and so neither can their tags.
+  if (!pdf.isAuthenticated) return blankTags(file);
 
-async function cleanWrappedPhoto(data: Buffer, filters: Filter[]) {
-  let photo = data;
-  for (const { decode } of filters) photo = await decode(photo, data.length * MAX_GROWTH);
-  const wasLocated = namesPlace(photo);
-  if (!blankPhotoMetadata(photo)) return;
-  for (const { encode } of filters.toReversed()) photo = await encode(photo);
-  if (photo.length <= data.length) data.fill(' ').set(photo);
-  else if (wasLocated) throw new Refusal('unsupported-file');
-}
+  const streams = streamsOf(pdf);
+  const photos = streams.filter((stream) =>
+    /DCT|JPX/.test(filtersOf(pdf, stream).format?.name ?? ''),
+  );
+  // A photo that an edit took off the page is still in the file, until that is written anew.
+  const hasLeftovers = count(PHOTO, file) > photos.length;
+  const tagged = streams.filter((stream) => cleanStream(pdf, stream));
+  if (tagged.length === 0 && !hasLeftovers) return blankTags(file);
 
-/** XMP stays only if it can be seen to name no place, which compressed or encrypted XMP can't. */
-function cleanXmp(dictionary: Buffer, data: Buffer) {
-  const filter = FILTER.exec(dictionary.toString('latin1'));
-  if (!filter && data.includes('<rdf:RDF') && !XMP_LOCATION.test(data.toString('latin1'))) return;
-  if (filter) dictionary.fill(' ', filter.index, filter.index + filter[0].length);
-  data.fill(' ');
+  // LibPDF hands back a document that it takes for unchanged.
+  pdf.getCatalog().dirty = true;
+  pdf.removeProtection({ ignorePermissions: true });
+  return pdf.save();
 }
 
 /**
- * Blanks where a PDF and the photos in it say they were made. Nothing moves, so the document's
- * table of offsets stays true and its pages stay as they were issued.
+ * The PDF without where it and its photos say they were made. One that says nothing stays as it was
+ * issued. Null if it is too damaged for its photos to be reached.
  */
-export async function cleanPdf(bytes: Uint8Array): Promise<Buffer> {
-  const pdf = Buffer.from(bytes);
-  const wrappedPhotos = [];
-  for (const { dictionary, data } of streamsOf(pdf)) {
-    const entries = dictionary.toString('latin1');
-    const filters = (WRAPPED_PHOTO.exec(entries) ?? []).flatMap(
-      (name) => PDF_FILTERS.get(name) ?? [],
-    );
-    if (XMP_STREAM.test(entries)) cleanXmp(dictionary, data);
-    else if (filters.length > 0) wrappedPhotos.push({ data, filters });
+export async function cleanPdf(file: Uint8Array): Promise<Uint8Array | null> {
+  try {
+    return await rewriteIfTagged(file);
+  } catch {
+    const hiddenPhoto = count(ENCRYPTED, file) > 0 ? PHOTO : WRAPPED_PHOTO;
+    return count(hiddenPhoto, file) > 0 ? null : blankTags(file);
   }
-  if (wrappedPhotos.length > MAX_WRAPPED_PHOTOS) throw new Refusal('file-too-large');
-  for (const { data, filters } of wrappedPhotos) await cleanWrappedPhoto(data, filters);
-  blankPhotoMetadata(pdf);
-  return pdf;
 }

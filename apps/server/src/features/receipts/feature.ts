@@ -12,6 +12,7 @@ import { userOf } from '../../http/router';
 import type { Feature } from '../feature';
 import { serveUpload } from '../media/uploads';
 import { cleanReceiptFile, fileKey, findReceipt, pictureKey } from './files';
+import { olderPdfJobs, queueOlderPdfs } from './older-pdfs';
 import { queueReading, readingJob } from './read-job';
 
 const Params = z.object({ id: Id });
@@ -32,7 +33,7 @@ export const receipts: Feature = (services) => {
     const format = receiptFormatOf(bytes);
     if (format !== (await requested(request)).format) throw new Refusal('unsupported-file');
     await limiter.spend('uploadsPerUser', userId);
-    const file = await cleanReceiptFile(bytes);
+    const file = await cleanReceiptFile(bytes, receiptReader);
 
     // With the books locked, the business can't be erased between the check and the write.
     await books.edit(userId, async (writer) => {
@@ -56,7 +57,8 @@ export const receipts: Feature = (services) => {
         return reply.type(MIME_TYPES.jpg).send(picture);
       });
     },
-    jobs: [readingJob(services)],
+    start: () => queueOlderPdfs(services),
+    jobs: [readingJob(services), ...olderPdfJobs(services)],
     close: () => receiptReader.close(),
   };
 };

@@ -1,14 +1,19 @@
+import { Refusal } from '@mileage/core/api/refusal';
 import type { Id } from '@mileage/core/id';
 import { receiptFormatOf } from '@mileage/core/receipts/api';
 import type { Receipt } from '@mileage/core/records/receipt';
-import { cleanPdf } from '../media/clean-pdf';
 import { cleanPicture } from '../media/clean-picture';
 import type { MediaKey } from '../media/media-store';
 import type { BooksReader } from '../sync/books';
+import type { ReceiptReader } from './receipt-reader';
 
 /** An upload as it is kept and read. */
-export const cleanReceiptFile = async (bytes: Uint8Array) =>
-  receiptFormatOf(bytes) === 'pdf' ? cleanPdf(bytes) : cleanPicture(bytes);
+export async function cleanReceiptFile(bytes: Uint8Array, reader: ReceiptReader) {
+  if (receiptFormatOf(bytes) !== 'pdf') return cleanPicture(bytes);
+  const clean = await reader.cleanPdf(bytes);
+  if (!clean) throw new Refusal('unsupported-file');
+  return clean;
+}
 
 /** A deleted receipt counts, because the owner may yet undo that. */
 export const findReceipt = async (books: BooksReader, id: Id) =>

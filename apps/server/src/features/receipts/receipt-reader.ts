@@ -15,5 +15,7 @@ export interface ReadResult {
 export interface ReceiptReader {
   /** Rejects if the file can't be opened, or takes too long. */
   read(request: ReadRequest): Promise<ReadResult>;
+  /** The PDF without any location. Null if it is too damaged, or takes too long, to be sure of that. */
+  cleanPdf(file: Uint8Array): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }
