@@ -3,14 +3,9 @@ import axeCore from 'axe-core';
 
 declare const axe;
 
-const pagesWithAxe = new WeakSet<Page>();
-
 /** What axe finds serious, within some elements or one. */
 async function runAxe(page: Page, context: JSHandle, options: object): Promise<string[]> {
-  if (!pagesWithAxe.has(page)) {
-    pagesWithAxe.add(page);
-    await page.evaluate(axeCore.source);
-  }
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axeCore.source);
   return context.evaluate(async (within, chosen) => {
     if (within.length === 0) return [];
     const quickly = { resultTypes: ['violations'], selectors: false, preload: false };
@@ -55,7 +50,6 @@ export async function contrastFaults(part: Locator) {
 export const layoutFaults = (part: Locator): Promise<string[]> =>
   part.evaluate((root) => {
     const THUMB = 44;
-    const CHART_BAR = 24;
     const CONTROLS = 'button, input, textarea, [role=radio], [role=switch], [role=checkbox]';
     const faults = new Set<string>();
     const note = (fault, element) =>
@@ -99,9 +93,7 @@ export const layoutFaults = (part: Locator): Promise<string[]> =>
 
     for (const control of shown(CONTROLS)) {
       const { width, height } = control.getBoundingClientRect();
-      // A chart's bars are as wide as its months allow. Its table has the same links at full size.
-      const least = control.matches('button:empty') ? CHART_BAR : THUMB;
-      if (Math.round(Math.min(width, height)) < least) note('too small to tap', control);
+      if (Math.round(Math.min(width, height)) < THUMB) note('too small to tap', control);
     }
     return [...faults];
   });

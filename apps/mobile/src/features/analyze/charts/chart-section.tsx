@@ -2,44 +2,21 @@ import { useLingui } from '@lingui/react/macro';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactNode, useState } from 'react';
-import {
-  Amount,
-  Column,
-  Row,
-  Section,
-  space,
-  Text,
-  themedStyles,
-  Touchable,
-  useFormat,
-} from '../../../ui';
-import { openEntries, type Timeline, useColumnName } from './series';
+import { Column, Section, space, Text, themedStyles } from '../../../ui';
+import { type Timeline, useColumnName } from './series';
+import { Values } from './values';
 
 function SeriesTable({ step, columns, series }: Timeline) {
   const styles = useStyles();
-  const format = useFormat();
   const nameOf = useColumnName(step);
   return columns.map((column) => (
     <Column key={column.period.from} style={styles.row}>
       <Text variant="strong">{nameOf(column.period)}</Text>
-      <Row wrap style={styles.cells}>
-        {series.map(
-          ({ label, valueIn, filter }) =>
-            filter && (
-              <Touchable
-                key={label}
-                aria-label={`${label}, ${nameOf(column.period)}: ${format.money(valueIn(column))}`}
-                onPress={() => openEntries({ ...filter, ...column.period })}
-                style={styles.cell}
-              >
-                <Text variant="caption" tone="muted">
-                  {label}
-                </Text>
-                <Amount variant="label" cents={valueIn(column)} />
-              </Touchable>
-            ),
-        )}
-      </Row>
+      <Values
+        name={nameOf(column.period)}
+        column={column}
+        series={series.filter(({ filter }) => filter)}
+      />
     </Column>
   ));
 }
@@ -68,6 +45,4 @@ export function ChartSection({ title, timeline, chart, children }: ChartSectionP
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingTop: space.sm, borderBottomWidth: 1, borderColor: colors.hairline },
-  cells: { columnGap: space.sm },
-  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
 }));

@@ -1,38 +1,50 @@
-import { StyleSheet } from 'react-native';
-import { Amount, Column, Row, space, Text } from '../../../ui';
-import { Swatch } from './marks';
-import type { ChartColumn, Series } from './series';
+import { useLingui } from '@lingui/react/macro';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { AccessibilityInfo } from 'react-native';
+import { Column, IconButton, Row, Text } from '../../../ui';
+import { type Timeline, useColumnName } from './series';
+import { Values } from './values';
 
-interface ReadoutProps {
-  name: string;
-  column: ChartColumn;
-  series: Series[];
+interface ReadoutProps extends Timeline {
+  activeIndex: number;
+  onChoose: (index: number) => void;
 }
 
-/** The legend, with the values of the column under the finger. It stands above, where no hand hides it. */
-export function Readout({ name, column, series }: ReadoutProps) {
+/**
+ * The legend, with the chosen column's values. It stands above, where no hand hides it. A bar can be
+ * narrower than a thumb, so whatever a bar does is done here at full size.
+ */
+export function Readout({ step, columns, series, activeIndex, onChoose }: ReadoutProps) {
+  const { t } = useLingui();
+  const nameOf = useColumnName(step);
+  const active = columns[activeIndex];
+  if (!active) return null;
+
+  function stepTo(index: number) {
+    const column = columns[index];
+    return {
+      disabled: !column,
+      onPress: () => {
+        onChoose(index);
+        // A phone, unlike a browser, doesn't speak a status that changes.
+        if (column) AccessibilityInfo.announceForAccessibility(nameOf(column.period));
+      },
+    };
+  }
+
+  const [previous, next] =
+    step === 'year' ? [t`Previous year`, t`Next year`] : [t`Previous month`, t`Next month`];
   return (
-    <Column gap="xs" role="status">
-      <Text variant="label">{name}</Text>
-      <Row wrap align="flex-start" style={styles.keys}>
-        {series.map(({ label, mark, tone, valueIn }) => (
-          <Column key={label} style={styles.key}>
-            <Row gap="xs">
-              <Swatch mark={mark} tone={tone} />
-              <Text variant="caption" tone="muted" style={styles.label}>
-                {label}
-              </Text>
-            </Row>
-            <Amount variant="label" cents={valueIn(column)} />
-          </Column>
-        ))}
+    <Column>
+      <Row>
+        <Column grow role="status">
+          <Text variant="label">{nameOf(active.period)}</Text>
+        </Column>
+        <IconButton icon={ChevronLeft} label={previous} {...stepTo(activeIndex - 1)} />
+        <IconButton icon={ChevronRight} label={next} {...stepTo(activeIndex + 1)} />
       </Row>
+      <Values isLegend name={nameOf(active.period)} column={active} series={series} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  keys: { columnGap: space.sm, maxWidth: 420 },
-  key: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
-  label: { flexShrink: 1 },
-});

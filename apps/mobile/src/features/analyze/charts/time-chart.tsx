@@ -1,18 +1,22 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { useToday } from '../../../runtime';
-import { Column, Row, size, useColors, useFormat, useIsWide } from '../../../ui';
+import { Column, Row, size, useColors, useIsWide } from '../../../ui';
 import { type Geometry, MoneyAxis, TimeAxis } from './axes';
 import { Readout } from './readout';
 import { moneyScale } from './scale';
-import { openEntries, type Series, type Timeline, useColumnName } from './series';
+import { openEntries, type Series, type Timeline } from './series';
 
 /** Room for a stop, or half a label, at the top and the bottom. */
 const INSET = 10;
 const TICK_SPACING = 50;
+/** A finger that moves farther than this is sliding, not tapping. */
+const SLOP = 8;
+
+type Touch = Record<'x' | 'y', number>;
 
 interface TimeChartProps extends Timeline {
   height: number;
@@ -38,13 +42,9 @@ export function TimeChart({
   ...props
 }: TimeChartProps) {
   const colors = useColors();
-  const format = useFormat();
-  const nameOf = useColumnName(step);
   const today = useToday();
   const [width, setWidth] = useState(0);
-  const [touchedIndex, touch] = useState<number>();
-  // A browser ends a slide with a click on the bar where it began.
-  const [hasSlid, setHasSlid] = useState(false);
+  const [chosenIndex, choose] = useState<number>();
 
   const height = props.height * (useIsWide() ? 1.25 : 1);
   const { position: y, ticks } = moneyScale(
@@ -55,28 +55,42 @@ export function TimeChart({
   const columnWidth = width / columns.length;
   const geometry = { width, columnWidth, y, x: (index: number) => (index + 0.5) * columnWidth };
   const latestIndex = columns.filter(({ period }) => period.from <= today).length - 1;
-  const activeIndex = clamp(touchedIndex ?? latestIndex, 0, columns.length - 1);
-  const active = columns[activeIndex];
+  const activeIndex = clamp(chosenIndex ?? latestIndex, 0, columns.length - 1);
   const across = (amount: number) => ({ x1: 0, x2: width, y1: y(amount), y2: y(amount) });
 
-  const slide = Gesture.Pan()
-    .activeOffsetX([-8, 8])
-    .failOffsetY([-16, 16])
-    .runOnJS(true)
-    .onUpdate(({ x }) => {
-      setHasSlid(true);
-      touch(Math.floor(x / columnWidth));
-    });
+  const indexAt = ({ x }: Touch) => Math.floor(x / columnWidth);
+  const read = (touch: Touch) => choose(indexAt(touch));
+  function open(touch: Touch) {
+    const column = columns[indexAt(touch)];
+    const [above, below = above] = targets;
+    if (column) openEntries({ ...(touch.y < y(0) ? above : below).filter, ...column.period });
+  }
+  const gestures = Gesture.Simultaneous(
+    Gesture.Hover().runOnJS(true).onUpdate(read),
+    Gesture.Pan()
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-2 * SLOP, 2 * SLOP])
+      .runOnJS(true)
+      .onBegin(read)
+      .onUpdate(read),
+    Gesture.Tap().maxDistance(SLOP).runOnJS(true).onStart(open),
+  );
 
   return (
     <Column gap="md">
-      {active && <Readout name={nameOf(active.period)} column={active} series={series} />}
+      <Readout
+        step={step}
+        columns={columns}
+        series={series}
+        activeIndex={activeIndex}
+        onChoose={choose}
+      />
       <Row align="stretch">
         <Column grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <GestureDetector gesture={slide} touchAction="pan-y">
-            <View collapsable={false} style={[styles.plot, { height }]}>
+          <GestureDetector gesture={gestures} touchAction="pan-y">
+            <View collapsable={false} style={{ height }}>
               {width > 0 && (
-                <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+                <Svg aria-hidden width={width} height={height}>
                   <Rect
                     x={activeIndex * columnWidth}
                     width={columnWidth}
@@ -91,26 +105,6 @@ export function TimeChart({
                   {lines(geometry, activeIndex)}
                 </Svg>
               )}
-              {columns.map((column, index) => (
-                <Column grow key={column.period.from}>
-                  {targets.map(({ label, valueIn, filter }, place) => (
-                    <Pressable
-                      key={label}
-                      role="button"
-                      aria-label={`${label}, ${nameOf(column.period)}: ${format.money(valueIn(column))}`}
-                      onHoverIn={() => touch(index)}
-                      onFocus={() => touch(index)}
-                      onPressIn={() => {
-                        setHasSlid(false);
-                        touch(index);
-                      }}
-                      onLongPress={() => touch(index)}
-                      onPress={() => hasSlid || openEntries({ ...filter, ...column.period })}
-                      style={place < targets.length - 1 ? { height: y(0) } : styles.rest}
-                    />
-                  ))}
-                </Column>
-              ))}
             </View>
           </GestureDetector>
           <TimeAxis step={step} columns={columns} geometry={geometry} activeIndex={activeIndex} />
@@ -120,5 +114,3 @@ export function TimeChart({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ plot: { flexDirection: 'row' }, rest: { flex: 1 } });
