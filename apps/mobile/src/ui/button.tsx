@@ -1,7 +1,6 @@
-import { ActivityIndicator } from 'react-native';
-import { type Glyph, Icon } from './icon';
+import { ActionIcon, type Glyph } from './icon';
 import { Text } from './text';
-import { size, space, themedStyles, type Tone, useColors, useIsTextLarge } from './theme';
+import { size, space, themedStyles, type Tone, useIsTextLarge } from './theme';
 import { Touchable } from './touchable';
 import { useAction } from './use-action';
 
@@ -57,7 +56,7 @@ export function Button({
         grow && styles.grow,
       ]}
     >
-      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
+      <ActionIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
       <Text
         variant={isInline ? 'label' : 'strong'}
         tone={TONES[variant]}
@@ -86,15 +85,9 @@ export function IconButton({
       onPress={run}
       style={[styles.button, styles[variant]]}
     >
-      <ButtonIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
+      <ActionIcon icon={icon} tone={TONES[variant]} isBusy={isBusy} />
     </Touchable>
   );
-}
-
-function ButtonIcon({ icon, tone, isBusy }: { icon?: Glyph; tone: Tone; isBusy: boolean }) {
-  const color = useColors()[tone];
-  if (isBusy) return <ActivityIndicator aria-hidden color={color} />;
-  return icon && <Icon icon={icon} tone={tone} />;
 }
 
 const useStyles = themedStyles((colors) => ({

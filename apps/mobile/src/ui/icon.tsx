@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { type Tone, useColors, useTextScale } from './theme';
 
 export type Glyph = LucideIcon;
@@ -21,4 +21,15 @@ export function Icon({ icon: Shape, tone = 'ink', size = 22 }: IconProps) {
       <Shape color={useColors()[tone]} size={size * growth} />
     </View>
   );
+}
+
+/** A control's icon, if it has one, which gives way to a spinner while the control is at work. */
+export function ActionIcon({
+  icon,
+  tone = 'ink',
+  isBusy,
+}: Partial<IconProps> & { isBusy: boolean }) {
+  const color = useColors()[tone];
+  if (isBusy) return <ActivityIndicator aria-hidden color={color} />;
+  return icon && <Icon icon={icon} tone={tone} />;
 }

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type Glyph, Icon } from './icon';
+import { ActionIcon, type Glyph, Icon } from './icon';
 import { Beside, Row } from './layout';
 import { Text } from './text';
 import { space, themedStyles, type Tone, useIsTextLarge } from './theme';
@@ -36,8 +36,8 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const { run } = useAction(href ? () => router.navigate(href) : onPress);
-  const glyph = icon ? <Icon icon={icon} tone={tone} /> : leading;
+  const { run, isBusy } = useAction(href ? () => router.navigate(href) : onPress);
+  const glyph = icon ? <ActionIcon icon={icon} tone={tone} isBusy={isBusy} /> : leading;
   const chevron = href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />;
   const hasIconsAbove = isTextLarge && Boolean(glyph);
   const content = (
@@ -66,7 +66,7 @@ export function ListRow({
   );
   if (!href && !onPress) return content;
   return (
-    <Touchable {...touchable} onPress={run} style={styles.bleed}>
+    <Touchable {...touchable} aria-busy={isBusy} onPress={run} style={styles.bleed}>
       {content}
     </Touchable>
   );

@@ -2,7 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { type Glyph, Icon } from './icon';
 import { Column, Row } from './layout';
@@ -34,9 +35,14 @@ export function Notice({
 }: NoticeProps) {
   const backgroundColor = useColors()[`${tone}Wash`];
   const isStacked = useIsTextLarge();
+  const isAlert = tone === 'danger';
+  // Only a browser speaks an alert for its role.
+  useEffect(() => {
+    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
   return (
     <Column
-      role={tone === 'danger' ? 'alert' : 'note'}
+      role={isAlert ? 'alert' : 'note'}
       gap={isStacked ? 'xs' : 'md'}
       style={[styles.notice, !isStacked && styles.inRow, { backgroundColor }]}
     >

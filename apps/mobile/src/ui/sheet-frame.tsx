@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -36,7 +36,9 @@ function Outside({ onPress }: { onPress: () => void }) {
       onResponderRelease={(event) => {
         // A browser would go on to click whatever lies under the finger.
         event.preventDefault();
-        onPress();
+        // An iPhone's number pad has no key that puts it away.
+        if (Keyboard.isVisible()) Keyboard.dismiss();
+        else onPress();
       }}
       style={StyleSheet.absoluteFill}
     />

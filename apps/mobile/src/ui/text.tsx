@@ -1,9 +1,15 @@
 import { use } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { FittedText } from './fitted-text';
 import {
   MOST_GROWTH,
   MostGrowthContext,
+  TextScaleContext,
   type TextVariant,
   type Tone,
   typeStyle,
@@ -34,13 +40,19 @@ export function Text({
   const mostGrowth = maxFontSizeMultiplier ?? inBar;
   const Words = fitted ? FittedText : NativeText;
   const type = mostGrowth ? typeStyle(variant, mostGrowth) : typography[variant];
+  const limit = mostGrowth ?? MOST_GROWTH[variant];
+  // Android limits the letters but not their line's height, which would go on growing around them.
+  const isLineTooTall = Platform.OS === 'android' && use(TextScaleContext) > (limit ?? Infinity);
   return (
     <Words
       {...props}
-      maxFontSizeMultiplier={mostGrowth ?? MOST_GROWTH[variant]}
-      style={[type, { color }, tabular && styles.tabular, style]}
+      maxFontSizeMultiplier={limit}
+      style={[type, { color }, tabular && styles.tabular, isLineTooTall && styles.ownHeight, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  ownHeight: { lineHeight: undefined },
+});

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
-import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { createContext, use, useState } from 'react';
+import { Dimensions, StyleSheet, useWindowDimensions } from 'react-native';
 import { scalable } from './text-size';
 
 const light = {
@@ -135,5 +135,11 @@ export const useTextScale = () =>
 /** Large text needs the whole line, so what stood beside it moves above or below. */
 export const useIsTextLarge = () => useTextScale() >= 1.5;
 
-/** So few lines fit in the window that a fixed footer would leave no room for the rest. */
-export const useIsShort = () => useWindowDimensions().height / useTextScale() < size.short;
+/**
+ * So few lines fit in the window that a fixed footer would leave no room for the rest. Turning the
+ * phone doesn't change the answer: a footer that moved would start afresh, and drop its work.
+ */
+export function useIsShort() {
+  const [height] = useState(() => Dimensions.get('window').height);
+  return height / useTextScale() < size.short;
+}

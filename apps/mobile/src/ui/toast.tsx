@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './layout';
 import { Text } from './text';
@@ -26,6 +26,8 @@ export function ToastBar() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    // The keyboard would hide that a save has failed.
+    if (toast.isError) Keyboard.dismiss();
     const timer = setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -22,12 +22,12 @@ export interface FieldProps<Value> extends FieldLabels {
 }
 
 /** Gives the ref of a field, which scrolls into view when its error stops a save. */
-function useRevealedError(error: string | undefined) {
+function useRevealedError(label: string, error: string | undefined) {
   const field = useRef<View>(null);
   const reveal = use(RevealContext);
   const { count } = useAttempts();
   const onAttempt = useEffectEvent(() => {
-    if (error && field.current) reveal(field.current);
+    if (error && field.current) reveal(field.current, `${label}: ${error}`);
   });
   useEffect(() => onAttempt(), [count]);
   return field;
@@ -41,7 +41,7 @@ export function Field({
   error,
   children,
 }: FieldLabels & { children: ReactNode }) {
-  const ref = useRevealedError(error);
+  const ref = useRevealedError(label, error);
   const note = error ?? warning ?? hint;
   return (
     <Column ref={ref} gap="xs">
