@@ -187,7 +187,7 @@ describe('the phone', () => {
     phone.link.fetch = offline;
     const killed = uploaderOf(phone);
     const receiptId = await killed.add(PHOTO, phone.scan);
-    await until(() => expect(killed.state.getState().isOffline).toBe(true));
+    await until(() => expect(killed.state.getState().error?.name).toBe('Unreachable'));
     expect(await fetchReceiptFile(phone, receiptId)).toHaveLength(PHOTO.length);
     await killed.stop();
 

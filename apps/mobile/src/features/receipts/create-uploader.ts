@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { type Api, Unreachable } from '../../api/client';
+import type { Api } from '../../api/client';
 import type { Store } from '../../db/store';
 import type { Sync } from '../sync/create-sync';
 import { syncOrThrow } from '../sync/sync-or-throw';
@@ -20,7 +20,7 @@ interface UploaderParts {
 
 /** Sees each receipt to the server and its reading into the review queue, whatever screen is open. */
 export function createUploader({ store, api, sync }: UploaderParts) {
-  const state = createStore(() => ({ isOffline: false }));
+  const state = createStore<{ error?: unknown }>(() => ({}));
   const inTurn = pLimit(1);
   const stopping = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -32,7 +32,6 @@ export function createUploader({ store, api, sync }: UploaderParts) {
     if (!unsent && (await store.queued(unreadQueue, 1)).length === 0) return null;
     // Sync takes a receipt's record up ahead of its file, and brings its reading down.
     await syncOrThrow(sync);
-    state.setState({ isOffline: false });
     await settle(store);
     if (!unsent) return pollDelay(++polls);
     await send(store, api, unsent, stopping.signal);
@@ -46,8 +45,9 @@ export function createUploader({ store, api, sync }: UploaderParts) {
     try {
       delayMs = await step();
       failures = 0;
+      state.setState({ error: undefined });
     } catch (error) {
-      state.setState({ isOffline: error instanceof Unreachable });
+      state.setState({ error });
       delayMs = retryDelay(++failures, Math.random());
     }
     if (delayMs !== null) timer = setTimeout(wake, delayMs);

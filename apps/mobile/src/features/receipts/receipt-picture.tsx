@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Refusal } from '@mileage/core/api/refusal';
+import type { Size } from '@mileage/core/receipts/api';
 import type { Receipt } from '@mileage/core/records/receipt';
 import { useQuery } from '@tanstack/react-query';
 import { Image, View } from 'react-native';
@@ -22,7 +23,12 @@ import { ZoomablePicture } from './zoomable-picture';
 
 const KEEP_IN_MEMORY_MS = 60_000;
 
-function Picture({ receipt }: { receipt: Receipt }) {
+const sizeOf = (uri: string) =>
+  new Promise<Size>((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+  );
+
+function Picture({ receipt, height }: { receipt: Receipt; height: number }) {
   const { t } = useLingui();
   const styles = useStyles();
   const sources = { store: useStore(), api: useApi() };
@@ -32,20 +38,23 @@ function Picture({ receipt }: { receipt: Receipt }) {
     queryKey: ['receipt-picture', receipt.id],
     async queryFn({ signal }) {
       const uri = await fetchPictureUri(sources, receipt, { signal });
-      const [width, height] = await new Promise<[number, number]>((resolve, reject) =>
-        Image.getSize(uri, (...sides) => resolve(sides), reject),
-      );
-      return { uri, width, height };
+      return { uri, ...(await sizeOf(uri)) };
     },
     enabled: isDrawn,
     networkMode: 'always',
     retry: false,
+    refetchOnReconnect: true,
     staleTime: Infinity,
     gcTime: KEEP_IN_MEMORY_MS,
   });
 
-  if (data) return <ZoomablePicture {...data} />;
-  if (isDrawn && !error) return <Loading />;
+  if (data ?? (isDrawn && !error)) {
+    return (
+      <View style={[styles.frame, { height }]}>
+        {data ? <ZoomablePicture {...data} /> : <Loading />}
+      </View>
+    );
+  }
 
   function reason() {
     if (receipt.ocrStatus === 'failed' && !isDrawn) return t`This PDF can’t be shown here.`;
@@ -56,7 +65,7 @@ function Picture({ receipt }: { receipt: Receipt }) {
       : errorMessage(error);
   }
   return (
-    <Column align="center" style={styles.reason}>
+    <Column align="center" style={[styles.frame, styles.reason, { minHeight: height }]}>
       <Text variant="small" tone="muted">
         {reason()}
       </Text>
@@ -79,9 +88,7 @@ export function ReceiptPicture({ receipt, isTall }: { receipt: Receipt; isTall?:
           message={errorMessage(new Refusal(refusal))}
         />
       )}
-      <View style={[styles.frame, { height }]}>
-        <Picture receipt={receipt} />
-      </View>
+      <Picture receipt={receipt} height={height} />
     </Column>
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '../../ui';
 import { CropStep } from './crop-step';
 import { AttachParams, scansHref } from './links';
-import { OfflineNotice, useCanRead } from './offline-notice';
+import { StalledNotice, useCanRead } from './stalled-notice';
 import { ReceiptMark } from './receipt-mark';
 import { type Scanner, useScanner } from './use-scanner';
 import { WaitingList } from './waiting-list';
@@ -58,7 +58,7 @@ export function ScanScreen() {
       footer={<Button icon={Camera} label={t`Take a photo`} onPress={scanner.takePhoto} />}
     >
       {scanner.problem && <Problem problem={scanner.problem} />}
-      {!canRead && !attachTo && <OfflineNotice />}
+      {!canRead && !attachTo && <StalledNotice />}
       <ReceiptMark />
       <Column gap="xs">
         <Text variant="heading">{t`Lay it flat, in good light.`}</Text>

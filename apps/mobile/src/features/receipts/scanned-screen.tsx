@@ -19,7 +19,7 @@ import {
 } from '../../ui';
 import { EntryEditor } from '../transactions/entry-editor';
 import { scansHref } from './links';
-import { OfflineNotice, useCanRead } from './offline-notice';
+import { StalledNotice, useCanRead } from './stalled-notice';
 import { findScan, type Scan } from './queries';
 import { ReceiptPicture } from './receipt-picture';
 import { discardReceipt } from './waiting';
@@ -35,7 +35,7 @@ function ReadingStatus({ scan: { receipt, entry } }: { scan: Scan }) {
     return (
       <Notice tone="warning" message={t`No total could be read. Enter the details yourself.`} />
     );
-  if (!canRead) return <OfflineNotice />;
+  if (!canRead) return <StalledNotice />;
   return <Notice message={t`Still reading. Go ahead: nothing that you enter will be replaced.`} />;
 }
 
