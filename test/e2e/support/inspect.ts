@@ -63,7 +63,8 @@ export async function inspect(phone: Phone, name: string) {
       await inspectAsItIs(phone, `desktop: ${name}`, [layoutFaults]);
       await phone.page.setViewportSize(SMALL_PHONE);
       await inspectAsItIs(phone, `phone: ${name}`);
-      await expect(inView(phone), name).not.toContainText('ran into a problem');
+      if (!name.startsWith('a crash'))
+        await expect(inView(phone), name).not.toContainText('ran into a problem');
     },
     async () => {
       await setTo(phone, HARDEST);

@@ -74,11 +74,15 @@ export const EMPTY_PATHS = ROUTES.map((route) =>
 /** Waits until nothing is loading and the page has stopped changing. */
 export const settle = ({ page }: Phone) =>
   page.evaluate(async (patienceMs) => {
-    // A tab that was left while it loaded goes on only when it is back in view.
+    // The control that opened a question is busy until it is answered.
+    const front = () => document.querySelector('[role=dialog]') ?? document;
+    // A tab that was left while it loaded goes on only when it is back in view, and a status that
+    // says what it waits for is a view of its own.
     const isLoading = () =>
-      [...document.querySelectorAll('[role=progressbar] svg')].some(
+      [...front().querySelectorAll('[role=progressbar] svg')].some(
         (spinner) =>
-          spinner.checkVisibility() && !spinner.closest('[aria-hidden=true] [role=main]'),
+          spinner.checkVisibility() &&
+          !spinner.closest('[aria-hidden=true] [role=main], [role=status]'),
       );
     const deadline = performance.now() + patienceMs;
     let before;
