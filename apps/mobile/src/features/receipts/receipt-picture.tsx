@@ -76,7 +76,6 @@ function Picture({ receipt, height }: { receipt: Receipt; height: number }) {
 
 export function ReceiptPicture({ receipt, isTall }: { receipt: Receipt; isTall?: boolean }) {
   const { t } = useLingui();
-  const styles = useStyles();
   const height = useIsWide() ? 560 : isTall ? 420 : 220;
   const { data: refusal } = useLive(findRefusal, receipt.id);
   return (

@@ -18,10 +18,6 @@ export interface OcrTask extends ReadRequest {
 
 let models: Models | undefined;
 
-/** Its libraries are large, and a photo needs none of them. */
-export const cleanPdf = async (file: Uint8Array) =>
-  (await import('../../features/media/clean-pdf')).cleanPdf(file);
-
 export async function readReceipt({ file, modelFiles, ...context }: OcrTask): Promise<ReadResult> {
   const readPicture = async (picture: Uint8Array) =>
     readPage((models ??= await loadModels(modelFiles)), picture);
@@ -30,3 +26,5 @@ export async function readReceipt({ file, modelFiles, ...context }: OcrTask): Pr
   const { boxes, picture } = await readPdf(file, readPicture);
   return { reading: extractReading(boxes, context), picture };
 }
+
+export { cleanPdf } from '../../features/media/clean-pdf';

@@ -2,9 +2,9 @@ import { deflateSync } from 'node:zlib';
 import { PDF } from '@libpdf/core';
 import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
+import { definePDFJSModule, renderPageAsImage } from 'unpdf';
 import { expect, test } from 'vitest';
 import { protectedPdf } from '../../../../../test/support/receipts';
-import { readPdf } from '../../adapters/ocr/read-pdf';
 import { cleanPdf } from './clean-pdf';
 import { filtersOf, streamsOf, unwrap } from './pdf-streams';
 
@@ -95,7 +95,10 @@ async function namesPlace(file) {
   return [PLACE, hex(photo), ascii85(photo)].some((trace) => all.includes(trace));
 }
 
-const pagesOf = async (file) => (await readPdf(file, async () => [])).picture;
+await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
+const drawing = { canvasImport: () => import('@napi-rs/canvas'), width: 120 };
+const pageOf = async (file) =>
+  Buffer.from(await renderPageAsImage(new Uint8Array(file), 1, drawing));
 
 test.each([
   ['in plain sight', () => behind('', photo)],
@@ -132,7 +135,7 @@ test.each([
   const file = await make();
   const clean = await cleanPdf(file);
   expect([await namesPlace(file), await namesPlace(clean)]).toEqual([true, false]);
-  expect((await pagesOf(clean)).equals(await pagesOf(file))).toBe(true);
+  expect((await pageOf(clean)).equals(await pageOf(file))).toBe(true);
 });
 
 test.each([
