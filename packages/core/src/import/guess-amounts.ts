@@ -1,7 +1,13 @@
 import { maxBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
 import { totalsAmong } from './guess-total';
-import { LOOSE_AMOUNT_HEADER, PAYMENTS_HEADER, rankAs, TAX_HEADER } from './headings';
+import {
+  LOOSE_AMOUNT_HEADER,
+  PAYMENTS_HEADER,
+  QUANTITY_HEADER,
+  rankAs,
+  TAX_HEADER,
+} from './headings';
 import { type DecimalMark, readAmount } from './number-cell';
 import { type Column, holding, named, shareOf } from './profile';
 
@@ -147,7 +153,8 @@ const MAX_MONEY_COLUMNS = 8;
 
 function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
   const numeric = holding(columns, 'numbers').filter(
-    (column) => !isReference(column) && !named('balance', [column]),
+    (column) =>
+      !isReference(column) && !QUANTITY_HEADER.test(column.header) && !named('balance', [column]),
   );
   const all = numeric
     .slice(0, MAX_MONEY_COLUMNS)

@@ -1,5 +1,6 @@
 import { minBy, partition, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { type Day, daysBetween } from '../day';
+import { anyOf } from '../words';
 import {
   ANY_YEAR_END,
   DATE_ORDERS,
@@ -35,6 +36,8 @@ export function dateColumnOf(columns: Column[]): Column | undefined {
   return named('date', full) ?? minBy(full, lateness) ?? named('date', serial);
 }
 
+const NO_DAY_PAID = anyOf('DUE, ID, NO, NUM\\w*, REF\\w*');
+
 /** A list of invoices or bills also has the day on which each was paid, if it was. */
 export function paidColumnBeside(date: Column, columns: Column[], order: DateOrder) {
   if (PAID_DATE_HEADER.test(date.header)) return undefined;
@@ -43,7 +46,7 @@ export function paidColumnBeside(date: Column, columns: Column[], order: DateOrd
   return columns.find(
     ({ header, cells, filled }) =>
       PAID_DATE_HEADER.test(header) &&
-      !/\bDUE\b/.test(header) &&
+      !NO_DAY_PAID.test(header) &&
       shareOf(filled, dayOf) >= 0.5 &&
       cells.some((cell, row) => dayOf(cell) !== dayOf(date.cells[row])),
   );

@@ -14,9 +14,11 @@ it.each([
   ['Fare,Tip,Service fee,Total', '45.00,5.00,-1.75,48.25', 5000],
   ['Amount,Paid out,Service fee,Gross earnings', '48.25,,1.75,50.00\n2026-11-17,,48.25,,', 5000],
   ['Amount,Fee,Balance', '-50.00,1.75,48.25\n2026-11-15,100.00,0.00,100.00', -5000],
-])('books the fee, unasked, in %s: %s', async (headers, figures, amountCents) => {
+  ['Debit,Credit,Balance,Fees', '-50.00,,48.25,-1.75\n2026-11-15,,100.00,100.00,0.00', -5000],
+  ['Amount,Fee,Balance', '0.00,1.75,98.25\n2026-11-15,100.00,0.00,100.00', -175, 0],
+])('books the fee, unasked, in %s: %s', async (headers, figures, amountCents, feeCents = -175) => {
   const { rows, topics } = await read(headers, figures);
-  expect([rows[0], topics]).toMatchObject([{ amountCents, feeCents: -175 }, []]);
+  expect([rows[0], topics]).toMatchObject([{ amountCents, feeCents }, []]);
 });
 
 it.each([
@@ -25,7 +27,8 @@ it.each([
   ['Fee,HST,Total', '44.25,5.75,50.00'],
   ['Fee,Paid', '50.00,50.00'],
   ['Amount,Fee,Balance', '-50.00,1.75,50.00\n2026-11-15,100.00,0.00,100.00'],
-])('books no fee that is part of the amount in %s', async (headers, figures) => {
+  ['Amount,Fee,Total', '-50.00,1.75,-51.75\n2026-11-16,-1.75,0.00,-1.75'],
+])('books no fee that the amounts hold already in %s', async (headers, figures) => {
   const { rows, topics } = await read(headers, figures);
   expect([Math.abs(rows[0].amountCents), rows[0].feeCents]).toEqual([5000, 0]);
   expect(topics).not.toContain('fee');

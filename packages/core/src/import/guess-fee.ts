@@ -1,6 +1,14 @@
 import { without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
-import { type AmountColumns, centsIn, GOOD_FIT, GROSS, SELLERS_FEE } from './guess-amounts';
+import {
+  type AmountColumns,
+  balanceFit,
+  centsIn,
+  GOOD_FIT,
+  GROSS,
+  SELLERS_FEE,
+  writtenAmounts,
+} from './guess-amounts';
 import { totalsAmong } from './guess-total';
 import type { Mapping } from './mapping';
 import type { DecimalMark } from './number-cell';
@@ -47,21 +55,32 @@ export function guessFee(
   { mark, listsSales }: { mark: DecimalMark; listsSales: boolean },
 ): FeeGuess {
   if (layout.fee) return { fee: layout.fee };
-  const amount = layout.amount ?? layout.moneyIn;
   const others = without(numbers, ...Object.values(layout));
   const fee = named(
     'fee',
     others.filter(({ header }) => !SELLERS_FEE.test(header)),
   );
-  if (!amount || !fee) return {};
-  const amounts = centsIn(amount, mark);
-  const charged = zip(amounts, centsIn(fee, mark)).flatMap(([cents, written], row) =>
+  if (!fee) return {};
+  const amounts = writtenAmounts(layout, mark);
+  const rows = zip(amounts, centsIn(fee, mark));
+  const charged = rows.flatMap(([cents, written], row) =>
     cents && written ? { row, cents, written, taken: Math.abs(written) } : [],
   );
   const mostly = (test: (row: (typeof charged)[number]) => boolean) =>
     shareOf(charged, test) >= GOOD_FIT;
   // A fee as large as the amount is the owner's own.
-  if (!mostly(({ cents, taken }) => taken < Math.abs(cents))) return {};
+  if (charged.length > 0 && !mostly(({ cents, taken }) => taken < Math.abs(cents))) return {};
+  // A bank may list each fee again, as a line of its own.
+  if (mostly(({ taken }) => amounts.includes(-taken))) return {};
+
+  const balances = centsIn(layout.balance, mark);
+  const afterFees = rows.map(([cents, written]) => cents - Math.abs(written ?? 0));
+  const [fitAsWritten, fitAfterFees] = [
+    balanceFit(amounts, balances),
+    balanceFit(afterFees, balances),
+  ];
+  if (fitAfterFees > fitAsWritten && fitAfterFees >= GOOD_FIT) return { fee };
+  if (charged.length === 0) return {};
 
   /** The share of those rows in which one of `columns` is the amount with the fee added or taken. */
   const fitOf = (columns: Column[], sign: 1 | -1) =>
@@ -73,7 +92,8 @@ export function guessFee(
       .reduce((best, share) => Math.max(best, share), 0);
   const grosses = others.filter(({ header }) => GROSS.test(header));
   if (fitOf(grosses, 1) >= GOOD_FIT) return { fee, feeRule: 'after' };
-  if (!layout.amount) return {};
+  const { amount } = layout;
+  if (!amount) return {};
 
   const totals = others.filter(
     ({ header, index }) => header === 'TOTAL' || (TOTAL.test(header) && index > amount.index),
@@ -87,13 +107,7 @@ export function guessFee(
     return mostly(({ cents, written }) => cents > 0 && written < 0)
       ? { fee, feeRule: 'after' }
       : {};
-
-  // A file may run oldest or newest first.
-  const balances = centsIn(layout.balance, mark);
-  const movesBalance = (row: number, step: number) =>
-    [-1, 1].some((earlier) => balances[row] === (balances[row + earlier] ?? NaN) + step);
-  if (charged.some(({ row, cents }) => movesBalance(row, cents))) return {};
-  if (charged.some(({ row, cents, taken }) => movesBalance(row, cents - taken))) return { fee };
+  if (fitAsWritten > fitAfterFees) return {};
 
   const seemsGross = listsSales && ![NET, TOTAL].some((name) => name.test(amount.header));
   return { fee: seemsGross ? fee : undefined, inDoubt: fee };

@@ -7,6 +7,7 @@ import { totalsAmong } from './guess-total';
 import {
   ODOMETER_HEADER,
   PAYMENTS_HEADER,
+  QUANTITY_HEADER,
   rankAs,
   signOfTitle,
   TAX_HEADER,
@@ -17,14 +18,12 @@ import type { DecimalMark } from './number-cell';
 import { type Column, holding, isBlank, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
-const NO_KIND =
-  anyOf(`GAL(?:LONS?)?, LIT(?:RE|ER)S?, HOURS?, HRS, HEURES, HORAS, QTY, QUANTIT[EY], RATE,
-  PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD`);
+const NO_KIND = anyOf('RATE, PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD');
 const REFUNDED = /^(?:AMOUNT REFUNDED|REFUNDED(?: AMOUNT)?|MONTANT REMBOURSE)$/;
 const ON_TOP = anyOf('BONUS(?:ES)?, ^OTHER, ^MISC, ^AUTRES?, ^OTROS?');
 
 const mayNameKind = (column: Column) =>
-  ![NO_KIND, ODOMETER_HEADER].some((words) => words.test(column.header)) &&
+  ![NO_KIND, QUANTITY_HEADER, ODOMETER_HEADER].some((words) => words.test(column.header)) &&
   (['balance', 'amount'] as const).every((role) => rankAs(role, column.header) < 0) &&
   (isWrittenAsMoney(column) || soundsLikeIncome(column.header));
 

@@ -42,7 +42,8 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const statement =
     !log || listsPay ? guessStatement(sheet, others, shownMark ?? '.', currency) : null;
   const kindQuestions: Question[] = log && statement ? [{ topic: 'kind' }] : [];
-  const paid = date && !log ? paidColumnBeside(date, others, dates.dateOrder) : undefined;
+  const mayListBills = !log && !statement?.settings.isCard;
+  const paid = date && mayListBills ? paidColumnBeside(date, others, dates.dateOrder) : undefined;
   const paidQuestions: Question[] =
     date && paid ? [{ topic: 'date-column', columns: [date.index, paid.index] }] : [];
   const columns: Partial<Record<Role, Column>> = {

@@ -81,7 +81,7 @@ const HEADINGS: Record<Role, Heading> = {
   ),
   status: heading(
     ['IMPACT', 'STATUS, STATUT, ETAT, ESTADO, ^STATE$, PENDING'],
-    'ADDRESS, RECEIPT, APPROVAL, REVIEW, PAYOUT',
+    'ADDRESS, RECEIPT, APPROVAL, REVIEW, PAYOUT, REIMBURS\\w+',
   ),
   currency: heading(
     ['CURRENCY, DEVISE, MONEDA, CCY'],
@@ -151,6 +151,9 @@ export function signOfTitle(title: string) {
 export const currencyInHeader = (header = '') => /\b(?:USD|CAD)\b/.exec(foldHeader(header))?.[0];
 
 export const LOOSE_AMOUNT_HEADER = anyOf(LOOSE_AMOUNT);
+export const QUANTITY_HEADER = anyOf(
+  'GAL(?:LONS?)?, LIT(?:RE|ER)S?, HOURS?, HRS, HEURES, HORAS, QTY, QUANTIT[EY]',
+);
 export const ODOMETER_HEADER = anyOf(ODOMETER);
 export const ROUTE_HEADER = anyOf(ROUTE);
 export const ONE_WAY_HEADER = anyOf('ONE WAY, EACH WAY, ALLER(?! RETOUR)');
@@ -166,7 +169,7 @@ export const SELLER_HEADER = anyOf(
 /** Only the side that takes cards speaks of these. */
 export const TILL_HEADER = anyOf('BATCH, TENDER, CARD BRAND');
 export const SALES_HEADER = anyOf(
-  'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, EARNINGS, FARE, TIPS?',
+  'CUSTOMER(?! REF), CLIENTE?, BUYER, GUEST, ^(?:STUDENT|ELEVE|ALUMN[OA])(?: NAME)?$, EARNINGS, FARE, TIPS?',
 );
 export const TAX_HEADER = anyOf('TAX, TAXES?, [GHQP]ST, TPS, TV[QH]');
 export const TIPS_HEADER =

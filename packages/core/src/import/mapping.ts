@@ -142,7 +142,8 @@ function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
       return { [field]: { ...guessed[field], ...pick(earlier[field], question.names) } };
     }
     case 'date-column':
-      return question.columns.includes(earlier.columns.date ?? -1)
+      // Only the day paid carries over: the earlier list may have had nothing unpaid.
+      return earlier.columns.date === question.columns.at(-1)
         ? { columns: { ...guessed.columns, date: earlier.columns.date } }
         : {};
     case 'fee':
@@ -168,7 +169,7 @@ function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
 /** Last month's file from the same source is the best guess at what this one leaves open. */
 export const answeredAs = (earlier: Mapping, guessed: Mapping, questions: Question[]) =>
   questions.reduce<Mapping>(
-    (mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier, guessed) }),
+    (mapping, question) => ({ ...mapping, ...earlierAnswer(question, earlier, mapping) }),
     guessed,
   );
 

@@ -37,7 +37,9 @@ function whyUndated({ cells }: SheetRow, isUnpaid: boolean): Unreadable | LeftOu
   return isUnpaid ? 'not-posted' : 'date';
 }
 
-const TOTAL = anyOf('(?:SUB)?TOTA(?:LS?|LES|UX)(?:$| (?:FOR|OF|DU|DE[LS]?|MILES|KM|\\d+))');
+const TOTAL = anyOf(
+  '(?:SUB)?TOTA(?:LS?|LES|UX)(?:$| (?:FOR|OF|DU|DE[LS]?|MILES|KM|(?:20)?\\d\\d?))',
+);
 const saysTotal = ({ cells }: SheetRow) =>
   cells
     .map(fold)
@@ -46,21 +48,26 @@ const saysTotal = ({ cells }: SheetRow) =>
         TOTAL.test(words) || (words.startsWith('TOTAL ') && isDate(words.replace('TOTAL', '1'))),
     );
 
-/** A total with a date of its own is told by its word, and by adding up the entries above it. */
-function totalSpotter() {
+/** A total with a date of its own says so, adds up the entries above it, and moves no balance. */
+function totalSpotter(balance: number | undefined) {
   let [all, section] = [0, 0];
   let above: SheetRow | undefined;
-  return (row: SheetRow, size: number) => {
-    const addsUp = Math.abs(size - section) < 1 || Math.abs(size - all) < 1;
-    const isTotal = addsUp && above !== undefined && saysTotal(row) && !saysTotal(above);
-    if (isTotal) {
-      section = 0;
-    } else {
+  const isEntryAfter = (last: SheetRow, row: SheetRow) =>
+    !saysTotal(row) ||
+    saysTotal(last) ||
+    !['', cellAt(last, balance)].includes(cellAt(row, balance));
+  return {
+    pass(skipped: SheetRow) {
+      if (saysTotal(skipped)) section = 0;
+    },
+    isTotal(row: SheetRow, size: number) {
+      const addsUp = Math.abs(size - section) < 1 || Math.abs(size - all) < 1;
+      if (addsUp && above && !isEntryAfter(above, row)) return true;
       all += size;
       section += size;
       above = row;
-    }
-    return isTotal;
+      return false;
+    },
   };
 }
 
@@ -87,7 +94,7 @@ export async function readRows<Entry extends object>(
     SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
   );
   const isDatePaid = PAID_DATE_HEADER.test(foldHeader(sheet.headers[columns.date ?? -1] ?? ''));
-  const isTotal = totalSpotter();
+  const totals = totalSpotter(columns.balance);
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);
     if (!row) return 'cells';
@@ -95,7 +102,7 @@ export async function readRows<Entry extends object>(
     if (!date) return whyUndated(row, isDatePaid && !cellAt(row, columns.date));
     if (!row.cells.some((cell, column) => cell && column !== columns.date)) return 'no-entry';
     const entries = read(row, date);
-    return typeof entries !== 'string' && isTotal(row, sumBy(entries, sizeOf))
+    return typeof entries !== 'string' && totals.isTotal(row, sumBy(entries, sizeOf))
       ? 'no-entry'
       : entries;
   }
@@ -105,8 +112,12 @@ export async function readRows<Entry extends object>(
   await inBatches(sheet.rows, ROWS_PER_BATCH, progress, (slice) => {
     for (const row of slice) {
       const outcome = outcomeOf(row);
-      if (typeof outcome !== 'string') reading.rows.push(...outcome);
-      else (isLeftOut(outcome) ? leftOut : reading.unreadable).push({ ...row, why: outcome });
+      if (typeof outcome === 'string') {
+        totals.pass(row);
+        (isLeftOut(outcome) ? leftOut : reading.unreadable).push({ ...row, why: outcome });
+      } else {
+        reading.rows.push(...outcome);
+      }
     }
   });
   return reading;

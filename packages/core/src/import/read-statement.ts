@@ -25,10 +25,11 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
 
 // A pending line comes again, perhaps with another amount, once it is posted.
 const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
-  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE, UNPAID, NOT PAID, OVERDUE, PAST DUE,
-  ^DRAFT$, IMPAYEE?, NON PAYEE?, EN RETARD, NO PAGAD[OA], SIN PAGAR, VENCID[OA]`);
+  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
+const UNPAID = anyOf(`UNPAID, NOT PAID, OVERDUE, PAST DUE, ^DRAFT$, IMPAYEE?, NON PAYEE?, EN RETARD,
+  NO PAGAD[OA], SIN PAGAR, VENCID[OA]`);
 const BALANCE_LINE =
-  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|saldo (?:inicial|anterior|final)|(?:sub)?totals?$)/iu;
+  /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b(?! (?:fee|charge|interest))|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|saldo (?:inicial|anterior|final)|(?:sub)?totals?$)/iu;
 
 const centsOf = ({ amountCents }: StatementRow) => amountCents;
 
@@ -79,15 +80,19 @@ export function readStatement(
   homeCurrency: string,
   progress: Progress,
 ) {
-  const { columns, feeRule, onlyAccount, rates } = mapping;
+  const { columns, feeRule, isCard, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
   const statusHeader = foldHeader(sheet.headers[columns.status ?? -1] ?? '');
+  const isUnpaid = (status: string) =>
+    UNPAID.test(fold(status)) ||
+    (PAID_MARK_HEADER.test(statusHeader) && (!status || readFlag(status) === false));
   const isNotPosted = memoize(
     (status: string) =>
       (/\bPENDING\b/.test(statusHeader) && readFlag(status)) ||
-      (PAID_MARK_HEADER.test(statusHeader) && (!status || readFlag(status) === false)) ||
-      NOT_POSTED.test(fold(status)),
+      NOT_POSTED.test(fold(status)) ||
+      // What a card bought is spent, even before its bill is paid.
+      (!isCard && isUnpaid(status)),
   );
   const feeOf = oneWayReader(sheet, columns.fee, mapping);
   const net = sheet.headers.findIndex((header) => /^(?:net|total)$/i.test(header));

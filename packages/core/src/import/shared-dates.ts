@@ -5,7 +5,9 @@ import { cellAt, HEAD_ROWS, type Sheet, type SheetRow } from './sheet';
 
 const DITTO = /^["”〃]?$/;
 /** Such a row repeats money or distance that other rows hold, or will. */
-const SUM_OR_PART = anyOf('(?:SUB)?TOTA\\w+, SUM, BALANCE, SOLDE, SPLIT, PENDING');
+const SUM_OR_PART = anyOf(
+  '(?:SUB)?TOTA\\w+, SUM, YTD, TO DATE, CUMUL\\w*, ACUMULADO, BALANCE, SOLDE, SPLIT, PENDING',
+);
 /** One blank date in a long file is a slip, not a way of writing. */
 const LEAST_UNDATED_SHARE = 0.1;
 const UNDATED_PER_REPEAT = 4;
