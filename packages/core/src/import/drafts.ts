@@ -21,7 +21,8 @@ export type TripDraft = Draft<'trips'> & { id: Id; day: Day };
 
 /**
  * Ids come from a row's content and its count among equal rows. So the same file on two phones gives
- * one set of records, and two equal tolls stay two.
+ * one set of records, and two equal tolls stay two. A fee that is added back and a count of trips
+ * change no id, because a phone on 1.1.0 reads the row without them.
  */
 function idMaker(...scope: string[]) {
   const counts = new Map<string, number>();
@@ -36,8 +37,10 @@ function idMaker(...scope: string[]) {
 export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'>) {
   const idOf = idMaker('transactions', businessId, account.id);
   const merchantOf = merchantCleaner();
-  return ({ date, amountCents, description, feeCents, original }: StatementRow): LineDraft[] => {
-    const written = original ? original.amountCents * Math.sign(amountCents) : amountCents;
+  return (row: StatementRow): LineDraft[] => {
+    const { date, amountCents, description, feeCents, netCents, original } = row;
+    const written =
+      netCents ?? (original ? original.amountCents * Math.sign(amountCents) : amountCents);
     const line: LineDraft = {
       id: idOf(`${date} ${written} ${description}`),
       businessId,
@@ -96,7 +99,7 @@ export function tripDrafter(businessId: Id, timeZone: string) {
     const mark = startMinute ?? fold(`${startLabel ?? ''} ${endLabel ?? ''}`);
     const contentOf = (length: number, place: string | number) =>
       `${date} ${Math.round(length)} ${place}`;
-    const id = idOf(contentOf(meters, mark));
+    const id = idOf(contentOf(row.isRepeated ? row.writtenMeters : meters, mark));
     const formerIds = uniq([mark, startMinute ?? ''])
       .map((place) => contentOf(row.writtenMeters, place))
       .map(row.isCommute ? formerCommuteIdOf : formerIdOf);

@@ -33,6 +33,8 @@ export interface LogRow extends Pick<
   date: Day;
   /** Less any personal distance, and before a round trip doubles it or a commute is taken from it. */
   writtenMeters: number;
+  /** The distance was multiplied by the mapping's `repeatsColumn`. */
+  isRepeated: boolean;
   /** Minutes after midnight, if the log has times. */
   startMinute: number | null;
   endMinute: number | null;
@@ -143,6 +145,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
       date,
       meters: distances.main,
       writtenMeters: distances.written,
+      isRepeated: false,
       startMinute: readMinute(cell('startTime')) ?? readMinute(cell('date')),
       endMinute: readMinute(cell('endTime')),
       startLabel: route?.[1] ?? name('from'),
@@ -155,7 +158,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
       tollsCents: ZERO,
     };
     const [first, ...rest] = [
-      trip,
+      { ...trip, isRepeated: mapping.repeatsColumn !== null },
       ...distances.more.map((meters, at) => ({
         ...trip,
         date: weekdays[at] ? dayInWeek(date, headerOf(columns.date), weekdays[at]) : date,

@@ -21,6 +21,8 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
   description: string;
   /** What a processor took from the amount. It is booked as an entry of its own. */
   feeCents: Cents;
+  /** The amount in the file, where its fee had been taken from it. */
+  netCents?: number;
 }
 
 // A pending line comes again, perhaps with another amount, once it is posted.
@@ -55,6 +57,7 @@ function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
 interface Figures {
   amount: number | Unreadable;
   fee?: number;
+  netCents?: number;
   /** The header of a column for one kind of money. */
   kind?: string;
 }
@@ -101,7 +104,8 @@ export function readStatement(
     const [amount, fee] = [amountOf(row), columns.fee === undefined ? 0 : feeOf(row)];
     if (fee === 0) return { amount };
     const isAfterFee = feeRule === 'after' || (feeRule === 'on-top' && Number(amount) > 0);
-    if (isAfterFee && typeof amount === 'number') return { amount: amount + fee, fee };
+    if (isAfterFee && typeof amount === 'number')
+      return { amount: amount + fee, fee, netCents: amount };
     // A fee that was taken from no payment is a line like any other.
     const isFeeAlone =
       amount === 0 ||
@@ -112,7 +116,7 @@ export function readStatement(
   const kindsOf = kindsReader(sheet, mapping);
   const mainColumns = [columns.amount, columns.moneyOut, columns.moneyIn];
 
-  function entryOf(row: SheetRow, date: Day, { amount, fee = 0, kind }: Figures) {
+  function entryOf(row: SheetRow, date: Day, { amount, fee = 0, netCents, kind }: Figures) {
     const wording = descriptionOf(row, columns, Number(amount) > 0);
     if (BALANCE_LINE.test(wording)) return 'no-entry';
     if (typeof amount === 'string') return amount;
@@ -128,7 +132,7 @@ export function readStatement(
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
     const [amountCents, feeCents] = [converted(amount), converted(-fee)];
     const description = compact([wording, kind]).join(' - ').slice(0, MAX_NOTE_LENGTH);
-    return { line: row.line, date, amountCents, description, feeCents, original };
+    return { line: row.line, date, amountCents, description, feeCents, netCents, original };
   }
 
   return readRows(sheet, mapping, progress, centsOf, (row, date) => {

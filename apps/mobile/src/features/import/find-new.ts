@@ -21,11 +21,9 @@ import type { Vehicle } from '@mileage/core/records/vehicle';
 import { memoize } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 import { heldAsFormerlyRead } from './former-readings';
+import { IS_UNDONE } from './queries';
 
 type Table = 'transactions' | 'trips';
-
-/** The mark that `takeBack` leaves. */
-const IS_UNDONE = `(deletedAt is not null and importId is null and source != 'bank')`;
 
 /** A file's rows and where they go. An account or a vehicle that doesn't exist yet is created. */
 export type Delivery =

@@ -1,4 +1,3 @@
-import type { Id } from '@mileage/core/id';
 import { lineDrafter, tripDrafter } from '@mileage/core/import/drafts';
 import type { Entry } from '@mileage/core/import/former-entries';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
@@ -9,11 +8,11 @@ import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
 import { compact, unionBy } from 'es-toolkit';
 import type { Reader } from '../../db/store';
-import { accountImports } from './queries';
+import { accountImports, IS_UNDONE } from './queries';
 
 /**
  * By line of the file, the entries or trips that earlier imports made of it with other columns or
- * signs. A log has no account.
+ * signs, deleted ones included. A log has no account.
  */
 export async function heldAsFormerlyRead(
   reader: Reader,
@@ -23,21 +22,21 @@ export async function heldAsFormerlyRead(
   progress: Progress,
 ) {
   const held = new Map<number, Entry[]>();
+  const size = mapping.kind === 'trips' ? 'meters' : 'amountCents';
   const collect = <Row extends { line: number }>(all: Row[], draft: (row: Row) => Entry[]) =>
     inBatches(all, ROWS_PER_BATCH, progress, async (rows) => {
-      const drafted = rows.flatMap((row) =>
-        draft(row).map((entry) => ({ ...entry, line: row.line })),
-      );
-      const stored = await reader.sql<{ id: Id }>(
+      const lines = new Map(rows.flatMap((row) => draft(row).map(({ id }) => [id, row.line])));
+      const stored = await reader.sql<Entry>(
         [mapping.kind],
-        `select id from ${mapping.kind} where id in (select value from json_each(?)) and deletedAt is null`,
-        [JSON.stringify(drafted.map(({ id }) => id))],
+        `select id, ${size} from ${mapping.kind}
+         where id in (select value from json_each(?)) and not ${IS_UNDONE}`,
+        [JSON.stringify([...lines.keys()])],
       );
-      const ids = new Set(stored.map(({ id }) => id));
-      for (const entry of drafted.filter(({ id }) => ids.has(id))) {
+      for (const entry of stored) {
+        const line = lines.get(entry.id) ?? 0;
         held.set(
-          entry.line,
-          unionBy(held.get(entry.line) ?? [], [entry], ({ id }) => id),
+          line,
+          unionBy(held.get(line) ?? [], [entry], ({ id }) => id),
         );
       }
     });

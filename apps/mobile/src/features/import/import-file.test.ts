@@ -46,11 +46,12 @@ async function phone(businessFields = {}) {
     return importFile(store, business, { ...file, mapping }, delivery, progress);
   }
   const entries = () => store.list('transactions', Q.sortBy('date'), Q.sortBy('id'));
+  const idsIn = async (table) => (await store.list(table, Q.sortBy('id'))).map(({ id }) => id);
   const undo = ({ importId }) =>
     undoImport(store, { id: importId, businessId: business.id }, Date.now());
   const acceptAll = async () =>
     store.write(findMatches(await entries(), new Set()).flatMap(acceptMatch));
-  return { store, business, open, bring, entries, undo, acceptAll };
+  return { store, business, open, bring, entries, idsIn, undo, acceptAll };
 }
 
 describe('a statement', () => {
@@ -112,9 +113,7 @@ describe('a statement', () => {
     const second = await phone({ id: first.business.id });
     await Promise.all([first.bring(STATEMENT), second.bring(STATEMENT, { name: 'checking' })]);
     for (const table of ['transactions', 'accounts', 'imports']) {
-      const ids = async ({ store }) =>
-        (await store.list(table, Q.sortBy('id'))).map(({ id }) => id);
-      expect(await ids(second)).toEqual(await ids(first));
+      expect(await second.idsIn(table)).toEqual(await first.idsIn(table));
     }
   });
 
@@ -170,6 +169,15 @@ describe('a statement', () => {
       expect(days['2026-11-20']).toBeDefined();
     },
   );
+
+  it('leaves deleted a row that an earlier import read another way', async () => {
+    const { store, bring, entries } = await phone();
+    const first = 'Date,Client,Amount,Tip,Total\n2026-11-03,Orr,50.00,5.00,55.00';
+    await bring(first, { corrections: { columns: { date: 0, description: 1, amount: 2 } } });
+    await store.write([remove('transactions', (await entries())[0].id)]);
+    await bring(`${first}\n2026-11-20,Kim,20.00,2.00,22.00`);
+    expect(amountsOf(await entries())).toEqual([2200]);
+  });
 
   it('counts once the tables side by side that an earlier import took for one', async () => {
     const { bring } = await phone();
@@ -348,6 +356,7 @@ describe('a mileage log', () => {
 
   it.each([
     ['Km,Trips,Total km', '10,2,20', { date: 0, to: 1, distance: 2 }, [10_000], 1],
+    ['Round trip km,Trips', '10,2', { date: 0, to: 1, distance: 2 }, [10_000], 1],
     ['Km out,Km back', '10,11', { date: 0, to: 1, distance: 2 }, [10_000, 11_000], 0],
     ['Mon,Tue,Wed,Thu,Fri,Total km', '4,,6,,,10', { date: 0, to: 1, distance: 7 }, [10_000], 1],
   ])(
@@ -355,7 +364,7 @@ describe('a mileage log', () => {
     async (headers, figures, columns, meters, differingCount) => {
       const { store, business, open, bring } = await phone();
       const first = `Date,To,${headers}\n2026-11-02,Orr,${figures}`;
-      await bring(first, { corrections: { columns, moreDistances: [] } });
+      await bring(first, { corrections: { columns, moreDistances: [], repeatsColumn: null } });
       const longer = `${first}\n2026-11-16,Kim,${figures}`;
       const delivery = { ...(await open(longer)).preview, vehicles: new Map() };
       expect(await findNew(store, business, delivery, noProgress)).toMatchObject({
@@ -402,6 +411,20 @@ describe('a mileage log', () => {
     expect(await bring(LOG)).toMatchObject({ tripCount: 2, transactionCount: 0 });
   });
 });
+
+it.each([
+  ['transactions', 'Fare,Tip,Fee,Total', '45.00,5.00,-2.00,48.00', { feeRule: 'before' }],
+  ['trips', 'Round trip km,Trips', '10,3', { repeatsColumn: null }],
+])(
+  'gives %s the ids that 1.1.0 gives a row of %s',
+  async (table, headers, figures, corrections) => {
+    const file = `Date,Client,${headers}\n2026-11-16,Orr,${figures}`;
+    const newer = await phone();
+    const older = await phone({ id: newer.business.id });
+    await Promise.all([newer.bring(file), older.bring(file, { corrections })]);
+    expect(await older.idsIn(table)).toEqual(await newer.idsIn(table));
+  },
+);
 
 it.each([
   ['One-way miles', 'Round trip?', 'Yes'],

@@ -7,6 +7,9 @@ import { fold } from '@mileage/core/words';
 import { Q } from '@nozbe/watermelondb';
 import type { Reader } from '../../db/store';
 
+/** The mark that `takeBack` leaves. */
+export const IS_UNDONE = `(deletedAt is not null and importId is null and source != 'bank')`;
+
 export const listAccounts = (reader: Reader, businessId: Id) =>
   reader.list('accounts', Q.where('businessId', businessId), Q.sortBy('createdAt'));
 
