@@ -66,7 +66,7 @@ test('reads a PDF’s text across pages, and pictures them', async () => {
 
 test('cleans and reads a PDF that is only a scan', async () => {
   const tagged = await sharp(photo)
-    .withExif({ IFD0: { Artist: 'Ada' } })
+    .withExif({ IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
     .toBuffer();
   const clean = await reader.cleanPdf(await receiptPdf(tagged));
   expect(Buffer.from(clean).includes('Exif')).toBe(false);

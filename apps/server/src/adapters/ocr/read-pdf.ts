@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
-import { MAX_PICTURE_PIXELS, scaleToFit } from '@mileage/core/receipts/api';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import sharp from 'sharp';
-import { definePDFJSModule, getDocumentProxy, renderPageAsImage } from 'unpdf';
 import { asJpeg } from '../../features/media/clean-picture';
+import { drawPage, type Pdf, withPdf } from '../../features/media/pdf-pages';
 
 const MAX_TEXT_PAGES = 10;
 const MAX_PICTURED_PAGES = 3;
@@ -13,23 +11,6 @@ const MAX_BOXES = 3000;
 const MIN_TEXT_LENGTH = 50;
 /** Each page is laid this far below the last: the largest height that a PDF allows. */
 const PAGE_PITCH = 14_400;
-
-type Pdf = Awaited<ReturnType<typeof getDocumentProxy>>;
-
-async function openPdf(file: Uint8Array): Promise<Pdf> {
-  // unpdf's own copy of pdf.js can't draw text on Node 20, and has no fonts for a bare server.
-  await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
-  const folder = (name: string) =>
-    fileURLToPath(new URL(name, import.meta.resolve('pdfjs-dist/package.json')));
-  return getDocumentProxy(new Uint8Array(file), {
-    standardFontDataUrl: folder('standard_fonts/'),
-    cMapUrl: folder('cmaps/'),
-    wasmUrl: folder('wasm/'),
-    useSystemFonts: false,
-    maxImageSize: MAX_PICTURE_PIXELS,
-    verbosity: 0,
-  });
-}
 
 const firstPages = (pdf: Pdf, most: number) =>
   Array.from({ length: Math.min(pdf.numPages, most) }, (_, index) => index + 1);
@@ -68,23 +49,17 @@ async function textOf(pdf: Pdf, number: number): Promise<TextBox[]> {
 async function picturesOf(pdf: Pdf): Promise<Buffer[]> {
   const pictures = [];
   for (const number of firstPages(pdf, MAX_PICTURED_PAGES)) {
-    const size = (await pdf.getPage(number)).getViewport({ scale: 1 });
-    const picture = await renderPageAsImage(pdf, number, {
-      canvasImport: () => import('@napi-rs/canvas'),
-      scale: scaleToFit(PAGE_PIXELS, size),
-    });
-    pictures.push(Buffer.from(picture));
+    pictures.push(await drawPage(pdf, number, PAGE_PIXELS));
   }
   return pictures;
 }
 
 /** A PDF's own text, or else what `readPicture` finds on its pages, and a picture of them. */
-export async function readPdf(
+export const readPdf = (
   file: Uint8Array,
   readPicture: (picture: Uint8Array) => Promise<TextBox[]>,
-) {
-  const pdf = await openPdf(file);
-  try {
+) =>
+  withPdf(file, async (pdf) => {
     const pictures = await picturesOf(pdf);
     let pages = await Promise.all(
       firstPages(pdf, MAX_TEXT_PAGES).map((number) => textOf(pdf, number)),
@@ -101,7 +76,4 @@ export async function readPdf(
         ? sharp(pictures, { join: { shim: 8, background: 'gray' } })
         : sharp(pictures[0]);
     return { boxes: boxes.slice(0, MAX_BOXES), picture: await asJpeg(sheet).toBuffer() };
-  } finally {
-    await pdf.loadingTask.destroy();
-  }
-}
+  });

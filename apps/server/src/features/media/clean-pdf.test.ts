@@ -2,16 +2,16 @@ import { deflateSync } from 'node:zlib';
 import { PDF } from '@libpdf/core';
 import { chunk } from 'es-toolkit';
 import sharp from 'sharp';
-import { definePDFJSModule, renderPageAsImage } from 'unpdf';
 import { expect, test } from 'vitest';
 import { protectedPdf } from '../../../../../test/support/receipts';
 import { cleanPdf } from './clean-pdf';
+import { drawPage, withPdf } from './pdf-pages';
 import { filtersOf, streamsOf, unwrap } from './pdf-streams';
 
 const PLACE = 'Austin';
 const noise = { type: 'gaussian', mean: 128, sigma: 60 };
 const picture = sharp({ create: { width: 60, height: 80, channels: 3, noise } }).jpeg();
-const untagged = await picture.toBuffer();
+const logo = await picture.withExif({ IFD0: { Software: 'Paint' } }).toBuffer();
 const photo = await picture
   .withExif({ IFD0: { ImageDescription: PLACE }, IFD3: { GPSLatitude: '30/1 15/1 0/1' } })
   .toBuffer();
@@ -51,12 +51,7 @@ const image = (filters, data) =>
   );
 
 /** One page, which shows object 5. Further objects count on from 6. */
-function pdfOf({
-  shown = image('/Filter/DCTDecode', untagged),
-  draw = '/P Do',
-  root = '',
-  more = [],
-}) {
+function pdfOf({ shown = image('/Filter/DCTDecode', logo), draw = '/P Do', root = '', more = [] }) {
   const objects = [
     `<</Type/Catalog/Pages 2 0 R${root}>>`,
     '<</Type/Pages/Kids[3 0 R]/Count 1>>',
@@ -86,6 +81,8 @@ const withXmp = (tags, filter = '', wrap = (packet) => packet) =>
     more: [stream(`/Type/Metadata/Subtype/XML${filter}`, wrap(`<rdf:RDF><a ${tags}/></rdf:RDF>`))],
   });
 const damaged = (file) => file.subarray(0, file.lastIndexOf('startxref'));
+const edited = (file, ...change) =>
+  Buffer.from(file.toString('latin1').replace(...change), 'latin1');
 
 /** Whether the place is anywhere in the file, however it is wrapped. */
 async function namesPlace(file) {
@@ -95,10 +92,7 @@ async function namesPlace(file) {
   return [PLACE, hex(photo), ascii85(photo)].some((trace) => all.includes(trace));
 }
 
-await definePDFJSModule(() => import('pdfjs-dist/legacy/build/pdf.mjs'));
-const drawing = { canvasImport: () => import('@napi-rs/canvas'), width: 120 };
-const pageOf = async (file) =>
-  Buffer.from(await renderPageAsImage(new Uint8Array(file), 1, drawing));
+const pageOf = (file) => withPdf(file, (pdf) => drawPage(pdf, 1, 20_000));
 
 test.each([
   ['in plain sight', () => behind('', photo)],
@@ -140,18 +134,48 @@ test.each([
 
 test.each([
   ['names no place, so that a signature on it holds', () => withXmp('pdf:Producer="Till"')],
-  ['is encrypted and has no tags', () => protectedPdf(untagged)],
+  ['is encrypted and names no place', () => protectedPdf(logo)],
+  [
+    'holds a logo that it no longer shows',
+    () => pdfOf({ more: [image('/Filter/DCTDecode', logo)] }),
+  ],
+  ['is damaged and names no place', () => damaged(behind('/ASCII85Decode', ascii85(logo)))],
   ['opens only with a password', () => protectedPdf(photo, { userPassword: 'secret' })],
+  [
+    'hides even its catalog behind a password',
+    async () =>
+      edited(await protectedPdf(photo, { userPassword: 'secret' }), /\/Root \d/, '/Root 99'),
+  ],
 ])('a PDF stays as issued if it %s', async (_, make) => {
   const file = await make();
   expect(file.equals(await cleanPdf(file))).toBe(true);
 });
 
-test('a damaged PDF is kept only if its photos can still be reached', async () => {
-  const plain = damaged(behind('', photo));
-  const clean = await cleanPdf(plain);
-  expect([clean.length, clean.includes(PLACE)]).toEqual([plain.length, false]);
-  expect(await cleanPdf(damaged(behind('/LZWDecode', lzw(photo))))).toBeNull();
+test.each([
+  ['whole', (file) => file],
+  ['damaged', damaged],
+])('a %s PDF with its photo in plain sight changes only in the tags', async (_, harm) => {
+  const file = harm(behind('', photo));
+  const start = file.indexOf('Exif');
+  const blanked = Buffer.from(file).fill(' ', start, start + file.readUInt16BE(start - 2) - 2);
+  expect(blanked.equals(await cleanPdf(file))).toBe(true);
+});
+
+test('a PDF is given up if writing it anew would lose or change anything', async () => {
+  const shown = image('/Filter[/LZWDecode/DCTDecode]', lzw(photo));
+  const withNote = pdfOf({ shown, root: '/AF[6 0 R]', more: ['(Paid)'] });
+  expect(await cleanPdf(withNote)).not.toBeNull();
+  const unlisted = edited(withNote, /\d{10}(?= 00000 n \ntrailer)/, '0000000000');
+  expect(await cleanPdf(unlisted)).toBeNull();
+
+  // LibPDF writes five decimals.
+  const tiny = '/Subtype/Form/BBox[0 0 1000000 1000000]/Matrix[.000001 0 0 .000001 0 0]';
+  const form = stream(
+    `${tiny}/Resources<</XObject<</P 6 0 R>>>>`,
+    '1000000 0 0 1000000 0 0 cm /P Do',
+  );
+  expect(await cleanPdf(pdfOf({ shown: form, more: [shown] }))).toBeNull();
+
   expect(await cleanPdf(damaged(await protectedPdf(photo)))).toBeNull();
 });
 

@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import { decodePDFRawStream, PDFContext } from '@cantoo/pdf-lib';
-import { type PDF, PdfArray, PdfDict, PdfName, type PdfObject, PdfStream } from '@libpdf/core';
+import { PDF, PdfArray, PdfDict, PdfName, type PdfObject, PdfStream } from '@libpdf/core';
 import { takeWhile } from 'es-toolkit';
 
 /** Far more than a receipt's photo, font or page takes. */
@@ -21,19 +21,32 @@ interface Filter {
   params?: PdfDict;
 }
 
+export function loadPdf(file: Uint8Array) {
+  const text = Buffer.from(file).toString('latin1');
+  // Offsets count from the header, which some issuers put after a few stray bytes.
+  const document = text.slice(text.indexOf('%PDF-'));
+  // For an object that is listed with no offset, LibPDF would read the file's first.
+  return PDF.load(Buffer.from(document.replace(/^(0{10} 0{5}) n/gm, '$1 f'), 'latin1'));
+}
+
 const resolved = (pdf: PDF, value?: PdfObject) =>
   value?.type === 'ref' ? pdf.getObject(value) : value;
 
-/** Every stream that the document still uses, decrypted. */
-export function streamsOf(pdf: PDF): PdfStream[] {
+/** Everything that the document still uses, decrypted. Null stands for what wasn't found. */
+function objectsOf(pdf: PDF) {
   const reached = new Set<PdfObject | null | undefined>([pdf.getCatalog()]);
   for (const object of reached) {
     if (object instanceof PdfDict)
       for (const [, value] of object) reached.add(resolved(pdf, value));
     if (object instanceof PdfArray) for (const value of object) reached.add(resolved(pdf, value));
   }
-  return [...reached].filter((object) => object instanceof PdfStream);
+  return [...reached];
 }
+
+export const streamsOf = (pdf: PDF) =>
+  objectsOf(pdf).filter((object) => object instanceof PdfStream);
+
+export const isWhole = (pdf: PDF) => !objectsOf(pdf).includes(null);
 
 /** A stream's filters: those that only wrap it, and the picture's format, if any, under them. */
 export function filtersOf(pdf: PDF, stream: PdfStream) {
