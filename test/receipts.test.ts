@@ -15,9 +15,9 @@ import { queueOlderPdfs } from '@mileage/server/features/receipts/older-pdfs';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createUploader } from '../apps/mobile/src/features/receipts/create-uploader';
-import { fetchFileToShare, fetchReceiptFile } from '../apps/mobile/src/features/receipts/files';
+import { fetchReceiptFile } from '../apps/mobile/src/features/receipts/files';
 import { findRefusal, listWaiting } from '../apps/mobile/src/features/receipts/queries';
-import { countUnsentReceipts } from '../apps/mobile/src/features/receipts/waiting';
+import { countUnsentReceipts, keepReceipt } from '../apps/mobile/src/features/receipts/waiting';
 import { losingAnswers, offline, testPhone } from './support/phone';
 import { protectedPdf } from './support/receipts';
 import { startTestServer } from './support/server';
@@ -265,10 +265,11 @@ describe('the phone', () => {
   test('exports no PDF that the server hasn’t cleaned, but gives back one that it refused', async () => {
     const phone = await newOwner();
     const cutShort = (await protectedPdf(PHOTO)).subarray(0, -22);
-    const id = await uploaderOf(phone).add(cutShort, phone.scan);
-    await allSent(phone);
+    const id = await keepReceipt(phone.store, cutShort, phone.scan);
     await expect(fetchReceiptFile(phone, id)).rejects.toThrow('not-found');
-    expect(await fetchFileToShare(phone, id)).toHaveLength(cutShort.length);
+    uploaderOf(phone).wake();
+    await allSent(phone);
+    expect(await fetchReceiptFile(phone, id)).toHaveLength(cutShort.length);
   });
 
   test('puts a receipt that can’t be read or sent in the review queue, blank', async () => {

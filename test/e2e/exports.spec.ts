@@ -1,3 +1,4 @@
+import { create } from '@mileage/core/records/changes';
 import { unzipSync } from 'fflate';
 import { receiptPhoto } from '../../dev/node/receipt-photo';
 import { dinerReceipt } from '../../dev/receipts/samples';
@@ -145,4 +146,19 @@ test('each tax-time question leads to its fix, and the archive then holds the re
   const meal = csvRows(files['Test-Business_2026_Year-records.csv']).find((row) => row.Receipt);
   expect(meal.Receipt).toContain('2026-03-14_Juniper-Diner_80.00');
   expect([...files[`Receipts/${meal.Receipt}`].subarray(0, 2)]).toEqual(JPEG_START);
+
+  await test.step('an archive that lacks a receipt asks before it is shared', async () => {
+    const receiptId = crypto.randomUUID();
+    await phone.write([
+      create('receipts', { id: receiptId, businessId }),
+      expense(businessId, { receiptId }),
+    ]);
+    const downloads = [];
+    phone.page.on('download', (download) => downloads.push(download));
+    await phone.tap('Export ZIP');
+    await phone.page.getByRole('dialog').getByText('Cancel').click();
+    await phone.tap('Export ZIP');
+    const lacking = unzipSync((await exported(phone, 'Export anyway')).bytes);
+    expect([downloads.length, 'Missing-receipts.txt' in lacking]).toEqual([1, true]);
+  });
 });

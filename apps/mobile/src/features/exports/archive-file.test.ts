@@ -60,7 +60,7 @@ test('holds the four reports, and each row finds its own receipt', async () => {
     'Rivera-Plumbing_2026_Mileage-log.pdf',
     'Rivera-Plumbing_2026_Mileage-log.csv',
   ]);
-  expect(onMissing).not.toHaveBeenCalled();
+  expect(onMissing).toHaveBeenCalledWith(0);
 });
 
 test('a receipt that another phone has yet to upload is listed as missing', async () => {
@@ -68,6 +68,9 @@ test('a receipt that another phone has yet to upload is listed as missing', asyn
   fetchReceipt.mockRejectedValue(new Refusal('not-found'));
   expect(strFromU8((await archive())['Missing-receipts.txt'])).toContain('2026-03-14_Shell_12.50');
   expect(onMissing).toHaveBeenCalledWith(1);
+
+  onMissing.mockRejectedValue(new Error('The owner would rather wait'));
+  await expect(archive()).rejects.toThrow('rather wait');
 });
 
 test('waits out the server’s rate limit, but gives no archive without a connection', async () => {

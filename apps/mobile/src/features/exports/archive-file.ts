@@ -9,16 +9,15 @@ import { Unreachable } from '../../api/client';
 import type { SharedFile } from '../../device/file-sharer';
 import { reportName } from './report-file';
 import { type ExportRequest, readMileageReport, readYearReport, type ReportTools } from './reports';
+import type { Making } from './use-file-sharing';
 
 const RETRY_DELAY_MS = 1000;
 /** The server limits requests by the minute, and a year of receipts can reach that limit. */
 const RETRIES_WHEN_LIMITED = 70;
 const RETRIES_WHEN_UNREACHABLE = 1;
 
-interface ArchiveTools extends ReportTools {
+interface ArchiveTools extends ReportTools, Pick<Making, 'onMissing'> {
   fetchReceipt: (id: Id) => Promise<Uint8Array>;
-  /** Told how many receipts still wait on a phone, if any do. */
-  onMissing: (count: number) => void;
 }
 
 const isRefusal = (error: unknown, code: RefusalCode) =>
@@ -63,6 +62,6 @@ export const archiveFile = (request: ExportRequest, tools: ArchiveTools): Shared
       { books: read.year.books, reports, fetchReceipt },
       { write, progress: stage(tools.progress, 0.04, 1) },
     );
-    if (missingCount > 0) tools.onMissing(missingCount);
+    await tools.onMissing(missingCount);
   },
 });

@@ -2,17 +2,21 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { ArchiveTooLarge } from '@mileage/core/export/archive/zip';
 import type { Progress } from '@mileage/core/progress';
+import { delay } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import type { SharedFile } from '../../device/file-sharer';
 import { useDevice } from '../../runtime';
 import { paced } from '../../runtime/paced';
-import { showError, showToast } from '../../ui';
+import { confirm, showError, showToast } from '../../ui';
+
+/** iOS would open its share sheet on ours, and close it with ours. */
+const SHEET_CLOSING_MS = 300;
 
 export interface Making {
   progress: Progress;
   signal: AbortSignal;
-  /** Told how many receipts still wait on a phone. */
-  onMissing: (count: number) => void;
+  /** Told how many receipts still wait on a phone. Rejects if the owner would rather wait for them. */
+  onMissing: (count: number) => Promise<void>;
 }
 
 export type MakeFile = (making: Making) => SharedFile;
@@ -25,13 +29,18 @@ export function useFileSharing(makeFile: MakeFile) {
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  function reportMissing(count: number) {
-    const message = t`${plural(count, {
-      one: '# receipt hasn’t reached the server. The archive lists it as missing.',
-      other: '# receipts haven’t reached the server. The archive lists them as missing.',
-    })}`;
-    showToast({ message, isError: true });
-  }
+  const cancel = () => running.current?.abort();
+
+  const confirmWithout = (count: number) =>
+    confirm({
+      title: t`Export with receipts missing?`,
+      message: t`${plural(count, {
+        one: '# receipt hasn’t reached the server. The archive lists it as missing.',
+        other: '# receipts haven’t reached the server. The archive lists them as missing.',
+      })}`,
+      confirmLabel: t`Export anyway`,
+      variant: 'primary',
+    });
 
   function reportFailure(error: unknown) {
     if (!(error instanceof ArchiveTooLarge)) return showError(error);
@@ -40,11 +49,12 @@ export function useFileSharing(makeFile: MakeFile) {
   }
 
   async function share(signal: AbortSignal) {
-    let missingCount = 0;
-    const onMissing = (count: number) => (missingCount = count);
+    async function onMissing(count: number) {
+      if (count === 0) return;
+      if (!(await confirmWithout(count))) cancel();
+      await delay(SHEET_CLOSING_MS, { signal });
+    }
     await files.share(makeFile({ progress: paced(setProgress, signal), signal, onMissing }));
-    // Only now, or the share sheet would cover the message.
-    if (missingCount > 0) reportMissing(missingCount);
   }
 
   async function start() {
@@ -55,5 +65,5 @@ export function useFileSharing(makeFile: MakeFile) {
     setProgress(null);
   }
 
-  return { start, progress, cancel: () => running.current?.abort() };
+  return { start, progress, cancel };
 }

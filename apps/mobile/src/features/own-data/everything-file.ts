@@ -86,7 +86,7 @@ export function everythingFile(
         ...(await listLogos(sources, signal)),
       ];
       const everything = { language, createdAt, account, files, readPage };
-      onMissing((await writeEverything(everything, { write, progress })).missingCount);
+      await onMissing((await writeEverything(everything, { write, progress })).missingCount);
     },
   };
 }

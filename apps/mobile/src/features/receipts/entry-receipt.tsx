@@ -8,7 +8,7 @@ import type { Transaction } from '@mileage/core/records/transaction';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useApi, useDevice, useEdit, useLive, useStore } from '../../runtime';
 import { Button, Column, ListRow, Row, Text, useFormat } from '../../ui';
-import { fetchFileToShare } from './files';
+import { fetchReceiptFile } from './files';
 import { attachHref } from './links';
 import { findReceipt } from './queries';
 import { ReceiptPicture } from './receipt-picture';
@@ -24,7 +24,7 @@ function AttachedReceipt({ entry, receipt }: { entry: Transaction; receipt: Rece
     files.share({
       name: `${t`Receipt`} ${entry.date}.${receipt.format}`,
       mimeType: MIME_TYPES[receipt.format],
-      fill: async (write) => write(await fetchFileToShare(sources, receipt.id)),
+      fill: async (write) => write(await fetchReceiptFile(sources, receipt.id)),
     });
   const detach = () =>
     edit(

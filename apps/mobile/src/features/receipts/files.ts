@@ -18,8 +18,9 @@ interface Sources {
 }
 
 /**
- * A receipt's file, without any location. A photo that waits on this phone comes from here. A PDF is
- * cleaned by the server, which refuses with `not-found` until a phone has sent it.
+ * A receipt's file. A photo that waits on this phone comes from here. A PDF comes cleaned from the
+ * server, which refuses with `not-found` until it has it. One that it will never take is the owner's
+ * only copy, and is given back as it came.
  */
 export async function fetchReceiptFile(
   { store, api }: Sources,
@@ -27,14 +28,8 @@ export async function fetchReceiptFile(
   options?: CallOptions,
 ) {
   const kept = await readKeptFile(store, receiptId);
-  return kept && isPicture(kept) ? kept : api.transfer(receiptFilePath(receiptId), options);
-}
-
-/** A file that the server refused is given back as it came, since it has no other way off the phone. */
-export async function fetchFileToShare(sources: Sources, receiptId: Id) {
-  const isRefused = await findRefusal(sources.store, receiptId);
-  const refused = isRefused && (await readKeptFile(sources.store, receiptId));
-  return refused ?? fetchReceiptFile(sources, receiptId);
+  if (kept && (isPicture(kept) || (await findRefusal(store, receiptId)))) return kept;
+  return api.transfer(receiptFilePath(receiptId), options);
 }
 
 /** An address that holds the picture itself, so that no image cache writes it to disk. */
