@@ -44,9 +44,10 @@ export function createRawTables(
 
   return {
     select,
-    async byId(table, id) {
-      const sql = `select * from "${table}" where ${where({ id })}`;
-      const raws = await driver.all<Raw>(sql, paramsOf({ id }));
+    async byId(table, ids) {
+      // With `in`, SQLite would sort the ids first.
+      const sql = `select held.* from json_each(?) wanted cross join "${table}" held on held.id = wanted.value`;
+      const raws = await driver.all<Raw>(sql, [JSON.stringify(ids)]);
       return new Map(raws.map((raw) => [raw.id, { row: toRow(table, raw), standing: raw }]));
     },
     async put(table, records) {

@@ -28,9 +28,9 @@ export function userOf(request: FastifyRequest): SignedInUser {
 }
 
 /** An answer that is JSON already. It is sent as it is, unchecked. */
-export class JsonText {
+export class JsonBytes {
   constructor(
-    readonly text: string,
+    readonly bytes: Buffer,
     readonly headers: Record<string, string>,
   ) {}
 }
@@ -39,7 +39,7 @@ type Serve<Caller> = <Input extends z.ZodType, Output extends z.ZodType>(
   route: Route<Input, Output>,
   handle: (
     call: Caller & { input: z.output<Input>; request: FastifyRequest },
-  ) => z.output<Output> | Promise<z.output<Output> | JsonText>,
+  ) => z.output<Output> | Promise<z.output<Output> | JsonBytes>,
   options?: { bodyLimit?: number },
 ) => void;
 
@@ -71,8 +71,8 @@ export function createRouter(app: FastifyInstance): Router {
             typeof input
           >;
           const answer = await handle({ ...callerOf(request), input: parsed, request });
-          return answer instanceof JsonText
-            ? reply.headers(answer.headers).type('application/json').send(answer.text)
+          return answer instanceof JsonBytes
+            ? reply.headers(answer.headers).type('application/json').send(answer.bytes)
             : answer;
         },
         ...options,

@@ -4,10 +4,11 @@ import type { Fields } from '@mileage/core/records/apply-change';
 import { parserOf } from '@mileage/core/records/parsers';
 import { TABLE_NAMES, type TableName } from '@mileage/core/records/tables';
 import type { PulledPage } from '@mileage/core/sync/api';
-import { groupBy, memoize, pick, union } from 'es-toolkit';
+import { chunk, groupBy, memoize, pick, union } from 'es-toolkit';
 import { editedColumns, type Held, SYNCED } from '../../db/columns';
 import type { RawTables } from '../../db/raw-tables';
 import type { Store } from '../../db/store';
+import { CHANGES_PER_SLICE } from '../../db/write-changes';
 import { cursorSetting, readCursor } from './cursor';
 import { eraseContents } from './erase-businesses';
 
@@ -42,26 +43,30 @@ function understood(table: TableName, sent: PulledPage['rows']) {
   return records;
 }
 
+async function saveSlice(tables: RawTables, table: TableName, remotes: Held[], erasing: Id[]) {
+  const locals = await tables.byId(
+    table,
+    remotes.map(({ row }) => row.id),
+  );
+  await tables.put(
+    table,
+    remotes.map((remote) => {
+      const local = locals.get(remote.row.id);
+      return local ? (keptIfAhead(remote, local, erasing) ?? merge(remote, local)) : remote;
+    }),
+  );
+}
+
 /** Returns whether it understood every row. Tables and fields that it doesn't know are left out. */
 async function saveRows(tables: RawTables, pulled: PulledPage['rows'], erasing: Id[]) {
   const byTable = groupBy(pulled, ({ table }) => table);
   let understoodAll = true;
   for (const table of TABLE_NAMES) {
-    const sent = byTable[table];
-    if (!sent) continue;
-    const remotes = understood(table, sent);
-    const locals = await tables.byId(
-      table,
-      remotes.map(({ row }) => row.id),
-    );
-    await tables.put(
-      table,
-      remotes.map((remote) => {
-        const local = locals.get(remote.row.id);
-        return local ? (keptIfAhead(remote, local, erasing) ?? merge(remote, local)) : remote;
-      }),
-    );
-    understoodAll &&= remotes.length === sent.length;
+    for (const sent of chunk(byTable[table] ?? [], CHANGES_PER_SLICE)) {
+      const remotes = understood(table, sent);
+      await saveSlice(tables, table, remotes, erasing);
+      understoodAll &&= remotes.length === sent.length;
+    }
   }
   return understoodAll;
 }

@@ -76,9 +76,11 @@ export const selectRecords = (owner: Owner, ...conditions: (SQL | undefined)[]) 
     .from(records)
     .where(ownedBy(owner, ...conditions));
 
+export type SealedRecord = Awaited<ReturnType<typeof selectRecords>>[number];
+
 /** The record's JSON as it was stored. Its schema fills in empty fields, and those added since. */
 export const unseal = ({ keyring, userId }: Shelf, key: RecordKey, sealed: Buffer) =>
-  keyring.open(sealed, sealContext(userId, key)).toString();
+  keyring.open(sealed, sealContext(userId, key));
 
 export function toStored(
   { keyring, userId }: Shelf,
@@ -106,10 +108,10 @@ export function toStored(
 
 export function toHeld(
   shelf: Shelf,
-  { sealed, version, ...key }: Awaited<ReturnType<typeof selectRecords>>[number],
+  { sealed, version, ...key }: SealedRecord,
 ): HeldRecord | null {
   if (!sealed) return null;
-  const fields = JSON.parse(unseal(shelf, key, sealed)) as Fields;
+  const fields = JSON.parse(unseal(shelf, key, sealed).toString()) as Fields;
   const row = parserOf(key.table).parse(fields);
   return { row, version, unknownFields: omitBy(fields, (_, name) => name in row) };
 }
