@@ -28,16 +28,15 @@ function monthsInPlay(now: Instant) {
 
 const NO_PART_OF_SPENDING = ['note', 'vehicleId', 'otherImportIds'];
 
-function mayCrossLimit({ table, row, before }: Written, month: Period) {
+function mayCrossLimit({ table, row, before }: Written) {
   // An edit to a business counts too: its tax registration decides what an expense comes to.
   if (table === 'businesses') return before !== null;
   if (table !== 'transactions') return table === 'alertRules';
-  if (!before) return isWithin(row.date, month);
-  return (
-    [before, row].some(({ date }) => isWithin(date, month)) &&
-    !isSubset(NO_PART_OF_SPENDING, changedFields(before, row))
-  );
+  return !before || !isSubset(NO_PART_OF_SPENDING, changedFields(before, row));
 }
+
+const bearsOn = (month: Period, { table, row, before }: Written) =>
+  table !== 'transactions' || isWithin(row.date, month) || (before && isWithin(before.date, month));
 
 export const alerts: Feature = (services) => {
   const { db, books, clock } = services;
@@ -66,8 +65,10 @@ export const alerts: Feature = (services) => {
     jobs: [checkJob(services), ...deliveryJobs(services)],
 
     async afterWrite(tx, { userId, written }) {
+      const writes = written.filter(mayCrossLimit);
+      if (writes.length === 0) return;
       for (const month of monthsInPlay(clock.now())) {
-        const relevant = written.filter((write) => mayCrossLimit(write, month));
+        const relevant = writes.filter((write) => bearsOn(month, write));
         for (const businessId of new Set(relevant.map(({ row }) => businessIdOf(row)))) {
           if (await books.read(userId, tx).hasAny('alertRules', businessId))
             await enqueueCheck(tx, { userId, businessId, month: month.from });

@@ -106,10 +106,7 @@ export function toStored(
   };
 }
 
-export function toHeld(
-  shelf: Shelf,
-  { sealed, version, ...key }: SealedRecord,
-): HeldRecord | null {
+export function toHeld(shelf: Shelf, { sealed, version, ...key }: SealedRecord): HeldRecord | null {
   if (!sealed) return null;
   const fields = JSON.parse(unseal(shelf, key, sealed).toString()) as Fields;
   const row = parserOf(key.table).parse(fields);
