@@ -5,7 +5,7 @@ import type { Pool } from 'pg';
 export const MOMENTS = {
   'reading the counter': /^select .* from "revision_counters"/,
   beginning: /^begin/,
-  locking: /^insert into "revision_counters"/,
+  locking: /insert into "revision_counters"/,
   writing: /insert into "records"/,
   committing: /^commit/,
 };

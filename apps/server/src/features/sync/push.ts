@@ -1,38 +1,38 @@
-import type { Id } from '@mileage/core/id';
 import type { push, PushAnswer } from '@mileage/core/sync/api';
 import { putBackShared } from '@mileage/core/sync/shared-fields';
 import { and, eq, sql } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import { builtOnce } from '../../db/built-once';
 import type { Database, DatabaseTransaction } from '../../db/database';
 import { judgePush } from './judge-push';
-import { lockBooks } from './revisions';
+import { lockingCounter } from './revisions';
 import { saveRecords, type WriteHooks } from './save-records';
 import type { Shelf } from './stored-records';
 import { pushes } from './tables';
 
 const { placeholder } = sql;
 
-const insertPush = builtOnce('insert_push', (db) =>
-  db
+/**
+ * Locks the books and notes the push with its likeliest answer, that every row is saved as sent. It
+ * gives nothing for a repeat: a copy that is still running holds the lock, and so finishes first.
+ */
+const claimPush = builtOnce('claim_push', (db) => {
+  const counter = db.$with('counter').as(lockingCounter(db));
+  const answer = sql`(select jsonb_build_object('refused', '[]'::jsonb, 'echo', jsonb_build_object(
+    'epoch', epoch, 'after', revision, 'through', revision + ${placeholder('count')})) from counter)`;
+  return db
+    .with(counter)
     .insert(pushes)
     .values({
       userId: placeholder('userId'),
       id: placeholder('id'),
       previousId: placeholder('previousId'),
-      answer: placeholder('answer'),
+      answer,
     })
-    .onConflictDoNothing(),
-);
-
-async function firstAnswer({ db, userId }: Shelf, id: Id) {
-  const [first] = await db
-    .select()
-    .from(pushes)
-    .where(and(eq(pushes.userId, userId), eq(pushes.id, id)));
-  if (!first) throw new Error('The push was forgotten as it came again');
-  return first.answer;
-}
+    .onConflictDoNothing()
+    .returning({ answer: pushes.answer });
+});
 
 export async function applyPush(
   shelf: Shelf<DatabaseTransaction>,
@@ -40,15 +40,22 @@ export async function applyPush(
   { id, previousId, shared, rows }: z.output<typeof push.input>,
 ): Promise<PushAnswer> {
   const { db, userId } = shelf;
-  // A copy of this push that is still running finishes first, and is then found below.
-  const { epoch, revision } = await lockBooks(shelf);
-  const { writes, refused, isAsSent } = await judgePush(shelf, putBackShared(rows, shared));
-  const echo = isAsSent ? { epoch, after: revision, through: revision + writes.length } : null;
-  const answer = { refused, echo };
+  const isThisPush = () => and(eq(pushes.userId, userId), eq(pushes.id, id));
+  const [claim] = await claimPush(db, { userId, id, previousId, count: rows.length });
+  if (!claim?.answer.echo) {
+    const [first] = await db.select().from(pushes).where(isThisPush());
+    if (!first) throw new Error('The push was forgotten as it came again');
+    return first.answer;
+  }
 
-  const isRepeat = (await insertPush(db, { userId, id, previousId, answer })).rowCount === 0;
-  if (isRepeat) return firstAnswer(shelf, id);
+  const { writes, refused, isAsSent } = await judgePush(shelf, putBackShared(rows, shared));
   await saveRecords(shelf, hooks, writes);
+  const { epoch, after } = claim.answer.echo;
+  const answer = {
+    refused,
+    echo: isAsSent ? { epoch, after, through: after + writes.length } : null,
+  };
+  if (!isEqual(answer, claim.answer)) await db.update(pushes).set({ answer }).where(isThisPush());
   return answer;
 }
 

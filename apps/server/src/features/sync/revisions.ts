@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { builtOnce } from '../../db/built-once';
-import type { DatabaseTransaction } from '../../db/database';
+import type { Database, DatabaseTransaction } from '../../db/database';
 import type { Shelf } from './stored-records';
 import { revisionCounters } from './tables';
 
@@ -13,7 +13,7 @@ const selectCounter = builtOnce('select_counter', (db) =>
     .where(eq(revisionCounters.userId, sql.placeholder('userId'))),
 );
 
-const lockCounter = builtOnce('lock_counter', (db) =>
+export const lockingCounter = (db: Database) =>
   db
     .insert(revisionCounters)
     .values({ userId: sql.placeholder('userId') })
@@ -21,8 +21,9 @@ const lockCounter = builtOnce('lock_counter', (db) =>
       target: revisionCounters.userId,
       set: { revision: revisionCounters.revision },
     })
-    .returning(),
-);
+    .returning();
+
+const lockCounter = builtOnce('lock_counter', lockingCounter);
 
 export const readCounter = async ({ db, userId }: Shelf) =>
   (await selectCounter(db, { userId }))[0] ?? UNUSED;
