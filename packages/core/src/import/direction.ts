@@ -2,23 +2,28 @@ import { categoryOfMerchant } from '../categorize/built-in';
 import { isPlatform, processorIn } from '../categorize/wording';
 import { categoryKind } from '../tax/categories';
 import { anyOf, fold } from '../words';
+import { rankAs } from './headings';
 import type { Direction } from './number-cell';
 
 const TYPE_IN =
   anyOf(`CREDIT(?! CARD), CRDT, CR, ^CT?$, DEPOSIT, DEP, DIRECTDEP, ^DEPOT, REFUND, RETURN,
   INCOME(?! TAX), INCOMING, ^IN$, MONEY IN, (?<!DEBIT )RECEIVED, RECU, REMBOURSEMENT, ABONO,
-  INGRESOS?, REVENUE?S?, EARNINGS?`);
+  ^CREDITO, INGRESOS?, REVENUE?S?, EARNINGS?`);
 const TYPE_OUT =
   anyOf(`DEBIT, DBIT, DR, DB, ^DT?$, WITHDRAWAL, ^W ?DL?$, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
   FRAIS, CHECK, CHEQUE, CH[KQ], POS, ATM, EXPENSE, ^OUT$, OUTGOING, MONEY OUT, SENT, ENVOYE,
-  DEPENSE, CARGO, GASTO, EGRESO`);
+  DEPENSE, CARGO, GASTO, EGRESO, ^DEBITO, COMPRA`);
 
 /** What a cell such as `Debit`, `CR` or `+` says. */
 export function directionOfType(cell: string): Direction | null {
   if (cell === '+') return 1;
   const type = fold(cell);
   if (TYPE_IN.test(type)) return 1;
-  return TYPE_OUT.test(type) ? -1 : null;
+  if (TYPE_OUT.test(type)) return -1;
+  // A word that could head a column of money in or out means the same as a type.
+  if (type.includes(' ')) return null;
+  if (rankAs('moneyIn', type) === 0) return 1;
+  return rankAs('moneyOut', type) === 0 ? -1 : null;
 }
 
 /** A payment leaves a bank account, and arrives on a card. */

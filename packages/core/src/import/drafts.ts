@@ -21,8 +21,8 @@ export type TripDraft = Draft<'trips'> & { id: Id; day: Day };
 
 /**
  * Ids come from a row's content and its count among equal rows. So the same file on two phones gives
- * one set of records, and two equal tolls stay two. A fee that is added back and a count of trips
- * change no id, because a phone on 1.1.0 reads the row without them.
+ * one set of records, and two equal tolls stay two. A fee that is added back, a count of trips and
+ * an OFX purchase date change no id, because a phone on 1.1.0 reads the row without them.
  */
 function idMaker(...scope: string[]) {
   const counts = new Map<string, number>();
@@ -38,11 +38,11 @@ export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'
   const idOf = idMaker('transactions', businessId, account.id);
   const merchantOf = merchantCleaner();
   return (row: StatementRow): LineDraft[] => {
-    const { date, amountCents, description, feeCents, netCents, original } = row;
+    const { date, postedOn, amountCents, description, feeCents, netCents, original } = row;
     const written =
       netCents ?? (original ? original.amountCents * Math.sign(amountCents) : amountCents);
     const line: LineDraft = {
-      id: idOf(`${date} ${written} ${description}`),
+      id: idOf(`${postedOn ?? date} ${written} ${description}`),
       businessId,
       accountId: account.id,
       date,
@@ -56,6 +56,7 @@ export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'
       status: 'pending',
       source: 'import',
     };
+    if (postedOn) line.postedOn = postedOn;
     if (feeCents === 0) return [line];
     const fee: LineDraft = {
       ...line,

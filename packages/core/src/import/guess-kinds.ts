@@ -1,6 +1,6 @@
 import { compact, omitBy, without } from 'es-toolkit';
 import { isPlatform } from '../categorize/wording';
-import { anyOf } from '../words';
+import { anyOf, fold } from '../words';
 import { type AmountColumns, centsIn, isWrittenAsMoney } from './guess-amounts';
 import { soundsLikeExpense, soundsLikeIncome } from './guess-categories';
 import { totalsAmong } from './guess-total';
@@ -34,11 +34,39 @@ const namesIncome = ({ header }: Column) => soundsLikeIncome(header);
 const namesExpense = ({ header }: Column) => soundsLikeExpense(header);
 
 /** A figure that only describes others, such as cash back or a balance, seldom has a row to itself. */
-function standsAlone(column: Column, all: Column[]) {
+const SELDOM = 1 / 3;
+
+function shareAlone(column: Column, all: Column[]) {
   const ownRows = column.cells.filter((_, row) =>
     all.every((other) => isBlank(other.cells[row] ?? '') !== (other === column)),
   );
-  return ownRows.length > column.filled.length / 3;
+  return ownRows.length / column.filled.length;
+}
+
+interface MoneyColumns {
+  layout: AmountColumns;
+  directions: Directions;
+}
+
+const SUMMARY = anyOf('(?:SUB)?TOTA(?:LS?|LES|UX), BALANCE, SOLDE, SALDO');
+
+/** A pair of columns gives one entry a row, so a job's cost would vanish into its pay. */
+export function withSpendingApart(
+  { headers }: Sheet,
+  columns: Column[],
+  { layout, directions, mark }: MoneyColumns & { mark: DecimalMark },
+): MoneyColumns {
+  const { moneyOut, ...others } = layout;
+  const name = headers[moneyOut?.index ?? -1] ?? '';
+  const received = centsIn(layout.moneyIn, mark);
+  const isSummary = (row: number) =>
+    columns.some(({ cells }) => SUMMARY.test(fold(cells[row] ?? '')));
+  const sharesRow = centsIn(moneyOut, mark).some(
+    (spent, row) => spent && received[row] && !isSummary(row),
+  );
+  return sharesRow && isDirectionName(name)
+    ? { layout: others, directions: { [name]: -1, ...directions } }
+    : { layout, directions };
 }
 
 /** Columns for one kind of money each, such as Tips or Fuel, and the main columns that remain. */
@@ -46,7 +74,7 @@ export function guessColumnDirections(
   { headers }: Sheet,
   columns: Column[],
   { layout, mark, listsSales }: { layout: AmountColumns; mark: DecimalMark; listsSales: boolean },
-): { layout: AmountColumns; directions: Directions } {
+): MoneyColumns {
   const { amount, moneyOut, moneyIn, balance, fee } = layout;
   const numbers = holding(columns, 'numbers');
   const chosen = compact([amount, moneyOut, moneyIn]);
@@ -82,8 +110,10 @@ export function guessColumnDirections(
 
   const mayAddToIncome = (kind: Column) =>
     income && [income, kind].every((column) => namesIncome(column) && !isTotal(column));
+  // Where no header names the money, one row to itself is reason enough to ask about a column.
+  const leastAlone = main.length > 0 ? SELDOM : 0;
   const isApart = (kind: Column) =>
-    standsAlone(kind, [...main, ...kinds]) || (!spending && namesExpense(kind));
+    shareAlone(kind, [...main, ...kinds]) > leastAlone || (!spending && namesExpense(kind));
   // Two columns that take turns are the two directions, unless both are named for the same one.
   const isMisread = (kind: Column) =>
     !chosen.includes(kind) ||

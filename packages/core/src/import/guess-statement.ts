@@ -5,7 +5,7 @@ import { readFlag } from './flag-cell';
 import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessCategoryDirections } from './guess-categories';
 import { grossAndFee, guessFee } from './guess-fee';
-import { guessColumnDirections } from './guess-kinds';
+import { guessColumnDirections, withSpendingApart } from './guess-kinds';
 import { guessSign } from './guess-sign';
 import {
   currencyInHeader,
@@ -23,8 +23,10 @@ const CARD_HEADER = anyOf(
   '^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE',
 );
 const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
-const METHOD_HEADER = anyOf('METHOD, PAID (?:WITH|BY), MODE DE PAIEMENT');
-const MEANS = anyOf('CASH, CREDIT, DEBIT, CARD, CHECK, CHEQUE, VISA, MASTERCARD, AMEX, TRANSFER');
+const METHOD_HEADER = anyOf('METHOD, PAID (?:WITH|BY), MODE DE PAIEMENT, METODO, PAGO, PAGADO CON');
+const MEANS = anyOf(`CASH, EFECTIVO, CREDITO?, DEBITO?, CARD, TARJETA, CHECK, CHEQUE, VISA,
+  MASTERCARD, AMEX, TRANSFER(?:ENCIA)?`);
+const CASH = /^(?:CASH|EFECTIVO)$/;
 const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
 
@@ -51,7 +53,7 @@ const directionCount = ({ filled }: Column) =>
 /** Cash, a check or a credit card says how money moved, and not which way. */
 const listsMeans = ({ header, filled }: Column) =>
   [TILL_HEADER, METHOD_HEADER].some((words) => words.test(header)) ||
-  (filled.some((cell) => fold(cell) === 'CASH') && filled.every((cell) => MEANS.test(fold(cell))));
+  (filled.some((cell) => CASH.test(fold(cell))) && filled.every((cell) => MEANS.test(fold(cell))));
 
 /** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
 function typeColumnOf(text: Column[]): Column | undefined {
@@ -109,10 +111,10 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
   const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !guessed.balance;
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
-  const { layout, directions: columnDirections } = guessColumnDirections(sheet, rest, {
-    layout: guessed,
+  const kinds = guessColumnDirections(sheet, rest, { layout: guessed, mark, listsSales });
+  const { layout, directions: columnDirections } = withSpendingApart(sheet, rest, {
+    ...kinds,
     mark,
-    listsSales,
   });
   const amounts = billed && layout.amount ? { ...layout, amount: billed.amount } : layout;
   const unnamed = numbers.filter(

@@ -1,5 +1,7 @@
 import { escape, unescape } from 'es-toolkit';
+import { daysBetween } from '../day';
 import { inBatches, type Progress } from '../progress';
+import { readDay } from './date-cell';
 import { checkRowCount, ROWS_PER_BATCH } from './limits';
 import type { Sheet, SheetRow } from './sheet';
 
@@ -33,11 +35,23 @@ function fieldReader(text: string) {
 const isSignedByType = (text: string) =>
   /<TRNTYPE>\s*DEBIT/i.test(text) && !/<TRNAMT>\s*-/i.test(text);
 
-function cellsOf(entry: string, needsType: boolean): string[] {
+const MAX_DAYS_TO_POST = 60;
+
+/** A day long before the posting, such as 1970-01-01, stands for none. */
+function dayMade(...cells: [made: string, posted: string]) {
+  const [made, posted] = cells.map((cell) => readDay(cell, 'ymd'));
+  if (!made || !posted) return undefined;
+  return made < posted && daysBetween(made, posted) <= MAX_DAYS_TO_POST ? made : undefined;
+}
+
+function rowOf(entry: string, line: number, shared: string[], needsType: boolean): SheetRow {
   const field = fieldReader(entry.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i, 1).join());
   const memo = field('MEMO');
   const name = field('NAME') || memo || `${field('TRNTYPE')} ${field('CHECKNUM')}`.trim();
-  return [field('DTPOSTED'), name, memo, field('TRNAMT'), needsType ? field('TRNTYPE') : ''];
+  const type = needsType ? field('TRNTYPE') : '';
+  const cells = [field('DTPOSTED'), name, memo, field('TRNAMT'), type, ...shared];
+  const made = field('DTUSER');
+  return made ? { line, cells, madeOn: dayMade(made, field('DTPOSTED')) } : { line, cells };
 }
 
 /** OFX, QFX and QBO files as a sheet like any other. */
@@ -53,7 +67,7 @@ export async function ofxSheet(text: string, progress: Progress): Promise<Sheet>
   const rows: SheetRow[] = [];
   await inBatches(entries, ROWS_PER_BATCH, progress, (batch) => {
     for (const { entry, shared } of batch) {
-      rows.push({ line: rows.length + 1, cells: [...cellsOf(entry, needsType), ...shared] });
+      rows.push(rowOf(entry, rows.length + 1, shared, needsType));
     }
   });
   const accountKind = /<CCSTMTRS>/i.test(text) ? 'card' : 'bank';

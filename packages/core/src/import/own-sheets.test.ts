@@ -6,7 +6,40 @@ import { answeredAs, withColumn } from './mapping';
 
 const linesOf = ({ rows }) => rows.map(({ date, amountCents }) => `${date} ${amountCents}`).sort();
 
+describe('a list of jobs with what each paid and cost', () => {
+  const jobs = (headers) => `Fecha,Concepto,${headers}
+    2026-06-03,Pasto,$60,
+    2026-06-09,Mantillo,$350,$120
+    2026-06-15,Gasolina,,$45.50
+    2026-06-27,Poda,$500,$35`;
+  const TOTALS = { inCents: 91_000, outCents: -20_050, unreadable: [] };
+
+  it.each(['Income,Expenses', 'Cobré,Gasté'])('keeps the two apart under %s', async (headers) => {
+    expect(await readFile(jobs(headers))).toMatchObject(TOTALS);
+  });
+
+  it('asks about both columns under words of its own', async () => {
+    const columnDirections = { Mío: 1, Vivero: -1 };
+    expect(await readFile(jobs('Mío,Vivero'), 'US', { columnDirections })).toMatchObject({
+      ...TOTALS,
+      questions: [{ topic: 'columns', names: ['Mío', 'Vivero'] }],
+    });
+  });
+});
+
 describe('a ledger', () => {
+  it.each([
+    ['Forma de pago', 'Débito'],
+    ['Tipo', 'Efectivo'],
+  ])('takes Crédito for a card under %s, beside %s', async (header, means) => {
+    const preview = await readFile(`Fecha,Concepto,${header},Monto
+      2026-11-16,Elm,Crédito,42.50
+      2026-11-17,Pike,Débito,10.00
+      2026-11-18,Pike,Débito,10.00
+      2026-11-27,Moss,${means},8.99`);
+    expect(preview).toMatchObject({ inCents: 0, outCents: -7149 });
+  });
+
   it.each(
     Object.entries({
       'each date once': `
@@ -132,6 +165,16 @@ describe('a ledger', () => {
         16/11/2026,Gasto,Gasolina,42.50
         16/11/2026,Cobro,Jardín,1200.00
         27/11/2026,Compra,Guantes,8.99`,
+      'types in the words that head columns': `
+        Fecha,Concepto,Tipo,Monto
+        16/11/2026,Elm,Retiro,42.50
+        16/11/2026,Orr,Depósito,1200.00
+        27/11/2026,Moss,Retiro,8.99`,
+      'debits and credits, in Spanish': `
+        Fecha,Concepto,Tipo,Monto
+        16/11/2026,Elm,Débito,42.50
+        16/11/2026,Orr,Crédito,1200.00
+        27/11/2026,Moss,Compra,8.99`,
       'a dated opening balance and total, in Spanish': `
         Fecha,Concepto,Entradas,Salidas
         01/11/2026,Saldo inicial,500.00,

@@ -16,6 +16,8 @@ import { amountReader, oneWayReader } from './signed-amount';
 export interface StatementRow extends Pick<Transaction, 'original'> {
   line: number;
   date: Day;
+  /** The day in the file's date column, where the purchase was made earlier. */
+  postedOn?: Day;
   /** Money in is positive. */
   amountCents: Cents;
   description: string;
@@ -132,7 +134,8 @@ export function readStatement(
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
     const [amountCents, feeCents] = [converted(amount), converted(-fee)];
     const description = compact([wording, kind]).join(' - ').slice(0, MAX_NOTE_LENGTH);
-    return { line: row.line, date, amountCents, description, feeCents, netCents, original };
+    const entry = { line: row.line, date, amountCents, description, feeCents, netCents, original };
+    return row.madeOn ? { ...entry, date: row.madeOn, postedOn: date } : entry;
   }
 
   return readRows(sheet, mapping, progress, centsOf, (row, date) => {

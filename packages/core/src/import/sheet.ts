@@ -1,4 +1,5 @@
 import { countBy, maxBy, range, zip } from 'es-toolkit';
+import type { Day } from '../day';
 import { derivedId } from '../id';
 import { isDate } from './date-cell';
 import { isHeading } from './headings';
@@ -8,6 +9,8 @@ export interface SheetRow {
   /** Where it begins in a CSV file, or its place among an OFX file's transactions. */
   line: number;
   cells: string[];
+  /** When a purchase was made, where an OFX file gives that beside the day it was posted. */
+  madeOn?: Day;
 }
 
 /** A file as a table of text, before anything is known of its columns. */

@@ -130,7 +130,8 @@ async function newOfStatement(
   const drafts = unseenDrafts.filter((line) => !covered.has(line));
   for (const id of ids) seenIds.add(id);
 
-  const period = periodOf(rows);
+  // A file lists every line posted in its days, but not every purchase made just before them.
+  const period = periodOf(rows.map((row) => (row.postedOn ? { date: row.postedOn } : row)));
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownIds: [...seenIds], differingCount, undoneIds };
   const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(

@@ -54,7 +54,40 @@ async function phone(businessFields = {}) {
   return { store, business, open, bring, entries, idsIn, undo, acceptAll };
 }
 
+describe('an OFX file with the days of its purchases', () => {
+  const toll = (dates) => `<OFX><STMTTRN>${dates}<TRNAMT>-2.75<NAME>ELM TOLL</STMTTRN></OFX>`;
+
+  it.each([
+    ['20261231', { date: '2026-12-31', postedOn: '2027-01-04' }],
+    ['19700101', { date: '2027-01-04' }],
+    ['00000000', { date: '2027-01-04' }],
+  ])('books a purchase of %s as %o', async (made, entry) => {
+    const { bring, entries } = await phone();
+    await bring(toll(`<DTPOSTED>20270104<DTUSER>${made}`));
+    expect(await entries()).toMatchObject([entry]);
+  });
+
+  it.each([
+    ['knows a line that was imported by its posting day', '20270104', 1],
+    ['keeps an equal purchase that was posted in the next statement', '20261231', 2],
+  ])('%s', async (_, posted, count) => {
+    const { bring, entries } = await phone();
+    await bring(toll(`<DTPOSTED>${posted}`));
+    await bring(toll('<DTPOSTED>20270104<DTUSER>20261231'));
+    expect(await entries()).toHaveLength(count);
+  });
+});
+
 describe('a statement', () => {
+  it('adds nothing for a job that an earlier import took as its pay less its cost', async () => {
+    const { bring, entries } = await phone();
+    const jobs = 'Date,Payee,Income,Expenses\n2026-11-03,Orr,350.00,120.00\n2026-11-04,Elm,,45.00';
+    const columns = { date: 0, description: 1, moneyIn: 2, moneyOut: 3 };
+    await bring(jobs, { corrections: { columns, columnDirections: {} } });
+    await bring(jobs);
+    expect(await entries()).toMatchObject([{ amountCents: 23_000 }, { amountCents: -4500 }]);
+  });
+
   it('arrives pending, with clean names and suggestions', async () => {
     const { store, business, bring, entries } = await phone();
     await store.write([
