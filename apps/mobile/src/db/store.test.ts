@@ -1,8 +1,9 @@
 import { remove, update, upsert } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
-import { addBusiness, expense, testStore } from '../../../../test/support/store';
+import { libsqlDriver } from '../../../../dev/node/libsql-driver';
+import { addBusiness, emptyStore, expense, testStore } from '../../../../test/support/store';
 import { localQueue, localSetting } from './store';
 
 const volume = localSetting('volume', z.int(), 3);
@@ -124,4 +125,19 @@ test('records, settings and queues change together, and listeners hear of it onc
   await store.transaction(work);
   expect(await contents()).toEqual([1, 9, ['c']]);
   expect(heard).toEqual([['transactions', volume.topic, letters.topic]]);
+});
+
+test('a small setting stays in memory, and a file does not', async () => {
+  const driver = libsqlDriver();
+  const store = await emptyStore({ driver });
+  const reads = vi.spyOn(driver, 'all');
+  const kept = localSetting('kept', z.string(), '');
+  await store.setLocal(kept, 'small');
+  expect(await store.local(kept)).toBe('small');
+  expect(reads).not.toHaveBeenCalled();
+
+  const photo = 'x'.repeat(500_000);
+  await store.setLocal(kept, photo);
+  expect([await store.local(kept), await store.local(kept)]).toEqual([photo, photo]);
+  expect(reads).toHaveBeenCalledTimes(2);
 });
