@@ -132,6 +132,21 @@ test('both pages in the outbox outlast a restart, as does an edit to a row of ei
     expect(await b.store.find('transactions', id)).toMatchObject({ note: 'edited' });
 });
 
+test('a row that is put right while its refusal is on the way loses none of its edits', async () => {
+  const { a, b, businessId, settle } = await twoPhones(server);
+  await a.store.write([
+    update('businesses', businessId, { country: 'CA', name: 'Renamed' }),
+    ...Array.from({ length: PUSH_PAGE.rows }, () => expense(businessId)),
+  ]);
+  a.link.fetch = async (url, request) => {
+    await a.store.write([update('businesses', businessId, { country: 'US' })]);
+    return fetch(url, request);
+  };
+  expect(await a.syncUp()).toMatchObject({ unsynced: 0 });
+  await settle();
+  expect(await b.store.find('businesses', businessId)).toMatchObject({ name: 'Renamed' });
+});
+
 test('a phone does not download what it has just sent', async () => {
   const { a, edit } = await twoPhones(server);
   await edit(a, { note: 'mine' });

@@ -70,7 +70,7 @@ export const push = defineRoute({
   path: '/v2/sync/push',
   input: z.object({
     id: Id,
-    /** This phone's last push. It has that answer, so the server needn't keep it for ever. */
+    /** This phone's last answered push, which the server therefore needn't keep for ever. */
     previousId: Id.nullable().default(null),
     shared: SharedFields,
     rows: z.array(PushedRow).max(PUSH_PAGE.rows).refine(areDistinct),

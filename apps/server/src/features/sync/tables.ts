@@ -67,7 +67,7 @@ export const pushes = pgTable(
   {
     userId: ownerId(),
     id: uuid().notNull(),
-    /** The same phone's push before this one, whose answer it has. */
+    /** An earlier push of the same phone, whose answer it has. */
     previousId: uuid(),
     receivedAt: instant().notNull().defaultNow(),
     answer: jsonb().$type<PushAnswer>().notNull(),
