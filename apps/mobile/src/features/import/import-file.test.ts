@@ -76,6 +76,14 @@ describe('an OFX file with the days of its purchases', () => {
     await bring(toll('<DTPOSTED>20270104<DTUSER>20261231'));
     expect(await entries()).toHaveLength(count);
   });
+
+  it('leaves to the queue a lone line that a CSV worded otherwise on its posting day', async () => {
+    const { bring, entries, acceptAll } = await phone();
+    await bring('Date,Description,Amount\n2027-01-04,ELM TOLL 0042,-2.75');
+    await bring(toll('<DTPOSTED>20270104<DTUSER>20261231'));
+    await acceptAll();
+    expect(await entries()).toHaveLength(1);
+  });
 });
 
 describe('a statement', () => {
