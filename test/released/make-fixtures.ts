@@ -27,7 +27,7 @@ async function keepPhone(server, owner) {
   await syncUp();
 
   link.fetch = offline;
-  await store.write([expense(businessId, { merchant: 'In the outbox' })]);
+  await store.write([expense(businessId, { merchant: 'In the outbox' }), expense(businessId)]);
   await sync.now();
   await store.write([expense(businessId, { merchant: 'Behind the outbox' })]);
   await keepReceipt(store, PHOTO, { businessId, scannedOn: today });
