@@ -51,10 +51,12 @@ const joinedTo = (own: Transaction, line: Transaction): Patch<'transactions'> =>
   ...(wasBankedEarlier(own, line) && { date: line.date }),
 });
 
-const taxShare = (payment: Transaction, line: Transaction) =>
-  mapValues(pick(line, ['gstCents', 'qstCents', 'otherTaxCents']), (tax) =>
+function taxShare(payment: Transaction, line: Transaction) {
+  const { gstCents, qstCents, otherTaxCents } = line;
+  return mapValues({ gstCents, qstCents, otherTaxCents }, (tax) =>
     cents(Math.round((tax * payment.amountCents) / line.amountCents)),
   );
+}
 
 /** Each payment keeps its own amount, customer and parts. One of them takes the deposit's slip. */
 function acceptDeposit([line, ...payments]: Match['entries']): Change[] {
