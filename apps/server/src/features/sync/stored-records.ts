@@ -62,7 +62,9 @@ export const anyOwner = (db: Database): Owner => ({ db, userId: sql.placeholder(
 export const ownedBy = ({ userId }: Owner, ...conditions: (SQL | undefined)[]) =>
   and(eq(records.userId, userId), ...conditions);
 
-export const hasIdIn = (ids: Id[]) => sql`${records.id} = any(${sql.param(ids)})`;
+/** Given a list, PostgreSQL may read the whole index of an owner who is newer than its statistics. */
+export const hasIdIn = (ids: Id[]) =>
+  ids.length === 1 ? sql`${records.id} = ${ids[0]}` : sql`${records.id} = any(${sql.param(ids)})`;
 
 export const selectRecords = (owner: Owner, ...conditions: (SQL | undefined)[]) =>
   owner.db
