@@ -8,21 +8,17 @@ import {
   rankAs,
   TAX_HEADER,
 } from './headings';
-import { type DecimalMark, readAmount } from './number-cell';
-import { type Column, holding, named, shareOf } from './profile';
+import { centsIn, type Column, holding, named, shareOf } from './profile';
 
 /** Either one signed column, or one for each direction. */
 export type AmountColumns = Partial<
   Record<'amount' | 'moneyOut' | 'moneyIn' | 'balance' | 'fee', Column>
 >;
 
-export const centsIn = (column: Column | undefined, mark: DecimalMark) =>
-  column?.cells.map((cell) => readAmount(cell, mark)?.cents ?? null) ?? [];
-
 /** Each sampled row's amount, signed as the columns have it. */
-export function writtenAmounts({ amount, moneyOut, moneyIn }: AmountColumns, mark: DecimalMark) {
-  if (amount) return centsIn(amount, mark).map((value) => value ?? 0);
-  const [spent, received] = [centsIn(moneyOut, mark), centsIn(moneyIn, mark)];
+export function writtenAmounts({ amount, moneyOut, moneyIn }: AmountColumns) {
+  if (amount) return centsIn(amount).map((value) => value ?? 0);
+  const [spent, received] = [centsIn(moneyOut), centsIn(moneyIn)];
   return (moneyOut ? spent : received).map(
     (_, row) => Math.abs(received[row] ?? 0) - Math.abs(spent[row] ?? 0),
   );
@@ -47,26 +43,24 @@ export const GOOD_FIT = 0.7;
 export const GROSS = anyOf('GROSS');
 
 /** Whether nearly every row has an amount in one of the two columns, and none has it in both. */
-function takeTurns(left: Column, right: Column, mark: DecimalMark) {
-  const rows = zip(centsIn(left, mark), centsIn(right, mark));
+function takeTurns(left: Column, right: Column) {
+  const rows = zip(centsIn(left), centsIn(right));
   return shareOf(rows, ([a, b]) => !a !== !b) > 0.75 && rows.every(([a, b]) => !a || !b);
 }
 
 export const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 
 /** Beside money out, money in is what arrived after the fee. */
-const netTotalsAmong = (columns: Column[], mark: DecimalMark) =>
-  totalsAmong(columns, mark).filter(({ header }) => !(GROSS.test(header) && named('fee', columns)));
+const netTotalsAmong = (columns: Column[]) =>
+  totalsAmong(columns).filter(({ header }) => !(GROSS.test(header) && named('fee', columns)));
 
 /** The other direction may be called anything. "Payments" is whichever way `side` is not. */
-const oppositeOf = (side: Column | undefined, columns: Column[], mark: DecimalMark) =>
+const oppositeOf = (side: Column | undefined, columns: Column[]) =>
   side &&
-  without([...netTotalsAmong(columns, mark), ...columns], side).find(
+  without([...netTotalsAmong(columns), ...columns], side).find(
     (column) =>
       PAYMENTS_HEADER.test(column.header) ||
-      (centsIn(side, mark).some(Boolean) &&
-        isWrittenAsMoney(column) &&
-        takeTurns(side, column, mark)),
+      (centsIn(side).some(Boolean) && isWrittenAsMoney(column) && takeTurns(side, column)),
   );
 
 const TOTAL = /^(?:GRAND |MONTANT )?(?:TOTAL|TTC)(?: PAID| AMOUNT| COST)?$/;
@@ -83,19 +77,19 @@ const NO_PART = anyOf('FEES?, FRAIS, COMM?ISS?ION, CHARGES?, ROUND ?UP, RATE, TA
 export const SELLERS_FEE = anyOf('LATE, DELIVERY, SHIPPING, CLEANING, TRAVEL, LIVRAISON, RETARD');
 
 /** `Paid` or `Cost` may name one direction of two, or a figure beside the price. */
-const isInDoubt = (amount: Column, columns: Column[], mark: DecimalMark) =>
+const isInDoubt = (amount: Column, columns: Column[]) =>
   LOOSE_AMOUNT_HEADER.test(amount.header) &&
-  columns.some((other) => other.header === 'PRICE' || takeTurns(amount, other, mark));
+  columns.some((other) => other.header === 'PRICE' || takeTurns(amount, other));
 
 /** A column called Amount yields only to its total. Arithmetic chooses among vaguer headers. */
-function amountAmong(columns: Column[], mark: DecimalMark) {
-  const inUse = columns.filter((column) => shareOf(centsIn(column, mark), Boolean) > 0.5);
+function amountAmong(columns: Column[]) {
+  const inUse = columns.filter((column) => shareOf(centsIn(column), Boolean) > 0.5);
   const headed = named('amount', inUse) ?? named('amount', columns);
   if (headed && rankAs('amount', headed.header) === 0) return headed;
   const parts = columns.filter(
     ({ header }) => !headed || !NO_PART.test(header) || SELLERS_FEE.test(header),
   );
-  const totals = totalsAmong(parts, mark).filter((total) => total.header && inUse.includes(total));
+  const totals = totalsAmong(parts).filter((total) => total.header && inUse.includes(total));
   if (headed && rankAs('amount', headed.header) < rankAs('amount', 'TOTAL'))
     return (
       named(
@@ -103,9 +97,7 @@ function amountAmong(columns: Column[], mark: DecimalMark) {
         totals.filter(({ header }) => /^(?:GRAND )?TOTAL/.test(header)),
       ) ?? headed
     );
-  return (
-    named('amount', totals) ?? (headed && !isInDoubt(headed, columns, mark) ? headed : totals[0])
-  );
+  return named('amount', totals) ?? (headed && !isInDoubt(headed, columns) ? headed : totals[0]);
 }
 
 /** In a till's report, sales are one of the figures that make up its amount. */
@@ -123,18 +115,18 @@ function unreadableIncome(columns: Column[]) {
   return named('moneyIn', holding(columns, 'text').filter(startsWithFigures));
 }
 
-function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): AmountColumns | null {
+function byHeaders(columns: Column[], currency?: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), moneyInAmong(numeric)];
-  const moneyOut = out ?? oppositeOf(into, numeric, mark);
-  const moneyIn = into ?? (out && unreadableIncome(columns)) ?? oppositeOf(out, numeric, mark);
+  const moneyOut = out ?? oppositeOf(into, numeric);
+  const moneyIn = into ?? (out && unreadableIncome(columns)) ?? oppositeOf(out, numeric);
   const isPairFilled = [moneyOut, moneyIn].some((column) => column?.holds === 'numbers');
   const filled = holding(columns, 'numbers');
   if (moneyOut && moneyIn && isPairFilled) {
     // In a bookkeeper's ledger a debit is money in, which a signed column beside the pair shows.
     const amount = named('amount', without(filled, moneyOut, moneyIn));
-    const rows = zip(writtenAmounts({ moneyOut, moneyIn }, mark), centsIn(amount, mark));
+    const rows = zip(writtenAmounts({ moneyOut, moneyIn }), centsIn(amount));
     const isLedger = amount && rows.every(([paired, signed]) => paired + (signed ?? 0) === 0);
     return isLedger && rows.some(([, signed]) => Number(signed) < 0)
       ? { amount, balance }
@@ -142,7 +134,7 @@ function byHeaders(columns: Column[], mark: DecimalMark, currency?: string): Amo
   }
 
   const atHome = filled.filter(({ header }) => currency && header.includes(currency));
-  const amount = named('amount', atHome) ?? totalWithTax(filled) ?? amountAmong(filled, mark);
+  const amount = named('amount', atHome) ?? totalWithTax(filled) ?? amountAmong(filled);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
   return { amount, balance };
 }
@@ -151,25 +143,25 @@ const isReference = ({ filled }: Column) =>
   shareOf(filled, (cell) => /^(?:0\d+|\d{8,})$/.test(cell)) > 0.5;
 const MAX_MONEY_COLUMNS = 8;
 
-function byContent(columns: Column[], mark: DecimalMark): AmountColumns {
+function byContent(columns: Column[]): AmountColumns {
   const numeric = holding(columns, 'numbers').filter(
     (column) =>
       !isReference(column) && !QUANTITY_HEADER.test(column.header) && !named('balance', [column]),
   );
   const all = numeric
     .slice(0, MAX_MONEY_COLUMNS)
-    .map((column) => ({ column, values: centsIn(column, mark) }));
+    .map((column) => ({ column, values: centsIn(column) }));
   const pairs: AmountColumns[] = all.flatMap((left, at) =>
     all
       .slice(at + 1)
-      .filter((right) => takeTurns(left.column, right.column, mark))
+      .filter((right) => takeTurns(left.column, right.column))
       .map((right) => ({ moneyOut: left.column, moneyIn: right.column })),
   );
   const singles = [...numeric.filter(isWrittenAsMoney), ...numeric].map((amount) => ({ amount }));
   const layouts: AmountColumns[] = [...pairs, ...singles.slice(0, MAX_MONEY_COLUMNS)];
 
   const balanced = layouts.flatMap((layout) => {
-    const amounts = writtenAmounts(layout, mark);
+    const amounts = writtenAmounts(layout);
     return all
       .filter(({ column }) => !Object.values(layout).includes(column))
       .map(({ column, values }) => ({
@@ -192,5 +184,5 @@ function withEmptyDebits(layout: AmountColumns, columns: Column[]): AmountColumn
   return moneyOut && !emptyAt(1) && !balance ? { moneyOut, moneyIn: amount } : layout;
 }
 
-export const guessAmounts = (columns: Column[], mark: DecimalMark, currency?: string) =>
-  byHeaders(columns, mark, currency) ?? withEmptyDebits(byContent(columns, mark), columns);
+export const guessAmounts = (columns: Column[], currency?: string) =>
+  byHeaders(columns, currency) ?? withEmptyDebits(byContent(columns), columns);

@@ -10,7 +10,7 @@ import {
   TRIP_COUNT_HEADER,
 } from './headings';
 import type { Question } from './mapping';
-import { type DecimalMark, readFigure } from './number-cell';
+import { readFigure } from './number-cell';
 import { type Column, holding } from './profile';
 import { weekdayOf } from './weekday';
 
@@ -20,14 +20,14 @@ const NO_OTHER_DRIVE = anyOf('COMMUT\\w+, EXPENSES?, COST');
 const LEAST_WEEKDAYS = 5;
 
 /** The columns of a log that has a row for each week. Beside its miles, they may hold hours. */
-export function weekdaysAmong(columns: Column[], total: Column | undefined, mark: DecimalMark) {
+export function weekdaysAmong(columns: Column[], total: Column | undefined) {
   const days = holding(columns, 'numbers', 'nothing').filter(({ header }) => weekdayOf(header));
   if (days.length < LEAST_WEEKDAYS) return [];
-  return !total || totalsAmong([...days, total], mark).includes(total) ? days : [];
+  return !total || totalsAmong([...days, total]).includes(total) ? days : [];
 }
 
 /** Other distances on a row, such as the way back or each app's miles, may or may not add to it. */
-function guessMore(distance: Column, numbers: Column[], mark: DecimalMark) {
+function guessMore(distance: Column, numbers: Column[]) {
   const isWayBack = WAY_BACK.test(distance.header);
   const others = numbers.filter(
     ({ header }) =>
@@ -36,8 +36,8 @@ function guessMore(distance: Column, numbers: Column[], mark: DecimalMark) {
       ![WHOLE, CLAIMED_HEADER, NO_OTHER_DRIVE].some((words) => words.test(header)) &&
       (isWayBack || !ONE_WAY_HEADER.test(header)),
   );
-  const choices = totalsAmong([...others, distance], mark).length > 0 ? [] : others;
-  const figuresOf = ({ cells }: Column) => cells.map((cell) => readFigure(cell, mark) ?? 0);
+  const choices = totalsAmong([...others, distance]).length > 0 ? [] : others;
+  const figuresOf = ({ cells, mark }: Column) => cells.map((cell) => readFigure(cell, mark) ?? 0);
   function seemsToAdd(column: Column) {
     const rows = zip(figuresOf(distance), figuresOf(column));
     // "Return" may also mean there and back.
@@ -66,12 +66,12 @@ function guessRepeats(distance: Column, columns: Column[]) {
 }
 
 /** What else on a row may add to its distance. */
-export function guessAdditions(distance: Column | undefined, columns: Column[], mark: DecimalMark) {
+export function guessAdditions(distance: Column | undefined, columns: Column[]) {
   const questions: Question[] = [];
   if (!distance || [WHOLE, CLAIMED_HEADER].some((words) => words.test(distance.header)))
     return { questions };
   const others = without(columns, distance);
-  const { choices, chosen } = guessMore(distance, holding(others, 'numbers'), mark);
+  const { choices, chosen } = guessMore(distance, holding(others, 'numbers'));
   const repeats = guessRepeats(distance, others);
   if (choices.length > 0)
     questions.push({ topic: 'more-distances', columns: choices.map(({ index }) => index) });

@@ -3,7 +3,6 @@ import { anyOf } from '../words';
 import {
   type AmountColumns,
   balanceFit,
-  centsIn,
   GOOD_FIT,
   GROSS,
   SELLERS_FEE,
@@ -11,17 +10,16 @@ import {
 } from './guess-amounts';
 import { totalsAmong } from './guess-total';
 import type { Mapping } from './mapping';
-import type { DecimalMark } from './number-cell';
-import { type Column, named, shareOf } from './profile';
+import { centsIn, type Column, named, shareOf } from './profile';
 
 const NET = anyOf('NETO?');
 const TOTAL = anyOf('TOTAL, PAYOUT, DEPOSIT(?:ED)?, RECEIVED');
 
 /** A processor's report, whose net column shows which of its figures is the gross amount. */
-export function grossAndFee(numbers: Column[], mark: DecimalMark): AmountColumns {
+export function grossAndFee(numbers: Column[]): AmountColumns {
   const fee = named('fee', numbers);
   if (!fee) return {};
-  const fees = centsIn(fee, mark);
+  const fees = centsIn(fee);
   const hasGross = numbers.some(({ header }) => GROSS.test(header));
   const isDeducted = fees.some((taken) => Number(taken) < 0);
   const nets = numbers.filter(
@@ -31,7 +29,7 @@ export function grossAndFee(numbers: Column[], mark: DecimalMark): AmountColumns
   );
   const differsByFee = (gross: Column, net: Column) =>
     shareOf(
-      zip(centsIn(gross, mark), centsIn(net, mark), fees),
+      zip(centsIn(gross), centsIn(net), fees),
       ([before, after, taken]) => Math.abs((before ?? 0) - (after ?? 0)) === Math.abs(taken ?? 0),
     ) >= GOOD_FIT;
   const amount = without(numbers, fee, ...nets).find((gross) =>
@@ -49,11 +47,7 @@ interface FeeGuess {
 }
 
 /** How a fee stands to the chosen amount, going by the other figures of the rows that have one. */
-export function guessFee(
-  layout: AmountColumns,
-  numbers: Column[],
-  { mark, listsSales }: { mark: DecimalMark; listsSales: boolean },
-): FeeGuess {
+export function guessFee(layout: AmountColumns, numbers: Column[], listsSales: boolean): FeeGuess {
   if (layout.fee) return { fee: layout.fee };
   const others = without(numbers, ...Object.values(layout));
   const fee = named(
@@ -61,8 +55,8 @@ export function guessFee(
     others.filter(({ header }) => !SELLERS_FEE.test(header)),
   );
   if (!fee) return {};
-  const amounts = writtenAmounts(layout, mark);
-  const rows = zip(amounts, centsIn(fee, mark));
+  const amounts = writtenAmounts(layout);
+  const rows = zip(amounts, centsIn(fee));
   const charged = rows.flatMap(([cents, written], row) =>
     cents && written ? { row, cents, written, taken: Math.abs(written) } : [],
   );
@@ -73,7 +67,7 @@ export function guessFee(
   // A bank may list each fee again, as a line of its own.
   if (mostly(({ taken }) => amounts.includes(-taken))) return {};
 
-  const balances = centsIn(layout.balance, mark);
+  const balances = centsIn(layout.balance);
   const afterFees = rows.map(([cents, written]) => cents - Math.abs(written ?? 0));
   const [fitAsWritten, fitAfterFees] = [
     balanceFit(amounts, balances),
@@ -85,7 +79,7 @@ export function guessFee(
   /** The share of those rows in which one of `columns` is the amount with the fee added or taken. */
   const fitOf = (columns: Column[], sign: 1 | -1) =>
     columns
-      .map((column) => centsIn(column, mark))
+      .map((column) => centsIn(column))
       .map((shown) =>
         shareOf(charged, ({ row, cents, taken }) => shown[row] === cents + sign * taken),
       )
@@ -102,7 +96,7 @@ export function guessFee(
   if (less + more >= GOOD_FIT) return { fee, feeRule: less > 0 ? 'before' : 'on-top' };
 
   // A sum is net of a fee with a minus. Any other fee in it is part of what was paid.
-  const isSumOf = (parts: Column[]) => totalsAmong(parts, mark).includes(amount);
+  const isSumOf = (parts: Column[]) => totalsAmong(parts).includes(amount);
   if (isSumOf(numbers) && !isSumOf(without(numbers, fee)))
     return mostly(({ cents, written }) => cents > 0 && written < 0)
       ? { fee, feeRule: 'after' }

@@ -1,7 +1,7 @@
 import { compact, omitBy, without } from 'es-toolkit';
 import { isPlatform } from '../categorize/wording';
 import { anyOf, fold } from '../words';
-import { type AmountColumns, centsIn, isWrittenAsMoney } from './guess-amounts';
+import { type AmountColumns, isWrittenAsMoney } from './guess-amounts';
 import { soundsLikeExpense, soundsLikeIncome } from './guess-categories';
 import { totalsAmong } from './guess-total';
 import {
@@ -14,8 +14,7 @@ import {
   TIPS_HEADER,
 } from './headings';
 import { type Directions, isDirectionName } from './mapping';
-import type { DecimalMark } from './number-cell';
-import { type Column, holding, isBlank, shareOf } from './profile';
+import { centsIn, type Column, holding, isBlank, shareOf } from './profile';
 import type { Sheet } from './sheet';
 
 const NO_KIND = anyOf('RATE, PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD');
@@ -54,14 +53,14 @@ const SUMMARY = anyOf('(?:SUB)?TOTA(?:LS?|LES|UX), BALANCE, SOLDE, SALDO');
 export function withSpendingApart(
   { headers }: Sheet,
   columns: Column[],
-  { layout, directions, mark }: MoneyColumns & { mark: DecimalMark },
+  { layout, directions }: MoneyColumns,
 ): MoneyColumns {
   const { moneyOut, ...others } = layout;
   const name = headers[moneyOut?.index ?? -1] ?? '';
-  const received = centsIn(layout.moneyIn, mark);
+  const received = centsIn(layout.moneyIn);
   const isSummary = (row: number) =>
     columns.some(({ cells }) => SUMMARY.test(fold(cells[row] ?? '')));
-  const sharesRow = centsIn(moneyOut, mark).some(
+  const sharesRow = centsIn(moneyOut).some(
     (spent, row) => spent && received[row] && !isSummary(row),
   );
   return sharesRow && isDirectionName(name)
@@ -73,7 +72,8 @@ export function withSpendingApart(
 export function guessColumnDirections(
   { headers }: Sheet,
   columns: Column[],
-  { layout, mark, listsSales }: { layout: AmountColumns; mark: DecimalMark; listsSales: boolean },
+  layout: AmountColumns,
+  listsSales: boolean,
 ): MoneyColumns {
   const { amount, moneyOut, moneyIn, balance, fee } = layout;
   const numbers = holding(columns, 'numbers');
@@ -85,7 +85,7 @@ export function guessColumnDirections(
       isDirectionName(headers[column.index]) &&
       mayNameKind(column) &&
       !holdsAll(column) &&
-      centsIn(column, mark).some(Boolean),
+      centsIn(column).some(Boolean),
   );
   const directionsOf = (some: Column[], guess: (kind: Column) => Directions[string]) =>
     Object.fromEntries(some.map((kind) => [headers[kind.index] ?? '', guess(kind)]));
@@ -94,14 +94,14 @@ export function guessColumnDirections(
   const income = main.find((column) => column !== moneyOut);
   const spending = main.find((column) => column === moneyOut);
   const isTotal = (column: Column) =>
-    /\b(?:TOTAL|GROSS|NET)\b/.test(column.header) || totalsAmong(numbers, mark).includes(column);
+    /\b(?:TOTAL|GROSS|NET)\b/.test(column.header) || totalsAmong(numbers).includes(column);
   if (amount && income) {
     // Processors differ in whether an amount holds its tip.
     const tips = kinds.filter(({ header }) => TIPS_HEADER.test(header) && !isTotal(amount));
     const refunds = numbers.filter(
-      (column) => REFUNDED.test(column.header) && centsIn(column, mark).some(Boolean),
+      (column) => REFUNDED.test(column.header) && centsIn(column).some(Boolean),
     );
-    const hasRefundLines = centsIn(amount, mark).some((cents) => Number(cents) < 0);
+    const hasRefundLines = centsIn(amount).some((cents) => Number(cents) < 0);
     const isOwnEntry = (kind: Column) =>
       refunds.includes(kind) && listsSales && !hasRefundLines && !/\bNET\b/.test(amount.header);
     const directions = directionsOf([...tips, ...refunds], (kind) => (isOwnEntry(kind) ? -1 : 0));

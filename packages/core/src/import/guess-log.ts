@@ -12,7 +12,7 @@ import {
   SELLER_HEADER,
   TRIP_COUNT_HEADER,
 } from './headings';
-import { type DecimalMark, readDistance } from './number-cell';
+import { readDistance } from './number-cell';
 import { type Column, holding, named, shareOf, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
 import { classColumnOf, tripClassOf } from './trip-class';
@@ -37,8 +37,9 @@ const isRewardMiles = (miles: Column | undefined, numbers: Column[]) =>
     named('amount', numbers)?.filled.some((cell) => /[-(]/.test(cell)));
 
 /** An odometer's readings are large, and a trip adds little to them. */
-function areReadings(start: Column, end: Column, mark: DecimalMark) {
-  const figures = ({ cells }: Column) => cells.map((cell) => readDistance(cell, mark)?.distance);
+function areReadings(start: Column, end: Column) {
+  const figures = ({ cells, mark }: Column) =>
+    cells.map((cell) => readDistance(cell, mark)?.distance);
   const isTrip = ([from = NaN, to = NaN]: (number | undefined)[]) =>
     from >= 1000 && to > from && to < from * 1.25;
   return shareOf(zip(figures(start), figures(end)), isTrip) >= 0.7;
@@ -46,7 +47,7 @@ function areReadings(start: Column, end: Column, mark: DecimalMark) {
 
 const BARE_READING = /^\d{2,3},?\d{3}(?:\.\d)?$/;
 
-function odometersOf(numbers: Column[], mark: DecimalMark) {
+function odometersOf(numbers: Column[]) {
   const candidates = numbers.filter(
     ({ header, filled }) =>
       ODOMETER_HEADER.test(header) ||
@@ -54,7 +55,7 @@ function odometersOf(numbers: Column[], mark: DecimalMark) {
   );
   for (const startOdometer of candidates) {
     const endOdometer = numbers[numbers.indexOf(startOdometer) + 1];
-    if (endOdometer && areReadings(startOdometer, endOdometer, mark))
+    if (endOdometer && areReadings(startOdometer, endOdometer))
       return { startOdometer, endOdometer };
   }
   return {
@@ -70,16 +71,17 @@ const mayAddToDistance = ({ header }: Column) =>
   header === 'TOTAL' ||
   TRIP_COUNT_HEADER.test(header);
 
-function distanceColumnOf(lengths: Column[], mark: DecimalMark) {
+function distanceColumnOf(lengths: Column[]) {
   const whole = lengths.filter(({ header }) => !ONE_WAY_HEADER.test(header));
-  const namesUnit = (cell: string) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? '');
-  const totals = totalsAmong(lengths.filter(mayAddToDistance), mark);
+  const namesUnit = ({ filled, mark }: Column) =>
+    filled.every((cell) => ['mi', 'km'].includes(readDistance(cell, mark)?.unit ?? ''));
+  const totals = totalsAmong(lengths.filter(mayAddToDistance));
   const headed = named('distance', [...totals, ...whole]) ?? named('distance', lengths);
   const bareTotal = totals.find(({ header }) => header === 'TOTAL');
   return (
     (headed && !BUSINESS_HEADER.test(headed.header) ? bareTotal : undefined) ??
     headed ??
-    lengths.find(({ header, filled }) => !ODOMETER_HEADER.test(header) && filled.every(namesUnit))
+    lengths.find((column) => !ODOMETER_HEADER.test(column.header) && namesUnit(column))
   );
 }
 
@@ -99,24 +101,24 @@ function wordingColumns(text: Column[]) {
 }
 
 /** The columns and unit of a mileage log, or null if no column holds distances. */
-export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
+export function guessLog(sheet: Sheet, columns: Column[]) {
   const tripClass = classColumnOf(columns);
   const others = columns.filter((column) => column !== tripClass);
   const numbers = holding(others, 'numbers');
-  const odometers = odometersOf(numbers, mark);
+  const odometers = odometersOf(numbers);
   const lengths = numbers.filter((column) => !Object.values(odometers).includes(column));
   // Beside odometer readings, a column called just Business holds distances.
   const ofClass = (wanted: string) =>
     odometers.endOdometer &&
     lengths.find(({ header }) => !/COMMUT/.test(header) && tripClassOf(header) === wanted);
   const distances = {
-    distance: distanceColumnOf(lengths, mark) ?? ofClass('business'),
+    distance: distanceColumnOf(lengths) ?? ofClass('business'),
     personalDistance: named('personalDistance', lengths) ?? ofClass('personal'),
     ...odometers,
   };
   const titles = sheet.preamble.flatMap(({ cells }) => cells).join(' ');
   const isOfDistances = distances.distance ?? rankAs('distance', fold(titles)) >= 0;
-  const weekdays = isOfDistances ? weekdaysAmong(others, distances.distance, mark) : [];
+  const weekdays = isOfDistances ? weekdaysAmong(others, distances.distance) : [];
   const hasReadings = distances.startOdometer && distances.endOdometer;
   if (!distances.distance && !hasReadings && weekdays.length === 0) return null;
 
@@ -145,7 +147,6 @@ export function guessLog(sheet: Sheet, columns: Column[], mark: DecimalMark) {
   const { questions, ...additions } = guessAdditions(
     hasReadings ? undefined : distance,
     others.filter(({ header }) => (unitIn([header]) ?? unit) === unit),
-    mark,
   );
   if (!unit) questions.push({ topic: 'unit' });
   return {

@@ -31,16 +31,16 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
   const sharesDates = date ? seemsToShareDates(sheet, date.index) : null;
   const sharingQuestions: Question[] = sharesDates === null ? [] : [{ topic: 'shared-dates' }];
-  const others = (
+  const besideDate = (
     date && sharesDates ? profileOf(withSharedDates(sheet, date.index)) : profile
   ).filter(({ index }) => index !== date?.index);
 
-  const shownMark = decimalMarkOf(holding(others, 'numbers').flatMap(({ filled }) => filled));
-  const log = guessLog(sheet, others, shownMark ?? '.');
+  const shownMark = decimalMarkOf(holding(besideDate, 'numbers').flatMap(({ filled }) => filled));
+  const others = besideDate.map((column) => ({ ...column, mark: shownMark ?? column.mark }));
+  const log = guessLog(sheet, others);
   // A driver's list of rides serves both as a log and as a statement.
   const listsPay = holding(others, 'numbers').some(({ header }) => PAY_HEADER.test(header));
-  const statement =
-    !log || listsPay ? guessStatement(sheet, others, shownMark ?? '.', currency) : null;
+  const statement = !log || listsPay ? guessStatement(sheet, others, currency) : null;
   const kindQuestions: Question[] = log && statement ? [{ topic: 'kind' }] : [];
   const mayListBills = !log && !statement?.settings.isCard;
   const paid = date && mayListBills ? paidColumnBeside(date, others, dates.dateOrder) : undefined;

@@ -1,9 +1,9 @@
 import { median, sum } from 'es-toolkit';
 import { directionOfType, leaningOf } from './direction';
-import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, writtenAmounts } from './guess-amounts';
+import { type AmountColumns, balanceFit, GOOD_FIT, writtenAmounts } from './guess-amounts';
 import { rankAs } from './headings';
-import { type DecimalMark, readAmount } from './number-cell';
-import { type Column, shareOf } from './profile';
+import { readAmount } from './number-cell';
+import { centsIn, type Column, shareOf } from './profile';
 
 interface Evidence extends AmountColumns {
   /** The type column, if it is what signs the amounts. */
@@ -15,7 +15,6 @@ interface Evidence extends AmountColumns {
   isCard: boolean;
   /** The headers speak of customers, and of no sellers. */
   listsSales: boolean;
-  mark: DecimalMark;
 }
 
 interface SignGuess {
@@ -31,7 +30,6 @@ function stated({
   moneyOut,
   moneyIn,
   direction,
-  mark,
   listsSales,
   isCard,
 }: Evidence): SignGuess | null {
@@ -53,7 +51,7 @@ function stated({
     );
     return { isSignReversed: false, isSure: isSure || new Set(direction.filled).size > 1 };
   }
-  const marks = amount?.filled.map((cell) => readAmount(cell, mark)?.direction) ?? [];
+  const marks = amount?.filled.map((cell) => readAmount(cell, amount.mark)?.direction) ?? [];
   if (marks.includes(-1)) return surely(false);
   // Where only credits are marked, the rest are charges.
   return marks.includes(1) ? surely(true) : null;
@@ -79,12 +77,12 @@ function othersAreCredits(amounts: number[], descriptions: string[]) {
 export function guessSign(evidence: Evidence): SignGuess {
   const outright = stated(evidence);
   if (outright) return outright;
-  const { descriptions, isCard, mark, fee, amount, balance } = evidence;
+  const { descriptions, isCard, fee, amount, balance } = evidence;
   // A processor lists sales as positive, whatever trade its customers are in.
   if (fee) return surely(false);
   if (evidence.listsSales && !isCard) return { isSignReversed: false, isSure: false };
 
-  const amounts = writtenAmounts(evidence, mark);
+  const amounts = writtenAmounts(evidence);
   const positiveShare = shareOf(amounts.filter(Boolean), (value) => value > 0);
   const votes = votesOf(amounts, evidence);
   const agreement = sum(votes);
@@ -93,7 +91,7 @@ export function guessSign(evidence: Evidence): SignGuess {
   const isBalanced =
     !isCard &&
     !balance?.header.endsWith('TOTAL') &&
-    balanceFit(amounts, centsIn(balance, mark)) >= GOOD_FIT;
+    balanceFit(amounts, centsIn(balance)) >= GOOD_FIT;
   const looksLikeCard = isCard || (!isBalanced && othersAreCredits(amounts, descriptions));
 
   if (isClear && agreement > 0) return surely(false);

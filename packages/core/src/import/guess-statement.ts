@@ -2,7 +2,7 @@ import { compact, sortBy, uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
 import { readFlag } from './flag-cell';
-import { type AmountColumns, balanceFit, centsIn, GOOD_FIT, guessAmounts } from './guess-amounts';
+import { type AmountColumns, balanceFit, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessCategoryDirections } from './guess-categories';
 import { grossAndFee, guessFee } from './guess-fee';
 import { guessColumnDirections, withSpendingApart } from './guess-kinds';
@@ -15,8 +15,7 @@ import {
   TILL_HEADER,
 } from './headings';
 import type { Question } from './mapping';
-import type { DecimalMark } from './number-cell';
-import { type Column, holding, named, shareOf, wordiestOf } from './profile';
+import { centsIn, type Column, holding, named, shareOf, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
 
 const CARD_HEADER = anyOf(
@@ -43,9 +42,8 @@ function wordingColumns(text: Column[]) {
 const marksPaid = ({ header, filled }: Column) =>
   PAID_MARK_HEADER.test(header) && filled.every((cell) => readFlag(cell) !== null);
 
-const isUnsigned = (amount: Column | undefined, mark: DecimalMark) =>
-  amount !== undefined &&
-  shareOf(centsIn(amount, mark), (value) => value !== null && value < 0) === 0;
+const isUnsigned = (amount: Column | undefined) =>
+  amount !== undefined && shareOf(centsIn(amount), (value) => value !== null && value < 0) === 0;
 
 const directionCount = ({ filled }: Column) =>
   new Set(filled.map(directionOfType).filter(Boolean)).size;
@@ -69,14 +67,14 @@ function typeColumnOf(text: Column[]): Column | undefined {
 }
 
 /** Unsigned amounts beside a balance that rises and falls by them. */
-function isSignedByBalance({ amount, balance }: AmountColumns, mark: DecimalMark) {
-  const sizes = centsIn(amount, mark).map((value) => value ?? 0);
-  const balances = centsIn(balance, mark);
+function isSignedByBalance({ amount, balance }: AmountColumns) {
+  const sizes = centsIn(amount).map((value) => value ?? 0);
+  const balances = centsIn(balance);
   const oneWay = [sizes, sizes.map((size) => -size)].map((amounts) =>
     balanceFit(amounts, balances),
   );
   const eitherWay = balanceFit(sizes, balances, false);
-  return isUnsigned(amount, mark) && eitherWay >= GOOD_FIT && Math.max(...oneWay) < eitherWay;
+  return isUnsigned(amount) && eitherWay >= GOOD_FIT && Math.max(...oneWay) < eitherWay;
 }
 
 function currencyGuess(codes: string[], home: string) {
@@ -97,7 +95,7 @@ function billedColumns(columns: Column[], home: string) {
 }
 
 /** The columns and signs of a bank's, a card's or a processor's statement. */
-export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMark, home: string) {
+export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   const text = holding(columns, 'text');
   const status = named('status', text) ?? text.find(marksPaid);
   const billed = billedColumns(columns, home);
@@ -106,24 +104,21 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
   const rest = columns.filter((column) => ![status, currency, account].includes(column));
 
   const numbers = holding(rest, 'numbers');
-  const plain = guessAmounts(rest, mark, home);
-  const guessed = { ...plain, ...(plain.amount && grossAndFee(numbers, mark)) };
+  const plain = guessAmounts(rest, home);
+  const guessed = { ...plain, ...(plain.amount && grossAndFee(numbers)) };
   const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
   const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !guessed.balance;
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
-  const kinds = guessColumnDirections(sheet, rest, { layout: guessed, mark, listsSales });
-  const { layout, directions: columnDirections } = withSpendingApart(sheet, rest, {
-    ...kinds,
-    mark,
-  });
+  const kinds = guessColumnDirections(sheet, rest, guessed, listsSales);
+  const { layout, directions: columnDirections } = withSpendingApart(sheet, rest, kinds);
   const amounts = billed && layout.amount ? { ...layout, amount: billed.amount } : layout;
   const unnamed = numbers.filter(
     ({ index }) => !Object.hasOwn(columnDirections, sheet.headers[index] ?? ''),
   );
-  const { fee, feeRule = 'before', inDoubt } = guessFee(amounts, unnamed, { mark, listsSales });
+  const { fee, feeRule = 'before', inDoubt } = guessFee(amounts, unnamed, listsSales);
   const wording = wordingColumns(holding(rest, 'text'));
-  const lacksSigns = isUnsigned(amounts.amount, mark) && !amounts.fee;
-  const needsWording = lacksSigns && !isSignedByBalance(amounts, mark);
+  const lacksSigns = isUnsigned(amounts.amount) && !amounts.fee;
+  const needsWording = lacksSigns && !isSignedByBalance(amounts);
   const type = typeColumnOf(
     holding(rest, 'text').filter(
       (column) => column !== wording.description || (needsWording && directionCount(column) === 2),
@@ -154,7 +149,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
     : (hasHeader(CARD_HEADER) && !takesCards) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
-  const signsFollowBalance = !direction && isSignedByBalance(amounts, mark);
+  const signsFollowBalance = !direction && isSignedByBalance(amounts);
   const { isSignReversed, isSure } =
     sheet.declared || signsFollowBalance || isSignedByName
       ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
@@ -167,7 +162,6 @@ export function guessStatement(sheet: Sheet, columns: Column[], mark: DecimalMar
           descriptions,
           isCard,
           listsSales,
-          mark,
         });
 
   const headed = currencyInHeader(amounts.amount?.header);

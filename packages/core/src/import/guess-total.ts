@@ -1,6 +1,6 @@
 import { range, sum } from 'es-toolkit';
 import { anyOf } from '../words';
-import { type DecimalMark, readFigure } from './number-cell';
+import { readFigure } from './number-cell';
 import { type Column, isBlank, named, shareOf } from './profile';
 
 const MAX_FIGURE_COLUMNS = 16;
@@ -32,7 +32,7 @@ function isMadeOf(total: Figures, parts: Figures[]) {
 }
 
 /** The columns that others add up or multiply to, such as pay from fare and tip. Last one first. */
-export function totalsAmong(numbers: Column[], mark: DecimalMark): Column[] {
+export function totalsAmong(numbers: Column[]): Column[] {
   const all = numbers
     .filter((column) => !named('balance', [column]) && !STANDING.test(column.header))
     .slice(-MAX_FIGURE_COLUMNS)
@@ -40,7 +40,7 @@ export function totalsAmong(numbers: Column[], mark: DecimalMark): Column[] {
       column,
       figures: column.cells
         .slice(0, CHECKED_ROWS)
-        .map((cell) => (isBlank(cell) ? 0 : (readFigure(cell, mark) ?? NaN))),
+        .map((cell) => (isBlank(cell) ? 0 : (readFigure(cell, column.mark) ?? NaN))),
     }))
     .filter(({ figures }) => figures.some(Boolean));
   return all

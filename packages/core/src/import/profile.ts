@@ -2,7 +2,7 @@ import { range, sortBy, sumBy, uniq } from 'es-toolkit';
 import { isDate, readMinute } from './date-cell';
 import { foldHeader, rankAs } from './headings';
 import type { Role } from './mapping';
-import { isNumber } from './number-cell';
+import { type DecimalMark, isNumber, readAmount } from './number-cell';
 import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
 
 /** A column as a sample of rows shows it. */
@@ -14,6 +14,8 @@ export interface Column {
   cells: string[];
   filled: string[];
   holds: 'dates' | 'times' | 'numbers' | 'text' | 'nothing';
+  /** The file's, or a point until that is known. */
+  mark: DecimalMark;
 }
 
 const RUNS = 8;
@@ -49,12 +51,15 @@ function columnsOf(headers: string[], sample: SheetRow[]): Column[] {
     const cells = sample.map((row) => cellAt(row, index).slice(0, LONGEST_SAMPLED_CELL));
     const filled = cells.filter((cell) => !isBlank(cell));
     const folded = foldHeader(header.slice(0, LONGEST_SAMPLED_CELL));
-    return { index, header: folded, cells, filled, holds: contentOf(filled) };
+    return { index, header: folded, cells, filled, holds: contentOf(filled), mark: '.' };
   });
 }
 
 export const holding = (columns: Column[], ...contents: Column['holds'][]) =>
   columns.filter(({ holds }) => contents.includes(holds));
+
+export const centsIn = (column?: Column) =>
+  column?.cells.map((cell) => readAmount(cell, column.mark)?.cents ?? null) ?? [];
 
 /** Describes each column, going by the entries alone: totals and summaries would mislead. */
 export function profileOf({ headers, rows }: Sheet): Column[] {

@@ -2,12 +2,12 @@ import { memoize, sumBy } from 'es-toolkit';
 import type { Day } from '../day';
 import { anyOf, fold } from '../words';
 import { isDate, readDay, readSerialDay } from './date-cell';
-import { foldHeader, PAID_DATE_HEADER } from './headings';
+import { PAID_DATE_HEADER } from './headings';
 import { ROWS_PER_BATCH } from './limits';
 import type { Mapping } from './mapping';
 import { isNumber } from './number-cell';
 import { inBatches, type Progress } from '../progress';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 
 /** The row may be an entry, but this part of it can't be read. */
 export type Unreadable = 'date' | 'amount' | 'sign' | 'distance' | 'cells' | 'currency';
@@ -93,7 +93,7 @@ export async function readRows<Entry extends object>(
   const dayOf = memoize((cell: string) =>
     SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
   );
-  const isDatePaid = PAID_DATE_HEADER.test(foldHeader(sheet.headers[columns.date ?? -1] ?? ''));
+  const isDatePaid = PAID_DATE_HEADER.test(foldedHeaderAt(sheet, columns.date));
   const totals = totalSpotter(columns.balance);
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);

@@ -5,12 +5,12 @@ import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
 import { readFlag } from './flag-cell';
-import { currencyInHeader, foldHeader, PAID_MARK_HEADER } from './headings';
+import { currencyInHeader, PAID_MARK_HEADER } from './headings';
 import { type Columns, type Mapping, STATEMENT_ROLES } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows, type Unreadable } from './read-rows';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 import { amountReader, oneWayReader } from './signed-amount';
 
 export interface StatementRow extends Pick<Transaction, 'original'> {
@@ -88,7 +88,7 @@ export function readStatement(
   const { columns, feeRule, isCard, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
-  const statusHeader = foldHeader(sheet.headers[columns.status ?? -1] ?? '');
+  const statusHeader = foldedHeaderAt(sheet, columns.status);
   const isUnpaid = (status: string) =>
     UNPAID.test(fold(status)) ||
     (PAID_MARK_HEADER.test(statusHeader) && (!status || readFlag(status) === false));

@@ -2,7 +2,7 @@ import { countBy, maxBy, range, zip } from 'es-toolkit';
 import type { Day } from '../day';
 import { derivedId } from '../id';
 import { isDate } from './date-cell';
-import { isHeading } from './headings';
+import { foldHeader, isHeading } from './headings';
 import { isNumber } from './number-cell';
 
 export interface SheetRow {
@@ -34,6 +34,9 @@ export const MAX_COLUMNS = 200;
 
 export const cellAt = ({ cells }: SheetRow, column: number | undefined) =>
   (column === undefined ? undefined : cells[column]) ?? '';
+
+export const foldedHeaderAt = ({ headers }: Sheet, column = -1) =>
+  foldHeader(headers[column] ?? '');
 
 export function looksLikeEntry(cells: string[]) {
   const first = cells.slice(0, MAX_COLUMNS);

@@ -1,10 +1,9 @@
 import { memoize, sumBy } from 'es-toolkit';
 import { directionOfType, isPaymentType, leaningOf } from './direction';
-import { foldHeader } from './headings';
 import type { Mapping } from './mapping';
 import { type DecimalMark, readAmount } from './number-cell';
 import { isBlank } from './profile';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 
 const SAMPLED_ROWS = 500;
 
@@ -65,9 +64,9 @@ function directionReader(sheet: Sheet, mapping: Mapping) {
     ofType(typeOf(row)) || Math.sign(leaningOf(cellAt(row, columns.description)));
 }
 
-const isInCents = ({ headers, rows }: Sheet, column: number, mark: DecimalMark) =>
-  /^(?!.*DOLLAR).*\bCENTS\b/.test(foldHeader(headers[column] ?? '')) &&
-  rows.every((row) => (readAmount(cellAt(row, column), mark)?.cents ?? 0) % 100 === 0);
+const isInCents = (sheet: Sheet, column: number, mark: DecimalMark) =>
+  /^(?!.*DOLLAR).*\bCENTS\b/.test(foldedHeaderAt(sheet, column)) &&
+  sheet.rows.every((row) => (readAmount(cellAt(row, column), mark)?.cents ?? 0) % 100 === 0);
 
 export function amountReader(sheet: Sheet, mapping: Mapping): AmountReader {
   const { columns, decimalMark } = mapping;
