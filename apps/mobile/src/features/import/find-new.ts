@@ -6,7 +6,7 @@ import {
   type TripDraft,
   tripDrafter,
 } from '@mileage/core/import/drafts';
-import { pairWithFormer } from '@mileage/core/import/former-entries';
+import { type Entry, pairWithFormer } from '@mileage/core/import/former-entries';
 import { type KnownTrip, pairTrips } from '@mileage/core/import/new-trips';
 import { ROWS_PER_BATCH } from '@mileage/core/import/limits';
 import { inBatches, type Progress, stage } from '@mileage/core/progress';
@@ -22,8 +22,6 @@ import { memoize } from 'es-toolkit';
 import type { Reader } from '../../db/store';
 import { heldAsFormerlyRead } from './former-readings';
 import { IS_UNDONE } from './queries';
-
-type Table = 'transactions' | 'trips';
 
 /** A file's rows and where they go. An account or a vehicle that doesn't exist yet is created. */
 export type Delivery =
@@ -47,14 +45,11 @@ export interface NewRecords {
 }
 
 /** Drafts a file's records, and sorts out those whose ids the books already hold. */
-async function unseen<Row, Drafted>(
+async function unseen<Row, Drafted extends Entry>(
   reader: Reader,
-  table: Table,
-  {
-    rows,
-    draft,
-    idOf,
-  }: { rows: Row[]; draft: (row: Row) => Drafted[]; idOf: (drafted: Drafted) => Id },
+  table: Delivery['kind'],
+  rows: Row[],
+  draft: (row: Row) => Drafted[],
   progress: Progress,
 ) {
   const found = { drafts: [] as Drafted[], seenIds: new Set<Id>(), undoneIds: new Set<Id>() };
@@ -63,12 +58,29 @@ async function unseen<Row, Drafted>(
     const stored = await reader.sql<{ id: Id; isUndone: number }>(
       [table],
       `select id, ${IS_UNDONE} as isUndone from ${table} where id in (select value from json_each(?))`,
-      [JSON.stringify(drafts.map(idOf))],
+      [JSON.stringify(drafts.map(({ id }) => id))],
     );
     for (const { id, isUndone } of stored) (isUndone ? found.undoneIds : found.seenIds).add(id);
-    found.drafts.push(...drafts.filter((drafted) => !found.seenIds.has(idOf(drafted))));
+    found.drafts.push(...drafts.filter(({ id }) => !found.seenIds.has(id)));
   });
   return found;
+}
+
+/** Also sorts out those that the books hold as an earlier import read them. */
+async function notYetImported<Row extends { line: number }, Drafted extends Entry>(
+  reader: Reader,
+  business: Business,
+  delivery: Delivery & { rows: Row[] },
+  draft: (row: Row) => Drafted[],
+  progress: Progress,
+) {
+  const { kind, rows, source } = delivery;
+  const account = kind === 'trips' ? null : delivery.account;
+  const found = await unseen<Row, Drafted>(reader, kind, rows, draft, progress);
+  const held = await heldAsFormerlyRead(reader, business, account, source, stage(progress, 1, 1));
+  const { covered, ids, differingCount } = pairWithFormer<Row>(rows, draft, held);
+  for (const id of ids) found.seenIds.add(id);
+  return { ...found, drafts: found.drafts.filter((one) => !covered.has(one)), differingCount };
 }
 
 /** An account's statement lines, a month at a time so that no one answer holds up the screen. */
@@ -105,30 +117,13 @@ function drafterOf(rows: StatementRow[], ...to: Parameters<typeof lineDrafter>) 
 async function newOfStatement(
   reader: Reader,
   business: Business,
-  { rows, account, source }: Delivery & { kind: 'transactions' },
+  delivery: Delivery & { kind: 'transactions' },
   progress: Progress,
 ): Promise<NewRecords> {
+  const { rows, account } = delivery;
   const draft = drafterOf(rows, business.id, account);
-  const {
-    drafts: unseenDrafts,
-    seenIds,
-    undoneIds,
-  } = await unseen(
-    reader,
-    'transactions',
-    { rows, draft, idOf: ({ id }) => id },
-    stage(progress, 0, 0.8),
-  );
-  const held = await heldAsFormerlyRead(
-    reader,
-    business,
-    account,
-    source,
-    stage(progress, 0.8, 0.8),
-  );
-  const { covered, ids, differingCount } = pairWithFormer(rows, draft, held);
-  const drafts = unseenDrafts.filter((line) => !covered.has(line));
-  for (const id of ids) seenIds.add(id);
+  const found = await notYetImported(reader, business, delivery, draft, stage(progress, 0, 0.8));
+  const { drafts, seenIds, differingCount, undoneIds } = found;
 
   // A file lists every line posted in its days, but not every purchase made just before them.
   const period = periodOf(rows.map((row) => (row.postedOn ? { date: row.postedOn } : row)));
@@ -148,25 +143,18 @@ async function newOfStatement(
 async function newOfLog(
   reader: Reader,
   business: Business,
-  { rows, vehicles, source }: Delivery & { kind: 'trips' },
+  delivery: Delivery & { kind: 'trips' },
   progress: Progress,
 ): Promise<NewRecords> {
   const draftTrip = tripDrafter(business.id, business.timeZone);
-  const draft = memoize((row: LogRow) => [
-    draftTrip(row, vehicles.get(row.vehicleName)?.id ?? null),
-  ]);
-  const {
-    drafts: unseenDrafts,
-    seenIds,
-    undoneIds,
-  } = await unseen(reader, 'trips', { rows, draft, idOf: ({ trip }) => trip.id }, progress);
-  const held = await heldAsFormerlyRead(reader, business, null, source, stage(progress, 1, 1));
-  const tripsOf = (row: LogRow) => draft(row).map(({ trip }) => trip);
-  const { covered, ids, differingCount } = pairWithFormer(rows, tripsOf, held);
-  const drafts = unseenDrafts.filter(({ trip }) => !covered.has(trip));
-  for (const id of ids) seenIds.add(id);
+  const draft = memoize((row: LogRow) => {
+    const logged = draftTrip(row, delivery.vehicles.get(row.vehicleName)?.id ?? null);
+    return [{ ...logged, id: logged.trip.id, meters: row.meters }];
+  });
+  const found = await notYetImported(reader, business, delivery, draft, progress);
+  const { drafts, seenIds, differingCount, undoneIds } = found;
 
-  const period = periodOf(rows);
+  const period = periodOf(delivery.rows);
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownIds: [...seenIds], differingCount, undoneIds };
   // An imported trip that the owner deleted stays deleted, however its row is worded now.
@@ -183,7 +171,8 @@ async function newOfLog(
   const costs = await unseen(
     reader,
     'transactions',
-    { rows: logged, draft: (trip) => trip.costs, idOf: ({ id }) => id },
+    logged,
+    (trip) => trip.costs,
     stage(progress, 1, 1),
   );
   return {
