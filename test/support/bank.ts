@@ -1,10 +1,19 @@
 import * as api from '@mileage/core/bank/api';
 import { addDays, dayAt } from '@mileage/core/day';
+import { update } from '@mileage/core/records/changes';
 import { Q } from '@nozbe/watermelondb';
 import { listBankChanges } from '../../apps/mobile/src/features/banks/queries';
+import { importFile } from '../../apps/mobile/src/features/import/import-file';
+import { openFile } from '../../apps/mobile/src/features/import/open-file';
+import { fileOf } from './files';
 import { testPhone } from './phone';
 import type { TestServer } from './server';
 import { addBusiness } from './store';
+
+export const DINNER = { id: 'dinner', descriptor: 'SQ *MOSS CAFE AUSTIN TX', amountCents: -5000 };
+
+export const confirm = ({ id }, fields = {}) =>
+  update('transactions', id, { status: 'confirmed', ...fields });
 
 /** A new owner with a phone and a business, and what they can do about their bank. */
 export async function bankCustomer(server: TestServer, country = 'US') {
@@ -67,6 +76,29 @@ export async function bankCustomer(server: TestServer, country = 'US') {
     async withdraw(id: string) {
       await server.bank.withdraw(owner.user.id, id);
       await settle();
+    },
+  };
+}
+
+/** One whose bank is linked already. */
+export async function linkedCustomer(server: TestServer) {
+  const customer = await bankCustomer(server);
+  const { store, businessId, daysAgo, worded } = customer;
+  const link = await customer.link();
+  const accountIds = link.accounts.map(({ accountId }) => accountId);
+  return {
+    ...customer,
+    linkId: link.id,
+    accountIds,
+    dinners: () => worded(DINNER.descriptor),
+    /** Imports a statement of the checking account. */
+    async importRows(rows: string[]) {
+      const bytes = fileOf(['Date,Description,Amount', ...rows].join('\n'));
+      const picked = { name: 'checking.csv', size: bytes.length, read: async () => bytes };
+      const account = await store.find('accounts', accountIds[0]);
+      const business = await store.find('businesses', businessId);
+      const file = await openFile(store, business, picked, daysAgo(0));
+      return importFile(store, business, file, { ...file.preview, account });
     },
   };
 }

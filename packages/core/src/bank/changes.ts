@@ -1,8 +1,8 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { difference, groupBy, maxBy, partition } from 'es-toolkit';
 import { daysBetween } from '../day';
 import type { Id } from '../id';
 import { reachOf } from '../matching/find-matches';
-import { joinedFinder } from '../matching/joined';
+import { byMark, isMarked, joinedAmong } from '../matching/joined';
 import { isStatementLine } from '../matching/match';
 import { cents, sumAmounts } from '../money';
 import type { BankChange } from '../records/bank-change';
@@ -25,7 +25,6 @@ const haveSameFigures = (a: Figures, b: Figures) =>
 
 /** A merged copy has no mark of the line that it took in, and nor has a join made by 1.1.0. */
 const mayHaveTakenIn = (dropped: Transaction, entry: Transaction) =>
-  entry.deletedAt === null &&
   entry.bankTxnId === null &&
   entry.accountId === dropped.accountId &&
   Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
@@ -33,15 +32,25 @@ const mayHaveTakenIn = (dropped: Transaction, entry: Transaction) =>
 
 /** A line that was joined or merged is a deleted record. This finds the entries that took it in. */
 export function successorFinder(entries: readonly Transaction[]) {
-  const joinedTo = joinedFinder(entries);
-  const byAmount = groupBy(entries, ({ amountCents }) => amountCents);
-  return (dropped: Transaction, { amountCents }: ReportedLine) => {
-    // Since the join, the owner may have accepted a correction of its amount.
-    const joined = [dropped, { ...dropped, amountCents }]
-      .map(joinedTo)
-      .find(({ length }) => length);
+  const [live, deleted] = partition(entries, ({ deletedAt }) => deletedAt === null);
+  const markedBy = byMark(live.filter(isMarked));
+  const linesLike = byMark(deleted.filter(isStatementLine));
+  const byAmount = groupBy(live, ({ amountCents }) => amountCents);
+
+  function joinedTo(dropped: Transaction) {
+    const marked = markedBy(dropped);
+    const addingUp = joinedAmong(marked, dropped);
+    if (addingUp.length > 0) return addingUp;
+    // The owner or the bank has changed an amount since the join.
+    const ofOthers = linesLike(dropped).flatMap((line) => joinedAmong(marked, line));
+    return difference(marked, ofOthers);
+  }
+
+  return (dropped: Transaction) => {
+    const joined = joinedTo(dropped);
+    if (joined.length > 0) return joined;
     const equals = byAmount[dropped.amountCents] ?? [];
-    return joined ?? equals.filter((entry) => mayHaveTakenIn(dropped, entry)).slice(0, 1);
+    return equals.filter((entry) => mayHaveTakenIn(dropped, entry)).slice(0, 1);
   };
 }
 
@@ -50,6 +59,9 @@ const withdraw = (id: Id): Change[] => [
   update('transactions', id, { accountId: null }),
   remove('transactions', id),
 ];
+
+export const isWithdrawn = ({ deletedAt, accountId }: Transaction) =>
+  deletedAt !== null && accountId === null;
 
 const isStillTheBanks = ({ status, source }: Transaction) =>
   status === 'pending' && source === 'bank';

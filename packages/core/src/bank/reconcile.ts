@@ -1,6 +1,7 @@
 import { type Suggester, waitingCategory } from '../categorize/suggest';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
+import { isStatementLine } from '../matching/match';
 import type { BankChange } from '../records/bank-change';
 import { type Change, update, upsert } from '../records/changes';
 import type { Transaction } from '../records/transaction';
@@ -62,9 +63,19 @@ function holderFinder({ entries, questions }: NearbyBooks) {
   return (line: HeldLine): Holder[] => {
     const own = byId.get(line.entryId);
     if (!own) return [];
-    const sharers = own.deletedAt ? successorsOf(own, line) : [own];
+    const sharers = own.deletedAt ? successorsOf(own) : [own];
     return sharers.map((entry) => ({ entry, sharers, open: openByEntry.get(entry.id) }));
   };
+}
+
+/** A joined line takes a new amount at once, since it is what keeps a statement's copy out. */
+function amend(holders: Holder[], before: HeldLine, after: IncomingLine): Change[] {
+  const { amountCents } = after;
+  const changes = holders.flatMap((holder) => onLineChanged(holder, { before, after }));
+  const isJoined = holders.some(({ entry }) => !isStatementLine(entry));
+  return isJoined && amountCents !== before.amountCents
+    ? [...changes, update('transactions', before.entryId, { amountCents })]
+    : changes;
 }
 
 /** What a bank's update does to the books, and which entry then stands for each of its lines. */
@@ -87,8 +98,7 @@ export async function reconcile(
     const twinId = twins.get(line.lineId);
     const entryId = before?.entryId ?? twinId ?? derivedId('transactions', businessId, line.lineId);
     if (before) {
-      const versions = { before, after: line };
-      changes.push(...holdersOf(before).flatMap((holder) => onLineChanged(holder, versions)));
+      changes.push(...amend(holdersOf(before), before, line));
     } else if (twinId) {
       // One that has a bank's id keeps it, or relinking would send every entry to the phones again.
       if (unmarked.has(twinId))

@@ -1,8 +1,10 @@
 import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
+import { byMark, isMarked } from '../matching/joined';
 import { isStatementLine } from '../matching/match';
 import { pairLines } from '../matching/new-lines';
 import type { Transaction } from '../records/transaction';
+import { isWithdrawn } from './changes';
 import type { HeldLine, IncomingLine } from './line';
 
 /** A file's row, or a line that its bank has let go of. The rows of an undone import are gone. */
@@ -10,6 +12,15 @@ const isLoose = (entry: Transaction) =>
   isStatementLine(entry) &&
   entry.bankTxnId === null &&
   !(entry.source === 'import' && entry.deletedAt !== null && entry.importId === null);
+
+/** A joined line stands for nothing once the owner's entry has been withdrawn in its place. */
+function looseAmong(entries: readonly Transaction[]) {
+  const markedBy = byMark(entries.filter(isMarked));
+  return entries.filter(isLoose).filter((line) => {
+    const joined = line.deletedAt === null ? [] : markedBy(line);
+    return joined.length === 0 || !joined.every(isWithdrawn);
+  });
+}
 
 /**
  * For each line with an id that is new to its link, the entry that already stands for it: one that
@@ -21,11 +32,12 @@ export async function findTwins(
   entries: readonly Transaction[],
 ): Promise<Map<string, Id>> {
   const entryIds = new Map<string, Id>();
+  const allLoose = looseAmong(entries);
   for (const [accountId, incoming] of Object.entries(groupBy(lines, (line) => line.accountId))) {
     const held = earlier.filter(
       (line) => line.accountId === accountId || line.accountKey === incoming[0]?.accountKey,
     );
-    const loose = entries.filter((entry) => entry.accountId === accountId && isLoose(entry));
+    const loose = allLoose.filter((entry) => entry.accountId === accountId);
 
     const relinked = await pairLines(incoming, held);
     for (const [{ lineId }, { entryId }] of relinked.twins) entryIds.set(lineId, entryId);

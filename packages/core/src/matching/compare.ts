@@ -5,7 +5,7 @@ import { type Day, DAY_MS } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold, wordsOf } from '../words';
-import { joinedFinder } from './joined';
+import { byMark, isMarked, joinedAmong } from './joined';
 import {
   type BillingDays,
   isConfirmedTransfer,
@@ -59,12 +59,12 @@ export class Candidate {
 
 /** The entries that can be matched at all, in date order. A joined line can still have a copy. */
 export function candidatesOf(entries: readonly Transaction[], billingDays?: BillingDays) {
-  const joinedTo = joinedFinder(entries);
+  const markedBy = byMark(entries.filter((entry) => entry.deletedAt === null && isMarked(entry)));
   return entries
     .filter((entry) => entry.source !== 'payment' && entry.amountCents)
     .flatMap((entry) => {
       if (entry.deletedAt === null) return new Candidate(entry, billingDays?.(entry.id));
-      const joined = isStatementLine(entry) ? joinedTo(entry) : [];
+      const joined = isStatementLine(entry) ? joinedAmong(markedBy(entry), entry) : [];
       return joined.length > 0 ? new Candidate(entry, undefined, joined) : [];
     })
     .sort((a, b) => a.day - b.day);

@@ -41,6 +41,7 @@ const deposit = (day, amountCents, { merchant = 'Mobile Deposit', ...fields } = 
     accountId: derivedId('bank'),
     ...fields,
   });
+const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
 
 const matchesOf = (...entries) => findMatches(entries, new Set(), billedOn);
 const amountsOf = (...entries) =>
@@ -107,7 +108,6 @@ it.each([-3, -2, -1, 0, 1, 2, 3, 4, 5, 6])(
 
 describe('a deposit of several payments', () => {
   it('gives way to them, each with its own customer and tax, and none after its day', () => {
-    const part = (weight, categoryKey) => ({ weight, categoryKey, isBusiness: true });
     const taxed = invoiced(1, 3, 21_650, {
       splits: [part(20_000, 'sales'), part(1650, 'sales-tax')],
     });
@@ -135,6 +135,19 @@ describe('a deposit of several payments', () => {
     const line = deposit(8, 31_500, { status: 'confirmed', gstCents: 1500 });
     const books = accepted(typed(1, 10_500, { status: 'pending' }), typed(2, 21_000), line);
     expect(books).toMatchObject([{ gstCents: 500, status: 'confirmed' }, { gstCents: 1000 }]);
+  });
+
+  it('loses no cent of that tax to rounding', () => {
+    const checks = [1, 2, 3].map((day) => typed(day, 7000));
+    const books = accepted(...checks, deposit(8, 21_000, { gstCents: 1000 }));
+    expect(sumBy(books, ({ gstCents }) => gstCents)).toBe(1000);
+  });
+
+  it('keeps out of income a sales tax that was split off it alone', () => {
+    const splits = [part(30_000, 'sales'), part(2475, 'sales-tax')];
+    const line = deposit(8, 32_475, { status: 'confirmed', splits });
+    const books = accepted(typed(1, 10_825), typed(2, 21_650), line);
+    expect(totalsOf(books, { country: 'US' }).incomeCents).toBe(30_000);
   });
 
   it('takes a whole week of equal checks, week after week, past cash that was kept', () => {

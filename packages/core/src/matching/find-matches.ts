@@ -130,7 +130,11 @@ export function findPairs(candidates: Candidate[], dismissedIds: ReadonlySet<Id>
   return likeliest(pairings.concat(pairingsByName(candidates)), dismissedIds);
 }
 
-/** All that can be proposed among one business's entries. An entry is in one match at most. */
+/**
+ * All that can be proposed among one business's entries. An entry is in one match at most.
+ *
+ * @param entries With the deleted ones: a line that was joined can still have a copy.
+ */
 export function findMatches(
   entries: readonly Transaction[],
   dismissedIds: ReadonlySet<Id>,

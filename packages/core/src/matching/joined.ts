@@ -10,21 +10,24 @@ export const markOf = ({ descriptor, date }: Transaction) => ({
   postedOn: date,
 });
 
-const keyOf = ({ descriptor, postedOn }: Pick<Transaction, 'descriptor' | 'postedOn'>) =>
-  `${postedOn} ${descriptor}`;
+function keyOf(entry: Transaction) {
+  const { postedOn, descriptor } = isStatementLine(entry) ? markOf(entry) : entry;
+  return `${postedOn} ${descriptor}`;
+}
 
-/** Finds those of `entries` that a deleted line was joined to: one, or a deposit's payments. */
-export function joinedFinder(entries: readonly Transaction[]) {
-  const byMark = groupBy(
-    entries.filter((one) => one.postedOn && one.deletedAt === null && !isStatementLine(one)),
-    keyOf,
-  );
-  return (line: Transaction): Transaction[] => {
-    const marked = byMark[keyOf(markOf(line))] ?? [];
-    if (sumAmounts(marked) === line.amountCents) return marked;
-    // Several lines of that day were worded alike.
-    const equal = marked.find(({ amountCents }) => amountCents === line.amountCents);
-    const some = equal ? [equal] : addingUpTo(line.amountCents, marked, (one) => one.amountCents);
-    return some === 'unclear' ? [] : some;
-  };
+/** Looks up those of `entries` that share a line's mark. */
+export function byMark(entries: readonly Transaction[]) {
+  const groups = groupBy(entries, keyOf);
+  return (line: Transaction) => groups[keyOf(line)] ?? [];
+}
+
+export const isMarked = (entry: Transaction) => entry.postedOn !== null && !isStatementLine(entry);
+
+/** Of the entries with a line's mark, those that add up to it: one, or a deposit's payments. */
+export function joinedAmong(marked: Transaction[], line: Transaction): Transaction[] {
+  if (sumAmounts(marked) === line.amountCents) return marked;
+  // Several lines of that day were worded alike.
+  const equal = marked.find(({ amountCents }) => amountCents === line.amountCents);
+  const some = equal ? [equal] : addingUpTo(line.amountCents, marked, (one) => one.amountCents);
+  return some === 'unclear' ? [] : some;
 }

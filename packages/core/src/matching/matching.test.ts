@@ -146,6 +146,14 @@ describe('duplicates', () => {
     expect(kindsOf(line(10, -900, 'Elm Tools'), posted)).toEqual(['duplicate']);
   });
 
+  it('include a joined line’s copy, though its entry has since been merged into another', () => {
+    const charge = line(10, -900, 'Elm Tools');
+    const joined = accepted(receipt(10, -900, 'Elm Tools'), charge);
+    const merged = accepted(...joined, entry(10, -900, 'Elm Tools', { status: 'confirmed' }));
+    const copy = line(10, -900, 'JDL Holdings', { file: 'other format' });
+    expect(kindsOf(...merged, { ...charge, deletedAt: 1 }, copy)).toEqual(['join']);
+  });
+
   it('stay dismissed, in whichever order they come', () => {
     const pair = [entry(10, -900, 'Elm Tools'), entry(10, -900, 'Elm Tools')];
     const [{ id }] = dismissMatch(matchesOf(...pair)[0]);

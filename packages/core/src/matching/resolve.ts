@@ -1,6 +1,7 @@
-import { mapValues, pick } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
+import { TAXES } from '../books/entry-form';
 import { alsoListedIn } from '../import/undo';
-import { cents } from '../money';
+import { allocate } from '../money';
 import { type Change, type Patch, remove, update, upsert } from '../records/changes';
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
@@ -10,6 +11,7 @@ import { type Match, type MatchQuestion, wasBankedEarlier } from './match';
 const DETAILS = [
   'merchant',
   'descriptor',
+  'postedOn',
   'categoryKey',
   'original',
   'accountId',
@@ -46,27 +48,38 @@ function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transacti
   return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
 }
 
+/** A file's copy of a joined line leaves the mark alone, so that the bank's changes still arrive. */
 const joinedTo = (own: Transaction, line: Transaction): Patch<'transactions'> => ({
-  ...markOf(line),
+  ...((own.descriptor === null || line.bankTxnId !== null) && markOf(line)),
   ...(wasBankedEarlier(own, line) && { date: line.date }),
 });
 
-function taxShare(payment: Transaction, line: Transaction) {
-  const { gstCents, qstCents, otherTaxCents } = line;
-  return mapValues({ gstCents, qstCents, otherTaxCents }, (tax) =>
-    cents(Math.round((tax * payment.amountCents) / line.amountCents)),
+function taxShares(line: Transaction, payments: Transaction[]): Patch<'transactions'>[] {
+  const weights = payments.map(({ amountCents }) => ({ weight: amountCents }));
+  const shared = TAXES.map((tax) => ({ tax, parts: allocate(line[tax], weights) }));
+  return payments.map((_, index) =>
+    Object.fromEntries(shared.map(({ tax, parts }) => [tax, parts[index]?.share])),
   );
 }
 
-/** Each payment keeps its own amount, customer and parts. One of them takes the deposit's slip. */
+const areBookedPlainly = (payments: Transaction[]) =>
+  payments.every(({ splits, isBusiness }) => !splits && isBusiness) &&
+  uniq(payments.map(({ categoryKey }) => categoryKey)).length === 1;
+
+/**
+ * Each payment keeps its own amount and customer, and one of them takes the deposit's slip. They
+ * share a tax or a split that only the deposit was given.
+ */
 function acceptDeposit([line, ...payments]: Match['entries']): Change[] {
   const keeper = payments.find(({ receiptId }) => receiptId === null);
-  const isTaxMarked = payments.some(hasTax);
-  const joins = payments.map((payment) =>
+  const taxes = hasTax(line) && !payments.some(hasTax) ? taxShares(line, payments) : [];
+  const splits = areBookedPlainly(payments) ? line.splits : null;
+  const joins = payments.map((payment, index) =>
     update('transactions', payment.id, {
       ...pick(inherited(payment, line), ['accountId', 'status', 'categoryKey', 'note']),
       ...(payment === keeper && line.receiptId && { receiptId: line.receiptId }),
-      ...(!isTaxMarked && hasTax(line) && taxShare(payment, line)),
+      ...taxes[index],
+      ...(splits && { splits }),
       ...joinedTo(payment, line),
     }),
   );
