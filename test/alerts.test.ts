@@ -139,6 +139,19 @@ test('a bank import alerts while the app is closed, without counting a purchase 
   ]);
 });
 
+test('a bank’s copy of a file’s line that was joined is no new spending', async () => {
+  const { owner, phone, meal } = await limited();
+  const [date, descriptor] = ['2026-03-14', 'CORNER DINER'];
+  await server.services.books.edit(owner.user.id, ({ write }) =>
+    write([
+      meal(80, { date, descriptor, postedOn: date }),
+      meal(80, { date, descriptor, source: 'import', deletedAt: 1 }),
+      meal(80, { date, descriptor: 'JDL HOLDINGS', source: 'bank', status: 'pending' }),
+    ]),
+  );
+  expect(await phone.received()).toEqual([]);
+});
+
 test('an alert waits for a phone that can show it', async () => {
   const { phone, meal } = await limited({ isRegistered: false });
   await phone.save(meal(150));

@@ -140,6 +140,9 @@ describe('a proposal', () => {
         source: 'import',
         descriptor: 'STAPLES',
       }),
+      entry('2026-06-12', -9, 'meals', 'Subway', { descriptor: 'JDL', postedOn: '2026-06-12' }),
+      entry('2026-06-12', -9, null, 'JDL', { descriptor: 'JDL', source: 'import', deletedAt: 1 }),
+      entry('2026-06-12', -9, null, 'Subway', { status: 'pending', source: 'bank' }),
     ]);
     const answer = await owner.ask('Help me review');
     const id = store.newId();

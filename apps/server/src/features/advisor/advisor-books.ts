@@ -109,7 +109,8 @@ export function advisorBooks(
     }),
 
     async matchOf({ id, date, amountCents }) {
-      const nearby = await entries(widened({ from: date, to: date }, reachOf({ amountCents })));
+      const period = widened({ from: date, to: date }, reachOf({ amountCents }));
+      const nearby = await list('transactions', { period, withDeleted: true });
       const dismissed = new Set((await list('matchDismissals')).map((dismissal) => dismissal.id));
       const invoices = amountCents > 0 ? await list('invoices') : [];
       return findMatches(nearby, dismissed, billingDaysOf(invoices, business.timeZone)).find(

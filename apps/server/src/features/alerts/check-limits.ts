@@ -6,7 +6,7 @@ import {
 } from '@mileage/core/alerts/limits';
 import { alertNotification } from '@mileage/core/alerts/notification';
 import { totalsOf } from '@mileage/core/books/ledger';
-import { addDays, Day, isWithin, monthPeriod, type Period } from '@mileage/core/day';
+import { Day, isWithin, monthPeriod, type Period, widened } from '@mileage/core/day';
 import { derivedId, Id } from '@mileage/core/id';
 import { findMatches, MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import type { Business } from '@mileage/core/records/business';
@@ -47,11 +47,8 @@ async function silentRules({ db, books }: Services, { userId, businessId, month 
 
 async function spendingIn(month: Period, business: Business, { list }: BooksReader) {
   const businessId = business.id;
-  const period = {
-    from: addDays(month.from, -MATCH_WINDOW_DAYS),
-    to: addDays(month.to, MATCH_WINDOW_DAYS),
-  };
-  const nearby = await list('transactions', { businessId, period });
+  const period = widened(month, MATCH_WINDOW_DAYS);
+  const nearby = await list('transactions', { businessId, period, withDeleted: true });
   const entries = nearby.filter(({ date }) => isWithin(date, month));
   const dismissed = await list('matchDismissals', { businessId });
   const matches = entries.some(isUnreviewedBankLine)
