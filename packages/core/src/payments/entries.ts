@@ -1,3 +1,4 @@
+import { OWN_PROCESSOR } from '../categorize/own-payouts';
 import { dayAt } from '../day';
 import { derivedId } from '../id';
 import type { Language, Translated } from '../language';
@@ -9,7 +10,6 @@ import type { CategoryKey } from '../tax/categories';
 import { type Booking, bookingsOf } from './bookings';
 import type { Movement, PaymentState } from './state';
 
-const PROCESSOR = 'Stripe';
 const TAP_TO_PAY: Translated = {
   en: 'Tap to Pay',
   fr: 'Paiement sans contact',
@@ -38,7 +38,7 @@ interface Bookkeeper {
 type NotedPayment = Payment & { note: string | null };
 
 export const payerOf = ({ customerName, kind }: Payment, language: Language) =>
-  customerName ?? (kind === 'tap' ? TAP_TO_PAY[language] : PROCESSOR);
+  customerName ?? (kind === 'tap' ? TAP_TO_PAY[language] : OWN_PROCESSOR);
 
 function categoryOf({ part, cause }: Booking): CategoryKey {
   if (part === 'fee') return 'processing-fees';
@@ -64,7 +64,7 @@ function entryOf(
     categoryKey: categoryOf(booking),
     status: 'confirmed',
     source: 'payment',
-    merchant: payment && part !== 'fee' ? payerOf(payment, language) : PROCESSOR,
+    merchant: payment && part !== 'fee' ? payerOf(payment, language) : OWN_PROCESSOR,
     note: payment?.note,
     descriptor: cause === 'payment' ? name : `${CAUSE_NAMES[cause][language]} · ${name}`,
   });
