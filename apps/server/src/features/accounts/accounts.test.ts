@@ -1,40 +1,18 @@
 import * as api from '@mileage/core/accounts/api';
+import { DAY_MS, MINUTE_MS } from '@mileage/core/day';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
-import { readAccountMail } from '../../../../../test/support/mail';
+import { accountSteps, NEW_PASSWORD, wait } from '../../../../../test/support/accounts';
 import { newEmail, startTestServer, TEST_PASSWORD } from '../../../../../test/support/server';
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
-const language = 'en';
-const newPassword = 'a brand new password';
-
 const server = await startTestServer();
-const { call } = server.client();
+const { call, mailsTo, mailFrom, sessionFor, signInMail, resetMail, byLink, byCode, reset } =
+  accountSteps(server);
 afterAll(() => server.close());
 afterEach(() => vi.useRealTimers());
 
-const wait = (ms) => vi.setSystemTime(Date.now() + ms);
-const sessionFor = (token) => server.client(token).call(api.currentSession, {});
+const language = 'en';
 
-async function mailsTo(email) {
-  await server.runJobs();
-  return server.inbox.mails
-    .filter(({ to }) => to === email)
-    .map((mail) => ({ ...mail, ...readAccountMail(mail.text) }));
-}
-
-async function mailFrom(route, email, language = 'en') {
-  await call(route, { email, language });
-  const [mail] = await mailsTo(email);
-  return { ...mail, email, language };
-}
-
-const signInMail = (email = newEmail()) => mailFrom(api.requestSignInMail, email);
-const resetMail = (email) => mailFrom(api.requestPasswordReset, email);
-const byLink = ({ token, language }) => call(api.signInWithLink, { token, language });
-const byCode = ({ email, code, language }) => call(api.signInWithCode, { email, code, language });
-const reset = ({ token }) => call(api.confirmPasswordReset, { token, password: newPassword });
 const successes = async (calls) =>
   (await Promise.allSettled(calls)).filter(({ status }) => status === 'fulfilled');
 
@@ -104,9 +82,9 @@ describe.each([
 
   test('lasts ten minutes', async () => {
     const [prompt, late] = [await signInMail(), await signInMail()];
-    wait(9 * MINUTE);
+    wait(9 * MINUTE_MS);
     await redeem(prompt);
-    wait(2 * MINUTE);
+    wait(2 * MINUTE_MS);
     await expect(redeem(late)).rejects.toThrow(refusal);
   });
 
@@ -121,8 +99,8 @@ describe.each([
       'wrong-password',
     );
 
-    await server.client(owner.token).call(api.setPassword, { password: newPassword });
-    expect((await call(api.signIn, { email, password: newPassword })).user.id).toBe(id);
+    await server.client(owner.token).call(api.setPassword, { password: NEW_PASSWORD });
+    expect((await call(api.signIn, { email, password: NEW_PASSWORD })).user.id).toBe(id);
   });
 });
 
@@ -187,7 +165,7 @@ describe('verification', () => {
   test('an expired link is replaced by one in the language chosen since', async () => {
     const owner = await server.signUp({ language: 'fr' });
     const [first] = await mailsTo(owner.user.email);
-    wait(61 * MINUTE);
+    wait(61 * MINUTE_MS);
     await expect(owner.call(api.confirmVerification, first)).rejects.toThrow('link-expired');
 
     await owner.call(api.setLanguage, { language: 'es' });
@@ -197,100 +175,6 @@ describe('verification', () => {
 
     expect(first.subject).toBe('Confirmez votre adresse courriel');
     expect(second.subject).toBe('Confirma tu correo electrónico');
-  });
-});
-
-describe('a change of address', () => {
-  async function linkFor(owner, email) {
-    await owner.call(api.requestEmailChange, { email });
-    return (await mailsTo(email))[0];
-  }
-
-  async function confirmedAccount() {
-    const client = await server.signUp();
-    await client.call(api.confirmVerification, (await mailsTo(client.user.email))[0]);
-    return client;
-  }
-
-  test('takes effect once its link is opened, and ends the old address’s links', async () => {
-    const [owner, email] = [await server.signUp(), newEmail()];
-    const [oldLink] = await mailsTo(owner.user.email);
-    const oldReset = await resetMail(owner.user.email);
-    const link = await linkFor(owner, email);
-    expect((await sessionFor(owner.token)).user).toEqual(owner.user);
-
-    await owner.call(api.confirmVerification, link);
-
-    const { user } = await call(api.signIn, { email, password: TEST_PASSWORD });
-    expect(user).toEqual({ ...owner.user, email, isVerified: true });
-    await expect(owner.call(api.confirmVerification, oldLink)).rejects.toThrow('link-expired');
-    await expect(reset(oldReset)).rejects.toThrow('link-expired');
-    expect((await byLink(await signInMail(owner.user.email))).user.id).not.toBe(user.id);
-  });
-
-  test('can be undone from a confirmed old address, which shuts a thief out for good', async () => {
-    const thief = await confirmedAccount();
-    const { email, id } = thief.user;
-    const stolen = [newEmail(), newEmail()];
-    for (const next of stolen)
-      await thief.call(api.confirmVerification, await linkFor(thief, next));
-    const [[owners], [thiefs]] = [await mailsTo(email), await mailsTo(stolen[0])];
-    wait(6 * DAY);
-
-    expect(await byLink({ ...owners, language })).toMatchObject({
-      wasPasswordCleared: true,
-      user: { id, email, isVerified: true },
-    });
-    await expect(sessionFor(thief.token)).rejects.toThrow('signed-out');
-    for (const mail of [owners, thiefs])
-      await expect(byLink({ ...mail, language })).rejects.toThrow('link-expired');
-  });
-
-  test('holds the old address, and answers its tries to get in with the link that undoes', async () => {
-    const [thief, other] = [await confirmedAccount(), await server.signUp()];
-    const { email, id } = thief.user;
-    const earlier = await signInMail(email);
-    await thief.call(api.confirmVerification, await linkFor(thief, newEmail()));
-
-    await expect(server.signUp({ email })).rejects.toThrow('email-taken');
-    await expect(byCode(earlier)).rejects.toThrow('wrong-code');
-    await server.runJobs();
-    const claim = await linkFor(other, email);
-    await expect(other.call(api.confirmVerification, claim)).rejects.toThrow('email-taken');
-    expect((await resetMail(email)).subject).toBe('Your email address was changed');
-    expect((await byLink(await signInMail(email))).user).toMatchObject({ id, email });
-    expect((await byCode(await signInMail(email))).user.id).toBe(id);
-  });
-
-  test('can’t be made again in the middle of its undoing', async () => {
-    const thief = await confirmedAccount();
-    const { email, id } = thief.user;
-    const link = await linkFor(thief, newEmail());
-    await thief.call(api.confirmVerification, link);
-    const { auth } = server.services;
-    vi.spyOn(auth.api, 'signInEmailOTP').mockImplementationOnce(async (signIn) => {
-      await expect(thief.call(api.confirmVerification, link)).rejects.toThrow('signed-out');
-      return auth.api.signInEmailOTP(signIn);
-    });
-    expect((await byLink(await signInMail(email))).user).toMatchObject({ id, email });
-    expect(auth.api.signInEmailOTP).toHaveBeenCalled();
-  });
-
-  test('lapses with the session that asked for it, even if the owner opens its link', async () => {
-    const squatter = await server.signUp();
-    const link = await linkFor(squatter, newEmail());
-    const owner = server.client((await byLink(await signInMail(squatter.user.email))).token);
-    await expect(owner.call(api.confirmVerification, link)).rejects.toThrow('link-expired');
-  });
-
-  test('needs a fresh sign-in, and tells only its reader that an address is taken', async () => {
-    const [owner, other] = [await server.signUp(), await server.signUp()];
-    await server.runJobs();
-    const link = await linkFor(owner, other.user.email);
-    await expect(other.call(api.confirmVerification, link)).rejects.toThrow('link-expired');
-    await expect(owner.call(api.confirmVerification, link)).rejects.toThrow('email-taken');
-    wait(11 * MINUTE);
-    await expect(linkFor(owner, newEmail())).rejects.toThrow('stale-sign-in');
   });
 });
 
@@ -313,7 +197,7 @@ describe('password reset', () => {
   test('gives a password to an account that has none, within half an hour', async () => {
     const { user } = await byLink(await signInMail());
     const late = await resetMail(user.email);
-    wait(31 * MINUTE);
+    wait(31 * MINUTE_MS);
     await expect(reset(late)).rejects.toThrow('link-expired');
     expect((await reset(await resetMail(user.email))).user.hasPassword).toBe(true);
   });
@@ -328,10 +212,10 @@ describe('password reset', () => {
 test('a session renews itself with use, and ends after 90 days without', async () => {
   const { token } = await server.signUp();
   for (const days of [89, 89]) {
-    wait(days * DAY);
+    wait(days * DAY_MS);
     await sessionFor(token);
   }
-  wait(91 * DAY);
+  wait(91 * DAY_MS);
   await expect(sessionFor(token)).rejects.toThrow('signed-out');
 });
 
