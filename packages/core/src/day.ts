@@ -43,7 +43,10 @@ export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
 export const addDays = (day: Day, count: number) => utcDay(Date.parse(day) + count * DAY_MS);
 
-export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+/** Days since 1970. */
+export const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
+
+export const daysBetween = (from: Day, to: Day) => dayNumber(to) - dayNumber(from);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day) => new Date(day).getUTCDay();

@@ -1,18 +1,11 @@
-import { tradeIn } from '../categorize/knowledge';
-import { isSameMerchantKey, merchantKey } from '../categorize/merchant';
+import { isSameMerchantKey } from '../categorize/merchant';
 import { mayBeTransfer } from '../categorize/wording';
-import { type Day, DAY_MS } from '../day';
+import { dayNumber } from '../day';
 import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
-import { fold, wordsOf } from '../words';
-import { byMark, isMarked, joinedAmong } from './joined';
-import {
-  type BillingDays,
-  isConfirmedTransfer,
-  isPaidIn,
-  isStatementLine,
-  type Match,
-} from './match';
+import { fold } from '../words';
+import type { Candidate } from './candidate';
+import { isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
 
 const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
@@ -24,51 +17,18 @@ export const EARLY_PAYMENT_DAYS = 14;
 const LARGEST_TIP = 0.3;
 const WIDEST_EXCHANGE_RATE = 1.6;
 
-const dayNumber = (day: Day) => Date.parse(day) / DAY_MS;
-
-/** An entry, with what comparing needs worked out once, and only if it is asked for. */
-export class Candidate {
-  readonly day: number;
-  /** The same charge comes again and again, like a toll, so one on another day is no copy. */
-  isHabit = false;
-  /** Its payer paid the same within about a month. */
-  isRegular = false;
-  private cachedKey?: string;
-  private cachedWords?: string[];
-
-  constructor(
-    readonly entry: Transaction,
-    readonly billedOn?: Day,
-    /** For a deleted line, the owner's entries that took its place. */
-    readonly joined: Transaction[] = [],
-  ) {
-    this.day = dayNumber(entry.date);
-  }
-
-  get key() {
-    return (this.cachedKey ??= merchantKey(this.entry.merchant ?? ''));
-  }
-
-  /** The words that tell this merchant from others of its trade. */
-  get ownWords() {
-    return (this.cachedWords ??= wordsOf(this.entry.merchant ?? '').filter(
-      (word) => word.length > 3 && !tradeIn([word]),
-    ));
-  }
-}
-
-/** The entries that can be matched at all, in date order. A joined line can still have a copy. */
-export function candidatesOf(entries: readonly Transaction[], billingDays?: BillingDays) {
-  const markedBy = byMark(entries.filter((entry) => entry.deletedAt === null && isMarked(entry)));
-  return entries
-    .filter((entry) => entry.source !== 'payment' && entry.amountCents)
-    .flatMap((entry) => {
-      if (entry.deletedAt === null) return new Candidate(entry, billingDays?.(entry.id));
-      const joined = isStatementLine(entry) ? joinedAmong(markedBy(entry), entry) : [];
-      return joined.length > 0 ? new Candidate(entry, undefined, joined) : [];
-    })
-    .sort((a, b) => a.day - b.day);
-}
+/** What each weakness of a pairing adds to its doubt. */
+const DOUBT = {
+  /** A line is likelier to be that of an entry that waits for one than to be a copy. */
+  copy: 8,
+  copyOfAnotherName: 15,
+  copyOfAnotherDay: 10,
+  joinOfAnotherName: 10,
+  joinOfAnotherAmount: 20,
+  /** Any line that agrees with the owner's date comes first. */
+  lineBeforeEntry: 10 + DEPOSIT_DAYS,
+  sideNotWordedAsTransfer: 15,
+};
 
 export interface Pairing extends Omit<Match, 'id'> {
   /** Lower is likelier. A day apart counts as one. */
@@ -113,23 +73,22 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
   if (isConfirmedTransfer(line.entry) && own.entry.categoryKey !== 'transfer') return null;
 
   const days = daysApart(own, line);
-  // Any line that agrees with the owner's date comes first.
-  const lateness = own.day - line.day > EARLY_LINE_DAYS ? 10 + DEPOSIT_DAYS : 0;
-  const join = (doubt: number): Pairing => ({
+  const isLineEarly = own.day - line.day > EARLY_LINE_DAYS;
+  const join = (doubt = 0): Pairing => ({
     kind: 'join',
     entries: [own.entry, line.entry],
-    doubt: doubt + lateness,
+    doubt: days + doubt + (isLineEarly ? DOUBT.lineBeforeEntry : 0),
   });
   if (own.entry.amountCents !== line.entry.amountCents) {
     const isLikely = days <= POSTING_DAYS && mayBeChargedAs(own.entry, line.entry);
-    return isLikely && namesResemble(own, line) ? join(20 + days) : null;
+    return isLikely && namesResemble(own, line) ? join(DOUBT.joinOfAnotherAmount) : null;
   }
-  if (namesResemble(own, line)) return join(days);
-  if (mayBeDepositOf(own, line)) return join(10 + days);
+  if (namesResemble(own, line)) return join();
+  if (mayBeDepositOf(own, line)) return join(DOUBT.joinOfAnotherName);
   // A shop's legal name on a statement may share nothing with the name over its door.
   const isSameTrade = own.entry.categoryKey && own.entry.categoryKey === line.entry.categoryKey;
   const mayBeSame = isSameTrade || NAMELESS.test(own.key) || NAMELESS.test(line.key);
-  return mayBeSame && days <= POSTING_DAYS && !lateness ? join(10 + days) : null;
+  return mayBeSame && days <= POSTING_DAYS && !isLineEarly ? join(DOUBT.joinOfAnotherName) : null;
 }
 
 /** Equal lines within one file or one bank feed are real repeats, such as two tolls. */
@@ -157,7 +116,8 @@ function asDuplicate(a: Candidate, b: Candidate): Pairing | null {
   entries.sort(
     (x, y) => worth(y) - worth(x) || x.createdAt - y.createdAt || (x.id < y.id ? -1 : 1),
   );
-  return { kind: 'duplicate', entries, doubt: daysApart(a, b) + (namesResemble(a, b) ? 8 : 15) };
+  const doubt = daysApart(a, b) + (namesResemble(a, b) ? DOUBT.copy : DOUBT.copyOfAnotherName);
+  return { kind: 'duplicate', entries, doubt };
 }
 
 /** A second file or the bank has brought a line that was joined, so the copy is joined too. */
@@ -166,8 +126,7 @@ function asCopyOfJoined(dropped: Candidate, copy: Candidate): Pairing | null {
   const isLine = copy.entry.deletedAt === null && isStatementLine(copy.entry);
   const duplicate = isLine && asDuplicate(dropped, copy);
   if (!first || !duplicate) return null;
-  // A line of another day is likelier to be that of an entry that still waits for one.
-  const doubt = duplicate.doubt + (dropped.day === copy.day ? 0 : 10);
+  const doubt = duplicate.doubt + (dropped.day === copy.day ? 0 : DOUBT.copyOfAnotherDay);
   return others.length > 0
     ? { kind: 'deposit', entries: [copy.entry, first, ...others], doubt }
     : { kind: 'join', entries: [first, copy.entry], doubt };
@@ -187,7 +146,11 @@ function asTransfer(out: Candidate, into: Candidate): Pairing | null {
   if (doubtful.length === 2 || doubtful.some((entry) => looksSpent(entry) || !entry.accountId)) {
     return null;
   }
-  return { kind: 'transfer', entries, doubt: days + 15 * doubtful.length };
+  return {
+    kind: 'transfer',
+    entries,
+    doubt: days + DOUBT.sideNotWordedAsTransfer * doubtful.length,
+  };
 }
 
 /** How two entries a few days apart may be one movement of money, if they may. */

@@ -1,4 +1,4 @@
-import { groupBy, range, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, range, sortBy, sumBy, uniq } from 'es-toolkit';
 import { isOutsideProfit } from '../books/category-role';
 import { processorIn } from '../categorize/wording';
 import type { Id } from '../id';
@@ -6,7 +6,8 @@ import { sumAmounts } from '../money';
 import type { Transaction } from '../records/transaction';
 import { fold } from '../words';
 import { addingUpTo } from './adding-up';
-import { type Candidate, DEPOSIT_DAYS, isTooEarly } from './compare';
+import type { Candidate } from './candidate';
+import { DEPOSIT_DAYS, isTooEarly } from './compare';
 import {
   isEarlyJoin,
   isPaidIn,
@@ -99,7 +100,7 @@ export function findDeposits(
   const pairedLate = new Set(pairs.filter(isEarlyJoin).map(({ entries: [own] }) => own));
   const isOpen = ({ entry }: Candidate) => entry.deletedAt === null && isPaidIn(entry);
   const deposits = inOrder(candidates.filter(isFree).filter(isOpen));
-  const bankingDays = [...new Set(deposits.map(({ day }) => day))];
+  const bankingDays = uniq(deposits.map(({ day }) => day));
 
   function questionAbout(deposit: Candidate) {
     const possible = range(deposit.day - DEPOSIT_DAYS, deposit.day + DEPOSIT_DAYS + 1)

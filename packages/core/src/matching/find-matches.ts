@@ -1,14 +1,9 @@
 import { groupBy, sumBy } from 'es-toolkit';
+import { dayNumber } from '../day';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
-import {
-  type Candidate,
-  candidatesOf,
-  compare,
-  DEPOSIT_DAYS,
-  mayBeDepositOf,
-  type Pairing,
-} from './compare';
+import { type Candidate, candidatesOf } from './candidate';
+import { compare, DEPOSIT_DAYS, mayBeDepositOf, type Pairing } from './compare';
 import { findDeposits } from './deposits';
 import {
   type BillingDays,
@@ -117,8 +112,8 @@ function keptInStep(pairings: Pairing[], dismissedIds: ReadonlySet<Id>) {
   const settledBy = (some: Pairing[]) =>
     likeliest(some, dismissedIds).flatMap((one) => one.entries);
   const [nearest, later] = [settledBy(pairings), settledBy(shifted)];
-  const timeOf = ({ date }: Transaction) => Date.parse(date);
-  const gain = later.length - nearest.length || sumBy(nearest, timeOf) - sumBy(later, timeOf);
+  const dayOf = ({ date }: Transaction) => dayNumber(date);
+  const gain = later.length - nearest.length || sumBy(nearest, dayOf) - sumBy(later, dayOf);
   return gain >= 0 ? shifted : pairings;
 }
 

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { isSameMerchantKey, merchantCleaner, merchantKey } from '../categorize/merchant';
-import { type Day, DAY_MS, isWithin, type Period } from '../day';
+import { type Day, dayNumber, isWithin, type Period } from '../day';
 import { inBatches, stage, noProgress, type Progress } from '../progress';
 import type { Transaction } from '../records/transaction';
 
@@ -63,7 +63,7 @@ class Twins<Incoming extends Line, Known extends Line> {
   constructor(private readonly dayOf: Dating) {}
 
   private slotOf(line: Line, shift = 0) {
-    return `${Date.parse(this.dayOf(line)) / DAY_MS + shift} ${line.amountCents}`;
+    return `${dayNumber(this.dayOf(line)) + shift} ${line.amountCents}`;
   }
 
   add(line: Known) {

@@ -3,7 +3,7 @@ import { postingsOf, type TaxStanding } from '../books/ledger';
 import { daysBetween, yearOf } from '../day';
 import { inBatches, type Progress } from '../progress';
 import type { Id } from '../id';
-import { candidatesOf } from '../matching/compare';
+import { candidatesOf } from '../matching/candidate';
 import { findDeposits } from '../matching/deposits';
 import { findPairs, reachOf } from '../matching/find-matches';
 import type { BillingDays, Match } from '../matching/match';
