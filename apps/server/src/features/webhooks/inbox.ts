@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { withRawBodies } from '../../http/raw-bodies';
 import { defineJob, enqueue, handleJob } from '../../jobs/job';
 import type { Services } from '../../services';
 import type { Delivery, VerifyWebhook } from './delivery';
@@ -40,12 +41,8 @@ export function createWebhook<Event>(
   }
 
   return {
-    async route(app: FastifyInstance) {
-      await app.register((scope, _options, registered) => {
-        scope.removeAllContentTypeParsers();
-        scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, parsed) => {
-          parsed(null, bytes);
-        });
+    route: (app: FastifyInstance) =>
+      withRawBodies(app, '*', (scope) => {
         scope.post<{ Body: Buffer | undefined }>(
           `/webhooks/${source}`,
           { config: { isPublic: true, isUnlimited: true }, bodyLimit: BODY_LIMIT_BYTES },
@@ -54,9 +51,7 @@ export function createWebhook<Event>(
             return {};
           },
         );
-        registered();
-      });
-    },
+      }),
 
     job: handleJob(job, async ({ id }) => {
       const isThisEvent = and(eq(webhookEvents.source, source), eq(webhookEvents.id, id));
