@@ -31,7 +31,7 @@ export interface WordsStyle {
   textTransform?: 'uppercase';
 }
 
-export interface Ornament {
+interface Ornament {
   /** Where it lies in its box, under the parts that follow it. It stretches to fill that place. */
   place: { top?: 0; bottom?: 0; right: 0; left?: 0; width?: number; height: number };
   viewBox: string;

@@ -19,7 +19,7 @@ import { findDuplicates } from './duplicates';
 import { isInQuestion, type Standing, standingOf } from './standing';
 import { metersOf, type Tally, type VehicleDistances, vehicleDistances } from './vehicle-distances';
 
-export interface DrivenPeriod extends RatePeriod {
+interface DrivenPeriod extends RatePeriod {
   businessMeters: number;
   /** What each mile or kilometre earns once the tier is shared out. Null without a rate. */
   averageCents: number | null;

@@ -33,7 +33,7 @@ export interface FeedLine {
   isPending: boolean;
 }
 
-export interface FeedPage {
+interface FeedPage {
   /** Added, then modified. */
   lines: FeedLine[];
   removedIds: string[];
@@ -61,7 +61,7 @@ export class BankFeedError extends Error {
   }
 }
 
-export interface LinkRequest {
+interface LinkRequest {
   userId: string;
   country: Country;
   language: Language;

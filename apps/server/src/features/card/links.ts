@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { Refusal } from '@mileage/core/api/refusal';
 import { cardPath, type LinkAction } from '@mileage/core/card/api';
 import { cardContent } from '@mileage/core/card/content';
@@ -23,7 +23,7 @@ export const withdrawPass = defineJob({
   payload: z.object({ serial: z.string() }),
 });
 
-const hashOf = (slug: string) => createHash('sha256').update(slug).digest('base64url');
+const hashOf = (slug: string) => hash('sha256', slug, 'base64url');
 
 /** Ends for good the link of one business, or those of all a user's businesses. */
 export async function dropLinks(tx: DatabaseTransaction, { userId, businessId }: MediaOwner) {

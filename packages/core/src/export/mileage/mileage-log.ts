@@ -16,7 +16,7 @@ import type { ReportHead } from '../report';
 
 export const LOG_SECTIONS = ['business', 'commute', 'personal'] as const;
 
-export interface TripPrice {
+interface TripPrice {
   centsPerUnit: number;
   isOwnRate: boolean;
   valueCents: Cents;

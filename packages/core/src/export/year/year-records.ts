@@ -13,7 +13,7 @@ import type { Entry, ReceiptFormats } from './entry';
 import { type MileageClaim, mileageClaims, treatmentsFor } from './treatments';
 
 /** A confirmed entry that its bank has since changed, with no answer from the owner yet. */
-export interface ChangedEntry {
+interface ChangedEntry {
   entry: Entry;
   change: BankChange;
 }
