@@ -29,7 +29,7 @@ export function withEqualsNearby<Entry extends Pick<Transaction, 'date' | 'amoun
 interface Suspects {
   business: TaxStanding;
   year: number;
-  /** With those just outside the year: a copy may lie across New Year. */
+  /** With those just outside the year, and the deleted lines that any were joined to. */
   entries: readonly Transaction[];
   dismissedIds: ReadonlySet<Id>;
   /** Given with all the money that came in, to find deposits of invoices' payments too. */
@@ -42,7 +42,8 @@ export async function likelyDuplicates(
   progress: Progress,
 ) {
   const counted = entries.filter((entry) => postingsOf(entry, business).length > 0);
-  const candidates = candidatesOf(counted, billingDays);
+  const dropped = entries.filter(({ deletedAt }) => deletedAt !== null);
+  const candidates = candidatesOf(counted.concat(dropped), billingDays);
   const byAmount = Object.values(groupBy(candidates, ({ entry }) => entry.amountCents));
   const pairs: Match[] = [];
   await inBatches(byAmount, AMOUNTS_PER_BATCH, progress, (batch) => {
