@@ -12,19 +12,10 @@ import {
 import type { Question } from './mapping';
 import { readFigure } from './number-cell';
 import { type Column, holding } from './profile';
-import { weekdayOf } from './weekday';
 
 const WAY_BACK = anyOf('BACK, RETURN, (?<!ALLER )RETOUR, REGRESO, (?<!IDA Y )VUELTA');
 const WHOLE = anyOf('TOTAL\\w*');
 const NO_OTHER_DRIVE = anyOf('COMMUT\\w+, EXPENSES?, COST');
-const LEAST_WEEKDAYS = 5;
-
-/** The columns of a log that has a row for each week. Beside its miles, they may hold hours. */
-export function weekdaysAmong(columns: Column[], total: Column | undefined) {
-  const days = holding(columns, 'numbers', 'nothing').filter(({ header }) => weekdayOf(header));
-  if (days.length < LEAST_WEEKDAYS) return [];
-  return !total || totalsAmong([...days, total]).includes(total) ? days : [];
-}
 
 /** Other distances on a row, such as the way back or each app's miles, may or may not add to it. */
 function guessMore(distance: Column, numbers: Column[]) {

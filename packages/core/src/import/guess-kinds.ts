@@ -14,8 +14,8 @@ import {
   TIPS_HEADER,
 } from './headings';
 import { type Directions, isDirectionName } from './mapping';
-import { centsIn, type Column, holding, isBlank, shareOf } from './profile';
-import type { Sheet } from './sheet';
+import { centsIn, type Column, holding, isBlank, shareOf, weekdaysAmong } from './profile';
+import { type Sheet, titlesOf } from './sheet';
 
 const NO_KIND = anyOf('RATE, PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD');
 const REFUNDED = /^(?:AMOUNT REFUNDED|REFUNDED(?: AMOUNT)?|MONTANT REMBOURSE)$/;
@@ -70,11 +70,12 @@ export function withSpendingApart(
 
 /** Columns for one kind of money each, such as Tips or Fuel, and the main columns that remain. */
 export function guessColumnDirections(
-  { headers }: Sheet,
+  sheet: Sheet,
   columns: Column[],
   layout: AmountColumns,
   listsSales: boolean,
 ): MoneyColumns {
+  const { headers } = sheet;
   const { amount, moneyOut, moneyIn, balance, fee } = layout;
   const numbers = holding(columns, 'numbers');
   const chosen = compact([amount, moneyOut, moneyIn]);
@@ -89,6 +90,12 @@ export function guessColumnDirections(
   );
   const directionsOf = (some: Column[], guess: (kind: Column) => Directions[string]) =>
     Object.fromEntries(some.map((kind) => [headers[kind.index] ?? '', guess(kind)]));
+
+  const days = weekdaysAmong(columns);
+  if (chosen.some((column) => days.includes(column))) {
+    const way = signOfTitle(titlesOf(sheet)) === '-' ? -1 : 1;
+    return { layout: {}, directions: directionsOf(holding(days, 'numbers'), () => way) };
+  }
 
   const main = without(chosen, ...kinds);
   const income = main.find((column) => column !== moneyOut);

@@ -1,8 +1,9 @@
 import { compact, without, zip } from 'es-toolkit';
 import type { DistanceUnit } from '../distance';
 import { anyOf, fold } from '../words';
+import { areLikeDistances, bareFiguresAmong } from './bare-figures';
 import { readMinute } from './date-cell';
-import { guessAdditions, weekdaysAmong } from './guess-distances';
+import { guessAdditions } from './guess-distances';
 import { totalsAmong } from './guess-total';
 import {
   BUSINESS_HEADER,
@@ -13,8 +14,8 @@ import {
   TRIP_COUNT_HEADER,
 } from './headings';
 import { readDistance } from './number-cell';
-import { type Column, holding, named, shareOf, wordiestOf } from './profile';
-import type { Sheet } from './sheet';
+import { type Column, holding, named, shareOf, weekdaysAmong, wordiestOf } from './profile';
+import { type Sheet, titlesOf } from './sheet';
 import { classColumnOf, tripClassOf } from './trip-class';
 
 const NO_PLACE = anyOf(
@@ -100,7 +101,7 @@ function wordingColumns(text: Column[]) {
   return { from, to: to ?? wordiestOf(unclaimed)[0], purpose, vehicle, detail };
 }
 
-/** The columns and unit of a mileage log, or null if no column holds distances. */
+/** The columns and unit of a mileage log, or null if no column may hold distances. */
 export function guessLog(sheet: Sheet, columns: Column[]) {
   const tripClass = classColumnOf(columns);
   const others = columns.filter((column) => column !== tripClass);
@@ -111,22 +112,24 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
   const ofClass = (wanted: string) =>
     odometers.endOdometer &&
     lengths.find(({ header }) => !/COMMUT/.test(header) && tripClassOf(header) === wanted);
-  const distances = {
-    distance: distanceColumnOf(lengths) ?? ofClass('business'),
-    personalDistance: named('personalDistance', lengths) ?? ofClass('personal'),
-    ...odometers,
-  };
-  const titles = sheet.preamble.flatMap(({ cells }) => cells).join(' ');
-  const isOfDistances = distances.distance ?? rankAs('distance', fold(titles)) >= 0;
-  const weekdays = isOfDistances ? weekdaysAmong(others, distances.distance) : [];
-  const hasReadings = distances.startOdometer && distances.endOdometer;
-  if (!distances.distance && !hasReadings && weekdays.length === 0) return null;
+  const headed = distanceColumnOf(lengths) ?? ofClass('business');
+  const personalDistance = named('personalDistance', lengths) ?? ofClass('personal');
+  const hasReadings = odometers.startOdometer && odometers.endOdometer;
+  const [titles, days] = [titlesOf(sheet), weekdaysAmong(others)];
+  const isTitled = rankAs('distance', fold(titles)) >= 0;
+  const isSure = Boolean(headed ?? hasReadings ?? (isTitled && days[0]));
+  const bare = isSure || sheet.declared ? [] : bareFiguresAmong(others, titles);
+  if (!isSure && bare.length === 0) return null;
+  // Beside a week's miles, its days may hold hours.
+  const areDriven = headed ? totalsAmong([...days, headed]).includes(headed) : isTitled || !isSure;
+  const weekdays = areDriven ? days : [];
+  const distance = weekdays.length > 0 ? undefined : (headed ?? bare[0]);
 
   const text = holding(others, 'text');
   const journey = wordingColumns(text);
   const hasEnds = journey.from ?? text.find(({ header }) => rankAs('to', header) === 0);
   const isJourney = hasEnds ?? tripClass ?? journey.purpose ?? journey.vehicle;
-  if (!isJourney && isRewardMiles(distances.distance, numbers)) return null;
+  if (!isJourney && isRewardMiles(headed, numbers)) return null;
   // A fuel card's statement gives the distance between fills.
   const hasSeller = text.some(({ header }) => SELLER_HEADER.test(header));
   if (!hasEnds && hasSeller && named('amount', numbers)) return null;
@@ -135,24 +138,29 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     filled.some((cell) => readMinute(cell) !== null),
   );
   const unit = unitIn([
-    distances.distance && isInMetres(distances.distance) ? 'km' : '',
-    distances.distance?.filled[0] ?? '',
+    headed && isInMetres(headed) ? 'km' : '',
+    headed?.filled[0] ?? '',
     text.find(({ header }) => /\bUNITE?S?\b/.test(header))?.filled[0] ?? '',
-    ...Object.values(distances).map((column) => column?.header ?? ''),
+    ...[headed, personalDistance, ...Object.values(odometers)].map(
+      (column) => column?.header ?? '',
+    ),
     sheet.headers.join(' '),
     titles,
   ]);
-  const distance = weekdays.length > 0 ? undefined : distances.distance;
   // Odometer readings already hold all that was driven.
   const { questions, ...additions } = guessAdditions(
     hasReadings ? undefined : distance,
     others.filter(({ header }) => (unitIn([header]) ?? unit) === unit),
   );
   if (!unit) questions.push({ topic: 'unit' });
+  const isWeekOfDriving = days.length > 0 && areLikeDistances(days);
   return {
+    isSure,
+    isLikely: isSure || isTitled || isWeekOfDriving,
     columns: {
-      ...distances,
       distance,
+      personalDistance,
+      ...odometers,
       ...journey,
       class: tripClass,
       startTime: named('startTime', timed),

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import { COUNTRIES } from '../country';
 import { dateColumnOf, guessDateOrder, lacksYear, paidColumnBeside } from './guess-dates';
 import { guessLog } from './guess-log';
@@ -28,9 +28,7 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
     date && lacksYear(date)
       ? guessYearEnds(sheet, date.filled, dates.dateOrder, setting.today)
       : null;
-  const yearQuestions: Question[] = yearEnds ? [{ topic: 'year', choices: yearEnds }] : [];
   const sharesDates = date ? seemsToShareDates(sheet, date.index) : null;
-  const sharingQuestions: Question[] = sharesDates === null ? [] : [{ topic: 'shared-dates' }];
   const besideDate = (
     date && sharesDates ? profileOf(withSharedDates(sheet, date.index)) : profile
   ).filter(({ index }) => index !== date?.index);
@@ -40,30 +38,28 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
   const log = guessLog(sheet, others);
   // A driver's list of rides serves both as a log and as a statement.
   const listsPay = holding(others, 'numbers').some(({ header }) => PAY_HEADER.test(header));
-  const statement = !log || listsPay ? guessStatement(sheet, others, currency) : null;
-  const kindQuestions: Question[] = log && statement ? [{ topic: 'kind' }] : [];
-  const mayListBills = !log && !statement?.settings.isCard;
+  const statement = !log?.isSure || listsPay ? guessStatement(sheet, others, currency) : null;
+  const mayListBills = !log?.isSure && !statement?.settings.isCard;
   const paid = date && mayListBills ? paidColumnBeside(date, others, dates.dateOrder) : undefined;
-  const paidQuestions: Question[] =
-    date && paid ? [{ topic: 'date-column', columns: [date.index, paid.index] }] : [];
   const columns: Partial<Record<Role, Column>> = {
     // By its own date, an unpaid invoice would count as money.
     date: paid && paid.filled.length < paid.cells.length ? paid : date,
     ...statement?.columns,
     ...log?.columns,
   };
+  // An entry's id goes by its wording, and a trip's doesn't.
+  if (!log?.isSure) columns.detail = statement?.columns.detail ?? columns.detail;
 
   const figures = [columns.amount, columns.moneyOut, columns.moneyIn, columns.distance];
   const example = shownMark
     ? undefined
     : figures.flatMap((column) => column?.filled ?? []).find((cell) => AMBIGUOUS_NUMBER.test(cell));
   // Three digits after the only mark are likelier thousands of dollars, or thousandths of a mile.
-  const likelyMark: DecimalMark = example?.includes(log ? ',' : '.') ? ',' : '.';
-  const markQuestions: Question[] = example ? [{ topic: 'decimal-mark', example }] : [];
+  const likelyMark: DecimalMark = example?.includes(log?.isSure ? ',' : '.') ? ',' : '.';
 
   return {
     mapping: {
-      kind: log ? 'trips' : 'transactions',
+      kind: log?.isLikely ? 'trips' : 'transactions',
       columns: mapValues(columns, (column) => column?.index),
       dateOrder: dates.dateOrder,
       yearEnd: yearEnds?.[0] ?? null,
@@ -83,15 +79,15 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       ...statement?.settings,
       ...log?.settings,
     },
-    questions: [
-      ...kindQuestions,
-      ...paidQuestions,
+    questions: compact<Question | null | undefined | false>([
+      log && statement && { topic: log.isSure ? 'kind' : 'figures' },
+      date && paid && { topic: 'date-column', columns: [date.index, paid.index] },
       ...dates.questions,
-      ...yearQuestions,
-      ...sharingQuestions,
-      ...markQuestions,
+      yearEnds && { topic: 'year', choices: yearEnds },
+      sharesDates !== null && { topic: 'shared-dates' },
+      example !== undefined && { topic: 'decimal-mark', example },
       ...(statement?.questions ?? []),
       ...(log?.questions ?? []),
-    ],
+    ]),
   };
 }

@@ -1,6 +1,6 @@
 import { anyOf, fold } from '../words';
 import type { Role } from './mapping';
-import { weekdayOf } from './weekday';
+import { weekdaysOf } from './weekday';
 
 interface Heading {
   /** Best first. */
@@ -134,7 +134,7 @@ const LONGEST_HEADING = 60;
 export function isHeading(cell: string) {
   if (cell.length > LONGEST_HEADING) return false;
   const header = foldHeader(cell);
-  if (weekdayOf(header) && !header.includes(' ')) return true;
+  if (weekdaysOf([header])[0] && !header.includes(' ')) return true;
   return Object.values(HEADINGS).some(({ names }) => names.some((name) => name.test(header)));
 }
 

@@ -91,18 +91,24 @@ export type Columns = Mapping['columns'];
 
 /** What the file itself doesn't settle. The mapping holds the best guess. */
 export type Question =
+  | { topic: 'kind' | 'figures' | 'shared-dates' | 'sign' | 'unit' }
   | { topic: 'date-order'; example: string; choices: { order: DateOrder; day: Day }[] }
   | { topic: 'year'; choices: Day[] }
   | { topic: 'decimal-mark'; example: string }
-  | { topic: 'shared-dates' }
-  | { topic: 'sign' }
   | { topic: 'categories' | 'columns'; names: string[] }
   | { topic: 'date-column' | 'more-distances'; columns: number[] }
   | { topic: 'fee' | 'repeats'; column: number }
-  | { topic: 'kind' }
-  | { topic: 'unit' }
   | { topic: 'account'; choices: string[] }
   | { topic: 'currency'; currency: string };
+
+const IRRELEVANT_TOPICS: Record<Mapping['kind'], Question['topic'][]> = {
+  transactions: ['unit', 'more-distances', 'repeats'],
+  trips: ['sign', 'categories', 'columns', 'fee', 'account', 'currency'],
+};
+
+/** A file that can be read as either kind has the questions of both. */
+export const questionsFor = ({ kind }: Mapping, questions: Question[]) =>
+  questions.filter(({ topic }) => !IRRELEVANT_TOPICS[kind].includes(topic));
 
 export const DIRECTION_FIELDS = {
   categories: 'categoryDirections',
@@ -126,12 +132,14 @@ export function withColumn(mapping: Mapping, role: Role, column: number | undefi
 }
 
 function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
-  const { dateOrder, decimalMark, isSignReversed, sharesDates, unit } = earlier;
+  const { dateOrder, decimalMark, isSignReversed, kind, sharesDates, unit } = earlier;
   switch (question.topic) {
     case 'date-order':
       return question.choices.some(({ order }) => order === dateOrder) ? { dateOrder } : {};
     case 'decimal-mark':
       return { decimalMark };
+    case 'figures':
+      return { kind };
     case 'shared-dates':
       return { sharesDates };
     case 'sign':

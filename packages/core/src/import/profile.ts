@@ -4,6 +4,7 @@ import { foldHeader, rankAs } from './headings';
 import type { Role } from './mapping';
 import { type DecimalMark, isNumber, readAmount } from './number-cell';
 import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
+import { weekdaysOf, WORKING_DAYS } from './weekday';
 
 /** A column as a sample of rows shows it. */
 export interface Column {
@@ -80,6 +81,14 @@ export const named = (role: Role, columns: Column[]): Column | undefined =>
     columns.filter(({ header }) => rankAs(role, header) >= 0),
     [({ holds }) => holds === 'nothing', ({ header }) => rankAs(role, header)],
   )[0];
+
+/** The columns for the days of a sheet that has a row for each week. */
+export function weekdaysAmong(columns: Column[]) {
+  const weekdays = weekdaysOf(columns.map(({ header }) => header));
+  const headed = columns.filter((_, at) => weekdays[at]);
+  const days = holding(headed, 'numbers', 'nothing');
+  return days.length < WORKING_DAYS ? [] : days;
+}
 
 const letterCount = (cell: string) => cell.replace(/\P{L}/gu, '').length;
 

@@ -1,3 +1,4 @@
+import { at } from 'es-toolkit';
 import type { Day } from '../day';
 import { toMeters } from '../distance';
 import { type Cents, cents, ZERO } from '../money';
@@ -23,7 +24,7 @@ import { isBlank } from './profile';
 import { readRows } from './read-rows';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
 import { classReader, tripClassOf } from './trip-class';
-import { dayInWeek, weekdayOf } from './weekday';
+import { dayInWeek, weekdaysOf } from './weekday';
 
 export interface LogRow extends Pick<
   Trip,
@@ -59,7 +60,8 @@ function distanceReader(
   isTotal: boolean,
 ) {
   const folded = headers.map(foldHeader);
-  const inMetres = anyOf(unit === 'km' ? 'METERS, METRES, M$' : 'METERS, METRES');
+  const namesMonday = weekdaysOf(folded).includes(1);
+  const inMetres = anyOf(unit === 'km' && !namesMonday ? 'METERS, METRES, M$' : 'METERS, METRES');
   const commuting = folded.findIndex(
     (header, at) => COMMUTING_HEADER.test(header) && !Object.values(columns).includes(at),
   );
@@ -122,7 +124,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const distancesOf = distanceReader(sheet, mapping, isTotal);
   const classOf = classReader(sheet, columns.class);
   const hasRoutes = columns.from === undefined && ROUTE_HEADER.test(headerOf(columns.to));
-  const weekdays = mapping.moreDistances.map((column) => weekdayOf(headerOf(column)));
+  const weekdays = at(weekdaysOf(headers), mapping.moreDistances);
 
   return readRows(sheet, mapping, progress, metersOf, (row, date) => {
     const distances = distancesOf(row);
@@ -159,9 +161,9 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
     };
     const [first, ...rest] = [
       { ...trip, isRepeated: mapping.repeatsColumn !== null },
-      ...distances.more.map((meters, at) => ({
+      ...distances.more.map((meters, index) => ({
         ...trip,
-        date: weekdays[at] ? dayInWeek(date, headerOf(columns.date), weekdays[at]) : date,
+        date: weekdays[index] ? dayInWeek(date, headerOf(columns.date), weekdays[index]) : date,
         meters,
         writtenMeters: meters,
       })),

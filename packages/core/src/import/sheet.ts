@@ -38,6 +38,8 @@ export const cellAt = ({ cells }: SheetRow, column: number | undefined) =>
 export const foldedHeaderAt = ({ headers }: Sheet, column = -1) =>
   foldHeader(headers[column] ?? '');
 
+export const titlesOf = ({ preamble }: Sheet) => preamble.flatMap(({ cells }) => cells).join(' ');
+
 export function looksLikeEntry(cells: string[]) {
   const first = cells.slice(0, MAX_COLUMNS);
   return first.some(isDate) && first.some((cell) => isNumber(cell) && !isDate(cell));

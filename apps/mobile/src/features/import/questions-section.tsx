@@ -2,7 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
 import { type Day, monthPeriod, yearOf } from '@mileage/core/day';
-import { DIRECTION_FIELDS, type Question, withColumn } from '@mileage/core/import/mapping';
+import {
+  DIRECTION_FIELDS,
+  type Question,
+  questionsFor,
+  withColumn,
+} from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
 import { uniq, xor } from 'es-toolkit';
@@ -60,7 +65,6 @@ function DirectionsQuestion({
   onChange,
 }: MappingProps & Extract<Question, { names: string[] }>) {
   const { t } = useLingui();
-  if (mapping.kind === 'trips') return null;
   const field = DIRECTION_FIELDS[topic];
   return (
     <>
@@ -156,44 +160,46 @@ function QuestionField({
     case 'columns':
       return <DirectionsQuestion {...question} {...editing} />;
     case 'fee':
-      return mapping.kind === 'transactions' && <FeeField column={question.column} {...editing} />;
+      return <FeeField column={question.column} {...editing} />;
     case 'more-distances':
-      return (
-        mapping.kind === 'trips' &&
-        question.columns.map((column) => {
-          const name = headerOf(column);
-          return (
-            <SwitchField
-              key={column}
-              label={t`Count “${name}” as more driving`}
-              value={mapping.moreDistances.includes(column)}
-              onChange={() => onChange({ moreDistances: xor(mapping.moreDistances, [column]) })}
-            />
-          );
-        })
-      );
+      return question.columns.map((column) => {
+        const name = headerOf(column);
+        return (
+          <SwitchField
+            key={column}
+            label={t`Count “${name}” as more driving`}
+            value={mapping.moreDistances.includes(column)}
+            onChange={() => onChange({ moreDistances: xor(mapping.moreDistances, [column]) })}
+          />
+        );
+      });
     case 'repeats': {
       const name = headerOf(question.column);
       return (
-        mapping.kind === 'trips' && (
-          <SegmentedField
-            label={t`Do the distances already allow for “${name}”?`}
-            options={[
-              { value: false, label: t`Yes, as written` },
-              { value: true, label: t`No, multiply them` },
-            ]}
-            value={mapping.repeatsColumn !== null}
-            onChange={(multiplies) =>
-              onChange({ repeatsColumn: multiplies ? question.column : null })
-            }
-          />
-        )
+        <SegmentedField
+          label={t`Do the distances already allow for “${name}”?`}
+          options={[
+            { value: false, label: t`Yes, as written` },
+            { value: true, label: t`No, multiply them` },
+          ]}
+          value={mapping.repeatsColumn !== null}
+          onChange={(multiplies) =>
+            onChange({ repeatsColumn: multiplies ? question.column : null })
+          }
+        />
       );
     }
     case 'kind':
       return (
         <KindField
           label={t`The file has both trips and pay. Which do you want now?`}
+          {...editing}
+        />
+      );
+    case 'figures':
+      return (
+        <KindField
+          label={t`The figures could be money or distances. What does the file hold?`}
           {...editing}
         />
       );
@@ -235,11 +241,12 @@ export function QuestionsSection({
   ...shared
 }: MappingProps & { questions: Question[]; preview: Preview }) {
   const { t } = useLingui();
-  if (questions.length === 0) return null;
+  const asked = questionsFor(shared.mapping, questions);
+  if (asked.length === 0) return null;
   return (
     <Section title={t`Please check`} gap="lg">
       <Text tone="muted">{t`The file can be read in more than one way. The likeliest is chosen.`}</Text>
-      {questions.map((question, index) => (
+      {asked.map((question, index) => (
         <QuestionField key={index} question={question} {...shared} />
       ))}
     </Section>
