@@ -4,6 +4,7 @@ import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction'
 import { readFlag } from './flag-cell';
 import { type AmountColumns, balanceFit, GOOD_FIT, guessAmounts } from './guess-amounts';
 import { guessCategoryDirections } from './guess-categories';
+import { foreignAmong, guessBilling } from './guess-currency';
 import { grossAndFee, guessFee } from './guess-fee';
 import { guessColumnDirections, withSpendingApart } from './guess-kinds';
 import { guessSign } from './guess-sign';
@@ -77,29 +78,11 @@ function isSignedByBalance({ amount, balance }: AmountColumns) {
   return isUnsigned(amount) && eitherWay >= GOOD_FIT && Math.max(...oneWay) < eitherWay;
 }
 
-function currencyGuess(codes: string[], home: string) {
-  const foreign = uniq(codes.map(fold)).filter((code) => /^[A-Z]{3}$/.test(code) && code !== home);
-  return foreign.map((currency): Question => ({ topic: 'currency', currency }));
-}
-
-/** A purchase abroad has two amounts. Without a currency of its own, a settled one is just net of fees. */
-function billedColumns(columns: Column[], home: string) {
-  const isAbroad = ({ header, filled }: Column) =>
-    header.includes('CURRENCY') && currencyGuess(filled, home).length > 0;
-  if (!columns.some(isAbroad)) return undefined;
-  const headed = (name: RegExp) =>
-    columns.find(({ header, filled }) => name.test(header) && filled[0]);
-  const currency = headed(/^(?:BILLING|SETTLE\w+) CURRENCY/);
-  const amount = headed(currency ? /^(?:BILLING|SETTLE\w+) AMOUNT/ : /^BILLING AMOUNT/);
-  return amount && { amount, currency };
-}
-
 /** The columns and signs of a bank's, a card's or a processor's statement. */
 export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   const text = holding(columns, 'text');
   const status = named('status', text) ?? text.find(marksPaid);
-  const billed = billedColumns(columns, home);
-  const currency = billed ? billed.currency : named('currency', text);
+  const { amount: billed, currency } = guessBilling(columns, home);
   const account = named('account', holding(columns, 'text', 'numbers'));
   const rest = columns.filter((column) => ![status, currency, account].includes(column));
 
@@ -111,7 +94,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
   const kinds = guessColumnDirections(sheet, rest, guessed, listsSales);
   const { layout, directions: columnDirections } = withSpendingApart(sheet, rest, kinds);
-  const amounts = billed && layout.amount ? { ...layout, amount: billed.amount } : layout;
+  const amounts = billed && layout.amount ? { ...layout, amount: billed } : layout;
   const unnamed = numbers.filter(
     ({ index }) => !Object.hasOwn(columnDirections, sheet.headers[index] ?? ''),
   );
@@ -166,7 +149,8 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
 
   const headed = currencyInHeader(amounts.amount?.header);
   const accounts = uniq(account?.filled ?? []);
-  const questions = currencyGuess(headed ? [headed] : (currency?.filled ?? []), home);
+  const foreign = foreignAmong(headed ? [headed] : (currency?.filled ?? []), home);
+  const questions = foreign.map((code): Question => ({ topic: 'currency', currency: code }));
   if (!isSure) questions.push({ topic: 'sign' });
   if (inDoubt) questions.push({ topic: 'fee', column: inDoubt.index });
   if (accounts.length > 1 && accounts.length <= MAX_ACCOUNTS) {

@@ -48,6 +48,11 @@ const US = {
     11/28/2026,11/27/2026,8.99,Debit,POS,POS,,MOSS CAFE
     11/16/2026,11/16/2026,1200.00,Credit,POS,POS,,ORR DENTAL
     11/04/2026,11/03/2026,42.50,Debit,POS,POS,,ELM FUEL`,
+  'a price and a currency for purchases abroad only': `
+    Date,Amount,Instructed Currency,Instructed Amount,Description
+    11/27/2026,-8.99,CAD,12.30,MOSS CAFE
+    11/16/2026,1200.00,,,ORR DENTAL
+    11/03/2026,-42.50,,,ELM FUEL`,
   'dollar signs in two columns': `
     Date,Description,Withdrawals,Deposits,Category,Balance
     11/27/2026,MOSS CAFE,$8.99,,Dining,"$2,148.51"
