@@ -74,3 +74,13 @@ describe('a ledger', () => {
     });
   });
 });
+
+it.each([
+  ['PENDING - 1/17/26,Elm,-4.00,', 'not-posted'],
+  [',Business total,30.00,', 'no-entry'],
+  [',,0,', 'no-entry'],
+  [',,,30.00', 'no-entry'],
+])('raises no alarm over the undated row %s', async (row, why) => {
+  const preview = await readFile(`Date,Payee,Amount,Balance\n1/16/26,Orr,30.00,30.00\n${row}`);
+  expect(preview).toMatchObject({ unreadable: [], leftOut: [{ why }] });
+});

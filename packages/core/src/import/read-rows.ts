@@ -2,7 +2,7 @@ import { memoize, sumBy } from 'es-toolkit';
 import type { Day } from '../day';
 import { anyOf, fold } from '../words';
 import { isDate, readDay, readSerialDay } from './date-cell';
-import { PAID_DATE_HEADER } from './headings';
+import { foldHeader, PAID_DATE_HEADER, rankAs } from './headings';
 import { ROWS_PER_BATCH } from './limits';
 import type { Mapping } from './mapping';
 import { isNumber } from './number-cell';
@@ -29,13 +29,12 @@ export interface Reading<Entry> {
 const isLeftOut = (why: Unreadable | LeftOut) =>
   why === 'no-entry' || why === 'not-posted' || why === 'other-account';
 
-const SUMMARY = /^(?:(?:SUB|SOUS |GRAND )?TOTA(?:LS?|UX)|(?:\w+ )?BALANCE|SOLDE)\b/;
+// A pending line comes again, perhaps with another amount, once it is posted.
+const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
+  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
+export const saysNotPosted = (cell: string) => NOT_POSTED.test(fold(cell));
 
-function whyUndated({ cells }: SheetRow, isUnpaid: boolean): Unreadable | LeftOut {
-  const isSummary = SUMMARY.test(fold(cells.find(Boolean) ?? ''));
-  if (isSummary || !cells.some((cell) => /\d/.test(cell))) return 'no-entry';
-  return isUnpaid ? 'not-posted' : 'date';
-}
+const SUMMARY = /^(?:(?:SUB|SOUS |GRAND )?TOTA(?:LS?|UX)|(?:\w+ )?BALANCE|SOLDE)\b/;
 
 const TOTAL = anyOf(
   '(?:SUB)?TOTA(?:LS?|LES|UX)(?:$| (?:FOR|OF|DU|DE[LS]?|MILES|KM|(?:20)?\\d\\d?))',
@@ -94,12 +93,20 @@ export async function readRows<Entry extends object>(
     SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
   );
   const isDatePaid = PAID_DATE_HEADER.test(foldedHeaderAt(sheet, columns.date));
+  const areBalances = sheet.headers.map((header) => rankAs('balance', foldHeader(header)) >= 0);
   const totals = totalSpotter(columns.balance);
+  function whyUndated(row: SheetRow): Unreadable | LeftOut {
+    const isSummary = SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || saysTotal(row);
+    const hasFigure = row.cells.some((cell, at) => /[1-9]/.test(cell) && !areBalances[at]);
+    if (isSummary || !hasFigure) return 'no-entry';
+    const date = cellAt(row, columns.date);
+    return (date ? saysNotPosted(date) : isDatePaid) ? 'not-posted' : 'date';
+  }
   function outcomeOf(written: SheetRow) {
     const row = aligned(written, sheet.headers.length, columns.description);
     if (!row) return 'cells';
     const date = dayOf(cellAt(row, columns.date));
-    if (!date) return whyUndated(row, isDatePaid && !cellAt(row, columns.date));
+    if (!date) return whyUndated(row);
     if (!row.cells.some((cell, column) => cell && column !== columns.date)) return 'no-entry';
     const entries = read(row, date);
     return typeof entries !== 'string' && totals.isTotal(row, sumBy(entries, sizeOf))

@@ -9,7 +9,7 @@ import { currencyInHeader, PAID_MARK_HEADER } from './headings';
 import { type Columns, type Mapping, STATEMENT_ROLES } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
-import { readRows, type Unreadable } from './read-rows';
+import { readRows, saysNotPosted, type Unreadable } from './read-rows';
 import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 import { amountReader, oneWayReader } from './signed-amount';
 
@@ -27,9 +27,6 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
   netCents?: number;
 }
 
-// A pending line comes again, perhaps with another amount, once it is posted.
-const NOT_POSTED = anyOf(`PENDING, PROCESSING, DECLINED, DENIED, FAILED, CANCELL?ED, VOID, VOIDED,
-  REVERTED, MEMO, EN ATTENTE, REFUSEE?, ANNULEE?, PENDIENTE`);
 const UNPAID = anyOf(`UNPAID, NOT PAID, OVERDUE, PAST DUE, ^DRAFT$, IMPAYEE?, NON PAYEE?, EN RETARD,
   NO PAGAD[OA], SIN PAGAR, VENCID[OA]`);
 const BALANCE_LINE =
@@ -95,7 +92,7 @@ export function readStatement(
   const isNotPosted = memoize(
     (status: string) =>
       (/\bPENDING\b/.test(statusHeader) && readFlag(status)) ||
-      NOT_POSTED.test(fold(status)) ||
+      saysNotPosted(status) ||
       // What a card bought is spent, even before its bill is paid.
       (!isCard && isUnpaid(status)),
   );
