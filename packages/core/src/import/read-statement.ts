@@ -1,4 +1,4 @@
-import { compact, maxBy, memoize } from 'es-toolkit';
+import { compact, memoize } from 'es-toolkit';
 import type { Day } from '../day';
 import { type Cents, cents, MAX_CENTS } from '../money';
 import { MAX_NOTE_LENGTH } from '../records/fields';
@@ -6,10 +6,11 @@ import type { Transaction } from '../records/transaction';
 import { anyOf, fold } from '../words';
 import { readFlag } from './flag-cell';
 import { currencyInHeader, PAID_MARK_HEADER } from './headings';
-import { type Columns, type Mapping, STATEMENT_ROLES } from './mapping';
+import { type Mapping, STATEMENT_ROLES } from './mapping';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows, saysNotPosted, type Unreadable } from './read-rows';
+import { wordingReader } from './read-wording';
 import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 import { amountReader, oneWayReader } from './signed-amount';
 
@@ -25,6 +26,8 @@ export interface StatementRow extends Pick<Transaction, 'original'> {
   feeCents: Cents;
   /** The amount in the file, where its fee had been taken from it. */
   netCents?: number;
+  /** The description that a wallet's request would have as a payment. */
+  asPayment?: string;
 }
 
 const UNPAID = anyOf(`UNPAID, NOT PAID, OVERDUE, PAST DUE, ^DRAFT$, IMPAYEE?, NON PAYEE?, EN RETARD,
@@ -33,25 +36,6 @@ const BALANCE_LINE =
   /^(?:(?:opening|closing|beginning|starting|ending|previous|daily) (?:ledger )?balance\b(?! (?:fee|charge|interest))|balance (?:brought |carried )?forward|solde (?:d.ouverture|de (?:fermeture|cl[ôo]ture)|pr[ée]c[ée]dent|report[ée]|initial|final)|saldo (?:inicial|anterior|final)|(?:sub)?totals?$)/iu;
 
 const centsOf = ({ amountCents }: StatementRow) => amountCents;
-
-const holds = (text: string, part: string) => text.toLowerCase().includes(part.toLowerCase());
-
-/** A transfer often has no payee and no memo, and says what it is in some other column. */
-const wordiestCell = ({ cells }: SheetRow) =>
-  maxBy(
-    cells.filter((cell) => !isBlank(cell) && !/\d/.test(cell)),
-    (cell) => cell.length,
-  ) ?? '';
-
-function descriptionOf(row: SheetRow, columns: Columns, isMoneyIn: boolean) {
-  const party = isMoneyIn && cellAt(row, columns.payer) ? columns.payer : columns.description;
-  const [first = wordiestCell(row), second = ''] = [party, columns.detail]
-    .map((column) => cellAt(row, column))
-    .filter((cell) => !isBlank(cell));
-  // A memo often repeats the name, or gives in full one that was cut short.
-  const parts = holds(first, second) ? [first] : holds(second, first) ? [second] : [first, second];
-  return parts.join(' - ').replace(/[^\S ]/g, ' ');
-}
 
 interface Figures {
   amount: number | Unreadable;
@@ -112,11 +96,12 @@ export function readStatement(
     return columns.amount !== undefined && isFeeAlone ? { amount: -fee } : { amount, fee };
   }
 
+  const wordingOf = wordingReader(sheet, columns);
   const kindsOf = kindsReader(sheet, mapping);
   const mainColumns = [columns.amount, columns.moneyOut, columns.moneyIn];
 
   function entryOf(row: SheetRow, date: Day, { amount, fee = 0, netCents, kind }: Figures) {
-    const wording = descriptionOf(row, columns, Number(amount) > 0);
+    const { wording, asPayment } = wordingOf(row, Number(amount) > 0);
     if (BALANCE_LINE.test(wording)) return 'no-entry';
     if (typeof amount === 'string') return amount;
     if (amount === 0 && fee === 0) return 'no-entry';
@@ -130,8 +115,17 @@ export function readStatement(
       cents(Math.sign(value) * Math.round(Math.abs(value) * rate));
     const original = isForeign ? { amountCents: cents(Math.abs(amount)), currency } : null;
     const [amountCents, feeCents] = [converted(amount), converted(-fee)];
-    const description = compact([wording, kind]).join(' - ').slice(0, MAX_NOTE_LENGTH);
-    const entry = { line: row.line, date, amountCents, description, feeCents, netCents, original };
+    const withKind = (text: string) => compact([text, kind]).join(' - ').slice(0, MAX_NOTE_LENGTH);
+    const entry: StatementRow = {
+      line: row.line,
+      date,
+      amountCents,
+      description: withKind(wording),
+      feeCents,
+      netCents,
+      original,
+    };
+    if (asPayment) entry.asPayment = withKind(asPayment);
     return row.madeOn ? { ...entry, date: row.madeOn, postedOn: date } : entry;
   }
 

@@ -50,6 +50,16 @@ describe('a statement', () => {
     },
   );
 
+  it('names the other party of a wallet’s request, and keeps the id that it has as a payment', async () => {
+    const { bring, entries } = await importingPhone();
+    const wallet = (type) => `Date,Type,From,To,Amount
+      2026-11-03,${type},Ana,Orr,+ $90.00
+      2026-11-04,${type},Kim,Ana,- $20.00`;
+    await bring(wallet('Charge'));
+    await bring(wallet('Payment'));
+    expect(await entries()).toMatchObject([{ descriptor: 'Orr' }, { descriptor: 'Kim' }]);
+  });
+
   it('leaves deleted a row that an earlier import read another way', async () => {
     const { store, bring, entries } = await importingPhone();
     const first = 'Date,Client,Amount,Tip,Total\n2026-11-03,Orr,50.00,5.00,55.00';
