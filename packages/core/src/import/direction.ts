@@ -8,7 +8,7 @@ import type { Direction } from './number-cell';
 const TYPE_IN =
   anyOf(`CREDIT(?! CARD), CRDT, CR, ^CT?$, DEPOSIT, DEP, DIRECTDEP, ^DEPOT, REFUND, RETURN,
   INCOME(?! TAX), INCOMING, ^IN$, MONEY IN, (?<!DEBIT )RECEIVED, RECU, REMBOURSEMENT, ABONO,
-  ^CREDITO, INGRESOS?, REVENUE?S?, EARNINGS?`);
+  ^CREDITO, DEVOLUCION, REEMBOLSO, INGRESOS?, REVENUE?S?, EARNINGS?`);
 const TYPE_OUT =
   anyOf(`DEBIT, DBIT, DR, DB, ^DT?$, WITHDRAWAL, ^W ?DL?$, RETRAIT, PURCHASE, SALE, ACHAT, CHARGE, FEE,
   FRAIS, CHECK, CHEQUE, CH[KQ], POS, ATM, EXPENSE, ^OUT$, OUTGOING, MONEY OUT, SENT, ENVOYE,
@@ -25,6 +25,11 @@ export function directionOfType(cell: string): Direction | null {
   if (rankAs('moneyIn', type) === 0) return 1;
   return rankAs('moneyOut', type) === 0 ? -1 : null;
 }
+
+const UNDOING = anyOf('REVERS\\w+, RETURN\\w*');
+
+/** A payment, a transfer or a reversal may go either way. */
+export const isVagueType = (cell: string) => !directionOfType(cell) || UNDOING.test(fold(cell));
 
 /** A payment leaves a bank account, and arrives on a card. */
 export const isPaymentType = (cell: string) => /\b(?:PAYMENT|PAIEMENT)\b/.test(fold(cell));

@@ -79,6 +79,7 @@ describe('a ledger', () => {
       [-900, -400, -500, -300],
       ['sign'],
     ],
+    ['Tipo,Monto', ['Compra,9.00', 'Devolución de compra,4.00'], [-900, 400], []],
     ['Client,Amount,Method', ['Orr,90.00,Check'], [9000], ['sign']],
   ])('tells income from spending under %s', async (headers, lines, amounts, topics) => {
     const rows = lines.map((line) => `2026-11-16,Zed,${line}`);
@@ -126,4 +127,13 @@ describe('a ledger', () => {
       rows: [{ amountCents: -400 }, { amountCents: -500 }],
     });
   });
+});
+
+it('lets the balance sign a type that may go either way', async () => {
+  const { rows } = await readFile(`Date,Description,Type,Amount,Balance
+    2026-11-14,Elm,Purchase,20.00,980.00
+    2026-11-16,Overdraft,Fee,35.00,945.00
+    2026-11-17,Kim,Zelle Payment,50.00,995.00
+    2026-11-18,Overdraft,Fee Reversal,35.00,1030.00`);
+  expect(rows.map(({ amountCents }) => amountCents)).toEqual([-2000, -3500, 5000, 3500]);
 });

@@ -1,10 +1,10 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
-import { CARD_BILL_RECEIVED, directionOfType, isPaymentType } from './direction';
+import { CARD_BILL_RECEIVED } from './direction';
 import { readFlag } from './flag-cell';
-import { type AmountColumns, balanceFit, GOOD_FIT, guessAmounts } from './guess-amounts';
-import { guessCategoryDirections } from './guess-categories';
+import { guessAmounts } from './guess-amounts';
 import { foreignAmong, guessBilling } from './guess-currency';
+import { guessDirection } from './guess-direction';
 import { grossAndFee, guessFee } from './guess-fee';
 import { guessColumnDirections, withSpendingApart } from './guess-kinds';
 import { guessSign } from './guess-sign';
@@ -16,18 +16,12 @@ import {
   TILL_HEADER,
 } from './headings';
 import type { Question } from './mapping';
-import { centsIn, type Column, holding, named, shareOf, wordiestOf } from './profile';
+import { type Column, holding, named, wordiestOf } from './profile';
 import type { Sheet } from './sheet';
 
 const CARD_HEADER = anyOf(
   '^CARD(?: NO| NUMBER| MEMBER)?$, CARDHOLDER, CARDMEMBER, NAME ON CARD, CARTE',
 );
-const DEBIT_OR_CREDIT = /^(?:d[eé]bit|cr[eé]dit|[dc]r?)$/i;
-const METHOD_HEADER = anyOf('METHOD, PAID (?:WITH|BY), MODE DE PAIEMENT, METODO, PAGO, PAGADO CON');
-const MEANS = anyOf(`CASH, EFECTIVO, CREDITO?, DEBITO?, CARD, TARJETA, CHECK, CHEQUE, VISA,
-  MASTERCARD, AMEX, TRANSFER(?:ENCIA)?`);
-const CASH = /^(?:CASH|EFECTIVO)$/;
-const LONGEST_TYPE = 24;
 const MAX_ACCOUNTS = 12;
 
 function wordingColumns(text: Column[]) {
@@ -42,41 +36,6 @@ function wordingColumns(text: Column[]) {
 
 const marksPaid = ({ header, filled }: Column) =>
   PAID_MARK_HEADER.test(header) && filled.every((cell) => readFlag(cell) !== null);
-
-const isUnsigned = (amount: Column | undefined) =>
-  amount !== undefined && shareOf(centsIn(amount), (value) => value !== null && value < 0) === 0;
-
-const directionCount = ({ filled }: Column) =>
-  new Set(filled.map(directionOfType).filter(Boolean)).size;
-
-/** Cash, a check or a credit card says how money moved, and not which way. */
-const listsMeans = ({ header, filled }: Column) =>
-  [TILL_HEADER, METHOD_HEADER].some((words) => words.test(header)) ||
-  (filled.some((cell) => CASH.test(fold(cell))) && filled.every((cell) => MEANS.test(fold(cell))));
-
-/** A column of words such as Purchase and Refund. One of just Debit and Credit is the best. */
-function typeColumnOf(text: Column[]): Column | undefined {
-  const tells = (cell: string) =>
-    cell.length <= LONGEST_TYPE && (directionOfType(cell) ?? isPaymentType(cell));
-  return sortBy(
-    text.filter((column) => !listsMeans(column) && shareOf(column.filled, tells) >= 0.7),
-    [
-      (column) => -directionCount(column),
-      ({ filled }) => -shareOf(filled, (cell) => DEBIT_OR_CREDIT.test(cell)),
-    ],
-  )[0];
-}
-
-/** Unsigned amounts beside a balance that rises and falls by them. */
-function isSignedByBalance({ amount, balance }: AmountColumns) {
-  const sizes = centsIn(amount).map((value) => value ?? 0);
-  const balances = centsIn(balance);
-  const oneWay = [sizes, sizes.map((size) => -size)].map((amounts) =>
-    balanceFit(amounts, balances),
-  );
-  const eitherWay = balanceFit(sizes, balances, false);
-  return isUnsigned(amount) && eitherWay >= GOOD_FIT && Math.max(...oneWay) < eitherWay;
-}
 
 /** The columns and signs of a bank's, a card's or a processor's statement. */
 export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
@@ -100,25 +59,14 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   );
   const { fee, feeRule = 'before', inDoubt } = guessFee(amounts, unnamed, listsSales);
   const wording = wordingColumns(holding(rest, 'text'));
-  const lacksSigns = isUnsigned(amounts.amount) && !amounts.fee;
-  const needsWording = lacksSigns && !isSignedByBalance(amounts);
-  const type = typeColumnOf(
-    holding(rest, 'text').filter(
-      (column) => column !== wording.description || (needsWording && directionCount(column) === 2),
-    ),
+  const { categories, signsFollowBalance, ...signers } = guessDirection(
+    sheet,
+    holding(rest, 'text'),
+    { ...amounts, ...wording },
+    listsSales,
   );
-  const category = text.find(({ header }) => /^CATEGOR/.test(header));
-  const categories = compact(
-    needsWording
-      ? type
-        ? [type]
-        : [category, named('direction', text) ?? text.find(({ header }) => header === 'TIPO')]
-      : [],
-  )
-    .map((column) => guessCategoryDirections(sheet, column, listsSales))
-    .find(Boolean);
+  const { direction } = signers;
   const categoryDirections = categories?.directions ?? {};
-  const direction = lacksSigns ? (type ?? categories?.column) : undefined;
   const directionQuestions = [
     { topic: 'categories' as const, names: Object.keys(categoryDirections) },
     { topic: 'columns' as const, names: Object.keys(columnDirections) },
@@ -132,16 +80,14 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
     : (hasHeader(CARD_HEADER) && !takesCards) ||
       descriptions.some((description) => CARD_BILL_RECEIVED.test(fold(description)));
 
-  const signsFollowBalance = !direction && isSignedByBalance(amounts);
+  const isSignedByBalance = signsFollowBalance && !direction;
   const { isSignReversed, isSure } =
-    sheet.declared || signsFollowBalance || isSignedByName
-      ? { isSignReversed: signsFollowBalance && isCard, isSure: true }
+    sheet.declared || isSignedByBalance || isSignedByName
+      ? { isSignReversed: isSignedByBalance && isCard, isSure: true }
       : guessSign({
           ...amounts,
           fee: inDoubt || feeRule === 'on-top' ? undefined : fee,
-          direction,
-          type,
-          category,
+          ...signers,
           descriptions,
           isCard,
           listsSales,

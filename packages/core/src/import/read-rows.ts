@@ -96,10 +96,11 @@ export async function readRows<Entry extends object>(
   const areBalances = sheet.headers.map((header) => rankAs('balance', foldHeader(header)) >= 0);
   const totals = totalSpotter(columns.balance);
   function whyUndated(row: SheetRow): Unreadable | LeftOut {
-    const isSummary = SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || saysTotal(row);
+    const date = cellAt(row, columns.date);
+    const isSummary =
+      SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || (!date && saysTotal(row));
     const hasFigure = row.cells.some((cell, at) => /[1-9]/.test(cell) && !areBalances[at]);
     if (isSummary || !hasFigure) return 'no-entry';
-    const date = cellAt(row, columns.date);
     return (date ? saysNotPosted(date) : isDatePaid) ? 'not-posted' : 'date';
   }
   function outcomeOf(written: SheetRow) {

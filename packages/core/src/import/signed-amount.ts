@@ -1,5 +1,5 @@
 import { memoize, sumBy } from 'es-toolkit';
-import { directionOfType, isPaymentType, leaningOf } from './direction';
+import { directionOfType, isPaymentType, isVagueType, leaningOf } from './direction';
 import type { Mapping } from './mapping';
 import { type DecimalMark, readAmount } from './number-cell';
 import { isBlank } from './profile';
@@ -24,7 +24,7 @@ export function oneWayReader({ rows }: Sheet, column: number | undefined, mappin
 }
 
 /** Which way the balance moved at each row, whether the file runs oldest or newest first. */
-function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Mapping) {
+function balanceDirections({ rows }: Sheet, { columns, decimalMark }: Mapping) {
   const at = (index: number, column: number | undefined) => {
     const row = rows[index];
     return (row && readAmount(cellAt(row, column), decimalMark)?.cents) ?? NaN;
@@ -37,20 +37,16 @@ function balanceDirections({ rows }: Sheet, { columns, decimalMark, isCard }: Ma
     rows.slice(0, SAMPLED_ROWS).filter((_, index) => directionFrom(index, earlier)).length;
   const earlier = fit(-1) >= fit(1) ? -1 : 1;
   const indexes = new Map(rows.map(({ line }, index) => [line, index]));
-  // The oldest row has no balance before it, so only its wording can tell.
-  return (row: SheetRow) =>
-    directionFrom(indexes.get(row.line) ?? 0, earlier) ||
-    (isCard ? -1 : 1) * Math.sign(leaningOf(cellAt(row, columns.description)));
+  return (row: SheetRow) => directionFrom(indexes.get(row.line) ?? 0, earlier);
 }
 
 /** What signs an unsigned amount, if anything does. It gives 0 for a row that it can't tell. */
 function directionReader(sheet: Sheet, mapping: Mapping) {
   const { columns, isCard, signsFollowBalance } = mapping;
-  if (columns.direction === undefined) {
-    return signsFollowBalance && columns.balance !== undefined
-      ? balanceDirections(sheet, mapping)
-      : null;
-  }
+  const hasTypes = columns.direction !== undefined;
+  const byBalance =
+    signsFollowBalance && columns.balance !== undefined && balanceDirections(sheet, mapping);
+  if (!hasTypes && !byBalance) return null;
   const paymentDirection = isCard ? 1 : -1;
   const typeOf = (row: SheetRow) => cellAt(row, columns.direction);
   const named = new Map(Object.entries(mapping.categoryDirections));
@@ -60,8 +56,12 @@ function directionReader(sheet: Sheet, mapping: Mapping) {
     (cell: string) =>
       named.get(cell) ?? directionOfType(cell) ?? (isPaymentType(cell) ? paymentDirection : 0),
   );
+  // A card that only its balance signs is read with its signs reversed.
+  const wordingWay = isCard && !hasTypes ? -1 : 1;
   return (row: SheetRow) =>
-    ofType(typeOf(row)) || Math.sign(leaningOf(cellAt(row, columns.description)));
+    (byBalance && isVagueType(typeOf(row)) && byBalance(row)) ||
+    ofType(typeOf(row)) ||
+    wordingWay * Math.sign(leaningOf(cellAt(row, columns.description)));
 }
 
 const isInCents = (sheet: Sheet, column: number, mark: DecimalMark) =>
