@@ -64,6 +64,12 @@ test('a statement is checked, imported once and undone, and a mileage log follow
   await expect(phone.text('Import removed from your books')).toBeVisible();
   expect(await phone.list('transactions')).toEqual([]);
 
+  await chooseFile(phone, 'weeks.csv', 'Week of,Mon,Tue,Wed,Thu,Fri\n2025-11-17,4,1,1,1,3');
+  await expect(phone.text('10.0 mi')).toBeVisible();
+  await phone.choose('Transactions');
+  await expect(phone.text('+$10.00')).toBeVisible();
+  await phone.tap('Choose another file');
+
   await chooseFile(phone, 'log.csv', LOG);
   await expect(phone.text('Shop → Orr Dental')).toBeVisible();
   await phone.choose('No, multiply them');

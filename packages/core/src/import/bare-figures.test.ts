@@ -28,6 +28,12 @@ it.each([
   expect(await readFile(file)).toMatchObject({ ...total, topics: ['columns'] });
 });
 
+it('asks about a week’s figures beside what they are worth', async () => {
+  const file = week(`${DAYS},Total,Rate,Amount`, '4,,,,6,10,$0.73,$7.30');
+  const { topics, meters } = await readFile(file, 'CA');
+  expect([topics[0], meters]).toEqual(['figures', 10_000]);
+});
+
 it('tells the days of a week apart by the order of their initials', async () => {
   const { rows } = await readFile(week('L,M,M,J,V', ',4,6,,'));
   expect(rows).toMatchObject([{ date: '2026-11-17' }, { date: '2026-11-18' }]);

@@ -1,5 +1,6 @@
 import { fold } from '../words';
 import { soundsLikeExpense } from './guess-categories';
+import { isTotalOf } from './guess-total';
 import { PAY_HEADER, PAYMENTS_HEADER, rankAs, signOfTitle, TIPS_HEADER } from './headings';
 import { type Column, holding, weekdaysAmong } from './profile';
 
@@ -18,8 +19,10 @@ export const areLikeDistances = (columns: Column[]) =>
 /** A week's days or a sheet's only figures, where nothing says if they are money or distances. */
 export function bareFiguresAmong(columns: Column[], titles: string): Column[] {
   const [numbers, days] = [holding(columns, 'numbers'), weekdaysAmong(columns)];
-  const names = [...fold(titles).split(' '), ...numbers.map(({ header }) => header)];
-  const isSigned = numbers.some(({ filled }) => filled.some((cell) => /[-+$(]/.test(cell)));
+  const isOfWeek = (column: Column) => days.includes(column) || isTotalOf(days, column);
+  const figures = days.length > 0 ? numbers.filter(isOfWeek) : numbers;
+  const names = [...fold(titles).split(' '), ...figures.map(({ header }) => header)];
+  const isSigned = figures.some(({ filled }) => filled.some((cell) => /[-+$(]/.test(cell)));
   if (isSigned || names.some(namesMoney)) return [];
   return days.length === 0 && numbers.length === 1 && areLikeDistances(numbers) ? numbers : days;
 }

@@ -4,7 +4,7 @@ import { anyOf, fold } from '../words';
 import { areLikeDistances, bareFiguresAmong } from './bare-figures';
 import { readMinute } from './date-cell';
 import { guessAdditions } from './guess-distances';
-import { totalsAmong } from './guess-total';
+import { isTotalOf, totalsAmong } from './guess-total';
 import {
   BUSINESS_HEADER,
   ODOMETER_HEADER,
@@ -101,11 +101,9 @@ function wordingColumns(text: Column[]) {
   return { from, to: to ?? wordiestOf(unclaimed)[0], purpose, vehicle, detail };
 }
 
-/** The columns and unit of a mileage log, or null if no column may hold distances. */
-export function guessLog(sheet: Sheet, columns: Column[]) {
-  const tripClass = classColumnOf(columns);
-  const others = columns.filter((column) => column !== tripClass);
-  const numbers = holding(others, 'numbers');
+/** The columns that hold distances or, where nothing names the figures, that may. */
+function distancesAmong(columns: Column[], titles: string) {
+  const numbers = holding(columns, 'numbers');
   const odometers = odometersOf(numbers);
   const lengths = numbers.filter((column) => !Object.values(odometers).includes(column));
   // Beside odometer readings, a column called just Business holds distances.
@@ -114,22 +112,37 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     lengths.find(({ header }) => !/COMMUT/.test(header) && tripClassOf(header) === wanted);
   const headed = distanceColumnOf(lengths) ?? ofClass('business');
   const personalDistance = named('personalDistance', lengths) ?? ofClass('personal');
-  const hasReadings = odometers.startOdometer && odometers.endOdometer;
-  const [titles, days] = [titlesOf(sheet), weekdaysAmong(others)];
+  const distances = { distance: headed, personalDistance, ...odometers };
+  const days = weekdaysAmong(columns);
   const isTitled = rankAs('distance', fold(titles)) >= 0;
-  const isSure = Boolean(headed ?? hasReadings ?? (isTitled && days[0]));
-  const bare = isSure || sheet.declared ? [] : bareFiguresAmong(others, titles);
-  if (!isSure && bare.length === 0) return null;
   // Beside a week's miles, its days may hold hours.
-  const areDriven = headed ? totalsAmong([...days, headed]).includes(headed) : isTitled || !isSure;
-  const weekdays = areDriven ? days : [];
-  const distance = weekdays.length > 0 ? undefined : (headed ?? bare[0]);
+  const weekdays = (headed ? isTotalOf(days, headed) : isTitled) ? days : [];
+  if (headed ?? weekdays[0] ?? (odometers.startOdometer && odometers.endOdometer))
+    return { distances, weekdays, isSure: true, isLikely: true };
+
+  const [distance] = bareFiguresAmong(columns, titles);
+  const isLikely = isTitled || (days.length > 0 && areLikeDistances(days));
+  return (
+    distance && { distances: { ...distances, distance }, weekdays: days, isSure: false, isLikely }
+  );
+}
+
+/** The columns and unit of a mileage log, or null if no column may hold distances. */
+export function guessLog(sheet: Sheet, columns: Column[]) {
+  const tripClass = classColumnOf(columns);
+  const others = columns.filter((column) => column !== tripClass);
+  const numbers = holding(others, 'numbers');
+  const found = distancesAmong(others, titlesOf(sheet));
+  if (!found || sheet.declared) return null;
+  const { distances, weekdays, isSure, isLikely } = found;
+  const { distance: whole, startOdometer, endOdometer } = distances;
+  const distance = weekdays.length > 0 ? undefined : whole;
 
   const text = holding(others, 'text');
   const journey = wordingColumns(text);
   const hasEnds = journey.from ?? text.find(({ header }) => rankAs('to', header) === 0);
   const isJourney = hasEnds ?? tripClass ?? journey.purpose ?? journey.vehicle;
-  if (!isJourney && isRewardMiles(headed, numbers)) return null;
+  if (!isJourney && isRewardMiles(whole, numbers)) return null;
   // A fuel card's statement gives the distance between fills.
   const hasSeller = text.some(({ header }) => SELLER_HEADER.test(header));
   if (!hasEnds && hasSeller && named('amount', numbers)) return null;
@@ -138,29 +151,25 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     filled.some((cell) => readMinute(cell) !== null),
   );
   const unit = unitIn([
-    headed && isInMetres(headed) ? 'km' : '',
-    headed?.filled[0] ?? '',
+    whole && isInMetres(whole) ? 'km' : '',
+    whole?.filled[0] ?? '',
     text.find(({ header }) => /\bUNITE?S?\b/.test(header))?.filled[0] ?? '',
-    ...[headed, personalDistance, ...Object.values(odometers)].map(
-      (column) => column?.header ?? '',
-    ),
+    ...Object.values(distances).map((column) => column?.header ?? ''),
     sheet.headers.join(' '),
-    titles,
+    titlesOf(sheet),
   ]);
   // Odometer readings already hold all that was driven.
   const { questions, ...additions } = guessAdditions(
-    hasReadings ? undefined : distance,
+    startOdometer && endOdometer ? undefined : distance,
     others.filter(({ header }) => (unitIn([header]) ?? unit) === unit),
   );
   if (!unit) questions.push({ topic: 'unit' });
-  const isWeekOfDriving = days.length > 0 && areLikeDistances(days);
   return {
     isSure,
-    isLikely: isSure || isTitled || isWeekOfDriving,
+    isLikely,
     columns: {
+      ...distances,
       distance,
-      personalDistance,
-      ...odometers,
       ...journey,
       class: tripClass,
       startTime: named('startTime', timed),

@@ -51,3 +51,6 @@ export function totalsAmong(numbers: Column[]): Column[] {
     .map(({ column }) => column)
     .reverse();
 }
+
+export const isTotalOf = (parts: Column[], total: Column) =>
+  totalsAmong([...parts, total]).includes(total);
