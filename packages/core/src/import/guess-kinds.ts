@@ -49,7 +49,7 @@ interface MoneyColumns {
 
 const SUMMARY = anyOf('(?:SUB)?TOTA(?:LS?|LES|UX), BALANCE, SOLDE, SALDO');
 
-/** A pair of columns gives one entry a row, so a job's cost would vanish into its pay. */
+/** Where jobs list a cost beside their pay, the costs are a kind of their own, named and asked about. */
 export function withSpendingApart(
   { headers }: Sheet,
   columns: Column[],

@@ -9,7 +9,7 @@ import type { Mapping, Question, Role, Setting } from './mapping';
 import { type DecimalMark, decimalMarkOf } from './number-cell';
 import { type Column, holding, profileOf } from './profile';
 import { seemsToShareDates, withSharedDates } from './shared-dates';
-import type { Sheet } from './sheet';
+import { cellAt, type Sheet } from './sheet';
 
 export interface Guess {
   mapping: Mapping;
@@ -69,6 +69,9 @@ export function guessMapping(sheet: Sheet, setting: Setting): Guess {
       signsFollowBalance: false,
       categoryDirections: {},
       columnDirections: {},
+      splitsPairs: sheet.rows.some((row) =>
+        [columns.moneyIn, columns.moneyOut].every((side) => /[1-9]/.test(cellAt(row, side?.index))),
+      ),
       feeRule: 'before',
       isCard: false,
       moreDistances: [],

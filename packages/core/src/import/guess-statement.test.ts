@@ -13,6 +13,15 @@ describe('a list of jobs with what each paid and cost', () => {
     expect(await readFile(jobs(headers))).toMatchObject(TOTALS);
   });
 
+  it.each([
+    ['in a long list', 'Orr', 300],
+    ['whatever its wording', 'Orr deck balance', 1],
+  ])('keeps the two apart for a lone job %s', async (_, name, count) => {
+    const fuel = '2026-06-15,Elm,,1.00\n'.repeat(count);
+    const file = `Date,Payee,Income,Expenses\n${fuel}2026-06-15,${name},350,120\n${fuel}`;
+    expect((await readFile(file)).inCents).toBe(35_000);
+  });
+
   it('asks about both columns under words of its own', async () => {
     const columnDirections = { Mío: 1, Vivero: -1 };
     expect(await readFile(jobs('Mío,Vivero'), 'US', { columnDirections })).toMatchObject({

@@ -70,6 +70,8 @@ export const Mapping = z.object({
   categoryDirections: Directions,
   /** For columns without a role, by header. Each figure in one is an entry of its own. */
   columnDirections: Directions,
+  /** A row with both money in and money out is two entries, and not their difference. */
+  splitsPairs: z.boolean().default(false),
   /** An amount is written before its fee or after it, or whoever pays adds the fee on top. */
   feeRule: z.enum(['before', 'after', 'on-top']).default('before'),
   isCard: z.boolean(),
@@ -190,6 +192,7 @@ const DECISIVE = {
       'signsFollowBalance',
       'categoryDirections',
       'columnDirections',
+      'splitsPairs',
       'feeRule',
     ],
   },

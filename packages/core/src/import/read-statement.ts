@@ -96,6 +96,14 @@ export function readStatement(
     return columns.amount !== undefined && isFeeAlone ? { amount: -fee } : { amount, fee };
   }
 
+  const sides = (['moneyIn', 'moneyOut'] as const).map((side) =>
+    amountReader(sheet, { ...mapping, columns: { [side]: columns[side] } }),
+  );
+  function bothSidesOf(row: SheetRow) {
+    const amounts = sides.map((sideOf) => sideOf(row));
+    return amounts.every(Number) && amounts.map((amount): Figures => ({ amount }));
+  }
+
   const wordingOf = wordingReader(sheet, columns);
   const kindsOf = kindsReader(sheet, mapping);
   const mainColumns = [columns.amount, columns.moneyOut, columns.moneyIn];
@@ -138,7 +146,8 @@ export function readStatement(
     const hasOnlyKinds =
       kinds.length > 0 &&
       (main.amount === 0 || mainColumns.every((column) => isBlank(cellAt(row, column))));
-    const entries = (hasOnlyKinds ? kinds : [main, ...kinds]).map((figures) =>
+    const parts = (mapping.splitsPairs && !main.fee && bothSidesOf(row)) || [main];
+    const entries = (hasOnlyKinds ? kinds : [...parts, ...kinds]).map((figures) =>
       entryOf(row, date, figures),
     );
     return (

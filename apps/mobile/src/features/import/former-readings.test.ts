@@ -7,14 +7,17 @@ import { amountsOf, importingPhone } from '../../../../../test/support/importing
 import { findNew } from './find-new';
 
 describe('a statement', () => {
-  it('adds nothing for a job that an earlier import took as its pay less its cost', async () => {
-    const { bring, entries } = await importingPhone();
-    const jobs = 'Date,Payee,Income,Expenses\n2026-11-03,Orr,350.00,120.00\n2026-11-04,Elm,,45.00';
-    const columns = { date: 0, description: 1, moneyIn: 2, moneyOut: 3 };
-    await bring(jobs, { corrections: { columns, columnDirections: {} } });
-    await bring(jobs);
-    expect(await entries()).toMatchObject([{ amountCents: 23_000 }, { amountCents: -4500 }]);
-  });
+  it.each(['Orr', 'Orr balance'])(
+    'adds nothing for a job that an earlier import took as its pay less its cost: %s',
+    async (name) => {
+      const { bring, entries } = await importingPhone();
+      const jobs = `Date,Payee,Income,Expenses\n2026-11-03,${name},350,120\n2026-11-04,Elm,,45`;
+      const columns = { date: 0, description: 1, moneyIn: 2, moneyOut: 3 };
+      await bring(jobs, { corrections: { columns, columnDirections: {}, splitsPairs: false } });
+      await bring(jobs);
+      expect(await entries()).toMatchObject([{ amountCents: 23_000 }, { amountCents: -4500 }]);
+    },
+  );
 
   it.each([
     [

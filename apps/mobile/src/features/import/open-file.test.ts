@@ -11,6 +11,7 @@ describe('a statement', () => {
       'sharesDates',
       'categoryDirections',
       'columnDirections',
+      'splitsPairs',
       'feeRule',
       'moreDistances',
       'repeatsColumn',
