@@ -1,10 +1,7 @@
 import { expect, test } from './support/test';
 
-async function chooseFile(phone, name, content) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const chooseFile = (phone, name, content) =>
+  phone.pick('Choose a file', { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 
 const STATEMENT = `Date,Description,Amount,Billed
 03/11/2025,SQ *MOSS CAFE AUSTIN TX,8.00,8.99

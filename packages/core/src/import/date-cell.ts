@@ -71,6 +71,8 @@ export function readDay(cell: string, order: DateOrder, yearEnd: Day | null = nu
 export const isDate = (cell: string) =>
   DATE_ORDERS.some((order) => readDay(cell, order, ANY_YEAR_END));
 
+export const isDayOrMonth = (text: string) => [text, `1 ${text}`].some(isDate);
+
 export const hasYear = (cell: string) => DATE_ORDERS.some((order) => readDay(cell, order));
 
 const SPREADSHEET_EPOCH = Day.parse('1899-12-30');

@@ -90,13 +90,9 @@ function amountAmong(columns: Column[]) {
     ({ header }) => !headed || !NO_PART.test(header) || SELLERS_FEE.test(header),
   );
   const totals = totalsAmong(parts).filter((total) => total.header && inUse.includes(total));
+  const calledTotal = totals.filter(({ header }) => /^(?:GRAND )?TOTAL/.test(header));
   if (headed && rankAs('amount', headed.header) < rankAs('amount', 'TOTAL'))
-    return (
-      named(
-        'amount',
-        totals.filter(({ header }) => /^(?:GRAND )?TOTAL/.test(header)),
-      ) ?? headed
-    );
+    return named('amount', calledTotal) ?? headed;
   return named('amount', totals) ?? (headed && !isInDoubt(headed, columns) ? headed : totals[0]);
 }
 
@@ -115,7 +111,7 @@ function unreadableIncome(columns: Column[]) {
   return named('moneyIn', holding(columns, 'text').filter(startsWithFigures));
 }
 
-function byHeaders(columns: Column[], currency?: string): AmountColumns | null {
+function byHeaders(columns: Column[], currency: string): AmountColumns | null {
   const numeric = holding(columns, 'numbers', 'nothing');
   const balance = named('balance', holding(columns, 'numbers'));
   const [out, into] = [named('moneyOut', numeric), moneyInAmong(numeric)];
@@ -133,7 +129,7 @@ function byHeaders(columns: Column[], currency?: string): AmountColumns | null {
       : { moneyOut, moneyIn, balance };
   }
 
-  const atHome = filled.filter(({ header }) => currency && header.includes(currency));
+  const atHome = filled.filter(({ header }) => header.includes(currency));
   const amount = named('amount', atHome) ?? totalWithTax(filled) ?? amountAmong(filled);
   if (!amount) return isPairFilled ? { moneyOut, moneyIn, balance } : null;
   return { amount, balance };
@@ -184,5 +180,5 @@ function withEmptyDebits(layout: AmountColumns, columns: Column[]): AmountColumn
   return moneyOut && !emptyAt(1) && !balance ? { moneyOut, moneyIn: amount } : layout;
 }
 
-export const guessAmounts = (columns: Column[], currency?: string) =>
+export const guessAmounts = (columns: Column[], currency: string) =>
   byHeaders(columns, currency) ?? withEmptyDebits(byContent(columns), columns);

@@ -164,6 +164,7 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
     others.filter(({ header }) => (unitIn([header]) ?? unit) === unit),
   );
   if (!unit) questions.push({ topic: 'unit' });
+  const parking = named('parking', numbers);
   return {
     isSure,
     isLikely,
@@ -174,11 +175,8 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
       class: tripClass,
       startTime: named('startTime', timed),
       endTime: named('endTime', timed),
-      parking: named('parking', numbers),
-      tolls: named(
-        'tolls',
-        numbers.filter((column) => column !== named('parking', numbers)),
-      ),
+      parking,
+      tolls: named('tolls', without(numbers, ...compact([parking]))),
     },
     settings: {
       moreDistances: weekdays.map(({ index }) => index),

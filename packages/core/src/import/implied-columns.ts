@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { isDate } from './date-cell';
+import { isDayOrMonth } from './date-cell';
 import { signOfTitle } from './headings';
 import { type Column, holding } from './profile';
 import { cellAt, looksLikeEntry, type Sheet, type SheetRow } from './sheet';
@@ -26,8 +26,7 @@ function sectionSign({ headers, preamble, rows }: Sheet): ImpliedColumn | null {
   const firstColumn = Math.max(headers.findIndex(Boolean), 0);
   const textOf = ({ cells }: SheetRow) => cells.find(Boolean) ?? '';
   const isTitle = (row: SheetRow) =>
-    !row.cells.some((cell, column) => cell && column > firstColumn) &&
-    ![textOf(row), `1 ${textOf(row)}`].some(isDate);
+    !row.cells.some((cell, column) => cell && column > firstColumn) && !isDayOrMonth(textOf(row));
   const signOf = (title: SheetRow) => signOfTitle(textOf(title));
   let sign: string = compact(preamble.filter(isTitle).map(signOf)).at(-1) ?? '';
   const cells = rows.map((row) => (isTitle(row) ? (sign = signOf(row)) : sign));

@@ -22,7 +22,7 @@ import { readAmount, readDistance } from './number-cell';
 import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows } from './read-rows';
-import { cellAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 import { classReader, tripClassOf } from './trip-class';
 import { dayInWeek, weekdaysOf } from './weekday';
 
@@ -116,25 +116,20 @@ const metersOf = ({ meters }: LogRow) => meters;
 
 export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
   const { columns, decimalMark } = mapping;
-  const headers = sheet.headers.map(foldHeader);
-  const headerOf = (column = -1) => headers[column] ?? '';
+  const dateHeader = foldedHeaderAt(sheet, columns.date);
   // Beside a personal distance, a column that isn't the business's own is the total of both.
-  const isTotal = !BUSINESS_HEADER.test(headerOf(columns.distance));
+  const isTotal = !BUSINESS_HEADER.test(foldedHeaderAt(sheet, columns.distance));
   const usualClass: TripClass = isTotal ? 'unclassified' : 'business';
   const distancesOf = distanceReader(sheet, mapping, isTotal);
   const classOf = classReader(sheet, columns.class);
-  const hasRoutes = columns.from === undefined && ROUTE_HEADER.test(headerOf(columns.to));
-  const weekdays = at(weekdaysOf(headers), mapping.moreDistances);
+  const hasRoutes =
+    columns.from === undefined && ROUTE_HEADER.test(foldedHeaderAt(sheet, columns.to));
+  const weekdays = at(weekdaysOf(sheet.headers.map(foldHeader)), mapping.moreDistances);
 
   return readRows(sheet, mapping, progress, metersOf, (row, date) => {
     const distances = distancesOf(row);
-    if (
-      !Object.values(distances)
-        .flat()
-        .every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)
-    ) {
-      return 'distance';
-    }
+    const all = Object.values(distances).flat();
+    if (!all.every((meters) => meters >= 0 && meters <= LONGEST_TRIP_METERS)) return 'distance';
 
     const cell = (role: Role) => cellAt(row, columns[role]);
     const name = (role: Role) =>
@@ -163,7 +158,7 @@ export function readLog(sheet: Sheet, mapping: Mapping, progress: Progress) {
       { ...trip, isRepeated: mapping.repeatsColumn !== null },
       ...distances.more.map((meters, index) => ({
         ...trip,
-        date: weekdays[index] ? dayInWeek(date, headerOf(columns.date), weekdays[index]) : date,
+        date: weekdays[index] ? dayInWeek(date, dateHeader, weekdays[index]) : date,
         meters,
         writtenMeters: meters,
       })),

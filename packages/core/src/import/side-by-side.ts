@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit';
-import { isDate } from './date-cell';
+import { isDayOrMonth } from './date-cell';
 import { rankAs } from './headings';
 import { type Column, shareOf } from './profile';
 import { cellAt, type Sheet, type SheetRow } from './sheet';
@@ -58,7 +58,7 @@ const placed = (table: Column[]) =>
   });
 
 const isPeriod = (title: string) =>
-  [title, `1 ${title}`].some(isDate) || /^(?:(?:week|semaine|semana)\b|[QT]?\d+$)/i.test(title);
+  isDayOrMonth(title) || /^(?:(?:week|semaine|semana)\b|[QT]?\d+$)/i.test(title);
 
 /** What the titles over logs tell apart, unless it is only their periods. */
 function headerOfTitles(titles: string[]) {
