@@ -1,58 +1,16 @@
-import { difference, groupBy, maxBy, partition } from 'es-toolkit';
-import { daysBetween } from '../day';
+import { maxBy } from 'es-toolkit';
 import type { Id } from '../id';
-import { reachOf } from '../matching/find-matches';
-import { byMark, isMarked, joinedAmong } from '../matching/joined';
-import { isStatementLine } from '../matching/match';
 import { cents, sumAmounts } from '../money';
 import type { BankChange } from '../records/bank-change';
 import { type Change, create, remove, update } from '../records/changes';
 import type { Transaction } from '../records/transaction';
+import type { Holder } from './holders';
 import type { ReportedLine } from './line';
 
 type Figures = Pick<Transaction, 'date' | 'amountCents'>;
 
-/** A live entry behind a bank's line. */
-export interface Holder {
-  entry: Transaction;
-  /** All the entries behind that line, this one included. */
-  sharers: readonly Transaction[];
-  open: BankChange | undefined;
-}
-
 const haveSameFigures = (a: Figures, b: Figures) =>
   a.date === b.date && a.amountCents === b.amountCents;
-
-/** A merged copy has no mark of the line that it took in, and nor has a join made by 1.1.0. */
-const mayHaveTakenIn = (dropped: Transaction, entry: Transaction) =>
-  entry.bankTxnId === null &&
-  entry.accountId === dropped.accountId &&
-  Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
-  (isStatementLine(entry) || (entry.descriptor === dropped.descriptor && !entry.postedOn));
-
-/** A line that was joined or merged is a deleted record. This finds the entries that took it in. */
-export function successorFinder(entries: readonly Transaction[]) {
-  const [live, deleted] = partition(entries, ({ deletedAt }) => deletedAt === null);
-  const markedBy = byMark(live.filter(isMarked));
-  const linesLike = byMark(deleted.filter(isStatementLine));
-  const byAmount = groupBy(live, ({ amountCents }) => amountCents);
-
-  function joinedTo(dropped: Transaction) {
-    const marked = markedBy(dropped);
-    const addingUp = joinedAmong(marked, dropped);
-    if (addingUp.length > 0) return addingUp;
-    // The owner or the bank has changed an amount since the join.
-    const ofOthers = linesLike(dropped).flatMap((line) => joinedAmong(marked, line));
-    return difference(marked, ofOthers);
-  }
-
-  return (dropped: Transaction) => {
-    const joined = joinedTo(dropped);
-    if (joined.length > 0) return joined;
-    const equals = byAmount[dropped.amountCents] ?? [];
-    return equals.filter((entry) => mayHaveTakenIn(dropped, entry)).slice(0, 1);
-  };
-}
 
 /** Out of its account, a withdrawn line can't pass for one that the owner deleted, and keep it out. */
 const withdraw = (id: Id): Change[] => [

@@ -1,17 +1,12 @@
 import { type Suggester, waitingCategory } from '../categorize/suggest';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
-import { isStatementLine } from '../matching/match';
+import { sumAmounts } from '../money';
 import type { BankChange } from '../records/bank-change';
 import { type Change, update, upsert } from '../records/changes';
 import type { Transaction } from '../records/transaction';
-import {
-  dropQuestion,
-  type Holder,
-  onLineChanged,
-  onLineRemoved,
-  successorFinder,
-} from './changes';
+import { dropQuestion, onLineChanged, onLineRemoved } from './changes';
+import { holderFinder, restateDropped } from './holders';
 import type { HeldLine, IncomingLine } from './line';
 import { findTwins } from './twins';
 
@@ -55,40 +50,17 @@ function newEntry(id: Id, businessId: Id, line: IncomingLine, suggest: Suggester
   });
 }
 
-/** A line whose entry the owner deleted has none. */
-function holderFinder({ entries, questions }: NearbyBooks) {
-  const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  const successorsOf = successorFinder(entries);
-  const openByEntry = new Map(questions.map((open) => [open.transactionId, open]));
-  return (line: HeldLine): Holder[] => {
-    const own = byId.get(line.entryId);
-    if (!own) return [];
-    const sharers = own.deletedAt ? successorsOf(own) : [own];
-    return sharers.map((entry) => ({ entry, sharers, open: openByEntry.get(entry.id) }));
-  };
-}
-
-/** A joined line takes a new amount at once, since it is what keeps a statement's copy out. */
-function amend(holders: Holder[], before: HeldLine, after: IncomingLine): Change[] {
-  const { amountCents } = after;
-  const changes = holders.flatMap((holder) => onLineChanged(holder, { before, after }));
-  const isJoined = holders.some(({ entry }) => !isStatementLine(entry));
-  return isJoined && amountCents !== before.amountCents
-    ? [...changes, update('transactions', before.entryId, { amountCents })]
-    : changes;
-}
-
 /** What a bank's update does to the books, and which entry then stands for each of its lines. */
 export async function reconcile(
   { businessId, since, lines, removedIds }: BankUpdate,
   books: NearbyBooks,
 ): Promise<{ changes: Change[]; held: HeldLine[] }> {
-  const holdersOf = holderFinder(books);
+  const holdersOf = holderFinder(books.entries, books.questions);
   const heldBefore = new Map(books.held.map((line) => [line.lineId, line]));
   const removed = removedIds.flatMap((id) => heldBefore.get(id) ?? []);
   const unknown = lines.filter(({ lineId }) => !heldBefore.has(lineId));
   // A bank can remove a line and add it again under another id.
-  const twins = await findTwins(unknown, [...removed, ...books.earlier], books.entries);
+  const twins = await findTwins(unknown, [...removed, ...books.earlier], books.entries, holdersOf);
 
   const unmarked = new Set(books.entries.flatMap(({ id, bankTxnId }) => (bankTxnId ? [] : id)));
   const changes: Change[] = [];
@@ -98,12 +70,15 @@ export async function reconcile(
     const twinId = twins.get(line.lineId);
     const entryId = before?.entryId ?? twinId ?? derivedId('transactions', businessId, line.lineId);
     if (before) {
-      changes.push(...amend(holdersOf(before), before, line));
+      const holders = holdersOf(entryId);
+      changes.push(...holders.flatMap((holder) => onLineChanged(holder, { before, after: line })));
+      if (line.amountCents !== before.amountCents)
+        changes.push(...restateDropped(entryId, holders, line.amountCents));
     } else if (twinId) {
       // One that has a bank's id keeps it, or relinking would send every entry to the phones again.
       if (unmarked.has(twinId))
         changes.push(update('transactions', twinId, { bankTxnId: line.lineId }));
-      for (const { open } of holdersOf({ ...line, entryId }))
+      for (const { open } of holdersOf(entryId))
         if (open?.isRemoval) changes.push(...dropQuestion(open));
     } else {
       if ((line.postedOn ?? line.date) < since) continue;
@@ -113,13 +88,14 @@ export async function reconcile(
   }
 
   const stillListed = new Set(twins.values());
-  const gone = new Map(removed.map((line) => [line.entryId, line]));
+  const gone = new Set(removed.map(({ entryId }) => entryId));
   for (const { id } of books.entries) {
-    const line = gone.get(id);
-    if (!line || stillListed.has(id)) continue;
+    if (!gone.has(id) || stillListed.has(id)) continue;
+    const holders = holdersOf(id);
     changes.push(
       update('transactions', id, { bankTxnId: null }),
-      ...holdersOf(line).flatMap(onLineRemoved),
+      ...restateDropped(id, holders, sumAmounts(holders.map(({ entry }) => entry))),
+      ...holders.flatMap(onLineRemoved),
     );
   }
   return { changes, held };

@@ -5,6 +5,7 @@ import { isStatementLine } from '../matching/match';
 import { pairLines } from '../matching/new-lines';
 import type { Transaction } from '../records/transaction';
 import { isWithdrawn } from './changes';
+import type { HolderFinder } from './holders';
 import type { HeldLine, IncomingLine } from './line';
 
 /** A file's row, or a line that its bank has let go of. The rows of an undone import are gone. */
@@ -14,12 +15,11 @@ const isLoose = (entry: Transaction) =>
   !(entry.source === 'import' && entry.deletedAt !== null && entry.importId === null);
 
 /** A joined line stands for nothing once the owner's entry has been withdrawn in its place. */
-function looseAmong(entries: readonly Transaction[]) {
-  const markedBy = byMark(entries.filter(isMarked));
-  return entries.filter(isLoose).filter((line) => {
-    const joined = line.deletedAt === null ? [] : markedBy(line);
-    return joined.length === 0 || !joined.every(isWithdrawn);
-  });
+function looseAmong(entries: readonly Transaction[], holdersOf: HolderFinder) {
+  const withdrawnFor = byMark(entries.filter(isMarked).filter(isWithdrawn));
+  return entries
+    .filter(isLoose)
+    .filter((line) => withdrawnFor(line).length === 0 || holdersOf(line.id).length > 0);
 }
 
 /**
@@ -30,9 +30,10 @@ export async function findTwins(
   lines: readonly IncomingLine[],
   earlier: readonly HeldLine[],
   entries: readonly Transaction[],
+  holdersOf: HolderFinder,
 ): Promise<Map<string, Id>> {
   const entryIds = new Map<string, Id>();
-  const allLoose = looseAmong(entries);
+  const allLoose = looseAmong(entries, holdersOf);
   for (const [accountId, incoming] of Object.entries(groupBy(lines, (line) => line.accountId))) {
     const held = earlier.filter(
       (line) => line.accountId === accountId || line.accountKey === incoming[0]?.accountKey,

@@ -13,27 +13,36 @@ const commonDivisor = (a: number, b: number): number => (b === 0 ? a : commonDiv
 const chanceOfMeeting = (total: Cents, step: number, sums: number[]) =>
   (new Set(sums.filter((sum) => Math.abs(sum - total) <= total / 2)).size * step) / total;
 
+/** Items that add up to `total`, drawn from as few of the first as will do, and all sums of those. */
+export function firstChoice<Item>(
+  total: Cents,
+  items: readonly Item[],
+  amountOf: (item: Item) => Cents,
+) {
+  // The bits of a sum's index tell which items are in it.
+  let sums = [0];
+  const tried = items.slice(0, MAX_TRIED);
+  for (const amount of tried.map(amountOf)) {
+    sums = sums.concat(sums.map((sum) => sum + amount));
+    const choice = sums.indexOf(total);
+    if (choice >= 0) return { chosen: tried.filter((_, bit) => choice & (1 << bit)), sums };
+  }
+  return null;
+}
+
 /**
- * Those of `items` that add up to `total`, drawn from as few of the first ones as will do. That is
- * unclear if there are too many to try, if other ones would do as well, or if it may well be chance:
- * a dozen round amounts add up to almost any round total.
+ * That choice, as a guess. It is unclear if there are too many to try, if other ones would do as
+ * well, or if it may well be chance: a dozen round amounts add up to almost any round total.
  */
 export function addingUpTo<Item>(
   total: Cents,
   items: readonly Item[],
   amountOf: (item: Item) => Cents,
 ): Item[] | 'unclear' {
-  // The bits of a sum's index tell which items are in it.
-  let sums = [0];
-  for (const [index, item] of items.slice(0, MAX_TRIED).entries()) {
-    const amount = amountOf(item);
-    sums = sums.concat(sums.map((sum) => sum + amount));
-    const choice = sums.indexOf(total);
-    if (choice < 0) continue;
-    const chosen = items.slice(0, index + 1).filter((_, bit) => choice & (1 << bit));
-    const step = chosen.map(amountOf).reduce(commonDivisor, 0);
-    const isTelling = index < FEW || chanceOfMeeting(total, step, sums) <= LARGEST_CHANCE;
-    return isTelling && choice === sums.lastIndexOf(total) ? chosen : 'unclear';
-  }
-  return items.length > MAX_TRIED && sumBy(items, amountOf) >= total ? 'unclear' : [];
+  const found = firstChoice(total, items, amountOf);
+  if (!found) return items.length > MAX_TRIED && sumBy(items, amountOf) >= total ? 'unclear' : [];
+  const { chosen, sums } = found;
+  const step = chosen.map(amountOf).reduce(commonDivisor, 0);
+  const isTelling = sums.length <= 2 ** FEW || chanceOfMeeting(total, step, sums) <= LARGEST_CHANCE;
+  return isTelling && sums.indexOf(total) === sums.lastIndexOf(total) ? chosen : 'unclear';
 }

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { sumAmounts } from '../money';
 import type { Transaction } from '../records/transaction';
-import { addingUpTo } from './adding-up';
+import { firstChoice } from './adding-up';
 import { isStatementLine } from './match';
 
 /** What the owner's entry keeps of the line that it is joined to, which is then deleted. */
@@ -28,6 +28,6 @@ export function joinedAmong(marked: Transaction[], line: Transaction): Transacti
   if (sumAmounts(marked) === line.amountCents) return marked;
   // Several lines of that day were worded alike.
   const equal = marked.find(({ amountCents }) => amountCents === line.amountCents);
-  const some = equal ? [equal] : addingUpTo(line.amountCents, marked, (one) => one.amountCents);
-  return some === 'unclear' ? [] : some;
+  if (equal) return [equal];
+  return firstChoice(line.amountCents, marked, ({ amountCents }) => amountCents)?.chosen ?? [];
 }
