@@ -1,22 +1,17 @@
 import { type Country, COUNTRIES } from '../country';
-import { addDays, type Day, yearOf, yearPeriod } from '../day';
+import { type Day, yearPeriod } from '../day';
 import type { Account } from '../records/account';
+import { yearToFile } from '../tax/year-to-file';
 import type { AccountChoice, BankAccount, BankLink } from './api';
 
-const USUAL_HISTORY_DAYS = 90;
-
-/** The whole tax year so far and, early in a year, the end of the one before. */
-export function usualFirstDay(today: Day): Day {
-  const recently = addDays(today, -USUAL_HISTORY_DAYS);
-  const newYear = yearPeriod(yearOf(today)).from;
-  return newYear < recently ? newYear : recently;
-}
-
-/** A bank that is linked again goes back as far as before, or a long pause would leave a gap. */
+/**
+ * The start of the year to file, so that its return misses nothing. A bank that is linked again goes
+ * back as far as before, or a long pause would leave a gap.
+ */
 export function likelyFirstDay(link: BankLink, links: readonly BankLink[], today: Day): Day {
   const isOffered = ({ key }: BankAccount) => link.accounts.some((own) => own.key === key);
   const earlier = links.find(({ since, accounts }) => since && accounts.some(isOffered));
-  return link.since ?? earlier?.since ?? usualFirstDay(today);
+  return link.since ?? earlier?.since ?? yearPeriod(yearToFile(today)).from;
 }
 
 /** Books hold one currency. What doesn't name its own is taken to be in that one. */

@@ -1,9 +1,7 @@
 import { ALL_TIME, type Day, yearOf, yearPeriod } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
+import { yearToFile } from '@mileage/core/tax/year-to-file';
 import type { Reader } from '../../db/store';
-
-/** The later of the two countries' usual deadlines: Canada's, for the self-employed. */
-const END_OF_FILING_SEASON = '06-15';
 
 /** Whether the business has a transaction or a trip in a period. */
 export async function hasRecords(reader: Reader, businessId: Id, { from, to } = ALL_TIME) {
@@ -20,9 +18,6 @@ export async function hasRecords(reader: Reader, businessId: Id, { from, to } = 
 
 /** The year that the owner files next: last year until its return is due, if it has records. */
 export async function getTaxYear(reader: Reader, businessId: Id, today: Day) {
-  const year = yearOf(today);
-  const isFilingSeason = today <= `${year}-${END_OF_FILING_SEASON}`;
-  return isFilingSeason && (await hasRecords(reader, businessId, yearPeriod(year - 1)))
-    ? year - 1
-    : year;
+  const year = yearToFile(today);
+  return (await hasRecords(reader, businessId, yearPeriod(year))) ? year : yearOf(today);
 }
