@@ -38,11 +38,9 @@ async function play(fixes: readonly Fix[]) {
 /** Plays a recording as if it had just happened. During a shift, it becomes part of the shift. */
 export async function replay(runtime: Runtime, fixes: readonly Fix[]) {
   const { tracking, shift } = await recording(runtime);
-  if (shift) {
-    await makeTimeFor(fixes, shift.since);
-    return play(fixes);
-  }
-  // It may reach back before the fixes that came earlier, and may end in mid-drive.
+  await makeTimeFor(fixes, shift?.since);
+  if (shift) return play(fixes);
+  // It may begin far from where the last one ended, and may end in mid-drive.
   await tracking.cutOff();
   await play(fixes);
   await tracking.cutOff();
