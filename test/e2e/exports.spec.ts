@@ -42,6 +42,10 @@ test('acceptance 06: the year’s CSV groups 3 entries by Schedule C line, and 1
     /Profit \$824\.80.*金龙酒家.*Needs review.*Staples/,
   );
 
+  await phone.tap('Review transactions');
+  await expect(phone.role('group', 'Staples')).toBeVisible();
+  await phone.tap('Back');
+
   await phone.choose('Mileage log');
   await phone.tap('Previous year');
   await expect(phone.text('1 business trip')).toBeVisible();

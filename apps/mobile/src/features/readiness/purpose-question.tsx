@@ -5,10 +5,11 @@ import { update } from '@mileage/core/records/changes';
 import { Name } from '@mileage/core/records/fields';
 import type { Trip } from '@mileage/core/records/trip';
 import { endOf, startOf } from '@mileage/core/trips/stops';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useEdit, usePaged, useLive } from '../../runtime';
-import { Button, ListRow, Sheet, SwitchField, Text, useForm, useFormat } from '../../ui';
+import { Button, Icon, ListRow, Sheet, SwitchField, useForm, useFormat } from '../../ui';
 import { PurposeField } from '../trip-editor/purpose-field';
 import { stopName } from '../trips/names';
 import { type BooksYear, listDestinationsWithoutPurpose, listTripsWithoutPurpose } from './queries';
@@ -69,6 +70,7 @@ function PurposeSheet({ trip, books, onClose }: PurposeSheetProps) {
 
 export function PurposeQuestion(books: BooksYear) {
   const format = useFormat();
+  const { unit } = COUNTRIES[books.business.country];
   const paged = usePaged(listTripsWithoutPurpose, books);
   const [open, setOpen] = useState<Trip | null>(null);
   return (
@@ -77,12 +79,8 @@ export function PurposeQuestion(books: BooksYear) {
         {(trip) => (
           <ListRow
             title={routeOf(trip)}
-            detail={format.day(trip.day, 'weekday')}
-            trailing={
-              <Text variant="strong" tabular>
-                {format.distance(trip.meters, COUNTRIES[books.business.country].unit)}
-              </Text>
-            }
+            detail={`${format.day(trip.day, 'weekday')} · ${format.distance(trip.meters, unit)}`}
+            trailing={<Icon icon={Pencil} tone="accent" size={20} />}
             onPress={() => setOpen(trip)}
           />
         )}

@@ -58,14 +58,11 @@ test('a year isn’t finished while its own trips or entries wait', async () => 
     businessTrip(books, `${year}-01-01`, 1000, { class: 'unclassified' }),
     expense(businessId, { date: `${year}-01-01`, status: 'pending' }),
   ];
-  const isAnyWaiting = async () => (await getQuestions(store, books, TODAY)).isAnyWaiting;
+  const waiting = async () => (await getQuestions(store, books, TODAY)).waiting;
   await store.write(waitingIn(2027));
-  expect(await isAnyWaiting()).toBe(false);
-  for (const change of waitingIn(2026)) {
-    const undo = await store.write([change]);
-    expect(await isAnyWaiting()).toBe(true);
-    await undo();
-  }
+  expect(await waiting()).toEqual({ trips: 0, entries: 0 });
+  await store.write(waitingIn(2026));
+  expect(await waiting()).toEqual({ trips: 1, entries: 1 });
 });
 
 test('a driven vehicle needs both readings, the closing one only after the year', async () => {

@@ -216,7 +216,7 @@ export const countSalesHoldingTax = (reader: Reader, books: BooksYear) =>
 export async function getQuestions(reader: Reader, books: BooksYear, today: Day) {
   const count = (question: (books: BooksYear) => Sql) => countOf(reader, question(books));
   return {
-    isAnyWaiting: (await count(unclassifiedTrips)) + (await count(pendingEntries)) > 0,
+    waiting: { trips: await count(unclassifiedTrips), entries: await count(pendingEntries) },
     'tax-in-income': await count(salesHoldingTax),
     tax: await count(withoutTax('sales')),
     'tax-paid': await count(withoutTax('purchases')),

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ComponentProps, type ReactNode } from 'react';
-import { EmptyState, goBack, Loaded, Screen, Text, VirtualList } from '../../ui';
+import { EmptyState, goBack, Loaded, Rule, Screen, Text, VirtualList } from '../../ui';
 import { type Question, useQuestionWords } from './use-question-words';
 
 interface QuestionListProps<Item> {
@@ -46,6 +46,7 @@ export function QuestionList<Item extends { id: string }>({
                 <>
                   <Text tone="muted">{why}</Text>
                   {notice}
+                  <Rule heavy />
                 </>
               )
             }

@@ -1,8 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { yearPeriod } from '@mileage/core/day';
 import { sum } from 'es-toolkit';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useLive, useToday } from '../../runtime';
 import { ListRow, Loaded, Section, Tag } from '../../ui';
 import { hasRecords } from '../exports/tax-year';
@@ -11,6 +9,7 @@ import { type BooksYear, getQuestions, MAX_COUNTED } from './queries';
 import { OdometerRow } from './odometer-row';
 import { useLikelyDuplicates } from './use-likely-duplicates';
 import { Question, useQuestionWords } from './use-question-words';
+import { Verdict } from './verdict';
 
 interface QuestionRowProps {
   question: Question;
@@ -34,32 +33,12 @@ function QuestionRow({ question, count, books }: QuestionRowProps) {
   );
 }
 
-/** The questions are about what is confirmed, so a year isn't ready while more of it waits. */
-function Verdict({ isAnyWaiting }: { isAnyWaiting: boolean }) {
-  const { t } = useLingui();
-  return isAnyWaiting ? (
-    <ListRow
-      icon={Hourglass}
-      tone="warning"
-      title={t`Not finished yet`}
-      detail={t`Classify the year’s trips and review its transactions, or they won’t count.`}
-    />
-  ) : (
-    <ListRow
-      icon={CircleCheck}
-      tone="income"
-      title={t`Nothing to fix`}
-      detail={t`Purposes, odometer readings, receipts and fuel are in order, with no duplicates.`}
-    />
-  );
-}
-
 function Questions(books: BooksYear) {
   const questions = useLive(getQuestions, books, useToday());
   const duplicates = useLikelyDuplicates(books);
   return (
     <Loaded query={questions}>
-      {({ vehicles, isAnyWaiting, ...counts }) => (
+      {({ vehicles, waiting, ...counts }) => (
         <>
           {COUNTED.map((question) => (
             <QuestionRow
@@ -77,7 +56,7 @@ function Questions(books: BooksYear) {
               sum(Object.values(counts)) + vehicles.length + length > 0 ? (
                 <QuestionRow question="duplicate" count={length} books={books} />
               ) : (
-                <Verdict isAnyWaiting={isAnyWaiting} />
+                <Verdict businessId={books.business.id} waiting={waiting} />
               )
             }
           </Loaded>

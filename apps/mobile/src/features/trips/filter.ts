@@ -16,8 +16,8 @@ export function useTripsFilter(): TripsFilter {
   return { year: yearOf(useToday()), wantsAll: false, ...useChoices() };
 }
 
-/** From a screen above the tabs. */
 export function showTripsToClassify() {
   setTripsFilter({ wantsAll: false });
-  router.dismissTo('/trips');
+  if (router.canDismiss()) router.dismissTo('/trips');
+  else router.navigate('/trips');
 }
