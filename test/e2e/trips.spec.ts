@@ -16,6 +16,13 @@ test('acceptance 03: a swipe to the right makes a trip business and updates the 
   await openTripsOf(phone, 2026);
   await expect(deduction(phone, '$0.00')).toBeVisible();
 
+  await test.step('Home leads back to the trips that wait', async () => {
+    await phone.choose('All of 2026');
+    await phone.openTab('Home');
+    await phone.tap('Trips to classify 3');
+    await expect(phone.role('radio', 'To classify (3)')).toBeChecked();
+  });
+
   await test.step('a nudge that stops short changes nothing and opens nothing', async () => {
     const letGo = await drag(tripRow(phone, 'Lake cabin'), 30);
     await letGo();

@@ -20,6 +20,7 @@ export interface ListRowProps extends Pick<
   trailing?: ReactNode;
   /** Opens another screen, and shows a chevron. */
   href?: Href;
+  /** With `href`, it prepares the screen that opens. */
   onPress?: () => unknown;
 }
 
@@ -36,7 +37,11 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
-  const { run, isBusy } = useAction(href ? () => router.navigate(href) : onPress);
+  const { run, isBusy } = useAction(() => {
+    const work = onPress?.();
+    if (href) router.navigate(href);
+    return work;
+  });
   const glyph = icon ? <ActionIcon icon={icon} tone={tone} isBusy={isBusy} /> : leading;
   const chevron = href !== undefined && <Icon icon={ChevronRight} tone="muted" size={20} />;
   const hasIconsAbove = isTextLarge && Boolean(glyph);

@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useBusiness, useLive } from '../../runtime';
 import { ListRow, type ListRowProps, Section, Text, useFormat } from '../../ui';
 import { reviewCount } from '../review/queries';
+import { setTripsFilter } from '../trips/filter';
 import { countUnclassifiedTrips } from '../trips/queries';
 
 function CountRow({ count, ...row }: ListRowProps & { count: number | undefined }) {
@@ -23,7 +24,13 @@ export function WaitingSection() {
   const entries = useLive(reviewCount, id).data;
   return (
     <Section title={trips === 0 && entries === 0 ? t`All caught up` : t`Waiting for you`}>
-      <CountRow icon={Route} title={t`Trips to classify`} count={trips} href="/trips" />
+      <CountRow
+        icon={Route}
+        title={t`Trips to classify`}
+        count={trips}
+        href="/trips"
+        onPress={() => setTripsFilter({ wantsAll: false })}
+      />
       <CountRow icon={Inbox} title={t`Items to review`} count={entries} href="/review" />
     </Section>
   );

@@ -1,9 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { yearOf } from '@mileage/core/day';
+import { counted } from '@mileage/core/analysis/breakdown';
+import { yearOf, yearPeriod } from '@mileage/core/day';
 import { router } from 'expo-router';
 import { useBusiness, useLive, useToday } from '../../runtime';
 import { Amount, ListRow, Loaded, Section, Text, useFormat } from '../../ui';
 import { estimateName } from '../mileage-year/rate-words';
+import { entriesHref } from '../transactions/links';
+import { setTripsFilter } from '../trips/filter';
 import { yearFigures } from './queries';
 
 export function YearSection({ year }: { year: number }) {
@@ -24,9 +27,12 @@ export function YearSection({ year }: { year: number }) {
             <ListRow
               title={t`Income less expenses`}
               trailing={<Amount cents={totals.profitCents} />}
+              href={entriesHref(counted(yearPeriod(year)))}
             />
             <ListRow
               title={t`Business distance`}
+              href="/trips"
+              onPress={() => setTripsFilter({ year, wantsAll: true })}
               trailing={
                 <Text variant="strong" tabular>
                   {format.distance(mileage.businessMeters, mileage.unit)}
@@ -35,6 +41,8 @@ export function YearSection({ year }: { year: number }) {
             />
             <ListRow
               title={estimateName(mileage)}
+              href="/mileage-year"
+              onPress={() => setTripsFilter({ year })}
               trailing={
                 mileage.estimateCents === null ? (
                   <Text tone="muted">{t`Rate unavailable`}</Text>
