@@ -40,13 +40,14 @@ export function VirtualList<Item>({
       onEndReachedThreshold={2}
       {...KEYBOARD_MANNERS}
       renderItem={({ item, index }) => <Page>{renderItem(item, index)}</Page>}
-      ListHeaderComponent={<Page gap="lg">{header}</Page>}
-      ListFooterComponent={
-        <Page style={styles.footer}>
-          {list.data.length === 0 && empty}
-          {footer}
-        </Page>
+      ListHeaderComponent={
+        <>
+          <Page gap="lg">{header}</Page>
+          {/* An emptied list keeps some height, which would leave a hole above its footer. */}
+          {list.data.length === 0 && <Page>{empty}</Page>}
+        </>
       }
+      ListFooterComponent={<Page style={styles.footer}>{footer}</Page>}
       ListHeaderComponentStyle={styles.end}
       ListFooterComponentStyle={styles.end}
       style={styles.list}

@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { yearOf } from '@mileage/core/day';
 import { isInQuestion } from '@mileage/core/trips/standing';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { useToday } from '../../runtime';
 import { EmptyState, VirtualList } from '../../ui';
 import { DayHeading } from './day-heading';
 import { keyOf, type ListItem, listItems } from './list-items';
@@ -17,8 +20,22 @@ interface TripListProps {
   onMore: () => void;
 }
 
-export function TripList({ page, selection, onAdd, onMore }: TripListProps) {
+function NoTrips({ year, onAdd }: { year: number; onAdd: () => void }) {
   const { t } = useLingui();
+  const advice =
+    year < yearOf(useToday())
+      ? {
+          message: t`Bring in the log that you kept, or tap + to add each trip.`,
+          action: { label: t`Import a mileage log`, onPress: () => router.navigate('/import') },
+        }
+      : {
+          message: t`Take a drive, or add one that you’ve made.`,
+          action: { label: t`Enter a trip`, onPress: onAdd },
+        };
+  return <EmptyState title={t`No trips in ${year}`} {...advice} />;
+}
+
+export function TripList({ page, selection, onAdd, onMore }: TripListProps) {
   const items = useMemo(() => listItems(page), [page]);
   const { year, unit } = page.summary;
 
@@ -46,13 +63,7 @@ export function TripList({ page, selection, onAdd, onMore }: TripListProps) {
       renderItem={renderItem}
       onEndReached={() => page.hasMore && onMore()}
       header={<TripsHeader page={page} />}
-      empty={
-        <EmptyState
-          title={t`No trips in ${year}`}
-          message={t`Take a drive, or add one that you’ve made.`}
-          action={{ label: t`Enter a trip`, onPress: onAdd }}
-        />
-      }
+      empty={<NoTrips year={year} onAdd={onAdd} />}
     />
   );
 }

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { yearOf } from '@mileage/core/day';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../runtime';
 import { Column, Icon, Row, Segmented, size, space, Text, useFormat } from '../../ui';
 import { OdometerPrompt } from '../mileage-year/odometer-prompt';
 import { YearEstimate } from '../mileage-year/year-estimate';
@@ -41,6 +43,7 @@ function QueueSwitch({ page: { waitingCount, isQueue, summary } }: { page: Trips
 export function TripsHeader({ page }: { page: TripsPage }) {
   const { t } = useLingui();
   const { estimatedId } = page;
+  const isThisYear = page.summary.year === yearOf(useToday());
   return (
     <Column gap="md" style={styles.header}>
       <TrackingHealth />
@@ -59,7 +62,7 @@ export function TripsHeader({ page }: { page: TripsPage }) {
         />
       )}
       {page.waitingCount + page.trips.length > 0 && <QueueSwitch page={page} />}
-      {!page.isQueue && <StartShift />}
+      {isThisYear && !page.isQueue && <StartShift />}
     </Column>
   );
 }
