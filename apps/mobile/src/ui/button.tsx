@@ -7,6 +7,7 @@ import { useAction } from './use-action';
 const TONES = {
   primary: 'paper',
   secondary: 'ink',
+  tinted: 'accent',
   quiet: 'accent',
   plain: 'ink',
   danger: 'danger',
@@ -110,6 +111,7 @@ const useStyles = themedStyles((colors) => ({
   centered: { textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { borderWidth: size.rule, borderColor: colors.ink },
+  tinted: { backgroundColor: colors.accentWash },
   danger: { borderWidth: size.rule, borderColor: colors.danger },
   // Pulled out by its padding, so that its words align with the page's edge.
   quiet: { marginHorizontal: -space.sm },

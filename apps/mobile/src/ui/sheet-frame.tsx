@@ -123,6 +123,6 @@ const useStyles = themedStyles((colors) => ({
   },
   floating: { marginBottom: space.xxl },
   heading: { paddingLeft: space.margin, paddingRight: space.sm, paddingTop: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   part: { paddingHorizontal: space.margin, paddingVertical: space.sm },
 }));

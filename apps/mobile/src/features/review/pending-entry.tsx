@@ -47,6 +47,7 @@ function CategorySheet({ items, onClose }: { items: Alike<EntryItem>; onClose: (
   const { t } = useLingui();
   const [{ id, entry, proposal }, ...others] = items;
   const count = items.length;
+  const name = useEntryWords().title(entry);
   const settle = useSettle();
 
   function decide(decision: Decision) {
@@ -63,7 +64,7 @@ function CategorySheet({ items, onClose }: { items: Alike<EntryItem>; onClose: (
 
   return (
     <OptionSheet
-      title={count > 1 ? t`Confirm all ${count} as` : t`Confirm as`}
+      title={count > 1 ? t`Confirm all ${count} as` : t`Confirm “${name}” as`}
       options={useCategoryOptions(directionOf(entry.amountCents))}
       value={proposal?.isBusiness ? proposal.categoryKey : null}
       onChange={(categoryKey) => decide(inCategory(categoryKey, proposal?.splits))}

@@ -37,7 +37,7 @@ export function SuggestionRow({
       <Row gap="sm" wrap justify="flex-end">
         {children}
         <IconButton
-          variant="secondary"
+          variant="tinted"
           icon={Check}
           label={t`Confirm ${name}`}
           disabled={!canConfirm}

@@ -10,7 +10,7 @@ export function useReasonWords() {
   function why(reason: Proposal['reason']): string {
     switch (reason.kind) {
       case 'own':
-        return t`As you entered it.`;
+        return t`As it was entered.`;
       case 'rule':
         return t`Your rule for “${{ pattern: reason.pattern }}”.`;
       case 'history': {
