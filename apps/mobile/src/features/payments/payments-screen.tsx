@@ -4,6 +4,7 @@ import Nfc from 'lucide-react-native/icons/nfc';
 import Plus from 'lucide-react-native/icons/plus';
 import { useBusiness, usePaged } from '../../runtime';
 import { Button, Column, Loaded, Notice, Screen, Section, Text, VirtualList } from '../../ui';
+import { UnverifiedNotice } from '../accounts/account-section';
 import { InvoicesRow, openNewInvoice } from '../invoices/invoices-summary';
 import { AccountGate } from './account-gate';
 import { PayoutsRow, SalesTaxRow } from './money-rows';
@@ -23,7 +24,7 @@ function TapButton() {
         disabled={obstacle !== null}
         onPress={() => router.navigate('/payments/tap')}
       />
-      {obstacle && <Notice {...obstacle} />}
+      {obstacle ? <Notice {...obstacle} /> : <UnverifiedNotice />}
     </Column>
   );
 }
