@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, dropRightWhile } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -54,7 +54,10 @@ export function TimeChart({
   );
   const columnWidth = width / columns.length;
   const geometry = { width, columnWidth, y, x: (index: number) => (index + 0.5) * columnWidth };
-  const latestIndex = columns.filter(({ period }) => period.from <= today).length - 1;
+  const begun = columns.filter(({ period }) => period.from <= today);
+  // A month that has hardly begun would open the chart on zeros.
+  const shown = dropRightWhile(begun, (column) => targets.every(({ valueIn }) => !valueIn(column)));
+  const latestIndex = (shown.length || begun.length) - 1;
   const activeIndex = clamp(chosenIndex ?? latestIndex, 0, columns.length - 1);
   const across = (amount: number) => ({ x1: 0, x2: width, y1: y(amount), y2: y(amount) });
 
