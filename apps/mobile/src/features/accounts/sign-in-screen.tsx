@@ -37,7 +37,7 @@ export function SignInScreen({ returning }: SignInScreenProps) {
         message: t`Trips, books, receipts and exports are free, with no limits.`,
       }
     : {
-        title: t`Every mile logged. Every dollar counted.`,
+        title: [t`Every mile logged.`, t`Every dollar counted.`].join('\n'),
         message: t`Mileage and books for the self-employed.`,
       };
   const welcomeBack = {

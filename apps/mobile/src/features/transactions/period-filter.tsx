@@ -4,7 +4,7 @@ import { isEqual } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useToday } from '../../runtime';
-import { Button, Chip, Column, DateField, Row, Sheet, useFormat } from '../../ui';
+import { Button, Chip, Column, DateField, Row, Sheet, space, useFormat } from '../../ui';
 
 type Dates = Partial<Period>;
 
@@ -54,7 +54,7 @@ function PeriodSheet({ dates, onChange, onClose }: PeriodFilterProps & { onClose
       }
     >
       <Column gap="lg">
-        <Row wrap gap="sm">
+        <Row wrap style={{ columnGap: space.sm }}>
           {presets.map(([label, preset]) => (
             <Chip
               key={label}
