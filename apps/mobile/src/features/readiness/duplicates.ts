@@ -1,12 +1,14 @@
 import { addDays, type Period, widened, yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
+import type { Id } from '@mileage/core/id';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
+import { isMarked } from '@mileage/core/matching/joined';
 import { isMatch } from '@mileage/core/matching/match';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
-import { union } from 'es-toolkit';
+import { union, uniq } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
 import { getBillingDays } from '../invoices/queries';
@@ -39,6 +41,18 @@ async function listNearYear(reader: Reader, { business, year }: BooksYear) {
   ]);
 }
 
+/** The deleted lines that these entries may have been joined to. */
+async function listDropped(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
+  const days = uniq(entries.filter(isMarked).flatMap(({ postedOn }) => postedOn ?? []));
+  if (days.length === 0) return [];
+  const amounts = uniq(entries.map(({ amountCents }) => amountCents));
+  return selectEntries(
+    reader,
+    sql`select * from transactions where businessId = ${businessId} and deletedAt >= 0
+      and date ${oneOf(days)} and amountCents ${oneOf(amounts)}`,
+  );
+}
+
 /** Only the suspects are read whole. */
 async function questionsAmong(
   reader: Reader,
@@ -62,11 +76,12 @@ async function questionsAmong(
         near.filter(({ amountCents }) => amountCents > 0),
       )
     : equals;
-  const entries: Transaction[] = [];
+  const live: Transaction[] = [];
   await inBatches(suspects, SUSPECTS_PER_READ, progress, async (batch) => {
     const query = sql`select * from transactions where id ${oneOf(batch.map(({ id }) => id))}`;
-    entries.push(...(await selectEntries(reader, query)));
+    live.push(...(await selectEntries(reader, query)));
   });
+  const entries = live.concat(await listDropped(reader, business.id, live));
   return likelyDuplicates({ business, year, entries, dismissedIds, billingDays }, progress);
 }
 

@@ -215,6 +215,18 @@ test('money that counts twice is found, even across New Year, until the owner an
   expect(await findLikelyDuplicates(store, books, noProgress)).toEqual([]);
 });
 
+test('a confirmed copy of a line that was joined is a likely duplicate', async () => {
+  const books = await booksOf2026();
+  const { store, businessId } = books;
+  const [date, descriptor] = ['2026-03-14', 'MOSS CAFE'];
+  await store.write([
+    expense(businessId, { date, descriptor, postedOn: date }),
+    expense(businessId, { date, descriptor, source: 'bank', deletedAt: 1 }),
+    expense(businessId, { date, descriptor: 'JDL HOLDINGS', source: 'import' }),
+  ]);
+  expect(await findLikelyDuplicates(store, books, noProgress)).toMatchObject([{ kind: 'join' }]);
+});
+
 test('deposits of invoices’ payments that were confirmed as sales are found, even across New Year', async () => {
   const books = await booksOf2026();
   const { store, business, businessId } = books;
