@@ -7,11 +7,13 @@ import { cleanMerchant } from './merchant';
 import { OWN_PROCESSOR } from './own-payouts';
 import { type Describable, isBareLine, type Reason, type Suggestion } from './suggestion';
 import {
+  advanceWordIn,
   earningsWordIn,
-  isBetweenPeople,
+  isAccountPayment,
   isCardPayment,
   isDirectDeposit,
   isDoubtfulSale,
+  isFromCustomer,
   isOwnTransfer,
   isPlatform,
   isRefund,
@@ -68,6 +70,8 @@ function forDeposit(
   entry: Describable,
   bookedProcessors: readonly string[],
 ) {
+  const advance = advanceWordIn(wording);
+  if (advance) return suggestion('loan', { kind: 'word', word: advance });
   const processor = processorIn(name);
   if (processor && name.startsWith(fold(processor))) {
     return bookedProcessors.includes(processor)
@@ -79,8 +83,8 @@ function forDeposit(
   const ownWord = ownMoneyWordIn(wording);
   if (ownWord) return suggestion('owner-contribution', { kind: 'word', word: ownWord });
   const seller = sellerOf(name, wording);
-  // A customer may be called Ross or Bell.
-  const isChain = seller?.reason.kind === 'merchant' && !isBetweenPeople(wording);
+  // A customer may be called Ross or Bell, or be the Hilton.
+  const isChain = seller?.reason.kind === 'merchant' && !isFromCustomer(wording);
   const isStore = isChain && (seller.categoryKey === 'supplies' || seller.isHousehold);
   // A store refunds to the card. What it sends by direct deposit is pay, as for deliveries.
   if (isPlatform(wording) || (isStore && isDirectDeposit(wording) && !isDoubtfulSale(wording))) {
@@ -92,6 +96,12 @@ function forDeposit(
     ? forPurchase(name, wording, entry)
     : suggestion('sales', { kind: 'deposit' });
 }
+
+const STORES: (CategoryKey | undefined)[] = ['materials', 'supplies', 'office'];
+
+/** "HOME DEPOT ONLINE PMT" pays the store's card, whose purchases are expenses already. */
+const paysStoreCard = (name: string, wording: string) =>
+  isAccountPayment(wording) && STORES.includes(chainOf(name.split(' '))?.categoryKey);
 
 /** What general knowledge of merchants and bank wording suggests. */
 export function builtInSuggestion(
@@ -105,7 +115,11 @@ export function builtInSuggestion(
   const isMoneyIn = amountCents > 0;
   const isCardCredit = isMoneyIn && circumstances.cardAccountIds?.some((id) => id === accountId);
 
-  if (isCardPayment(wording) || (isCardCredit && mentionsPayment(wording))) {
+  if (
+    isCardPayment(wording) ||
+    paysStoreCard(name, wording) ||
+    (isCardCredit && mentionsPayment(wording))
+  ) {
     return suggestion('transfer', { kind: 'card-payment' });
   }
   const isFromProcessor = isMoneyIn && processorIn(name) !== undefined;

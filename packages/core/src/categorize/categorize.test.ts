@@ -76,6 +76,11 @@ describe('built-in knowledge', () => {
     ['AMEX EPAYMENT ACH PMT', 'transfer'],
     ['Paiement facture /VISA Desjardins', 'transfer'],
     ['Online Transfer to SAV ...1234', 'transfer'],
+    ['HOME DEPOT ONLINE PMT', 'transfer'],
+    ['LOWES SYNCB PAYMENT', 'transfer'],
+    ['CANADIAN TIRE MC PAYMENT', 'transfer'],
+    ['DUKE ENERGY ONLINE PMT', 'utilities'],
+    ['COUNTY TRANSFER STATION ACCT 22', undefined],
     ['VERIZON WIRELESS AUTOPAY', 'phone-internet'],
     ['VISA DEBIT PAYMENT ADOBE', 'software'],
     ['APPLE PAY VISA 1234 MOSS CAFE', 'meals'],
@@ -102,6 +107,11 @@ describe('built-in knowledge', () => {
     ['IRS TREAS 310 TAX REF', 'owner-contribution', 'word'],
     ['CANADA CCB', 'owner-contribution', 'word'],
     ['LINE OF CREDIT ADVANCE', 'loan', 'word'],
+    ['STRIPE CAPITAL', 'loan', 'word'],
+    ['CASH ADVANCE', 'loan', 'word'],
+    ['DISCOVER NETWORK SETTLEMENT PAYMENT', 'sales', 'deposit'],
+    ['ELM CORP ACCOUNTS PAYABLE TRANSFER', 'sales', 'deposit'],
+    ['HILTON DES:VENDOR PAY ID:0001', 'sales', 'deposit'],
     ['INTEREST PAID', 'other-income', 'word'],
     ['SQUARE INC 261103P2', 'sales', 'net-payout'],
     ['STRIPE TRANSFER ST-A1B2C3', 'transfer', 'payout'],
@@ -110,9 +120,12 @@ describe('built-in knowledge', () => {
     expect(suggestion).toMatchObject({ categoryKey, reason: { kind } });
   });
 
-  it.each(['ELM CORP PAYROLL', 'CASH BACK REWARD'])('leaves %s to the owner', (descriptor) => {
-    expect(builtInSuggestion(line(descriptor, 1000))).toBeNull();
-  });
+  it.each(['ELM CORP PAYROLL', 'CASH BACK REWARD', 'RETURNED ITEM'])(
+    'leaves %s to the owner',
+    (descriptor) => {
+      expect(builtInSuggestion(line(descriptor, 1000))).toBeNull();
+    },
+  );
 
   it.each([
     ['KROGER #0412', false],

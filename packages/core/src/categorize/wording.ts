@@ -9,23 +9,29 @@ const THANKS = anyOf('THANK YOU, THANK, MERCI');
 const CARD =
   anyOf(`CREDIT CA?RD, CRD, CRCARDPMT, CARD ENDING, CARDMEMBER, CARD SERVICES, AMEX, VISA,
   AMERICAN EXPRESS, MASTERCARD, M C, DISCOVER, CAPITAL ONE, CHASE CARD, CITI, CITICARD, BARCLAYCARD,
-  APPLECARD, SYNCHRONY, MBNA, CARTE DE CREDIT`);
+  APPLECARD, SYNCHRONY, SYNCB, COMENITY, STORE ?CA?RD, CARD SRVC, MC (?:PAYMENT|PMT|BPY), MBNA,
+  CARTE DE CREDIT`);
 const NOT_A_CARD_BILL =
   anyOf(`VISA DEBIT, VISA DIRECT, DEBIT VISA, DEBIT CARD, DEBIT MASTERCARD, DBT,
   CHECKCARD, PURCHASE, POS, ACHAT, FEE, FRAIS, INTEREST, LOAN, AUTO FINANCE, CARPAY,
-  (?:APPLE|GOOGLE|SAMSUNG) PAY, ZELLE, VENMO, E TRANSFER`);
+  (?:APPLE|GOOGLE|SAMSUNG) PAY, ZELLE, VENMO, E TRANSFER, AUTHORIZED ON, SETTLEMENT, MERCHANT, INV(?:OICE)?`);
 
 export const isCardPayment = (text: string) =>
   PAYMENT.test(text) && (THANKS.test(text) || CARD.test(text)) && !NOT_A_CARD_BILL.test(text);
+
+const ACCOUNT_PAYMENT = anyOf('(?:ONLINE|AUTO) (?:PMT|PYMT)');
+export const isAccountPayment = (text: string) => ACCOUNT_PAYMENT.test(text);
 
 export const mentionsPayment = (text: string) => PAYMENT.test(text);
 
 const TRANSFER = anyOf('TRANSFER, TRANSFERT, XFER, TRNSFR, TFR, TF, VIREMENT');
 const OWN_ACCOUNT =
-  anyOf(`SAVINGS?, SAV, CHECKING, CHEQUING, CHK, CHQ, SHARE, MONEY MARKET, ACCOUNTS?,
+  anyOf(`SAVINGS?, SAV, CHECKING, CHEQUING, CHK, CHQ, SHARE, MONEY MARKET, ACCOUNTS?(?! PAYABLE),
   ACCT, INTERNAL, (?:ONLINE|MOBILE) BANKING, INTERNET TRANSFER, TO BANK, TFR (?:TO|FR), EPARGNE, COMPTES?,
   FOLIOS?, EOP`);
-const NOT_BETWEEN_OWN = anyOf('E TRANSFER, E TFR, INTERAC, ZELLE, WIRE, FEE, FRAIS');
+const NOT_BETWEEN_OWN = anyOf(
+  'E TRANSFER, E TFR, INTERAC, ZELLE, WIRE, FEE, FRAIS, TRANSFER STATION',
+);
 const BARE_TRANSFER =
   /^(?:(?:ONLINE|FUNDS|BANK) )?(?:TRANSFER|VIREMENT)(?: TO| FROM| IN| OUT)?[ X\d]*$/;
 const PROCESSOR_MOVE = anyOf(
@@ -63,7 +69,9 @@ const HANDED_IN = anyOf('E?DEPOSIT, COUNTER CREDIT, ^DEPOT(?! DIRECT)');
 export const isHandedIn = (text: string) => HANDED_IN.test(text) && !isDirectDeposit(text);
 
 const BETWEEN_PEOPLE = anyOf('ZELLE, E TRANSFER, E TFR, VIREMENT INTERAC');
-export const isBetweenPeople = (text: string) => BETWEEN_PEOPLE.test(text);
+const TO_SUPPLIER = anyOf('VENDOR, SUPPLIER, PAYABLES?, INV(?:OICE)?');
+export const isFromCustomer = (text: string) =>
+  BETWEEN_PEOPLE.test(text) || (isDirectDeposit(text) && TO_SUPPLIER.test(text));
 
 const PLATFORM =
   anyOf(`UBER, LYFT, DOORDASH, GRUBHUB, INSTACART, MAPLEBEAR, SKIPTHEDISHES, SHIPT, AMAZON FLEX,
@@ -71,6 +79,10 @@ const PLATFORM =
 
 /** Platforms that owners both buy from and earn through. */
 export const isPlatform = (text: string) => PLATFORM.test(text);
+
+const ADVANCE = anyOf(`(?:STRIPE|SQUARE|SHOPIFY|CLOVER|WORKING) CAPITAL, CASH ADVANCE, SBAD TREAS`);
+/** Processors lend too, and that is neither a payout nor a sale. */
+export const advanceWordIn = (text: string) => ADVANCE.exec(text)?.[0].toLowerCase();
 
 const EARNINGS = anyOf('INTEREST, INTERETS?, DIVIDEND, RISTOURNE');
 export const earningsWordIn = (text: string) => EARNINGS.exec(text)?.[0].toLowerCase();
@@ -82,7 +94,7 @@ const OWN_MONEY = anyOf(`TAX REF, TAX REFUND, IRS TREAS, SSA TREAS, SOCIAL SECUR
 export const ownMoneyWordIn = (text: string) => OWN_MONEY.exec(text)?.[0].toLowerCase();
 
 const DOUBTFUL_SALE = anyOf(
-  'PAYROLL, PAIE, SALARY, SALAIRE, PENSION, CASH ?BACK, REWARDS?, ^(?:GST|TPS) CANADA',
+  'PAYROLL, PAIE, SALARY, SALAIRE, PENSION, CASH ?BACK, REWARDS?, ^(?:GST|TPS) CANADA, RETURNED, OVERDRAFT',
 );
 
 /** Money in that a guess of "sales" could put on a tax return by mistake. */
