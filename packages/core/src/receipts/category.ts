@@ -11,6 +11,11 @@ import { Tally } from './tally';
 const [HINT, TRADE, SIGN, CHAIN] = [1, 2.5, 3, 4.5];
 /** A grocer's list is full of food, so hints alone never outweigh a chain's name. */
 const MAX_HINTS = 3;
+/** A grocer's fuel points are no fuel, and lunch at the airport is no flight. */
+const MISLEADING = anyOf('POINTS, REWARDS?, PERKS, EARNED, AIRPORT, AEROPORT');
+
+const telling = (rows: Row[]) =>
+  rows.map(({ words }) => words).filter((line) => !MISLEADING.test(line));
 
 const clues = (list: string) => listed(list).map(anyOf);
 
@@ -21,7 +26,7 @@ const CONTENT: { key: CategoryKey; signs: RegExp[]; hints: RegExp[] }[] = [
     signs:
       clues(`\\w*PUMP (?:NO )?\\d\\d?(?! \\d\\d\\b), POMPE (?:NO )?\\d\\d?(?! \\d\\d\\b), UNLEAD(?:ED)?|UNLD?, GALLONS,
       PRICE ?(?:PER )?(?:G|GAL|L|LITRE)|PRIX L|PPG, FUEL (?:TOTAL|SALES?), \\d+ \\d{3} ?(?:G|GAL|L),
-      SANS PLOMB, E ?85`),
+      SANS PLOMB, E ?85, PRE ?PAY (?:CA|CR|FUEL|GAS)|(?:FUEL|GAS) PRE ?PAY`),
     hints: clues(
       'PUMP|POMPE, FUEL|CARBURANT, DIESEL, GASOLINE|ESSENCE, LITRES?, ORDINAIRE, OCTANE',
     ),
@@ -48,7 +53,7 @@ const CONTENT: { key: CategoryKey; signs: RegExp[]; hints: RegExp[] }[] = [
   {
     key: 'meals',
     signs:
-      clues(`SERVER|SERVEU(?:R|SE)|WAITER|WAITRESS|BARTENDER|SVR, (?:TABLE|TBL) (?:NO )?[A-Z]?\\d+,
+      clues(`SERVER|SERVEU(?:R|SE)|WAITER|WAITRESS|BARTENDER|SVR, (?:TABLE|TB[L1]) (?:NO )?[A-Z]?\\d+,
       (?:GUESTS?|COVERS|COUVERTS|PARTY) (?:COUNT |OF )?\\d+, (?:DINE|EAT) ?IN|FOR HERE|SUR PLACE,
       TAKE ?OUT|CARRY ?OUT|TO ?GO|EMPORTER|DRIVE ?THRU|AU VOLANT, GRATUITY|(?:TIP|POURBOIRE) \\d+|SUGGESTED TIPS?|TIP GUIDE, DINING`),
     hints: clues(`CHECK \\d+|CHK|ADDITION, TABLE, LUNCH|DINNER|BREAKFAST|BRUNCH|DEJEUNER,
@@ -69,16 +74,14 @@ export function findCategory(rows: Row[], merchant: string | null): Found<Catego
   } else {
     // A line under the name may tell the trade: "Mexican Cuisine".
     const end = rows.findIndex(isAddress);
-    const trade = tradeIn(
-      letterhead(rows)
-        .slice(0, Math.max(end, 0))
-        .flatMap(({ words }) => words.split(' ')),
-    );
+    const head = telling(letterhead(rows).slice(0, Math.max(end, 0)));
+    const trade = tradeIn(head.join(' ').split(' '));
     if (trade) tally.add(trade.categoryKey, 2 * HINT);
   }
 
-  const text = rows.map(({ words }) => words).join('\n');
-  const trades = new Set(rows.map(({ words }) => tradeIn(words.split(' '))));
+  const lines = telling(rows);
+  const text = lines.join('\n');
+  const trades = new Set(lines.map((words) => tradeIn(words.split(' '))));
   for (const { key, signs, hints } of CONTENT) {
     const count = (patterns: RegExp[]) => patterns.filter((pattern) => pattern.test(text)).length;
     const tradeWords = [...trades].filter((trade) => trade?.categoryKey === key).length;

@@ -1,13 +1,14 @@
-import { sum, sumBy } from 'es-toolkit';
+import { minBy, sum, sumBy } from 'es-toolkit';
 import { Day, daysBetween } from '../day';
-import { anyOf, listed } from '../words';
+import { anyOf, fold, listed } from '../words';
+import { type Figure, withRole } from './figures';
 import type { Origin } from './origin';
 import type { Found } from './reading';
 import type { Row } from './rows';
 import { Tally } from './tally';
 
 const MONTHS = listed(`JAN(?:UARY|VIER|V)?, FEB(?:RUARY)?|FEV(?:RIER|R)?, MAR(?:CH|S)?,
-  APR(?:IL)?|AVR(?:IL)?, MAY|MAI, JUNE?|JUIN, JU[L1]Y?|JUIL(?:LET|L)?, AUG(?:UST)?|AOU?T?,
+  APR(?:IL)?|AVR(?:IL)?, MAY|MAI, JUNE?|JUIN, JULY?|JUIL(?:LET|L)?, AUG(?:UST)?|AOU?T?,
   SEP(?:TEMBER|TEMBRE|T)?, [O0]CT(?:OBER|OBRE)?, N[O0]V(?:EMBER|EMBRE)?, DEC(?:EMBER|EMBRE)?`);
 const MONTH_NAMES = MONTHS.map((month) => new RegExp(`^(?:${month})$`));
 
@@ -55,10 +56,11 @@ function toDay(parts: string[], order: Order): Day | undefined {
 
 const TIME = /\d[:h]\d\d/;
 const LABEL = anyOf('DATE, PAID, ISSUED?, PLACED, DEPART\\w*, CHECK ?OUT, PAYE');
+const OWN_HEADING = anyOf('INVOICE, RECEIPT, PAID, ISSUED?, DEPART\\w*, FACTUR\\w+');
 const ANOTHER_DAY =
   anyOf(`EXP, EXPIR\\w+, VALIDE?, UNTIL, (?<!DRIVE )THRU, THROUGH, BEFORE, ENDS?, RETURNS?, REFUND,
   EXCHANGE, POLICY, OFFER, COUPON, CONTEST, DUE, RENEWS?, NEXT, SINCE, PERIOD, ARRIV\\w+, CHECK ?IN, DOB,
-  BORN, JUSQU\\w*, AVANT, TERMINE, ECHEANCE, RETOURS?, CONCOURS`);
+  BORN, IF PAID, PAY(?:ABLE)? BY, JUSQU\\w*, AVANT, TERMINE, ECHEANCE, RETOURS?, CONCOURS`);
 
 /** How much a row looks like the stamp of the sale, and not a deadline. */
 function standing(row: Row, above?: Row, below?: Row): number {
@@ -67,6 +69,16 @@ function standing(row: Row, above?: Row, below?: Row): number {
   if (LABEL.test(row.words)) return 3;
   if (TIME.test(`${above?.text} ${below?.text}`)) return 2;
   return ANOTHER_DAY.test(above?.words ?? '') ? 0.3 : 1;
+}
+
+/** An invoice may set several dates side by side, each under its heading. */
+function columnsOf(row: Row, above?: Row) {
+  const isHeading = above && above.boxes.length > 1 && /^\D*\bDATE\b\D*$/.test(above.words);
+  if (!isHeading || row.boxes.length < 2) return undefined;
+  return row.boxes.map(({ text, x }) => {
+    const heading = fold(minBy(above.boxes, (box) => Math.abs(box.x - x))?.text ?? '');
+    return { text, weight: ANOTHER_DAY.test(heading) ? 0 : OWN_HEADING.test(heading) ? 3 : 1 };
+  });
 }
 
 /** Most receipts are scanned within weeks. Tomorrow is allowed for, as time zones differ. */
@@ -93,20 +105,38 @@ const mended = (text: string) =>
     .replace(/\p{M}/gu, '')
     .toUpperCase()
     .replace(/\b(?:MON|TUE|WED|THU|FRI|SAT|SUN|LUN|MER|JEU|VEN|SAM|DIM|DATE)(?=[A-Z]{3})/, '$& ')
+    .replace(/(?<=JUI?)1/, 'L')
     // Some tills print the time between the day and the year.
     .replace(/(?<=[A-Z]{3} *\d\d?) +(\d\d?:\d\d(?::\d\d)?)[A-Z ]{1,8}(20\d\d)\b/, ' $2 $1')
     .replace(/(?<=[\d/])O(?=[\d/-])|\bO(?=\d[/-])/g, '0')
-    .replace(/(?<=[\d/])[IL](?=[\d/])|\b[IL](?=\d\/)/g, '1');
+    .replace(/(?<=[\d/])[IL](?=[\d/])|\b[IL](?=\d\/)/g, '1')
+    // A slashed or dotted zero reads as an 8 or a 6.
+    .replace(/(?<=\d[/-]\d\d?[/-])2[68](?=\d\d(?![\d:]))|\b2[68](?=\d\d[/-]\d\d[/-]\d\d\b)/g, '20');
+
+const daysIn = (text: string, origin: Origin, today: Day) =>
+  SHAPES.flatMap(({ pattern, odds = customs(origin) }) =>
+    [...text.matchAll(pattern)].flatMap(([, ...parts]) => meanings(parts, odds, today)),
+  );
 
 /** Each printed date votes for every day it could mean, so one plain date settles the others. */
-export function findDate(rows: Row[], origin: Origin, today: Day): Found<Day> | null {
+export function findDate(
+  rows: Row[],
+  figures: Figure[],
+  origin: Origin,
+  today: Day,
+): Found<Day> | null {
+  // A hotel dates every night's charges, so together they get one vote.
+  const charges = withRole(figures, 'item', 'gst', 'qst', 'tax').flatMap(({ row, isNegative }) =>
+    !isNegative && daysIn(mended(row.text), origin, today).length > 0 ? [row] : [],
+  );
   const tally = new Tally<Day>();
   rows.forEach((row, index) => {
-    const text = mended(row.text);
-    const weight = standing(row, rows[index - 1], rows[index + 1]) * row.confidence;
-    for (const { pattern, odds = customs(origin) } of SHAPES) {
-      for (const [, ...parts] of text.matchAll(pattern)) {
-        for (const { day, share } of meanings(parts, odds, today)) tally.add(day, weight * share);
+    const [above, below] = [rows[index - 1], rows[index + 1]];
+    const whole = { text: row.text, weight: standing(row, above, below) };
+    const vote = row.confidence / (charges.includes(row) ? charges.length : 1);
+    for (const { text, weight } of columnsOf(row, above) ?? [whole]) {
+      for (const { day, share } of daysIn(mended(text), origin, today)) {
+        tally.add(day, vote * weight * share);
       }
     }
   });

@@ -103,6 +103,8 @@ describe('the total', () => {
     ['has French thousands', 'Montant total | 1 204,50 $', 120450],
     ['may be whole dollars', 'Parking; Total | $12', 1200],
     ['may stand under its label', 'Hat | 25.00; ^TOTAL; ^$20.00', 2000],
+    ['survives a $ read as 5', 'Subtotal | $11.89; Tax | 50.96; Total | 512.85', 1285],
+    ['keeps a true 5', 'Subtotal | 510.00; Tax | 51.00; Total | 561.00', 56100],
     ['survives slips', 'Hat | 25.00; T0TA1 | $2O.50', 2050],
     [
       'is not a phone number, date, rate or volume',
@@ -121,16 +123,21 @@ describe('the total', () => {
   test('is doubtful unless something bears it out', () => {
     expect(read('Total | 9.72').doubtful).toContain('amount');
     expect(read('Subtotal | 9.00; Tax | 0.72; Total | 9.72').doubtful).toEqual([]);
+    const misread = 'Subtotal | 9.08; Tax | 0.72; Total | 89.72; Visa | 89.72';
+    expect(read(misread).doubtful).toContain('amount');
   });
 
-  test('of a refund is money back', () => {
-    expect(read('Subtotal | -9.00; Tax | -0.72; Total | -9.72')).toMatchObject({
-      totalCents: 972,
-      isRefund: true,
-    });
-    expect(read('Total | 9.72; Visa | -9.72').isRefund).toBe(false);
-    expect(read('Total-----9.72').isRefund).toBe(false);
-  });
+  test.each([
+    ['Subtotal | -9.00; Tax | -0.72; Total | -9.72', true],
+    ['Subtotal | 9.00-; Tax | 0.72-; Balance | 9.72-', true],
+    ['VISA REFUND; Amount | 9.72', true],
+    ['Total | 9.72; Visa | -9.72', false],
+    ['Total-----9.72', false],
+    ['No refund | Paid 9.72', false],
+    ['REFUND; Saw | -20.00; SALE; Drill | 29.72; Total | 9.72', false],
+  ])('of %s is money back: %s', (receipt, isRefund) =>
+    expect(read(receipt)).toMatchObject({ totalCents: 972, isRefund }),
+  );
 
   test('from abroad keeps its currency, and is doubtful', () => {
     const reading = read(
@@ -165,6 +172,9 @@ test.each([
     'Room | 150.00; GST | 7.50; Room | 150.00; GST | 7.50; Total GST | 15.00; Total | 315.00',
     [1500, 0, 0],
   ],
+  ['US', 'Subtotal: 21.98 | Tax: 1.32; Total | 23.30', [0, 0, 132]],
+  ['CA', 'Sous-total | 100,00; TPS+TVQ | 14,98; Total | 114,98', [500, 998, 0]],
+  ['US', 'Box | 6.00 TX; Subtotal | 37.55; Tax | 0.59; Total | 38.14', [0, 0, 59]],
   ['CA', 'Fuel | 56.50; Total | 56.50; HST included | 6.50', [650, 0, 0]],
   ['CA', 'Subtotal | 100.00; Tax | 13.00; Total | 113.00', [1300, 0, 0]],
 ])('taxes in %s: %s', (country, receipt, taxes) => {
@@ -185,10 +195,15 @@ test.each([
   ['US', '04-Mar-2026 1:20:05P', '2026-03-04'],
   ['US', 'Return by 06/02/2026; O3/O4/26', '2026-03-04'],
   ['US', 'Due date: April 3, 2026; Invoice date: March 4, 2026', '2026-03-04'],
+  ['US', "Ju104'26 01:20PM", '2026-07-04'],
+  ['US', '03/04/2826', '2026-03-04'],
+  ['US', 'Due date | Invoice date; 04/03/26 | 03/04/26; 2% off if paid by 03/14/26', '2026-03-04'],
+  ['US', '3/3/26 Room | 140.00; 3/3/26 Tax | 21.00; 3/4/26 Visa | -161.00; 3/4/26', '2026-03-04'],
   ['US', 'Offer expires 04/30/2026', null],
   ['US', '02/30/2026; 01/15/2031; 512-555-0142', null],
   ['CA', 'MAR 11 AOÛT 2026', '2026-08-11'],
   ['CA', 'le 1er févr. 2026', '2026-02-01'],
+  ['CA', '19 jui1. 2026', '2026-07-19'],
   ['CA', '26/03/14 13:20', '2026-03-14'],
   ['CA', '14/03/2026 13:20', '2026-03-14'],
   ['CA', '04/03/2026 13:20; 2026/03/04', '2026-03-04'],
@@ -218,6 +233,15 @@ test.each([
   [`www.elmtavern.com; ${ADDRESS}`, 'Elm Tavern'],
   [`HOME OF THE GIANT BURRITO; KESTREL; ${ADDRESS}`, 'Kestrel'],
   [`Depuis 1952; LAVOIE; 12, rue Roy; Laval (Québec)`, 'Lavoie'],
+  [`Fresh from scratch daily; ${ADDRESS}; Soup | 5.00; Thanks for dining at Kestrel`, 'Kestrel'],
+  [`at The Elm Hotel; ${ADDRESS}; Soup | 5.00; Thanks for dining at Kestrel`, 'Kestrel'],
+  [`${ADDRESS}; Total | 5.00; www.aldisurvey.com`, 'Aldi'],
+  [`www.pinecrestlodge.com; ${ADDRESS}`, 'Pinecrest Lodge'],
+  [`Kestrel | Repair 0rder #228; ${ADDRESS}`, 'Kestrel'],
+  [`${ADDRESS}; Soup | 5.00; Thanks for joining us at Kestrel`, 'Kestrel'],
+  [`${ADDRESS}; Cash; Total | 5.00; Cash | 5.00`, null],
+  [`Code: 4412-0098; ${ADDRESS}`, null],
+  [`CHEZ LAVOIE; Bistro de quartier; ${ADDRESS}`, 'Chez Lavoie'],
   [`^CARRY OUT; Kestrel; ${ADDRESS}`, 'Kestrel'],
   ['PLACE FACE UP ON DASH; City of Kestrel; Lot 12; Paid | 4.00', 'City of Kestrel'],
   ['--ORIGINAL--; MED# 4K12; DRIVER: 51234; Fare | 14.50', null],
@@ -246,6 +270,18 @@ test.each([
 ])('the merchant of: %s', (receipt, merchant) => expect(read(receipt).merchant).toBe(merchant));
 
 test.each([
+  `A Kind Word In Every Aisle; ${ADDRESS}`,
+  `Riverside Plaza; ${ADDRESS}`,
+  `Slow And Smoky; ${ADDRESS}; Soup | 5.00; Thanks for dining at Kestrel`,
+])('the merchant is doubtful in: %s', (receipt) =>
+  expect(read(receipt).doubtful).toContain('merchant'),
+);
+
+test.each([
+  ['Kestrel; PREPAY CA #03 | 35.00', 'vehicle-fuel'],
+  ['Kestrel; Chk 22 | Tb1 41/1', 'meals'],
+  [`Kestrel; Elm Intl Airport Level B; ${ADDRESS}; Bowl | 9.00; Drink | 3.00`, 'meals'],
+  ['Kestrel; Eggs | 4.00; Fuel points earned 12', null],
   ['Kestrel; Pump 4; Gallons | 9.120', 'vehicle-fuel'],
   ['Kestrel; Pompe 2; Ordinaire | 31,204 L', 'vehicle-fuel'],
   ['Costco; Pump 4; Price/Gal | 3.199', 'vehicle-fuel'],

@@ -1,4 +1,4 @@
-import { anyOf } from '../words';
+import { anyOf, fold } from '../words';
 import type { Row } from './rows';
 
 /** What an amount is, by the words beside it. The first role that fits wins. */
@@ -18,7 +18,7 @@ const ROLES = {
   gst: anyOf('[GH] ?S ?[TI]\\d*, T ?P ?S\\d*, T ?[VU] ?H'),
   qst: anyOf('Q ?S ?T, T ?[VU] ?[QO]\\d*'),
   allTaxes: anyOf('TOTAL (?:DES |SALES )?TAX(?:ES)?, TAX(?:ES)? TOTAL'),
-  tax: anyOf('\\w*TAX(?:ES?|\\d)?, TX, [PR] ?S ?T, TVP, VAT, TVA'),
+  tax: anyOf('\\w*TAX(?:ES?|\\d)?, TX\\d?, [PR] ?S ?T, TVP, VAT, TVA'),
   tip: anyOf('TIPS?, GRATUITY, GRAT, POURBOIRE'),
   total: anyOf(`\\w*TOTAL\\w*, TOTA?L?, OTAL, TTL, (?:AMOUNT|AMT|BAL) ?DUE, BALANCE(?:DUE)?, TO PAY,
     PLEASE PAY, A PAYER, SOLDE, MONTANT DU`),
@@ -62,14 +62,15 @@ function mended({ text, words }: Row): string {
 }
 
 const amountsIn = (row: Row) =>
-  Array.from(mended(row).matchAll(AMOUNT), ({ groups = {} }) => ({
+  Array.from(mended(row).matchAll(AMOUNT), ({ groups = {}, index }) => ({
+    index,
     cents: Number(`${groups.whole}${groups.fraction}`.replace(/\D/g, '')),
     isNegative: Boolean(groups.minus ?? groups.after),
   }));
 
 export const hasAmount = (row: Row) => amountsIn(row).length > 0;
 
-function roleOf({ words }: Row): Role {
+function roleOf({ words }: Pick<Row, 'words'>): Role {
   const roles = Object.keys(ROLES) as (keyof typeof ROLES)[];
   const role = roles.find((name) => ROLES[name].test(words)) ?? 'item';
   return (role === 'paid' || role === 'cash') && FEE.test(words) ? 'item' : role;
@@ -87,6 +88,17 @@ function offersTip(row: Row, above: Row[]): boolean {
   return isBare(row) || isTable || sumsTip || above.some(({ words }) => TIP_GUIDE.test(words));
 }
 
+/** "Subtotal 21.98  Tax 1.32" is two figures, as each has a label of its own. */
+function sideBySide(row: Row): Figure[] | undefined {
+  const amounts = amountsIn(row);
+  if (amounts.length < 2) return undefined;
+  const figures = amounts.map((amount, at) => {
+    const label = mended(row).slice(amounts[at - 1]?.index, amount.index);
+    return { row, role: roleOf({ words: fold(label) }), ...amount };
+  });
+  return withRole(figures, 'item', 'aside').length === 0 ? figures : undefined;
+}
+
 /** Every row's last amount, from the top down. */
 export function toFigures(rows: Row[]): Figure[] {
   return rows.flatMap((row, index): Figure[] => {
@@ -99,15 +111,7 @@ export function toFigures(rows: Row[]): Figure[] {
       ? [rows[index - 1], rows[index + 1]].filter((near): near is Row => !!near && !hasAmount(near))
       : [];
     const role = [...labels, row].map(roleOf).find((found) => found !== 'item') ?? 'item';
-    // Québec's bills repeat both taxes side by side at the foot.
-    const holdsBothTaxes = role === 'gst' && ROLES.qst.test(row.words);
-    const [first = amount] = amountsIn(row);
-    return holdsBothTaxes && first.cents !== amount.cents
-      ? [
-          { row, role, ...first },
-          { row, role: 'qst', ...amount },
-        ]
-      : [{ row, role, ...amount }];
+    return sideBySide(row) ?? [{ row, role, ...amount }];
   });
 }
 

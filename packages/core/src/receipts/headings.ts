@@ -7,6 +7,7 @@ import {
   type Candidate,
   CHAIN_WEIGHT,
   describes,
+  endsInTrade,
   isNameAndTrade,
   isOnlyTrade,
   isThirdParty,
@@ -19,21 +20,27 @@ const MAX_JOINED_LENGTH = 36;
 /** A longer line is a slogan. */
 const MAX_TRADE_LENGTH = 20;
 const LEAVES_OPEN = /(?:&|\b(?:and|of|the|et|de|du|des|la|le|les|el|los|chez))$/i;
+const LOWER_CASE_WORD = /(?:^| )\p{Ll}{4}/u;
 const PICKS_UP = /^(?:&|and\b|et\b)/i;
 
 const SALES_TALK =
   anyOf(`(?:SINCE|EST|ESTD|ESTABLISHED|DEPUIS) \\d+, OWNED, OPERATED, HOME OF, (?:BEST|FINEST) .* IN,
   VOTED, WORLD FAMOUS, SERVING, PROUDLY, FREE, HIRING, APPLY, TODAY, HAVE, GET, WIN, JOIN, TRY, ASK, ENJOY,
   WHERE, WE, OUR, YOUR, NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
-const EXCLAIMED = / .+ .+!$|^["“]/;
-const SITE = anyOf('MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE');
+const ASIDE = / .+ .+!$|^["“]|^(?:at|in|inside|by|within) /;
+/** A name is short, and has its capitals. "Fresh from scratch daily" has one. */
+const WORDY = /(?: \p{L}+){5}|^\p{Lu}.* \p{Ll}{4}.* \p{Ll}{4}/u;
+const SITE = anyOf('MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE, COMMONS');
 
-const isSlogan = (name: string, row: Row) =>
-  SALES_TALK.test(fold(name)) || (EXCLAIMED.test(row.text) && keyOf(name) === keyOf(row.text));
+const isSlogan = (name: string, { text }: Row) =>
+  SALES_TALK.test(fold(name)) ||
+  (keyOf(name) === keyOf(text) && (ASIDE.test(text) || (WORDY.test(text) && !endsInTrade(text))));
 
 /** Whether a line adds the trade to the name above it. */
 function tellsTrade(part: string, name: string): boolean {
   if (describes(name)) return describes(part) && wordsOf(part).length === 1;
+  // Under a name that has its capitals, "Bistro de quartier" is a remark.
+  if (LOWER_CASE_WORD.test(part) && !LOWER_CASE_WORD.test(name) && !isOnlyTrade(part)) return false;
   const isShort = part.length <= MAX_TRADE_LENGTH && wordsOf(part).length <= 3;
   return isOnlyTrade(part) || (isShort && describes(part));
 }
@@ -44,7 +51,8 @@ function carriesOn(name: string, above: Row, part: string, row: Row, usualHeight
   if (!isClose || repeats || name.length + part.length > MAX_JOINED_LENGTH) return false;
   if (isSlogan(name, above) !== isSlogan(part, row) || GREETING.test(row.text)) return false;
 
-  const isSameLogo = Math.min(row.height, above.height) > 1.35 * usualHeight;
+  const isSameSize = Math.abs(row.height - above.height) < row.height / 10;
+  const isSameLogo = Math.min(row.height, above.height) > (isSameSize ? 1.2 : 1.35) * usualHeight;
   const isLinked = LEAVES_OPEN.test(above.text) || PICKS_UP.test(row.text);
   return isSameLogo || isLinked || isOnlyTrade(name) || tellsTrade(part, name);
 }
@@ -73,7 +81,7 @@ function roughness(name: string, row: Row, isTop: boolean): number {
   const isScrap = keyOf(name).length < 4 || isOnlyTrade(name);
   // At the very top, lower case is a name's style. Further down, it is a piece of something.
   const isPiece = !isTop && /^\p{Ll}/u.test(name);
-  return 15 * blur + (isScrap || isPiece ? 2 : 0);
+  return 18 * blur + (isScrap || isPiece ? 2 : 0);
 }
 
 function looks(name: string, row: Row, usualHeight: number): number {
@@ -112,8 +120,8 @@ export function* headings(rows: Row[]): Generator<Candidate> {
     if (!found.name) continue;
     const rough = roughness(found.name, row, index === 0);
     const weight = place(index, found.rows.length) + looks(found.name, row, usualHeight) - rough;
-    const isBranch = namesAbove > 0 && SITE.test(fold(found.name)) && !isNameAndTrade(found.name);
-    yield { ...found, weight: weight - 1.3 * namesAbove - (isBranch ? 1.5 : 0) };
+    const isSite = SITE.test(fold(found.name)) && !isNameAndTrade(found.name);
+    yield { ...found, weight: weight - 1.3 * namesAbove - (isSite ? (namesAbove ? 1.5 : 0.7) : 0) };
     if (rough < 0.5 && !isSlogan(found.name, row)) namesAbove++;
   }
 }

@@ -13,7 +13,7 @@ const TILL_WORDS =
   anyOf(`RECEIPT, INVOICE, REPRINT, DUPLICATE, ^ORIGINAL$, TRANSACTION, CUSTOMER, CASHIER, SERVER, SERVED,
   ORDERS?, CHECK, CHK, TICKET, REGISTER, DATE, ^STORE, ^SALE, SALE$, PURCHASE, APPROVED, THANKS?, WELCOME,
   PLEASE, SURVEY, FEEDBACK, FOLLOW, VISIT, HOURS, MANAGER, MGR, TE[LI], FAX, (?:DINE|EAT|WALK) ?IN,
-  (?:TAKE|CARRY) ?OUT, DRIVE ?THRU, ^PICK ?UP$, VALID, ^DELIVERY$, ^TO ?GO, FOR HERE, 
+  (?:TAKE|CARRY) ?OUT, DRIVE ?THRU, ^PICK ?UP$, VALID, ^DELIVERY$, ^TO ?GO, FOR HERE, ^CASH$,
   ON DASH\\w*, (?:SIDE|FACE) UP, QTY, ITEMS?, DESCRIPTION, SUBTOTAL, VISA, MASTERCARD, DEBIT, CREDIT,
   MEMBER, BILL(?:ED)? TO, PAID, PAYMENT, GST, HST, UNITED STATES$, ^CANADA$, RECU, FACTURE, COPIE, RELEVE,
   CLIENT, MERCI, BIENVENUE, ADDITION, COMMANDE, CAISS\\w+, EMPORTER, SUR PLACE, TPS, TVQ, X{4}\\w*`);
@@ -27,8 +27,9 @@ const NOT_A_NAME =
 
 const GREETINGS =
   listed(String.raw`we\s?[l1i]\s?co[mn]e\s*to, (?:receipt|order) from, sold by:?, merchant(?: name)?:,
-  for (?:choosing|visiting|coming to), for (?:shopp|din|eat|stay|rid|park|stopp|fuell?)ing(?: at| with| by)?,
-  \b(?:d/?b/?a|o/a):?, bienvenue (?:chez|au|[àa]), merci d.avoir choisi, merci .* chez`);
+  for \w+(?: with)? us at, for (?:choosing|visiting|coming to),
+  for (?:shopp|din|eat|stay|rid|park|stopp|fuell?)ing(?: at| with| by)?,
+  \b(?:d/?b/?a|o/a):?, b[il]envenue (?:chez|au|[àa]), merci d.avoir choisi, merci .* chez`);
 
 /** What follows a greeting, or "doing business as", is the name. */
 export const GREETING = new RegExp(
@@ -46,7 +47,7 @@ export const trimmed = (text: string) =>
     .replace(/^(?:store\s*)?#\s?\d{3,6} (?=\p{L})/iu, '')
     .replace(/\s*(?:(?:store\s*)?#|@|\d{5}|(?:\d[ -]?){8}).*$|\s\s\d\d+$/i, '')
     .replace(/(?<=\p{L})1+(?=\p{Ll})|(?<=\p{Ll})1+\b/gu, (ones) => 'l'.repeat(ones.length))
-    .replace(/(?<=\p{Lu}{2})0(?!\d)|(?<=\p{Lu})0(?=\p{Lu})/gu, 'O')
+    .replace(/(?<=\p{Lu}{2})0(?!\d)|(?<=\p{Lu})0(?=\p{Lu})|\b0(?=['’]?\p{L}{3})/gu, 'O')
     .replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '')
     .replace(/^(?:\p{L} +){3,}\p{L}$/u, (spacedOut) => spacedOut.replace(/(?<! ) /g, ''))
     .replace(/(?<=\p{L}{3}) ?& ?/u, ' & ')
@@ -80,7 +81,7 @@ function leadingName(text: string): string[] {
 
 /** "Date:" and "Cab # 412" label something. */
 const isLabel = (text: string) =>
-  /:[\s\d]*$|^(?:cab|med|reg|ref|lot|pump|lane|trans?|tab)\s?#/i.test(text);
+  /:[\s\d-]*$|^(?:cab|med|reg|ref|lot|pump|lane|trans?|tab)\s?#/i.test(text);
 
 /** The part of a row that could name the business: all of it, one of its columns, or its start. */
 export function nameIn(row: Row): string | undefined {

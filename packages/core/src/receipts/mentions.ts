@@ -15,7 +15,7 @@ import {
 import type { Row } from './rows';
 
 const WEB_NAME = /([a-z\d-]{2,40})\s?\.\s?(?:co[mn]|ca|net|org)\b/gi;
-const WEB_LEAD = /^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})/;
+const WEB_FILLER = /^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})|(?:SURVEY|FEEDBACK|LISTENS)$/g;
 const OTHERS_SITES =
   anyOf(`GMAIL, YAHOO, HOTMAIL, OUTLOOK, AOL, ICLOUD, GOOGLE, TWITTER, TRIPADVISOR,
   OPENTABLE, CLOVER, TOUCHBISTRO`);
@@ -33,7 +33,9 @@ function chainIn(webName: string): Known | null {
 /** `ELMTAVERN` gives `ELM TAVERN`. A shorter ending may be chance, as in `MARTINS`. */
 function spaced(webName: string): string {
   for (let at = 2; at <= webName.length - 4; at++) {
-    if (tradeIn([webName.slice(at)])) return `${webName.slice(0, at)} ${webName.slice(at)}`;
+    const ending = webName.slice(at);
+    const trade = tradeIn([ending]);
+    if (trade && ending.startsWith(keyOf(trade.name))) return `${webName.slice(0, at)} ${ending}`;
   }
   return webName;
 }
@@ -44,7 +46,7 @@ function* webNames(rows: Row[]): Generator<Candidate> {
   const webRows = rows.filter((row) => row.text.match(WEB_NAME));
   for (const row of webRows) {
     for (const [, printed = ''] of row.text.matchAll(WEB_NAME)) {
-      const webName = keyOf(printed).replace(WEB_LEAD, '');
+      const webName = keyOf(printed).replace(WEB_FILLER, '');
       const chain = chainIn(webName);
       if (chain) {
         // The heading may show that the Pioneer Saloon is not Pioneer.

@@ -9,16 +9,16 @@ import { type Candidate, describes, isOnlyTrade, keyOf } from './name-candidate'
 import type { Found } from './reading';
 import type { Row } from './rows';
 
-const [MIN_WEIGHT, SURE_WEIGHT] = [1.5, 4.5];
+const [MIN_WEIGHT, SURE_WEIGHT, PROVEN_WEIGHT] = [1.5, 4.5, 7];
+const CLEAR_PRINT = 0.92;
 const MAX_SLIPS = 4;
 
 /** A name that comes again, in a web address or a farewell, is the business's own. */
-function echo({ name, rows: own }: Candidate, rows: Row[]): number {
+function echo({ name, rows }: Candidate, lines: { row: Row; key: string }[]): number {
   const key = keyOf(name.replace(/^the /i, '')).slice(0, 12);
   if (key.length < 4 || isOnlyTrade(name)) return 0;
-  const others = rows
-    .filter((row) => !own.includes(row) && !isAddress(row))
-    .map((row) => keyOf(row.text));
+  const own = new Set(rows);
+  const others = lines.filter(({ row }) => !own.has(row)).map((line) => line.key);
   if (others.some((other) => other.includes(key))) return key.length < 6 ? 1.5 : 3;
   const isNear = (other: string) => distance(other.slice(0, key.length), key) <= key.length / 6;
   return others.some(isNear) ? 1 : 0;
@@ -43,11 +43,21 @@ function respells({ name, rows: [row] }: Candidate, logo: Candidate): boolean {
   return isPlainer && !isPart && distance(key, logoKey) <= Math.min(MAX_SLIPS, key.length / 3);
 }
 
+/** Unless a chain or an echo bears it out, a name must be clearly printed and have no close rival. */
+function isSure({ name, rows, weight }: Candidate, others: Candidate[]): boolean {
+  if (weight >= PROVEN_WEIGHT) return true;
+  const isRival = (other: Candidate) =>
+    other.weight > weight - 1 && !wordsOf(name).some((word) => keyOf(other.name).includes(word));
+  const isClear = rows.every(({ confidence }) => confidence > CLEAR_PRINT);
+  return weight >= SURE_WEIGHT && isClear && !others.some(isRival);
+}
+
 export function findMerchant(rows: Row[]): Found<string> | null {
+  const lines = rows.filter((row) => !isAddress(row)).map((row) => ({ row, key: keyOf(row.text) }));
   const [best, ...others] = [...headings(rows), ...mentions(rows)]
-    .map((candidate) => ({ ...candidate, weight: candidate.weight + echo(candidate, rows) }))
+    .map((candidate) => ({ ...candidate, weight: candidate.weight + echo(candidate, lines) }))
     .sort((a, b) => b.weight - a.weight);
   if (!best || best.weight < MIN_WEIGHT) return null;
   const whole = others.find((other) => completes(other, best) || respells(other, best));
-  return { value: displayName((whole ?? best).name), isSure: best.weight >= SURE_WEIGHT };
+  return { value: displayName((whole ?? best).name), isSure: isSure(best, others) };
 }

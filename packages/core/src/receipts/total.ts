@@ -16,7 +16,7 @@ const SURE_WEIGHT = 5.5;
 const MAX_ADDITIONS = 8;
 const MAX_CARD_MARKUP = 1.045;
 
-const TAXES: Role[] = ['gst', 'qst', 'tax'];
+export const TAXES: Role[] = ['gst', 'qst', 'tax'];
 const ADDITIONS: Role[] = [...TAXES, 'allTaxes', 'tip', 'discount', 'item'];
 const SUMS: Role[] = ['grandTotal', 'total', 'paid'];
 
@@ -37,6 +37,18 @@ export function sumBelow(figures: Figure[], start: Figure): Figure | undefined {
     if (TAXES.includes(figure.role)) taxes += figure.cents;
   }
   return undefined;
+}
+
+/** Blurred, `$12.85` reads as `512.85`. That has happened if the sums only work without the fives. */
+export function withoutFalseFives(figures: Figure[]): Figure[] {
+  const addsUp = (some: Figure[]) =>
+    withRole(some, 'subtotal').some((subtotal) => sumBelow(some, subtotal));
+  if (addsUp(figures)) return figures;
+  const mended = figures.map((figure) => {
+    const [, rest] = /^5(\d{3,})$/.exec(String(figure.cents)) ?? [];
+    return rest && !figure.row.text.includes('$') ? { ...figure, cents: Number(rest) } : figure;
+  });
+  return addsUp(mended) ? mended : figures;
 }
 
 /** Subtotal + tax + tip, for a total that is torn off or misread. */
@@ -127,13 +139,7 @@ export function findTotal(printed: Figure[], rows: Row[]): Found<number> | null 
     .map((figure): Figure => (tendered.has(figure.cents) ? { ...figure, role: 'cash' } : figure));
   const [best] = weigh(figures, rows).ranked((a, b) => b - a);
   if (!best) return null;
-  return finalSum(figures, { value: best.value, isSure: best.weight >= SURE_WEIGHT });
+  // A misreading may well come twice, in the total and in the payment.
+  const isFarOff = best.value > 2 * (expectedSum(figures) ?? Infinity);
+  return finalSum(figures, { value: best.value, isSure: best.weight >= SURE_WEIGHT && !isFarOff });
 }
-
-/** Payments are often printed negative too, so only a total's own sign or wording tells. */
-export const isRefund = (figures: Figure[], total: number) =>
-  withRole(figures, 'total', 'grandTotal').some(
-    ({ cents, isNegative, row }) =>
-      cents === total &&
-      (/\b(?:REFUND|REMBOURSE)/.test(row.words) || (isNegative && /^TOTAL \d/.test(row.words))),
-  );
