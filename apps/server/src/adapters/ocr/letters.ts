@@ -5,9 +5,23 @@ export interface Letter {
   chance: number;
   /** The best chance of a space between the letter before and this one. */
   spaceChance: number;
+  dollarChance: number;
 }
 
 const MIN_CHANCE = 0.15;
+const MIN_DOLLAR_CHANCE = 0.05;
+
+/** The model has seen few dollar signs, and favours a 5. A true 5 leaves them next to no chance. */
+function withDollarSign(letters: Letter[]): Letter[] {
+  const at = letters
+    .map(({ symbol }) => symbol)
+    .join('')
+    .search(/(?<![\d,$])5\d+\.\d\d$/);
+  const five = letters[at];
+  return five && five.dollarChance > MIN_DOLLAR_CHANCE
+    ? letters.with(at, { ...five, symbol: '$' })
+    : letters;
+}
 
 /**
  * Turns the recognizer's chances into letters. The weights also know thousands of Chinese
@@ -17,6 +31,7 @@ export function letterDecoder(alphabet: string[]) {
   const latin = alphabet
     .map((symbol, index) => ({ index, symbol: symbol.normalize('NFKC') }))
     .filter(({ symbol }) => /^[!-~À-ÿ€£]$/.test(symbol));
+  const dollar = alphabet.indexOf('$');
 
   return (chances: Float32Array): Letter[] => {
     const letters: Letter[] = [];
@@ -34,14 +49,14 @@ export function letterDecoder(alphabet: string[]) {
       const open = isOpen ? letters.at(-1) : undefined;
       isOpen = symbol !== '';
       if (symbol && symbol !== open?.symbol) {
-        letters.push({ symbol, step, chance, spaceChance });
+        letters.push({ symbol, step, chance, spaceChance, dollarChance: chanceOf(dollar) });
         spaceChance = 0;
         continue;
       }
       spaceChance = Math.max(spaceChance, space);
       if (open && symbol) open.chance = Math.max(open.chance, chance);
     }
-    return letters;
+    return withDollarSign(letters);
   };
 }
 

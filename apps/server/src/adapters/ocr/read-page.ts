@@ -1,11 +1,14 @@
 import { scaleToFit } from '@mileage/core/receipts/api';
 import { clamp, median } from 'es-toolkit';
+import { findMerchant } from '@mileage/core/receipts/merchant';
+import { toRows } from '@mileage/core/receipts/rows';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import { openPicture } from '../../features/media/clean-picture';
 import { findLines } from './find-lines';
 import { edit, type Frame, type Gray, toGray } from './gray';
 import type { Models } from './models';
 import { lineReader } from './read-line';
+import { withLogo } from './read-logo';
 
 const GLANCE_PIXELS = 250_000;
 const SEARCH_PIXELS = { usual: 500_000, most: 1_000_000 };
@@ -15,6 +18,7 @@ const SEARCH_LINE_HEIGHT = { least: 24, most: 36 };
 const MAX_LINES = 300;
 /** A glance that finds fewer lines has probably missed small print. */
 const FEW_LINES = 8;
+const RULE_THICKNESS = 0.55;
 const TRIAL_LINES = 5;
 const SURE = 0.93;
 
@@ -76,6 +80,13 @@ function searchScale(page: Gray, lineHeight: number): number {
   return Math.min(scale, scaleToFit(SEARCH_PIXELS.most, page));
 }
 
+/** A row of dashes or stars is far thinner than print, and so takes longest to read. */
+function withoutRules(frames: Frame[]): Frame[] {
+  const heights = frames.map(({ height }) => height).sort((a, b) => a - b);
+  const smallPrint = heights[Math.floor(heights.length / 4)] ?? 0;
+  return frames.filter(({ height }) => height > RULE_THICKNESS * smallPrint);
+}
+
 async function isUpsideDown(models: Models, { page, frames }: Sheet): Promise<boolean> {
   const readLine = lineReader(models, page);
   const byLength = frames.filter(isLong).sort((a, b) => a.width / a.height - b.width / b.height);
@@ -108,6 +119,9 @@ export async function readPage(models: Models, picture: Uint8Array): Promise<Tex
 
   const readLine = lineReader(models, page);
   const boxes: TextBox[] = [];
-  for (const frame of frames) boxes.push(await readLine(frame));
-  return boxes.filter((box) => box.text);
+  for (const frame of withoutRules(frames)) {
+    const box = await readLine(frame);
+    if (box.text) boxes.push(box);
+  }
+  return findMerchant(toRows(boxes))?.isSure ? boxes : withLogo(models, page, boxes);
 }
