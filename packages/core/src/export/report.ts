@@ -15,7 +15,7 @@ const MAX_SLUG_LENGTH = 40;
 
 /** A name as part of a file's name: letters and digits only, so that it can never be a path. */
 export const slug = (name: string) =>
-  [...deburr(name).replace(/[^\p{L}\p{N}]+/gu, '-')]
+  [...deburr(name.replace(/['’]/g, '')).replace(/[^\p{L}\p{N}]+/gu, '-')]
     .slice(0, MAX_SLUG_LENGTH)
     .join('')
     .replace(/^-|-$/g, '');

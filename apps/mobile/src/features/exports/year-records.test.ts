@@ -190,8 +190,8 @@ test.each(['en', 'fr', 'es'])('an empty year still gives whole files in %s', asy
 });
 
 test('a file’s name is never a path', async () => {
-  const { store, business } = await testStore({ name: '../Café: 金龙/' });
+  const { store, business } = await testStore({ name: '../Carl’s Café: 金龙/' });
   expect(reportFile(reportRequest({ business }), reportTools(store)).name).toBe(
-    'Cafe-金龙_2026_Year-records.csv',
+    'Carls-Cafe-金龙_2026_Year-records.csv',
   );
 });
