@@ -20,9 +20,13 @@ import { undoImport } from './undo-import';
 import { useProgress } from './use-progress';
 import { useLimitWords } from './words';
 
-function ResultNotice({ tripCount, transactionCount, lastTripDay }: ImportResult) {
+function ResultNotice({ result, onClose }: { result: ImportResult; onClose: () => void }) {
   const { t } = useLingui();
-  const review = { label: t`Review them`, onPress: () => router.navigate(BY_MERCHANT_HREF) };
+  const { tripCount, transactionCount, lastTripDay } = result;
+  function review() {
+    onClose();
+    router.navigate(BY_MERCHANT_HREF);
+  }
   function seeTrips() {
     if (lastTripDay) revealTrip(lastTripDay, false);
     router.dismissTo('/trips');
@@ -33,7 +37,7 @@ function ResultNotice({ tripCount, transactionCount, lastTripDay }: ImportResult
         tone="income"
         title={t`${plural(transactionCount, { one: '# transaction imported', other: '# transactions imported' })}`}
         message={t`Nothing counts until you confirm it.`}
-        actions={[review]}
+        actions={[{ label: t`Review them`, onPress: review }]}
       />
     );
   }
@@ -97,7 +101,7 @@ export function ChooseFileStep({ accounts, result, onOpen }: ChooseFileStepProps
       title={t`Import a file`}
       footer={bar ?? <Button icon={FileUp} label={t`Choose a file`} onPress={choose} />}
     >
-      {news.result && <ResultNotice {...news.result} />}
+      {news.result && <ResultNotice result={news.result} onClose={() => setNews({})} />}
       {news.problem && (
         <Notice
           tone="danger"
