@@ -18,8 +18,8 @@ const withdraw = (id: Id): Change[] => [
   remove('transactions', id),
 ];
 
-export const isWithdrawn = ({ deletedAt, accountId }: Transaction) =>
-  deletedAt !== null && accountId === null;
+export const isWithdrawn = ({ deletedAt, accountId, descriptor }: Transaction) =>
+  deletedAt !== null && accountId === null && descriptor !== null;
 
 const isStillTheBanks = ({ status, source }: Transaction) =>
   status === 'pending' && source === 'bank';

@@ -1,8 +1,7 @@
-import { difference, groupBy, partition, without } from 'es-toolkit';
-import { daysBetween } from '../day';
+import { groupBy, sortBy } from 'es-toolkit';
 import type { Id } from '../id';
-import { reachOf } from '../matching/find-matches';
-import { byMark, isMarked, joinedAmong } from '../matching/joined';
+import { isInReach } from '../matching/find-matches';
+import { type Claim, isDropped, joinsAmong, shareOut } from '../matching/joined';
 import { isStatementLine } from '../matching/match';
 import type { Cents } from '../money';
 import type { BankChange } from '../records/bank-change';
@@ -20,35 +19,32 @@ export interface Holder {
 /** Takes the id of a line's own entry. If the owner deleted that, the line has no holder. */
 export type HolderFinder = (entryId: Id) => Holder[];
 
+const mayHaveTakenIn = (line: Transaction, entry: Transaction) =>
+  isStatementLine(entry) || (entry.descriptor === line.descriptor && !entry.postedOn);
+
+const aCopy =
+  (isNear: typeof isInReach): Claim =>
+  (line, free) =>
+    free.filter((entry) => mayHaveTakenIn(line, entry) && isNear(line, entry)).slice(0, 1);
+
 /** A merged copy has no mark of the line that it took in, and nor has a join made by 1.1.0. */
-const mayHaveTakenIn = (dropped: Transaction, entry: Transaction) =>
-  entry.bankTxnId === null &&
-  entry.accountId === dropped.accountId &&
-  Math.abs(daysBetween(entry.date, dropped.date)) <= reachOf(dropped) &&
-  (isStatementLine(entry) || (entry.descriptor === dropped.descriptor && !entry.postedOn));
+function mergesOf(lines: Transaction[], entries: readonly Transaction[]) {
+  const keyOf = ({ accountId, amountCents }: Transaction) => `${accountId} ${amountCents}`;
+  const unlisted = entries.filter((entry) => entry.deletedAt === null && entry.bankTxnId === null);
+  const equals = groupBy(unlisted, keyOf);
+  const claims = [aCopy((a, b) => a.date === b.date), aCopy(isInReach)];
+  return Object.entries(groupBy(lines, keyOf)).flatMap(([key, alike]) =>
+    shareOut(alike, equals[key] ?? [], claims),
+  );
+}
 
-/** A line that was joined or merged is a deleted record. This finds the entries that took it in. */
-function successorFinder(entries: readonly Transaction[]) {
-  const [live, deleted] = partition(entries, ({ deletedAt }) => deletedAt === null);
-  const markedBy = byMark(live.filter(isMarked));
-  const linesLike = byMark(deleted.filter(isStatementLine));
-  const byAmount = groupBy(live, ({ amountCents }) => amountCents);
-
-  function joinedTo(dropped: Transaction) {
-    const marked = markedBy(dropped);
-    const addingUp = joinedAmong(marked, dropped);
-    if (addingUp.length > 0) return addingUp;
-    // The owner has changed an amount since the join, so it has what the others leave.
-    const ofOthers = without(linesLike(dropped), dropped).map((line) => joinedAmong(marked, line));
-    return ofOthers.every(({ length }) => length > 0) ? difference(marked, ofOthers.flat()) : [];
-  }
-
-  return (dropped: Transaction) => {
-    const joined = joinedTo(dropped);
-    if (joined.length > 0) return joined;
-    const equals = byAmount[dropped.amountCents] ?? [];
-    return equals.filter((entry) => mayHaveTakenIn(dropped, entry)).slice(0, 1);
-  };
+/** A line that was joined or merged is a deleted record. By its id, the entries that took it in. */
+function successorsAmong(entries: readonly Transaction[]) {
+  const joins = joinsAmong(entries);
+  const others = entries.filter(
+    (line) => isDropped(line) && !joins.has(line) && (line.source === 'bank' || line.bankTxnId),
+  );
+  return new Map([...joins, ...mergesOf(others, entries)].map(([{ id }, share]) => [id, share]));
 }
 
 export function holderFinder(
@@ -61,13 +57,13 @@ export function holderFinder(
     const open = openByEntry.get(entry.id);
     return open ? { ...entry, amountCents: open.amountCents } : entry;
   };
-  const successorsOf = successorFinder(entries.map(asCorrected));
+  // Among equal entries, one whose removal waits for an answer is left to the line that is gone.
+  const inTurn = sortBy(entries, [({ id }) => openByEntry.get(id)?.isRemoval ?? false]);
+  const successors = successorsAmong(inTurn.map(asCorrected));
   return (entryId) => {
     const own = byId.get(entryId);
-    if (!own) return [];
-    const sharers = own.deletedAt
-      ? successorsOf(own).flatMap(({ id }) => byId.get(id) ?? [])
-      : [own];
+    const behind = own?.deletedAt === null ? [own] : (successors.get(entryId) ?? []);
+    const sharers = behind.flatMap(({ id }) => byId.get(id) ?? []);
     return sharers.map((entry) => ({ entry, sharers, open: openByEntry.get(entry.id) }));
   };
 }

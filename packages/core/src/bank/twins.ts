@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
-import { byMark, isMarked } from '../matching/joined';
+import { isInReach } from '../matching/find-matches';
+import { isMarked, markKey } from '../matching/joined';
 import { isStatementLine } from '../matching/match';
 import { pairLines } from '../matching/new-lines';
 import type { Transaction } from '../records/transaction';
@@ -14,12 +15,16 @@ const isLoose = (entry: Transaction) =>
   entry.bankTxnId === null &&
   !(entry.source === 'import' && entry.deletedAt !== null && entry.importId === null);
 
-/** A joined line stands for nothing once the owner's entry has been withdrawn in its place. */
+const mayHaveStoodFor = (line: Transaction, entry: Transaction) =>
+  (isMarked(entry) && markKey(entry) === markKey(line)) ||
+  (entry.amountCents === line.amountCents && isInReach(line, entry));
+
+/** A joined or merged line stands for nothing once an entry has been withdrawn in its place. */
 function looseAmong(entries: readonly Transaction[], holdersOf: HolderFinder) {
-  const withdrawnFor = byMark(entries.filter(isMarked).filter(isWithdrawn));
-  return entries
-    .filter(isLoose)
-    .filter((line) => withdrawnFor(line).length === 0 || holdersOf(line.id).length > 0);
+  const withdrawn = entries.filter(isWithdrawn);
+  const isVoid = (line: Transaction) =>
+    holdersOf(line.id).length === 0 && withdrawn.some((entry) => mayHaveStoodFor(line, entry));
+  return entries.filter((entry) => isLoose(entry) && !isVoid(entry));
 }
 
 /**

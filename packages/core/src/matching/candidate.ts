@@ -3,8 +3,8 @@ import { merchantKey } from '../categorize/merchant';
 import { type Day, dayNumber } from '../day';
 import type { Transaction } from '../records/transaction';
 import { wordsOf } from '../words';
-import { byMark, isMarked, joinedAmong } from './joined';
-import { type BillingDays, isStatementLine } from './match';
+import { joinsAmong } from './joined';
+import type { BillingDays } from './match';
 
 /** An entry, with what comparing needs worked out once, and only if it is asked for. */
 export class Candidate {
@@ -39,13 +39,13 @@ export class Candidate {
 
 /** The entries that can be matched at all, in date order. A joined line can still have a copy. */
 export function candidatesOf(entries: readonly Transaction[], billingDays?: BillingDays) {
-  const markedBy = byMark(entries.filter((entry) => entry.deletedAt === null && isMarked(entry)));
+  const joins = joinsAmong(entries);
   return entries
     .filter((entry) => entry.source !== 'payment' && entry.amountCents)
     .flatMap((entry) => {
       if (entry.deletedAt === null) return new Candidate(entry, billingDays?.(entry.id));
-      const joined = isStatementLine(entry) ? joinedAmong(markedBy(entry), entry) : [];
-      return joined.length > 0 ? new Candidate(entry, undefined, joined) : [];
+      const joined = joins.get(entry);
+      return joined ? new Candidate(entry, undefined, joined) : [];
     })
     .sort((a, b) => a.day - b.day);
 }

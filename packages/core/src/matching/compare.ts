@@ -1,3 +1,4 @@
+import { compact, intersection } from 'es-toolkit';
 import { isSameMerchantKey } from '../categorize/merchant';
 import { mayBeTransfer } from '../categorize/wording';
 import { dayNumber } from '../day';
@@ -7,7 +8,7 @@ import { fold } from '../words';
 import type { Candidate } from './candidate';
 import { isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
 
-const POSTING_DAYS = 4;
+export const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
 const EARLY_LINE_DAYS = 3;
 /** A check can lie in the truck for weeks before it is deposited. */
@@ -91,10 +92,18 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
   return mayBeSame && days <= POSTING_DAYS && !isLineEarly ? join(DOUBT.joinOfAnotherName) : null;
 }
 
+const filesOf = ({ importId, otherImportIds }: Transaction) =>
+  compact([importId, ...(otherImportIds ?? [])]);
+
 /** Equal lines within one file or one bank feed are real repeats, such as two tolls. */
+const areListedTogether = (a: Transaction, b: Transaction) =>
+  (a.source === b.source && a.importId === b.importId) ||
+  (a.bankTxnId !== null && b.bankTxnId !== null) ||
+  intersection(filesOf(a), filesOf(b)).length > 0;
+
 function areSameLine(a: Candidate, b: Candidate) {
   const [first, second] = [a.entry, b.entry];
-  if (first.source === second.source && first.importId === second.importId) return false;
+  if (areListedTogether(first, second)) return false;
   if (first.accountId !== second.accountId)
     return a.day === b.day && isSameMerchantKey(a.key, b.key);
   if (a.day === b.day) return true;

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { dayNumber } from '../day';
+import { dayNumber, daysBetween } from '../day';
 import type { Id } from '../id';
 import type { Transaction } from '../records/transaction';
 import { type Candidate, candidatesOf } from './candidate';
@@ -21,6 +21,9 @@ export const MATCH_WINDOW_DAYS = 7;
 /** How far from an entry its match can lie. */
 export const reachOf = ({ amountCents }: Pick<Transaction, 'amountCents'>) =>
   amountCents > 0 ? DEPOSIT_DAYS : MATCH_WINDOW_DAYS;
+
+export const isInReach = (entry: Transaction, other: Transaction) =>
+  Math.abs(daysBetween(entry.date, other.date)) <= reachOf(entry);
 
 /** Keeps the work linear when hundreds of entries in a week share an amount. */
 const MAX_NEIGHBOURS = 40;

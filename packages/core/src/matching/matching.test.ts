@@ -113,6 +113,20 @@ describe('duplicates', () => {
     ],
     ['two equal tolls in one file', [line(10, -275, 'Toll'), line(10, -275, 'Toll')]],
     [
+      'two that the bank lists, though a file brought one',
+      [
+        line(10, -275, 'Toll', { bankTxnId: 'first' }),
+        line(12, -275, 'Toll', { bankTxnId: 'second', source: 'bank', importId: null }),
+      ],
+    ],
+    [
+      'two that a file lists, though an earlier file brought one',
+      [
+        line(10, -275, 'Toll', { otherImportIds: [derivedId('next')] }),
+        line(12, -275, 'Toll', { file: 'next' }),
+      ],
+    ],
+    [
       'a daily toll across two files',
       [
         line(10, -275, 'Elm Toll'),

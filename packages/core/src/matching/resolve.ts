@@ -44,7 +44,7 @@ const joinedNotes = (first: string | null, second: string) =>
 /** The kept entry now stands for both, so undoing its import must not take it away. */
 function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transactions'> {
   if (!kept.importId) return {};
-  if (!dropped.importId) return { importId: null };
+  if (!dropped.importId) return { importId: null, ...alsoListedIn(kept, [kept.importId]) };
   return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
 }
 

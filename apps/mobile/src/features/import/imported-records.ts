@@ -1,12 +1,18 @@
 import { idsBehindPayout } from '@mileage/core/categorize/payout';
+import type { Instant } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import type { ImportedRecord } from '@mileage/core/import/undo';
+import { POSTING_DAYS } from '@mileage/core/matching/compare';
+import { joinsAmong } from '@mileage/core/matching/joined';
 import type { FileImport } from '@mileage/core/records/file-import';
 import { Q } from '@nozbe/watermelondb';
+import { differenceBy } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import type { SqlValue } from '../../db/sql-driver';
 import type { Reader } from '../../db/store';
+import { markedLike } from '../review/match-queries';
 import { oneOf } from '../transactions/filter-sql';
+import { selectEntries } from '../transactions/queries';
 
 async function importedRecords(
   reader: Reader,
@@ -48,6 +54,22 @@ export function addedBy(reader: Reader, { id, businessId }: Pick<FileImport, 'id
     isOwn,
     sql`${isOwn} and (source = 'import' or descriptor is null) and bankTxnId is null`,
   );
+}
+
+/** Other files' rows that were merged, as duplicates, into the entries taken back at that instant. */
+export async function mergedIntoTakenBack(reader: Reader, businessId: Id, at: Instant) {
+  const copies = await selectEntries(
+    reader,
+    sql`select * from transactions as copy
+      where businessId = ${businessId} and deletedAt >= 0 and importId is not null and exists (
+        select 1 from transactions
+        where businessId = copy.businessId and deletedAt = ${at} and amountCents = copy.amountCents
+          and date between date(copy.date, ${`-${POSTING_DAYS} days`})
+            and date(copy.date, ${`${POSTING_DAYS} days`})
+          and instr(otherImportIds, copy.importId))`,
+  );
+  const joined = joinsAmong(await markedLike(reader, businessId, copies));
+  return differenceBy(copies, [...joined.keys()], ({ id }) => id);
 }
 
 /** The gross sales and fees that the owner booked behind any payouts among these records. */

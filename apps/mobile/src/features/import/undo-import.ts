@@ -7,7 +7,7 @@ import { Q } from '@nozbe/watermelondb';
 import { countBy } from 'es-toolkit';
 import type { Store, Undo } from '../../db/store';
 import { writeInBatches } from './import-file';
-import { addedBy, behindPayouts } from './imported-records';
+import { addedBy, behindPayouts, mergedIntoTakenBack } from './imported-records';
 
 /** Takes back what only this import brought. The result puts it all back again. */
 export async function undoImport(
@@ -37,7 +37,10 @@ export async function undoImport(
   const orphans = (await behindPayouts(store, gone)).map((entry) =>
     remove('transactions', entry.id),
   );
-  undos.unshift(await store.write([remove('imports', id), ...recounts, ...orphans]));
+  const freed = (await mergedIntoTakenBack(store, businessId, now)).map((copy) =>
+    update('transactions', copy.id, { importId: null }),
+  );
+  undos.unshift(await store.write([remove('imports', id), ...recounts, ...orphans, ...freed]));
   return async () => {
     for (const undo of undos) await undo();
   };

@@ -1,6 +1,5 @@
 import { addDays, type Period, widened, yearPeriod } from '@mileage/core/day';
 import type { Entry } from '@mileage/core/export/year/entry';
-import type { Id } from '@mileage/core/id';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
 import { MATCH_WINDOW_DAYS } from '@mileage/core/matching/find-matches';
 import { isMarked } from '@mileage/core/matching/joined';
@@ -8,11 +7,11 @@ import { isMatch } from '@mileage/core/matching/match';
 import { inBatches, type Progress } from '@mileage/core/progress';
 import { likelyDuplicates, withEqualsNearby } from '@mileage/core/readiness/duplicates';
 import type { Transaction } from '@mileage/core/records/transaction';
-import { union, uniq } from 'es-toolkit';
+import { union, unionBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Reader } from '../../db/store';
 import { getBillingDays } from '../invoices/queries';
-import { dismissedMatchIds } from '../review/match-queries';
+import { dismissedMatchIds, markedLike } from '../review/match-queries';
 import { entriesIn, oneOf } from '../transactions/filter-sql';
 import { select, selectEntries } from '../transactions/queries';
 import { listYearEntries } from '../transactions/year-entries';
@@ -39,18 +38,6 @@ async function listNearYear(reader: Reader, { business, year }: BooksYear) {
     list({ ...far, to: addDays(from, -1) }),
     list({ ...far, from: addDays(to, 1) }),
   ]);
-}
-
-/** The deleted lines that these entries may have been joined to. */
-async function listDropped(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
-  const days = uniq(entries.filter(isMarked).flatMap(({ postedOn }) => postedOn ?? []));
-  if (days.length === 0) return [];
-  const amounts = uniq(entries.map(({ amountCents }) => amountCents));
-  return selectEntries(
-    reader,
-    sql`select * from transactions where businessId = ${businessId} and deletedAt >= 0
-      and date ${oneOf(days)} and amountCents ${oneOf(amounts)}`,
-  );
 }
 
 /** Only the suspects are read whole. */
@@ -81,7 +68,8 @@ async function questionsAmong(
     const query = sql`select * from transactions where id ${oneOf(batch.map(({ id }) => id))}`;
     live.push(...(await selectEntries(reader, query)));
   });
-  const entries = live.concat(await listDropped(reader, business.id, live));
+  const joins = await markedLike(reader, business.id, live.filter(isMarked));
+  const entries = unionBy(live, joins, ({ id }) => id);
   return likelyDuplicates({ business, year, entries, dismissedIds, billingDays }, progress);
 }
 

@@ -2,6 +2,7 @@ import { addDays, widened } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
 import { findMatches, MATCH_WINDOW_DAYS, reachOf } from '@mileage/core/matching/find-matches';
+import { isDropped, markOf } from '@mileage/core/matching/joined';
 import { isPaidIn, isStatementLine, isUndeposited } from '@mileage/core/matching/match';
 import { periodOf } from '@mileage/core/matching/new-lines';
 import type { Transaction } from '@mileage/core/records/transaction';
@@ -84,6 +85,24 @@ async function equalsOf(
   );
 }
 
+/** All the deleted lines and joined entries that share a mark with these: core shares them out. */
+export async function markedLike(reader: Reader, businessId: Id, sides: readonly Transaction[]) {
+  const marks = sides.map(markOf);
+  const days = uniq(marks.map(({ postedOn }) => postedOn));
+  const period = periodOf(days.map((date) => ({ date })));
+  if (!period) return [];
+  const wordings = uniq(marks.map(({ descriptor }) => descriptor));
+  const isWorded = sql`ifnull(descriptor, '') ${oneOf(wordings)}`;
+  return selectEntries(
+    reader,
+    sql`select * from transactions where businessId = ${businessId} and deletedAt >= 0
+        and date ${oneOf(days)} and ${isWorded}
+      union all select * from transactions
+        where ${matchesFilter(businessId, widened(period, DEPOSIT_DAYS))}
+        and source in ('manual', 'receipt') and postedOn ${oneOf(days)} and ${isWorded}`,
+  );
+}
+
 export async function dismissedMatchIds(reader: Reader, businessId: Id) {
   const dismissals = await reader.list('matchDismissals', Q.where('businessId', businessId));
   return new Set(dismissals.map(({ id }) => id));
@@ -97,6 +116,7 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
     equalsOf(reader, businessId, lines, MATCH_WINDOW_DAYS, sql`deletedAt >= 0`),
     dismissedMatchIds(reader, businessId),
   ]);
+  const joins = await markedLike(reader, businessId, dropped.filter(isDropped));
   const near = [...entries, ...neighbours];
   const inHand = new Set(near.filter(isUndeposited).map(({ amountCents }) => amountCents));
   const banked = lines.filter(({ amountCents }) => inHand.has(amountCents));
@@ -110,7 +130,7 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
         ])
       : [];
   const asked = new Set(entries);
-  const candidates = uniqBy([...near, ...dropped, ...moneyIn, ...runs], ({ id }) => id);
+  const candidates = uniqBy([...near, ...joins, ...moneyIn, ...runs], ({ id }) => id);
   return findMatches(candidates, dismissedIds, billingDays).filter((match) =>
     match.entries.some((entry) => asked.has(entry)),
   );
