@@ -10,7 +10,7 @@ const PLAIN_PIXELS = [6, 11];
 /** In heights of plain print. */
 const [LOGO_HEIGHT, HEAD_HEIGHT] = [1.5, 20];
 /** A drawing or a note in pen reads as a few letters, or as unsure ones. */
-const [MIN_LETTERS, MIN_CONFIDENCE] = [4, 0.85];
+const [MIN_LETTERS, MIN_CONFIDENCE] = [4, 0.95];
 
 type Area = Omit<Frame, 'sags'>;
 
