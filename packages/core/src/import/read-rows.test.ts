@@ -84,3 +84,11 @@ it.each([
   const preview = await readFile(`Date,Payee,Amount,Balance\n1/16/26,Orr,30.00,30.00\n${row}`);
   expect(preview).toMatchObject({ unreadable: [], leftOut: [{ why }] });
 });
+
+it.each([',Orr Lumber,invoice total,-4.00', ',"Mulch, 12 bags total",,-4.00'])(
+  'lists the undated entry %s as unreadable',
+  async (row) => {
+    const { unreadable } = await readFile(`Date,Payee,Memo,Amount\n1/16/26,Elm,,-3.00\n${row}`);
+    expect(unreadable).toMatchObject([{ why: 'date' }]);
+  },
+);

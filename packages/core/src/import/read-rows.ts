@@ -47,6 +47,13 @@ const saysTotal = ({ cells }: SheetRow) =>
         TOTAL.test(words) || (words.startsWith('TOTAL ') && isDate(words.replace('TOTAL', '1'))),
     );
 
+const MAX_LABEL_WORDS = 3;
+
+/** An entry that lacks its date may speak of a total too, but says more than `Week 3 total`. */
+const isLabelledTotal = (row: SheetRow) =>
+  saysTotal(row) &&
+  fold(row.cells.filter((cell) => !isNumber(cell)).join(' ')).split(' ').length <= MAX_LABEL_WORDS;
+
 /** A total with a date of its own says so, adds up the entries above it, and moves no balance. */
 function totalSpotter(balance: number | undefined) {
   let [all, section] = [0, 0];
@@ -93,12 +100,14 @@ export async function readRows<Entry extends object>(
     SUMMARY.test(fold(cell)) ? null : (readDay(cell, dateOrder, yearEnd) ?? readSerialDay(cell)),
   );
   const isDatePaid = PAID_DATE_HEADER.test(foldedHeaderAt(sheet, columns.date));
-  const areBalances = sheet.headers.map((header) => rankAs('balance', foldHeader(header)) >= 0);
+  const areBalances = sheet.headers.map(
+    (header, at) => at !== columns.amount && rankAs('balance', foldHeader(header)) >= 0,
+  );
   const totals = totalSpotter(columns.balance);
   function whyUndated(row: SheetRow): Unreadable | LeftOut {
     const date = cellAt(row, columns.date);
     const isSummary =
-      SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || (!date && saysTotal(row));
+      SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || (!date && isLabelledTotal(row));
     const hasFigure = row.cells.some((cell, at) => /[1-9]/.test(cell) && !areBalances[at]);
     if (isSummary || !hasFigure) return 'no-entry';
     return (date ? saysNotPosted(date) : isDatePaid) ? 'not-posted' : 'date';
