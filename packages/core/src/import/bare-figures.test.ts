@@ -28,10 +28,27 @@ it.each([
   expect(await readFile(file)).toMatchObject({ ...total, topics: ['columns'] });
 });
 
+it.each(['Price', '$', 'Total ($)', 'Billed'])(
+  'takes whole figures under %s for money',
+  async (name) => {
+    expect((await readFile(`Date,Client,${name}\n2026-11-16,Orr,40`)).topics).not.toContain(
+      'figures',
+    );
+  },
+);
+
 it('asks about a week’s figures beside what they are worth', async () => {
   const file = week(`${DAYS},Total,Rate,Amount`, '4,,,,6,10,$0.73,$7.30');
   const { topics, meters } = await readFile(file, 'CA');
   expect([topics[0], meters]).toEqual(['figures', 10_000]);
+});
+
+it.each(['Hours', 'Worked'])('takes a timesheet’s pay for money, beside %s', async (total) => {
+  const { rows, topics } = await readFile(
+    week(`Client,${DAYS},${total},Amount`, 'Orr,4,,,,6,10,$300.00'),
+  );
+  expect(rows).toMatchObject([{ amountCents: 30_000 }]);
+  expect(topics).not.toContain('figures');
 });
 
 it('tells the days of a week apart by the order of their initials', async () => {

@@ -102,7 +102,7 @@ function wordingColumns(text: Column[]) {
 }
 
 /** The columns that hold distances or, where nothing names the figures, that may. */
-function distancesAmong(columns: Column[], titles: string) {
+function distancesAmong(columns: Column[], sheet: Sheet) {
   const numbers = holding(columns, 'numbers');
   const odometers = odometersOf(numbers);
   const lengths = numbers.filter((column) => !Object.values(odometers).includes(column));
@@ -114,13 +114,13 @@ function distancesAmong(columns: Column[], titles: string) {
   const personalDistance = named('personalDistance', lengths) ?? ofClass('personal');
   const distances = { distance: headed, personalDistance, ...odometers };
   const days = weekdaysAmong(columns);
-  const isTitled = rankAs('distance', fold(titles)) >= 0;
+  const isTitled = rankAs('distance', fold(titlesOf(sheet))) >= 0;
   // Beside a week's miles, its days may hold hours.
   const weekdays = (headed ? isTotalOf(days, headed) : isTitled) ? days : [];
   if (headed ?? weekdays[0] ?? (odometers.startOdometer && odometers.endOdometer))
     return { distances, weekdays, isSure: true, isLikely: true };
 
-  const [distance] = bareFiguresAmong(columns, titles);
+  const [distance] = bareFiguresAmong(columns, sheet);
   const isLikely = isTitled || (days.length > 0 && areLikeDistances(days));
   return (
     distance && { distances: { ...distances, distance }, weekdays: days, isSure: false, isLikely }
@@ -132,7 +132,7 @@ export function guessLog(sheet: Sheet, columns: Column[]) {
   const tripClass = classColumnOf(columns);
   const others = columns.filter((column) => column !== tripClass);
   const numbers = holding(others, 'numbers');
-  const found = distancesAmong(others, titlesOf(sheet));
+  const found = distancesAmong(others, sheet);
   if (!found || sheet.declared) return null;
   const { distances, weekdays, isSure, isLikely } = found;
   const { distance: whole, startOdometer, endOdometer } = distances;
