@@ -146,3 +146,16 @@ it('lets the balance sign a type that may go either way', async () => {
     2026-11-18,Overdraft,Fee Reversal,35.00,1030.00`);
   expect(rows.map(({ amountCents }) => amountCents)).toEqual([-2000, -3500, 5000, 3500]);
 });
+
+it.each([
+  ['Chequing', 'Savings', true],
+  ['04412-5501234', '04412-5509876', true],
+  ['****4410', '****7702', true],
+  ['5411', '5812', false],
+])('asks whether %s and %s are accounts without a header: %s', async (first, second, asks) => {
+  const rows = [first, first, second, second].map(
+    (account, at) => `${account},1/2${at}/26,ORR HARDWARE ${at},-4.5${at}`,
+  );
+  const { topics, outCents } = await readFile(rows.join('\n'));
+  expect([topics.includes('account'), outCents]).toEqual([asks, -1806]);
+});

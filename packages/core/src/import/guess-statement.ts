@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED } from './direction';
 import { readFlag } from './flag-cell';
+import { unheadedAccountAmong } from './guess-account';
 import { guessAmounts } from './guess-amounts';
 import { foreignAmong, guessBilling } from './guess-currency';
 import { guessDirection } from './guess-direction';
@@ -94,7 +95,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
         });
 
   const headed = currencyInHeader(amounts.amount?.header);
-  const accounts = uniq(account?.filled ?? []);
+  const used = { ...amounts, ...wording, fee, direction, status, currency, account };
+  used.account ??= unheadedAccountAmong(rest.filter((one) => !Object.values(used).includes(one)));
+  const accounts = uniq(used.account?.filled ?? []);
   const foreign = foreignAmong(headed ? [headed] : (currency?.filled ?? []), home);
   const questions = foreign.map((code): Question => ({ topic: 'currency', currency: code }));
   if (!isSure) questions.push({ topic: 'sign' });
@@ -103,7 +106,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
     questions.push({ topic: 'account', choices: accounts });
   }
   return {
-    columns: { ...amounts, ...wording, fee, direction, status, currency, account },
+    columns: used,
     settings: {
       isSignReversed,
       signsFollowBalance,
