@@ -37,9 +37,9 @@ export async function undoImport(
   const orphans = (await behindPayouts(store, gone)).map((entry) =>
     remove('transactions', entry.id),
   );
-  const freed = (await mergedIntoTakenBack(store, businessId, now)).map((copy) =>
-    update('transactions', copy.id, { importId: null }),
-  );
+  const wereShared = gone.some(({ otherImportIds }) => otherImportIds?.length);
+  const copies = wereShared ? await mergedIntoTakenBack(store, businessId, now) : [];
+  const freed = copies.map((copy) => update('transactions', copy.id, { importId: null }));
   undos.unshift(await store.write([remove('imports', id), ...recounts, ...orphans, ...freed]));
   return async () => {
     for (const undo of undos) await undo();
