@@ -1,14 +1,11 @@
 import { scaleToFit } from '@mileage/core/receipts/api';
 import { clamp, median } from 'es-toolkit';
-import { findMerchant } from '@mileage/core/receipts/merchant';
-import { toRows } from '@mileage/core/receipts/rows';
 import type { TextBox } from '@mileage/core/receipts/text-box';
 import { openPicture } from '../../features/media/clean-picture';
 import { findLines } from './find-lines';
 import { edit, type Frame, type Gray, toGray } from './gray';
 import type { Models } from './models';
 import { lineReader } from './read-line';
-import { withLogo } from './read-logo';
 
 const GLANCE_PIXELS = 250_000;
 const SEARCH_PIXELS = { usual: 500_000, most: 1_000_000 };
@@ -119,9 +116,6 @@ export async function readPage(models: Models, picture: Uint8Array): Promise<Tex
 
   const readLine = lineReader(models, page);
   const boxes: TextBox[] = [];
-  for (const frame of withoutRules(frames)) {
-    const box = await readLine(frame);
-    if (box.text) boxes.push(box);
-  }
-  return findMerchant(toRows(boxes))?.isSure ? boxes : withLogo(models, page, boxes);
+  for (const frame of withoutRules(frames)) boxes.push(await readLine(frame));
+  return boxes.filter((box) => box.text);
 }
