@@ -19,7 +19,7 @@ export const TRADE_WORDS: Vocabulary = {
   'parking-tolls': `parki~ng, parking garage, airport parking, hotel parking, parkade, valet, toll,
     tollway, turnpike, thruway, stationn~ement, parcomètre, péage`,
   meals: `restau~rant, cafe, caffe, coff~ee, espresso, roaster, tea, grill, grille, diner, deli, bistro,
-    pizza, pizze~ria, burger, taco, taqueria, burrito, sushi, ramen, pho, noodle, thai, bbq, barbecue,
+    pizza, pizze~ria, burger, hamburger, taco, taqueria, burrito, sushi, ramen, pho, noodle, thai, bbq, barbecue,
     steak~house, seafood, chicken, wings, sandwich, bagel, donut, bakery, eatery, kitchen, cantina, pub,
     bar, tavern, brewing, brewery, catering, buffet, trattoria, ristorante, shawarma, cuisine,
     cocina, cucina, osteria, taverna, restaurante, gastropub, taproom, saloon, alehouse, chophouse,

@@ -26,11 +26,13 @@ const PICKS_UP = /^(?:&|and\b|et\b)/i;
 const SALES_TALK =
   anyOf(`(?:SINCE|EST|ESTD|ESTABLISHED|DEPUIS) \\d+, OWNED, OPERATED, HOME OF, (?:BEST|FINEST) .* IN,
   VOTED, WORLD FAMOUS, SERVING, PROUDLY, FREE, HIRING, APPLY, TODAY, HAVE, GET, WIN, JOIN, TRY, ASK, ENJOY,
-  WHERE, WE, OUR, YOUR, NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
+  EARN, DOWNLOAD, WHERE, WE, OUR, YOUR, NEXT TO, LOCATED, GIFT CARDS?, NOUS, NOTRE, VOTRE, GRATUIT`);
 const ASIDE = / .+ .+!$|^["“]|^(?:at|in|inside|by|within) /;
 /** A name is short, and has its capitals. "Fresh from scratch daily" has one. */
 const WORDY = /(?: \p{L}+){5}|^\p{Lu}.* \p{Ll}{4}.* \p{Ll}{4}/u;
-const SITE = anyOf('MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE, COMMONS');
+const SITE = anyOf(
+  'MALL, SQUARE, PLAZA, CENT(?:ER|RE), DOWNTOWN, AIRPORT, CONCOURSE, COMMONS, DINING R(?:OO)?M',
+);
 
 const isSlogan = (name: string, { text }: Row) =>
   SALES_TALK.test(fold(name)) ||
@@ -80,7 +82,7 @@ function roughness(name: string, row: Row, isTop: boolean): number {
   const blur = Math.max(0, 0.95 - Math.max(...row.boxes.map((box) => box.confidence)));
   const isScrap = keyOf(name).length < 4 || isOnlyTrade(name);
   // At the very top, lower case is a name's style. Further down, it is a piece of something.
-  const isPiece = !isTop && /^\p{Ll}/u.test(name);
+  const isPiece = !isTop && (/^\p{Ll}/u.test(name) || PICKS_UP.test(name));
   return 18 * blur + (isScrap || isPiece ? 2 : 0);
 }
 

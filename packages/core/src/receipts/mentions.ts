@@ -13,6 +13,7 @@ import {
   keyOf,
 } from './name-candidate';
 import type { Row } from './rows';
+import { sloganOwners } from './slogans';
 
 const WEB_NAME = /([a-z\d-]{2,40})\s?\.\s?(?:co[mn]|ca|net|org)\b/gi;
 const WEB_FILLER = /^(?:W{2,3}|TELL|TALKTO|INFORM)(?=.{4})|(?:SURVEY|FEEDBACK|LISTENS)$/g;
@@ -102,4 +103,5 @@ export const mentions = (rows: Row[]) => [
   ...greetings(rows),
   ...webNames(rows),
   ...signatures(rows),
+  ...sloganOwners(letterhead(rows)),
 ];
