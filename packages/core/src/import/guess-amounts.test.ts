@@ -19,16 +19,24 @@ describe('a ledger', () => {
     ['Opening,Amount,Closing total', '100.00,24.50,124.50'],
     ['Rebate amount,Amount paid', '0.00,24.50'],
     ['Amount paid,Amount due,Invoice total', '24.50,10.00,34.50'],
-    ['Total hours,Rate,Pay', '1.75,14,24.50'],
-    ['Regular,Overtime,Total,Earned', '1,0.5,1.5,$24.50'],
-    ['Total deliveries,Total time,Earnings', '3,1.5,24.50'],
-    ['Total items,Net weight,Order total', '3,5.5,24.50'],
     ['Base pay,Tips,Total', '$20.00,$4.50,24.5'],
     ['Total,YTD earnings', '24.5,1200.00'],
     ['Total paid,Invoice total', '24.5,80.00'],
   ])('finds the amount among %s', async (headers, figures) => {
     const { rows } = await readFile(`Date,Name,${headers}\n2026-11-16,Elm,${figures}`);
     expect(rows.map(({ amountCents }) => Math.abs(amountCents))).toEqual([2450]);
+  });
+
+  it.each([
+    ['Total hours,Rate,Pay', '1.75,14,24.50'],
+    ['Regular,Overtime,Total,Earned', '1,0.5,1.5,$24.50'],
+    ['Total deliveries,Total time,Earnings', '3,1.5,24.50'],
+    ['Units,Unit amount,Extended', '5,4.90,24.50'],
+    ['Gross weight,Line haul', '42000,24.50'],
+  ])('asks which of %s is money, and guesses the last', async (headers, figures) => {
+    const { rows, questions } = await readFile(`Date,Name,${headers}\n2026-11-16,Elm,${figures}`);
+    expect(rows.map(({ amountCents }) => Math.abs(amountCents))).toEqual([2450]);
+    expect(questions).toContainEqual(expect.objectContaining({ topic: 'amount-column' }));
   });
 
   it('takes no hours for money', async () => {

@@ -1,6 +1,5 @@
 import { maxBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
-import { countsAmong } from './counts';
 import { totalsAmong } from './guess-total';
 import {
   LOOSE_AMOUNT_HEADER,
@@ -84,10 +83,8 @@ const isInDoubt = (amount: Column, columns: Column[]) =>
 
 /** A column called Amount yields only to its total. Arithmetic chooses among vaguer headers. */
 function amountAmong(columns: Column[]) {
-  const { counts, money } = countsAmong(columns);
-  const possible = without(columns, ...counts);
-  const inUse = possible.filter((column) => shareOf(centsIn(column), Boolean) > 0.5);
-  const headed = named('amount', inUse) ?? named('amount', possible);
+  const inUse = columns.filter((column) => shareOf(centsIn(column), Boolean) > 0.5);
+  const headed = named('amount', inUse) ?? named('amount', columns);
   if (headed && rankAs('amount', headed.header) === 0) return headed;
   const parts = columns.filter(
     ({ header }) => !headed || !NO_PART.test(header) || SELLERS_FEE.test(header),
@@ -96,8 +93,7 @@ function amountAmong(columns: Column[]) {
   const calledTotal = totals.filter(({ header }) => /^(?:GRAND )?TOTAL/.test(header));
   if (headed && rankAs('amount', headed.header) < rankAs('amount', 'TOTAL'))
     return named('amount', calledTotal) ?? headed;
-  const likeliest = headed && !isInDoubt(headed, columns) ? headed : (totals[0] ?? money);
-  return named('amount', totals) ?? likeliest;
+  return named('amount', totals) ?? (headed && !isInDoubt(headed, columns) ? headed : totals[0]);
 }
 
 /** In a till's report, sales are one of the figures that make up its amount. */

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED } from './direction';
+import { doubtAmount } from './doubt-amount';
 import { readFlag } from './flag-cell';
 import { unheadedAccountAmong } from './guess-account';
 import { guessAmounts } from './guess-amounts';
@@ -48,7 +49,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
 
   const numbers = holding(rest, 'numbers');
   const plain = guessAmounts(rest, home);
-  const guessed = { ...plain, ...(plain.amount && grossAndFee(numbers)) };
+  const byName = { ...plain, ...(plain.amount && grossAndFee(numbers)) };
+  const choices = byName.amount ? doubtAmount(byName.amount, numbers) : [];
+  const guessed = { ...byName, amount: choices[0] ?? byName.amount };
   const hasHeader = (words: RegExp) => columns.some(({ header }) => words.test(header));
   const takesCards = hasHeader(TILL_HEADER) && !hasHeader(SELLER_HEADER) && !guessed.balance;
   const listsSales = takesCards || (hasHeader(SALES_HEADER) && !hasHeader(SELLER_HEADER));
@@ -100,6 +103,8 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   const accounts = uniq(used.account?.filled ?? []);
   const foreign = foreignAmong(headed ? [headed] : (currency?.filled ?? []), home);
   const questions = foreign.map((code): Question => ({ topic: 'currency', currency: code }));
+  if (choices.length > 0)
+    questions.push({ topic: 'amount-column', columns: choices.map(({ index }) => index) });
   if (!isSure) questions.push({ topic: 'sign' });
   if (inDoubt) questions.push({ topic: 'fee', column: inDoubt.index });
   if (accounts.length > 1 && accounts.length <= MAX_ACCOUNTS) {

@@ -98,14 +98,14 @@ export type Question =
   | { topic: 'year'; choices: Day[] }
   | { topic: 'decimal-mark'; example: string }
   | { topic: 'categories' | 'columns'; names: string[] }
-  | { topic: 'date-column' | 'more-distances'; columns: number[] }
+  | { topic: 'date-column' | 'amount-column' | 'more-distances'; columns: number[] }
   | { topic: 'fee' | 'repeats'; column: number }
   | { topic: 'account'; choices: string[] }
   | { topic: 'currency'; currency: string };
 
 const IRRELEVANT_TOPICS: Record<Mapping['kind'], Question['topic'][]> = {
   transactions: ['unit', 'more-distances', 'repeats'],
-  trips: ['sign', 'categories', 'columns', 'fee', 'account', 'currency'],
+  trips: ['amount-column', 'sign', 'categories', 'columns', 'fee', 'account', 'currency'],
 };
 
 /** A file that can be read as either kind has the questions of both. */
@@ -155,6 +155,10 @@ function earlierAnswer(question: Question, earlier: Mapping, guessed: Mapping) {
       // Only the day paid carries over: the earlier list may have had nothing unpaid.
       return earlier.columns.date === question.columns.at(-1)
         ? { columns: { ...guessed.columns, date: earlier.columns.date } }
+        : {};
+    case 'amount-column':
+      return question.columns.some((column) => column === earlier.columns.amount)
+        ? withColumn(guessed, 'amount', earlier.columns.amount)
         : {};
     case 'fee':
       return earlier.columns.fee === question.column

@@ -6,6 +6,7 @@ import {
   DIRECTION_FIELDS,
   type Question,
   questionsFor,
+  type Role,
   withColumn,
 } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
@@ -103,6 +104,14 @@ function QuestionField({
   const { mapping, onChange } = editing;
   const example = 'example' in question ? question.example : '';
   const headerOf = (column: number) => preview.source.sheet.headers[column] ?? '';
+  const columnField = (role: Role, label: string, { columns }: { columns: number[] }) => (
+    <SelectField
+      label={label}
+      options={columns.map((value) => ({ value, label: headerOf(value) }))}
+      value={mapping.columns[role] ?? null}
+      onChange={(column) => column !== null && onChange(withColumn(mapping, role, column))}
+    />
+  );
 
   switch (question.topic) {
     case 'date-order':
@@ -118,14 +127,9 @@ function QuestionField({
         />
       );
     case 'date-column':
-      return (
-        <SelectField
-          label={t`Which column has the day that the money moved?`}
-          options={question.columns.map((value) => ({ value, label: headerOf(value) }))}
-          value={mapping.columns.date ?? null}
-          onChange={(date) => date !== null && onChange(withColumn(mapping, 'date', date))}
-        />
-      );
+      return columnField('date', t`Which column has the day that the money moved?`, question);
+    case 'amount-column':
+      return columnField('amount', t`Which column has the money?`, question);
     case 'year':
       return (
         <SelectField
