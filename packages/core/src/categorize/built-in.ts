@@ -2,6 +2,7 @@ import type { Id } from '../id';
 import type { Account } from '../records/account';
 import type { CategoryKey } from '../tax/categories';
 import { fold, wordsOf } from '../words';
+import { paysCardBill } from './card-bill';
 import { chainOf, type Known, tradeIn } from './knowledge';
 import { cleanMerchant } from './merchant';
 import { OWN_PROCESSOR } from './own-payouts';
@@ -9,8 +10,6 @@ import { type Describable, isBareLine, type Reason, type Suggestion } from './su
 import {
   advanceWordIn,
   earningsWordIn,
-  isAccountPayment,
-  isCardPayment,
   isDirectDeposit,
   isDoubtfulSale,
   isFromCustomer,
@@ -97,12 +96,6 @@ function forDeposit(
     : suggestion('sales', { kind: 'deposit' });
 }
 
-const STORES: (CategoryKey | undefined)[] = ['materials', 'supplies', 'office'];
-
-/** "HOME DEPOT ONLINE PMT" pays the store's card, whose purchases are expenses already. */
-const paysStoreCard = (name: string, wording: string) =>
-  isAccountPayment(wording) && STORES.includes(chainOf(name.split(' '))?.categoryKey);
-
 /** What general knowledge of merchants and bank wording suggests. */
 export function builtInSuggestion(
   entry: Describable,
@@ -115,11 +108,7 @@ export function builtInSuggestion(
   const isMoneyIn = amountCents > 0;
   const isCardCredit = isMoneyIn && circumstances.cardAccountIds?.some((id) => id === accountId);
 
-  if (
-    isCardPayment(wording) ||
-    paysStoreCard(name, wording) ||
-    (isCardCredit && mentionsPayment(wording))
-  ) {
+  if (paysCardBill(name, wording) || (isCardCredit && mentionsPayment(wording))) {
     return suggestion('transfer', { kind: 'card-payment' });
   }
   const isFromProcessor = isMoneyIn && processorIn(name) !== undefined;

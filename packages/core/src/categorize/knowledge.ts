@@ -19,7 +19,7 @@ const SHORTEST_GLUED_PART = 5;
 /** Words that follow a chain's name without making it another business. */
 const FILLER = new Set(
   listed(`STORE, STORES, COM, CA, US, USA, CANADA, INC, CORP, BILL, BILLING, PAYMENT, PMT, AUTOPAY,
-    ONLINE, STATION, STN, FEE, FEES, BPY, MSP, CABLE, MOBILE, INTERNET, INS, INSURANCE`),
+    ONLINE, STATION, STN, FEE, FEES, BPY, MSP, CABLE, MOBILE, INTERNET, INS, INSURANCE, VISA, MASTERCARD, AMEX`),
 );
 
 const withoutArticle = (words: string[]) => (words[0] === 'THE' ? words.slice(1) : words);

@@ -6,18 +6,36 @@ const PAYMENT = anyOf(
   'E?PAYMENTS?, E?PAY, PMT, PYMT, PYT, AUTOPAY, CRCARDPMT, PAIEMENT, TFR, TRANSFER, VIREMENT',
 );
 const THANKS = anyOf('THANK YOU, THANK, MERCI');
+/** A card that was paid off, or paid with. */
 const CARD =
-  anyOf(`CREDIT CA?RD, CRD, CRCARDPMT, CARD ENDING, CARDMEMBER, CARD SERVICES, AMEX, VISA,
-  AMERICAN EXPRESS, MASTERCARD, M C, DISCOVER, CAPITAL ONE, CHASE CARD, CITI, CITICARD, BARCLAYCARD,
-  APPLECARD, SYNCHRONY, SYNCB, COMENITY, STORE ?CA?RD, CARD SRVC, MC (?:PAYMENT|PMT|BPY), MBNA,
-  CARTE DE CREDIT`);
+  anyOf(`CREDIT CARD, CARD ENDING, AMEX, VISA, AMERICAN EXPRESS, MASTERCARD, M C, DISCOVER,
+  MC(?= (?:PAYMENT|PMT|BPY)), CARTE DE CREDIT`);
+const ISSUER =
+  anyOf(`CRD, CRCARDPMT, CARDMEMBER, CARD SERVICES, CAPITAL ONE, CHASE CARD, CITI, CITICARD,
+  BARCLAYCARD, APPLECARD, SYNCHRONY, SYNCB, COMENITY, STORE ?CA?RD, CARD SRVC, MBNA`);
 const NOT_A_CARD_BILL =
   anyOf(`VISA DEBIT, VISA DIRECT, DEBIT VISA, DEBIT CARD, DEBIT MASTERCARD, DBT,
   CHECKCARD, PURCHASE, POS, ACHAT, FEE, FRAIS, INTEREST, LOAN, AUTO FINANCE, CARPAY,
   (?:APPLE|GOOGLE|SAMSUNG) PAY, ZELLE, VENMO, E TRANSFER, AUTHORIZED ON, SETTLEMENT, MERCHANT, INV(?:OICE)?`);
 
 export const isCardPayment = (text: string) =>
-  PAYMENT.test(text) && (THANKS.test(text) || CARD.test(text)) && !NOT_A_CARD_BILL.test(text);
+  PAYMENT.test(text) &&
+  [THANKS, CARD, ISSUER].some((words) => words.test(text)) &&
+  !NOT_A_CARD_BILL.test(text);
+
+export const namesIssuer = (text: string) => ISSUER.test(text);
+
+const CHANNEL =
+  anyOf(`ONLINE, INTERNET, WEB, MOBILE, (?:TELE)?PHONE, ELECTRONIC, BILL, AUTO(?:MATIC)?$,
+  RECURRING, PRE ?AUTH\\w*, ACH, DEBIT, WITHDRAWAL, EXTERNAL`);
+
+/** Whoever is named ahead of a payment and its card, and which of those two comes first. */
+export function payeeIn(text: string) {
+  const [payment = '', card = ''] = [PAYMENT, CARD].map((words) => text.split(words)[0]);
+  const isCardFirst = card.length < payment.length;
+  const lead = (isCardFirst ? card : payment).trim();
+  return { payee: fold(lead.split(CHANNEL).join(' ')), isCardFirst };
+}
 
 const ACCOUNT_PAYMENT = anyOf('(?:ONLINE|AUTO) (?:PMT|PYMT)');
 export const isAccountPayment = (text: string) => ACCOUNT_PAYMENT.test(text);
