@@ -22,7 +22,8 @@ export type TripDraft = Draft<'trips'> & { id: Id; day: Day };
 /**
  * Ids come from a row's content and its count among equal rows. So the same file on two phones gives
  * one set of records, and two equal tolls stay two. A fee that is added back, a count of trips, an
- * OFX purchase date and a request's party change no id, because older phones read the row without them.
+ * OFX purchase date, a week's day and a request's party change no id, because older phones read the
+ * row without them.
  */
 function idMaker(...scope: string[]) {
   const counts = new Map<string, number>();
@@ -42,7 +43,7 @@ export function lineDrafter(businessId: Id, account: Pick<Account, 'id' | 'name'
     const written =
       netCents ?? (original ? original.amountCents * Math.sign(amountCents) : amountCents);
     const line: LineDraft = {
-      id: idOf(`${postedOn ?? date} ${written} ${row.asPayment ?? description}`),
+      id: idOf(`${postedOn ?? row.weekDate ?? date} ${written} ${row.asPayment ?? description}`),
       businessId,
       accountId: account.id,
       date,

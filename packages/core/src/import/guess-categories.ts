@@ -11,11 +11,13 @@ const INCOME = anyOf(
   'INCOME(?! TAX), (?<!INTERNAL |OF )(?:REVENUE?S?|EARNINGS|INGRESOS?)$, ^(?:SALES|VENT[AE]S?|COBROS?)$',
 );
 const SALE = /^SALE$/;
+const PAY = /^(?:PAY|EARNED|PAIE)$/;
 const BOUGHT = /^(?:PURCHASE|EXPENSE|ACHAT|COMPRA)S?$/;
 const OFTEN_INCOME = anyOf('SALES$, REFUNDS?$, BONUS(?:ES)?, ^CONSULTING$, ^FREELANCE$');
 
 export const soundsLikeIncome = (name: string) =>
   [INCOME, TIPS_HEADER, OFTEN_INCOME].some((words) => words.test(fold(name)));
+export const soundsLikePay = (header: string) => soundsLikeIncome(header) || PAY.test(header);
 export const soundsLikeExpense = (name: string) => !soundsLikeIncome(name) && leaningOf(name) < 0;
 const isOneWord = (name: string) => !name.includes(' ');
 const namesAllSpending = (name: string) => isOneWord(name) && rankAs('moneyOut', fold(name)) >= 0;

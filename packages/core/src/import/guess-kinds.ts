@@ -2,8 +2,9 @@ import { compact, omitBy, without } from 'es-toolkit';
 import { isPlatform } from '../categorize/wording';
 import { anyOf, fold } from '../words';
 import { type AmountColumns, isWrittenAsMoney } from './guess-amounts';
-import { soundsLikeExpense, soundsLikeIncome } from './guess-categories';
+import { soundsLikeExpense, soundsLikeIncome, soundsLikePay } from './guess-categories';
 import { totalsAmong } from './guess-total';
+import { weekOfMoney } from './guess-week';
 import {
   ODOMETER_HEADER,
   PAYMENTS_HEADER,
@@ -14,8 +15,8 @@ import {
   TIPS_HEADER,
 } from './headings';
 import { type Directions, isDirectionName } from './mapping';
-import { centsIn, type Column, holding, isBlank, shareOf, weekdaysAmong } from './profile';
-import { type Sheet, titlesOf } from './sheet';
+import { centsIn, type Column, holding, isBlank, shareOf } from './profile';
+import type { Sheet } from './sheet';
 
 const NO_KIND = anyOf('RATE, PRICE, PER, INCLU\\w+, INCL, YTD, USD, CAD');
 const REFUNDED = /^(?:AMOUNT REFUNDED|REFUNDED(?: AMOUNT)?|MONTANT REMBOURSE)$/;
@@ -31,6 +32,7 @@ const namesDirection = ({ header }: Column) =>
   signOfTitle(header) !== '' || PAYMENTS_HEADER.test(header);
 const namesIncome = ({ header }: Column) => soundsLikeIncome(header);
 const namesExpense = ({ header }: Column) => soundsLikeExpense(header);
+const namesCost = (column: Column) => namesExpense(column) && rankAs('fee', column.header) < 0;
 
 /** A figure that only describes others, such as cash back or a balance, seldom has a row to itself. */
 const SELDOM = 1 / 3;
@@ -91,10 +93,14 @@ export function guessColumnDirections(
   const directionsOf = (some: Column[], guess: (kind: Column) => Directions[string]) =>
     Object.fromEntries(some.map((kind) => [headers[kind.index] ?? '', guess(kind)]));
 
-  const days = weekdaysAmong(columns);
-  if (chosen.some((column) => days.includes(column))) {
-    const way = signOfTitle(titlesOf(sheet)) === '-' ? -1 : 1;
-    return { layout: {}, directions: directionsOf(holding(days, 'numbers'), () => way) };
+  const week = weekOfMoney(sheet, columns, layout);
+  if (week) {
+    const beside = without(kinds, ...week.days, ...week.totals);
+    const directions = {
+      ...directionsOf(week.days, () => week.direction),
+      ...directionsOf(beside, (kind) => (namesExpense(kind) ? -1 : 0)),
+    };
+    return { layout: {}, directions };
   }
 
   const main = without(chosen, ...kinds);
@@ -112,7 +118,10 @@ export function guessColumnDirections(
     const isOwnEntry = (kind: Column) =>
       refunds.includes(kind) && listsSales && !hasRefundLines && !/\bNET\b/.test(amount.header);
     const directions = directionsOf([...tips, ...refunds], (kind) => (isOwnEntry(kind) ? -1 : 0));
-    return { layout, directions };
+    const costs = soundsLikePay(amount.header) && !isTotal(amount) ? kinds.filter(namesCost) : [];
+    // A platform lists the tolls that it paid back.
+    const spent = directionsOf(costs, ({ header }) => (rankAs('tolls', header) < 0 ? -1 : 0));
+    return { layout, directions: { ...spent, ...directions } };
   }
 
   const mayAddToIncome = (kind: Column) =>

@@ -11,14 +11,17 @@ import type { Progress } from '../progress';
 import { isBlank } from './profile';
 import { readRows, saysNotPosted, type Unreadable } from './read-rows';
 import { wordingReader } from './read-wording';
-import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
+import { cellAt, foldedHeaderAt, type Sheet, type SheetRow, weekOf } from './sheet';
 import { amountReader, oneWayReader } from './signed-amount';
+import { dayInWeek } from './weekday';
 
 export interface StatementRow extends Pick<Transaction, 'original'> {
   line: number;
   date: Day;
   /** The day in the file's date column, where the purchase was made earlier. */
   postedOn?: Day;
+  /** The day in the file's date column, where the row is a whole week. */
+  weekDate?: Day;
   /** Money in is positive. */
   amountCents: Cents;
   description: string;
@@ -43,20 +46,23 @@ interface Figures {
   netCents?: number;
   /** The header of a column for one kind of money. */
   kind?: string;
+  /** That column's day of the week, 1 for Monday. */
+  weekday?: number;
 }
 
 function kindsReader(sheet: Sheet, mapping: Mapping) {
   const directions = new Map(Object.entries(mapping.columnDirections));
+  const week = weekOf(sheet);
   const kinds = sheet.headers.flatMap((kind, column) => {
     const direction = directions.get(kind);
     const hasRole = STATEMENT_ROLES.some((role) => mapping.columns[role] === column);
     return direction && !hasRole
-      ? { kind, direction, read: oneWayReader(sheet, column, mapping) }
+      ? { kind, direction, weekday: week[column], read: oneWayReader(sheet, column, mapping) }
       : [];
   });
   return (row: SheetRow): Figures[] =>
     kinds
-      .map(({ kind, direction, read }) => ({ kind, amount: direction * read(row) }))
+      .map(({ direction, read, ...column }) => ({ ...column, amount: direction * read(row) }))
       .filter(({ amount }) => amount !== 0);
 }
 
@@ -69,6 +75,7 @@ export function readStatement(
   const { columns, feeRule, isCard, onlyAccount, rates } = mapping;
   const amountOf = amountReader(sheet, mapping);
   const headedCurrency = currencyInHeader(sheet.headers[columns.amount ?? -1]);
+  const dateHeader = foldedHeaderAt(sheet, columns.date);
   const statusHeader = foldedHeaderAt(sheet, columns.status);
   const isUnpaid = (status: string) =>
     UNPAID.test(fold(status)) ||
@@ -107,8 +114,10 @@ export function readStatement(
   const wordingOf = wordingReader(sheet, columns);
   const kindsOf = kindsReader(sheet, mapping);
   const mainColumns = [columns.amount, columns.moneyOut, columns.moneyIn];
+  const isByDay = weekOf(sheet).length > 0 && mainColumns.every((column) => column === undefined);
 
-  function entryOf(row: SheetRow, date: Day, { amount, fee = 0, netCents, kind }: Figures) {
+  function entryOf(row: SheetRow, date: Day, figures: Figures) {
+    const { amount, fee = 0, netCents, kind, weekday } = figures;
     const { wording, asPayment } = wordingOf(row, Number(amount) > 0);
     if (BALANCE_LINE.test(wording)) return 'no-entry';
     if (typeof amount === 'string') return amount;
@@ -134,6 +143,7 @@ export function readStatement(
       original,
     };
     if (asPayment) entry.asPayment = withKind(asPayment);
+    if (weekday) return { ...entry, date: dayInWeek(date, dateHeader, weekday), weekDate: date };
     return row.madeOn ? { ...entry, date: row.madeOn, postedOn: date } : entry;
   }
 
@@ -143,6 +153,7 @@ export function readStatement(
     if (isNotPosted(cellAt(row, columns.status))) return 'not-posted';
     if (mapping.categoryDirections[cellAt(row, columns.direction)] === 0) return 'no-entry';
     const [main, kinds] = [figuresOf(row), kindsOf(row)];
+    if (isByDay && kinds.length === 0) return 'no-entry';
     const hasOnlyKinds =
       kinds.length > 0 &&
       (main.amount === 0 || mainColumns.every((column) => isBlank(cellAt(row, column))));

@@ -4,6 +4,7 @@ import { derivedId } from '../id';
 import { isDate } from './date-cell';
 import { foldHeader, isHeading } from './headings';
 import { isNumber } from './number-cell';
+import { weekdaysOf, WORKING_DAYS } from './weekday';
 
 export interface SheetRow {
   /** Where it begins in a CSV file, or its place among an OFX file's transactions. */
@@ -108,4 +109,10 @@ export function fingerprintOf(sheet: Sheet) {
   const rows = sheet.writtenRows ?? sheet.rows;
   const ends = [...rows.slice(0, FINGERPRINTED_ROWS), ...rows.slice(-FINGERPRINTED_ROWS)];
   return derivedId(...ends.map(({ cells }) => cells.join()));
+}
+
+/** The day that each column is for, if they make up a week. Alone, `Mar` or `Sun` may be anything. */
+export function weekOf({ headers }: Sheet) {
+  const weekdays = weekdaysOf(headers.map(foldHeader));
+  return weekdays.filter(Boolean).length < WORKING_DAYS ? [] : weekdays;
 }

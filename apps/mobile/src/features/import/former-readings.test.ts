@@ -53,6 +53,27 @@ describe('a statement', () => {
     },
   );
 
+  it.each([
+    ['its total', { columns: { date: 0, description: 1, amount: 7 } }, [11_000]],
+    ['its Monday', { columns: { date: 0, description: 1, amount: 2 } }, [4000, 7000]],
+  ])('counts once a week that an earlier import read by %s', async (_, reading, amounts) => {
+    const { bring, entries } = await importingPhone();
+    const week = (date) => `${date},Orr,$40.00,,,,$70.00,$110.00`;
+    const first = `Week of,Client,Mon,Tue,Wed,Thu,Fri,Total\n${week('2026-11-02')}`;
+    await bring(first, { corrections: { ...reading, columnDirections: {} } });
+    await bring(`${first}\n${week('2026-11-09')}`);
+    expect(amountsOf(await entries())).toEqual([...amounts, 4000, 7000]);
+  });
+
+  it('gives a week’s day the id that it had on the week’s date', async () => {
+    const { bring, entries } = await importingPhone();
+    await bring('Date,Name,Amount\n2026-11-02,Orr - Fri,70.00', {
+      corrections: { isSignReversed: false },
+    });
+    await bring('Week of,Client,Mon,Tue,Wed,Thu,Fri\n2026-11-02,Orr,$40.00,,,,$70.00');
+    expect(amountsOf(await entries()).sort()).toEqual([4000, 7000]);
+  });
+
   it('names the other party of a wallet’s request, and keeps the id that it has as a payment', async () => {
     const { bring, entries } = await importingPhone();
     const wallet = (type) => `Date,Type,From,To,Amount
