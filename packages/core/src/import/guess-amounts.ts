@@ -50,6 +50,8 @@ function takeTurns(left: Column, right: Column) {
 
 export const isWrittenAsMoney = ({ filled }: Column) => filled.some((cell) => /[-$(.,]/.test(cell));
 
+export const hasPlus = (column?: Column) => !!column?.filled.some((cell) => cell.startsWith('+'));
+
 /** Beside money out, money in is what arrived after the fee. */
 const netTotalsAmong = (columns: Column[]) =>
   totalsAmong(columns).filter(({ header }) => !(GROSS.test(header) && named('fee', columns)));

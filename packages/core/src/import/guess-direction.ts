@@ -1,7 +1,7 @@
 import { compact, sortBy } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { directionOfType, isPaymentType, isVagueType } from './direction';
-import { type AmountColumns, balanceFit, GOOD_FIT } from './guess-amounts';
+import { type AmountColumns, balanceFit, GOOD_FIT, hasPlus } from './guess-amounts';
 import { guessCategoryDirections } from './guess-categories';
 import { TILL_HEADER } from './headings';
 import { centsIn, type Column, named, shareOf } from './profile';
@@ -75,7 +75,11 @@ export function guessDirection(
   const categories = compact(type ? [type] : [category, headedType])
     .map((column) => (needsWording ? guessCategoryDirections(sheet, column, listsSales) : null))
     .find(Boolean);
-  const direction = lacksSigns ? (type ?? categories?.column) : undefined;
+  // A written plus is a sign, unless it only pads a figure beside Debit or Credit.
+  const isPlusASign = hasPlus(amount) && !type?.filled.some((cell) => DEBIT_OR_CREDIT.test(cell));
+  const direction = lacksSigns
+    ? (categories?.column ?? (isPlusASign ? undefined : type))
+    : undefined;
   const signsFollowBalance = lacksSigns && !needsWording && isSignedByBalance(amounts, direction);
   return { type, category, direction, categories, signsFollowBalance };
 }

@@ -1,6 +1,7 @@
 import { median, sum } from 'es-toolkit';
 import { directionOfType, leaningOf } from './direction';
-import { type AmountColumns, balanceFit, GOOD_FIT, writtenAmounts } from './guess-amounts';
+import { type AmountColumns, balanceFit, GOOD_FIT, hasPlus, writtenAmounts } from './guess-amounts';
+import { soundsLikePay } from './guess-categories';
 import { rankAs } from './headings';
 import { readAmount } from './number-cell';
 import { centsIn, type Column, shareOf } from './profile';
@@ -10,6 +11,7 @@ interface Evidence extends AmountColumns {
   direction?: Column;
   type?: Column;
   category?: Column;
+  payer?: Column;
   /** Each sampled row's wording. */
   descriptions: string[];
   isCard: boolean;
@@ -80,9 +82,12 @@ export function guessSign(evidence: Evidence): SignGuess {
   const { descriptions, isCard, fee, amount, balance } = evidence;
   // A processor lists sales as positive, whatever trade its customers are in.
   if (fee) return surely(false);
-  if (evidence.listsSales && !isCard) return { isSignReversed: false, isSure: false };
 
   const amounts = writtenAmounts(evidence);
+  // A wallet names who paid whom, and writes out every sign.
+  const isWallet = !!evidence.payer && (hasPlus(amount) || amounts.every((value) => value < 0));
+  const listsIncome = evidence.listsSales || soundsLikePay(amount?.header ?? '');
+  if (!isCard && (isWallet || listsIncome)) return { isSignReversed: false, isSure: isWallet };
   const positiveShare = shareOf(amounts.filter(Boolean), (value) => value > 0);
   const votes = votesOf(amounts, evidence);
   const agreement = sum(votes);

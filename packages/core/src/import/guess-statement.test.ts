@@ -159,3 +159,24 @@ it.each([
   const { topics, outCents } = await readFile(rows.join('\n'));
   expect([topics.includes('account'), outCents]).toEqual([asks, -1806]);
 });
+
+it.each([
+  [['Orr,Ana,+ $120.00'], [12_000]],
+  [['Ana,Elm,- $42.50'], [-4250]],
+  [
+    ['Orr,Ana,+ $120.00', 'Ana,Elm,- $42.50'],
+    [12_000, -4250],
+  ],
+])('asks nothing about a wallet’s short statement of %j', async (payments, amounts) => {
+  const { rows, ...preview } = await readFile(`
+    Date,Type,From,To,Amount,Amount (tip),Ending Balance,Fees this year,Disclaimer
+    ${payments.map((payment) => `2026-11-16,Payment,${payment},,,,`).join('\n')}
+    ,,,,,,$75.00,$1.75,In case of errors call us`);
+  expect(rows.map(({ amountCents }) => amountCents)).toEqual(amounts);
+  expect(preview).toMatchObject({ topics: [], unreadable: [] });
+});
+
+it('lets Debit sign a figure that is padded with a plus', async () => {
+  const { rows } = await readFile('Date,Name,Type,Amount\n2026-11-16,Elm,Debit,+0042.50');
+  expect(rows).toMatchObject([{ amountCents: -4250 }]);
+});

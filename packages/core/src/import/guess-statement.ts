@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { compact, intersection, uniq, without } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { CARD_BILL_RECEIVED } from './direction';
 import { doubtAmount } from './doubt-amount';
@@ -92,6 +92,7 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
           ...amounts,
           fee: inDoubt || feeRule === 'on-top' ? undefined : fee,
           ...signers,
+          payer: wording.payer,
           descriptions,
           isCard,
           listsSales,
@@ -103,8 +104,9 @@ export function guessStatement(sheet: Sheet, columns: Column[], home: string) {
   const accounts = uniq(used.account?.filled ?? []);
   const foreign = foreignAmong(headed ? [headed] : (currency?.filled ?? []), home);
   const questions = foreign.map((code): Question => ({ topic: 'currency', currency: code }));
-  if (choices.length > 0)
-    questions.push({ topic: 'amount-column', columns: choices.map(({ index }) => index) });
+  const open = intersection(choices, without(unnamed, ...compact([fee, inDoubt])));
+  if (open.length > 1 && amounts.amount === open[0])
+    questions.push({ topic: 'amount-column', columns: open.map(({ index }) => index) });
   if (!isSure) questions.push({ topic: 'sign' });
   if (inDoubt) questions.push({ topic: 'fee', column: inDoubt.index });
   if (accounts.length > 1 && accounts.length <= MAX_ACCOUNTS) {

@@ -7,6 +7,7 @@ import { ROWS_PER_BATCH } from './limits';
 import type { Mapping } from './mapping';
 import { isNumber } from './number-cell';
 import { inBatches, type Progress } from '../progress';
+import { footerSpotter } from './shared-dates';
 import { cellAt, foldedHeaderAt, type Sheet, type SheetRow } from './sheet';
 
 /** The row may be an entry, but this part of it can't be read. */
@@ -103,13 +104,16 @@ export async function readRows<Entry extends object>(
   const areBalances = sheet.headers.map(
     (header, at) => at !== columns.amount && rankAs('balance', foldHeader(header)) >= 0,
   );
+  const isFooter = footerSpotter(sheet, columns.date);
+  const figureColumns = [columns.amount, columns.moneyIn, columns.moneyOut, columns.distance];
   const totals = totalSpotter(columns.balance);
   function whyUndated(row: SheetRow): Unreadable | LeftOut {
     const date = cellAt(row, columns.date);
     const isSummary =
       SUMMARY.test(fold(row.cells.find(Boolean) ?? '')) || (!date && isLabelledTotal(row));
     const hasFigure = row.cells.some((cell, at) => /[1-9]/.test(cell) && !areBalances[at]);
-    if (isSummary || !hasFigure) return 'no-entry';
+    const isAside = isFooter(row) && !figureColumns.some((at) => cellAt(row, at));
+    if (isSummary || isAside || !hasFigure) return 'no-entry';
     return (date ? saysNotPosted(date) : isDatePaid) ? 'not-posted' : 'date';
   }
   function outcomeOf(written: SheetRow) {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { anyOf, fold } from '../words';
 import { isDate } from './date-cell';
 import { isNumber } from './number-cell';
@@ -11,6 +12,8 @@ const SUM_OR_PART = anyOf(
 /** One blank date in a long file is a slip, not a way of writing. */
 const LEAST_UNDATED_SHARE = 0.1;
 const UNDATED_PER_REPEAT = 4;
+/** A date that heads its entries has at most the day's name and total beside it. */
+const MOST_CELLS_OF_TITLE = 3;
 
 const isUndatedEntry = (row: SheetRow, column: number) =>
   DITTO.test(cellAt(row, column)) &&
@@ -18,13 +21,25 @@ const isUndatedEntry = (row: SheetRow, column: number) =>
   row.cells.some((cell) => /\p{L}/u.test(cell) && !isNumber(cell)) &&
   !SUM_OR_PART.test(fold(row.cells.join(' ')));
 
+/** Spots a footer, such as a wallet's fees for the year: it has nothing where dated rows do. */
+export function footerSpotter({ headers, rows }: Sheet, column: number | undefined) {
+  const dated = rows
+    .slice(0, HEAD_ROWS)
+    .filter(
+      (row) => isDate(cellAt(row, column)) && compact(row.cells).length > MOST_CELLS_OF_TITLE,
+    );
+  const used = [...headers.keys()].filter((at) => dated.some((row) => cellAt(row, at)));
+  return (row: SheetRow) => used.length > 0 && !used.some((at) => cellAt(row, at));
+}
+
 /** Gives each entry without a date the one above it. */
 export function withSharedDates(sheet: Sheet, column: number): Sheet {
+  const isFooter = footerSpotter(sheet, column);
   let above = '';
   const rows = sheet.rows.map((row) => {
     const cell = cellAt(row, column);
     if (!DITTO.test(cell)) above = cell;
-    if (!isUndatedEntry(row, column) || !isDate(above)) return row;
+    if (!isUndatedEntry(row, column) || isFooter(row) || !isDate(above)) return row;
     return { ...row, cells: row.cells.map((own, index) => (index === column ? above : own)) };
   });
   return { ...sheet, rows };
