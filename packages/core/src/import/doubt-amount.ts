@@ -1,5 +1,6 @@
-import { without, zip } from 'es-toolkit';
+import { sortBy, sumBy, without, zip } from 'es-toolkit';
 import { anyOf } from '../words';
+import { soundsLikeExpense, soundsLikeIncome } from './guess-categories';
 import { totalsAmong } from './guess-total';
 import { ODOMETER_HEADER, QUANTITY_HEADER, rankAs, TAX_HEADER, TIPS_HEADER } from './headings';
 import { centsIn, type Column, named, shareOf } from './profile';
@@ -22,6 +23,11 @@ const isBesideAmount = (column: Column) =>
 
 const looksLikeMoney = ({ filled }: Column) => filled.some((cell) => /[-$]|[.,]\d\d\b/.test(cell));
 
+const mayBeAmount = (column: Column) =>
+  column.header &&
+  !isBesideAmount(column) &&
+  (looksLikeMoney(column) || MONEY.test(column.header) || soundsLikeIncome(column.header));
+
 const dwarfs = (large: Column, small: Column) =>
   shareOf(zip(centsIn(large), centsIn(small)), ([a, b]) => Number(a) > 2 * Number(b)) > 0.75;
 
@@ -32,14 +38,16 @@ const dwarfs = (large: Column, small: Column) =>
 export function doubtAmount(headed: Column, numbers: Column[]): Column[] {
   if (!isMeasure(headed) && (MONEY.test(headed.header) || looksLikeMoney(headed))) return [];
   if (rankAs('amount', headed.header) < 0) return [];
-  const rivals = without(numbers, headed)
-    .filter((column) => column.header && !isBesideAmount(column))
-    .filter((column) => looksLikeMoney(column) || MONEY.test(column.header))
-    .reverse();
+  const totals = totalsAmong(numbers);
+  const rivals = sortBy(without(numbers, headed).filter(mayBeAmount), [
+    (column) => !totals.includes(column),
+    ({ header }) => soundsLikeExpense(header),
+    (column) => -sumBy(centsIn(column), (cents) => Math.abs(cents ?? 0)),
+  ]);
   const [likeliest] = rivals;
   if (!likeliest) return [];
   const yields = isMeasure(headed)
-    ? !MONEY.test(headed.header) || totalsAmong(numbers).includes(likeliest)
+    ? !MONEY.test(headed.header) || totals.includes(likeliest)
     : dwarfs(likeliest, headed);
   return yields ? [...rivals, headed] : [headed, ...rivals];
 }

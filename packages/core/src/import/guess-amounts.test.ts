@@ -33,11 +33,28 @@ describe('a ledger', () => {
     ['Total deliveries,Total time,Earnings', '3,1.5,24.50'],
     ['Units,Unit amount,Extended', '5,4.90,24.50'],
     ['Gross weight,Line haul', '42000,24.50'],
-  ])('asks which of %s is money, and guesses the last', async (headers, figures) => {
+    ['Total hours,Pay,Cost', '1,24.50,5.00'],
+  ])('asks which of %s is money, and guesses the likeliest', async (headers, figures) => {
     const { rows, questions } = await readFile(`Date,Name,${headers}\n2026-11-16,Elm,${figures}`);
     expect(rows.map(({ amountCents }) => Math.abs(amountCents))).toEqual([2450]);
     expect(questions).toContainEqual(expect.objectContaining({ topic: 'amount-column' }));
   });
+
+  it('takes whole figures under Income for money in, beside a total of hours', async () => {
+    const { rows } = await readFile('Date,Job,Total hours,Income\n2026-11-16,Elm,3,60');
+    expect(rows).toMatchObject([{ amountCents: 6000 }]);
+  });
+
+  it.each(['Total hours,Pay', 'Deliveries,Earnings'])(
+    'books the fuel beside %s',
+    async (headers) => {
+      const { rows, topics } = await readFile(
+        `Date,Job,${headers},Fuel\n2026-11-16,Elm,1,24.50,30.00`,
+      );
+      expect(rows).toMatchObject([{ amountCents: 2450 }, { amountCents: -3000 }]);
+      expect(topics).toContain('columns');
+    },
+  );
 
   it('takes no hours for money', async () => {
     const { rows } = await readFile('Date,Student,Hours,Fee\n1/16/26,Orr,1.5,$90');
