@@ -65,6 +65,15 @@ test('a statement is checked, imported once and undone, and a mileage log follow
   await expect(phone.text('10.0 mi')).toBeVisible();
   await phone.choose('Transactions');
   await expect(phone.text('+$10.00')).toBeVisible();
+  await expect(phone.text('Nov 21, 2025')).toBeVisible();
+  await phone.select('The days of the week', 'Money out');
+  await expect(phone.text('−$10.00')).toBeVisible();
+  await phone.tap('Choose another file');
+
+  await chooseFile(phone, 'jobs.csv', 'Date,Job,Total,Earned\n2025-11-17,Lawn,3,60.00');
+  await expect(phone.text('+$60.00').first()).toBeVisible();
+  await phone.select('Which column has the money?', /Total/);
+  await expect(phone.text('+$3.00').first()).toBeVisible();
   await phone.tap('Choose another file');
 
   await chooseFile(phone, 'log.csv', LOG);

@@ -14,6 +14,14 @@ export interface MappingProps {
 const NO_COLUMN = -1;
 const EXAMPLE_LENGTH = 60;
 
+/** The first thing that a column holds. */
+export const exampleIn = ({ rows }: FileSheet, column: number) =>
+  rows
+    .slice(0, HEAD_ROWS)
+    .map((row) => cellAt(row, column))
+    .find(Boolean)
+    ?.slice(0, EXAMPLE_LENGTH);
+
 const DECIMAL_MARKS = [
   { value: '.', label: '1,234.56' },
   { value: ',', label: '1.234,56' },
@@ -86,14 +94,12 @@ export function FeeField({ column, mapping, onChange }: MappingProps & { column:
 function ColumnFields({ sheet, mapping, onChange }: MappingProps & { sheet: FileSheet }) {
   const { t } = useLingui();
   const roleNames = useRoleNames();
-  const head = sheet.rows.slice(0, HEAD_ROWS);
   const columns = sheet.headers.map((header, value) => {
     const number = value + 1;
-    const example = head.map((row) => cellAt(row, value)).find(Boolean);
     return {
       value,
       label: header || t`Column ${number}`,
-      detail: example?.slice(0, EXAMPLE_LENGTH),
+      detail: exampleIn(sheet, value),
     };
   });
   return (mapping.kind === 'trips' ? LOG_ROLES : STATEMENT_ROLES).map((role) => {

@@ -2,13 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { cleanMerchant } from '@mileage/core/categorize/merchant';
 import { COUNTRIES } from '@mileage/core/country';
 import { type Day, monthPeriod, yearOf } from '@mileage/core/day';
-import {
-  DIRECTION_FIELDS,
-  type Question,
-  questionsFor,
-  type Role,
-  withColumn,
-} from '@mileage/core/import/mapping';
+import { type Question, questionsFor, type Role, withColumn } from '@mileage/core/import/mapping';
 import type { Preview } from '@mileage/core/import/preview';
 import { magnitude } from '@mileage/core/money';
 import { uniq, xor } from 'es-toolkit';
@@ -22,8 +16,10 @@ import {
   Text,
   useFormat,
 } from '../../ui';
+import { DirectionsQuestion } from './directions-question';
 import {
   DecimalMarkField,
+  exampleIn,
   FeeField,
   KindField,
   type MappingProps,
@@ -59,40 +55,6 @@ function SignQuestion({ preview, mapping, onChange }: MappingProps & { preview: 
   );
 }
 
-function DirectionsQuestion({
-  topic,
-  names,
-  mapping,
-  onChange,
-}: MappingProps & Extract<Question, { names: string[] }>) {
-  const { t } = useLingui();
-  const field = DIRECTION_FIELDS[topic];
-  return (
-    <>
-      <Text>
-        {topic === 'categories'
-          ? t`Which way did the money go in each category?`
-          : t`Which way did the money go in each column? Leave one out if another includes it.`}
-      </Text>
-      {names.map((name) => (
-        <SelectField
-          key={name}
-          label={name}
-          options={[
-            { value: 1, label: t`Money in` },
-            { value: -1, label: t`Money out` },
-            { value: 0, label: t`Leave out` },
-          ]}
-          value={mapping[field][name] ?? null}
-          onChange={(direction) =>
-            onChange({ [field]: { ...mapping[field], [name]: direction ?? 0 } })
-          }
-        />
-      ))}
-    </>
-  );
-}
-
 function QuestionField({
   question,
   preview,
@@ -103,11 +65,16 @@ function QuestionField({
   const home = COUNTRIES[useBusiness().country].currency;
   const { mapping, onChange } = editing;
   const example = 'example' in question ? question.example : '';
-  const headerOf = (column: number) => preview.source.sheet.headers[column] ?? '';
+  const { sheet } = preview.source;
+  const headerOf = (column: number) => sheet.headers[column] ?? '';
   const columnField = (role: Role, label: string, { columns }: { columns: number[] }) => (
     <SelectField
       label={label}
-      options={columns.map((value) => ({ value, label: headerOf(value) }))}
+      options={columns.map((value) => ({
+        value,
+        label: headerOf(value),
+        detail: exampleIn(sheet, value),
+      }))}
       value={mapping.columns[role] ?? null}
       onChange={(column) => column !== null && onChange(withColumn(mapping, role, column))}
     />
@@ -162,7 +129,7 @@ function QuestionField({
       return <SignQuestion preview={preview} {...editing} />;
     case 'categories':
     case 'columns':
-      return <DirectionsQuestion {...question} {...editing} />;
+      return <DirectionsQuestion sheet={sheet} {...question} {...editing} />;
     case 'fee':
       return <FeeField column={question.column} {...editing} />;
     case 'more-distances':

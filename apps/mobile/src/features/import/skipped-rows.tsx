@@ -77,7 +77,11 @@ export function LeftOutRows({ rows }: { rows: SkippedRow[] }) {
         icon={EyeOff}
         tone="muted"
         title={title}
-        detail={t`Such as titles, totals and pending lines`}
+        detail={
+          rows.some(({ why }) => why === 'other-account')
+            ? t`Such as those of the file’s other accounts`
+            : t`Such as titles, totals and pending lines`
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SkippedSheet title={title} rows={rows} onClose={() => setIsOpen(false)} />}

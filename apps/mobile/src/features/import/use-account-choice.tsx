@@ -42,7 +42,7 @@ export function useAccountChoice(file: OpenedFile, accounts: Account[]) {
     { value: NEW_ACCOUNT, label: t`A new account` },
   ];
   const section = (
-    <Section title={t`Which account?`} gap="lg">
+    <Section title={t`Into which account?`} gap="lg">
       {accounts.length > 0 && (
         <SelectField label={t`Account`} options={options} value={choice} onChange={setChoice} />
       )}
