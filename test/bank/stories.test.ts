@@ -14,26 +14,43 @@ test.each([
   'charge importReworded confirm withdraw agree listAgain',
   'toll toll importReworded confirm correct correct:1',
   'charge importReworded import undoImport undoImport',
+  'usualCheck importReworded import withdraw',
+  'toll importReworded import withdraw listAgain',
+  'toll importReworded import sync undoImport undoImport',
+  'toll toll importReworded import withdraw toll',
+  'toll toll import correct import',
+  'toll toll importReworded import correct agree importReworded',
+  'charge import correct importReworded correct',
+  'usualCheck usualCheck correct importReworded',
+  'usualCheck withdraw redate usualCheck',
+  'twoChecks withdraw listAgain importReworded',
 ])('the books add up to the bank’s lines after: %s', expectToAddUp);
 
-// While a question waits, an equal check may be the same one listed again, and a file is ahead.
-const stepWith = (importing) =>
-  fc.oneof(
-    fc.constantFrom('toll', 'charge', 'agree usualCheck', 'oneCheck', 'twoChecks', 'listAgain'),
-    fc.constantFrom('sync', 'confirm', 'agree', 'undoImport', `sync agree ${importing}`),
-    fc
-      .tuple(fc.constantFrom('correct', 'withdraw', 'redate'), fc.nat(5))
-      .map((parts) => parts.join(':')),
-  );
+test.each([
+  'toll sync toll import',
+  'toll importReworded confirm sync toll',
+  'usualCheck import usualCheck import',
+  'usualCheck sync usualCheck importReworded',
+  'usualCheck importReworded import sync usualCheck',
+])('one more equal line is not proposed as a copy after: %s', async (story) => {
+  const centsOffAfter = await ownerAndBank({ isTrusting: true });
+  expect(await centsOffAfter(story)).toBe(0);
+});
+
+const anyStart = fc.constantFrom('sync', 'toll toll', 'charge usualCheck usualCheck twoChecks');
+
+const anyImports = fc.shuffledSubarray(['import', 'importReworded']);
+
+const anyStep = fc.oneof(
+  fc.constantFrom('toll', 'charge', 'usualCheck', 'oneCheck', 'twoChecks', 'listAgain'),
+  fc.constantFrom('sync', 'confirm', 'agree', 'import', 'importReworded', 'undoImport'),
+  fc
+    .tuple(fc.constantFrom('correct', 'withdraw', 'redate'), fc.nat(5))
+    .map((parts) => parts.join(':')),
+);
 
 const anyStory = fc
-  .constantFrom('import', 'importReworded')
-  .chain((importing) =>
-    fc.tuple(
-      fc.constantFrom('sync', `charge usualCheck usualCheck twoChecks ${importing}`),
-      fc.array(stepWith(importing), { minLength: 8, maxLength: 10 }),
-    ),
-  )
+  .tuple(anyStart, anyImports, fc.array(anyStep, { minLength: 8, maxLength: 10 }))
   .map((parts) => parts.flat().join(' '));
 
 test('the books add up to the bank’s lines after any story', () =>

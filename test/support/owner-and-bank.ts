@@ -1,4 +1,5 @@
 import { acceptBankChange } from '@mileage/core/bank/changes';
+import { asReported } from '@mileage/core/bank/holders';
 import { reconcile } from '@mileage/core/bank/reconcile';
 import { addDays } from '@mileage/core/day';
 import { isMatch, isStatementLine } from '@mileage/core/matching/match';
@@ -15,26 +16,39 @@ import { expense } from './store';
 
 const date = '2026-03-16';
 
-/** Two checks that the owner typed, or a line that the bank sent beside one in the same words. */
-const areRepeats = ({ kind, entries: [first, second] }) =>
-  (kind === 'duplicate' && !isStatementLine(first)) ||
-  (second.source === 'bank' && first.descriptor === second.descriptor);
+/** The bank's corrections are a few cents, so this stays as it is. */
+const dollarsOf = (cents) => Math.round(cents / 100);
 
-/** One day of an account, and what its bank and its owner can do about it on a real phone's store. */
-export async function ownerAndBank() {
+/**
+ * One day of an account, and what its bank and its owner can do about it on a real phone's store.
+ * A trusting owner agrees to whatever is proposed for a line, without a look at the bank.
+ */
+export async function ownerAndBank({ isTrusting = false } = {}) {
   const { store, business, bring, undo } = await importingPhone();
   const businessId = business.id;
   const accountId = idForName('accounts', businessId, 'Checking', []);
   const [listed, withdrawn, imports, held] = [[], [], [], new Map()];
+  const depositOf = new Map();
   let [lineCount, amountCount] = [0, 0];
   const entries = () => store.list('transactions');
   /** No two choices of these add up alike. */
   const newAmount = () => 500 * 2 ** amountCount++;
 
+  /** The owner looks at the bank's list: do the books hold more of this money than it does? */
+  async function countsTwice({ entries: proposed }) {
+    const line = proposed.findLast(isStatementLine) ?? proposed[0];
+    if (isTrusting) return isStatementLine(line);
+    const counted = isStatementLine(line) ? await entries() : await ownEntries();
+    const staying = asReported(counted, await store.list('bankChanges'));
+    const kindOf = ({ amountCents }) => depositOf.get(dollarsOf(amountCents)) ?? amountCents;
+    const total = (some) => sumAmounts(some.filter((one) => kindOf(one) === kindOf(line)));
+    return (total(staying) - total(listed)) / line.amountCents > 0.5;
+  }
+
   async function review() {
     const match = (await matchesOf(store, businessId, await entries())).find(isMatch);
     if (!match) return;
-    await store.write(areRepeats(match) ? dismissMatch(match) : acceptMatch(match));
+    await store.write((await countsTwice(match)) ? acceptMatch(match) : dismissMatch(match));
     await review();
   }
 
@@ -65,7 +79,9 @@ export async function ownerAndBank() {
   async function bankChecks(amounts) {
     const check = { date, categoryKey: 'sales', merchant: 'Ada Orr' };
     await store.write(amounts.map((amountCents) => expense(businessId, { ...check, amountCents })));
-    post('MOBILE DEPOSIT', sum(amounts));
+    const total = sum(amounts);
+    for (const cents of [total, ...amounts]) depositOf.set(dollarsOf(cents), total);
+    post('MOBILE DEPOSIT', total);
   }
 
   async function importAs(wordingOf) {

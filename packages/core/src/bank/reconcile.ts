@@ -6,7 +6,7 @@ import type { BankChange } from '../records/bank-change';
 import { type Change, update, upsert } from '../records/changes';
 import type { Transaction } from '../records/transaction';
 import { dropQuestion, onLineChanged, onLineRemoved } from './changes';
-import { holderFinder, restateDropped } from './holders';
+import { holderFinder, restateDropped, tieToLine } from './holders';
 import type { HeldLine, IncomingLine } from './line';
 import { findTwins } from './twins';
 
@@ -55,22 +55,25 @@ export async function reconcile(
   { businessId, since, lines, removedIds }: BankUpdate,
   books: NearbyBooks,
 ): Promise<{ changes: Change[]; held: HeldLine[] }> {
-  const holdersOf = holderFinder(books.entries, books.questions);
+  const { entries, questions } = books;
   const heldBefore = new Map(books.held.map((line) => [line.lineId, line]));
   const removed = removedIds.flatMap((id) => heldBefore.get(id) ?? []);
   const unknown = lines.filter(({ lineId }) => !heldBefore.has(lineId));
   // A bank can remove a line and add it again under another id.
-  const twins = await findTwins(unknown, [...removed, ...books.earlier], books.entries, holdersOf);
+  const twins = await findTwins(unknown, [...removed, ...books.earlier], entries, questions);
+  const twinIds = new Set(twins.values());
+  const holdersOf = holderFinder(entries, questions, twinIds);
 
-  const unmarked = new Set(books.entries.flatMap(({ id, bankTxnId }) => (bankTxnId ? [] : id)));
+  const unmarked = new Set(entries.flatMap(({ id, bankTxnId }) => (bankTxnId ? [] : id)));
   const changes: Change[] = [];
   const held: HeldLine[] = [];
   for (const line of lines) {
     const before = heldBefore.get(line.lineId);
     const twinId = twins.get(line.lineId);
     const entryId = before?.entryId ?? twinId ?? derivedId('transactions', businessId, line.lineId);
+    const holders = holdersOf(entryId);
+    changes.push(...holders.flatMap(tieToLine));
     if (before) {
-      const holders = holdersOf(entryId);
       changes.push(...holders.flatMap((holder) => onLineChanged(holder, { before, after: line })));
       if (line.amountCents !== before.amountCents)
         changes.push(...restateDropped(entryId, holders, line.amountCents));
@@ -78,8 +81,7 @@ export async function reconcile(
       // One that has a bank's id keeps it, or relinking would send every entry to the phones again.
       if (unmarked.has(twinId))
         changes.push(update('transactions', twinId, { bankTxnId: line.lineId }));
-      for (const { open } of holdersOf(entryId))
-        if (open?.isRemoval) changes.push(...dropQuestion(open));
+      for (const { open } of holders) if (open?.isRemoval) changes.push(...dropQuestion(open));
     } else {
       if ((line.postedOn ?? line.date) < since) continue;
       changes.push(newEntry(entryId, businessId, line, books.suggest));
@@ -87,10 +89,9 @@ export async function reconcile(
     held.push({ ...line, entryId });
   }
 
-  const stillListed = new Set(twins.values());
   const gone = new Set(removed.map(({ entryId }) => entryId));
-  for (const { id } of books.entries) {
-    if (!gone.has(id) || stillListed.has(id)) continue;
+  for (const { id } of entries) {
+    if (!gone.has(id) || twinIds.has(id)) continue;
     const holders = holdersOf(id);
     changes.push(
       update('transactions', id, { bankTxnId: null }),

@@ -2,11 +2,12 @@ import { groupBy } from 'es-toolkit';
 import type { Id } from '../id';
 import { isInReach } from '../matching/find-matches';
 import { isMarked, markKey } from '../matching/joined';
-import { isStatementLine } from '../matching/match';
+import { isStatementLine, isUndeposited } from '../matching/match';
 import { pairLines } from '../matching/new-lines';
+import type { BankChange } from '../records/bank-change';
 import type { Transaction } from '../records/transaction';
 import { isWithdrawn } from './changes';
-import type { HolderFinder } from './holders';
+import { holderFinder } from './holders';
 import type { HeldLine, IncomingLine } from './line';
 
 /** A file's row, or a line that its bank has let go of. The rows of an undone import are gone. */
@@ -19,12 +20,18 @@ const mayHaveStoodFor = (line: Transaction, entry: Transaction) =>
   (isMarked(entry) && markKey(entry) === markKey(line)) ||
   (entry.amountCents === line.amountCents && isInReach(line, entry));
 
-/** A joined or merged line stands for nothing once an entry has been withdrawn in its place. */
-function looseAmong(entries: readonly Transaction[], holdersOf: HolderFinder) {
+function looseAmong(entries: readonly Transaction[], questions: readonly BankChange[]) {
+  const holdersOf = holderFinder(entries, questions);
   const withdrawn = entries.filter(isWithdrawn);
+  const inHand = entries.filter((entry) => entry.deletedAt === null && isUndeposited(entry));
+  // A joined or merged line stands for nothing once an entry has been withdrawn in its place.
   const isVoid = (line: Transaction) =>
     holdersOf(line.id).length === 0 && withdrawn.some((entry) => mayHaveStoodFor(line, entry));
-  return entries.filter((entry) => isLoose(entry) && !isVoid(entry));
+  // Only the owner can tell a removed deposit that is listed again from that of an equal check.
+  const isContested = (line: Transaction) =>
+    holdersOf(line.id).some(({ open }) => open?.isRemoval) &&
+    inHand.some((entry) => mayHaveStoodFor(line, entry));
+  return entries.filter((entry) => isLoose(entry) && !isVoid(entry) && !isContested(entry));
 }
 
 /**
@@ -35,10 +42,10 @@ export async function findTwins(
   lines: readonly IncomingLine[],
   earlier: readonly HeldLine[],
   entries: readonly Transaction[],
-  holdersOf: HolderFinder,
+  questions: readonly BankChange[],
 ): Promise<Map<string, Id>> {
   const entryIds = new Map<string, Id>();
-  const allLoose = looseAmong(entries, holdersOf);
+  const allLoose = looseAmong(entries, questions);
   for (const [accountId, incoming] of Object.entries(groupBy(lines, (line) => line.accountId))) {
     const held = earlier.filter(
       (line) => line.accountId === accountId || line.accountKey === incoming[0]?.accountKey,

@@ -1,4 +1,4 @@
-import { compact, intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit';
 import { isSameMerchantKey } from '../categorize/merchant';
 import { mayBeTransfer } from '../categorize/wording';
 import { dayNumber } from '../day';
@@ -6,7 +6,7 @@ import type { Transaction } from '../records/transaction';
 import { categoryKind } from '../tax/categories';
 import { fold } from '../words';
 import type { Candidate } from './candidate';
-import { isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
+import { filesOf, isConfirmedTransfer, isPaidIn, isStatementLine, type Match } from './match';
 
 export const POSTING_DAYS = 4;
 const TRANSFER_DAYS = 5;
@@ -92,14 +92,19 @@ function asJoin(own: Candidate, line: Candidate): Pairing | null {
   return mayBeSame && days <= POSTING_DAYS && !isLineEarly ? join(DOUBT.joinOfAnotherName) : null;
 }
 
-const filesOf = ({ importId, otherImportIds }: Transaction) =>
-  compact([importId, ...(otherImportIds ?? [])]);
+const shareAFile = (a: Transaction, b: Transaction) =>
+  intersection(filesOf(a), filesOf(b)).length > 0;
+
+export const haveOneSource = (a: Transaction, b: Transaction) =>
+  a.source === b.source && a.importId === b.importId;
+
+/** A file's row that took in a synced line has left its import. */
+const isSynced = ({ source, bankTxnId, importId, otherImportIds }: Transaction) =>
+  source === 'bank' || bankTxnId !== null || (importId === null && otherImportIds !== null);
 
 /** Equal lines within one file or one bank feed are real repeats, such as two tolls. */
 const areListedTogether = (a: Transaction, b: Transaction) =>
-  (a.source === b.source && a.importId === b.importId) ||
-  (a.bankTxnId !== null && b.bankTxnId !== null) ||
-  intersection(filesOf(a), filesOf(b)).length > 0;
+  haveOneSource(a, b) || (isSynced(a) && isSynced(b)) || shareAFile(a, b);
 
 function areSameLine(a: Candidate, b: Candidate) {
   const [first, second] = [a.entry, b.entry];
@@ -129,12 +134,12 @@ function asDuplicate(a: Candidate, b: Candidate): Pairing | null {
   return { kind: 'duplicate', entries, doubt };
 }
 
-/** A second file or the bank has brought a line that was joined, so the copy is joined too. */
+/** A second file or the bank has brought a line that was joined. One copy from each is joined too. */
 function asCopyOfJoined(dropped: Candidate, copy: Candidate): Pairing | null {
   const [first, ...others] = dropped.joined;
   const isLine = copy.entry.deletedAt === null && isStatementLine(copy.entry);
   const duplicate = isLine && asDuplicate(dropped, copy);
-  if (!first || !duplicate) return null;
+  if (!first || !duplicate || shareAFile(first, copy.entry)) return null;
   const doubt = duplicate.doubt + (dropped.day === copy.day ? 0 : DOUBT.copyOfAnotherDay);
   return others.length > 0
     ? { kind: 'deposit', entries: [copy.entry, first, ...others], doubt }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { isHandedIn } from '../categorize/wording';
 import type { Day } from '../day';
 import { derivedId, type Id } from '../id';
@@ -38,6 +39,10 @@ export const matchId = (...ids: Id[]) => derivedId('matchDismissals', ...ids.sor
 export const isStatementLine = ({ source }: Pick<Transaction, 'source'>) =>
   source === 'import' || source === 'bank';
 
+/** The imports that list an entry, or the line that it was joined to. */
+export const filesOf = ({ importId, otherImportIds }: Transaction) =>
+  compact([importId, ...(otherImportIds ?? [])]);
+
 /** A bank's line for cash or checks that the owner took to it. */
 export const isPaidIn = (entry: Transaction) =>
   entry.amountCents > 0 && isStatementLine(entry) && isHandedIn(fold(entry.descriptor ?? ''));
@@ -52,6 +57,11 @@ export const wasBankedEarlier = (own: Transaction, line: Transaction) =>
 
 export const isEarlyJoin = ({ kind, entries: [own, line] }: Omit<Match, 'id'>) =>
   kind === 'join' && wasBankedEarlier(own, line);
+
+/** The owner's entries have their line already, and this one may be it again. */
+export const isRejoin = ({ kind, entries: [first, second] }: Match) =>
+  (kind === 'join' && first.descriptor !== null) ||
+  (kind === 'deposit' && second.descriptor !== null);
 
 export const isConfirmedTransfer = ({ status, categoryKey }: Transaction) =>
   status === 'confirmed' && categoryKey === 'transfer';

@@ -6,6 +6,7 @@ import { derivedId } from '../id';
 import { applyChange } from '../records/apply-change';
 import { Transaction } from '../records/transaction';
 import { findMatches } from './find-matches';
+import { isRejoin } from './match';
 import { pairLines } from './new-lines';
 import { acceptMatch, dismissMatch } from './resolve';
 
@@ -59,6 +60,7 @@ describe('a receipt and its bank line', () => {
         descriptor: charge.descriptor,
         postedOn: charge.date,
         accountId: charge.accountId,
+        otherImportIds: [charge.importId],
       },
     ]);
   });
@@ -166,6 +168,16 @@ describe('duplicates', () => {
     const merged = accepted(...joined, entry(10, -900, 'Elm Tools', { status: 'confirmed' }));
     const copy = line(10, -900, 'JDL Holdings', { file: 'other format' });
     expect(kindsOf(...merged, { ...charge, deletedAt: 1 }, copy)).toEqual(['join']);
+  });
+
+  it('include one copy of a joined line from each file, which is told from its first join', () => {
+    const [own, charge] = [receipt(10, -900, 'Elm Tools'), line(10, -900, 'Elm Tools')];
+    expect(matchesOf(own, charge).map(isRejoin)).toEqual([false]);
+    const copies = [1, 2].map(() => line(10, -900, 'JDL Holdings', { file: 'other format' }));
+    const dropped = { ...charge, deletedAt: 1 };
+    const books = [...accepted(own, charge), dropped, ...copies];
+    expect(matchesOf(...books).map(isRejoin)).toEqual([true]);
+    expect(matchesOf(...accepted(...books), dropped)).toEqual([]);
   });
 
   it('stay dismissed, in whichever order they come', () => {

@@ -1,4 +1,4 @@
-import { pick, uniq } from 'es-toolkit';
+import { compact, pick, uniq } from 'es-toolkit';
 import { TAXES } from '../books/entry-form';
 import { alsoListedIn } from '../import/undo';
 import { allocate } from '../money';
@@ -6,7 +6,7 @@ import { type Change, type Patch, remove, update, upsert } from '../records/chan
 import { MAX_NOTE_LENGTH } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { markOf } from './joined';
-import { type Match, type MatchQuestion, wasBankedEarlier } from './match';
+import { filesOf, type Match, type MatchQuestion, wasBankedEarlier } from './match';
 
 const DETAILS = [
   'merchant',
@@ -41,16 +41,23 @@ function inherited(kept: Transaction, dropped: Transaction): Patch<'transactions
 const joinedNotes = (first: string | null, second: string) =>
   (first ? `${first}\n${second}` : second).slice(0, MAX_NOTE_LENGTH);
 
+/** For an entry that stands for more than its file's row. */
+export const outOfImport = (entry: Transaction): Patch<'transactions'> => ({
+  importId: null,
+  ...alsoListedIn(entry, compact([entry.importId])),
+});
+
 /** The kept entry now stands for both, so undoing its import must not take it away. */
 function sharedOrigin(kept: Transaction, dropped: Transaction): Patch<'transactions'> {
   if (!kept.importId) return {};
-  if (!dropped.importId) return { importId: null, ...alsoListedIn(kept, [kept.importId]) };
-  return alsoListedIn(kept, [dropped.importId, ...(dropped.otherImportIds ?? [])]);
+  if (!dropped.importId) return outOfImport(kept);
+  return alsoListedIn(kept, filesOf(dropped));
 }
 
 /** A file's copy of a joined line leaves the mark alone, so that the bank's changes still arrive. */
 const joinedTo = (own: Transaction, line: Transaction): Patch<'transactions'> => ({
   ...((own.descriptor === null || line.bankTxnId !== null) && markOf(line)),
+  ...(line.importId && alsoListedIn(own, filesOf(line))),
   ...(wasBankedEarlier(own, line) && { date: line.date }),
 });
 

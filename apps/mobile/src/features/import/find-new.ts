@@ -1,3 +1,4 @@
+import { asReported } from '@mileage/core/bank/holders';
 import { addDays, monthsOf, type Period } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import {
@@ -18,8 +19,9 @@ import { type Line, pairLines, periodOf } from '@mileage/core/matching/new-lines
 import type { Account } from '@mileage/core/records/account';
 import type { Business } from '@mileage/core/records/business';
 import type { Vehicle } from '@mileage/core/records/vehicle';
-import { memoize } from 'es-toolkit';
+import { keyBy, memoize, once, union } from 'es-toolkit';
 import type { Reader } from '../../db/store';
+import { listBankChanges } from '../banks/queries';
 import { heldAsFormerlyRead } from './former-readings';
 import { IS_UNDONE } from './queries';
 
@@ -83,21 +85,27 @@ async function notYetImported<Row extends { line: number }, Drafted extends Entr
   return { ...found, drafts: found.drafts.filter((one) => !covered.has(one)), differingCount };
 }
 
+type KnownLine = Line & { id: Id; isSynced: number };
+
 /** An account's statement lines, a month at a time so that no one answer holds up the screen. */
 async function knownLines(reader: Reader, businessId: Id, accountId: Id, covered: Period) {
   // A synced line is dated by its purchase, which can precede the file that lists it.
   const period = { ...covered, from: addDays(covered.from, -MATCH_WINDOW_DAYS) };
   const select = (condition: string, { from, to }: Period) =>
-    reader.sql<Line & { id: Id }>(
+    reader.sql<KnownLine>(
       ['transactions'],
-      `select id, date, postedOn, amountCents, merchant, descriptor from transactions
-       where businessId = ? and ${condition} and date between ? and ?
+      `select id, date, postedOn, amountCents, merchant, descriptor,
+         importId is null or bankTxnId is not null as isSynced
+       from transactions where businessId = ? and ${condition} and date between ? and ?
          and accountId = ? and source in ('import', 'bank')`,
       [businessId, from, to, accountId],
     );
   const pages = [await select(`deletedAt >= 0 and not ${IS_UNDONE}`, period)];
   for (const month of monthsOf(period)) pages.push(await select('deletedAt is null', month));
-  return pages.flat();
+  const questions = (await listBankChanges(reader, businessId)).map(({ change }) => change);
+  // A file may be older or newer than a correction that waits for the owner's answer.
+  const booked = pages.flat();
+  return union(booked, asReported(booked, questions));
 }
 
 const drafters = new WeakMap<
@@ -129,8 +137,12 @@ async function newOfStatement(
   const period = periodOf(rows.map((row) => (row.postedOn ? { date: row.postedOn } : row)));
   if (!period || drafts.length === 0)
     return { lines: [], trips: [], knownIds: [...seenIds], differingCount, undoneIds };
+  // An id goes by a row's count among equals, so a line that the bank corrected leaves it to the next.
+  const written = once(() => keyBy(rows.flatMap(draft), ({ id }) => id));
+  const wasCorrected = (line: KnownLine) =>
+    line.isSynced && (written()[line.id] ?? line).amountCents !== line.amountCents;
   const unclaimed = (await knownLines(reader, business.id, account.id, period)).filter(
-    ({ id }) => !seenIds.has(id),
+    (line) => !seenIds.has(line.id) || wasCorrected(line),
   );
   const { fresh, twins } = await pairLines(drafts, unclaimed, {
     covered: period,

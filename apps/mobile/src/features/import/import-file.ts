@@ -7,10 +7,10 @@ import { inBatches, type Progress, stage, noProgress } from '@mileage/core/progr
 import type { Business } from '@mileage/core/records/business';
 import { type Change, create, update, upsert } from '@mileage/core/records/changes';
 import { MAX_NAME_LENGTH } from '@mileage/core/records/fields';
-import { chunk, maxBy } from 'es-toolkit';
+import { chunk, maxBy, uniq } from 'es-toolkit';
 import type { Store, Writer } from '../../db/store';
 import { type Delivery, findNew } from './find-new';
-import { importedAmong } from './imported-records';
+import { toMarkAsListed } from './imported-records';
 import { loadSuggester } from '../transactions/load-suggester';
 import type { OpenedFile } from './open-file';
 
@@ -84,7 +84,7 @@ export async function importFile(
     accountId: delivery.kind === 'transactions' ? delivery.account.id : null,
   };
   await store.write(destinationsOf(business.id, delivery));
-  const shared = await importedAmong(store, knownIds);
+  const shared = await toMarkAsListed(store, knownIds, uniq(lines.map((line) => line.amountCents)));
   await writeInBatches(
     store,
     shared,

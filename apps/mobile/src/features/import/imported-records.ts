@@ -4,6 +4,7 @@ import type { Id } from '@mileage/core/id';
 import type { ImportedRecord } from '@mileage/core/import/undo';
 import { POSTING_DAYS } from '@mileage/core/matching/compare';
 import { joinsAmong } from '@mileage/core/matching/joined';
+import type { Cents } from '@mileage/core/money';
 import type { FileImport } from '@mileage/core/records/file-import';
 import { Q } from '@nozbe/watermelondb';
 import { differenceBy } from 'es-toolkit';
@@ -14,15 +15,17 @@ import { markedLike } from '../review/match-queries';
 import { oneOf } from '../transactions/filter-sql';
 import { selectEntries } from '../transactions/queries';
 
+const IS_IMPORTED = sql`deletedAt is null and importId is not null`;
+
 async function importedRecords(
   reader: Reader,
   trips: Sql,
   entries: Sql,
 ): Promise<ImportedRecord[]> {
   const query = sql`select 'trips' as "table", id, otherImportIds, null as categoryKey from trips
-    where deletedAt is null and importId is not null and ${trips}
+    where ${IS_IMPORTED} and ${trips}
     union all select 'transactions', id, otherImportIds, categoryKey from transactions
-    where deletedAt is null and importId is not null and (${entries})`;
+    where ${entries}`;
   type Row = Omit<ImportedRecord, 'otherImportIds'> & { otherImportIds: string | null };
   const rows = await reader.sql<Row>(
     ['trips', 'transactions'],
@@ -35,12 +38,16 @@ async function importedRecords(
   }));
 }
 
-/** Those of these records that an import added, with the trips' parking and tolls. */
-export const importedAmong = (reader: Reader, ids: Id[]) =>
+/**
+ * The known records to mark as listed in a file. Those that an import added, with the trips' parking
+ * and tolls, may pass to it. Any other with a new line's amount could be taken for its original.
+ */
+export const toMarkAsListed = (reader: Reader, ids: Id[], newAmounts: Cents[]) =>
   importedRecords(
     reader,
     sql`id ${oneOf(ids)}`,
-    sql`id ${oneOf(ids)} or (tripId ${oneOf(ids)} and source = 'manual')`,
+    sql`(id ${oneOf(ids)} and (${IS_IMPORTED} or amountCents ${oneOf(newAmounts)}))
+      or (tripId ${oneOf(ids)} and source = 'manual' and ${IS_IMPORTED})`,
   );
 
 /**
@@ -52,7 +59,8 @@ export function addedBy(reader: Reader, { id, businessId }: Pick<FileImport, 'id
   return importedRecords(
     reader,
     isOwn,
-    sql`${isOwn} and (source = 'import' or descriptor is null) and bankTxnId is null`,
+    sql`${isOwn} and ${IS_IMPORTED}
+      and (source = 'import' or descriptor is null) and bankTxnId is null`,
   );
 }
 

@@ -1,3 +1,4 @@
+import { asReported } from '@mileage/core/bank/holders';
 import { addDays, widened } from '@mileage/core/day';
 import type { Id } from '@mileage/core/id';
 import { DEPOSIT_DAYS } from '@mileage/core/matching/compare';
@@ -10,6 +11,7 @@ import { Q } from '@nozbe/watermelondb';
 import { range, uniq, uniqBy } from 'es-toolkit';
 import sql, { join, type Sql } from 'sql-template-tag';
 import type { Reader } from '../../db/store';
+import { listBankChanges } from '../banks/queries';
 import { getBillingDays } from '../invoices/queries';
 import { matchesFilter, oneOf } from '../transactions/filter-sql';
 import { selectEntries } from '../transactions/queries';
@@ -108,8 +110,11 @@ export async function dismissedMatchIds(reader: Reader, businessId: Id) {
   return new Set(dismissals.map(({ id }) => id));
 }
 
-/** The duplicates, joins, deposits and transfers that any of `entries` may be part of. */
-export async function matchesOf(reader: Reader, businessId: Id, entries: readonly Transaction[]) {
+/** The duplicates, joins, deposits and transfers that any of `booked` may be part of. */
+export async function matchesOf(reader: Reader, businessId: Id, booked: readonly Transaction[]) {
+  const changed = await listBankChanges(reader, businessId);
+  const questions = changed.map(({ change }) => change);
+  const entries = asReported(booked, questions);
   const lines = entries.filter(isStatementLine);
   const [neighbours, dropped, dismissedIds] = await Promise.all([
     neighboursOf(reader, businessId, entries),
@@ -117,7 +122,7 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
     dismissedMatchIds(reader, businessId),
   ]);
   const joins = await markedLike(reader, businessId, dropped.filter(isDropped));
-  const near = [...entries, ...neighbours];
+  const near = [...entries, ...neighbours, ...changed.map(({ entry }) => entry)];
   const inHand = new Set(near.filter(isUndeposited).map(({ amountCents }) => amountCents));
   const banked = lines.filter(({ amountCents }) => inHand.has(amountCents));
   const [billingDays, moneyIn = [], runs = []] =
@@ -129,10 +134,10 @@ export async function matchesOf(reader: Reader, businessId: Id, entries: readonl
           equalsOf(reader, businessId, banked, LONGEST_RUN_DAYS, sql`deletedAt is null`),
         ])
       : [];
-  const asked = new Set(entries);
+  const asked = new Set(entries.map(({ id }) => id));
   const candidates = uniqBy([...near, ...joins, ...moneyIn, ...runs], ({ id }) => id);
-  return findMatches(candidates, dismissedIds, billingDays).filter((match) =>
-    match.entries.some((entry) => asked.has(entry)),
+  return findMatches(asReported(candidates, questions), dismissedIds, billingDays).filter((match) =>
+    match.entries.some(({ id }) => asked.has(id)),
   );
 }
 

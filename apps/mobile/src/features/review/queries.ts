@@ -56,7 +56,8 @@ export async function reviewPage(reader: Reader, businessId: Id, limit: number, 
   const enough = ids?.length ?? 2 * limit + 1;
   const entries = await listEntries(reader, businessId, ids ? { ids } : PENDING, enough);
   const items = await itemsAbout(reader, businessId, entries);
-  const bankChanges = ids ? [] : await listBankChanges(reader, businessId);
+  const changed = await listBankChanges(reader, businessId);
+  const bankChanges = changed.filter(({ entry }) => ids?.includes(entry.id) ?? true);
   return pageOf(
     items.map((item) => [item]),
     bankChanges,
