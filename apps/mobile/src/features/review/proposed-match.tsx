@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { isEarlyJoin, type Match } from '@mileage/core/matching/match';
+import { isEarlyJoin, isRejoin, type Match } from '@mileage/core/matching/match';
 import { acceptMatch, dismissMatch } from '@mileage/core/matching/resolve';
 import type { Transaction } from '@mileage/core/records/transaction';
 import { router } from 'expo-router';
@@ -13,6 +13,14 @@ import { reviewHref } from './links';
 
 function useMatchWords(match: Match) {
   const { t } = useLingui();
+  if (isRejoin(match)) {
+    return {
+      question: t`The same line again?`,
+      effect: t`What you entered is already joined to a line of this amount. Join this one too if it is a copy, so that the money counts once.`,
+      accept: t`Join them`,
+      done: t`Duplicate removed`,
+    };
+  }
   return {
     duplicate: {
       question: t`Entered twice?`,
