@@ -23,15 +23,17 @@ test.each([
   'charge import correct importReworded correct',
   'usualCheck usualCheck correct importReworded',
   'usualCheck withdraw redate usualCheck',
+  'usualCheck withdraw usualCheck importReworded',
   'twoChecks withdraw listAgain importReworded',
+  'usualCheck withdraw listAgain agree importReworded sync undoImport',
 ])('the books add up to the bank’s lines after: %s', expectToAddUp);
 
 test.each([
   'toll sync toll import',
   'toll importReworded confirm sync toll',
-  'usualCheck import usualCheck import',
-  'usualCheck sync usualCheck importReworded',
-  'usualCheck importReworded import sync usualCheck',
+  'usualCheck import untypedCheck import',
+  'usualCheck sync untypedCheck import',
+  'usualCheck importReworded import sync untypedCheck',
 ])('one more equal line is not proposed as a copy after: %s', async (story) => {
   const centsOffAfter = await ownerAndBank({ isTrusting: true });
   expect(await centsOffAfter(story)).toBe(0);

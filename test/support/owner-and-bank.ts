@@ -104,6 +104,7 @@ export async function ownerAndBank({ isTrusting = false } = {}) {
     toll: () => post('ELM BRIDGE TOLL', -275),
     charge: () => post('ORR HARDWARE', -newAmount() - 50),
     usualCheck: () => bankChecks([300]),
+    untypedCheck: () => post('MOBILE DEPOSIT', 300),
     oneCheck: () => bankChecks([newAmount()]),
     twoChecks: () => bankChecks([newAmount(), newAmount()]),
     manyChecks: () => bankChecks(Array.from({ length: 14 }, (_, index) => 70_000 + index)),

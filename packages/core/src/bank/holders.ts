@@ -26,7 +26,8 @@ type HolderFinder = (entryId: Id) => Holder[];
 
 function mayHaveTakenIn(line: Transaction, entry: Transaction) {
   if (!isStatementLine(entry)) return entry.descriptor === line.descriptor && !entry.postedOn;
-  if (!isDropped(entry)) return true;
+  // A row that took in a synced line has left its import.
+  if (!isDropped(entry)) return line.source !== 'bank' || entry.importId === null;
   return (
     !haveOneSource(line, entry) && Math.abs(daysBetween(line.date, entry.date)) <= POSTING_DAYS
   );

@@ -23,14 +23,17 @@ const mayHaveStoodFor = (line: Transaction, entry: Transaction) =>
 function looseAmong(entries: readonly Transaction[], questions: readonly BankChange[]) {
   const holdersOf = holderFinder(entries, questions);
   const withdrawn = entries.filter(isWithdrawn);
-  const inHand = entries.filter((entry) => entry.deletedAt === null && isUndeposited(entry));
+  const isHeld = ({ id }: Transaction) => holdersOf(id).length > 0;
+  const isGoing = ({ id }: Transaction) => holdersOf(id).some(({ open }) => open?.isRemoval);
   // A joined or merged line stands for nothing once an entry has been withdrawn in its place.
   const isVoid = (line: Transaction) =>
-    holdersOf(line.id).length === 0 && withdrawn.some((entry) => mayHaveStoodFor(line, entry));
-  // Only the owner can tell a removed deposit that is listed again from that of an equal check.
+    !isHeld(line) && withdrawn.some((entry) => mayHaveStoodFor(line, entry));
+  // Only the owner can tell a removed line that is listed again from that of an equal entry.
+  const awaitingLines = entries.filter(
+    (entry) => (isLoose(entry) || isUndeposited(entry)) && isHeld(entry) && !isGoing(entry),
+  );
   const isContested = (line: Transaction) =>
-    holdersOf(line.id).some(({ open }) => open?.isRemoval) &&
-    inHand.some((entry) => mayHaveStoodFor(line, entry));
+    isGoing(line) && awaitingLines.some((entry) => mayHaveStoodFor(line, entry));
   return entries.filter((entry) => isLoose(entry) && !isVoid(entry) && !isContested(entry));
 }
 
