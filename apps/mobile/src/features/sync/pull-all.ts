@@ -1,5 +1,5 @@
 import { NEXT_PAGE_HEADER, pull, type PulledPage } from '@mileage/core/sync/api';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import type { CallOptions } from '../../api/client';
 import { applyPull } from './apply-pull';
 import { readCursor } from './cursor';
@@ -36,6 +36,8 @@ export async function pullAll(exchange: Exchange) {
     const nextAfter = await current.nextAfter;
     coming = nextAfter === null ? null : requestPage(exchange, nextAfter);
     const page = await current.page;
+    // Or a request that needs a new connection might not leave until this page is saved.
+    if (coming) await Promise.race([delay(0), coming.page.catch(noop)]);
     if ((await applyPull(store, page, now())) === 'start-over') {
       start = 0;
       coming = requestPage(exchange, start);
