@@ -67,3 +67,32 @@ test('the queue explains, learns from a correction, asks about a pair and confir
   await expect(phone.text('$136.00')).toBeVisible();
   await expect(phone.text('$100.00')).toBeVisible();
 });
+
+test('a joined line that a second file words otherwise is asked about, and counts once', async ({
+  phone,
+}) => {
+  const { businessId } = await phone.start();
+  const purchase = { businessId, merchant: 'Staples', amountCents: -4200, date: '2026-03-09' };
+  await phone.write([
+    create('accounts', { businessId, name: 'Checking', kind: 'bank' }),
+    create('transactions', { ...purchase, source: 'manual', status: 'confirmed' }),
+  ]);
+
+  async function importAs(wording) {
+    const buffer = Buffer.from(`Date,Description,Amount\n2026-03-09,${wording},-42.00`);
+    await phone.go('/import');
+    await phone.pick('Choose a file', { name: 'checking.csv', mimeType: 'text/csv', buffer });
+    await phone.select('Account', /Checking/);
+    await phone.tap('Import 1 transaction');
+    await phone.tap(/^Review/);
+  }
+  await importAs('STAPLES 0412');
+  await phone.tap('Join them');
+  await expect(phone.text('Nothing to review')).toBeVisible();
+
+  await importAs('JDL RETAIL INC');
+  await expect(phone.text('The same line again?')).toBeVisible();
+  await phone.tap('Join them');
+  await expect(phone.text('Nothing to review')).toBeVisible();
+  expect(await phone.list('transactions')).toMatchObject([purchase]);
+});
